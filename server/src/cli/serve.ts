@@ -1,0 +1,59 @@
+import type { AddressInfo } from 'node:net';
+import { networkInterfaces } from 'node:os';
+import type { Command } from 'commander';
+import QRCode from 'qrcode';
+import { openContext } from '../context';
+import { readSettings } from '../settings';
+
+const SETTINGS_HELP = `
+Settings, from the environment:
+  PORT          Port to listen on (3000)
+  HOST          Address to listen on (127.0.0.1; all addresses with --lan)
+  PUBLIC_URL    The address that people open, when a proxy stands in front
+  FCL_DATA_DIR  Folder for the SQLite database (./fcl-data)
+  DATABASE_URL  postgres://… to use PostgreSQL instead
+  SMTP_URL      smtp://… to mail sign-in codes instead of printing them`;
+
+export function addServeCommand(program: Command): void {
+  program
+    .command('serve')
+    .description('serve the web app, the API and the draft rooms on one port')
+    .option('--lan', 'let phones on the same network in, and print a QR code for them')
+    .addHelpText('after', SETTINGS_HELP)
+    .action(serve);
+}
+
+async function serve({ lan = false }): Promise<void> {
+  // Loaded here so that the other commands start quickly.
+  const { buildServer } = await import('../server');
+  const settings = readSettings({ ...process.env, ...(lan && { HOST: '0.0.0.0' }) });
+  const app = await buildServer(await openContext(settings, 'server'));
+  try {
+    await app.listen({ host: settings.host, port: settings.port });
+  } catch (error) {
+    await app.close();
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${settings.port} is in use. Set PORT to another.`, { cause: error });
+  }
+  app.chores.start();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void app.close());
+
+  const { port } = app.server.address() as AddressInfo;
+  console.log(`Fantasy Cricket League is at ${settings.publicUrl ?? `http://localhost:${port}`}`);
+  console.log(`Data is kept in ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}.`);
+  if (!settings.smtpUrl) console.log('Sign-in codes will appear here. Set SMTP_URL to mail them instead.');
+  if (lan) await printLanAddresses(port);
+}
+
+async function printLanAddresses(port: number): Promise<void> {
+  const [first, ...others] = Object.values(networkInterfaces())
+    .flatMap((addresses) => addresses ?? [])
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    // Home Wi-Fi is nearly always 192.168.x.x; the rest are more often a VPN or a container bridge.
+    .sort((a, b) => Number(b.address.startsWith('192.168.')) - Number(a.address.startsWith('192.168.')))
+    .map(({ address }) => `http://${address}:${port}`);
+  if (!first) return console.log('This computer is on no network, so phones cannot reach it.');
+  console.log(`\nPhones on the same Wi-Fi can open ${first}\n`);
+  console.log(await QRCode.toString(first, { type: 'terminal', small: true }));
+  if (others.length > 0) console.log(`If that does not open, try ${others.join(' or ')}`);
+}

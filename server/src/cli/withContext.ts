@@ -1,0 +1,12 @@
+import { type Context, openContext } from '../context';
+import { readSettings } from '../settings';
+
+/** Opens the server's database for the length of one command. */
+export async function withContext<Result>(work: (context: Context) => Promise<Result>): Promise<Result> {
+  const context = await openContext(readSettings(), 'command');
+  try {
+    return await work(context);
+  } finally {
+    await context.close();
+  }
+}

@@ -1,0 +1,39 @@
+import type { Kysely } from 'kysely';
+import { counter, partOf, primaryKey, required } from '../columns';
+
+export async function up({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('leagues')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('tournamentId', 'text', (column) => column.notNull().references('tournaments.id'))
+    .addColumn('commissionerId', 'text', (column) => column.notNull().references('users.id'))
+    .addColumn('name', 'text', required)
+    .addColumn('inviteCode', 'text', (column) => column.notNull().unique())
+    .addColumn('rules', 'text', required)
+    .addColumn('phase', 'text', required)
+    .addColumn('draftEndedAt', 'bigint')
+    .addColumn('createdAt', 'bigint', required)
+    .addColumn('version', 'integer', counter)
+    .execute();
+  await schema
+    .createTable('teams')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('leagueId', 'text', partOf('leagues'))
+    .addColumn('userId', 'text', (column) => column.references('users.id').onDelete('set null'))
+    .addColumn('name', 'text', required)
+    .addColumn('draftSlot', 'integer', required)
+    .addColumn('loyalRealTeamId', 'text', (column) => column.references('realTeams.id'))
+    .addColumn('faabSpent', 'integer', counter)
+    .addColumn('joinedAt', 'bigint', required)
+    .addUniqueConstraint('oneTeamPerUser', ['leagueId', 'userId'])
+    .execute();
+  await schema.createIndex('teamsByUser').on('teams').column('userId').execute();
+  await schema
+    .createTable('periods')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('leagueId', 'text', partOf('leagues'))
+    .addColumn('startAt', 'bigint', required)
+    .addColumn('endAt', 'bigint', required)
+    .execute();
+  await schema.createIndex('periodsByLeague').on('periods').columns(['leagueId', 'startAt']).execute();
+}

@@ -1,0 +1,48 @@
+import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
+import type { Selectable } from 'kysely';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { notFound } from '../http/errors';
+import type { LeagueTables } from './tables';
+
+type LeagueRow = Selectable<LeagueTables['leagues']>;
+export type League = Omit<LeagueRow, 'rules'> & { rules: LeagueRules };
+export type Team = Selectable<LeagueTables['teams']>;
+
+function parseLeague(row: LeagueRow | undefined): League {
+  if (!row) throw notFound('league');
+  return { ...row, rules: JSON.parse(row.rules) as LeagueRules };
+}
+
+export async function loadLeague(db: Db, leagueId: string): Promise<League> {
+  return parseLeague(
+    await db.selectFrom('leagues').selectAll().where('id', '=', leagueId).executeTakeFirst(),
+  );
+}
+
+export function loadTeams(db: Db, leagueId: string): Promise<Team[]> {
+  return db.selectFrom('teams').selectAll().where('leagueId', '=', leagueId).orderBy('draftSlot').execute();
+}
+
+/** Updating the league's row first makes its transactions take turns, on either database. */
+export async function lockLeague(tx: Db, leagueId: string): Promise<League> {
+  return parseLeague(
+    await tx
+      .updateTable('leagues')
+      .set((eb) => ({ version: eb('version', '+', 1) }))
+      .where('id', '=', leagueId)
+      .returningAll()
+      .executeTakeFirst(),
+  );
+}
+
+/** Runs `change` alone on the league, then tells open screens. Inside it, query only through `tx`. */
+export async function changeLeague<Result>(
+  { db, bus }: Context,
+  leagueId: string,
+  change: (tx: Db, league: League) => Promise<Result>,
+): Promise<Result> {
+  const result = await db.transaction().execute(async (tx) => change(tx, await lockLeague(tx, leagueId)));
+  bus.publish('leagueChanged', { leagueId });
+  return result;
+}

@@ -1,0 +1,81 @@
+import swagger from '@fastify/swagger';
+import { endpoint } from '@fcl/core/protocol/endpoint';
+import { done } from '@fcl/core/protocol/fields';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import manifest from '../../package.json' with { type: 'json' };
+import { accountRoutes } from './accounts/routes';
+import { Chores } from './chores';
+import type { Context } from './context';
+import { draftRoutes } from './drafts/routes';
+import { answerError } from './http/errors';
+import { guardRequests, guardOptions } from './http/guards';
+import { route } from './http/route';
+import { serveWebApp } from './http/webApp';
+import { leagueRoutes } from './leagues/routes';
+import { mockRoutes } from './mocks/routes';
+import { scoringRoutes } from './scoring/routes';
+import { socketRoutes } from './socket/routes';
+import { tournamentRoutes } from './tournaments/routes';
+import { tradeRoutes } from './trades/routes';
+import { waiverRoutes } from './waivers/routes';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    context: Context;
+    chores: Chores;
+  }
+}
+
+type Feature = (app: FastifyInstance) => void | Promise<void>;
+
+const FEATURES: Feature[] = [
+  guardRequests,
+  socketRoutes,
+  accountRoutes,
+  tournamentRoutes,
+  leagueRoutes,
+  draftRoutes,
+  mockRoutes,
+  waiverRoutes,
+  tradeRoutes,
+  scoringRoutes,
+  serveWebApp,
+];
+
+const getHealth = endpoint({
+  method: 'GET',
+  path: '/health',
+  summary: 'Whether the server and its database answer',
+  access: 'public',
+  response: done,
+});
+
+/** The API, the socket and the web app. Closing the server closes its context. */
+export async function buildServer(context: Context): Promise<FastifyInstance> {
+  // Fastify's logger stays off: its request lines hold addresses.
+  const app = Fastify(guardOptions(context.settings));
+  app.decorate('context', context).decorate('chores', new Chores()).decorateRequest('session', null);
+  app
+    .setValidatorCompiler(validatorCompiler)
+    .setSerializerCompiler(serializerCompiler)
+    .setErrorHandler(answerError);
+  app.addHook('preClose', () => app.chores.stop());
+  app.addHook('onClose', () => context.close());
+
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Fantasy Cricket League', version: manifest.version },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  for (const feature of FEATURES) await feature(app);
+  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+  route(app, getHealth, async () => {
+    await sql`select 1`.execute(context.db);
+    return { ok: true as const };
+  });
+  return app;
+}

@@ -1,0 +1,51 @@
+import { EventEmitter } from 'node:events';
+import type { Db } from '../db/database';
+import { Outbox } from './outbox';
+import { openPostgresRelay } from './postgresRelay';
+import { openSqliteRelay } from './sqliteRelay';
+
+/** Hints that stored data changed. A feature adds its own topics by augmenting this interface. */
+export interface Signals {
+  leagueChanged: { leagueId: string };
+  /** A match's figures or status changed. */
+  scoreChanged: { tournamentId: string; matchId: string };
+  /** Squads, ranks, fixtures or the tournament's status changed. */
+  tournamentChanged: { tournamentId: string };
+  /** Close this user's sockets: one session's, or all of them. */
+  accessRevoked: { userId: string; sessionId?: string };
+  /** Signals from other processes may have been lost: reread whatever is held in memory. */
+  signalsMissed: null;
+}
+
+export interface Bus {
+  /** Tells this process at once, and the others soon. Call it after the commit. */
+  publish<Topic extends keyof Signals>(topic: Topic, payload: Signals[Topic]): void;
+  subscribe<Topic extends keyof Signals>(topic: Topic, listener: (payload: Signals[Topic]) => void): void;
+  close(): Promise<void>;
+}
+
+export async function openBus(
+  db: Db,
+  databaseUrl: string | undefined,
+  role: 'server' | 'command',
+): Promise<Bus> {
+  const local = new EventEmitter();
+  const receive = (signal: string) => void local.emit(...(JSON.parse(signal) as [string, unknown]));
+  const listener = role === 'server' ? receive : undefined;
+  const relay = databaseUrl
+    ? await openPostgresRelay(db, databaseUrl, listener)
+    : openSqliteRelay(db, listener);
+  const outbox = relay.send && new Outbox(relay.send);
+  return {
+    publish(topic, payload) {
+      outbox?.add(JSON.stringify([topic, payload]));
+      local.emit(topic, payload);
+    },
+    subscribe: (topic, listener) => void local.on(topic, listener),
+    async close() {
+      local.removeAllListeners();
+      await outbox?.close();
+      await relay.close();
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
+
+const RETRY_MS = 500;
+
+/** Sends one batch at a time, so that whatever gathers meanwhile shares the next commit. */
+export class Outbox {
+  private readonly waiting = new Set<string>();
+  private sending?: Promise<void>;
+  private isClosing = false;
+
+  constructor(private readonly send: (signals: string[]) => Promise<void>) {}
+
+  add(signal: string): void {
+    this.waiting.add(signal);
+    this.sending ??= this.drain();
+  }
+
+  async close(): Promise<void> {
+    this.isClosing = true;
+    await this.sending;
+  }
+
+  private async drain(): Promise<void> {
+    await setImmediate();
+    while (this.waiting.size > 0) {
+      const batch = [...this.waiting];
+      this.waiting.clear();
+      try {
+        await this.send(batch);
+      } catch {
+        if (this.isClosing) break;
+        for (const signal of batch) this.waiting.add(signal);
+        await setTimeout(RETRY_MS);
+      }
+    }
+    this.sending = undefined;
+  }
+}
