@@ -1,0 +1,54 @@
+import type { Player } from '@fcl/core/protocol/cricket';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { serverUrl } from '../api/serverUrl';
+import { colors, roleColors } from '../theme/tokens';
+import { Text } from './Text';
+
+interface Props {
+  player: Pick<Player, 'name' | 'role' | 'photoUrl'>;
+  size?: number;
+}
+
+function initialsOf(name: string): string {
+  const letters = name.split(' ').flatMap((word) => word.match(/\p{L}\p{M}*/u) ?? []);
+  return letters
+    .filter((_, index) => index === 0 || index === letters.length - 1)
+    .join('')
+    .toUpperCase();
+}
+
+/** A player's photo over their initials, which show if there is none or it fails to load. */
+export function Avatar({ player: { name, role, photoUrl }, size = 40 }: Props) {
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: role ? roleColors[role] : colors.lilac },
+      ]}
+    >
+      <Text
+        variant="label"
+        color={colors.plum}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.36, lineHeight: size }}
+      >
+        {initialsOf(name)}
+      </Text>
+      {photoUrl ? (
+        <Image
+          source={serverUrl() + photoUrl}
+          recyclingKey={photoUrl}
+          alt=""
+          contentPosition="top"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: 999, overflow: 'hidden' },
+});

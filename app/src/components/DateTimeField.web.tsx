@@ -1,0 +1,45 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { type CSSProperties, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { deviceTimeZone } from '../format/time';
+import type { DateTimeFieldProps } from './DateTimeField';
+import { Field, inputStyles } from './Field';
+
+export function DateTimeField({
+  value,
+  onChange,
+  timeZone = deviceTimeZone(),
+  ...field
+}: DateTimeFieldProps) {
+  // The browser reports a half-typed date as empty, and writing the old value back would undo the typing.
+  const [typed, setTyped] = useState<string>();
+  const zone = { in: tz(timeZone) };
+  const look = [
+    inputStyles.box,
+    inputStyles.text,
+    !!field.error && inputStyles.invalid,
+    field.disabled && inputStyles.disabled,
+  ];
+
+  const type = (text: string) => {
+    setTyped(text);
+    const instant = parseISO(text, zone).getTime();
+    if (instant > 0) onChange(instant);
+  };
+
+  return (
+    <Field {...field}>
+      <input
+        type="datetime-local"
+        aria-label={field.label}
+        disabled={field.disabled}
+        value={typed ?? format(value, "yyyy-MM-dd'T'HH:mm", zone)}
+        onChange={(event) => type(event.target.value)}
+        onBlur={() => setTyped(undefined)}
+        style={{ ...(StyleSheet.flatten(look) as CSSProperties), boxSizing: 'border-box' }}
+      />
+    </Field>
+  );
+}

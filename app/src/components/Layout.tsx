@@ -1,0 +1,21 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space } from '../theme/tokens';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space | 0;
+  grow?: boolean;
+}
+
+export function Column({ gap = 'sm', grow, style, ...rest }: Props) {
+  return <View style={[{ gap: gap && space[gap] }, grow && styles.grow, style]} {...rest} />;
+}
+
+export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }) {
+  return <Column style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});

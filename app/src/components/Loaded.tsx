@@ -1,0 +1,17 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Notice } from './Notice';
+import { Spinner } from './Spinner';
+
+interface Props<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & { refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, saved or fresh; until there is some, a spinner or the reason with a retry. */
+export function Loaded<Data>({ query: { data, error, isFetching, refetch }, children }: Props<Data>) {
+  // Saved data stands in while the server is out of reach, but not once it has said no.
+  if (data !== undefined && error?.kind !== 'refused') return children(data);
+  if (!error || isFetching) return <Spinner />;
+  return <Notice message={error.message} action={{ label: 'Retry', onPress: refetch }} />;
+}

@@ -1,0 +1,47 @@
+import type { Player } from '@fcl/core/protocol/cricket';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { roleLabel } from '../format/cricket';
+import { usePalette } from '../theme/surface';
+import { space } from '../theme/tokens';
+import { Avatar } from './Avatar';
+import { Column, Row } from './Layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props {
+  player: Pick<Player, 'name' | 'role' | 'photoUrl'>;
+  /** The franchise's short code. */
+  franchise?: string;
+  /** Follows the role and franchise. */
+  note?: string;
+  /** Figures or buttons, outside the row's own tap area. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function PlayerRow({ player, franchise, note, trailing, onPress }: Props) {
+  const { border } = usePalette();
+  const Identity = onPress ? Tappable : View;
+  return (
+    <Row style={[styles.row, { borderColor: border }]}>
+      <Identity onPress={onPress} style={styles.identity}>
+        <Avatar player={player} />
+        <Column gap={0} grow>
+          <Text variant="label" numberOfLines={1}>
+            {player.name}
+          </Text>
+          <Text variant="detail" numberOfLines={2}>
+            {[roleLabel(player.role), franchise, note].filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+      </Identity>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 6, borderBottomWidth: 1 },
+  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+});

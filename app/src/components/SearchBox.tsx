@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { Surface } from '../theme/surface';
+import { space, TOUCH_TARGET } from '../theme/tokens';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { TextBox } from './TextField';
+
+interface Props {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+  grow?: boolean;
+}
+
+export function SearchBox({ label, value, onChange, grow }: Props) {
+  return (
+    <Surface value="light">
+      <Row grow={grow}>
+        <TextBox
+          label={label}
+          placeholder={label}
+          value={value}
+          onChangeText={onChange}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          style={styles.input}
+        />
+        <View style={styles.glass}>
+          <Icon name="search-outline" size={18} tone="muted" />
+        </View>
+        {value !== '' && (
+          <View style={styles.clear}>
+            <IconButton bare icon="close-outline" label="Clear search" onPress={() => onChange('')} />
+          </View>
+        )}
+      </Row>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, paddingLeft: 38, paddingRight: TOUCH_TARGET },
+  glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../hooks/useIsWide';
+import { Surface } from '../theme/surface';
+import { colors, radius, space } from '../theme/tokens';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** These stay in view while the content scrolls. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A bottom sheet on a phone, a dialog on a wide screen. It is open while it is rendered. */
+export function Sheet({ title, onClose, children, header, footer }: Props) {
+  const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <Surface value="light">
+        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centered]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View style={[styles.sheet, isWide && styles.dialog, { paddingBottom: bottom + space.lg }]}>
+            <Row style={styles.titleRow}>
+              <Text variant="section" role="heading" aria-level={2} grow>
+                {title}
+              </Text>
+              <IconButton bare icon="close-outline" label="Close" onPress={onClose} />
+            </Row>
+            {header ? <Column style={styles.content}>{header}</Column> : null}
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <Column style={styles.content}>{footer}</Column> : null}
+          </View>
+        </KeyboardAvoidingView>
+      </Surface>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centered: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: '88%',
+    gap: space.sm,
+    borderTopLeftRadius: radius.pill,
+    borderTopRightRadius: radius.pill,
+    backgroundColor: colors.lavender,
+  },
+  dialog: { borderRadius: radius.pill },
+  titleRow: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
+  content: { gap: space.md, paddingHorizontal: space.lg },
+});

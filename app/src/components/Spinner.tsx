@@ -1,0 +1,8 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors } from '../theme/tokens';
+
+export function Spinner() {
+  return <ActivityIndicator aria-label="Loading" size="large" color={colors.gold} style={styles.spinner} />;
+}
+
+const styles = StyleSheet.create({ spinner: { padding: 40 } });

@@ -1,0 +1,41 @@
+import { StyleSheet, Switch } from 'react-native';
+import { colors, radius, space } from '../theme/tokens';
+import { Card } from './Card';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (isOn: boolean) => void;
+  disabled?: boolean;
+}
+
+// The second is react-native-web's own; without it the thumb turns teal.
+const THUMB = { thumbColor: colors.white, activeThumbColor: colors.gold };
+
+export function SwitchRow({ label, hint, value, onChange, disabled }: Props) {
+  return (
+    <Card style={styles.row}>
+      <Column gap={0} grow>
+        <Text variant="label">{label}</Text>
+        {hint ? <Text variant="detail">{hint}</Text> : null}
+      </Column>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ false: colors.inputBorder, true: colors.bar }}
+        style={styles.switch}
+        {...THUMB}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', padding: space.md, borderRadius: radius.control },
+  switch: { height: 30 },
+});

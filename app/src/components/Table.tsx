@@ -1,0 +1,138 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { usePalette } from '../theme/surface';
+import { colors, space } from '../theme/tokens';
+import { Card } from './Card';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export interface TableColumn {
+  label: string;
+  /** Said by screen readers in place of a short label. */
+  spoken?: string;
+  width?: number;
+}
+
+export interface TableCell {
+  text: string | number;
+  /** A smaller second line. */
+  note?: string;
+  onPress?: () => void;
+}
+
+export interface TableRow {
+  key: string;
+  name: TableCell;
+  cells: TableCell[];
+  /** The user's own row. */
+  highlighted?: boolean;
+}
+
+interface Props {
+  nameLabel: string;
+  columns: TableColumn[];
+  rows: TableRow[];
+}
+
+const COLUMN_WIDTH = 60;
+const NAME_WIDTH = 136;
+
+/** Names stay pinned while the figures scroll sideways. */
+export function Table({ nameLabel, columns, rows }: Props) {
+  const { border } = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const headLook = [styles.line, { height: 36 * fontScale }];
+  const lineLook = ({ highlighted }: TableRow) => [
+    styles.line,
+    styles.ruled,
+    { height: 52 * fontScale, borderColor: border },
+    highlighted && styles.mine,
+  ];
+  const widths = columns.map(({ width = COLUMN_WIDTH }) => width * fontScale);
+
+  return (
+    <Card style={styles.table}>
+      <View style={styles.names}>
+        <View style={[headLook, styles.nameLine]}>
+          <Text variant="caption">{nameLabel}</Text>
+        </View>
+        {rows.map((row) => (
+          <View key={row.key} style={[lineLook(row), styles.nameLine]}>
+            <Cell cell={row.name} />
+          </View>
+        ))}
+      </View>
+      <ScrollView horizontal tabIndex={0} style={styles.figures}>
+        <View>
+          <View aria-hidden style={[headLook, styles.figureLine]}>
+            {columns.map(({ label }, index) => (
+              <Text
+                key={index}
+                variant="caption"
+                numberOfLines={1}
+                style={[styles.right, { width: widths[index] }]}
+              >
+                {label}
+              </Text>
+            ))}
+          </View>
+          {rows.map((row) => (
+            <View key={row.key} style={[lineLook(row), styles.figureLine]}>
+              {columns.map(({ label, spoken = label }, index) => (
+                <Cell
+                  key={index}
+                  cell={row.cells[index] ?? { text: '' }}
+                  width={widths[index]}
+                  subject={`${row.name.text}, ${spoken}`}
+                />
+              ))}
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </Card>
+  );
+}
+
+function Cell({
+  cell: { text, note, onPress },
+  width,
+  subject,
+}: {
+  cell: TableCell;
+  width?: number;
+  subject?: string;
+}) {
+  const Box = onPress ? Tappable : View;
+  const isFigure = width !== undefined;
+  return (
+    <Box
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={subject && [`${subject}: ${text}`, note].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={isFigure ? { width } : styles.name}
+    >
+      <Text variant="label" figures={isFigure} numberOfLines={note ? 1 : 2} style={isFigure && styles.right}>
+        {text}
+      </Text>
+      {note ? (
+        <Text variant="caption" figures={isFigure} numberOfLines={1} style={isFigure && styles.right}>
+          {note}
+        </Text>
+      ) : null}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
+  names: { flexGrow: 1, flexBasis: NAME_WIDTH, minWidth: NAME_WIDTH },
+  figures: { flexGrow: 0, flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  ruled: { borderTopWidth: 1 },
+  mine: { borderBottomWidth: 1, borderColor: colors.gold },
+  nameLine: { paddingLeft: space.md },
+  figureLine: { paddingRight: space.md },
+  name: { flex: 1 },
+  right: { textAlign: 'right' },
+});

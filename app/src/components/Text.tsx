@@ -1,0 +1,42 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { type Tone, usePalette } from '../theme/surface';
+import { typeScale } from '../theme/tokens';
+
+type Variant = keyof typeof typeScale;
+
+interface Props extends TextProps {
+  variant?: Variant;
+  tone?: Tone;
+  /** For text on a fill of its own. */
+  color?: string;
+  /** Digits of equal width, for clocks, prices and tables. */
+  figures?: boolean;
+  center?: boolean;
+  /** Takes the free width of a row, and wraps or truncates within it. */
+  grow?: boolean;
+}
+
+const PLAIN: Partial<Record<Variant, Tone>> = { body: 'text', detail: 'muted', caption: 'muted' };
+
+export function Text({ variant = 'body', tone, color, figures, center, grow, style, ...rest }: Props) {
+  const palette = usePalette();
+  return (
+    <NativeText
+      style={[
+        typeScale[variant],
+        { color: color ?? palette[tone ?? PLAIN[variant] ?? 'heading'] },
+        figures && styles.figures,
+        center && styles.center,
+        grow && styles.grow,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { fontVariant: ['tabular-nums'] },
+  center: { textAlign: 'center' },
+  grow: { flex: 1 },
+});

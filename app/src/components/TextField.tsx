@@ -1,0 +1,32 @@
+import { TextInput, type TextInputProps } from 'react-native';
+import { colors } from '../theme/tokens';
+import { Field, type FieldProps, inputStyles } from './Field';
+
+type Props = FieldProps & TextInputProps;
+
+export function TextField({ hint, ...input }: Props) {
+  return (
+    <Field label={input.label} hint={hint} error={input.error}>
+      <TextBox {...input} />
+    </Field>
+  );
+}
+
+/** The input alone: its label is only spoken. */
+export function TextBox({ label, error, disabled, style, ...input }: Omit<Props, 'hint'>) {
+  return (
+    <TextInput
+      aria-label={label}
+      readOnly={disabled}
+      placeholderTextColor={colors.slate}
+      style={[
+        inputStyles.box,
+        inputStyles.text,
+        !!error && inputStyles.invalid,
+        disabled && inputStyles.disabled,
+        style,
+      ]}
+      {...input}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
+import { Icon, type IconName } from '../components/Icon';
+import { ActivityScreen } from '../screens/ActivityScreen';
+import { MatchupsScreen } from '../screens/MatchupsScreen';
+import { MyTeamScreen } from '../screens/MyTeamScreen';
+import { PlayersScreen } from '../screens/PlayersScreen';
+import { StandingsScreen } from '../screens/StandingsScreen';
+import { TradesScreen } from '../screens/TradesScreen';
+import { colors, fonts } from '../theme/tokens';
+import type { LeagueTab, LeagueTabProps } from './routes';
+
+const Tabs = createBottomTabNavigator<Record<LeagueTab, undefined>>();
+
+const TABS: { name: LeagueTab; title: string; icon: IconName; Content: ComponentType<LeagueTabProps> }[] = [
+  { name: 'Standings', title: 'Standings', icon: 'trophy-outline', Content: StandingsScreen },
+  { name: 'MyTeam', title: 'My Team', icon: 'shirt-outline', Content: MyTeamScreen },
+  { name: 'Matchups', title: 'Matchups', icon: 'stats-chart-outline', Content: MatchupsScreen },
+  { name: 'Players', title: 'Players', icon: 'people-outline', Content: PlayersScreen },
+  { name: 'Trades', title: 'Trades', icon: 'swap-horizontal-outline', Content: TradesScreen },
+  { name: 'Activity', title: 'Activity', icon: 'pulse-outline', Content: ActivityScreen },
+];
+
+export function LeagueTabs({ leagueId }: LeagueTabProps) {
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.brightGold,
+        tabBarInactiveTintColor: colors.silver,
+        tabBarLabelStyle: { fontFamily: fonts.medium },
+      }}
+    >
+      {TABS.map(({ name, title, icon, Content }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{ title, tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} /> }}
+        >
+          {() => <Content leagueId={leagueId} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import type { LeagueTabProps } from '../navigation/routes';
+
+export function TradesScreen(_props: LeagueTabProps) {
+  return null;
+}
