@@ -1,0 +1,19 @@
+import { join } from 'node:path';
+
+const SIZES = [
+  { width: 360, height: 640 },
+  { width: 1280, height: 800 },
+];
+
+/** With SCREENSHOT_DIR set, saves the screen there at phone and desktop size. */
+export async function capture(page, name) {
+  const dir = process.env.SCREENSHOT_DIR;
+  if (!dir) return;
+  const original = page.viewportSize();
+  for (const size of SIZES) {
+    await page.setViewportSize(size);
+    await page.waitForTimeout(250);
+    await page.screenshot({ path: join(dir, `${name}-${size.width}.png`) });
+  }
+  await page.setViewportSize(original);
+}
