@@ -1,4 +1,6 @@
+import type { ActivityTopic } from '@fcl/core/protocol/activity';
 import type { LeaguePhase } from '@fcl/core/protocol/leagueRules';
+import type { OrderSource } from '@fcl/core/protocol/leagues';
 import type { Generated } from 'kysely';
 
 export interface LeagueTables {
@@ -11,6 +13,11 @@ export interface LeagueTables {
     /** JSON: `LeagueRules`. */
     rules: string;
     phase: LeaguePhase;
+    orderSource: Generated<OrderSource>;
+    /** JSON: the `SchedulePlan` by which periods follow the fixtures. Null once they are set by hand. */
+    schedulePlan: string | null;
+    /** A digest of the fixtures that the periods were last checked against. */
+    fixturesKey: string | null;
     draftEndedAt: number | null;
     createdAt: number;
     /** Rises with every change to anything in the league. */
@@ -28,5 +35,22 @@ export interface LeagueTables {
     faabSpent: Generated<number>;
     joinedAt: number;
   };
+  /** Teams that left before the draft, kept so that Activity can name them. */
+  formerTeams: {
+    id: string;
+    leagueId: string;
+    userId: string | null;
+    name: string;
+    /** The invite code at the time of a removal, which no longer admits this user. */
+    barredCode: string | null;
+  };
   periods: { id: string; leagueId: string; startAt: number; endAt: number };
+  activity: {
+    leagueId: string;
+    id: string;
+    at: number;
+    topic: ActivityTopic;
+    /** JSON: the entry's kind and details. */
+    entry: string;
+  };
 }

@@ -11,9 +11,17 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('inviteCode', 'text', (column) => column.notNull().unique())
     .addColumn('rules', 'text', required)
     .addColumn('phase', 'text', required)
+    .addColumn('orderSource', 'text', (column) => column.notNull().defaultTo('pending'))
+    .addColumn('schedulePlan', 'text')
+    .addColumn('fixturesKey', 'text')
     .addColumn('draftEndedAt', 'bigint')
     .addColumn('createdAt', 'bigint', required)
     .addColumn('version', 'integer', counter)
+    .execute();
+  await schema
+    .createIndex('leaguesByFixtures')
+    .on('leagues')
+    .columns(['tournamentId', 'fixturesKey'])
     .execute();
   await schema
     .createTable('teams')
@@ -36,4 +44,22 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('endAt', 'bigint', required)
     .execute();
   await schema.createIndex('periodsByLeague').on('periods').columns(['leagueId', 'startAt']).execute();
+  await schema
+    .createTable('formerTeams')
+    .addColumn('id', 'text', required)
+    .addColumn('leagueId', 'text', partOf('leagues'))
+    .addColumn('userId', 'text', (column) => column.references('users.id').onDelete('cascade'))
+    .addColumn('name', 'text', required)
+    .addColumn('barredCode', 'text')
+    .addPrimaryKeyConstraint('formerTeamsKey', ['leagueId', 'id'])
+    .execute();
+  await schema
+    .createTable('activity')
+    .addColumn('leagueId', 'text', partOf('leagues'))
+    .addColumn('id', 'text', required)
+    .addColumn('at', 'bigint', required)
+    .addColumn('topic', 'text', required)
+    .addColumn('entry', 'text', required)
+    .addPrimaryKeyConstraint('activityKey', ['leagueId', 'id'])
+    .execute();
 }

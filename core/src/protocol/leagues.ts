@@ -1,0 +1,122 @@
+import { z } from 'zod';
+import { INVITE_CODE_LENGTH, tidyInviteCode } from '../league/inviteCode';
+import { tournamentSchema } from './cricket';
+import { endpoint } from './endpoint';
+import { done, id, instant, leagueParams, typedText } from './fields';
+import { leaguePhaseSchema, leagueRulesSchema } from './leagueRules';
+import { periodSchema, schedulePlanSchema } from './schedule';
+
+export const leagueNameSchema = typedText(3, 40);
+export const teamNameSchema = typedText(2, 30);
+
+export const teamSchema = z.object({
+  id,
+  name: z.string(),
+  isManaged: z.boolean().describe("False for a bot's or a deleted account's team"),
+  managerName: z.string().nullable(),
+  isCommissioner: z.boolean(),
+  draftSlot: z.int().describe('Counts from 1'),
+  loyalRealTeamId: id.nullable(),
+});
+export type LeagueTeam = z.infer<typeof teamSchema>;
+
+const orderSourceSchema = z
+  .enum(['pending', 'rolled', 'arranged'])
+  .describe('How the draft order was set; a pending one is rolled when the draft starts');
+export type OrderSource = z.infer<typeof orderSourceSchema>;
+
+const leagueBasics = z.object({
+  id,
+  name: z.string(),
+  phase: leaguePhaseSchema,
+  tournament: tournamentSchema,
+  rules: leagueRulesSchema,
+  draftId: id,
+  myTeamId: id,
+  isCommissioner: z.boolean(),
+});
+
+const leagueSummarySchema = leagueBasics.extend({ myTeamName: z.string(), teamsJoined: z.int() });
+export type LeagueSummary = z.infer<typeof leagueSummarySchema>;
+
+const leagueDetailSchema = leagueBasics.extend({
+  inviteCode: z.string().nullable().describe('Given to the commissioner only'),
+  teams: z.array(teamSchema).describe('In draft order'),
+  orderSource: orderSourceSchema,
+  periods: z.array(periodSchema),
+  schedulePlan: schedulePlanSchema.nullable(),
+  draftEndedAt: instant.nullable(),
+  firstCountedMatchAt: instant.nullable(),
+  now: instant.describe("The server's time, by which locks are judged"),
+});
+export type LeagueDetail = z.infer<typeof leagueDetailSchema>;
+
+export const listLeagues = endpoint({
+  method: 'GET',
+  path: '/leagues',
+  summary: 'My leagues, newest first',
+  access: 'user',
+  response: z.array(leagueSummarySchema),
+});
+
+export const newLeagueSchema = leagueRulesSchema
+  .pick({ teamCount: true, draftType: true, pickSeconds: true, draftAt: true, timeZone: true })
+  .extend({ tournamentId: id, name: leagueNameSchema, teamName: teamNameSchema });
+export type NewLeague = z.infer<typeof newLeagueSchema>;
+
+export const createLeague = endpoint({
+  method: 'POST',
+  path: '/leagues',
+  summary: "Create a league, with its commissioner's team and a weekly schedule",
+  access: 'user',
+  body: newLeagueSchema,
+  response: leagueParams,
+});
+
+export const joinLeague = endpoint({
+  method: 'POST',
+  path: '/leagues/join',
+  summary: 'Join by invite code; a member is simply given the league',
+  access: 'user',
+  body: z.object({
+    code: z
+      .string()
+      .overwrite(tidyInviteCode)
+      .length(INVITE_CODE_LENGTH, `An invite code has ${INVITE_CODE_LENGTH} characters.`),
+    teamName: teamNameSchema,
+  }),
+  response: leagueParams,
+});
+
+export const previewInvite = endpoint({
+  method: 'POST',
+  path: '/leagues/invite',
+  summary: 'The league behind an invite code, or why it cannot be joined',
+  access: 'user',
+  body: joinLeague.body.pick({ code: true }),
+  response: z.object({
+    name: z.string(),
+    tournament: tournamentSchema,
+    teamsJoined: z.int(),
+    rules: leagueRulesSchema.pick({ teamCount: true, draftType: true, draftAt: true }),
+    joinedLeagueId: id.nullable().describe('Set if the caller already has a team there'),
+  }),
+});
+
+export const getLeague = endpoint({
+  method: 'GET',
+  path: '/leagues/:leagueId',
+  summary: 'A league with its rules, teams and schedule',
+  access: 'manager',
+  params: leagueParams,
+  response: leagueDetailSchema,
+});
+
+export const deleteLeague = endpoint({
+  method: 'DELETE',
+  path: '/leagues/:leagueId',
+  summary: 'Delete a league and everything in it',
+  access: 'commissioner',
+  params: leagueParams,
+  response: done,
+});
