@@ -1,1 +1,15 @@
-export interface TradeTables {}
+import type { Trade } from '@fcl/core/protocol/trades';
+import type { Flag } from '../db/columns';
+
+export type TradePlayers = Pick<Trade, 'give' | 'get' | 'fromDrops' | 'toDrops'>;
+
+export interface TradeTables {
+  trades: Omit<Trade, keyof TradePlayers | 'ruling'> & {
+    leagueId: string;
+    /** JSON: `TradePlayers`. */
+    players: string;
+    /** JSON: a `Ruling`. */
+    ruling: string | null;
+  };
+  tradeVotes: { tradeId: string; teamId: string; veto: Flag };
+}

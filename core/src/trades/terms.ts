@@ -1,0 +1,71 @@
+import { dealFor, openSpots, teamOf } from '../market/market';
+import type { Deal, Market } from '../protocol/market';
+import type { Trade } from '../protocol/trades';
+import type { Refusal } from '../refusal';
+import { countOf } from '../text/phrases';
+
+export type Terms = Pick<Trade, 'fromTeamId' | 'toTeamId' | 'give' | 'get' | 'fromDrops' | 'toDrops'>;
+
+/** A trade as one of its two teams sees it. */
+export interface Side {
+  teamId: string;
+  otherTeamId: string;
+  sends: string[];
+  receives: string[];
+  drops: string[];
+}
+
+export function sidesOf(terms: Terms): [proposer: Side, receiver: Side] {
+  const { fromTeamId, toTeamId, give, get, fromDrops, toDrops } = terms;
+  return [
+    { teamId: fromTeamId, otherTeamId: toTeamId, sends: give, receives: get, drops: fromDrops },
+    { teamId: toTeamId, otherTeamId: fromTeamId, sends: get, receives: give, drops: toDrops },
+  ];
+}
+
+export const isParty = (trade: Pick<Terms, 'fromTeamId' | 'toTeamId'>, teamId: string) =>
+  teamId === trade.fromTeamId || teamId === trade.toTeamId;
+
+export function tradeDeal(trade: Terms & { id: string }): Deal {
+  const transfers = sidesOf(trade).flatMap(({ teamId, otherTeamId, sends, drops }) => [
+    ...sends.map((playerId) => ({ playerId, fromTeamId: teamId, toTeamId: otherTeamId })),
+    ...drops.map((playerId) => ({ playerId, fromTeamId: teamId, toTeamId: null })),
+  ]);
+  return { id: trade.id, kind: 'trade', transfers };
+}
+
+export const dropsNeeded = (market: Market, { teamId, sends, receives }: Side) =>
+  Math.max(0, receives.length - sends.length - openSpots(market, teamId));
+
+/** Whether a team can deliver the players that it sends and drops. */
+export function checkPlayers(market: Market, side: Side): Refusal | null {
+  const { name, playerIds } = teamOf(market, side.teamId);
+  const leaving = [...side.sends, ...side.drops];
+  if (new Set(leaving).size < leaving.length)
+    return { code: 'playerRepeated', message: 'A player can be named only once in a trade.' };
+  if (!leaving.every((playerId) => playerIds.includes(playerId)))
+    return { code: 'notOnRoster', message: `A player in this trade is not on the roster of ${name}.` };
+  if (leaving.some((playerId) => dealFor(market, playerId)))
+    return {
+      code: 'playerCommitted',
+      message: `A player from ${name} is already in an accepted trade or a winning waiver bid.`,
+    };
+  return null;
+}
+
+function checkRoom(market: Market, side: Side): Refusal | null {
+  const needed = dropsNeeded(market, side);
+  if (side.drops.length >= needed) return null;
+  const { name } = teamOf(market, side.teamId);
+  return { code: 'dropsNeeded', message: `${name} must drop ${countOf(needed, 'player')} to make room.` };
+}
+
+export const checkSide = (market: Market, side: Side) =>
+  checkPlayers(market, side) ?? checkRoom(market, side);
+
+/** Whether the trade could be carried out now, its own hold on its players aside. */
+export function checkTerms(market: Market, trade: Terms & { id: string }): Refusal | null {
+  const others = { ...market, deals: market.deals.filter(({ id }) => id !== trade.id) };
+  const [proposer, receiver] = sidesOf(trade);
+  return checkSide(others, proposer) ?? checkSide(others, receiver);
+}

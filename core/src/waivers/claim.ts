@@ -1,0 +1,73 @@
+import { checkMarketOpen, dealFor, isFreeAgent, openSpots, teamOf } from '../market/market';
+import type { Deal, Market } from '../protocol/market';
+import type { ClaimTerms } from '../protocol/waivers';
+import type { Refusal } from '../refusal';
+
+export const MOST_PENDING_CLAIMS = 30;
+
+export interface TeamClaim extends ClaimTerms {
+  id: string;
+  teamId: string;
+}
+
+const refuse = (field: keyof ClaimTerms, code: string, message: string): Refusal => ({
+  code,
+  message,
+  fields: { [field]: message },
+});
+
+export function claimDeal({ id, teamId, addPlayerId, dropPlayerId }: TeamClaim): Deal {
+  const drops = dropPlayerId ? [{ playerId: dropPlayerId, fromTeamId: teamId, toTeamId: null }] : [];
+  return {
+    id,
+    kind: 'waiver',
+    transfers: [...drops, { playerId: addPlayerId, fromTeamId: null, toTeamId: teamId }],
+  };
+}
+
+/** Placing a claim again with the same add and drop changes its bid. */
+export const isSameSwap = (a: ClaimTerms, b: ClaimTerms) =>
+  a.addPlayerId === b.addPlayerId && a.dropPlayerId === b.dropPlayerId;
+
+/** Whether a team may place this claim beside its pending ones. Together they may exceed its budget. */
+export function checkClaim(
+  market: Market,
+  teamId: string,
+  claim: ClaimTerms,
+  pending: readonly ClaimTerms[],
+): Refusal | null {
+  const closed = checkMarketOpen(market);
+  if (closed) return closed;
+  if (!isFreeAgent(market, claim.addPlayerId))
+    return refuse('addPlayerId', 'notFreeAgent', 'That player is not a free agent.');
+  if (pending.filter((other) => !isSameSwap(other, claim)).length >= MOST_PENDING_CLAIMS)
+    return {
+      code: 'tooManyClaims',
+      message: `You can have ${MOST_PENDING_CLAIMS} pending bids at most. Cancel one first.`,
+    };
+  return checkMeans(market, teamId, claim);
+}
+
+/** Whether the team has the room and the budget. Asked when a claim is placed, and again at its turn in the run. */
+export function checkMeans(market: Market, teamId: string, claim: ClaimTerms): Refusal | null {
+  const { faabLeft } = teamOf(market, teamId);
+  const isAffordable = Number.isInteger(claim.bid) && claim.bid >= 0 && claim.bid <= faabLeft;
+  return (
+    checkDrop(market, teamId, claim.dropPlayerId) ??
+    (isAffordable
+      ? null
+      : refuse('bid', 'overBudget', `A bid must be from 0 to ${faabLeft}, the budget left.`))
+  );
+}
+
+function checkDrop(market: Market, teamId: string, playerId: string | null): Refusal | null {
+  if (!playerId)
+    return openSpots(market, teamId) > 0
+      ? null
+      : refuse('dropPlayerId', 'rosterFull', 'A full roster needs a player to drop.');
+  const deal = dealFor(market, playerId);
+  if (!teamOf(market, teamId).playerIds.includes(playerId) || deal?.kind === 'waiver')
+    return refuse('dropPlayerId', 'dropGone', 'The player to drop has already left your roster.');
+  if (deal) return refuse('dropPlayerId', 'dropInTrade', 'The player to drop is in an accepted trade.');
+  return null;
+}
