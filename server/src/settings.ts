@@ -1,6 +1,18 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
+const commaSeparated = (item: z.ZodType<string, string>) =>
+  z
+    .string()
+    .transform((text) => text.split(',').map((part) => part.trim()))
+    .pipe(z.array(item))
+    .default([]);
+
+const proxyAddress = z.union(
+  [z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'Expected "loopback", an address or a range such as 10.0.0.0/8',
+);
+
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -11,6 +23,9 @@ const environmentSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'Expected postgres://…')
     .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.email().optional(),
+  TRUST_PROXY: commaSeparated(proxyAddress),
+  SIGN_IN_REDIRECTS: commaSeparated(z.url()),
 });
 
 export type Settings = ReturnType<typeof readSettings>;
@@ -26,5 +41,8 @@ export function readSettings(environment: Record<string, string | undefined> = p
     dataDir: resolve(data.FCL_DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    trustedProxies: data.TRUST_PROXY,
+    signInRedirects: data.SIGN_IN_REDIRECTS,
   };
 }

@@ -1,3 +1,5 @@
+import type { Flag } from '../db/columns';
+
 export interface AccountTables {
   users: {
     id: string;
@@ -11,7 +13,46 @@ export interface AccountTables {
     /** The token's SHA-256. */
     id: string;
     userId: string;
-    createdAt: number;
+    /** Home on this device notes the console sign-ins made after this time. */
+    signInsSeenAt: number;
+    expiresAt: number;
+  };
+  /** One-time codes that are waiting to be typed. */
+  signInCodes: {
+    /** The SHA-256 of the ticket that the sign-in page holds. */
+    id: string;
+    email: string;
+    /** Hashed together with the ticket, so that the database alone cannot try every code. */
+    codeHash: string;
+    byConsole: Flag;
+    tries: number;
+    expiresAt: number;
+  };
+  /** OAuth authorization codes that are waiting to be exchanged for a session. */
+  grants: {
+    /** The authorization code's SHA-256. */
+    id: string;
+    userId: string;
+    codeChallenge: string;
+    redirectUri: string;
+    expiresAt: number;
+  };
+  consoleSignIns: { id: string; userId: string; at: number; expiresAt: number };
+  attempts: {
+    /** The SHA-256 of a user's id or of an email. */
+    subject: string;
+    kind: string;
+    count: number;
+    expiresAt: number;
+  };
+  /** Changes sent with an Idempotency-Key. */
+  requests: {
+    userId: string;
+    key: string;
+    fingerprint: string;
+    answer: string | null;
+    /** Until then, a request with no answer is taken to be still running. */
+    busyUntil: number;
     expiresAt: number;
   };
 }

@@ -1,4 +1,5 @@
 import type { Refusal } from '@fcl/core/refusal';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
@@ -12,6 +13,16 @@ export class Refused extends Error {
   }
 }
 
+export class TooMany extends Refused {
+  constructor(
+    what: string,
+    readonly waitMs: number,
+  ) {
+    const wait = formatDistanceStrict(0, waitMs, { roundingMethod: 'ceil' });
+    super(429, { code: 'tooMany', message: `Too many ${what}. Try again in ${wait}.` });
+  }
+}
+
 export const notFound = (what: string) =>
   new Refused(404, { code: 'notFound', message: `That ${what} was not found.` });
 
@@ -21,6 +32,7 @@ export function enforce(refusal: Refusal | null | undefined): void {
 }
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  if (error instanceof TooMany) reply.header('retry-after', Math.ceil(error.waitMs / 1000));
   if (error instanceof Refused) return reply.code(error.statusCode).send(error.refusal);
   const { statusCode = 500, message } = error;
   if (hasZodFastifySchemaValidationErrors(error))

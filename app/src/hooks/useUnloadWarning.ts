@@ -1,0 +1,2 @@
+/** A phone app has no tab to close or reload. */
+export function useUnloadWarning(_isAtRisk: boolean): void {}

@@ -1,0 +1,21 @@
+import {
+  createSession,
+  deleteMe,
+  deleteOtherSessions,
+  deleteSession,
+  getMe,
+  putMe,
+  putSignInsSeen,
+} from '@fcl/core/protocol/accounts';
+import type { RequestOf } from '@fcl/core/protocol/endpoint';
+import { call } from '../api/client';
+import { serverQuery } from '../api/queries';
+
+export const meQuery = () => serverQuery(getMe, {});
+
+export const exchangeCode = (body: RequestOf<typeof createSession>['body']) => call(createSession, { body });
+export const saveDisplayName = (body: RequestOf<typeof putMe>['body']) => call(putMe, { body });
+export const markSignInsSeen = (until: number) => call(putSignInsSeen, { body: { until } });
+export const revokeSession = () => call(deleteSession, {});
+export const revokeOtherSessions = () => call(deleteOtherSessions, {});
+export const deleteAccount = () => call(deleteMe, {});

@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { SEASON_MS, type Session } from './sessions';
+
+const MOST_NOTED = 20;
+
+/** Kept apart from the session, so that signing out again does not hide the sign-in from the account's owner. */
+export async function noteConsoleSignIn({ db, clock }: Context, userId: string): Promise<void> {
+  const at = clock.now();
+  await db
+    .insertInto('consoleSignIns')
+    .values({ id: randomUUID(), userId, at, expiresAt: at + SEASON_MS })
+    .execute();
+}
+
+export async function unseenConsoleSignIns(db: Db, { sessionId }: Session): Promise<number[]> {
+  const signIns = await db
+    .selectFrom('sessions')
+    .innerJoin('consoleSignIns', 'consoleSignIns.userId', 'sessions.userId')
+    .select('at')
+    .where('sessions.id', '=', sessionId)
+    .whereRef('at', '>', 'signInsSeenAt')
+    .orderBy('at', 'desc')
+    .limit(MOST_NOTED)
+    .execute();
+  return signIns.map(({ at }) => at);
+}
+
+/** For this session alone: an intruder cannot dismiss the note on the owner's device. */
+export async function markSignInsSeen(db: Db, sessionId: string, until: number): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ signInsSeenAt: until })
+    .where('id', '=', sessionId)
+    .where('signInsSeenAt', '<', until)
+    .execute();
+}

@@ -1,0 +1,41 @@
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE } from '@fcl/core/time';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { TooMany } from './errors';
+
+/** Counted in each process's memory, so that no address is ever stored. */
+export const RATE_LIMITS = {
+  user: { max: 3000, timeWindow: MINUTE, what: 'requests' },
+  address: { max: 1200, timeWindow: MINUTE, what: 'requests from your network' },
+  signIn: { max: 150, timeWindow: 10 * MINUTE, what: 'sign-in attempts from your network' },
+};
+type Kind = keyof typeof RATE_LIMITS;
+
+const CALLERS_REMEMBERED = 50_000;
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** Counts a request, and refuses it past the limit. */
+    limitRate: Record<Kind, (request: FastifyRequest) => Promise<void>>;
+  }
+}
+
+export async function addRateLimits(app: FastifyInstance): Promise<void> {
+  await app.register(rateLimit, { global: false });
+
+  function limiter(kind: Kind, keyGenerator?: (request: FastifyRequest) => string) {
+    const { what, ...limit } = RATE_LIMITS[kind];
+    const options = { ...limit, cache: CALLERS_REMEMBERED, ...(keyGenerator && { keyGenerator }) };
+    const count = app.createRateLimit(options);
+    return async (request: FastifyRequest) => {
+      const counted = await count(request);
+      if (!counted.isAllowed && counted.isExceeded) throw new TooMany(what, counted.ttl);
+    };
+  }
+
+  app.decorate('limitRate', {
+    user: limiter('user', (request) => String(request.session?.userId)),
+    address: limiter('address'),
+    signIn: limiter('signIn'),
+  });
+}
