@@ -1,14 +1,7 @@
+import type { CategoryResult } from '../protocol/scoring';
 import { CATEGORIES, type CategoryId } from './categories';
 import { categoryValue, meetsMinimum } from './categoryValue';
 import type { Totals } from './figures';
-
-export interface CategoryResult {
-  value: number | null;
-  meetsMinimum: boolean;
-  /** 1 is best. Level teams share the average of their places. */
-  rank: number;
-  points: number;
-}
 
 export interface TeamResult {
   /** In the order of the categories asked for. */

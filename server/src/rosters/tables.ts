@@ -1,13 +1,7 @@
+import type { LineupSpot, RosterSpot } from '@fcl/core/rosters/spots';
+
 export interface RosterTables {
-  /** One stay of a player on a team; `toAt` is null while it lasts. */
-  rosterSpots: {
-    id: string;
-    leagueId: string;
-    teamId: string;
-    playerId: string;
-    acquiredVia: 'draft' | 'waiver' | 'trade';
-    fromAt: number;
-    toAt: number | null;
-    leftVia: 'drop' | 'trade' | null;
-  };
+  rosterSpots: RosterSpot & { id: string; leagueId: string };
+  /** Each lies within a roster spot, so these alone say who scores for whom. */
+  lineupSpots: LineupSpot & { id: string; teamId: string };
 }

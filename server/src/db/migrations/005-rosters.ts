@@ -21,4 +21,14 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .columns(['leagueId', 'playerId'])
     .where(sql.ref('toAt'), 'is', null)
     .execute();
+  await schema.createIndex('rosterSpotsByTeam').on('rosterSpots').column('teamId').execute();
+  await schema
+    .createTable('lineupSpots')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('teamId', 'text', partOf('teams'))
+    .addColumn('playerId', 'text', (column) => column.notNull().references('players.id'))
+    .addColumn('fromAt', 'bigint', required)
+    .addColumn('toAt', 'bigint')
+    .execute();
+  await schema.createIndex('lineupSpotsByTeam').on('lineupSpots').column('teamId').execute();
 }

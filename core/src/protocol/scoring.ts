@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { CATEGORY_IDS } from '../scoring/categories';
+import { figuresSchema, matchSchema, playerSchema, totalsSchema } from './cricket';
+import { endpoint } from './endpoint';
+import { id, instant, leagueParams } from './fields';
+
+const periodStatusSchema = z.enum(['upcoming', 'provisional', 'settled']);
+export type PeriodStatus = z.infer<typeof periodStatusSchema>;
+
+const placedTeam = z.object({
+  teamId: id,
+  place: z.int().describe('1 is best; level teams share the better place'),
+  points: z.number(),
+});
+
+const standingsSchema = z.object({
+  periods: z.array(z.object({ id, startAt: instant, endAt: instant, status: periodStatusSchema })),
+  rows: z.array(
+    placedTeam.extend({ periodPoints: z.array(z.number()).describe('In the order of `periods`') }),
+  ),
+});
+export type Standings = z.infer<typeof standingsSchema>;
+
+const categoryResultSchema = z.object({
+  value: z.number().nullable().describe('Null for a rate over no balls'),
+  meetsMinimum: z.boolean(),
+  rank: z.number().describe('1 is best; level teams share the average of their places'),
+  points: z.number(),
+});
+export type CategoryResult = z.infer<typeof categoryResultSchema>;
+
+const periodTableSchema = z.object({
+  periodId: id,
+  categories: z.array(z.enum(CATEGORY_IDS)),
+  rows: z
+    .array(
+      placedTeam.extend({ results: z.array(categoryResultSchema).describe('In the order of `categories`') }),
+    )
+    .describe('Empty until a match counts'),
+  matches: z.array(matchSchema),
+});
+export type PeriodTable = z.infer<typeof periodTableSchema>;
+
+const scorecardSchema = z.object({
+  match: matchSchema,
+  lines: z.array(
+    z.object({
+      innings: z.int(),
+      player: playerSchema,
+      figures: figuresSchema,
+      teamId: id.nullable().describe('The team that this line scores for'),
+    }),
+  ),
+});
+export type LeagueScorecard = z.infer<typeof scorecardSchema>;
+
+/** Sent to a league's watchers when figures or fixtures change, so that tables move without a request. */
+export const scoreMessageSchema = z.object({
+  type: z.literal('score'),
+  leagueId: id,
+  standings: standingsSchema,
+  table: periodTableSchema.nullable().describe('That of the current period'),
+});
+export type ScoreMessage = z.infer<typeof scoreMessageSchema>;
+
+export const getStandings = endpoint({
+  method: 'GET',
+  path: '/leagues/:leagueId/standings',
+  summary: 'The league table, best first, with the points of each period',
+  access: 'manager',
+  params: leagueParams,
+  response: standingsSchema,
+});
+
+export const getMatchups = endpoint({
+  method: 'GET',
+  path: '/leagues/:leagueId/matchups',
+  summary: 'The category table and matches of a period, by default the current one',
+  access: 'manager',
+  params: leagueParams,
+  query: z.object({ periodId: id.optional() }),
+  response: z.object({ table: periodTableSchema.nullable().describe('Null in a league with no periods') }),
+});
+
+export const getContributions = endpoint({
+  method: 'GET',
+  path: '/leagues/:leagueId/periods/:periodId/teams/:teamId',
+  summary: 'The player lines behind a team’s figures in a period',
+  access: 'manager',
+  params: leagueParams.extend({ periodId: id, teamId: id }),
+  response: z.array(z.object({ player: playerSchema, matchId: id, totals: totalsSchema })),
+});
+
+export const getScorecard = endpoint({
+  method: 'GET',
+  path: '/leagues/:leagueId/matches/:matchId',
+  summary: 'A match’s scorecard, with the team that each line scores for',
+  access: 'manager',
+  params: leagueParams.extend({ matchId: id }),
+  response: scorecardSchema,
+});

@@ -1,0 +1,8 @@
+import type { PlayingRecord } from '../protocol/cricket';
+import { sumTotals } from './figures';
+import type { ScoredMatch } from './season';
+
+export function playerRecord(playerId: string, matches: readonly ScoredMatch[]): PlayingRecord {
+  const played = matches.flatMap((match) => match.totals.get(playerId) ?? []);
+  return { ...sumTotals(played), matches: played.length };
+}

@@ -1,0 +1,47 @@
+import type { Match } from '../protocol/cricket';
+import type { LineupSpot } from '../rosters/spots';
+import type { CategoryId } from './categories';
+import { type Figures, inningsTotals, sumTotals, type Totals } from './figures';
+
+export interface ScoringPeriod {
+  id: string;
+  startAt: number;
+  endAt: number;
+}
+
+export interface SeasonTeam {
+  id: string;
+  lineupSpots: readonly LineupSpot[];
+}
+
+/** All that a league brings to scoring. */
+export interface Season {
+  /** In draft order. */
+  teams: readonly SeasonTeam[];
+  /** In order of start. */
+  periods: readonly ScoringPeriod[];
+  categories: readonly CategoryId[];
+  draftEndedAt: number | null;
+}
+
+/** What one player did in one innings of a match. */
+export interface PlayerLine extends Figures {
+  playerId: string;
+  innings: number;
+}
+
+export interface ScoredMatch extends Match {
+  /** By player. Empty unless the match has figures that count. */
+  totals: ReadonlyMap<string, Totals>;
+}
+
+export const hasFigures = ({ status }: Pick<Match, 'status'>) => status === 'live' || status === 'done';
+
+export function scoreMatch(match: Match, lines: readonly PlayerLine[]): ScoredMatch {
+  const totals = new Map<string, Totals>();
+  for (const line of hasFigures(match) ? lines : []) {
+    const earlier = totals.get(line.playerId);
+    totals.set(line.playerId, sumTotals([inningsTotals(line), ...(earlier ? [earlier] : [])]));
+  }
+  return { ...match, totals };
+}

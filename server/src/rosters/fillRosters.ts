@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { defaultLineup } from '@fcl/core/rosters/lineup';
+import type { Db } from '../db/database';
+import type { League } from '../leagues/league';
+
+export interface DraftedPlayer {
+  teamId: string;
+  playerId: string;
+  /** In the draft's pool; lower is better. */
+  rank: number;
+}
+
+/** Turns a finished draft into rosters and default lineups, and opens the league's season. */
+export async function fillRosters(
+  tx: Db,
+  league: Pick<League, 'id' | 'rules'>,
+  picks: readonly DraftedPlayer[],
+  now: number,
+): Promise<void> {
+  const spotOf = (teamId: string, playerId: string) => ({ id: randomUUID(), teamId, playerId, fromAt: now });
+  const lineupSpots = [...new Set(picks.map(({ teamId }) => teamId))].flatMap((teamId) => {
+    const squad = picks.filter((pick) => pick.teamId === teamId);
+    return defaultLineup(squad, league.rules.starters).map((playerId) => spotOf(teamId, playerId));
+  });
+  await tx
+    .insertInto('rosterSpots')
+    .values(
+      picks.map(({ teamId, playerId }) => ({
+        ...spotOf(teamId, playerId),
+        leagueId: league.id,
+        acquiredVia: 'draft' as const,
+      })),
+    )
+    .execute();
+  await tx.insertInto('lineupSpots').values(lineupSpots).execute();
+  await tx
+    .updateTable('leagues')
+    .set({ phase: 'season', draftEndedAt: now })
+    .where('id', '=', league.id)
+    .execute();
+}
+
+/** Undoes `fillRosters` when a finished draft is reopened. */
+export async function clearRosters(tx: Db, leagueId: string, _now: number): Promise<void> {
+  const teamIds = tx.selectFrom('teams').select('id').where('leagueId', '=', leagueId);
+  await tx.deleteFrom('lineupSpots').where('teamId', 'in', teamIds).execute();
+  await tx.deleteFrom('rosterSpots').where('leagueId', '=', leagueId).execute();
+  await tx
+    .updateTable('leagues')
+    .set({ phase: 'drafting', draftEndedAt: null })
+    .where('id', '=', leagueId)
+    .execute();
+}

@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import type { Db } from '../db/database';
+
+export async function loadStarterIds(db: Db, teamId: string): Promise<string[]> {
+  const spots = await db
+    .selectFrom('lineupSpots')
+    .select('playerId')
+    .where('teamId', '=', teamId)
+    .where('toAt', 'is', null)
+    .execute();
+  return spots.map(({ playerId }) => playerId);
+}
+
+/** Every stay in any of a league's lineups. */
+export const selectLineupSpots = (db: Db, leagueId: string) =>
+  db
+    .selectFrom('lineupSpots')
+    .innerJoin('teams', 'teams.id', 'lineupSpots.teamId')
+    .select(['teamId', 'playerId', 'fromAt', 'toAt'])
+    .where('teams.leagueId', '=', leagueId);
+
+/** Makes these a team's starters from now on. Earlier lineups are kept. */
+export async function writeLineup(
+  tx: Db,
+  teamId: string,
+  starterIds: readonly string[],
+  now: number,
+): Promise<void> {
+  const current = await loadStarterIds(tx, teamId);
+  const benched = current.filter((playerId) => !starterIds.includes(playerId));
+  const promoted = [...new Set(starterIds)].filter((playerId) => !current.includes(playerId));
+  if (benched.length > 0) {
+    await tx
+      .updateTable('lineupSpots')
+      .set({ toAt: now })
+      .where('teamId', '=', teamId)
+      .where('playerId', 'in', benched)
+      .where('toAt', 'is', null)
+      .execute();
+  }
+  if (promoted.length > 0) {
+    await tx
+      .insertInto('lineupSpots')
+      .values(promoted.map((playerId) => ({ id: randomUUID(), teamId, playerId, fromAt: now })))
+      .execute();
+  }
+}

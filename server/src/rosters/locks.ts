@@ -1,0 +1,17 @@
+import { lockedRealTeamIds } from '@fcl/core/rosters/locks';
+import type { Db } from '../db/database';
+import { loadResults } from '../scoring/results';
+
+/** The players whose match is under way. */
+export async function lockedPlayerIds(db: Db, tournamentId: string, now: number): Promise<Set<string>> {
+  const { matches, format } = await loadResults(db, tournamentId);
+  const realTeamIds = lockedRealTeamIds(matches, format, now);
+  if (realTeamIds.length === 0) return new Set();
+  const players = await db
+    .selectFrom('players')
+    .select('id')
+    .where('tournamentId', '=', tournamentId)
+    .where('realTeamId', 'in', realTeamIds)
+    .execute();
+  return new Set(players.map(({ id }) => id));
+}

@@ -1,0 +1,44 @@
+import type { LineupSpot } from '@fcl/core/rosters/spots';
+import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
+import type { Season } from '@fcl/core/scoring/season';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../db/database';
+import { type League, loadTeams } from '../leagues/league';
+import { selectLineupSpots } from '../rosters/lineups';
+
+const MOST_LINEUP_SPOTS_HELD = 2_000_000;
+
+const heldByLeague = new LRUCache<string, { version: number; season: Season }>({
+  max: 20_000,
+  maxSize: MOST_LINEUP_SPOTS_HELD,
+  sizeCalculation: ({ season }) => season.teams.reduce((size, team) => size + team.lineupSpots.length, 1),
+});
+
+/** A league's schedule and lineup history, reread only when the league's version has moved. */
+export async function loadSeason(db: Db, league: League): Promise<Season> {
+  // Within a transaction the version runs ahead of the changes, which may yet be rolled back.
+  if (db.isTransaction) return readSeason(db, league);
+  const held = heldByLeague.get(league.id);
+  if (held?.version === league.version) return held.season;
+  const season = await readSeason(db, league);
+  heldByLeague.set(league.id, { version: league.version, season });
+  return season;
+}
+
+async function readSeason(db: Db, { id: leagueId, rules, draftEndedAt }: League): Promise<Season> {
+  const teams = await loadTeams(db, leagueId);
+  const spotsByTeam = new Map(teams.map(({ id }): [string, LineupSpot[]] => [id, []]));
+  for (const { teamId, playerId, fromAt, toAt } of await selectLineupSpots(db, leagueId).execute())
+    spotsByTeam.get(teamId)?.push({ playerId, fromAt, toAt });
+  return {
+    teams: [...spotsByTeam].map(([id, lineupSpots]) => ({ id, lineupSpots })),
+    periods: await db
+      .selectFrom('periods')
+      .select(['id', 'startAt', 'endAt'])
+      .where('leagueId', '=', leagueId)
+      .orderBy('startAt')
+      .execute(),
+    categories: CATEGORY_IDS.filter((category) => rules.enabledCategories.includes(category)),
+    draftEndedAt,
+  };
+}
