@@ -1,0 +1,15 @@
+import { getLeaguePlayers, getPlayerDetail, getSquad, putLineup } from '@fcl/core/protocol/rosters';
+import { call } from '../api/client';
+import { serverQuery } from '../api/queries';
+
+export const leaguePlayersQuery = (leagueId: string) =>
+  serverQuery(getLeaguePlayers, { params: { leagueId } });
+
+export const playerDetailQuery = (leagueId: string, playerId: string) =>
+  serverQuery(getPlayerDetail, { params: { leagueId, playerId } });
+
+export const squadQuery = (leagueId: string, teamId: string) =>
+  serverQuery(getSquad, { params: { leagueId, teamId } });
+
+export const saveLineup = (leagueId: string, teamId: string, starterIds: string[]) =>
+  call(putLineup, { params: { leagueId, teamId }, body: { starterIds } });
