@@ -1,0 +1,12 @@
+import type { PoolPlayer } from '../protocol/cricket';
+import type { DraftState } from '../protocol/draftState';
+import type { DraftPool } from './room';
+
+/** Players whom nobody has drafted, best rank first. The player under the hammer is still among them. */
+export function availablePlayers({ picks }: Pick<DraftState, 'picks'>, pool: DraftPool): PoolPlayer[] {
+  const drafted = new Set(picks.map(({ playerId }) => playerId));
+  return pool.players.filter(({ id }) => !drafted.has(id));
+}
+
+export const isDrafted = ({ picks }: DraftState, playerId: string) =>
+  picks.some((pick) => pick.playerId === playerId);

@@ -1,0 +1,29 @@
+import type { EventOf } from '../protocol/draftEvents';
+import { draftSetupSchema, type DraftSetup, type DraftState } from '../protocol/draftState';
+import { startClock } from './clock';
+import { withSetup } from './lobby';
+import type { Decision, DraftPool } from './room';
+
+export function begin(state: DraftState, setup: DraftSetup, at: number, pool: DraftPool): Decision {
+  if (state.status !== 'pending') return { code: 'draftStarted', message: 'The draft has already started.' };
+  const spots = setup.seats.length * setup.rules.rosterSize;
+  if (spots > pool.players.length) {
+    return {
+      code: 'poolTooSmall',
+      message: `The rosters need ${spots} players, but the pool has ${pool.players.length}.`,
+    };
+  }
+  // Parsing leaves out whatever else the caller's objects hold, such as names: the log keeps only ids.
+  return [{ type: 'start', at, setup: draftSetupSchema.parse(setup) }];
+}
+
+export const afterStart = (state: DraftState, { at, setup }: EventOf<'start'>): DraftState =>
+  startClock(
+    {
+      ...withSetup(state, setup),
+      status: 'live',
+      turn: state.turn + 1,
+      turnTeamId: setup.seats[0]?.id ?? null,
+    },
+    at,
+  );

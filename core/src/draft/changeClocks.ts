@@ -1,0 +1,32 @@
+import type { DraftClocks, DraftState } from '../protocol/draftState';
+import { MINUTE, SECOND } from '../time';
+import { fullClockMs } from './clock';
+import { changePause } from './pause';
+import { statusRefusal } from './refusals';
+import type { Decision } from './room';
+
+const LONGEST_CLOCK_MINUTES = 15;
+
+export const setClocks = (state: DraftState, clocks: DraftClocks, at: number): Decision =>
+  statusRefusal(state, 'paused') ?? [{ type: 'clocksChanged', at, clocks }];
+
+/** A frozen clock whose length was changed starts again at the new length; any other keeps what it had. */
+export function afterClocksChanged(state: DraftState, clocks: DraftClocks): DraftState {
+  const next = { ...state, rules: { ...state.rules, ...clocks } };
+  return fullClockMs(next) === fullClockMs(state)
+    ? next
+    : changePause(next, { remainingMs: fullClockMs(next) });
+}
+
+const remainingWith = ({ pause }: DraftState, seconds: number) =>
+  (pause?.remainingMs ?? 0) + seconds * SECOND;
+
+export function addTime(state: DraftState, seconds: number, at: number): Decision {
+  if (remainingWith(state, seconds) > LONGEST_CLOCK_MINUTES * MINUTE) {
+    return { code: 'clockTooLong', message: `A clock holds at most ${LONGEST_CLOCK_MINUTES} minutes.` };
+  }
+  return statusRefusal(state, 'paused') ?? [{ type: 'timeAdded', at, seconds }];
+}
+
+export const afterTimeAdded = (state: DraftState, seconds: number): DraftState =>
+  changePause(state, { remainingMs: remainingWith(state, seconds) });

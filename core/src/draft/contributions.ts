@@ -1,0 +1,32 @@
+import type { PlayingRecord } from '../protocol/cricket';
+import { CATEGORIES, type Category, type CategoryId } from '../scoring/categories';
+import { sumTotals, type Totals } from '../scoring/figures';
+import { spreadOf } from './statistics';
+
+/** Blank matches added to every record, so that one great game does not outrank a good season. */
+const SHRINKAGE_MATCHES = 6;
+
+/** A rate counts as the runs gained or saved against the pool's rate, which weights it by balls. */
+function totalContribution({ count, rate, lowerIsBetter }: Category, past: Totals, pool: Totals): number {
+  if (!rate) return count(past);
+  const surplus = count(past) - (rate.balls(past) * count(pool)) / (rate.balls(pool) || 1);
+  return lowerIsBetter ? -surplus : surplus;
+}
+
+/**
+ * What each record adds to each category in a match, in standard deviations of the pool, so that
+ * categories can be added and compared. A row a record, a column a category; more is always better.
+ */
+export function contributions(
+  records: readonly (PlayingRecord | null)[],
+  categories: readonly CategoryId[],
+): number[][] {
+  const known = records.filter((past) => past !== null);
+  const pool = sumTotals(known);
+  const columns = categories.map((category) => {
+    const perMatch = (past: PlayingRecord) =>
+      totalContribution(CATEGORIES[category], past, pool) / (past.matches + SHRINKAGE_MATCHES);
+    return { perMatch, spread: spreadOf(known.map(perMatch)) || 1 };
+  });
+  return records.map((past) => columns.map(({ perMatch, spread }) => (past ? perMatch(past) / spread : 0)));
+}

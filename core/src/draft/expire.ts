@@ -1,0 +1,59 @@
+import type { CommandOf } from '../protocol/draftCommands';
+import type { MadeBy } from '../protocol/draftEvents';
+import type { DraftState, Lot } from '../protocol/draftState';
+import type { Refusal } from '../refusal';
+import { answerRtm } from './answerRtm';
+import { availablePlayers } from './availablePlayers';
+import { LAG_MS } from './constants';
+import { hammer } from './hammer';
+import { firstQueuedPlayerId, limitOn } from './instructions';
+import { MANAGER_PRESENT, NO_SUCH_TEAM, statusRefusal } from './refusals';
+import type { Decision, RoomFacts } from './room';
+import { takeTurn } from './takeTurn';
+import { findTeam, teamOnClock } from './teams';
+
+/** Whether the holder being asked has told the server to match at this price. */
+export function isWithinMatchLimit({ playerId, rtm }: Lot, { instructions }: RoomFacts): boolean {
+  if (!rtm || rtm.stage === 'raise') return false;
+  return rtm.price <= (limitOn(instructions.get(rtm.holderId)?.matchLimits, playerId)?.amount ?? 0);
+}
+
+/** Picks the player or, in an auction, nominates him at 1. */
+export const turnCommand = ({ rules, turn }: DraftState, playerId: string): CommandOf<'pick' | 'nominate'> =>
+  rules.draftType === 'snake'
+    ? { type: 'pick', turn, playerId }
+    : { type: 'nominate', turn, playerId, amount: 1 };
+
+/** What follows when nobody acts. */
+function takeDefault(state: DraftState, madeBy: MadeBy, at: number, room: RoomFacts): Decision {
+  const { lot, turn } = state;
+  if (lot && !lot.rtm) return [hammer(state, lot, at)];
+  const team = findTeam(state, teamOnClock(state));
+  if (!team) return NO_SUCH_TEAM;
+  if (lot)
+    return answerRtm(state, team, { type: isWithinMatchLimit(lot, room) ? 'match' : 'decline', turn }, at);
+  const playerId =
+    firstQueuedPlayerId(state, team.id, room) ?? availablePlayers(state, room.pool)[0]?.id ?? '';
+  return takeTurn(state, { team, command: turnCommand(state, playerId), madeBy }, at, room.pool);
+}
+
+export function expire(state: DraftState, now: number, room: RoomFacts): Decision {
+  if (state.clock && now < state.clock.deadlineAt + LAG_MS) {
+    return { code: 'clockRunning', message: 'The clock is still running.' };
+  }
+  return takeDefault(state, 'clock', now, room);
+}
+
+export function actForRefusal(state: DraftState, presentTeamIds: ReadonlySet<string>): Refusal | null {
+  const notLive = statusRefusal(state, 'live');
+  if (notLive) return notLive;
+  const team = findTeam(state, teamOnClock(state));
+  if (!team || team.isBot || state.autoTeamIds.includes(team.id)) {
+    return { code: 'nobodyAwaited', message: 'The room is not waiting for any one manager.' };
+  }
+  return presentTeamIds.has(team.id) ? MANAGER_PRESENT : null;
+}
+
+/** For a disconnected manager, the commissioner can only bring forward what the clock would do. */
+export const actFor = (state: DraftState, now: number, room: RoomFacts): Decision =>
+  actForRefusal(state, room.presentTeamIds) ?? takeDefault(state, 'commissioner', now, room);

@@ -1,0 +1,46 @@
+import type { DraftEvent } from '../protocol/draftEvents';
+import type { DraftState, DraftTeam, Lot } from '../protocol/draftState';
+import { maximumBid } from './teams';
+
+/** Whether a team could still outbid the leader and has not passed. */
+export const isContending = (team: DraftTeam, { highBid, passedIds }: Lot) =>
+  team.id !== highBid.teamId && maximumBid(team) > highBid.amount && !passedIds.includes(team.id);
+
+export interface RtmHolder {
+  teamId: string;
+  /** The highest price that this team could match. */
+  upTo: number;
+}
+
+/** Who could match the high bid, in the order that they would be asked: worst slot first. */
+export const rtmHolders = (
+  teams: readonly DraftTeam[],
+  { realTeamId, highBid }: Pick<Lot, 'realTeamId' | 'highBid'>,
+): RtmHolder[] =>
+  teams
+    .filter((team) => team.loyalRealTeamId === realTeamId && team.rtmLeft > 0 && team.id !== highBid.teamId)
+    .map((team) => ({ teamId: team.id, upTo: maximumBid(team) }))
+    .filter(({ upTo }) => upTo >= highBid.amount)
+    .reverse();
+
+export const sellToWinner = ({ playerId, highBid }: Lot, price: number, at: number): DraftEvent => ({
+  type: 'pick',
+  at,
+  teamId: highBid.teamId,
+  playerId,
+  price,
+  viaRtm: false,
+});
+
+/** Asks the next holder of a Right to Match card or, when none is left to ask, sells the lot. */
+export function hammer({ teams }: DraftState, lot: Lot, at: number): DraftEvent {
+  const holders = rtmHolders(teams, lot);
+  const next = holders[holders.findIndex(({ teamId }) => teamId === lot.rtm?.holderId) + 1];
+  const price = lot.highBid.amount;
+  return next
+    ? { type: 'rtmOpen', at, stage: 'match', holderId: next.teamId, price }
+    : sellToWinner(lot, price, at);
+}
+
+export const hammerIfUncontested = (state: DraftState, lot: Lot, at: number): DraftEvent[] =>
+  state.teams.some((team) => isContending(team, lot)) ? [] : [hammer(state, lot, at)];

@@ -1,0 +1,23 @@
+import type { DraftState, DraftTeam, Lot } from '../protocol/draftState';
+import { outOfBiddingRefusal } from './bid';
+import { hammerIfUncontested } from './hammer';
+import { BIDDING_CLOSED } from './refusals';
+import type { Decision } from './room';
+
+/** A pass stands until that team bids again, and does not give up its Right to Match. */
+export function pass(state: DraftState, team: DraftTeam, at: number): Decision {
+  const { lot } = state;
+  if (!lot) return BIDDING_CLOSED;
+  const refusal = outOfBiddingRefusal(lot, team);
+  if (refusal) return refusal;
+  if (lot.passedIds.includes(team.id)) return [];
+  return [
+    { type: 'pass', at, teamId: team.id, playerId: lot.playerId },
+    ...hammerIfUncontested(state, lotAfterPass(lot, team.id), at),
+  ];
+}
+
+export const lotAfterPass = (lot: Lot, teamId: string): Lot => ({
+  ...lot,
+  passedIds: [...lot.passedIds, teamId],
+});

@@ -1,0 +1,11 @@
+import type { DraftState } from '../protocol/draftState';
+import { NEW_DRAFT, withSetup } from './lobby';
+import { statusRefusal } from './refusals';
+import type { Decision } from './room';
+
+export const reset = (state: DraftState, at: number): Decision =>
+  statusRefusal(state, 'paused', 'done') ?? [{ type: 'reset', at }];
+
+/** Back to the lobby. Turn numbers run on, so that no command from before the reset can land after it. */
+export const afterReset = ({ turn, rules, teams }: DraftState): DraftState =>
+  withSetup({ ...NEW_DRAFT, turn: turn + 1 }, { rules, seats: teams });

@@ -1,0 +1,78 @@
+import type { EventOf } from '../protocol/draftEvents';
+import type { DraftPick, DraftState } from '../protocol/draftState';
+import type { Refusal } from '../refusal';
+import { pauseOnFullClock } from './clock';
+import { statusRefusal } from './refusals';
+import type { Decision } from './room';
+import { sumOf } from './statistics';
+
+/** What one team gives up and gets back. */
+export interface Refund {
+  teamId: string;
+  playerIds: string[];
+  money: number;
+  rtmCards: number;
+}
+
+function refundOf(teamId: string, undone: readonly DraftPick[]): Refund {
+  const own = undone.filter((pick) => pick.teamId === teamId);
+  return {
+    teamId,
+    playerIds: own.map(({ playerId }) => playerId),
+    money: sumOf(own.map(({ price }) => price ?? 0)),
+    rtmCards: own.filter(({ viaRtm }) => viaRtm).length,
+  };
+}
+
+/** What undoing a pick, and every pick after it, would do. */
+export function previewRevert({ teams, picks, lot }: DraftState, pickNo: number) {
+  const undone = picks.slice(pickNo - 1);
+  return {
+    pickCount: undone.length,
+    refunds: teams.map(({ id }) => refundOf(id, undone)).filter(({ playerIds }) => playerIds.length > 0),
+    cancelledLotPlayerId: lot?.playerId ?? null,
+    turnTeamId: undone[0]?.turnTeamId ?? null,
+  };
+}
+
+/** A finished draft can be reverted or reset only until the season has built on it. */
+export function undoCutoffRefusal(
+  { status }: Pick<DraftState, 'status'>,
+  season: { hasCountedMatchStarted: boolean; hasRosterChanged: boolean },
+): Refusal | null {
+  if (status !== 'done' || !(season.hasCountedMatchStarted || season.hasRosterChanged)) return null;
+  const reason = season.hasCountedMatchStarted
+    ? 'a match that counts has started'
+    : 'a roster has changed since';
+  return { code: 'draftIsFinal', message: `The draft is final: ${reason}.` };
+}
+
+export function revert(state: DraftState, pickNo: number, at: number): Decision {
+  const undone = state.picks.slice(pickNo - 1);
+  return (
+    statusRefusal(state, 'paused', 'done') ??
+    (undone.length > 0
+      ? [{ type: 'revert', at, pickNo, undone }]
+      : { code: 'noSuchPick', message: 'That pick has not been made.' })
+  );
+}
+
+export const afterRevert = (state: DraftState, { pickNo, undone }: EventOf<'revert'>): DraftState =>
+  pauseOnFullClock({
+    ...state,
+    picks: state.picks.slice(0, pickNo - 1),
+    teams: state.teams.map((team) => {
+      const { playerIds, money, rtmCards } = refundOf(team.id, undone);
+      return {
+        ...team,
+        budget: team.budget + money,
+        openSpots: team.openSpots + playerIds.length,
+        rtmLeft: team.rtmLeft + rtmCards,
+      };
+    }),
+    turnTeamId: undone[0]?.turnTeamId ?? state.turnTeamId,
+    lot: null,
+    finishedAt: null,
+    // The time that the undone picks took goes with them, which keeps the room's pace true.
+    playedMs: Math.round((state.playedMs * (pickNo - 1)) / state.picks.length),
+  });

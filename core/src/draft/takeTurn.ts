@@ -1,0 +1,94 @@
+import type { CommandOf } from '../protocol/draftCommands';
+import type { EventOf, MadeBy } from '../protocol/draftEvents';
+import type { DraftState, DraftTeam, Lot } from '../protocol/draftState';
+import { isDrafted } from './availablePlayers';
+import { overMaximumRefusal } from './bid';
+import { startClock } from './clock';
+import { hammerIfUncontested } from './hammer';
+import { outOfTurnRefusal } from './refusals';
+import type { Decision, DraftPool } from './room';
+import { snakePosition } from './snakeOrder';
+import { changeTeam } from './teams';
+
+interface Turn {
+  team: DraftTeam;
+  command: CommandOf<'pick' | 'nominate'>;
+  madeBy: MadeBy;
+}
+
+/** A team's turn: a pick in a snake draft, or a nomination, which is the first bid, in an auction. */
+export function takeTurn(
+  state: DraftState,
+  { team, command, madeBy }: Turn,
+  at: number,
+  pool: DraftPool,
+): Decision {
+  const isAuction = state.rules.draftType === 'auction';
+  if (isAuction !== (command.type === 'nominate')) {
+    const message = isAuction ? 'In an auction, nominate a player.' : 'In a snake draft, pick a player.';
+    return { code: 'wrongDraftType', message };
+  }
+  const outOfTurn = outOfTurnRefusal(state, team.id);
+  if (outOfTurn) return outOfTurn;
+  const player = pool.byId.get(command.playerId);
+  if (!player) return { code: 'notInPool', message: 'That player is not in this draft.' };
+  if (isDrafted(state, player.id))
+    return { code: 'playerTaken', message: `${player.name} is already taken.` };
+
+  const choice = { at, teamId: team.id, playerId: player.id, madeBy };
+  if (command.type === 'pick') return [{ type: 'pick', ...choice, price: null, viaRtm: false }];
+  const { amount } = command;
+  const nomination = { type: 'nominate', ...choice, realTeamId: player.realTeamId, amount } as const;
+  return (
+    overMaximumRefusal(team, amount) ?? [nomination, ...hammerIfUncontested(state, openLot(nomination), at)]
+  );
+}
+
+const openLot = ({ playerId, realTeamId, teamId, amount }: EventOf<'nominate'>): Lot => ({
+  playerId,
+  realTeamId,
+  highBid: { teamId, amount },
+  earlierBids: [],
+  bidderIds: [teamId],
+  passedIds: [],
+  rtm: null,
+});
+
+function missedTurnsAfter({ missedTurns }: DraftTeam, madeBy: MadeBy | undefined): number {
+  if (!madeBy) return missedTurns;
+  return madeBy === 'team' ? 0 : missedTurns + 1;
+}
+
+export function afterNomination(state: DraftState, event: EventOf<'nominate'>): DraftState {
+  const teams = changeTeam(state.teams, event.teamId, (team) => ({
+    missedTurns: missedTurnsAfter(team, event.madeBy),
+  }));
+  return startClock({ ...state, teams, lot: openLot(event) }, event.at);
+}
+
+/** Snake order reverses every round; nomination goes round in slot order, skipping full teams. */
+function nextTurnTeam({ rules, teams, picks, turnTeamId }: DraftState): DraftTeam | undefined {
+  const from =
+    rules.draftType === 'snake'
+      ? snakePosition(picks.length + 1, teams.length).slot - 1
+      : teams.findIndex(({ id }) => id === turnTeamId) + 1;
+  return [...teams.slice(from), ...teams.slice(0, from)].find(({ openSpots }) => openSpots > 0);
+}
+
+export function afterPick(state: DraftState, event: EventOf<'pick'>): DraftState {
+  const { at, teamId, playerId, price, viaRtm, madeBy } = event;
+  const picked = {
+    ...state,
+    turn: state.turn + 1,
+    lot: null,
+    picks: [...state.picks, { teamId, playerId, price, viaRtm, turnTeamId: state.turnTeamId ?? teamId }],
+    teams: changeTeam(state.teams, teamId, (team) => ({
+      budget: team.budget - (price ?? 0),
+      openSpots: team.openSpots - 1,
+      rtmLeft: team.rtmLeft - Number(viaRtm),
+      missedTurns: missedTurnsAfter(team, madeBy),
+    })),
+  };
+  const next = startClock({ ...picked, turnTeamId: nextTurnTeam(picked)?.id ?? null }, at);
+  return next.turnTeamId ? next : { ...next, status: 'done', clock: null, finishedAt: at };
+}

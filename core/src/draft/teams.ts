@@ -1,0 +1,21 @@
+import type { DraftState, DraftTeam } from '../protocol/draftState';
+
+export const findTeam = (state: DraftState, teamId: string | null) =>
+  state.teams.find((team) => team.id === teamId);
+
+/** One unit is held back for every open spot, the one being bid on included. A full team cannot bid. */
+export const maximumBid = (team: Pick<DraftTeam, 'budget' | 'openSpots'> | undefined) =>
+  team?.openSpots ? team.budget - team.openSpots : 0;
+
+/** The one team that the room is waiting for, or null while bidding is open to all. */
+export function teamOnClock({ lot, turnTeamId }: DraftState): string | null {
+  if (!lot) return turnTeamId;
+  if (!lot.rtm) return null;
+  return lot.rtm.stage === 'raise' ? lot.highBid.teamId : lot.rtm.holderId;
+}
+
+export const changeTeam = (
+  teams: DraftTeam[],
+  teamId: string,
+  change: (team: DraftTeam) => Partial<DraftTeam>,
+) => teams.map((team) => (team.id === teamId ? { ...team, ...change(team) } : team));

@@ -1,0 +1,36 @@
+import type { DraftState } from '../protocol/draftState';
+import type { Refusal } from '../refusal';
+import { pauseOnFullClock } from './clock';
+import { statusRefusal } from './refusals';
+import type { Decision } from './room';
+
+const NO_BID: Refusal = { code: 'noBid', message: 'There is no bid to void.' };
+
+export function voidBidRefusal(state: DraftState, commissionerTeamId: string | null): Refusal | null {
+  const notPaused = statusRefusal(state, 'paused');
+  if (notPaused) return notPaused;
+  const { lot } = state;
+  if (!lot) return NO_BID;
+  const isRivalsBid = lot.highBid.teamId !== commissionerTeamId;
+  return isRivalsBid && lot.bidderIds.some((teamId) => teamId === commissionerTeamId)
+    ? { code: 'interestedParty', message: 'You bid on this player, so you cannot void a rival’s bid.' }
+    : null;
+}
+
+export function voidBid(state: DraftState, commissionerTeamId: string | null, at: number): Decision {
+  const { lot } = state;
+  if (!lot) return NO_BID;
+  return (
+    voidBidRefusal(state, commissionerTeamId) ?? [
+      { type: 'bidVoided', at, ...lot.highBid, playerId: lot.playerId },
+    ]
+  );
+}
+
+/** Bidding reopens at the bid before. With no bid to go back to, the lot is cancelled and nominated afresh. */
+export function afterBidVoided(state: DraftState): DraftState {
+  const [highBid, ...earlierBids] = state.lot?.earlierBids ?? [];
+  // Those who passed did so at a price that no longer stands.
+  const lot = state.lot && highBid ? { ...state.lot, highBid, earlierBids, passedIds: [], rtm: null } : null;
+  return pauseOnFullClock({ ...state, lot });
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { draftClocksSchema, type DraftSetup } from './draftState';
+import { id, wholeNumber } from './fields';
+
+const turn = z.int().min(0).describe("The state's `turn` that the sender was looking at");
+const amount = z.int('Bid a whole number.').min(1, 'Bid at least 1.');
+
+const command = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
+  z.object({ type: z.literal(type), ...shape });
+
+/** What a person may send to a room. */
+export const draftCommandSchema = z.discriminatedUnion('type', [
+  command('pick', { turn, playerId: id }),
+  command('nominate', { turn, playerId: id, amount }),
+  command('bid', { turn, amount }),
+  command('pass', { turn }),
+  command('match', { turn }),
+  command('raise', { turn, amount }),
+  command('decline', { turn }),
+  command('setAuto', { teamId: id, on: z.boolean() }),
+
+  command('pause', {}),
+  command('hold', {}),
+  command('resume', {}),
+  command('revert', {
+    turn,
+    pickNo: z.int().min(1).optional().describe('Undo this pick and all later ones; the last pick if absent'),
+  }),
+  command('voidBid', { turn }),
+  command('setClocks', { clocks: draftClocksSchema }),
+  command('addTime', { seconds: wholeNumber(1, 300) }),
+  command('actFor', { turn }),
+  command('reset', { turn }),
+]);
+export type DraftCommand = z.infer<typeof draftCommandSchema>;
+
+/** What only the server sends. No schema admits these, so no client can. */
+export type ServerCommand =
+  | { type: 'begin'; setup: DraftSetup }
+  | { type: 'expire'; turn: number }
+  | { type: 'bidCeilings'; turn: number }
+  | { type: 'outage' }
+  | { type: 'scheduleResume' }
+  | { type: 'seatBot'; teamId: string };
+
+export type AnyCommand = DraftCommand | ServerCommand;
+export type CommandOf<Type extends AnyCommand['type']> = Extract<AnyCommand, { type: Type }>;

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { AUCTION_BUDGET } from '../draft/constants';
+import { id, wholeNumber } from './fields';
+
+const MOST_PLAYERS = 300;
+const tooMany = `List at most ${MOST_PLAYERS} players.`;
+
+const limitSchema = z.object({ playerId: id, amount: wholeNumber(1, AUCTION_BUDGET) });
+export type Limit = z.infer<typeof limitSchema>;
+
+/** A manager's private orders. Only that manager is ever sent them. */
+export const instructionsSchema = z.object({
+  queue: z.array(id).max(MOST_PLAYERS, tooMany).describe('Players to pick or nominate, in order'),
+  ceilings: z.array(limitSchema).max(MOST_PLAYERS, tooMany).describe('Bid up to this for a player'),
+  matchLimits: z.array(limitSchema).max(MOST_PLAYERS, tooMany).describe('Use Right to Match up to this'),
+});
+export type Instructions = z.infer<typeof instructionsSchema>;
+
+/** As the server keeps them: each ceiling has the time that it was set, which settles ties. */
+export interface StoredInstructions extends Instructions {
+  ceilings: (Limit & { setAt: number })[];
+}
+
+export const NO_INSTRUCTIONS: StoredInstructions = { queue: [], ceilings: [], matchLimits: [] };
