@@ -42,6 +42,13 @@ export const matchSchema = z.object({
 });
 export type Match = z.infer<typeof matchSchema>;
 
+export const matchSummarySchema = z.object({
+  innings: z.array(z.object({ realTeamId: id.nullable(), runs: z.int(), wickets: z.int(), balls: z.int() })),
+  result: z.string().nullable(),
+});
+/** The team totals and result, as far as the match's input gave them. */
+export type MatchSummary = z.infer<typeof matchSummarySchema>;
+
 export const playerSchema = z.object({
   id,
   name: z.string(),

@@ -1,0 +1,30 @@
+import type { Match } from '../protocol/cricket';
+import { DAY, HOUR } from '../time';
+
+const PLAYOFF_COUNT = 3;
+const START_OF_PLAY = 14 * HOUR;
+
+type Pairing = Pick<Match, 'homeId' | 'awayId'>;
+
+/** A match a day from a week ahead: everyone meets once, then two semi-finals and a final. */
+export function practiceFixtures(teamIds: readonly string[], now: number): Omit<Match, 'id' | 'status'>[] {
+  const firstAt = (Math.floor(now / DAY) + 7) * DAY + START_OF_PLAY;
+  const playoffs = Array.from({ length: PLAYOFF_COUNT }, () => ({ homeId: null, awayId: null }));
+  return [...roundRobin(teamIds), ...playoffs].map((pairing, day) => ({
+    ...pairing,
+    startAt: firstAt + day * DAY,
+    isPlayoff: pairing.homeId === null,
+  }));
+}
+
+/** The circle method, for an even number of teams: one stays put and the rest rotate past it. */
+function roundRobin(teamIds: readonly string[]): Pairing[] {
+  const rotating = teamIds.slice(1);
+  return rotating.flatMap((_, round) => {
+    const circle = [...teamIds.slice(0, 1), ...rotating.slice(round), ...rotating.slice(0, round)];
+    if (round % 2 === 1) circle.reverse();
+    return circle
+      .slice(0, circle.length / 2)
+      .map((homeId, seat) => ({ homeId, awayId: circle.at(-1 - seat) ?? null }));
+  });
+}

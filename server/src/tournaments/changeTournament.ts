@@ -1,0 +1,51 @@
+import { tournamentDates, tournamentStatus } from '@fcl/core/tournament/lifecycle';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import type { TournamentRow } from './tables';
+
+type Version = 'poolVersion' | 'matchesVersion';
+
+/** Updating the tournament's row first makes its transactions take turns, on either database. */
+export function lockTournament(tx: Db, tournamentId: string, ...raised: Version[]): Promise<TournamentRow> {
+  const step = (version: Version) => Number(raised.includes(version));
+  return tx
+    .updateTable('tournaments')
+    .set((eb) => ({
+      poolVersion: eb('poolVersion', '+', step('poolVersion')),
+      matchesVersion: eb('matchesVersion', '+', step('matchesVersion')),
+    }))
+    .where('id', '=', tournamentId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Brings a tournament's dates and status into line with its matches. */
+export async function refreshStatus(tx: Db, tournamentId: string, now: number): Promise<void> {
+  const { format, isEndedByOperator } = await lockTournament(tx, tournamentId);
+  const matches = await tx
+    .selectFrom('matches')
+    .select(['startAt', 'status', 'resultAt'])
+    .where('tournamentId', '=', tournamentId)
+    .execute();
+  const dates = tournamentDates(matches, format);
+  await tx
+    .updateTable('tournaments')
+    .set({ ...dates, status: isEndedByOperator ? 'ended' : tournamentStatus(dates, now) })
+    .where('id', '=', tournamentId)
+    .execute();
+}
+
+/** Runs `change` alone on the tournament, then tells every server. Inside it, query only through `tx`. */
+export async function changeTournament<Result>(
+  { db, bus, clock }: Context,
+  tournamentId: string,
+  change: (tx: Db, tournament: TournamentRow) => Promise<Result>,
+): Promise<Result> {
+  const result = await db.transaction().execute(async (tx) => {
+    const changed = await change(tx, await lockTournament(tx, tournamentId, 'poolVersion', 'matchesVersion'));
+    await refreshStatus(tx, tournamentId, clock.now());
+    return changed;
+  });
+  bus.publish('tournamentChanged', { tournamentId });
+  return result;
+}

@@ -1,0 +1,55 @@
+import type { Match, MatchSummary } from '@fcl/core/protocol/cricket';
+import type { CountedRealTeam } from '@fcl/core/protocol/tournaments';
+import type { Db } from '../db/database';
+import { notFound } from '../http/errors';
+import type { MatchRow, TournamentRow } from './tables';
+
+export type StoredMatch = Omit<MatchRow, 'isPlayoff' | 'summary'> & Match & { summary: MatchSummary | null };
+
+export async function loadTournament(db: Db, tournamentId: string): Promise<TournamentRow> {
+  const row = await db
+    .selectFrom('tournaments')
+    .selectAll()
+    .where('id', '=', tournamentId)
+    .executeTakeFirst();
+  if (!row) throw notFound('tournament');
+  return row;
+}
+
+/** Real tournaments and replays before practice, then by start. */
+export async function loadTournaments(db: Db): Promise<TournamentRow[]> {
+  const rows = await db.selectFrom('tournaments').selectAll().orderBy('slug').execute();
+  const isPractice = (row: TournamentRow) => Number(row.kind === 'practice');
+  const start = (row: TournamentRow) => row.startAt ?? Number.MAX_SAFE_INTEGER;
+  return rows.sort((a, b) => isPractice(a) - isPractice(b) || start(a) - start(b));
+}
+
+export function loadRealTeams(db: Db, tournamentId: string): Promise<CountedRealTeam[]> {
+  return db
+    .selectFrom('realTeams')
+    .leftJoin('players', (join) =>
+      join.on('players.tournamentId', '=', tournamentId).onRef('players.realTeamId', '=', 'realTeams.id'),
+    )
+    .select(['realTeams.id', 'realTeams.name', 'shortCode'])
+    .select((eb) => eb.fn.count<number>('players.id').as('playerCount'))
+    .where('realTeams.tournamentId', '=', tournamentId)
+    .groupBy('realTeams.id')
+    .orderBy('realTeams.name')
+    .execute();
+}
+
+/** In order of play. */
+export async function loadMatches(db: Db, tournamentId: string): Promise<StoredMatch[]> {
+  const rows = await db
+    .selectFrom('matches')
+    .selectAll()
+    .where('tournamentId', '=', tournamentId)
+    .orderBy('startAt')
+    .orderBy('number')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    isPlayoff: row.isPlayoff === 1,
+    summary: row.summary ? (JSON.parse(row.summary) as MatchSummary) : null,
+  }));
+}
