@@ -9,11 +9,13 @@ interface Timer {
 /** A clock that tests push forward. Given a start it otherwise stands still; without one it also runs. */
 export class TestClock implements Clock {
   private skippedMs = 0;
+  private stalledMs = 0;
   private readonly timers = new Set<Timer>();
 
   constructor(private readonly frozenAt?: number) {}
 
   now = () => (this.frozenAt ?? Date.now()) + this.skippedMs;
+  realNow = () => this.stalledMs;
 
   after(delayMs: number, action: () => void) {
     const timer = { dueAt: this.now() + delayMs, action };
@@ -28,6 +30,12 @@ export class TestClock implements Clock {
       if (timer.dueAt <= this.now()) this.fire(timer);
       else this.arm(timer);
     }
+  }
+
+  /** Lets time pass as if the server's process had been frozen. */
+  stall(ms: number): void {
+    this.stalledMs += ms;
+    this.advance(ms);
   }
 
   private arm(timer: Timer) {
