@@ -10,7 +10,7 @@ export function openReview({ rules }: Market, offer: Trade, toDrops: string[], n
   return { ...offer, toDrops, state: 'inReview', reviewEndsAt: now + rules.tradeReviewHours * HOUR };
 }
 
-const isWithinWindow = ({ reviewEndsAt }: Trade, now: number) => now < (reviewEndsAt ?? 0);
+export const isWithinWindow = ({ reviewEndsAt }: Trade, now: number) => now < (reviewEndsAt ?? 0);
 
 export function checkVote(trade: Trade, teamId: string, now: number): Refusal | null {
   if (isParty(trade, teamId)) return { code: 'ownTrade', message: 'You cannot vote on your own trade.' };

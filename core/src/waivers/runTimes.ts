@@ -24,7 +24,7 @@ const leagueDate = (instant: number | Date, timeZone: string) =>
 
 /** The start of the next league date that has had no run. Where clocks skip midnight, that is 01:00. */
 export function nextMidnight(timeZone: string, { lastDate }: RunsPassed, now: number): number {
-  let day = addDays(now, 1, { in: tz(timeZone) });
+  let day = addDays(startOfDay(now, { in: tz(timeZone) }), 1);
   while (leagueDate(day, timeZone) <= lastDate) day = addDays(day, 1);
   return startOfDay(day).getTime();
 }

@@ -1,0 +1,46 @@
+import type { Market } from '../protocol/market';
+import type { Trade } from '../protocol/trades';
+
+/** Six teams in season, A to F in draft order. Team A owns a1, a2 and a3, which fills its roster. */
+export function testMarket(rules: Partial<Market['rules']> = {}): Market {
+  return {
+    phase: 'season',
+    rules: {
+      rosterSize: 3,
+      faabBudget: 100,
+      waiverMode: 'midnight',
+      tradeReviewHours: 24,
+      vetoThreshold: 0.5,
+      tradeDeadlineAt: null,
+      ...rules,
+    },
+    teams: [...'ABCDEF'].map((id, index) => ({
+      id,
+      name: `Team ${id}`,
+      draftSlot: index + 1,
+      isManaged: true,
+      faabLeft: rules.faabBudget ?? 100,
+      playerIds: [1, 2, 3].map((number) => `${id.toLowerCase()}${number}`),
+    })),
+    deals: [],
+  };
+}
+
+/** A offers a1 for B's b1. */
+export function testOffer(changes: Partial<Trade> = {}): Trade {
+  return {
+    id: 'offer',
+    fromTeamId: 'A',
+    toTeamId: 'B',
+    give: ['a1'],
+    get: ['b1'],
+    fromDrops: [],
+    toDrops: [],
+    state: 'proposed',
+    reviewEndsAt: null,
+    ruling: null,
+    cancelReason: null,
+    updatedAt: 0,
+    ...changes,
+  };
+}

@@ -1,0 +1,81 @@
+import { expect, test } from 'vitest';
+import { testMarket, testOffer } from '../market/testMarket';
+import { HOUR } from '../time';
+import { advanceTrade, afterOverride, checkOverride, checkVote, isVotedDown, openReview } from './review';
+import { tradeDeal } from './terms';
+
+const market = testMarket();
+const trade = openReview(market, testOffer(), [], 0);
+const vetoed = { ...trade, state: 'vetoed' };
+const END = 24 * HOUR;
+const ruling = (verdict, isOwnTrade = false) => ({ verdict, reason: 'Because', isOwnTrade });
+const stateAt = (now, subject, locked = []) => advanceTrade(market, subject, new Set(locked), now).state;
+
+test('acceptance check 9: among 6 teams at 0.5, the second of 4 possible vetoes stops a trade', () => {
+  expect([0, 1, 2].map((vetoes) => isVotedDown(market, trade, vetoes))).toEqual([false, false, true]);
+});
+
+test('a threshold of 0 still needs one veto, and one of 1 needs them all', () => {
+  const stops = (vetoThreshold, vetoes) => isVotedDown(testMarket({ vetoThreshold }), trade, vetoes);
+  expect([stops(0, 0), stops(0, 1), stops(1, 3), stops(1, 4)]).toEqual([false, true, false, true]);
+});
+
+test.each([1, 24, 72])('silence is consent once a review of %d hours has run', (tradeReviewHours) => {
+  const reviewed = openReview(testMarket({ tradeReviewHours }), testOffer(), [], 0);
+  expect(stateAt(tradeReviewHours * HOUR - 1, reviewed)).toBe('inReview');
+  expect(stateAt(tradeReviewHours * HOUR, reviewed)).toBe('done');
+});
+
+test('other teams vote, and only while the trade is in review', () => {
+  expect(checkVote(trade, 'C', END - 1)).toBeNull();
+  expect(checkVote(trade, 'A', 0).code).toBe('ownTrade');
+  expect(checkVote(trade, 'B', 0).code).toBe('ownTrade');
+  expect(checkVote(trade, 'C', END).code).toBe('votingClosed');
+  expect(checkVote(vetoed, 'C', 0).code).toBe('votingClosed');
+});
+
+test('a trade in review outlives the deadline', () => {
+  expect(advanceTrade(testMarket({ tradeDeadlineAt: HOUR }), trade, new Set(), END).state).toBe('done');
+});
+
+test('a trade waits whole while any of its players, even a drop, is locked', () => {
+  const uneven = { ...trade, give: ['a1', 'a2'], toDrops: ['b3'] };
+  expect(stateAt(END, uneven, ['b3'])).toBe('accepted');
+  expect(stateAt(END, { ...uneven, state: 'accepted' }, ['b2'])).toBe('done');
+});
+
+test('a trade is rechecked at completion', () => {
+  const changed = testMarket();
+  changed.teams[0].playerIds = ['a2', 'a3'];
+  expect(advanceTrade(changed, trade, new Set(), END)).toMatchObject({
+    state: 'cancelled',
+    cancelReason: 'A player in this trade is not on the roster of Team A.',
+  });
+});
+
+test("an override of others' trade acts at once", () => {
+  expect(stateAt(HOUR, afterOverride(trade, ruling('approve'), HOUR))).toBe('done');
+  expect(stateAt(HOUR, afterOverride(vetoed, ruling('approve'), HOUR))).toBe('done');
+  expect(stateAt(HOUR, afterOverride(trade, ruling('veto'), HOUR))).toBe('vetoed');
+});
+
+test.each([
+  ['approve', 'done'],
+  ['veto', 'vetoed'],
+])("to %s the commissioner's own trade never shortens its window", (verdict, outcome) => {
+  const ruled = afterOverride(trade, ruling(verdict, true), HOUR);
+  expect([stateAt(END - 1, ruled), stateAt(END, ruled)]).toEqual(['inReview', outcome]);
+});
+
+test('an approval stands against the votes', () => {
+  expect(isVotedDown(market, afterOverride(vetoed, ruling('approve', true), HOUR), 4)).toBe(false);
+});
+
+test("a veto can be overridden until the review's end, if the players are still there", () => {
+  expect(checkOverride(market, vetoed, 'approve', END - 1)).toBeNull();
+  expect(checkOverride(market, vetoed, 'approve', END).code).toBe('reviewOver');
+  expect(checkOverride(market, vetoed, 'veto', 0).code).toBe('alreadyRuled');
+  expect(checkOverride(market, testOffer(), 'approve', 0).code).toBe('reviewOver');
+  const deals = [tradeDeal(testOffer({ id: 'later', toTeamId: 'C', get: ['c1'] }))];
+  expect(checkOverride({ ...market, deals }, vetoed, 'approve', 0).code).toBe('playerCommitted');
+});
