@@ -1,0 +1,58 @@
+import type { Ruling } from '@fcl/core/protocol/trades';
+import { listOf } from '@fcl/core/text/phrases';
+import { sidesOf, type Terms } from '@fcl/core/trades/terms';
+import { activityRecorder, type Names } from '../leagues/activity';
+
+interface About {
+  trade: Terms;
+}
+
+const players = (playerIds: string[], names: Names) => listOf(playerIds.map((id) => names.player(id)));
+
+const between = ({ fromTeamId, toTeamId }: Terms, names: Names) =>
+  `trade between ${names.team(fromTeamId)} and ${names.team(toTeamId)}`;
+
+function describeSwap(trade: Terms, names: Names, sent: string, dropped: string): string {
+  const { fromTeamId, toTeamId, give, get } = trade;
+  return [
+    `${names.team(fromTeamId)} ${sent} ${players(give, names)} to ${names.team(toTeamId)} for ${players(get, names)}.`,
+    ...sidesOf(trade)
+      .filter(({ drops }) => drops.length > 0)
+      .map(({ teamId, drops }) => `${names.team(teamId)} ${dropped} ${players(drops, names)}.`),
+  ].join(' ');
+}
+
+function describeRuling({ trade, ruling }: About & { ruling: Ruling }, names: Names): string {
+  const verb = ruling.verdict === 'approve' ? 'approved' : 'vetoed';
+  const flag = ruling.isOwnTrade
+    ? " It is the commissioner's own trade, so the review runs its full time."
+    : '';
+  return `The commissioner ${verb} the ${between(trade, names)}.${flag} Reason: “${ruling.reason}”`;
+}
+
+export const recordTradeActivity = activityRecorder('trade', {
+  accepted: {
+    title: 'Trade accepted',
+    sentence: ({ trade }: About, names) => describeSwap(trade, names, 'agreed to send', 'would drop'),
+  },
+  vetoed: {
+    title: 'Trade vetoed',
+    sentence: ({ trade, votes }: About & { votes: string }, names) =>
+      `The ${between(trade, names)} was vetoed by ${votes}.`,
+  },
+  ruled: { title: "Commissioner's override", sentence: describeRuling },
+  vetoStood: {
+    title: 'Trade vetoed',
+    sentence: ({ trade }: About, names) =>
+      `The review of the ${between(trade, names)} ended, and the commissioner's veto stands.`,
+  },
+  done: {
+    title: 'Trade completed',
+    sentence: ({ trade }: About, names) => describeSwap(trade, names, 'sent', 'dropped'),
+  },
+  cancelled: {
+    title: 'Trade cancelled',
+    sentence: ({ trade, reason }: About & { reason: string }, names) =>
+      `The ${between(trade, names)} is off. ${reason}`,
+  },
+});

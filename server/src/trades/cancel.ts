@@ -1,0 +1,41 @@
+import type { Trade } from '@fcl/core/protocol/trades';
+import { isWithinWindow } from '@fcl/core/trades/review';
+import { isParty } from '@fcl/core/trades/terms';
+import type { Db } from '../db/database';
+import { recordTradeActivity } from './activity';
+import { loadTrades, OPEN, saveTrade } from './store';
+
+/** Calls a trade off. The league hears of it only if it had heard of the trade. */
+export async function callOff(
+  tx: Db,
+  leagueId: string,
+  trade: Trade,
+  reason: string,
+  now: number,
+): Promise<void> {
+  await saveTrade(tx, leagueId, { ...trade, state: 'cancelled', cancelReason: reason }, now);
+  if (trade.reviewEndsAt !== null)
+    await recordTradeActivity(tx, leagueId, now, { kind: 'cancelled', trade, reason });
+}
+
+/** Calls off a league's open trades, or one team's along with its votes on the others. */
+export async function cancelOpenTrades(
+  tx: Db,
+  leagueId: string,
+  reason: string,
+  now: number,
+  teamId?: string,
+): Promise<void> {
+  for (const trade of await loadTrades(tx, leagueId, [...OPEN, 'vetoed'])) {
+    if (teamId && !isParty(trade, teamId)) {
+      if (trade.state === 'inReview')
+        await tx
+          .deleteFrom('tradeVotes')
+          .where('tradeId', '=', trade.id)
+          .where('teamId', '=', teamId)
+          .execute();
+    } else if (trade.state !== 'vetoed') await callOff(tx, leagueId, trade, reason, now);
+    // Ending its window keeps an override from reviving it.
+    else if (isWithinWindow(trade, now)) await saveTrade(tx, leagueId, { ...trade, reviewEndsAt: now }, now);
+  }
+}

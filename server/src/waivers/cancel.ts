@@ -1,0 +1,29 @@
+import type { Db } from '../db/database';
+import { chargeBudget } from './budget';
+import { unbookIdleRun } from './schedule';
+
+/** Cancels a league's or one team's pending claims, and refunds any win whose player has yet to move. */
+export async function cancelOpenClaims(
+  tx: Db,
+  leagueId: string,
+  reason: string,
+  now: number,
+  teamId?: string,
+): Promise<void> {
+  const open = await tx
+    .selectFrom('claims')
+    .selectAll()
+    .where('leagueId', '=', leagueId)
+    .where('state', 'in', ['pending', 'won'])
+    .where('movedAt', 'is', null)
+    .execute();
+  for (const claim of open.filter((claim) => !teamId || claim.teamId === teamId)) {
+    await tx
+      .updateTable('claims')
+      .set({ state: 'cancelled', reason, decidedAt: now })
+      .where('id', '=', claim.id)
+      .execute();
+    if (claim.state === 'won') await chargeBudget(tx, claim.teamId, -claim.bid);
+  }
+  await unbookIdleRun(tx, leagueId);
+}
