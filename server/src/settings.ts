@@ -41,8 +41,13 @@ export function readSettings(environment: Record<string, string | undefined> = p
     dataDir: resolve(data.FCL_DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,
-    mailFrom: data.MAIL_FROM,
+    mailFrom: data.MAIL_FROM ?? (data.SMTP_URL && senderIn(data.SMTP_URL)),
     trustedProxies: data.TRUST_PROXY,
     signInRedirects: data.SIGN_IN_REDIRECTS,
   };
+}
+
+function senderIn(smtpUrl: string): string {
+  const user = decodeURIComponent(new URL(smtpUrl).username);
+  return user.includes('@') ? user : 'no-reply@localhost';
 }

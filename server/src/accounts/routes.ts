@@ -1,4 +1,5 @@
 import {
+  createSession,
   deleteOtherSessions,
   deleteSession,
   getMe,
@@ -8,14 +9,24 @@ import {
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
 import { markSignInsSeen } from './consoleSignIns';
+import { forgetExpired } from './forgetExpired';
 import { loadMe, rename } from './profile';
 import { closeSessions } from './sessions';
+import { exchangeGrant } from './signIn/oauth';
+import { signInPages } from './signIn/pages';
 
 const DONE = { ok: true } as const;
 
-export function accountRoutes(app: FastifyInstance): void {
+export async function accountRoutes(app: FastifyInstance): Promise<void> {
   const { context } = app;
   const { db, clock } = context;
+
+  app.chores.add('forget expired sign-ins', forgetExpired(context));
+  await app.register(signInPages);
+
+  route(app, createSession, async ({ request, body }) => ({
+    token: await exchangeGrant(context, request.host, body),
+  }));
 
   route(app, deleteSession, async (session) => {
     await closeSessions(context, session, 'this');

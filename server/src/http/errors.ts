@@ -33,15 +33,19 @@ export function enforce(refusal: Refusal | null | undefined): void {
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   if (error instanceof TooMany) reply.header('retry-after', Math.ceil(error.waitMs / 1000));
-  if (error instanceof Refused) return reply.code(error.statusCode).send(error.refusal);
+  const { statusCode, refusal } = toRefused(error, request);
+  return reply.code(statusCode).send(refusal);
+}
+
+/** What to tell the caller about any error. Our own faults are logged, and not described to them. */
+export function toRefused(error: FastifyError, request: FastifyRequest): Refused {
+  if (error instanceof Refused) return error;
   const { statusCode = 500, message } = error;
   if (hasZodFastifySchemaValidationErrors(error))
-    return reply.code(400).send(describeInvalidFields(error.validation));
-  if (statusCode < 500) return reply.code(statusCode).send({ code: 'badRequest', message });
+    return new Refused(400, describeInvalidFields(error.validation));
+  if (statusCode < 500) return new Refused(statusCode, { code: 'badRequest', message });
   console.error(`${request.method} ${request.routeOptions.url} failed:`, error.stack);
-  return reply
-    .code(500)
-    .send({ code: 'serverError', message: 'The server had a problem. Please try again.' });
+  return new Refused(500, { code: 'serverError', message: 'The server had a problem. Please try again.' });
 }
 
 function describeInvalidFields(problems: { instancePath: string; message?: string }[]): Refusal {

@@ -1,0 +1,22 @@
+import { MINUTE } from '@fcl/core/time';
+import type { Context } from '../context';
+
+const EXPIRING_TABLES = [
+  'sessions',
+  'signInCodes',
+  'grants',
+  'consoleSignIns',
+  'attempts',
+  'requests',
+] as const;
+
+/** A chore that, once a minute, deletes whatever has outlived its use. */
+export function forgetExpired({ db, clock }: Context): () => Promise<void> {
+  let dueAt = 0;
+  return async () => {
+    const now = clock.now();
+    if (now < dueAt) return;
+    dueAt = now + MINUTE;
+    for (const table of EXPIRING_TABLES) await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
+  };
+}
