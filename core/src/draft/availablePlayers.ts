@@ -10,3 +10,7 @@ export function availablePlayers({ picks }: Pick<DraftState, 'picks'>, pool: Dra
 
 export const isDrafted = ({ picks }: DraftState, playerId: string) =>
   picks.some((pick) => pick.playerId === playerId);
+
+/** A team's players, in the order that it drafted them. */
+export const squadOf = ({ picks }: DraftState, pool: DraftPool, teamId: string): PoolPlayer[] =>
+  picks.filter((pick) => pick.teamId === teamId).flatMap(({ playerId }) => pool.byId.get(playerId) ?? []);

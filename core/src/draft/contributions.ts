@@ -6,6 +6,8 @@ import { spreadOf } from './statistics';
 /** Blank matches added to every record, so that one great game does not outrank a good season. */
 const SHRINKAGE_MATCHES = 6;
 
+export const perMatch = (total: number, { matches }: PlayingRecord) => total / (matches + SHRINKAGE_MATCHES);
+
 /** A rate counts as the runs gained or saved against the pool's rate, which weights it by balls. */
 function totalContribution({ count, rate, lowerIsBetter }: Category, past: Totals, pool: Totals): number {
   if (!rate) return count(past);
@@ -24,9 +26,9 @@ export function contributions(
   const known = records.filter((past) => past !== null);
   const pool = sumTotals(known);
   const columns = categories.map((category) => {
-    const perMatch = (past: PlayingRecord) =>
-      totalContribution(CATEGORIES[category], past, pool) / (past.matches + SHRINKAGE_MATCHES);
-    return { perMatch, spread: spreadOf(known.map(perMatch)) || 1 };
+    const measure = (past: PlayingRecord) =>
+      perMatch(totalContribution(CATEGORIES[category], past, pool), past);
+    return { measure, spread: spreadOf(known.map(measure)) || 1 };
   });
-  return records.map((past) => columns.map(({ perMatch, spread }) => (past ? perMatch(past) / spread : 0)));
+  return records.map((past) => columns.map(({ measure, spread }) => (past ? measure(past) / spread : 0)));
 }

@@ -34,6 +34,7 @@ export function withSetup(state: DraftState, { rules, seats }: DraftSetup): Draf
   return {
     ...NEW_DRAFT,
     turn: state.turn,
+    picks: [],
     rules: {
       ...NEW_DRAFT.rules,
       draftType,

@@ -1,4 +1,5 @@
 import type { DraftState, DraftTeam } from '../protocol/draftState';
+import { sumOf } from './statistics';
 
 export const findTeam = (state: DraftState, teamId: string | null) =>
   state.teams.find((team) => team.id === teamId);
@@ -19,3 +20,5 @@ export const changeTeam = (
   teamId: string,
   change: (team: DraftTeam) => Partial<DraftTeam>,
 ) => teams.map((team) => (team.id === teamId ? { ...team, ...change(team) } : team));
+
+export const totalOpenSpots = (teams: readonly DraftTeam[]) => sumOf(teams.map(({ openSpots }) => openSpots));

@@ -1,0 +1,37 @@
+import type { DraftTeam } from '../../protocol/draftState';
+import { availablePlayers } from '../availablePlayers';
+import { sumOf } from '../statistics';
+import { maximumBid, totalOpenSpots } from '../teams';
+import { oncePerPick } from './oncePerPick';
+
+/** What a team can spend beyond the 1 that each of its players must cost. */
+export const spareMoney = (team: DraftTeam) => Math.max(0, maximumBid(team) - 1);
+
+/**
+ * Turns worth into a price, by sharing the room's spare money among the players who will still be drafted,
+ * each by how much better he is than the best player who will not. `worths` are of all those left, best first.
+ */
+export function priceScale(
+  teams: readonly DraftTeam[],
+  worths: readonly number[],
+): (worth: number) => number {
+  const spots = totalOpenSpots(teams);
+  const money = sumOf(teams.map(spareMoney));
+  const freeWorth = worths[spots] ?? worths.at(-1) ?? 0;
+  const surplus = sumOf(worths.slice(0, spots).map((worth) => worth - freeWorth));
+  if (surplus === 0) return () => 1 + money / (spots || 1);
+  return (worth) => 1 + (money * Math.max(0, worth - freeWorth)) / surplus;
+}
+
+/** A fair price for each player left, by id, given the money and the players left. */
+export const suggestedPrices = oncePerPick((state, pool): ReadonlyMap<string, number> => {
+  const players = availablePlayers(state, pool);
+  const priceOf = priceScale(
+    state.teams,
+    players.map(({ value }) => value),
+  );
+  const mostAnyoneCanPay = Math.max(1, ...state.teams.map(maximumBid));
+  return new Map(
+    players.map(({ id, value }) => [id, Math.min(mostAnyoneCanPay, Math.round(priceOf(value)))]),
+  );
+});

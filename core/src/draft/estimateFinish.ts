@@ -1,0 +1,27 @@
+import type { DraftRules, DraftState } from '../protocol/draftState';
+import { SECOND } from '../time';
+import { totalOpenSpots } from './teams';
+
+// Assumed until a room has shown its own pace.
+const SHARE_OF_CLOCK_TO_PICK = 0.4;
+const SHARE_OF_CLOCK_TO_NOMINATE = 0.2;
+const BIDDING_SECONDS = 35;
+/** How many real picks weigh as much as the assumption. */
+const ASSUMPTION_WEIGHT = 3;
+
+type Pace = Pick<DraftRules, 'draftType' | 'pickSeconds'>;
+
+const assumedPickMs = ({ draftType, pickSeconds }: Pace) =>
+  SECOND *
+  (draftType === 'snake'
+    ? pickSeconds * SHARE_OF_CLOCK_TO_PICK
+    : pickSeconds * SHARE_OF_CLOCK_TO_NOMINATE + BIDDING_SECONDS);
+
+export const likelyDraftMs = (rules: Pace & { teamCount: number; rosterSize: number }) =>
+  Math.round(rules.teamCount * rules.rosterSize * assumedPickMs(rules));
+
+/** When the draft would end if it ran on from now at its pace so far, pauses aside. */
+export function estimateFinish({ rules, teams, picks, playedMs }: DraftState, now: number): number {
+  const pickMs = (playedMs + ASSUMPTION_WEIGHT * assumedPickMs(rules)) / (picks.length + ASSUMPTION_WEIGHT);
+  return Math.round(now + totalOpenSpots(teams) * pickMs);
+}
