@@ -1,5 +1,6 @@
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
-import type { Selectable } from 'kysely';
+import type { SchedulePlan } from '@fcl/core/protocol/schedule';
+import type { Selectable, Updateable } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { notFound } from '../http/errors';
@@ -9,7 +10,7 @@ type LeagueRow = Selectable<LeagueTables['leagues']>;
 export type League = Omit<LeagueRow, 'rules'> & { rules: LeagueRules };
 export type Team = Selectable<LeagueTables['teams']>;
 
-function parseLeague(row: LeagueRow | undefined): League {
+export function parseLeague(row: LeagueRow | undefined): League {
   if (!row) throw notFound('league');
   return { ...row, rules: JSON.parse(row.rules) as LeagueRules };
 }
@@ -22,6 +23,21 @@ export async function loadLeague(db: Db, leagueId: string): Promise<League> {
 
 export function loadTeams(db: Db, leagueId: string): Promise<Team[]> {
   return db.selectFrom('teams').selectAll().where('leagueId', '=', leagueId).orderBy('draftSlot').execute();
+}
+
+export const schedulePlanOf = ({ schedulePlan }: League) =>
+  schedulePlan === null ? null : (JSON.parse(schedulePlan) as SchedulePlan);
+
+export async function updateLeague(
+  tx: Db,
+  leagueId: string,
+  columns: Updateable<LeagueTables['leagues']>,
+): Promise<void> {
+  await tx.updateTable('leagues').set(columns).where('id', '=', leagueId).execute();
+}
+
+export async function updateTeam(tx: Db, teamId: string, columns: Partial<Team>): Promise<void> {
+  await tx.updateTable('teams').set(columns).where('id', '=', teamId).execute();
 }
 
 /** Updating the league's row first makes its transactions take turns, on either database. */

@@ -1,0 +1,24 @@
+import type { LeagueRules } from '../protocol/leagueRules';
+import { type Random, shuffled } from '../random';
+import { refuseTeamName } from './membership';
+import type { Squads } from './sizes';
+
+/** Teams for the empty places. In an auction each backs a franchise that no manager does, while any is left. */
+export function botTeams(
+  rules: LeagueRules,
+  teams: readonly { name: string; loyalRealTeamId: string | null }[],
+  realTeams: Squads,
+  random: Random,
+) {
+  const taken = [...rules.excludedRealTeamIds, ...teams.map((team) => team.loyalRealTeamId)];
+  const unbacked = realTeams.filter(({ id, playerCount }) => playerCount > 0 && !taken.includes(id));
+  const franchises = rules.draftType === 'auction' ? shuffled(unbacked, random) : [];
+  return Array.from({ length: rules.teamCount }, (_, index) => `Bot ${index + 1}`)
+    .filter((name) => !refuseTeamName(name, teams))
+    .slice(0, rules.teamCount - teams.length)
+    .map((name, index) => ({
+      name,
+      draftSlot: teams.length + index + 1,
+      loyalRealTeamId: franchises[index]?.id ?? null,
+    }));
+}

@@ -1,0 +1,59 @@
+import type { Tournament } from '../protocol/cricket';
+import type { LeagueRules } from '../protocol/leagueRules';
+import type { NewLeague } from '../protocol/leagues';
+import type { Refusal } from '../refusal';
+import { CATEGORY_IDS } from '../scoring/categories';
+import { HOUR } from '../time';
+import { refuseFields } from './refuseFields';
+import { MIN_TEAMS, poolShortfall, poolSize, type Squads, suggestSizes } from './sizes';
+
+/** With four teams only two vote, and half of them would let one rival block any trade. */
+export const defaultVetoThreshold = (teamCount: number) => (teamCount === MIN_TEAMS ? 1 : 0.5);
+
+export function defaultRules(
+  { teamCount, draftType, draftAt, pickSeconds, timeZone }: NewLeague,
+  realTeams: Squads,
+): LeagueRules {
+  return {
+    teamCount,
+    draftType,
+    draftAt,
+    pickSeconds,
+    timeZone,
+    ...suggestSizes({ teamCount, excludedRealTeamIds: [] }, realTeams),
+    rtmCards: 2,
+    rtmStyle: 'match',
+    excludedRealTeamIds: [],
+    enabledCategories: [...CATEGORY_IDS],
+    faabBudget: 100,
+    waiverMode: 'midnight',
+    tradeReviewHours: 24,
+    vetoThreshold: defaultVetoThreshold(teamCount),
+    tradeDeadlineAt: null,
+  };
+}
+
+/** A veto threshold that was left at its default follows the team count. */
+export function resize(
+  rules: LeagueRules,
+  teamCount: number,
+): Pick<LeagueRules, 'teamCount' | 'vetoThreshold'> {
+  const isDefault = rules.vetoThreshold === defaultVetoThreshold(rules.teamCount);
+  return { teamCount, vetoThreshold: isDefault ? defaultVetoThreshold(teamCount) : rules.vetoThreshold };
+}
+
+// The hour's grace is for friends who choose "now" and then fill in the rest of the form.
+export const draftDateProblem = (draftAt: number, now: number) =>
+  draftAt < now - HOUR ? 'Choose a time that has not passed.' : null;
+
+export function refuseNewLeague(
+  rules: LeagueRules,
+  { tournament, realTeams }: { tournament: Tournament; realTeams: Squads },
+  now: number,
+): Refusal | null {
+  return refuseFields({
+    tournamentId: tournament.status === 'ended' ? 'That tournament has ended.' : null,
+    teamCount: poolShortfall(rules, poolSize(realTeams)),
+    draftAt: draftDateProblem(rules.draftAt, now),
+  });
+}

@@ -1,0 +1,40 @@
+import type { LeagueRules } from '../protocol/leagueRules';
+
+export const MIN_TEAMS = 4;
+const MAX_TEAMS = 12;
+const MIN_ROSTER = 3;
+const USUAL_ROSTER = 15;
+const PLAYING_ELEVEN = 11;
+
+export type Squads = readonly { id: string; playerCount: number }[];
+
+export function poolSize(realTeams: Squads, excludedRealTeamIds: readonly string[] = []): number {
+  return realTeams
+    .filter(({ id }) => !excludedRealTeamIds.includes(id))
+    .reduce((total, { playerCount }) => total + playerCount, 0);
+}
+
+export const mostTeams = (pool: number) => Math.min(MAX_TEAMS, Math.floor(pool / MIN_ROSTER));
+
+/** Leaves a fifth of the pool as free agents, and starts no more players than take the field. */
+export function suggestSizes(
+  { teamCount, excludedRealTeamIds }: Pick<LeagueRules, 'teamCount' | 'excludedRealTeamIds'>,
+  realTeams: Squads,
+): Pick<LeagueRules, 'rosterSize' | 'starters'> {
+  const included = realTeams.filter(({ id }) => !excludedRealTeamIds.includes(id));
+  const fairShare = Math.floor((4 * poolSize(included)) / (5 * teamCount));
+  const rosterSize = Math.max(MIN_ROSTER, Math.min(USUAL_ROSTER, fairShare));
+  const fielded = Math.floor((PLAYING_ELEVEN * included.length) / teamCount);
+  return { rosterSize, starters: Math.max(1, Math.min(PLAYING_ELEVEN, rosterSize - 1, fielded)) };
+}
+
+/** Says, with the numbers, that the pool cannot fill every roster; null if it can. */
+export function poolShortfall(
+  { teamCount, rosterSize }: Pick<LeagueRules, 'teamCount' | 'rosterSize'>,
+  pool: number,
+): string | null {
+  const needed = teamCount * rosterSize;
+  return needed > pool
+    ? `${teamCount} teams of ${rosterSize} need ${needed} players, but the pool has ${pool}.`
+    : null;
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { done, id, leagueParams } from './fields';
+import { leagueRulesSchema } from './leagueRules';
+import { leagueNameSchema } from './leagues';
+import { scheduleSchema } from './schedule';
+
+const orderSchema = z
+  .array(id)
+  .max(12)
+  .nullable()
+  .describe('Team ids from the first slot; null while the order is left to be rolled at the start');
+
+export const leagueSettingsSchema = leagueRulesSchema.extend({
+  name: leagueNameSchema,
+  order: orderSchema,
+  schedule: scheduleSchema,
+});
+export type LeagueSettings = z.infer<typeof leagueSettingsSchema>;
+export type SettingName = keyof LeagueSettings;
+
+export const saveSettings = endpoint({
+  method: 'PATCH',
+  path: '/leagues/:leagueId/settings',
+  summary: 'Change some settings, all or none',
+  access: 'commissioner',
+  params: leagueParams,
+  body: z.strictObject({
+    ...leagueSettingsSchema.partial().shape,
+    seen: leagueSettingsSchema
+      .partial()
+      .describe('The same settings as you last read them; a change made since then is never overwritten'),
+  }),
+  response: done,
+});
+
+export const rollDraftOrder = endpoint({
+  method: 'POST',
+  path: '/leagues/:leagueId/order/roll',
+  summary: 'Randomize the draft order and publish the result',
+  access: 'commissioner',
+  params: leagueParams,
+  body: z.object({ seen: orderSchema }),
+  response: done,
+});
