@@ -1,0 +1,28 @@
+import type { Instructions } from '@fcl/core/protocol/draftInstructions';
+import * as drafts from '@fcl/core/protocol/draftRoom';
+import type { RequestOf } from '@fcl/core/protocol/endpoint';
+import { MINUTE } from '@fcl/core/time';
+import { call } from '../api/client';
+import { serverQuery } from '../api/queries';
+
+export type EmptySeats = RequestOf<typeof drafts.startDraft>['body']['emptySeats'];
+
+export const draftRoomQuery = (draftId: string) => serverQuery(drafts.getDraftRoom, { params: { draftId } });
+
+export const draftStateQuery = (draftId: string) =>
+  serverQuery(drafts.getDraftState, { params: { draftId } });
+
+/** Every mock has a pool of its own, and keeping them all would fill the device's cache. */
+export const draftPoolQuery = (draftId: string) => ({
+  ...serverQuery(drafts.getDraftPool, { params: { draftId } }),
+  gcTime: MINUTE,
+});
+
+export const instructionsQuery = (draftId: string) =>
+  serverQuery(drafts.getInstructions, { params: { draftId } });
+
+export const saveInstructions = (draftId: string, body: Instructions) =>
+  call(drafts.putInstructions, { params: { draftId }, body });
+
+export const startDraft = (draftId: string, emptySeats: EmptySeats) =>
+  call(drafts.startDraft, { params: { draftId }, body: { emptySeats } });

@@ -1,0 +1,101 @@
+import { evolve } from '@fcl/core/draft/evolve';
+import { NEW_DRAFT } from '@fcl/core/draft/lobby';
+import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import { type EventMessage, isEventMessage, type ServerMessage } from '@fcl/core/protocol/socket';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
+import { serverNow } from '../api/serverClock';
+import { resync, sendCommand } from '../api/socket';
+
+/** A refusal outlasts the events of this long, so that it can be read in a fast auction. */
+const READING_MS = 3000;
+
+export interface LiveDraft {
+  state: DraftState;
+  /** The last event in `state`; null until the first snapshot. */
+  seq: number | null;
+  /** What led to `state`; null if a snapshot did. */
+  lastEvent: DraftEvent | null;
+  /** False from a gap in the events until the snapshot that mends it. */
+  isInStep: boolean;
+  presentTeamIds: ReadonlySet<string>;
+  /** Why the server will not have this user in the room. */
+  shutOutReason: string | null;
+  /** The answer to the last command, if it was no. */
+  refusal: { message: string; at: number } | null;
+  receive: (message: ServerMessage) => void;
+  /** Resolves to whether the command was accepted. */
+  send: (command: DraftCommand) => Promise<boolean>;
+}
+
+export type DraftStore = StoreApi<LiveDraft>;
+
+/** One room as the server has it: a snapshot, then each event folded in with the server's own `evolve`. */
+export function createDraftStore(draftId: string): DraftStore {
+  return createStore<LiveDraft>((set, get) => {
+    function fold(event: EventMessage) {
+      const { state, seq, isInStep, refusal } = get();
+      if (!isInStep || seq === null || event.seq <= seq) return;
+      if (event.seq > seq + 1) {
+        set({ isInStep: false });
+        return resync({ draftId });
+      }
+      set({
+        state: evolve(state, event),
+        seq: event.seq,
+        lastEvent: event,
+        refusal: refusal && event.at < refusal.at + READING_MS ? refusal : null,
+      });
+    }
+
+    return {
+      state: NEW_DRAFT,
+      seq: null,
+      lastEvent: null,
+      isInStep: false,
+      presentTeamIds: new Set(),
+      shutOutReason: null,
+      refusal: null,
+
+      receive(message) {
+        if (isEventMessage(message)) fold(message);
+        else if (message.type === 'presence') set({ presentTeamIds: new Set(message.presentTeamIds) });
+        else if (message.type === 'refused') set({ shutOutReason: message.message, isInStep: false });
+        else if (message.type === 'state') {
+          set({
+            // Whatever did not change keeps its identity, and so is not drawn again.
+            state: replaceEqualDeep(get().state, message.state),
+            seq: message.seq,
+            lastEvent: null,
+            isInStep: true,
+            presentTeamIds: new Set(message.presentTeamIds),
+            shutOutReason: null,
+          });
+        }
+      },
+
+      async send(command) {
+        const answer = sendCommand(draftId, command);
+        if (get().refusal) set({ refusal: null });
+        const refusal = await answer;
+        if (refusal) set({ refusal: { message: refusal.message, at: serverNow() } });
+        return !refusal;
+      },
+    };
+  });
+}
+
+export const DraftStoreContext = createContext<DraftStore | null>(null);
+
+export function useDraftStore(): DraftStore {
+  const store = use(DraftStoreContext);
+  if (!store) throw new Error('This part belongs inside the draft room.');
+  return store;
+}
+
+/** Select narrowly: a part is drawn again only when what it selects changes. */
+export const useDraft = <Selected>(select: (draft: LiveDraft) => Selected) =>
+  useStore(useDraftStore(), select);
