@@ -11,9 +11,10 @@ import type { Context } from './context';
 import { draftRoutes } from './drafts/routes';
 import { answerError } from './http/errors';
 import { guardRequests, guardOptions } from './http/guards';
-import { route } from './http/route';
+import { route, SECURITY_SCHEMES } from './http/route';
 import { serveWebApp } from './http/webApp';
 import { leagueRoutes } from './leagues/routes';
+import { marketRoutes } from './market/routes';
 import { mockRoutes } from './mocks/routes';
 import { scoringRoutes } from './scoring/routes';
 import { socketRoutes } from './socket/routes';
@@ -40,6 +41,7 @@ const FEATURES: Feature[] = [
   mockRoutes,
   waiverRoutes,
   tradeRoutes,
+  marketRoutes,
   scoringRoutes,
   serveWebApp,
 ];
@@ -67,7 +69,7 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
   await app.register(swagger, {
     openapi: {
       info: { title: 'Fantasy Cricket League', version: manifest.version },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      components: { securitySchemes: SECURITY_SCHEMES },
     },
     transform: jsonSchemaTransform,
   });

@@ -7,12 +7,15 @@ import { readSettings } from '../settings';
 
 const SETTINGS_HELP = `
 Settings, from the environment:
-  PORT          Port to listen on (3000)
-  HOST          Address to listen on (127.0.0.1; all addresses with --lan)
-  PUBLIC_URL    The address that people open, when a proxy stands in front
-  FCL_DATA_DIR  Folder for the SQLite database (./fcl-data)
-  DATABASE_URL  postgres://… to use PostgreSQL instead
-  SMTP_URL      smtp://… to mail sign-in codes instead of printing them`;
+  PORT               Port to listen on (3000)
+  HOST               Address to listen on (127.0.0.1; all addresses with --lan)
+  PUBLIC_URL         The address that people open, when a proxy stands in front
+  TRUST_PROXY        Proxy addresses whose X-Forwarded-For is believed, such as loopback
+  FCL_DATA_DIR       Folder for the SQLite database (./fcl-data)
+  DATABASE_URL       postgres://… to use PostgreSQL instead
+  SMTP_URL           smtp://… to mail sign-in codes instead of printing them
+  MAIL_FROM          The sender of that mail (the SMTP user)
+  SIGN_IN_REDIRECTS  More addresses that sign-in may return to, as Expo Go needs`;
 
 export function addServeCommand(program: Command): void {
   program
