@@ -10,7 +10,7 @@ import { firstQueuedPlayerId, limitOn } from './instructions';
 import { MANAGER_PRESENT, NO_SUCH_TEAM, statusRefusal } from './refusals';
 import type { Decision, RoomFacts } from './room';
 import { takeTurn } from './takeTurn';
-import { findTeam, teamOnClock } from './teams';
+import { findTeam, isPlayedByServer, teamOnClock } from './teams';
 
 /** Whether the holder being asked has told the server to match at this price. */
 export function isWithinMatchLimit({ playerId, rtm }: Lot, { instructions }: RoomFacts): boolean {
@@ -48,7 +48,7 @@ export function actForRefusal(state: DraftState, presentTeamIds: ReadonlySet<str
   const notLive = statusRefusal(state, 'live');
   if (notLive) return notLive;
   const team = findTeam(state, teamOnClock(state));
-  if (!team || team.isBot || state.autoTeamIds.includes(team.id)) {
+  if (!team || isPlayedByServer(state, team)) {
     return { code: 'nobodyAwaited', message: 'The room is not waiting for any one manager.' };
   }
   return presentTeamIds.has(team.id) ? MANAGER_PRESENT : null;

@@ -5,6 +5,7 @@ import { AUCTION_BUDGET, BID_SECONDS, RTM_SECONDS } from './constants';
 /** The state before any event. Its rules mean nothing until `withSetup` or the start replaces them. */
 export const NEW_DRAFT: DraftState = {
   status: 'pending',
+  isMock: false,
   rules: {
     draftType: 'snake',
     rosterSize: 15,
@@ -29,10 +30,14 @@ export const NEW_DRAFT: DraftState = {
 };
 
 /** A draft that has not started, under the given rules and with the given teams seated. */
-export function withSetup(state: DraftState, { rules, seats }: DraftSetup): DraftState {
+export function withSetup(
+  state: DraftState,
+  { rules, seats, isMock = state.isMock }: DraftSetup,
+): DraftState {
   const { draftType, rosterSize, starters, rtmCards, rtmStyle, enabledCategories, pickSeconds } = rules;
   return {
     ...NEW_DRAFT,
+    isMock,
     turn: state.turn,
     picks: [],
     rules: {

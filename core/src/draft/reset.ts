@@ -7,5 +7,5 @@ export const reset = (state: DraftState, at: number): Decision =>
   statusRefusal(state, 'paused', 'done') ?? [{ type: 'reset', at }];
 
 /** Back to the lobby. Turn numbers run on, so that no command from before the reset can land after it. */
-export const afterReset = ({ turn, rules, teams }: DraftState): DraftState =>
-  withSetup({ ...NEW_DRAFT, turn: turn + 1 }, { rules, seats: teams });
+export const afterReset = ({ turn, rules, teams, isMock }: DraftState): DraftState =>
+  withSetup({ ...NEW_DRAFT, turn: turn + 1 }, { rules, seats: teams, isMock });

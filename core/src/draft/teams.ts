@@ -22,3 +22,6 @@ export const changeTeam = (
 ) => teams.map((team) => (team.id === teamId ? { ...team, ...change(team) } : team));
 
 export const totalOpenSpots = (teams: readonly DraftTeam[]) => sumOf(teams.map(({ openSpots }) => openSpots));
+
+export const isPlayedByServer = ({ autoTeamIds }: DraftState, { id, isBot }: DraftTeam) =>
+  isBot || autoTeamIds.includes(id);

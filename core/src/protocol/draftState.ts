@@ -29,6 +29,7 @@ const seatSchema = z.object({
 export const draftSetupSchema = z.object({
   rules: draftRulesSchema,
   seats: z.array(seatSchema).describe('In slot order'),
+  isMock: z.boolean().optional(),
 });
 export type DraftSetup = z.infer<typeof draftSetupSchema>;
 
@@ -78,6 +79,7 @@ export const pauseReasonSchema = z.enum(['commissioner', 'outage']);
 
 export const draftStateSchema = z.object({
   status: z.enum(['pending', 'live', 'paused', 'done']),
+  isMock: z.boolean(),
   rules: draftRulesSchema.extend(draftClocksSchema.shape),
   teams: z.array(draftTeamSchema).describe('In slot order'),
   autoTeamIds: z.array(id),

@@ -1,0 +1,48 @@
+import { oncePerPick } from '../draft/advice/oncePerPick';
+import { countRoles } from '../draft/advice/projectSquads';
+import type { PoolPlayer } from '../protocol/cricket';
+import type { Bot } from './bot';
+import { survey } from './survey';
+import { weighNeeds } from './weighNeeds';
+
+interface Appraisal {
+  player: PoolPlayer;
+  worth: number;
+}
+
+const FAVOURITE_BONUS = 0.1;
+/** Too small to outweigh figures; it balances a squad when the pool has none. */
+const COST_OF_REPEATING_A_ROLE = 0.02;
+
+function appraiseAfresh({ state, pool, team, temperament }: Bot): Appraisal[] {
+  const { available, outlooks } = survey(state, pool);
+  const own = outlooks.find(({ teamId }) => teamId === team.id);
+  if (!own) return [];
+  const needs = weighNeeds(
+    own,
+    outlooks.filter((rival) => rival !== own),
+  );
+  const tilts = state.rules.enabledCategories.map(
+    (category, index) =>
+      (needs[index] ?? 1) - 1 + (temperament.favourites.includes(category) ? FAVOURITE_BONUS : 0),
+  );
+  const roles = countRoles(own.squad.map(({ player }) => player));
+  return available
+    .map(({ player, value, strengths }) => ({
+      player,
+      worth:
+        tilts.reduce((worth, tilt, category) => worth + tilt * (strengths[category] ?? 0), value) -
+        (player.role ? roles[player.role] * COST_OF_REPEATING_A_ROLE : 0),
+    }))
+    .sort((a, b) => b.worth - a.worth);
+}
+
+const appraisalsByTeam = oncePerPick(() => new Map<string, Appraisal[]>());
+
+/** The players left, most useful to this bot first: their value, tilted towards what its squad needs. */
+export function appraise(bot: Bot): Appraisal[] {
+  const known = appraisalsByTeam(bot.state, bot.pool);
+  const appraisals = known.get(bot.team.id) ?? appraiseAfresh(bot);
+  known.set(bot.team.id, appraisals);
+  return appraisals;
+}

@@ -1,0 +1,48 @@
+import { suggestedPrices } from '../draft/advice/suggestedPrices';
+import { turnCommand } from '../draft/expire';
+import { rtmHolders } from '../draft/hammer';
+import type { DraftCommand } from '../protocol/draftCommands';
+import type { Lot, RtmWindow } from '../protocol/draftState';
+import { appraise } from './appraise';
+import type { Bot } from './bot';
+import { priceLimit } from './priceLimit';
+
+/** Keeps a bidding war short: no raise is less than this share of the price. */
+const SMALLEST_RAISE = 0.03;
+/** A card is kept for one of the best few players that the franchise has left: this many for each card. */
+const CANDIDATES_PER_CARD = 3;
+
+function isWorthACard(bot: Bot, { playerId, realTeamId }: Lot): boolean {
+  return appraise(bot)
+    .filter(({ player }) => player.realTeamId === realTeamId)
+    .slice(0, bot.team.rtmLeft * CANDIDATES_PER_CARD)
+    .some(({ player }) => player.id === playerId);
+}
+
+function bidOrPass(bot: Bot, lot: Lot, limit: number): DraftCommand {
+  const { turn, teams } = bot.state;
+  const price = lot.highBid.amount;
+  // Whoever will be asked first to match would only raise its own price by bidding.
+  const meansToMatch = rtmHolders(teams, lot)[0]?.teamId === bot.team.id && isWorthACard(bot, lot);
+  if (limit <= price || meansToMatch) return { type: 'pass', turn };
+  // It strides towards the going rate, and past that creeps, so as not to pay its whole limit for nothing.
+  const goingRate = Math.min(limit, suggestedPrices(bot.state, bot.pool).get(lot.playerId) ?? 1);
+  const raise = Math.max((goingRate - price) * bot.temperament.stride, price * SMALLEST_RAISE);
+  return { type: 'bid', turn, amount: Math.min(limit, price + Math.ceil(raise)) };
+}
+
+function answerWindow(bot: Bot, lot: Lot, { stage, price }: RtmWindow, limit: number): DraftCommand {
+  const { turn } = bot.state;
+  if (stage === 'raise')
+    return limit > price ? { type: 'raise', turn, amount: limit } : { type: 'decline', turn };
+  const isGoodPrice = price <= limit * bot.temperament.loyalty;
+  return { type: isGoodPrice && isWorthACard(bot, lot) ? 'match' : 'decline', turn };
+}
+
+/** What a bot does when the room is waiting for it. */
+export function botCommand(bot: Bot): DraftCommand {
+  const { lot } = bot.state;
+  if (!lot) return turnCommand(bot.state, appraise(bot)[0]?.player.id ?? '');
+  const limit = priceLimit(bot, lot.playerId);
+  return lot.rtm ? answerWindow(bot, lot, lot.rtm, limit) : bidOrPass(bot, lot, limit);
+}

@@ -1,0 +1,48 @@
+import { oncePerPick } from '../draft/advice/oncePerPick';
+import { spareMoney } from '../draft/advice/suggestedPrices';
+import { sumOf } from '../draft/statistics';
+import { totalOpenSpots } from '../draft/teams';
+import type { DraftTeam } from '../protocol/draftState';
+import { scout, type Report } from './scout';
+
+export interface Outlook {
+  teamId: string;
+  squad: Report[];
+  openSpots: number;
+  /** The likely strength of the finished squad in each enabled category. */
+  strengths: number[];
+}
+
+const strengthOf = (reports: readonly Report[], category: number) =>
+  reports.reduce((sum, { strengths }) => sum + (strengths[category] ?? 0), 0);
+
+/** Who is left, and how each squad is likely to end up. */
+export const survey = oncePerPick(({ rules, teams, picks }, pool) => {
+  const reports = scout(pool, rules.enabledCategories);
+  const ownerIds = new Map(picks.map(({ playerId, teamId }) => [playerId, teamId]));
+  const squads = new Map(teams.map(({ id }) => [id, [] as Report[]]));
+  const available: Report[] = [];
+  for (const report of reports) (squads.get(ownerIds.get(report.player.id) ?? '') ?? available).push(report);
+
+  // Any team can fill a spot from the fringe. What is better than that goes by spots left or, in an auction, by money.
+  const spots = totalOpenSpots(teams);
+  const stillToGo = available.slice(0, spots);
+  const fringe = available.slice(Math.max(0, spots - teams.length), spots + teams.length);
+  const claimOf = (team: DraftTeam) =>
+    team.openSpots + (rules.draftType === 'auction' ? spareMoney(team) : 0);
+  const allClaims = sumOf(teams.map(claimOf));
+  const supply = rules.enabledCategories.map((_, category) => {
+    const free = strengthOf(fringe, category) / fringe.length;
+    return { free, contested: strengthOf(stillToGo, category) - free * spots };
+  });
+
+  const outlooks = teams.map((team): Outlook => {
+    const squad = squads.get(team.id) ?? [];
+    const strengths = supply.map(
+      ({ free, contested }, category) =>
+        strengthOf(squad, category) + free * team.openSpots + (contested * claimOf(team)) / allClaims,
+    );
+    return { teamId: team.id, squad, openSpots: team.openSpots, strengths };
+  });
+  return { available, outlooks };
+});

@@ -1,0 +1,34 @@
+import { botCommand } from '../bots/botCommand';
+import { STEADY, temperamentOf } from '../bots/temperament';
+import type { DraftCommand } from '../protocol/draftCommands';
+import type { DraftState, DraftTeam } from '../protocol/draftState';
+import { turnCommand } from './expire';
+import { firstQueuedPlayerId, limitOn } from './instructions';
+import type { RoomFacts } from './room';
+import { maximumBid } from './teams';
+
+/** What the manager's own instructions say, if they cover this moment. */
+function instructedCommand(state: DraftState, team: DraftTeam, room: RoomFacts): DraftCommand | undefined {
+  const { lot, turn } = state;
+  if (!lot) {
+    const playerId = firstQueuedPlayerId(state, team.id, room);
+    return playerId ? turnCommand(state, playerId) : undefined;
+  }
+  const own = room.instructions.get(team.id);
+  const ceiling = limitOn(own?.ceilings, lot.playerId);
+  // Ceilings bid before anything else does, so this one has been beaten.
+  if (!lot.rtm) return ceiling && { type: 'pass', turn };
+
+  const { stage, price } = lot.rtm;
+  const limit = stage === 'raise' ? ceiling : (limitOn(own?.matchLimits, lot.playerId) ?? ceiling);
+  if (!limit) return undefined;
+  const amount = Math.min(limit.amount, maximumBid(team));
+  if (stage === 'raise') return amount > price ? { type: 'raise', turn, amount } : { type: 'decline', turn };
+  return { type: amount >= price ? 'match' : 'decline', turn };
+}
+
+/** The move of a bot, or of a team in auto mode, which follows its manager's instructions first. */
+export function autoCommand(state: DraftState, team: DraftTeam, room: RoomFacts): DraftCommand {
+  const temperament = team.isBot ? temperamentOf(room.seed, state.teams.indexOf(team)) : STEADY;
+  return instructedCommand(state, team, room) ?? botCommand({ state, pool: room.pool, team, temperament });
+}
