@@ -15,19 +15,19 @@ const leaguePlayerSchema = playerSchema.extend({
 });
 export type LeaguePlayer = z.infer<typeof leaguePlayerSchema>;
 
-const squadPlayerSchema = leaguePlayerSchema.extend({
+const rosterPlayerSchema = leaguePlayerSchema.extend({
   nextMatch: matchSchema.nullable().describe('Their match under way, else their next'),
   liveLine: totalsSchema.nullable(),
 });
-export type SquadPlayer = z.infer<typeof squadPlayerSchema>;
+export type RosterPlayer = z.infer<typeof rosterPlayerSchema>;
 
-const squadSchema = z.object({ players: z.array(squadPlayerSchema), canSetLineup: z.boolean() });
+const squadSchema = z.object({ players: z.array(rosterPlayerSchema), canSetLineup: z.boolean() });
 export type Squad = z.infer<typeof squadSchema>;
 
 const ghostScoreSchema = teamSpan.extend({ record: recordSchema });
 export type GhostScore = z.infer<typeof ghostScoreSchema>;
 
-const playerDetailSchema = squadPlayerSchema.extend({
+const playerDetailSchema = rosterPlayerSchema.extend({
   past: recordSchema.nullable(),
   played: z.array(z.object({ match: matchSchema, totals: totalsSchema })),
   history: z.array(

@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import { CATEGORY_IDS } from '../scoring/categories';
-import { figuresSchema, matchSchema, playerSchema, totalsSchema } from './cricket';
+import { figuresSchema, matchSchema, matchSummarySchema, playerSchema, totalsSchema } from './cricket';
 import { endpoint } from './endpoint';
-import { id, instant, leagueParams } from './fields';
+import { id, leagueParams } from './fields';
+import { periodSchema } from './schedule';
 
 const periodStatusSchema = z.enum(['upcoming', 'provisional', 'settled']);
 export type PeriodStatus = z.infer<typeof periodStatusSchema>;
+
+export const matchScoreSchema = matchSchema.extend({ summary: matchSummarySchema.nullable() });
+export type MatchScore = z.infer<typeof matchScoreSchema>;
 
 const placedTeam = z.object({
   teamId: id,
@@ -14,7 +18,7 @@ const placedTeam = z.object({
 });
 
 const standingsSchema = z.object({
-  periods: z.array(z.object({ id, startAt: instant, endAt: instant, status: periodStatusSchema })),
+  periods: z.array(periodSchema.extend({ status: periodStatusSchema })),
   rows: z.array(
     placedTeam.extend({ periodPoints: z.array(z.number()).describe('In the order of `periods`') }),
   ),
@@ -37,12 +41,13 @@ const periodTableSchema = z.object({
       placedTeam.extend({ results: z.array(categoryResultSchema).describe('In the order of `categories`') }),
     )
     .describe('Empty until a match counts'),
-  matches: z.array(matchSchema),
+  matches: z.array(matchScoreSchema),
 });
 export type PeriodTable = z.infer<typeof periodTableSchema>;
 
 const scorecardSchema = z.object({
-  match: matchSchema,
+  match: matchScoreSchema,
+  isInSchedule: z.boolean().describe('It starts after the draft and within a period'),
   lines: z.array(
     z.object({
       innings: z.int(),

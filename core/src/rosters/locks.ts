@@ -1,18 +1,8 @@
 import type { Match, MatchFormat } from '../protocol/cricket';
-import { DAY, HOUR } from '../time';
-
-/** How long a match holds its players when no result comes. */
-const LONGEST_LOCK: Record<MatchFormat, number> = {
-  t20: 5 * HOUR,
-  hundred: 5 * HOUR,
-  odi: 10 * HOUR,
-  test: 5 * DAY,
-};
-
-export const isFinished = ({ status }: Pick<Match, 'status'>) => status === 'done' || status === 'abandoned';
+import { isFinished, isOverdue } from '../tournament/lifecycle';
 
 const isOver = (match: Match, format: MatchFormat, now: number) =>
-  isFinished(match) || now >= match.startAt + LONGEST_LOCK[format];
+  isFinished(match) || isOverdue(match, format, now);
 
 /** The franchises in a match under way. Their players cannot change lineup or team. */
 export function lockedRealTeamIds(matches: readonly Match[], format: MatchFormat, now: number): string[] {

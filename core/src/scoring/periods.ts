@@ -1,7 +1,9 @@
+import { hasBegun, holds } from '../league/periods';
 import type { Match } from '../protocol/cricket';
+import type { Period } from '../protocol/schedule';
 import type { PeriodStatus } from '../protocol/scoring';
-import { isFinished } from '../rosters/locks';
-import { hasFigures, type ScoringPeriod, type Season } from './season';
+import { isFinished } from '../tournament/lifecycle';
+import { hasFigures, type Season } from './season';
 
 /** The moment at which a season is looked at. */
 export interface Moment {
@@ -10,12 +12,10 @@ export interface Moment {
   isOver: boolean;
 }
 
-const holds = (period: ScoringPeriod, instant: number) => period.startAt <= instant && instant < period.endAt;
-
 /** The matches that score in a period, or will: those that start in it, after the draft. */
 export function periodMatches<Fixture extends Match>(
   { draftEndedAt }: Pick<Season, 'draftEndedAt'>,
-  period: ScoringPeriod,
+  period: Period,
   matches: readonly Fixture[],
 ): Fixture[] {
   return matches.filter(
@@ -26,12 +26,12 @@ export function periodMatches<Fixture extends Match>(
 
 /** A period is settled once its time is up and each of its own matches has a result. */
 export function periodStatus(
-  period: ScoringPeriod,
+  period: Period,
   ownMatches: readonly Match[],
   { now, isOver }: Moment,
 ): PeriodStatus {
   if (isOver || (now >= period.endAt && ownMatches.every(isFinished))) return 'settled';
-  return now >= period.startAt || ownMatches.some(hasFigures) ? 'provisional' : 'upcoming';
+  return hasBegun(period, now) || ownMatches.some(hasFigures) ? 'provisional' : 'upcoming';
 }
 
 /** The period to show first: that of a live match, else the latest to have begun, else the first. */
@@ -39,21 +39,10 @@ export function currentPeriod(
   season: Pick<Season, 'periods' | 'draftEndedAt'>,
   matches: readonly Match[],
   now: number,
-): ScoringPeriod | undefined {
+): Period | undefined {
   const latest = matches.filter(hasFigures).slice(-1);
-  const isLive = (period: ScoringPeriod) =>
+  const isLive = (period: Period) =>
     periodMatches(season, period, latest).some(({ status }) => status === 'live');
-  const begun = season.periods.filter((period) => period.startAt <= now);
+  const begun = season.periods.filter((period) => hasBegun(period, now));
   return season.periods.find(isLive) ?? begun.at(-1) ?? season.periods[0];
-}
-
-export function isSeasonOver(
-  season: Pick<Season, 'periods' | 'draftEndedAt'>,
-  matches: readonly Match[],
-  moment: Moment,
-): boolean {
-  const last = season.periods.at(-1);
-  return last
-    ? periodStatus(last, periodMatches(season, last, matches), moment) === 'settled'
-    : moment.isOver;
 }

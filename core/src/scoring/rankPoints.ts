@@ -26,6 +26,9 @@ function compareFractions(a: Fraction | null, b: Fraction | null): number {
   return a && b ? a.count * b.balls - b.count * a.balls : Number(a !== null) - Number(b !== null);
 }
 
+export const bestFirst = (category: CategoryId, a: Totals, b: Totals) =>
+  compareFractions(fractionOf(category, b), fractionOf(category, a));
+
 /** Each team's result in one category, in the order of the teams given. */
 export function rankCategory(category: CategoryId, teams: readonly Totals[]): CategoryResult[] {
   const entries = teams.map((totals) => ({ totals, fraction: fractionOf(category, totals) }));

@@ -1,13 +1,9 @@
 import type { Match } from '../protocol/cricket';
+import type { Period } from '../protocol/schedule';
+import type { MatchScore } from '../protocol/scoring';
 import type { LineupSpot } from '../rosters/spots';
 import type { CategoryId } from './categories';
 import { type Figures, inningsTotals, sumTotals, type Totals } from './figures';
-
-export interface ScoringPeriod {
-  id: string;
-  startAt: number;
-  endAt: number;
-}
 
 export interface SeasonTeam {
   id: string;
@@ -19,7 +15,7 @@ export interface Season {
   /** In draft order. */
   teams: readonly SeasonTeam[];
   /** In order of start. */
-  periods: readonly ScoringPeriod[];
+  periods: readonly Period[];
   categories: readonly CategoryId[];
   draftEndedAt: number | null;
 }
@@ -30,14 +26,14 @@ export interface PlayerLine extends Figures {
   innings: number;
 }
 
-export interface ScoredMatch extends Match {
+export interface ScoredMatch extends MatchScore {
   /** By player. Empty unless the match has figures that count. */
   totals: ReadonlyMap<string, Totals>;
 }
 
 export const hasFigures = ({ status }: Pick<Match, 'status'>) => status === 'live' || status === 'done';
 
-export function scoreMatch(match: Match, lines: readonly PlayerLine[]): ScoredMatch {
+export function scoreMatch(match: MatchScore, lines: readonly PlayerLine[]): ScoredMatch {
   const totals = new Map<string, Totals>();
   for (const line of hasFigures(match) ? lines : []) {
     const earlier = totals.get(line.playerId);

@@ -1,8 +1,9 @@
+import type { Period } from '../protocol/schedule';
 import type { PeriodTable, Standings } from '../protocol/scoring';
 import { type Moment, periodMatches, periodStatus } from './periods';
 import { placeOf } from './rankPoints';
 import { scorePeriod } from './scorePeriod';
-import type { ScoredMatch, ScoringPeriod, Season } from './season';
+import type { ScoredMatch, Season } from './season';
 
 /** Each team's points from a period's own matches. A caller may remember them in place of working them out. */
 export type PeriodPoints = (season: Season, ownMatches: readonly ScoredMatch[], periodId: string) => number[];
@@ -38,11 +39,7 @@ export function standingsOf(
   return { periods: scored.map(({ period }) => period), rows: inPlaces(rows) };
 }
 
-export function periodTableOf(
-  season: Season,
-  period: ScoringPeriod,
-  matches: readonly ScoredMatch[],
-): PeriodTable {
+export function periodTableOf(season: Season, period: Period, matches: readonly ScoredMatch[]): PeriodTable {
   const ownMatches = periodMatches(season, period, matches);
   const results = scorePeriod(season, ownMatches);
   const rows = season.teams.flatMap((team, index) => {
@@ -56,7 +53,3 @@ export function periodTableOf(
     matches: ownMatches.map(({ totals, ...match }) => match),
   };
 }
-
-/** Level totals share the title. A league in which nothing was scored has no winner. */
-export const winnerIdsOf = ({ rows }: Standings) =>
-  rows.filter(({ place, points }) => place === 1 && points > 0).map(({ teamId }) => teamId);

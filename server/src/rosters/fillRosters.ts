@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { defaultLineup } from '@fcl/core/rosters/lineup';
 import type { Db } from '../db/database';
-import type { League } from '../leagues/league';
+import { type League, updateLeague } from '../leagues/league';
+import { closeMarket } from '../market/closeMarket';
 
 export interface DraftedPlayer {
   teamId: string;
@@ -33,21 +34,14 @@ export async function fillRosters(
     )
     .execute();
   await tx.insertInto('lineupSpots').values(lineupSpots).execute();
-  await tx
-    .updateTable('leagues')
-    .set({ phase: 'season', draftEndedAt: now })
-    .where('id', '=', league.id)
-    .execute();
+  await updateLeague(tx, league.id, { phase: 'season', draftEndedAt: now });
 }
 
 /** Undoes `fillRosters` when a finished draft is reopened. */
-export async function clearRosters(tx: Db, leagueId: string, _now: number): Promise<void> {
+export async function clearRosters(tx: Db, leagueId: string, now: number): Promise<void> {
+  await closeMarket(tx, leagueId, now);
   const teamIds = tx.selectFrom('teams').select('id').where('leagueId', '=', leagueId);
   await tx.deleteFrom('lineupSpots').where('teamId', 'in', teamIds).execute();
   await tx.deleteFrom('rosterSpots').where('leagueId', '=', leagueId).execute();
-  await tx
-    .updateTable('leagues')
-    .set({ phase: 'drafting', draftEndedAt: null })
-    .where('id', '=', leagueId)
-    .execute();
+  await updateLeague(tx, leagueId, { phase: 'drafting', draftEndedAt: null });
 }

@@ -4,6 +4,7 @@ import type { Season } from '@fcl/core/scoring/season';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/database';
 import { type League, loadTeams } from '../leagues/league';
+import { loadPeriods } from '../leagues/periods';
 import { selectLineupSpots } from '../rosters/lineups';
 
 const MOST_LINEUP_SPOTS_HELD = 2_000_000;
@@ -32,12 +33,7 @@ async function readSeason(db: Db, { id: leagueId, rules, draftEndedAt }: League)
     spotsByTeam.get(teamId)?.push({ playerId, fromAt, toAt });
   return {
     teams: [...spotsByTeam].map(([id, lineupSpots]) => ({ id, lineupSpots })),
-    periods: await db
-      .selectFrom('periods')
-      .select(['id', 'startAt', 'endAt'])
-      .where('leagueId', '=', leagueId)
-      .orderBy('startAt')
-      .execute(),
+    periods: await loadPeriods(db, leagueId),
     categories: CATEGORY_IDS.filter((category) => rules.enabledCategories.includes(category)),
     draftEndedAt,
   };

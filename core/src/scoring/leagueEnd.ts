@@ -1,0 +1,28 @@
+import type { Match } from '../protocol/cricket';
+import type { LeaguePhase } from '../protocol/leagueRules';
+import type { Standings } from '../protocol/scoring';
+import { listOf } from '../text/phrases';
+import { type Moment, periodMatches, periodStatus } from './periods';
+import type { Season } from './season';
+
+/** A league ends when its last period is settled or, if it never drafted, with its tournament. */
+export function shouldEndLeague(
+  phase: LeaguePhase,
+  season: Season,
+  matches: readonly Match[],
+  moment: Moment,
+): boolean {
+  if (phase === 'drafting' || phase === 'ended') return false;
+  const last = season.periods.at(-1);
+  if (phase === 'setup' || !last) return moment.isOver;
+  return periodStatus(last, periodMatches(season, last, matches), moment) === 'settled';
+}
+
+/** Level totals share the title. A league in which nothing was scored has no winner. */
+export const winnerIdsOf = ({ rows }: Standings) =>
+  rows.filter(({ place, points }) => place === 1 && points > 0).map(({ teamId }) => teamId);
+
+export function describeTitle(winnerNames: readonly string[]): string {
+  if (winnerNames.length === 0) return 'No match was counted, so there is no winner.';
+  return `${listOf(winnerNames)} ${winnerNames.length > 1 ? 'shared' : 'won'} the title.`;
+}

@@ -1,0 +1,89 @@
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import type { LeaguePlayer, PlayerDetail, RosterPlayer, Squad } from '@fcl/core/protocol/rosters';
+import { checkLineupRights } from '@fcl/core/rosters/lineup';
+import { lockedRealTeamIds, nextMatchOf } from '@fcl/core/rosters/locks';
+import { ghostScores } from '@fcl/core/scoring/ghostScores';
+import { playerRecord } from '@fcl/core/scoring/playerRecord';
+import type { Db } from '../db/database';
+import { findById } from '../http/findById';
+import { type League, loadTeams } from '../leagues/league';
+import { loadResults } from '../scoring/results';
+import { loadPool } from '../tournaments/pool';
+import { selectLineupSpots } from './lineups';
+import { loadOwners } from './rosters';
+
+/** A league's pool, with the means to say where any of its players stands. */
+async function surveyPool(db: Db, league: League, now: number) {
+  const pool = await loadPool(db, league.tournamentId, league.rules);
+  const { matches, format } = await loadResults(db, league.tournamentId);
+  const owners = await loadOwners(db, league.id);
+  const starting = await selectLineupSpots(db, league.id).where('toAt', 'is', null).execute();
+  const starterIds = new Set(starting.map(({ playerId }) => playerId));
+  const locked = lockedRealTeamIds(matches, format, now);
+
+  const summarise = ({ id, name, realTeamId, role, photoUrl, rank }: PoolPlayer): LeaguePlayer => ({
+    id,
+    name,
+    realTeamId,
+    role,
+    photoUrl,
+    rank,
+    season: playerRecord(id, matches),
+    teamId: owners.get(id) ?? null,
+    isStarting: starterIds.has(id),
+    isLocked: locked.includes(realTeamId),
+  });
+  const describe = (player: PoolPlayer): RosterPlayer => {
+    const nextMatch = nextMatchOf(player.realTeamId, matches, format, now) ?? null;
+    return { ...summarise(player), nextMatch, liveLine: nextMatch?.totals.get(player.id) ?? null };
+  };
+  return { pool, matches, owners, summarise, describe };
+}
+
+export async function loadLeaguePlayers(db: Db, league: League, now: number): Promise<LeaguePlayer[]> {
+  const { pool, summarise } = await surveyPool(db, league, now);
+  return pool.map(summarise);
+}
+
+export async function loadSquad(
+  db: Db,
+  league: League,
+  teamId: string,
+  userId: string,
+  now: number,
+): Promise<Squad> {
+  const team = findById(await loadTeams(db, league.id), teamId, 'team');
+  const { pool, owners, describe } = await surveyPool(db, league, now);
+  return {
+    players: pool.filter(({ id }) => owners.get(id) === teamId).map(describe),
+    canSetLineup: checkLineupRights(league, team, userId) === null,
+  };
+}
+
+export async function loadPlayerDetail(
+  db: Db,
+  league: League,
+  playerId: string,
+  now: number,
+): Promise<PlayerDetail> {
+  const { pool, matches, describe } = await surveyPool(db, league, now);
+  const player = findById(pool, playerId, 'player');
+  const history = await db
+    .selectFrom('rosterSpots')
+    .selectAll()
+    .where('leagueId', '=', league.id)
+    .where('playerId', '=', playerId)
+    .orderBy('fromAt')
+    .orderBy('toAt', (order) => order.asc().nullsLast())
+    .execute();
+  return {
+    ...describe(player),
+    past: player.past,
+    played: matches.flatMap((match) => {
+      const totals = match.totals.get(playerId);
+      return totals ? { match, totals } : [];
+    }),
+    history,
+    ghostScores: ghostScores(history, matches),
+  };
+}

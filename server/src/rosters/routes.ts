@@ -1,0 +1,20 @@
+import { getLeaguePlayers, getPlayerDetail, getSquad, putLineup } from '@fcl/core/protocol/rosters';
+import type { FastifyInstance } from 'fastify';
+import { route } from '../http/route';
+import { loadLeaguePlayers, loadPlayerDetail, loadSquad } from './players';
+import { setLineup } from './setLineup';
+
+export function rosterRoutes(app: FastifyInstance): void {
+  const { db, clock } = app.context;
+  route(app, getLeaguePlayers, ({ league }) => loadLeaguePlayers(db, league, clock.now()));
+  route(app, getPlayerDetail, ({ league, params }) =>
+    loadPlayerDetail(db, league, params.playerId, clock.now()),
+  );
+  route(app, getSquad, ({ league, params, userId }) =>
+    loadSquad(db, league, params.teamId, userId, clock.now()),
+  );
+  route(app, putLineup, async ({ params, body, userId }) => {
+    await setLineup(app.context, { ...params, ...body, userId });
+    return { ok: true as const };
+  });
+}

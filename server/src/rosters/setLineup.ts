@@ -1,0 +1,40 @@
+import { checkLineup, checkLineupPace, checkLineupRights } from '@fcl/core/rosters/lineup';
+import { DAY } from '@fcl/core/time';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { enforce } from '../http/errors';
+import { findById } from '../http/findById';
+import { changeLeague, loadTeams } from '../leagues/league';
+import { writeLineup } from './lineups';
+import { loadSquad } from './players';
+
+interface LineupRequest {
+  leagueId: string;
+  teamId: string;
+  userId: string;
+  starterIds: string[];
+}
+
+export function setLineup(
+  context: Context,
+  { leagueId, teamId, userId, starterIds }: LineupRequest,
+): Promise<void> {
+  return changeLeague(context, leagueId, async (tx, league) => {
+    const now = context.clock.now();
+    enforce(checkLineupRights(league, findById(await loadTeams(tx, leagueId), teamId, 'team'), userId));
+    const { players } = await loadSquad(tx, league, teamId, userId, now);
+    enforce(checkLineup(players, starterIds, league.rules.starters));
+    enforce(checkLineupPace(await countPromotionsSince(tx, teamId, now - DAY)));
+    await writeLineup(tx, teamId, starterIds, now);
+  });
+}
+
+async function countPromotionsSince(db: Db, teamId: string, since: number): Promise<number> {
+  const { count } = await db
+    .selectFrom('lineupSpots')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('teamId', '=', teamId)
+    .where('fromAt', '>', since)
+    .executeTakeFirstOrThrow();
+  return count;
+}

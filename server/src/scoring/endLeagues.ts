@@ -1,0 +1,85 @@
+import { setImmediate } from 'node:timers/promises';
+import { describeTitle, shouldEndLeague, winnerIdsOf } from '@fcl/core/scoring/leagueEnd';
+import { SECOND } from '@fcl/core/time';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { activityRecorder } from '../leagues/activity';
+import { changeLeague, type League, loadLeague } from '../leagues/league';
+import { closeMarket } from '../market/closeMarket';
+import { loadResults } from './results';
+import { loadSeason } from './season';
+import { loadStandings } from './standings';
+
+const SWEEP_EVERY_MS = 30 * SECOND;
+const LEAGUES_PER_PAGE = 250;
+
+const recordSeasonActivity = activityRecorder('season', {
+  ended: {
+    title: 'League ended',
+    sentence: ({ winnerIds }: { winnerIds: string[] }, names) =>
+      describeTitle(winnerIds.map((teamId) => names.team(teamId))),
+  },
+});
+
+/** The chore that ends each league once its last period is settled. */
+export function endLeaguesChore(context: Context): () => Promise<void> {
+  let nextSweepAt = 0;
+  context.bus.subscribe('tournamentChanged', () => (nextSweepAt = 0));
+  return async () => {
+    const now = context.clock.now();
+    if (now < nextSweepAt) return;
+    nextSweepAt = now + SWEEP_EVERY_MS;
+    for await (const leagueId of leaguesOutOfTime(context.db, now)) {
+      if (await isDueToEnd(context.db, await loadLeague(context.db, leagueId), now))
+        await endLeague(context, leagueId);
+      await setImmediate();
+    }
+  };
+}
+
+async function* leaguesOutOfTime(db: Db, now: number): AsyncGenerator<string> {
+  for (let afterId: string | undefined = ''; afterId !== undefined; await setImmediate()) {
+    const page = await loadOpenLeagues(db, afterId);
+    for (const { id, status, lastEndAt } of page)
+      if (status === 'ended' || (lastEndAt ?? Infinity) <= now) yield id;
+    afterId = page[LEAGUES_PER_PAGE - 1]?.id;
+  }
+}
+
+function loadOpenLeagues(db: Db, afterId: string) {
+  return db
+    .selectFrom('leagues')
+    .innerJoin('tournaments', 'tournaments.id', 'leagues.tournamentId')
+    .select((eb) => [
+      'leagues.id',
+      'tournaments.status',
+      eb
+        .selectFrom('periods')
+        .select('periods.endAt')
+        .whereRef('periods.leagueId', '=', 'leagues.id')
+        .orderBy('periods.startAt', 'desc')
+        .limit(1)
+        .as('lastEndAt'),
+    ])
+    .where('leagues.id', '>', afterId)
+    .where('phase', '!=', 'ended')
+    .orderBy('leagues.id')
+    .limit(LEAGUES_PER_PAGE)
+    .execute();
+}
+
+async function isDueToEnd(db: Db, league: League, now: number): Promise<boolean> {
+  const { matches, hasEnded } = await loadResults(db, league.tournamentId);
+  return shouldEndLeague(league.phase, await loadSeason(db, league), matches, { now, isOver: hasEnded });
+}
+
+function endLeague(context: Context, leagueId: string): Promise<void> {
+  return changeLeague(context, leagueId, async (tx, league) => {
+    const now = context.clock.now();
+    if (!(await isDueToEnd(tx, league, now))) return;
+    await tx.updateTable('leagues').set({ phase: 'ended' }).where('id', '=', leagueId).execute();
+    await closeMarket(tx, leagueId, now);
+    const winnerIds = winnerIdsOf(await loadStandings(tx, league, now));
+    await recordSeasonActivity(tx, leagueId, now, { kind: 'ended', winnerIds });
+  });
+}

@@ -1,0 +1,42 @@
+import type { ResponseOf } from '@fcl/core/protocol/endpoint';
+import type { getContributions, PeriodTable } from '@fcl/core/protocol/scoring';
+import { currentPeriod, periodMatches } from '@fcl/core/scoring/periods';
+import { contributionsOf } from '@fcl/core/scoring/scorePeriod';
+import { periodTableOf } from '@fcl/core/scoring/standings';
+import type { Db } from '../db/database';
+import { findById } from '../http/findById';
+import type { League } from '../leagues/league';
+import { loadPool } from '../tournaments/pool';
+import { loadResults } from './results';
+import { loadSeason } from './season';
+
+export async function loadPeriodTable(
+  db: Db,
+  league: League,
+  now: number,
+  periodId?: string,
+): Promise<PeriodTable | null> {
+  const season = await loadSeason(db, league);
+  const { matches } = await loadResults(db, league.tournamentId);
+  const period = periodId
+    ? findById(season.periods, periodId, 'period')
+    : currentPeriod(season, matches, now);
+  return period ? periodTableOf(season, period, matches) : null;
+}
+
+export async function loadContributions(
+  db: Db,
+  league: League,
+  { periodId, teamId }: { periodId: string; teamId: string },
+): Promise<ResponseOf<typeof getContributions>> {
+  const season = await loadSeason(db, league);
+  const { matches } = await loadResults(db, league.tournamentId);
+  const pool = await loadPool(db, league.tournamentId, league.rules);
+  const ownMatches = periodMatches(season, findById(season.periods, periodId, 'period'), matches);
+  return contributionsOf(findById(season.teams, teamId, 'team'), ownMatches).flatMap(
+    ({ playerId, ...line }) => {
+      const player = pool.find(({ id }) => id === playerId);
+      return player ? { player, ...line } : [];
+    },
+  );
+}

@@ -1,0 +1,33 @@
+import type { LeagueScorecard } from '@fcl/core/protocol/scoring';
+import { periodMatches } from '@fcl/core/scoring/periods';
+import { contributionsOf } from '@fcl/core/scoring/scorePeriod';
+import type { Db } from '../db/database';
+import { findById } from '../http/findById';
+import type { League } from '../leagues/league';
+import { loadPool } from '../tournaments/pool';
+import { loadLines, loadResults } from './results';
+import { loadSeason } from './season';
+
+/** A match as one league sees it: without excluded franchises' players, and with whom each line scores for. */
+export async function loadScorecard(db: Db, league: League, matchId: string): Promise<LeagueScorecard> {
+  const { matches } = await loadResults(db, league.tournamentId);
+  const match = findById(matches, matchId, 'match');
+  const season = await loadSeason(db, league);
+  const pool = await loadPool(db, league.tournamentId, league.rules);
+  const lines = await loadLines(db, matchId);
+
+  const isInSchedule = season.periods.some((period) => periodMatches(season, period, [match]).length > 0);
+  const scoresFor = new Map(
+    season.teams.flatMap((team) =>
+      contributionsOf(team, isInSchedule ? [match] : []).map(({ playerId }) => [playerId, team.id] as const),
+    ),
+  );
+  return {
+    match,
+    isInSchedule,
+    lines: lines.flatMap(({ innings, playerId, ...figures }) => {
+      const player = pool.find(({ id }) => id === playerId);
+      return player ? { innings, player, figures, teamId: scoresFor.get(playerId) ?? null } : [];
+    }),
+  };
+}
