@@ -1,5 +1,11 @@
+import { SeasonScreen } from '../components/season/SeasonScreen';
+import { TeamSquad } from '../components/season/TeamSquad';
 import type { LeagueTabProps } from '../navigation/routes';
 
-export function MyTeamScreen(_props: LeagueTabProps) {
-  return null;
+export function MyTeamScreen({ leagueId }: LeagueTabProps) {
+  return (
+    <SeasonScreen leagueId={leagueId} surface="light">
+      <TeamSquad />
+    </SeasonScreen>
+  );
 }

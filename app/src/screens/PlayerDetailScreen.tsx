@@ -1,5 +1,71 @@
+import type { Match } from '@fcl/core/protocol/cricket';
+import type { PlayerDetail } from '@fcl/core/protocol/rosters';
+import type { Totals } from '@fcl/core/scoring/figures';
+import { useNavigation } from '@react-navigation/native';
+import { Badge } from '../components/Badge';
+import { Button } from '../components/Button';
+import { ListCard } from '../components/ListCard';
+import { Loaded } from '../components/Loaded';
+import { useLeagueView } from '../components/season/leagueView';
+import { GhostScoreTiles, RosterHistory } from '../components/season/PlayerHistory';
+import { ProfileBand } from '../components/season/ProfileBand';
+import { RecordTiles } from '../components/season/RecordTiles';
+import { SeasonScreen } from '../components/season/SeasonScreen';
+import { useMarketMove } from '../components/season/useMarketMove';
+import { Section } from '../components/Section';
+import { formatLine } from '../format/scoring';
+import { formatDateTime } from '../format/time';
+import { useServerData } from '../hooks/useServerData';
 import type { ScreenProps } from '../navigation/routes';
+import { playerDetailQuery } from '../services/rosters';
 
-export function PlayerDetailScreen(_props: ScreenProps<'PlayerDetail'>) {
-  return null;
+export function PlayerDetailScreen({ route: { params } }: ScreenProps<'PlayerDetail'>) {
+  const query = useServerData(playerDetailQuery(params.leagueId, params.playerId));
+  return (
+    <SeasonScreen leagueId={params.leagueId} surface="light">
+      <Loaded query={query}>{(player) => <Profile player={player} />}</Loaded>
+    </SeasonScreen>
+  );
+}
+
+function Profile({ player }: { player: PlayerDetail }) {
+  const move = useMarketMove(player);
+  const { nextMatch, liveLine, season, past, ghostScores, history } = player;
+  const earlier = player.played.filter(({ match }) => match.id !== nextMatch?.id).reverse();
+
+  return (
+    <>
+      <ProfileBand player={player} />
+      {move && <Button {...move} />}
+      {nextMatch && <MatchLine match={nextMatch} totals={liveLine} />}
+      {[...ghostScores].reverse().map((ghost, index) => (
+        <GhostScoreTiles key={index} ghost={ghost} />
+      ))}
+      <RecordTiles title="This season" record={season} />
+      <RosterHistory history={history} />
+      {earlier.length > 0 && (
+        <Section title="Match by match">
+          {earlier.map((line) => (
+            <MatchLine key={line.match.id} {...line} />
+          ))}
+        </Section>
+      )}
+      {past && <RecordTiles title="Before this season" record={past} />}
+    </>
+  );
+}
+
+function MatchLine({ match, totals }: { match: Match; totals: Totals | null }) {
+  const { leagueId, matchName } = useLeagueView();
+  const navigation = useNavigation();
+  const isLive = match.status === 'live';
+  const waiting = isLive ? 'No figures yet' : 'Next match';
+  return (
+    <ListCard
+      title={totals ? formatLine(totals) : waiting}
+      subline={`${matchName(match)} · ${formatDateTime(match.startAt)}`}
+      trailing={isLive && <Badge label="Live" mood="bad" />}
+      onPress={() => navigation.navigate('Scorecard', { leagueId, matchId: match.id })}
+    />
+  );
 }

@@ -1,5 +1,82 @@
+import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
+import { EVERY_PLAYER, findPlayers, type PlayerFilter } from '@fcl/core/rosters/findPlayers';
+import { CATEGORIES } from '@fcl/core/scoring/categories';
+import { formatCategory } from '@fcl/core/scoring/categoryValue';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, useTransition } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { Column } from '../components/Layout';
+import { Loaded } from '../components/Loaded';
+import { useLeagueView } from '../components/season/leagueView';
+import { LeaguePlayerRow } from '../components/season/LeaguePlayerRow';
+import { PlayerFilters } from '../components/season/PlayerFilters';
+import { SeasonScreen } from '../components/season/SeasonScreen';
+import { Text } from '../components/Text';
+import { useServerData } from '../hooks/useServerData';
 import type { LeagueTabProps } from '../navigation/routes';
+import { leaguePlayersQuery } from '../services/rosters';
+import { space } from '../theme/tokens';
 
-export function PlayersScreen(_props: LeagueTabProps) {
-  return null;
+export function PlayersScreen({ leagueId }: LeagueTabProps) {
+  const [filter, setFilter] = useState(EVERY_PLAYER);
+  const [isRefreshing, startRefresh] = useTransition();
+  const query = useServerData(leaguePlayersQuery(leagueId));
+
+  return (
+    <SeasonScreen leagueId={leagueId} surface="light" layout="list">
+      <Loaded query={query}>
+        {(players) => (
+          <FlashList
+            data={findPlayers(players, filter)}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <PoolRow player={item} sortBy={filter.sortBy} />}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            refreshing={isRefreshing}
+            onRefresh={() => startRefresh(async () => void (await query.refetch()))}
+            ListHeaderComponent={
+              <PlayerFilters filter={filter} onChange={(change) => setFilter({ ...filter, ...change })} />
+            }
+            ListHeaderComponentStyle={styles.filters}
+            ListEmptyComponent={
+              <EmptyState
+                icon="search-outline"
+                title="No players match"
+                hint="Try fewer letters or other filters."
+              >
+                <Button
+                  label="Clear filters"
+                  kind="secondary"
+                  compact
+                  onPress={() => setFilter(EVERY_PLAYER)}
+                />
+              </EmptyState>
+            }
+          />
+        )}
+      </Loaded>
+    </SeasonScreen>
+  );
 }
+
+function PoolRow({ player, sortBy }: { player: LeaguePlayer } & Pick<PlayerFilter, 'sortBy'>) {
+  const { teamName } = useLeagueView();
+  return (
+    <LeaguePlayerRow player={player} note={player.teamId ? teamName(player.teamId) : 'Free\u00A0agent'}>
+      <Column gap={0} style={styles.figure}>
+        <Text variant="label" figures>
+          {sortBy ? formatCategory(sortBy, player.season) : player.rank}
+        </Text>
+        <Text variant="caption">{sortBy ? CATEGORIES[sortBy].shortLabel : 'Rank'}</Text>
+      </Column>
+    </LeaguePlayerRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingBottom: space.sm },
+  figure: { alignItems: 'flex-end' },
+});

@@ -1,5 +1,11 @@
+import { SeasonScreen } from '../components/season/SeasonScreen';
+import { TeamSquad } from '../components/season/TeamSquad';
 import type { ScreenProps } from '../navigation/routes';
 
-export function SquadScreen(_props: ScreenProps<'Squad'>) {
-  return null;
+export function SquadScreen({ route: { params } }: ScreenProps<'Squad'>) {
+  return (
+    <SeasonScreen leagueId={params.leagueId} surface="light">
+      <TeamSquad teamId={params.teamId} />
+    </SeasonScreen>
+  );
 }

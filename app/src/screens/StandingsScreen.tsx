@@ -1,5 +1,68 @@
+import type { Standings } from '@fcl/core/protocol/scoring';
+import { describeTitle, winnerIdsOf } from '@fcl/core/scoring/leagueEnd';
+import { listOf } from '@fcl/core/text/phrases';
+import { AttentionCards } from '../components/AttentionCards';
+import { Badge } from '../components/Badge';
+import { Icon } from '../components/Icon';
+import { ListCard } from '../components/ListCard';
+import { Loaded } from '../components/Loaded';
+import { Leaderboard } from '../components/season/Leaderboard';
+import { useLeagueView } from '../components/season/leagueView';
+import { PointsByPeriod } from '../components/season/PointsByPeriod';
+import { SeasonScreen } from '../components/season/SeasonScreen';
+import { Section } from '../components/Section';
+import { formatDay } from '../format/time';
+import { useServerData } from '../hooks/useServerData';
 import type { LeagueTabProps } from '../navigation/routes';
+import { standingsQuery } from '../services/scoring';
 
-export function StandingsScreen(_props: LeagueTabProps) {
-  return null;
+export function StandingsScreen({ leagueId }: LeagueTabProps) {
+  const query = useServerData(standingsQuery(leagueId));
+  return (
+    <SeasonScreen leagueId={leagueId} surface="dark">
+      <AttentionCards leagueId={leagueId} />
+      <Loaded query={query}>{(standings) => <LeagueTable standings={standings} />}</Loaded>
+    </SeasonScreen>
+  );
+}
+
+function LeagueTable({ standings }: { standings: Standings }) {
+  const { league, teamName } = useLeagueView();
+  const { phase, tournament, teams, rules } = league;
+  const isProvisional = standings.periods.some(({ status }) => status === 'provisional');
+  const seats = <Badge label={`${teams.length} of ${rules.teamCount} teams`} />;
+  const badge = {
+    setup: seats,
+    drafting: seats,
+    season: isProvisional && <Badge label="Provisional" mood="attention" />,
+    ended: <Badge label="Final" mood="good" />,
+  }[phase];
+  const hint = [`${tournament.name} ${tournament.season}`, phase === 'season' && describeProgress(standings)];
+
+  return (
+    <>
+      {phase === 'ended' && (
+        <ListCard
+          highlighted
+          leading={<Icon name="trophy-outline" size={36} />}
+          title={describeTitle(winnerIdsOf(standings).map(teamName))}
+          subline="The league has ended"
+        />
+      )}
+      <Section title="Standings" trailing={badge} hint={hint.filter(Boolean).join(' · ')}>
+        <Leaderboard standings={standings} />
+      </Section>
+      <PointsByPeriod standings={standings} />
+    </>
+  );
+}
+
+function describeProgress({ periods }: Standings): string {
+  const running = periods.flatMap(({ status }, index) => (status === 'provisional' ? String(index + 1) : []));
+  if (running.length > 0)
+    return `${running.length > 1 ? 'Periods' : 'Period'} ${listOf(running)} of ${periods.length} in play`;
+  const next = periods.find(({ status }) => status === 'upcoming');
+  return next
+    ? `Period ${periods.indexOf(next) + 1} of ${periods.length} starts ${formatDay(next.startAt)}`
+    : '';
 }

@@ -1,0 +1,77 @@
+import type { Standings } from '@fcl/core/protocol/scoring';
+import { countOf, ordinal } from '@fcl/core/text/phrases';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { usePalette } from '../../theme/surface';
+import { colors, radius, space } from '../../theme/tokens';
+import { Column } from '../Layout';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { useLeagueView } from './leagueView';
+
+export function Leaderboard({ standings: { rows, periods } }: { standings: Standings }) {
+  const { league, leagueId, teamName, managerName } = useLeagueView();
+  const navigation = useNavigation();
+  const { card, border } = usePalette();
+
+  return rows.map(({ teamId, place, points, periodPoints }) => {
+    const provisional = periodPoints
+      .filter((_, index) => periods[index]?.status === 'provisional')
+      .reduce((sum, part) => sum + part, 0);
+    const spoken = [
+      points > 0 && ordinal(place),
+      teamName(teamId),
+      managerName(teamId),
+      countOf(points, 'point'),
+    ];
+    return (
+      <Tappable
+        key={teamId}
+        aria-label={spoken.filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('Squad', { leagueId, teamId })}
+        style={[
+          styles.row,
+          { backgroundColor: card, borderColor: teamId === league.myTeamId ? colors.gold : border },
+        ]}
+      >
+        {points > 0 && (
+          <Text variant="section" tone={place === 1 ? 'accent' : 'muted'} center figures style={styles.place}>
+            {place}
+          </Text>
+        )}
+        <Column gap={0} grow>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {teamName(teamId)}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {managerName(teamId)}
+          </Text>
+        </Column>
+        <Column gap={0} style={styles.points}>
+          <Text variant="section" figures>
+            {points}
+          </Text>
+          {provisional > 0 && provisional < points && (
+            <Text variant="caption" tone="accent" figures>
+              {provisional} in play
+            </Text>
+          )}
+        </Column>
+      </Tappable>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  place: { minWidth: 24 },
+  points: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,115 @@
+import type { RosterPlayer, Squad } from '@fcl/core/protocol/rosters';
+import { checkLineup, starterIdsOf } from '@fcl/core/rosters/lineup';
+import { countOf } from '@fcl/core/text/phrases';
+import { useState } from 'react';
+import { roleLabel } from '../../format/cricket';
+import { formatLine } from '../../format/scoring';
+import { formatDateTime } from '../../format/time';
+import { useAction } from '../../hooks/useAction';
+import { saveLineup } from '../../services/rosters';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { Column } from '../Layout';
+import { Notice } from '../Notice';
+import { Section } from '../Section';
+import { ChoiceSheet } from '../SelectField';
+import { LeaguePlayerRow } from './LeaguePlayerRow';
+import { type LeagueView, useLeagueView } from './leagueView';
+
+function describeNextMatch(player: RosterPlayer, { league, versus }: LeagueView): string | undefined {
+  const { nextMatch, liveLine, isLocked } = player;
+  if (league.phase !== 'season') return undefined;
+  if (!nextMatch) return 'No match ahead';
+  if (!isLocked)
+    return `${versus(nextMatch, player)} ${formatDateTime(nextMatch.startAt).replaceAll(' ', '\u00A0')}`;
+  return liveLine ? `Live:\u00A0${formatLine(liveLine)}` : `Playing ${versus(nextMatch, player)}`;
+}
+
+export function Lineup({ teamId, squad: { players, canSetLineup } }: { teamId: string; squad: Squad }) {
+  const view = useLeagueView();
+  const [moving, setMoving] = useState<RosterPlayer>();
+  const [isSwapping, setIsSwapping] = useState(false);
+  const save = useAction((starterIds: string[]) => saveLineup(view.leagueId, teamId, starterIds));
+
+  const { starters } = view.league.rules;
+  const starting = players.filter((player) => player.isStarting);
+  const bench = players.filter((player) => !player.isStarting);
+  const openPlaces = starters - starting.length;
+  const isAllowed = (starterIds: string[]) => checkLineup(players, starterIds, starters) === null;
+  const toggled = (...playerIds: string[]) =>
+    starterIdsOf(
+      players.map((player) => ({
+        ...player,
+        isStarting: player.isStarting !== playerIds.includes(player.id),
+      })),
+    );
+  const swapsFor = ({ id }: RosterPlayer) => starting.filter((starter) => isAllowed(toggled(id, starter.id)));
+  // A refusal shows beside its player, unless that player has left the team.
+  const refusedId = players.find(({ id }) => id === moving?.id)?.id;
+
+  const toggle = (player: RosterPlayer) => {
+    save.reset();
+    setMoving(player);
+    if (isAllowed(toggled(player.id))) save.run(toggled(player.id));
+    else setIsSwapping(true);
+  };
+
+  const renderPlayer = (player: RosterPlayer) => {
+    const verb = player.isStarting ? 'Bench' : 'Start';
+    return (
+      <Column key={player.id} gap="xs">
+        <LeaguePlayerRow player={player} note={describeNextMatch(player, view)}>
+          {canSetLineup && player.isLocked && <Badge label="Locked" />}
+          {canSetLineup && !player.isLocked && (
+            <Button
+              label={verb}
+              spoken={`${verb} ${player.name}`}
+              kind="secondary"
+              compact
+              online
+              disabled={save.isBusy || (!isAllowed(toggled(player.id)) && swapsFor(player).length === 0)}
+              onPress={() => toggle(player)}
+            />
+          )}
+        </LeaguePlayerRow>
+        {player.id === refusedId && <Notice message={save.error?.message} />}
+      </Column>
+    );
+  };
+
+  return (
+    <>
+      {!refusedId && <Notice message={save.error?.message} />}
+      <Section
+        title="Starting"
+        hint={canSetLineup ? 'Only starters score. Each player locks when their match starts.' : undefined}
+        trailing={
+          <Badge label={`${starting.length} of ${starters}`} mood={openPlaces > 0 ? 'attention' : 'good'} />
+        }
+      >
+        <Column gap={0}>{starting.map(renderPlayer)}</Column>
+        {canSetLineup && openPlaces > 0 && bench.length > 0 && (
+          <Notice mood="attention" message={`There is room for ${countOf(openPlaces, 'more starter')}.`} />
+        )}
+      </Section>
+      {bench.length > 0 && (
+        <Section title="Bench">
+          <Column gap={0}>{bench.map(renderPlayer)}</Column>
+        </Section>
+      )}
+      {isSwapping && moving && (
+        <ChoiceSheet
+          label={`Who makes way for ${moving.name}?`}
+          choices={swapsFor(moving).map((starter) => ({
+            value: starter.id,
+            label: starter.name,
+            detail: `${roleLabel(starter.role)} · ${view.franchiseCode(starter.realTeamId)} · ${describeNextMatch(starter, view)}`,
+          }))}
+          value=""
+          onChange={(starterId) => save.run(toggled(moving.id, starterId))}
+          onClose={() => setIsSwapping(false)}
+        />
+      )}
+    </>
+  );
+}

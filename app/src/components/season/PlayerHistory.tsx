@@ -1,0 +1,46 @@
+import type { GhostScore, PlayerDetail } from '@fcl/core/protocol/rosters';
+import { countOf } from '@fcl/core/text/phrases';
+import { formatDay } from '../../format/time';
+import { Badge } from '../Badge';
+import { ListCard } from '../ListCard';
+import { Section } from '../Section';
+import { Text } from '../Text';
+import { useLeagueView } from './leagueView';
+import { RecordTiles } from './RecordTiles';
+
+const ARRIVALS = { draft: 'Drafted', waiver: 'Signed on waivers', trade: 'Joined by trade' };
+const DEPARTURES = { drop: 'dropped', trade: 'traded' };
+
+export function RosterHistory({ history }: Pick<PlayerDetail, 'history'>) {
+  const { teamName } = useLeagueView();
+  return (
+    <Section title="Roster history">
+      {history.length === 0 && <Text variant="detail">No team in this league has had this player.</Text>}
+      {[...history].reverse().map(({ teamId, acquiredVia, fromAt, leftVia, toAt }, index) => {
+        const departure = leftVia && toAt ? `, ${DEPARTURES[leftVia]} ${formatDay(toAt)}` : '';
+        return (
+          <ListCard
+            key={index}
+            title={teamName(teamId)}
+            subline={`${ARRIVALS[acquiredVia]} ${formatDay(fromAt)}${departure}`}
+            trailing={toAt === null && <Badge label="Now" mood="good" />}
+          />
+        );
+      })}
+    </Section>
+  );
+}
+
+export function GhostScoreTiles({ ghost: { teamId, fromAt, toAt, record } }: { ghost: GhostScore }) {
+  const { teamName } = useLeagueView();
+  const figures = `${countOf(record.runs, 'run')} and ${countOf(record.wickets, 'wicket')}`;
+  const drop = `the drop on ${formatDay(fromAt)}`;
+  const absence = toAt === null ? `since ${drop}` : `between ${drop} and the return on ${formatDay(toAt)}`;
+  return (
+    <RecordTiles
+      title="Ghost score"
+      hint={`Would have contributed ${figures} to ${teamName(teamId)} ${absence}.`}
+      record={record}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
+import { StyleSheet } from 'react-native';
+import { roleLabel } from '../../format/cricket';
+import { Surface } from '../../theme/surface';
+import { colors, radius, roleColors, space } from '../../theme/tokens';
+import { Avatar } from '../Avatar';
+import { Badge } from '../Badge';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+import { useLeagueView } from './leagueView';
+
+export function ProfileBand({ player }: { player: LeaguePlayer }) {
+  const { teamName, franchiseName } = useLeagueView();
+  const { name, role, rank, realTeamId, teamId, isStarting } = player;
+  return (
+    <Surface value="dark">
+      <Column style={styles.band}>
+        <Avatar player={player} size={96} />
+        <Column gap={0}>
+          <Text variant="hero" role="heading" aria-level={2} center>
+            {name}
+          </Text>
+          <Text variant="detail" center>
+            {franchiseName(realTeamId)}
+          </Text>
+        </Column>
+        <Row>
+          <Badge label={roleLabel(role)} fill={role ? roleColors[role] : undefined} />
+          <Badge label={`Rank ${rank}`} />
+        </Row>
+        <Text variant="label" tone="accent" center>
+          {teamId ? `${isStarting ? 'Starting' : 'On the bench'} for ${teamName(teamId)}` : 'Free agent'}
+        </Text>
+      </Column>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    alignItems: 'center',
+    marginTop: -space.lg,
+    marginHorizontal: -space.lg,
+    padding: space.xl,
+    borderBottomLeftRadius: radius.pill,
+    borderBottomRightRadius: radius.pill,
+    backgroundColor: colors.plum,
+  },
+});

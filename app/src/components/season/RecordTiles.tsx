@@ -1,0 +1,34 @@
+import type { PlayingRecord } from '@fcl/core/protocol/cricket';
+import { CATEGORIES } from '@fcl/core/scoring/categories';
+import { formatCategory } from '@fcl/core/scoring/categoryValue';
+import { countOf } from '@fcl/core/text/phrases';
+import { Badge } from '../Badge';
+import { Section } from '../Section';
+import { StatTiles } from '../StatTiles';
+import { Text } from '../Text';
+import { useLeagueView } from './leagueView';
+
+interface Props {
+  title: string;
+  hint?: string;
+  record: PlayingRecord;
+}
+
+/** A player's figures in the league's categories. */
+export function RecordTiles({ record, ...section }: Props) {
+  const { enabledCategories } = useLeagueView().league.rules;
+  return (
+    <Section {...section} trailing={<Badge label={countOf(record.matches, 'match', 'matches')} />}>
+      {record.matches > 0 ? (
+        <StatTiles
+          stats={enabledCategories.map((category) => ({
+            label: CATEGORIES[category].label,
+            value: formatCategory(category, record),
+          }))}
+        />
+      ) : (
+        !section.hint && <Text variant="detail">Figures appear here after their first match.</Text>
+      )}
+    </Section>
+  );
+}

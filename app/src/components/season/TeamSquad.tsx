@@ -1,0 +1,63 @@
+import { countOf } from '@fcl/core/text/phrases';
+import { useNavigation } from '@react-navigation/native';
+import { formatPlace } from '../../format/scoring';
+import { useServerData } from '../../hooks/useServerData';
+import { squadQuery } from '../../services/rosters';
+import { standingsQuery } from '../../services/scoring';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { ListCard } from '../ListCard';
+import { Loaded } from '../Loaded';
+import { Notice } from '../Notice';
+import { useLeagueView } from './leagueView';
+import { Lineup } from './Lineup';
+
+export function TeamSquad({ teamId: chosenId }: { teamId?: string }) {
+  const { league, leagueId, teamName, managerName } = useLeagueView();
+  const teamId = chosenId ?? league.myTeamId;
+  const navigation = useNavigation();
+  const query = useServerData(squadQuery(leagueId, teamId));
+  const table = useServerData(standingsQuery(leagueId)).data?.rows ?? [];
+
+  const isMine = teamId === league.myTeamId;
+  const points = table.find((row) => row.teamId === teamId)?.points;
+  const standing = points ? [formatPlace(points, table), countOf(points, 'pt')] : [];
+
+  return (
+    <Loaded query={query}>
+      {(squad) => (
+        <>
+          <ListCard
+            title={teamName(teamId)}
+            subline={[managerName(teamId), ...standing].join(' · ')}
+            trailing={
+              isMine &&
+              league.phase === 'season' && (
+                <Button
+                  label="Waivers"
+                  compact
+                  onPress={() => navigation.navigate('WaiverBid', { leagueId })}
+                />
+              )
+            }
+          />
+          {squad.canSetLineup && !isMine && (
+            <Notice
+              mood="neutral"
+              message="This team has no manager, so you set its lineup as commissioner."
+            />
+          )}
+          {squad.players.length > 0 ? (
+            <Lineup teamId={teamId} squad={squad} />
+          ) : (
+            <EmptyState
+              icon="shirt-outline"
+              title="No players yet"
+              hint="The squad appears here once the draft has ended."
+            />
+          )}
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Match, Player } from '@fcl/core/protocol/cricket';
+import type { LeagueDetail } from '@fcl/core/protocol/leagues';
+import type { TournamentDetail } from '@fcl/core/protocol/tournaments';
+import { createContext, use } from 'react';
+
+/** A league with the names of its teams, franchises and matches. */
+export function viewLeague(league: LeagueDetail, { realTeams }: TournamentDetail) {
+  const team = (teamId: string) => league.teams.find(({ id }) => id === teamId);
+  const franchise = (realTeamId: string | null) => realTeams.find(({ id }) => id === realTeamId);
+  const franchiseCode = (realTeamId: string | null) => franchise(realTeamId)?.shortCode ?? 'TBC';
+  return {
+    league,
+    leagueId: league.id,
+    realTeams,
+    teamName: (teamId: string) => team(teamId)?.name ?? 'A team',
+    managerName: (teamId: string) => team(teamId)?.managerName ?? 'Unmanaged',
+    franchiseCode,
+    franchiseName: (realTeamId: string | null) => franchise(realTeamId)?.name ?? 'To be confirmed',
+    matchName: ({ homeId, awayId }: Match) => `${franchiseCode(homeId)} v ${franchiseCode(awayId)}`,
+    versus: ({ homeId, awayId }: Match, { realTeamId }: Player) =>
+      `v\u00A0${franchiseCode(realTeamId === homeId ? awayId : homeId)}`,
+  };
+}
+
+export type LeagueView = ReturnType<typeof viewLeague>;
+
+export const LeagueViewContext = createContext<LeagueView | null>(null);
+
+export function useLeagueView(): LeagueView {
+  const view = use(LeagueViewContext);
+  if (!view) throw new Error('This part belongs inside a SeasonScreen.');
+  return view;
+}

@@ -1,0 +1,39 @@
+import type { MatchFormat, MatchSummary } from '@fcl/core/protocol/cricket';
+import type { Figures } from '@fcl/core/scoring/figures';
+import { placeOf } from '@fcl/core/scoring/rankPoints';
+import { countOf, ordinal } from '@fcl/core/text/phrases';
+
+/** "2nd", or "=2nd" when the place is shared. */
+export function formatPlace(points: number, field: readonly { points: number }[]): string {
+  const allPoints = field.map((rival) => rival.points);
+  const isShared = allPoints.indexOf(points) !== allPoints.lastIndexOf(points);
+  return `${isShared ? '=' : ''}${ordinal(placeOf(points, allPoints))}`;
+}
+
+export const formatOvers = (balls: number) => `${Math.floor(balls / 6)}${balls % 6 ? `.${balls % 6}` : ''}`;
+
+export function formatInningsTotal(
+  { runs, wickets, balls }: MatchSummary['innings'][number],
+  format: MatchFormat,
+) {
+  const length = format === 'hundred' ? countOf(balls, 'ball') : `${formatOvers(balls)} ov`;
+  return `${runs}${wickets < 10 ? `/${wickets}` : ''} (${length})`;
+}
+
+export const hasBatted = ({ runs, ballsFaced }: Figures) => runs + ballsFaced > 0;
+export const hasBowled = ({ ballsBowled, runsConceded, wickets }: Figures) =>
+  ballsBowled + runsConceded + wickets > 0;
+
+/** A player's match in a line, such as "45 (30), 2/28, 1 catch". */
+export function formatLine(figures: Figures): string {
+  const { runs, ballsFaced, wickets, runsConceded, catches, stumpings, runOuts } = figures;
+  return [
+    hasBatted(figures) && `${runs}\u00A0(${ballsFaced})`,
+    hasBowled(figures) && `${wickets}/${runsConceded}`,
+    catches > 0 && countOf(catches, 'catch', 'catches'),
+    stumpings > 0 && countOf(stumpings, 'stumping'),
+    runOuts > 0 && countOf(runOuts, 'run-out'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
