@@ -2,34 +2,41 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { NavigationContainer } from '@react-navigation/native';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { persistOptions, queryClient } from './api/cache';
-import { RootStack } from './navigation/RootStack';
-import { linking } from './navigation/routes';
-import { useSession } from './stores/session';
-import { navigationTheme } from './theme/navigationTheme';
+import { queryClient } from './api/cache';
+import { CrashGuard } from './components/CrashGuard';
+import { useStartUp } from './hooks/useStartUp';
+import { SessionGate } from './navigation/SessionGate';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
+void SplashScreen.preventAutoHideAsync();
+
 export function App() {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const isRestored = useSession((session) => session.isRestored);
-  if (!isRestored || !(areFontsLoaded || fontError)) return null;
+  const { isDone, signInError } = useStartUp();
+  const isReady = isDone && (areFontsLoaded || fontError !== null);
 
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-          <NavigationContainer linking={linking} theme={navigationTheme}>
-            <StatusBar style="light" />
-            <RootStack />
-          </NavigationContainer>
-        </PersistQueryClientProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="light" />
+          <CrashGuard>
+            <SessionGate signInError={signInError} />
+          </CrashGuard>
+        </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -5,7 +5,7 @@ export class ApiError extends Error implements Refusal {
   readonly fields?: Record<string, string>;
 
   constructor(
-    /** `refused`: the server said no. `failed`: it broke. `slow` and `offline`: no answer came. */
+    /** `refused`: the server said no. `failed`: it broke, or is too busy. `slow` and `offline`: no answer came. */
     readonly kind: 'refused' | 'failed' | 'slow' | 'offline',
     { code, message, fields }: Refusal,
   ) {
@@ -14,3 +14,8 @@ export class ApiError extends Error implements Refusal {
     this.fields = fields;
   }
 }
+
+export const UNREACHABLE = {
+  code: 'offline',
+  message: 'The server cannot be reached. Check your connection and try again.',
+};

@@ -1,36 +1,40 @@
 import { type Endpoint, fillPath, type RequestOf, type ResponseOf } from '@fcl/core/protocol/endpoint';
 import { refusalSchema } from '@fcl/core/protocol/fields';
+import { SECOND } from '@fcl/core/time';
 import { type AxiosError, create } from 'axios';
-import { setReachable } from '../stores/connection';
 import { endSession, useSession } from '../stores/session';
-import { ApiError } from './ApiError';
+import { ApiError, UNREACHABLE } from './ApiError';
+import { probeServer, reportServer } from './reachability';
+import { withRetryKey } from './retryKeys';
 import { serverUrl } from './serverUrl';
 
-const PATIENCE_MS = 15_000;
+const PATIENCE_MS = 15 * SECOND;
 const SLOW = { code: 'slow', message: 'The server is taking too long. Please try again.' };
-const OFFLINE = {
-  code: 'offline',
-  message: 'The server cannot be reached. Check your connection and try again.',
-};
 
 const http = create({ timeout: PATIENCE_MS, transitional: { clarifyTimeoutError: true } });
 
-http.interceptors.request.use((request) => {
+function authorization(): string | undefined {
   const { token } = useSession.getState();
+  return token ? `Bearer ${token}` : undefined;
+}
+
+http.interceptors.request.use((request) => {
   request.baseURL = serverUrl();
-  if (token) request.headers.Authorization = `Bearer ${token}`;
+  request.headers.Authorization = authorization();
   return request;
 });
 
 http.interceptors.response.use(
   (response) => {
-    setReachable('api', true);
+    reportServer(true);
     return response;
   },
   (failure: AxiosError) => {
     const error = toApiError(failure);
-    setReachable('api', error.kind === 'refused' || error.kind === 'failed');
-    if (failure.response?.status === 401) endSession();
+    if (error.kind === 'slow') void probeServer();
+    else reportServer(error.kind !== 'offline');
+    // A late answer to an earlier sign-in must not end this one.
+    if (failure.status === 401 && failure.config?.headers.Authorization === authorization()) endSession();
     throw error;
   },
 );
@@ -39,18 +43,16 @@ function toApiError({ code, response }: AxiosError): ApiError {
   if (code === 'ETIMEDOUT') return new ApiError('slow', SLOW);
   // An answer in any other shape came from a proxy in front of a server that is down.
   const refusal = refusalSchema.safeParse(response?.data).data;
-  if (!response || !refusal) return new ApiError('offline', OFFLINE);
-  return new ApiError(response.status < 500 ? 'refused' : 'failed', refusal);
+  if (!response || !refusal) return new ApiError('offline', UNREACHABLE);
+  const isPassing = response.status >= 500 || response.status === 429;
+  return new ApiError(isPassing ? 'failed' : 'refused', refusal);
 }
 
 export async function call<E extends Endpoint>(endpoint: E, request: RequestOf<E>): Promise<ResponseOf<E>> {
   const { params, query, body } = request as Record<string, Record<string, unknown> | undefined>;
-  const url = fillPath(endpoint.path, params);
-  const { data } = await http.request<ResponseOf<E>>({
-    method: endpoint.method,
-    url,
-    params: query,
-    data: body,
-  });
+  const config = { method: endpoint.method, url: fillPath(endpoint.path, params), params: query, data: body };
+  const send = (key?: string) =>
+    http.request<ResponseOf<E>>({ ...config, headers: { 'Idempotency-Key': key } });
+  const { data } = await (endpoint.method === 'GET' ? send() : withRetryKey(JSON.stringify(config), send));
   return data;
 }

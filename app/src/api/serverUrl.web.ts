@@ -1,1 +1,2 @@
+export const isServerFixed = true;
 export const serverUrl = (): string => window.location.origin;

@@ -61,7 +61,7 @@ export function useForm<Values extends object, Parsed, Result>(options: Options<
   const field = <Key extends keyof Values & string>(key: Key) => ({
     value: values[key],
     error: errors[key],
-    onChange: (value: Values[Key]) => set({ [key]: value } as Partial<Values>),
+    onChange: (value: Values[Key]) => set({ [key]: value as unknown } as Partial<Values>),
   });
 
   function text(key: TextKey<Values> & string) {

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { MatchupsScreen } from '../screens/MatchupsScreen';
@@ -9,6 +10,8 @@ import { StandingsScreen } from '../screens/StandingsScreen';
 import { TradesScreen } from '../screens/TradesScreen';
 import { colors, fonts } from '../theme/tokens';
 import type { LeagueTab, LeagueTabProps } from './routes';
+
+const BAR_HEIGHT = 56;
 
 const Tabs = createBottomTabNavigator<Record<LeagueTab, undefined>>();
 
@@ -22,13 +25,17 @@ const TABS: { name: LeagueTab; title: string; icon: IconName; Content: Component
 ];
 
 export function LeagueTabs({ leagueId }: LeagueTabProps) {
+  const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.brightGold,
         tabBarInactiveTintColor: colors.silver,
-        tabBarLabelStyle: { fontFamily: fonts.medium },
+        tabBarLabelStyle: { fontFamily: fonts.medium, lineHeight: 14 },
+        // Six labels share a phone's width, so they cannot grow with the system's text size.
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >
       {TABS.map(({ name, title, icon, Content }) => (

@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CreateLeagueScreen } from '../screens/CreateLeagueScreen';
-import { DisplayNameScreen } from '../screens/DisplayNameScreen';
 import { DraftRecapScreen } from '../screens/DraftRecapScreen';
 import { DraftRoomScreen } from '../screens/DraftRoomScreen';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -13,64 +12,42 @@ import { PlayerDetailScreen } from '../screens/PlayerDetailScreen';
 import { ProposeTradeScreen } from '../screens/ProposeTradeScreen';
 import { ScorecardScreen } from '../screens/ScorecardScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
-import { SignInScreen } from '../screens/SignInScreen';
 import { SquadScreen } from '../screens/SquadScreen';
 import { WaiverBidScreen } from '../screens/WaiverBidScreen';
-import { useSession } from '../stores/session';
 import type { StackParams } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function RootStack() {
-  const isSignedIn = useSession((session) => session.token !== null);
   return (
     <Stack.Navigator screenOptions={{ headerBackButtonDisplayMode: 'minimal', headerShadowVisible: false }}>
-      {isSignedIn ? (
-        <>
-          <Stack.Screen name="Home" component={HomeScreen} options={{ title: 'Home', headerShown: false }} />
-          <Stack.Screen
-            name="DisplayName"
-            component={DisplayNameScreen}
-            options={{ title: 'Display Name' }}
-          />
-          <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
-          <Stack.Screen
-            name="CreateLeague"
-            component={CreateLeagueScreen}
-            options={{ title: 'Create League' }}
-          />
-          <Stack.Screen name="JoinLeague" component={JoinLeagueScreen} options={{ title: 'Join League' }} />
-          <Stack.Screen name="LeagueHome" component={LeagueHomeScreen} options={{ title: 'League' }} />
-          <Stack.Screen
-            name="LeagueSettings"
-            component={LeagueSettingsScreen}
-            options={{ title: 'League Settings' }}
-          />
-          <Stack.Screen
-            name="LeagueSettingsSection"
-            component={LeagueSettingsSectionScreen}
-            options={{ title: 'League Settings' }}
-          />
-          <Stack.Screen name="DraftRoom" component={DraftRoomScreen} options={{ title: 'Draft Room' }} />
-          <Stack.Screen name="DraftRecap" component={DraftRecapScreen} options={{ title: 'Draft Recap' }} />
-          <Stack.Screen name="MockDraft" component={MockDraftScreen} options={{ title: 'Mock Draft' }} />
-          <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} options={{ title: 'Player' }} />
-          <Stack.Screen name="Scorecard" component={ScorecardScreen} options={{ title: 'Scorecard' }} />
-          <Stack.Screen name="Squad" component={SquadScreen} options={{ title: 'Squad' }} />
-          <Stack.Screen name="WaiverBid" component={WaiverBidScreen} options={{ title: 'Waiver Bid' }} />
-          <Stack.Screen
-            name="ProposeTrade"
-            component={ProposeTradeScreen}
-            options={{ title: 'Propose a Trade' }}
-          />
-        </>
-      ) : (
-        <Stack.Screen
-          name="SignIn"
-          component={SignInScreen}
-          options={{ title: 'Sign in', headerShown: false }}
-        />
-      )}
+      <Stack.Screen name="Home" component={HomeScreen} options={{ title: 'Home', headerShown: false }} />
+      <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
+      <Stack.Screen name="CreateLeague" component={CreateLeagueScreen} options={{ title: 'Create League' }} />
+      <Stack.Screen name="JoinLeague" component={JoinLeagueScreen} options={{ title: 'Join League' }} />
+      <Stack.Screen name="LeagueHome" component={LeagueHomeScreen} options={{ title: 'League' }} />
+      <Stack.Screen
+        name="LeagueSettings"
+        component={LeagueSettingsScreen}
+        options={{ title: 'League Settings' }}
+      />
+      <Stack.Screen
+        name="LeagueSettingsSection"
+        component={LeagueSettingsSectionScreen}
+        options={{ title: 'League Settings' }}
+      />
+      <Stack.Screen name="DraftRoom" component={DraftRoomScreen} options={{ title: 'Draft Room' }} />
+      <Stack.Screen name="DraftRecap" component={DraftRecapScreen} options={{ title: 'Draft Recap' }} />
+      <Stack.Screen name="MockDraft" component={MockDraftScreen} options={{ title: 'Mock Draft' }} />
+      <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} options={{ title: 'Player' }} />
+      <Stack.Screen name="Scorecard" component={ScorecardScreen} options={{ title: 'Scorecard' }} />
+      <Stack.Screen name="Squad" component={SquadScreen} options={{ title: 'Squad' }} />
+      <Stack.Screen name="WaiverBid" component={WaiverBidScreen} options={{ title: 'Waiver Bid' }} />
+      <Stack.Screen
+        name="ProposeTrade"
+        component={ProposeTradeScreen}
+        options={{ title: 'Propose a Trade' }}
+      />
     </Stack.Navigator>
   );
 }

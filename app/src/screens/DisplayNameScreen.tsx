@@ -1,5 +1,12 @@
-import type { ScreenProps } from '../navigation/routes';
+import { NameForm } from '../components/account/NameForm';
+import { SignOutButton } from '../components/account/SignOutButton';
+import { Welcome } from '../components/account/Welcome';
 
-export function DisplayNameScreen(_props: ScreenProps<'DisplayName'>) {
-  return null;
+export function DisplayNameScreen() {
+  return (
+    <Welcome title="Choose your name" subline="Your friends will see it in every league">
+      <NameForm current={null} />
+      <SignOutButton kind="quiet" />
+    </Welcome>
+  );
 }

@@ -1,5 +1,62 @@
-import type { ScreenProps } from '../navigation/routes';
+import { AttentionCards } from '../components/AttentionCards';
+import { EmptyState } from '../components/EmptyState';
+import { ConsoleSignInNote } from '../components/home/ConsoleSignInNote';
+import { HomeHeader } from '../components/home/HomeHeader';
+import { LeagueCard } from '../components/home/LeagueCard';
+import { QuickActions } from '../components/home/QuickActions';
+import { TournamentCard } from '../components/home/TournamentCard';
+import { Loaded } from '../components/Loaded';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
+import { Spinner } from '../components/Spinner';
+import { useServerData } from '../hooks/useServerData';
+import { meQuery } from '../services/accounts';
+import { leaguesQuery } from '../services/leagues';
+import { tournamentsQuery } from '../services/tournaments';
+import { OffSeasonScreen } from './OffSeasonScreen';
 
-export function HomeScreen(_props: ScreenProps<'Home'>) {
-  return null;
+export function HomeScreen() {
+  const { data: me } = useServerData(meQuery());
+  const leagues = useServerData(leaguesQuery());
+  const tournaments = useServerData(tournamentsQuery());
+  const [featured, ...others] = tournaments.data?.filter(({ status }) => status !== 'ended') ?? [];
+
+  if (tournaments.data && !featured) return <OffSeasonScreen name={me?.displayName} />;
+  return (
+    <Screen surface="dark">
+      <HomeHeader name={me?.displayName} />
+      {tournaments.isPending ? (
+        <Spinner />
+      ) : (
+        <>
+          <ConsoleSignInNote times={me?.consoleSignIns ?? []} />
+          <AttentionCards />
+          {featured && <TournamentCard hero tournament={featured} />}
+          <Section title="Your leagues">
+            <Loaded query={leagues}>
+              {(mine) =>
+                mine.length > 0 ? (
+                  mine.map((league) => <LeagueCard key={league.id} league={league} />)
+                ) : (
+                  <EmptyState
+                    icon="trophy-outline"
+                    title="No leagues yet"
+                    hint="Start one, or join with a friend's code."
+                  />
+                )
+              }
+            </Loaded>
+          </Section>
+          <QuickActions />
+          {others.length > 0 && (
+            <Section title="More tournaments">
+              {others.map((tournament) => (
+                <TournamentCard key={tournament.id} tournament={tournament} />
+              ))}
+            </Section>
+          )}
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,32 @@
+import { useState } from 'react';
+import { type Invite, InviteCodeForm } from '../components/join/InviteCodeForm';
+import { TeamNameForm } from '../components/join/TeamNameForm';
+import { Screen } from '../components/Screen';
 import type { ScreenProps } from '../navigation/routes';
 
-export function JoinLeagueScreen(_props: ScreenProps<'JoinLeague'>) {
-  return null;
+export function JoinLeagueScreen({ navigation, route }: ScreenProps<'JoinLeague'>) {
+  const linkedCode = route.params?.code ?? '';
+  const [invite, setInvite] = useState<Invite | null>(null);
+
+  const openLeague = (leagueId: string) => navigation.replace('LeagueHome', { leagueId });
+  const accept = (found: Invite) => {
+    if (found.joinedLeagueId) return openLeague(found.joinedLeagueId);
+    setInvite(found);
+    // In the address, the code survives a reload.
+    navigation.setParams({ code: found.code });
+  };
+
+  return (
+    <Screen surface="dark">
+      {invite?.code === linkedCode ? (
+        <TeamNameForm
+          invite={invite}
+          onJoined={openLeague}
+          onChangeCode={() => navigation.setParams({ code: undefined })}
+        />
+      ) : (
+        <InviteCodeForm key={linkedCode} linkedCode={linkedCode} onFound={accept} />
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,39 @@
+import { useLayoutEffect } from 'react';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { IconButton } from '../components/IconButton';
+import { Screen } from '../components/Screen';
+import { useLeagueUpdates } from '../hooks/useLeagueUpdates';
+import { useServerData } from '../hooks/useServerData';
 import { LeagueTabs } from '../navigation/LeagueTabs';
 import type { ScreenProps } from '../navigation/routes';
+import { leagueQuery } from '../services/leagues';
 
-export function LeagueHomeScreen({ route }: ScreenProps<'LeagueHome'>) {
-  return <LeagueTabs leagueId={route.params.leagueId} />;
+export function LeagueHomeScreen({ navigation, route }: ScreenProps<'LeagueHome'>) {
+  const { leagueId } = route.params;
+  const { data: league, error } = useServerData(leagueQuery(leagueId));
+  useLeagueUpdates(leagueId);
+  const isGone = error?.kind === 'refused';
+  const title = league?.name ?? 'League';
+
+  useLayoutEffect(() => {
+    const openSettings = () => navigation.navigate('LeagueSettings', { leagueId });
+    const settingsButton = () => (
+      <IconButton bare icon="settings-outline" label="League Settings" onPress={openSettings} />
+    );
+    navigation.setOptions({ title, headerRight: isGone ? undefined : settingsButton });
+  }, [navigation, leagueId, title, isGone]);
+
+  if (!isGone) return <LeagueTabs leagueId={leagueId} />;
+  return (
+    <Screen surface="dark">
+      <EmptyState
+        icon="lock-closed-outline"
+        title="You are not in this league"
+        hint="It may have been deleted. To join a league, ask its commissioner for the invite code."
+      >
+        <Button label="Back to Home" onPress={navigation.popToTop} />
+      </EmptyState>
+    </Screen>
+  );
 }

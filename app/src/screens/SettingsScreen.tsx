@@ -1,5 +1,64 @@
-import type { ScreenProps } from '../navigation/routes';
+import Constants from 'expo-constants';
+import { leaveAccount } from '../components/account/leaveAccount';
+import { NameForm } from '../components/account/NameForm';
+import { SignOutButton } from '../components/account/SignOutButton';
+import { Card } from '../components/Card';
+import { ConfirmButton } from '../components/ConfirmDialog';
+import { Loaded } from '../components/Loaded';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
+import { Text } from '../components/Text';
+import { useAction } from '../hooks/useAction';
+import { useServerData } from '../hooks/useServerData';
+import { deleteAccount, meQuery } from '../services/accounts';
 
-export function SettingsScreen(_props: ScreenProps<'Settings'>) {
-  return null;
+const DELETE_QUESTION = {
+  title: 'Delete your account?',
+  message:
+    'Your email, name and mock drafts are erased for good. Your teams carry on, unmanaged. A league that you run passes to its longest-standing manager, or is deleted if nobody is left.',
+  confirmLabel: 'Delete for good',
+  destructive: true,
+};
+
+export function SettingsScreen() {
+  const me = useServerData(meQuery());
+  const deletion = useAction(() => deleteAccount().then(leaveAccount));
+
+  return (
+    <Screen surface="light">
+      <Card>
+        <Loaded query={me}>{({ displayName }) => <NameForm current={displayName} />}</Loaded>
+      </Card>
+      <Section title="Account">
+        <Card>
+          <Text variant="label">{me.data?.email}</Text>
+          <Text variant="detail">
+            We keep your email, your display name and your moves in the game. Nothing else.
+          </Text>
+          <SignOutButton kind="secondary" />
+          <Notice message={deletion.error?.message} />
+          <ConfirmButton
+            online
+            kind="danger"
+            icon="trash-outline"
+            label="Delete account"
+            question={DELETE_QUESTION}
+            busy={deletion.isBusy}
+            onPress={deletion.run}
+          />
+        </Card>
+      </Section>
+      <Section title="About">
+        <Card>
+          <Text variant="label">Fantasy Cricket League {Constants.expoConfig?.version}</Text>
+          <Text variant="detail">Free to play. Budgets are game units with no monetary value.</Text>
+          <Text variant="detail">
+            Match data and the totals derived from it come from Cricsheet (cricsheet.org), under the Open Data
+            Commons Attribution License 1.0.
+          </Text>
+        </Card>
+      </Section>
+    </Screen>
+  );
 }

@@ -1,5 +1,54 @@
-import type { ScreenProps } from '../navigation/routes';
+import { useState } from 'react';
+import { z } from 'zod';
+import { isServerFixed, serverUrl } from '../api/serverUrl';
+import { serverAddressSchema } from '../api/signIn/serverAddress';
+import { signIn } from '../api/signIn/signIn';
+import { Welcome } from '../components/account/Welcome';
+import { Button } from '../components/Button';
+import { Notice } from '../components/Notice';
+import { Text } from '../components/Text';
+import { TextField } from '../components/TextField';
+import { useForm } from '../hooks/useForm';
+import { useSession } from '../stores/session';
 
-export function SignInScreen(_props: ScreenProps<'SignIn'>) {
-  return null;
+interface Props {
+  /** Why the sign-in that this page load returned from has failed. */
+  earlierError?: string;
+}
+
+const schema = z.object({ serverAddress: serverAddressSchema });
+
+export function SignInScreen({ earlierError }: Props) {
+  const [hasTried, setHasTried] = useState(false);
+  const form = useForm({
+    initial: { serverAddress: serverUrl() },
+    schema,
+    send({ serverAddress }) {
+      setHasTried(true);
+      useSession.setState({ serverAddress });
+      return signIn();
+    },
+  });
+  const error = hasTried ? form.message : earlierError;
+
+  return (
+    <Welcome title="Fantasy Cricket League" subline="Draft night, and a season with friends">
+      <Notice message={error} />
+      {!isServerFixed && (
+        <TextField
+          label="Server address"
+          hint="Ask your host, or paste their invite link."
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={form.submit}
+          {...form.text('serverAddress')}
+        />
+      )}
+      <Button label={error ? 'Retry' : 'Sign in'} busy={form.isBusy} onPress={form.submit} />
+      <Text variant="detail" center>
+        New here? Signing in makes your account. It is free, with no passwords, ads or prizes.
+      </Text>
+    </Welcome>
+  );
 }

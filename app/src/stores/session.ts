@@ -1,28 +1,26 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { clearCache } from '../api/cache';
+import { clearCache } from '../api/savedCache';
 
 interface Session {
   token: string | null;
-  isRestored: boolean;
+  /** What was typed on Sign in, in a phone app that was built without a server's address. */
+  serverAddress: string;
 }
 
 export const useSession = create<Session>()(
-  persist((): Session => ({ token: null, isRestored: false }), {
+  persist((): Session => ({ token: null, serverAddress: '' }), {
     name: 'session',
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ token }) => ({ token }),
-    onRehydrateStorage: () => markRestored,
+    // The app's start-up reads it, behind the splash.
+    skipHydration: true,
   }),
 );
 
-function markRestored(): void {
-  useSession.setState({ isRestored: true });
-}
-
 export const beginSession = (token: string) => useSession.setState({ token });
 
+/** Forgets the user, in memory and in storage. */
 export function endSession(): void {
   useSession.setState({ token: null });
   clearCache();

@@ -1,0 +1,25 @@
+import { STILL_WORKING } from '@fcl/core/protocol/endpoint';
+import type { ApiError } from './ApiError';
+import { newRequestId } from './requestId';
+
+/** The keys of changes that were sent, and may or may not have happened. */
+const inDoubt = new Map<string, string>();
+
+/** Sends a change under a new key or, if it repeats one in doubt, under that one's, so that the server acts once. */
+export async function withRetryKey<Answer>(
+  change: string,
+  send: (key: string) => Promise<Answer>,
+): Promise<Answer> {
+  const key = inDoubt.get(change) ?? newRequestId();
+  inDoubt.delete(change);
+  try {
+    const answer = await send(key);
+    // The user has moved on: the same change, made later, is meant afresh.
+    inDoubt.clear();
+    return answer;
+  } catch (error) {
+    const { kind, code } = error as ApiError;
+    if (kind !== 'refused' || code === STILL_WORKING.code) inDoubt.set(change, key);
+    throw error;
+  }
+}

@@ -1,0 +1,28 @@
+import { SIGN_IN } from '@fcl/core/protocol/accounts';
+import { AuthRequest, type AuthSessionResult, makeRedirectUri } from 'expo-auth-session';
+import { exchangeCode } from '../../services/accounts';
+import { beginSession } from '../../stores/session';
+import { ApiError, UNREACHABLE } from '../ApiError';
+import { isServerAt } from '../reachability';
+import { serverUrl } from '../serverUrl';
+
+export const NOT_FINISHED = { code: 'signInFailed', message: 'Sign-in was not completed.' };
+
+export function createAuthRequest(state?: string): AuthRequest {
+  const redirectUri = makeRedirectUri({ native: SIGN_IN.phoneReturnUrl, path: SIGN_IN.webReturnPath });
+  return new AuthRequest({ clientId: SIGN_IN.clientId, redirectUri, state });
+}
+
+/** Checks the server first, so that a failure shows here and not as a browser's error page. */
+export async function findSignInPage() {
+  if (!(await isServerAt(serverUrl()))) throw new ApiError('offline', UNREACHABLE);
+  return { authorizationEndpoint: serverUrl() + SIGN_IN.pagePath };
+}
+
+export async function finishSignIn(request: AuthRequest, result: AuthSessionResult): Promise<void> {
+  const { codeVerifier, redirectUri } = request;
+  const code = result.type === 'success' && result.params.code;
+  if (!code || !codeVerifier) throw new ApiError('refused', NOT_FINISHED);
+  const { token } = await exchangeCode({ code, codeVerifier, redirectUri });
+  beginSession(token);
+}

@@ -1,0 +1,41 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Surface } from '../../theme/surface';
+import { radius, space } from '../../theme/tokens';
+import { Card } from '../Card';
+import { Column } from '../Layout';
+import { Screen } from '../Screen';
+import { Text } from '../Text';
+
+interface Props {
+  title: string;
+  subline: string;
+  children: ReactNode;
+}
+
+/** The frame of the screens before Home: logo, title and a white card. */
+export function Welcome({ title, subline, children }: Props) {
+  return (
+    <Screen surface="dark">
+      <Column style={styles.column}>
+        <Image source={require('../../../assets/logo.png')} alt="" style={styles.logo} />
+        <Text variant="title" role="heading" center>
+          {title}
+        </Text>
+        <Text variant="label" tone="accent" center>
+          {subline}
+        </Text>
+        <Surface value="light">
+          <Card style={styles.card}>{children}</Card>
+        </Surface>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: 420, alignSelf: 'center', marginVertical: 'auto' },
+  logo: { width: 112, height: 112, alignSelf: 'center' },
+  card: { gap: space.md, marginTop: space.md, padding: space.xl, borderRadius: radius.hero },
+});

@@ -1,0 +1,42 @@
+import type { LeagueSummary } from '@fcl/core/protocol/leagues';
+import { useNavigation } from '@react-navigation/native';
+import { formatDateTime } from '../../format/time';
+import { Badge, type Mood } from '../Badge';
+import { ListCard } from '../ListCard';
+import { Text } from '../Text';
+
+const PHASES: Record<LeagueSummary['phase'], { label: string; mood: Mood }> = {
+  setup: { label: 'Pre-draft', mood: 'neutral' },
+  drafting: { label: 'Drafting', mood: 'attention' },
+  season: { label: 'In season', mood: 'good' },
+  ended: { label: 'Ended', mood: 'neutral' },
+};
+
+interface Gathering {
+  teamsJoined: number;
+  rules: Pick<LeagueSummary['rules'], 'teamCount' | 'draftType' | 'draftAt'>;
+}
+
+export function describeGathering({
+  teamsJoined,
+  rules: { teamCount, draftType, draftAt },
+}: Gathering): string {
+  const draft = draftType === 'auction' ? 'Auction' : 'Snake draft';
+  return `${teamsJoined} of ${teamCount} in · ${draft} ${formatDateTime(draftAt)}`;
+}
+
+export function LeagueCard({ league }: { league: LeagueSummary }) {
+  const navigation = useNavigation();
+  return (
+    <ListCard
+      title={league.name}
+      subline={league.tournament.name}
+      trailing={<Badge {...PHASES[league.phase]} />}
+      onPress={() => navigation.navigate('LeagueHome', { leagueId: league.id })}
+    >
+      <Text variant="detail">
+        {league.phase === 'setup' ? describeGathering(league) : `Your team: ${league.myTeamName}`}
+      </Text>
+    </ListCard>
+  );
+}

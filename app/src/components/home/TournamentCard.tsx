@@ -1,0 +1,27 @@
+import type { Tournament } from '@fcl/core/protocol/cricket';
+import { formatDay } from '../../format/time';
+import { Badge } from '../Badge';
+import { ListCard } from '../ListCard';
+import { Text } from '../Text';
+
+const NOT_REAL = {
+  practice: { label: 'Practice', note: 'Real players, simulated matches.' },
+  replay: { label: 'Replay', note: 'A past tournament, played again on new dates.' },
+};
+
+export function TournamentCard({ tournament, hero }: { tournament: Tournament; hero?: boolean }) {
+  const { name, kind, status, startAt, endAt } = tournament;
+  const dates = startAt && endAt ? `${formatDay(startAt)} to ${formatDay(endAt)}` : 'Dates to come';
+  const { label, note } =
+    kind === 'real' ? { label: status === 'live' ? 'Live' : 'Upcoming', note: null } : NOT_REAL[kind];
+  return (
+    <ListCard
+      hero={hero}
+      title={name}
+      subline={dates}
+      trailing={<Badge label={label} mood={kind === 'real' && status === 'live' ? 'good' : 'neutral'} />}
+    >
+      {note && <Text variant="detail">{note}</Text>}
+    </ListCard>
+  );
+}

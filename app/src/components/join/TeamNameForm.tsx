@@ -1,0 +1,46 @@
+import * as api from '@fcl/core/protocol/leagues';
+import { useForm } from '../../hooks/useForm';
+import { joinLeague } from '../../services/leagues';
+import { Button } from '../Button';
+import { describeGathering } from '../home/LeagueCard';
+import { ListCard } from '../ListCard';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { TextField } from '../TextField';
+import { UnsavedChanges } from '../UnsavedChanges';
+import type { Invite } from './InviteCodeForm';
+
+interface Props {
+  invite: Invite;
+  onJoined: (leagueId: string) => void;
+  onChangeCode: () => void;
+}
+
+const schema = api.joinLeague.body.pick({ teamName: true });
+
+export function TeamNameForm({ invite, onJoined, onChangeCode }: Props) {
+  const form = useForm({
+    initial: { teamName: '' },
+    schema,
+    send: ({ teamName }) => joinLeague({ code: invite.code, teamName }),
+    onDone: ({ leagueId }) => onJoined(leagueId),
+  });
+  return (
+    <>
+      <ListCard hero title={invite.name} subline={invite.tournament.name}>
+        <Text variant="detail">{describeGathering(invite)}</Text>
+      </ListCard>
+      <TextField
+        label="Team name"
+        autoCapitalize="words"
+        autoFocus
+        onSubmitEditing={form.submit}
+        {...form.text('teamName')}
+      />
+      <Notice message={form.message} />
+      <Button online label="Join" busy={form.isBusy} onPress={form.submit} />
+      <Button kind="quiet" compact label="Use another code" onPress={onChangeCode} />
+      <UnsavedChanges form={form} />
+    </>
+  );
+}

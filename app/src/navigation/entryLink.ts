@@ -1,0 +1,17 @@
+import { SIGN_IN } from '@fcl/core/protocol/accounts';
+import { Linking } from 'react-native';
+import { useSession } from '../stores/session';
+
+let link = Linking.getInitialURL();
+
+// No navigator is listening before sign-in, so an invite tapped meanwhile is kept for it.
+Linking.addEventListener('url', ({ url }) => {
+  if (!useSession.getState().token && !url.includes(SIGN_IN.webReturnPath)) link = Promise.resolve(url);
+});
+
+/** The link that the app opens on, once there is a signed-in user with a name. */
+export const entryLink = () => link;
+
+export function forgetEntryLink(): void {
+  link = Promise.resolve(null);
+}

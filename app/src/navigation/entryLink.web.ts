@@ -1,0 +1,5 @@
+export const entryLink = async () => location.href;
+
+export function forgetEntryLink(): void {
+  history.replaceState(null, '', '/');
+}

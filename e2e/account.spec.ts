@@ -1,0 +1,138 @@
+import { printedCode, signIn as signInElsewhere } from '../server/src/testing/signIn';
+import { setUpLeague } from '../server/src/testing/leagues';
+import { capture } from './support/capture';
+import { LAN_HOST } from './support/chromium';
+import { expect, test } from './support/journey';
+import { askForCode, chooseName, enterCode, signIn } from './support/signIn';
+
+const button = (page, name) => page.getByRole('button', { name });
+const storedText = (page) =>
+  page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
+
+test('acceptance check 1: a new user signs in, sets a name and sees "No leagues yet"', async ({
+  server,
+  open,
+}) => {
+  await server.addUser('Rohit');
+  const page = await open(null);
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await capture(page, 'sign-in');
+  await button(page, 'Sign in').click();
+  await expect(page.getByLabel('Email')).toBeFocused();
+  await capture(page, 'sign-in-email');
+
+  await askForCode(page, 'asha@example.com');
+  await page.reload();
+  await expect(page.getByText('Ask your host')).toBeVisible();
+  await enterCode(page, '1');
+  await expect(page.getByRole('alert')).toHaveText('That code is not right.');
+  await capture(page, 'sign-in-code');
+  await enterCode(page, printedCode(server, 'asha@example.com'));
+
+  await chooseName(page, 'As');
+  await expect(page.getByRole('alert')).toHaveText('Use 3 to 20 characters.');
+  await chooseName(page, 'ROHIT');
+  await expect(page.getByRole('alert')).toContainText('That name is taken');
+  await capture(page, 'display-name');
+  await chooseName(page, 'Asha');
+
+  await expect(page.getByText('No leagues yet')).toBeVisible();
+  await expect(page.getByText('Practice', { exact: true })).toBeVisible();
+  await capture(page, 'home-empty');
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Asha' })).toBeVisible();
+});
+
+test('on a plain-http home network, an invite link outlasts a first sign-in', async ({ server, open }) => {
+  const league = await setUpLeague(server, { managers: 1 });
+  const origin = server.url.replace('127.0.0.1', LAN_HOST);
+  const page = await open(null, `/join/${league.inviteCode}`, { origin, isMobile: true, hasTouch: true });
+  expect(await page.evaluate(() => isSecureContext)).toBe(false);
+
+  await signIn(page, server, 'dev@example.com');
+  await chooseName(page, 'தேவ் கார்த்திக்');
+  await expect(page.getByText(league.name)).toBeVisible();
+  await page.getByLabel('Team name').fill('Marina Kings');
+  await capture(page, 'join-team');
+  await button(page, /^Join$/).click();
+  await expect(page).toHaveURL(`${origin}/league/${league.leagueId}`);
+  await expect(page.getByRole('heading', { name: league.name })).toBeVisible();
+  await capture(page, 'league-home');
+});
+
+test('a cancelled sign-in shows a banner, and Retry starts again', async ({ server, open }) => {
+  const { email } = await server.addUser('Meera');
+  const page = await open(null);
+  await button(page, 'Sign in').click();
+  await page.getByRole('link', { name: 'Cancel' }).click();
+  await expect(page.getByRole('alert')).toContainText('Sign-in was not completed.');
+  await expect(button(page, 'Retry')).toBeVisible();
+  await capture(page, 'sign-in-failed');
+
+  await signIn(page, server, email);
+  await expect(page.getByRole('heading', { name: 'Meera' })).toBeVisible();
+});
+
+test('Home notes a later sign-in by console code, and can end it', async ({ server, open }) => {
+  const { commissioner } = await setUpLeague(server, { managers: 1 });
+  const intruder = await signInElsewhere(server, commissioner.email);
+  const page = await open(commissioner);
+  await expect(page.getByText('Someone signed in as you')).toBeVisible();
+  await capture(page, 'home-note');
+
+  await button(page, 'Sign out my other devices').click();
+  await expect(page.getByText('Someone signed in as you')).toBeHidden();
+  await capture(page, 'home');
+  await expect(button(await open(intruder), 'Sign in')).toBeVisible();
+});
+
+test('Settings renames, asks before losing an edit, and signs out leaving nothing behind', async ({
+  server,
+  open,
+}) => {
+  const { commissioner: user, name: leagueName } = await setUpLeague(server, { managers: 1 });
+  const page = await open(user);
+  await expect.poll(() => storedText(page)).toContain(leagueName);
+  await button(page, 'Settings').click();
+  await expect(page.getByText('Cricsheet')).toBeVisible();
+  await capture(page, 'settings');
+
+  await page.getByLabel('Display name').fill('कप्तान साहब');
+  await page.getByRole('link', { name: /back/i }).click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save name').click();
+  await expect(page.getByText('Name saved.')).toBeVisible();
+  await page.getByRole('link', { name: /back/i }).click();
+  await expect(page.getByRole('heading', { name: 'कप्तान साहब' })).toBeVisible();
+
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(page).toHaveURL('/');
+  expect(await storedText(page)).not.toMatch(new RegExp([leagueName, user.email, user.token].join('|')));
+  await expect(button(await open(user), 'Sign in')).toBeVisible();
+});
+
+test('a 401 returns to Sign in, and signing in again returns to the same screen', async ({
+  server,
+  open,
+}) => {
+  const user = await server.addUser('Zoya');
+  const page = await open(user);
+  await expect(page.getByText('No leagues yet')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await server.db.deleteFrom('sessions').execute();
+  await button(page, 'Settings').click();
+
+  await signIn(page, server, user.email);
+  await expect(page.getByLabel('Display name')).toHaveValue('Zoya');
+});
+
+test('deleting the account is confirmed first', async ({ server, open }) => {
+  const page = await open(await server.addUser(), '/settings');
+  await button(page, 'Delete account').click();
+  await capture(page, 'delete-account');
+  await button(page, 'Delete for good').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await server.db.selectFrom('users').selectAll().execute()).toEqual([]);
+});
