@@ -18,6 +18,11 @@ export function teamOf({ teams }: Market, teamId: string): MarketTeam {
   return team;
 }
 
+export const checkManaged = (market: Market, teamId: string): Refusal | null =>
+  teamOf(market, teamId).isManaged
+    ? null
+    : { code: 'unmanaged', message: 'A team without a manager makes no moves.' };
+
 /** The deal that has a hold on this player, if any. */
 export const dealFor = ({ deals }: Market, playerId: string): Deal | undefined =>
   deals.find(({ transfers }) => transfers.some((transfer) => transfer.playerId === playerId));
@@ -36,6 +41,5 @@ export function openSpots(market: Market, teamId: string): number {
   return market.rules.rosterSize - taken;
 }
 
-/** A deal moves whole, so it waits while any of its players is locked by a live match. */
-export const isHeldUp = ({ transfers }: Deal, lockedPlayerIds: ReadonlySet<string>) =>
-  transfers.some(({ playerId }) => lockedPlayerIds.has(playerId));
+export const involvesAny = ({ transfers }: Deal, playerIds: ReadonlySet<string>) =>
+  transfers.some(({ playerId }) => playerIds.has(playerId));

@@ -6,8 +6,8 @@ export function testMarket(rules: Partial<Market['rules']> = {}): Market {
   return {
     phase: 'season',
     rules: {
+      teamCount: 6,
       rosterSize: 3,
-      faabBudget: 100,
       waiverMode: 'midnight',
       tradeReviewHours: 24,
       vetoThreshold: 0.5,
@@ -19,7 +19,7 @@ export function testMarket(rules: Partial<Market['rules']> = {}): Market {
       name: `Team ${id}`,
       draftSlot: index + 1,
       isManaged: true,
-      faabLeft: rules.faabBudget ?? 100,
+      faabLeft: 100,
       playerIds: [1, 2, 3].map((number) => `${id.toLowerCase()}${number}`),
     })),
     deals: [],
@@ -38,6 +38,7 @@ export function testOffer(changes: Partial<Trade> = {}): Trade {
     toDrops: [],
     state: 'proposed',
     reviewEndsAt: null,
+    vetoesNeeded: 0,
     ruling: null,
     cancelReason: null,
     updatedAt: 0,

@@ -28,8 +28,8 @@ export type MarketTeam = z.infer<typeof marketTeamSchema>;
 const marketSchema = z.object({
   phase: leaguePhaseSchema,
   rules: leagueRulesSchema.pick({
+    teamCount: true,
     rosterSize: true,
-    faabBudget: true,
     waiverMode: true,
     tradeReviewHours: true,
     vetoThreshold: true,

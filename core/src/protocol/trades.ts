@@ -5,6 +5,12 @@ import { id, instant, leagueParams, typedText } from './fields';
 const playerIds = z.array(id).max(25);
 const tradeParams = z.object({ id });
 
+const drops = playerIds.default([]).describe('Whom I drop if the trade would overfill my roster');
+
+export const offerSchema = z.object({ toTeamId: id, give: playerIds, get: playerIds, drops });
+export type Offer = z.infer<typeof offerSchema>;
+
+export const acceptanceSchema = z.object({ drops });
 export const overrideSchema = z.object({ verdict: z.enum(['approve', 'veto']), reason: typedText(3, 200) });
 
 const rulingSchema = z.object({
@@ -26,6 +32,7 @@ const tradeSchema = z.object({
     .enum(['proposed', 'inReview', 'accepted', 'done', 'vetoed', 'rejected', 'cancelled'])
     .describe('`accepted` has passed its review and waits for a live match to end'),
   reviewEndsAt: instant.nullable().describe('Null for an offer that was never accepted'),
+  vetoesNeeded: z.int().describe('Fixed when the review opens; 0 until then'),
   ruling: rulingSchema.nullable().describe("The commissioner's override"),
   cancelReason: z.string().nullable(),
   updatedAt: instant,
@@ -50,15 +57,9 @@ export const listTrades = endpoint({
 export const proposeTrade = endpoint({
   method: 'POST',
   path: '/trades',
-  summary: 'Offer a trade, naming whom I drop if I would have too many players',
+  summary: 'Offer a trade',
   access: 'manager',
-  body: z.object({
-    leagueId: id,
-    toTeamId: id,
-    give: playerIds,
-    get: playerIds,
-    drops: playerIds.default([]),
-  }),
+  body: offerSchema.extend({ leagueId: id }),
   response: tradeViewSchema,
 });
 
@@ -67,8 +68,8 @@ const onTrade = { method: 'POST', access: 'user', params: tradeParams, response:
 export const acceptTrade = endpoint({
   ...onTrade,
   path: '/trades/:id/accept',
-  summary: 'Accept an offer and open its review, naming whom I drop if I would have too many players',
-  body: z.object({ drops: playerIds.default([]) }),
+  summary: 'Accept an offer and open its review',
+  body: acceptanceSchema,
 });
 
 export const rejectTrade = endpoint({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { done, id, instant, leagueParams } from './fields';
 
-const claimTermsSchema = z.object({
+export const claimTermsSchema = z.object({
   addPlayerId: id,
   dropPlayerId: id.nullable().default(null).describe('May be left out while the roster has an open spot'),
   bid: z.int('Bid a whole number.'),

@@ -1,6 +1,6 @@
-import { checkMarketOpen } from '../market/market';
+import { checkManaged, checkMarketOpen } from '../market/market';
 import type { Market } from '../protocol/market';
-import type { Trade } from '../protocol/trades';
+import type { Offer, Trade } from '../protocol/trades';
 import type { Refusal } from '../refusal';
 import { checkPlayers, checkSide, dropsNeeded, type Side, sidesOf, type Terms } from './terms';
 
@@ -18,8 +18,18 @@ export function checkTradingOpen(league: Pick<Market, 'phase' | 'rules'>, now: n
 export const tradePartners = ({ teams }: Market, teamId: string) =>
   teams.filter(({ id, isManaged }) => isManaged && id !== teamId);
 
+/** The receiver names its own drops when it accepts. */
+export const termsOfOffer = (fromTeamId: string, { toTeamId, give, get, drops }: Offer): Terms => ({
+  fromTeamId,
+  toTeamId,
+  give,
+  get,
+  fromDrops: drops,
+  toDrops: [],
+});
+
 export function checkOffer(market: Market, terms: Terms, now: number): Refusal | null {
-  const closed = checkTradingOpen(market, now);
+  const closed = checkTradingOpen(market, now) ?? checkManaged(market, terms.fromTeamId);
   if (closed) return closed;
   if (!tradePartners(market, terms.fromTeamId).some(({ id }) => id === terms.toTeamId))
     return { code: 'notPartner', message: 'Choose another team in this league that has a manager.' };

@@ -12,11 +12,12 @@ const ruling = (verdict, isOwnTrade = false) => ({ verdict, reason: 'Because', i
 const stateAt = (now, subject, locked = []) => advanceTrade(market, subject, new Set(locked), now).state;
 
 test('acceptance check 9: among 6 teams at 0.5, the second of 4 possible vetoes stops a trade', () => {
-  expect([0, 1, 2].map((vetoes) => isVotedDown(market, trade, vetoes))).toEqual([false, false, true]);
+  expect([0, 1, 2].map((vetoes) => isVotedDown(trade, vetoes))).toEqual([false, false, true]);
 });
 
 test('a threshold of 0 still needs one veto, and one of 1 needs them all', () => {
-  const stops = (vetoThreshold, vetoes) => isVotedDown(testMarket({ vetoThreshold }), trade, vetoes);
+  const stops = (vetoThreshold, vetoes) =>
+    isVotedDown(openReview(testMarket({ vetoThreshold }), testOffer(), [], 0), vetoes);
   expect([stops(0, 0), stops(0, 1), stops(1, 3), stops(1, 4)]).toEqual([false, true, false, true]);
 });
 
@@ -68,7 +69,7 @@ test.each([
 });
 
 test('an approval stands against the votes', () => {
-  expect(isVotedDown(market, afterOverride(vetoed, ruling('approve', true), HOUR), 4)).toBe(false);
+  expect(isVotedDown(afterOverride(vetoed, ruling('approve', true), HOUR), 4)).toBe(false);
 });
 
 test("a veto can be overridden until the review's end, if the players are still there", () => {

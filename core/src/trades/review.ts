@@ -1,4 +1,4 @@
-import { isHeldUp } from '../market/market';
+import { involvesAny } from '../market/market';
 import type { Market } from '../protocol/market';
 import type { Ruling, Trade } from '../protocol/trades';
 import type { Refusal } from '../refusal';
@@ -6,8 +6,15 @@ import { HOUR } from '../time';
 import { checkTerms, isParty, tradeDeal } from './terms';
 import { vetoesNeeded } from './veto';
 
+/** A review keeps the hours and the threshold that it opened with, whatever becomes of the rules. */
 export function openReview({ rules }: Market, offer: Trade, toDrops: string[], now: number): Trade {
-  return { ...offer, toDrops, state: 'inReview', reviewEndsAt: now + rules.tradeReviewHours * HOUR };
+  return {
+    ...offer,
+    toDrops,
+    state: 'inReview',
+    reviewEndsAt: now + rules.tradeReviewHours * HOUR,
+    vetoesNeeded: vetoesNeeded(rules.vetoThreshold, rules.teamCount),
+  };
 }
 
 export const isWithinWindow = ({ reviewEndsAt }: Trade, now: number) => now < (reviewEndsAt ?? 0);
@@ -20,8 +27,8 @@ export function checkVote(trade: Trade, teamId: string, now: number): Refusal | 
 }
 
 /** A veto acts as soon as it has its votes, unless the commissioner has approved the trade. */
-export const isVotedDown = ({ rules, teams }: Market, { ruling }: Trade, vetoes: number) =>
-  ruling?.verdict !== 'approve' && vetoes >= vetoesNeeded(rules.vetoThreshold, teams.length);
+export const isVotedDown = (trade: Trade, vetoes: number) =>
+  trade.ruling?.verdict !== 'approve' && vetoes >= trade.vetoesNeeded;
 
 /** What the commissioner may still rule: whatever would change the outcome, until the review's end. */
 export function openVerdicts(trade: Trade, now: number): Ruling['verdict'][] {
@@ -64,6 +71,6 @@ export function advanceTrade(
   if (trade.ruling?.verdict === 'veto') return { ...trade, state: 'vetoed' };
   const obstacle = checkTerms(market, trade);
   if (obstacle) return { ...trade, state: 'cancelled', cancelReason: obstacle.message };
-  if (!isHeldUp(tradeDeal(trade), lockedPlayerIds)) return { ...trade, state: 'done' };
+  if (!involvesAny(tradeDeal(trade), lockedPlayerIds)) return { ...trade, state: 'done' };
   return hasPassed ? trade : { ...trade, state: 'accepted' };
 }

@@ -12,6 +12,9 @@ export function vetoesNeeded(threshold: number, teamCount: number): number {
   return vetoes;
 }
 
+export const describeVetoes = (vetoes: number, teamCount: number) =>
+  `${vetoes} of ${countOf(voterCount(teamCount), 'vote')}`;
+
 /** A threshold as people count it: "2 of 4 votes". */
 export const describeThreshold = (threshold: number, teamCount: number) =>
-  `${vetoesNeeded(threshold, teamCount)} of ${countOf(voterCount(teamCount), 'vote')}`;
+  describeVetoes(vetoesNeeded(threshold, teamCount), teamCount);

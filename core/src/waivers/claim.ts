@@ -1,4 +1,4 @@
-import { checkMarketOpen, dealFor, isFreeAgent, openSpots, teamOf } from '../market/market';
+import { checkManaged, checkMarketOpen, dealFor, isFreeAgent, openSpots, teamOf } from '../market/market';
 import type { Deal, Market } from '../protocol/market';
 import type { ClaimTerms } from '../protocol/waivers';
 import type { Refusal } from '../refusal';
@@ -36,7 +36,7 @@ export function checkClaim(
   claim: ClaimTerms,
   pending: readonly ClaimTerms[],
 ): Refusal | null {
-  const closed = checkMarketOpen(market);
+  const closed = checkMarketOpen(market) ?? checkManaged(market, teamId);
   if (closed) return closed;
   if (!isFreeAgent(market, claim.addPlayerId))
     return refuse('addPlayerId', 'notFreeAgent', 'That player is not a free agent.');

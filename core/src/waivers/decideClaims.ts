@@ -56,3 +56,7 @@ function afterWin(market: Market, claim: TeamClaim): Market {
     deals: [...market.deals, claimDeal(claim)],
   };
 }
+
+/** Only equal bids for one player make a run depend on the standings. */
+export const hasTiedBids = (claims: readonly TeamClaim[]) =>
+  new Set(claims.map(({ addPlayerId, bid }) => `${addPlayerId} ${bid}`)).size < claims.length;

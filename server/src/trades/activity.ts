@@ -1,10 +1,10 @@
-import type { Ruling } from '@fcl/core/protocol/trades';
+import type { Ruling, Trade } from '@fcl/core/protocol/trades';
 import { listOf } from '@fcl/core/text/phrases';
 import { sidesOf, type Terms } from '@fcl/core/trades/terms';
 import { activityRecorder, type Names } from '../leagues/activity';
 
 interface About {
-  trade: Terms;
+  trade: Trade;
 }
 
 const players = (playerIds: string[], names: Names) => listOf(playerIds.map((id) => names.player(id)));
@@ -37,22 +37,16 @@ export const recordTradeActivity = activityRecorder('trade', {
   },
   vetoed: {
     title: 'Trade vetoed',
-    sentence: ({ trade, votes }: About & { votes: string }, names) =>
-      `The ${between(trade, names)} was vetoed by ${votes}.`,
+    sentence: ({ trade, votes }: About & { votes?: string }, names) =>
+      `The ${between(trade, names)} was vetoed by ${votes ?? 'the commissioner'}.`,
   },
   ruled: { title: "Commissioner's override", sentence: describeRuling },
-  vetoStood: {
-    title: 'Trade vetoed',
-    sentence: ({ trade }: About, names) =>
-      `The review of the ${between(trade, names)} ended, and the commissioner's veto stands.`,
-  },
   done: {
     title: 'Trade completed',
     sentence: ({ trade }: About, names) => describeSwap(trade, names, 'sent', 'dropped'),
   },
   cancelled: {
     title: 'Trade cancelled',
-    sentence: ({ trade, reason }: About & { reason: string }, names) =>
-      `The ${between(trade, names)} is off. ${reason}`,
+    sentence: ({ trade }: About, names) => `The ${between(trade, names)} is off. ${trade.cancelReason}`,
   },
 });

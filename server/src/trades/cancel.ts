@@ -9,13 +9,13 @@ import { loadTrades, OPEN, saveTrade } from './store';
 export async function callOff(
   tx: Db,
   leagueId: string,
-  trade: Trade,
-  reason: string,
+  open: Trade,
+  cancelReason: string,
   now: number,
 ): Promise<void> {
-  await saveTrade(tx, leagueId, { ...trade, state: 'cancelled', cancelReason: reason }, now);
-  if (trade.reviewEndsAt !== null)
-    await recordTradeActivity(tx, leagueId, now, { kind: 'cancelled', trade, reason });
+  const trade: Trade = { ...open, state: 'cancelled', cancelReason };
+  await saveTrade(tx, leagueId, trade, now);
+  if (trade.reviewEndsAt !== null) await recordTradeActivity(tx, leagueId, now, { kind: 'cancelled', trade });
 }
 
 /** Calls off a league's open trades, or one team's along with its votes on the others. */

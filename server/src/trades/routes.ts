@@ -1,9 +1,42 @@
-import { listAttention } from '@fcl/core/protocol/attention';
+import * as api from '@fcl/core/protocol/trades';
+import { termsOfOffer } from '@fcl/core/trades/offer';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
-import { loadAttention } from '../market/attention';
+import { requireCommissioner } from '../leagues/membership';
+import { actOnTrade, atDesk } from './desk';
+import { accept, propose, reject, withdraw } from './offers';
+import { override, vote } from './review';
+import { settleDueTrades } from './settle';
+import { listTrades, viewOf } from './views';
 
 export function tradeRoutes(app: FastifyInstance): void {
-  const { db, clock } = app.context;
-  route(app, listAttention, ({ userId }) => loadAttention(db, userId, clock.now()));
+  const { context } = app;
+
+  route(app, api.listTrades, ({ team }) => listTrades(context.db, team, context.clock.now()));
+
+  route(app, api.proposeTrade, async ({ team, body: { leagueId, ...offer } }) => {
+    const terms = termsOfOffer(team.id, offer);
+    return viewOf(await atDesk(context, leagueId, (desk) => propose(desk, terms)), [], team.id);
+  });
+
+  route(app, api.acceptTrade, (call) =>
+    actOnTrade(context, call, (desk, offer, team) => accept(desk, offer, team, call.body.drops)),
+  );
+
+  route(app, api.rejectTrade, (call) => actOnTrade(context, call, reject));
+
+  route(app, api.cancelTrade, (call) => actOnTrade(context, call, withdraw));
+
+  route(app, api.voteOnTrade, (call) =>
+    actOnTrade(context, call, (desk, trade, team) => vote(desk, trade, team, call.body.veto)),
+  );
+
+  route(app, api.overrideTrade, (call) =>
+    actOnTrade(context, call, (desk, trade, team) => {
+      requireCommissioner(desk.league, call.userId);
+      return override(desk, trade, team, call.body);
+    }),
+  );
+
+  app.chores.add('settle trades', () => settleDueTrades(context));
 }

@@ -32,14 +32,14 @@ export async function loadTrades(db: Db, leagueId: string, states: Trade['state'
 }
 
 export async function saveTrade(tx: Db, leagueId: string, trade: Trade, now: number): Promise<void> {
-  const { id, fromTeamId, toTeamId, give, get, fromDrops, toDrops, state, reviewEndsAt, cancelReason } =
-    trade;
+  const { id, fromTeamId, toTeamId, give, get, fromDrops, toDrops } = trade;
   const changing = {
     players: JSON.stringify({ give, get, fromDrops, toDrops }),
+    state: trade.state,
+    reviewEndsAt: trade.reviewEndsAt,
+    vetoesNeeded: trade.vetoesNeeded,
     ruling: trade.ruling && JSON.stringify(trade.ruling),
-    state,
-    reviewEndsAt,
-    cancelReason,
+    cancelReason: trade.cancelReason,
     updatedAt: now,
   };
   await tx

@@ -1,6 +1,8 @@
 import type { Db } from '../db/database';
+import { recordWaiverActivity } from './activity';
 import { chargeBudget } from './budget';
 import { unbookIdleRun } from './schedule';
+import type { WaiverTables } from './tables';
 
 /** Cancels a league's or one team's pending claims, and refunds any win whose player has yet to move. */
 export async function cancelOpenClaims(
@@ -23,7 +25,12 @@ export async function cancelOpenClaims(
       .set({ state: 'cancelled', reason, decidedAt: now })
       .where('id', '=', claim.id)
       .execute();
-    if (claim.state === 'won') await chargeBudget(tx, claim.teamId, -claim.bid);
+    if (claim.state === 'won') await refund(tx, claim, now);
   }
   await unbookIdleRun(tx, leagueId);
+}
+
+async function refund(tx: Db, { leagueId, teamId, addPlayerId, bid }: WaiverTables['claims'], now: number) {
+  await chargeBudget(tx, teamId, -bid);
+  await recordWaiverActivity(tx, leagueId, now, { kind: 'refunded', teamId, addPlayerId });
 }

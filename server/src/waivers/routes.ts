@@ -1,3 +1,26 @@
+import * as api from '@fcl/core/protocol/waivers';
 import type { FastifyInstance } from 'fastify';
+import { route } from '../http/route';
+import { cancelClaim, placeClaim } from './claims';
+import { runDueWaivers } from './run';
+import { completeFreedSignings } from './signings';
+import { loadClaimResults, loadPendingClaims } from './store';
 
-export function waiverRoutes(_app: FastifyInstance): void {}
+export function waiverRoutes(app: FastifyInstance): void {
+  const { context } = app;
+
+  route(app, api.listClaims, async ({ league, team }) => ({
+    pending: await loadPendingClaims(context.db, league.id, team.id),
+    results: await loadClaimResults(context.db, team.id),
+  }));
+
+  route(app, api.placeClaim, ({ team, body: { leagueId, ...terms } }) => placeClaim(context, team, terms));
+
+  route(app, api.cancelClaim, async ({ params, userId }) => {
+    await cancelClaim(context, params.id, userId);
+    return { ok: true as const };
+  });
+
+  app.chores.add('run waivers', () => runDueWaivers(context));
+  app.chores.add('complete signings', () => completeFreedSignings(context));
+}

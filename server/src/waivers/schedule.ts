@@ -8,6 +8,7 @@ import {
 } from '@fcl/core/waivers/runTimes';
 import type { Db } from '../db/database';
 import type { League } from '../leagues/league';
+import { selectPendingClaims } from './store';
 import type { WaiverTables } from './tables';
 
 type Schedule = WaiverTables['waiverSchedules'];
@@ -93,10 +94,5 @@ export async function recordRun(tx: Db, league: League, now: number): Promise<vo
 }
 
 async function hasPendingClaim(db: Db, leagueId: string): Promise<boolean> {
-  const pending = db
-    .selectFrom('claims')
-    .select('id')
-    .where('leagueId', '=', leagueId)
-    .where('state', '=', 'pending');
-  return (await pending.limit(1).executeTakeFirst()) !== undefined;
+  return (await selectPendingClaims(db, leagueId).limit(1).executeTakeFirst()) !== undefined;
 }

@@ -48,6 +48,7 @@ async function createTradeTables({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('players', 'text', required)
     .addColumn('state', 'text', required)
     .addColumn('reviewEndsAt', 'bigint')
+    .addColumn('vetoesNeeded', 'integer', required)
     .addColumn('ruling', 'text')
     .addColumn('cancelReason', 'text')
     .addColumn('updatedAt', 'bigint', required)

@@ -1,0 +1,28 @@
+import type { Market } from '@fcl/core/protocol/market';
+import { tradeDeal } from '@fcl/core/trades/terms';
+import { claimDeal } from '@fcl/core/waivers/claim';
+import type { Db } from '../db/database';
+import { type League, loadTeams } from '../leagues/league';
+import { loadRosters } from '../rosters/rosters';
+import { AGREED, loadTrades } from '../trades/store';
+import { selectWaitingWins } from '../waivers/store';
+
+export async function loadMarket(db: Db, { id: leagueId, phase, rules }: League): Promise<Market> {
+  const teams = await loadTeams(db, leagueId);
+  const rosters = await loadRosters(db, leagueId);
+  const wins = await selectWaitingWins(db).where('leagueId', '=', leagueId).execute();
+  const trades = await loadTrades(db, leagueId, AGREED);
+  return {
+    phase,
+    rules,
+    teams: teams.map(({ id, name, draftSlot, userId, faabSpent }) => ({
+      id,
+      name,
+      draftSlot,
+      isManaged: userId !== null,
+      faabLeft: rules.faabBudget - faabSpent,
+      playerIds: rosters.get(id) ?? [],
+    })),
+    deals: [...wins.map(claimDeal), ...trades.map(tradeDeal)],
+  };
+}

@@ -1,0 +1,30 @@
+import { listAttention } from '@fcl/core/protocol/attention';
+import { getMarket } from '@fcl/core/protocol/market';
+import type { FastifyInstance } from 'fastify';
+import { route } from '../http/route';
+import { loadPool } from '../tournaments/pool';
+import { loadRealTeams } from '../tournaments/tournament';
+import { loadNextRunAt } from '../waivers/schedule';
+import { loadAttention } from './attention';
+import { loadMarket } from './market';
+
+export function marketRoutes(app: FastifyInstance): void {
+  const { db, clock } = app.context;
+
+  route(app, listAttention, ({ userId }) => loadAttention(db, userId, clock.now()));
+
+  route(app, getMarket, async ({ league, team, userId }) => {
+    const realTeams = await loadRealTeams(db, league.tournamentId);
+    const shortCodes = new Map(realTeams.map(({ id, shortCode }) => [id, shortCode]));
+    const pool = await loadPool(db, league.tournamentId, league.rules);
+    return {
+      ...(await loadMarket(db, league)),
+      leagueId: league.id,
+      myTeamId: team.id,
+      isCommissioner: league.commissionerId === userId,
+      timeZone: league.rules.timeZone,
+      nextRunAt: await loadNextRunAt(db, league, clock.now()),
+      players: pool.map((player) => ({ ...player, franchise: shortCodes.get(player.realTeamId) ?? '' })),
+    };
+  });
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import type { Trade } from '@fcl/core/protocol/trades';
+import { checkAcceptance, checkOffer, checkOpenOffers, checkUnanswered } from '@fcl/core/trades/offer';
+import { openReview } from '@fcl/core/trades/review';
+import type { Terms } from '@fcl/core/trades/terms';
+import { enforce, Refused } from '../http/errors';
+import type { Team } from '../leagues/league';
+import { loadMarket } from '../market/market';
+import { recordTradeActivity } from './activity';
+import type { Desk } from './desk';
+import { loadTrades } from './store';
+
+export async function propose({ tx, league, now, save }: Desk, terms: Terms): Promise<Trade> {
+  enforce(checkOffer(await loadMarket(tx, league), terms, now));
+  const offers = await loadTrades(tx, league.id, ['proposed']);
+  const ownOffers = offers.filter(({ fromTeamId }) => fromTeamId === terms.fromTeamId);
+  enforce(checkOpenOffers(ownOffers, terms));
+  const offer: Trade = {
+    ...terms,
+    id: randomUUID(),
+    state: 'proposed',
+    reviewEndsAt: null,
+    vetoesNeeded: 0,
+    ruling: null,
+    cancelReason: null,
+    updatedAt: now,
+  };
+  await save(offer, 'proposed');
+  return offer;
+}
+
+export async function accept(
+  { tx, league, now, save }: Desk,
+  offer: Trade,
+  team: Team,
+  drops: string[],
+): Promise<void> {
+  requireReceiver(offer, team);
+  const market = await loadMarket(tx, league);
+  enforce(checkAcceptance(market, offer, drops, now));
+  const trade = openReview(market, offer, drops, now);
+  await save(trade, 'accepted');
+  await recordTradeActivity(tx, league.id, now, { kind: 'accepted', trade });
+}
+
+export async function reject({ save }: Desk, offer: Trade, team: Team): Promise<void> {
+  requireReceiver(offer, team);
+  enforce(checkUnanswered(offer));
+  await save({ ...offer, state: 'rejected' }, 'rejected');
+}
+
+export async function withdraw({ save }: Desk, offer: Trade, team: Team): Promise<void> {
+  if (team.id !== offer.fromTeamId)
+    throw new Refused(403, {
+      code: 'proposerOnly',
+      message: 'Only the team that made an offer can cancel it.',
+    });
+  enforce(checkUnanswered(offer));
+  await save({ ...offer, state: 'cancelled', cancelReason: 'The offer was withdrawn.' }, 'withdrawn');
+}
+
+function requireReceiver(offer: Trade, team: Team): void {
+  if (team.id !== offer.toTeamId)
+    throw new Refused(403, {
+      code: 'receiverOnly',
+      message: 'Only the team that got an offer can answer it.',
+    });
+}

@@ -1,0 +1,46 @@
+import type { Ruling, Trade } from '@fcl/core/protocol/trades';
+import { afterOverride, checkOverride, checkVote, isVotedDown } from '@fcl/core/trades/review';
+import { isParty } from '@fcl/core/trades/terms';
+import { describeVetoes } from '@fcl/core/trades/veto';
+import { flag } from '../db/columns';
+import { enforce } from '../http/errors';
+import type { Team } from '../leagues/league';
+import { loadMarket } from '../market/market';
+import { recordTradeActivity } from './activity';
+import type { Desk } from './desk';
+import { settle } from './settle';
+import { loadVotes } from './views';
+
+export async function vote(
+  { tx, league, now, save }: Desk,
+  trade: Trade,
+  team: Team,
+  veto: boolean,
+): Promise<void> {
+  enforce(checkVote(trade, team.id, now));
+  await tx
+    .insertInto('tradeVotes')
+    .values({ tradeId: trade.id, teamId: team.id, veto: flag(veto) })
+    .onConflict((conflict) => conflict.columns(['tradeId', 'teamId']).doUpdateSet({ veto: flag(veto) }))
+    .execute();
+  const vetoes = (await loadVotes(tx, [trade])).filter((cast) => cast.veto).length;
+  if (!isVotedDown(trade, vetoes)) return;
+  await save({ ...trade, state: 'vetoed' }, 'vetoed');
+  const votes = describeVetoes(vetoes, league.rules.teamCount);
+  await recordTradeActivity(tx, league.id, now, { kind: 'vetoed', trade, votes });
+}
+
+export async function override(
+  desk: Desk,
+  trade: Trade,
+  commissionersTeam: Team,
+  decision: Omit<Ruling, 'isOwnTrade'>,
+): Promise<void> {
+  const { tx, league, now, save } = desk;
+  enforce(checkOverride(await loadMarket(tx, league), trade, decision.verdict, now));
+  const ruling = { ...decision, isOwnTrade: isParty(trade, commissionersTeam.id) };
+  const ruled = afterOverride(trade, ruling, now);
+  await save(ruled, 'ruled');
+  await recordTradeActivity(tx, league.id, now, { kind: 'ruled', trade, ruling });
+  await settle(desk, ruled);
+}
