@@ -1,0 +1,68 @@
+import type { MarketView } from '@fcl/core/protocol/market';
+import type { Claim } from '@fcl/core/protocol/waivers';
+import { formatDateTime } from '../../format/time';
+import { useAction } from '../../hooks/useAction';
+import { cancelClaim } from '../../services/waivers';
+import { Avatar } from '../Avatar';
+import { Badge, type Mood } from '../Badge';
+import { ConfirmButton } from '../ConfirmDialog';
+import { ListCard } from '../ListCard';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { playersOf } from './players';
+
+const MOODS: Record<Claim['state'], Mood> = {
+  pending: 'attention',
+  won: 'good',
+  lost: 'bad',
+  invalid: 'bad',
+  cancelled: 'neutral',
+};
+
+function describeResult({ state, bid, reason, movedAt }: Claim): string {
+  if (state !== 'won') return `${reason ?? 'You cancelled this bid.'} You paid nothing.`;
+  return movedAt === null ? `You paid ${bid}. The move waits for a live match to end.` : `You paid ${bid}.`;
+}
+
+export function ClaimCard({ claim, market }: { claim: Claim; market: MarketView }) {
+  const cancel = useAction(() => cancelClaim(claim.id));
+  const [added] = playersOf(market, [claim.addPlayerId]);
+  const [dropped] = playersOf(market, [claim.dropPlayerId]);
+  const name = added?.name ?? 'A player no longer in the pool';
+
+  return (
+    <ListCard
+      title={name}
+      subline={`Bid ${claim.bid} · ${dropped ? `Drop ${dropped.name}` : 'No drop'}`}
+      leading={added && <Avatar player={added} />}
+      trailing={<Badge label={claim.state} mood={MOODS[claim.state]} />}
+    >
+      {claim.decidedAt === null ? (
+        <ConfirmButton
+          online
+          compact
+          kind="secondary"
+          label="Cancel bid"
+          spoken={`Cancel bid for ${name}`}
+          busy={cancel.isBusy}
+          onPress={cancel.run}
+          question={{
+            title: 'Cancel this bid?',
+            message: `Your bid of ${claim.bid} for ${name} will be left out of the next run.`,
+            confirmLabel: 'Cancel bid',
+            cancelLabel: 'Keep it',
+            destructive: true,
+          }}
+        />
+      ) : (
+        <>
+          <Text variant="detail" tone="text">
+            {describeResult(claim)}
+          </Text>
+          <Text variant="caption">{formatDateTime(claim.decidedAt)}</Text>
+        </>
+      )}
+      <Notice message={cancel.error?.message} />
+    </ListCard>
+  );
+}
