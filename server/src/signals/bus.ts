@@ -20,7 +20,9 @@ export interface Signals {
 export interface Bus {
   /** Tells this process at once, and the others soon. Call it after the commit. */
   publish<Topic extends keyof Signals>(topic: Topic, payload: Signals[Topic]): void;
-  subscribe<Topic extends keyof Signals>(topic: Topic, listener: (payload: Signals[Topic]) => void): void;
+  tellOthers<Topic extends keyof Signals>(topic: Topic, payload: Signals[Topic]): void;
+  /** A listener's failure is logged, and reaches neither the publisher nor other listeners. */
+  subscribe<Topic extends keyof Signals>(topic: Topic, listener: (payload: Signals[Topic]) => unknown): void;
   close(): Promise<void>;
 }
 
@@ -29,19 +31,29 @@ export async function openBus(
   databaseUrl: string | undefined,
   role: 'server' | 'command',
 ): Promise<Bus> {
-  const local = new EventEmitter();
+  const local = new EventEmitter().setMaxListeners(0);
   const receive = (signal: string) => void local.emit(...(JSON.parse(signal) as [string, unknown]));
   const listener = role === 'server' ? receive : undefined;
   const relay = databaseUrl
     ? await openPostgresRelay(db, databaseUrl, listener)
     : openSqliteRelay(db, listener);
   const outbox = relay.send && new Outbox(relay.send);
+  const tellOthers: Bus['tellOthers'] = (topic, payload) => outbox?.add(JSON.stringify([topic, payload]));
   return {
     publish(topic, payload) {
-      outbox?.add(JSON.stringify([topic, payload]));
+      tellOthers(topic, payload);
       local.emit(topic, payload);
     },
-    subscribe: (topic, listener) => void local.on(topic, listener),
+    tellOthers,
+    subscribe(topic, listener) {
+      local.on(topic, async (payload) => {
+        try {
+          await listener(payload);
+        } catch (error) {
+          console.error(`A listener to "${topic}" failed:`, error);
+        }
+      });
+    },
     async close() {
       local.removeAllListeners();
       await outbox?.close();

@@ -6,7 +6,9 @@ import type { Receive, Relay } from './relay';
 
 const CHANNEL = 'fcl_signals';
 const PAYLOAD_BYTES = 7900;
-const RECONNECT_MS = 500;
+const RECONNECT_MS = 250;
+const CHECK_MS = 5000;
+const SIGNALS_MISSED = JSON.stringify(['signalsMissed', null]);
 
 export async function openPostgresRelay(db: Db, databaseUrl: string, receive?: Receive): Promise<Relay> {
   const sender = randomUUID();
@@ -20,11 +22,14 @@ export async function openPostgresRelay(db: Db, databaseUrl: string, receive?: R
   };
 }
 
+/** A signal too long to send would fail its batch for ever. Rereading everything stands in for it. */
+const fit = (signal: string) => (Buffer.byteLength(signal) < PAYLOAD_BYTES ? signal : SIGNALS_MISSED);
+
 /** Each payload is the sender's id, then as many signals as PostgreSQL allows, one to a line. */
 function pack(sender: string, signals: string[]): string[] {
   const payloads: string[][] = [];
   let room = 0;
-  for (const signal of signals) {
+  for (const signal of signals.map(fit)) {
     const bytes = Buffer.byteLength(signal) + 1;
     if (bytes > room) {
       payloads.push([sender]);
@@ -44,8 +49,9 @@ async function listen(databaseUrl: string, self: string, receive: Receive): Prom
   async function connect() {
     client = new pg.Client({
       connectionString: databaseUrl,
-      keepAlive: true,
+      application_name: CHANNEL,
       connectionTimeoutMillis: 10_000,
+      query_timeout: CHECK_MS,
     });
     // Every failure, of connecting too, is followed by `end`.
     client.on('error', () => undefined).once('end', reconnectSoon);
@@ -59,14 +65,26 @@ async function listen(databaseUrl: string, self: string, receive: Receive): Prom
 
   function reconnectSoon() {
     if (isStopped) return;
-    const announceGap = () => receive(JSON.stringify(['signalsMissed', null]));
-    retry = setTimeout(() => connect().then(announceGap, () => undefined), RECONNECT_MS);
+    retry = setTimeout(
+      () =>
+        connect().then(
+          () => receive(SIGNALS_MISSED),
+          () => client.end(),
+        ),
+      RECONNECT_MS,
+    );
   }
 
   await connect();
+  // A network can drop a quiet connection without a word to either end.
+  const check = setInterval(() => {
+    const checked = client;
+    checked.query('select 1').catch(() => checked.end());
+  }, CHECK_MS);
   return async () => {
     isStopped = true;
     clearTimeout(retry);
+    clearInterval(check);
     await client.end();
   };
 }
