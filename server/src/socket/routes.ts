@@ -1,3 +1,82 @@
+import type { IncomingMessage } from 'node:http';
+import websocket, { type WebSocket } from '@fastify/websocket';
+import { BEARER_PROTOCOL, CLOSE_CODES, SOCKET_PATH } from '@fcl/core/protocol/socket';
+import { SECOND } from '@fcl/core/time';
 import type { FastifyInstance } from 'fastify';
+import { authenticate, bearerToken } from '../accounts/sessions';
+import { Rooms } from '../drafts/rooms';
+import { Connection } from './connection';
+import { closeForShutdown, Connections } from './connections';
+import { Conversation } from './conversation';
+import { SOCKET_LIMITS } from './limits';
+import { refusalFor } from './refusals';
+import { Watchers } from './watchers';
 
-export function socketRoutes(_app: FastifyInstance): void {}
+declare module 'fastify' {
+  interface FastifyInstance {
+    rooms: Rooms;
+    watchers: Watchers;
+  }
+}
+
+export async function socketRoutes(app: FastifyInstance): Promise<void> {
+  const connections = new Connections(app.context);
+  const silenceCheck = setInterval(() => connections.dropSilent(), SECOND);
+  app.decorate('rooms', new Rooms(app.context)).decorate('watchers', new Watchers(app.context));
+  app.chores.add('Release idle rooms', async () => app.rooms.releaseIdle());
+
+  await app.register(websocket, {
+    options: {
+      maxPayload: SOCKET_LIMITS.messageBytes,
+      handleProtocols: (offered) => offered.has(BEARER_PROTOCOL) && BEARER_PROTOCOL,
+    },
+    // The library has already begun to close the socket, with the code that names the fault.
+    errorHandler: (_error, socket) => socket.close(),
+    async preClose() {
+      clearInterval(silenceCheck);
+      await app.rooms.close();
+      await Promise.all([...app.websocketServer.clients].map(closeForShutdown));
+    },
+  });
+
+  app.get(SOCKET_PATH, { websocket: true }, (socket, request) =>
+    welcome(app, connections, socket, request.raw),
+  );
+}
+
+/** The token is checked after the upgrade, because a browser can read a close code but not a 401. */
+async function welcome(
+  app: FastifyInstance,
+  connections: Connections,
+  socket: WebSocket,
+  request: IncomingMessage,
+) {
+  socket.pause();
+  try {
+    const session = await authenticate(app.context, tokenOf(request));
+    converse(app, connections, new Connection(session, socket, request.socket));
+  } catch (error) {
+    const { code, message } = refusalFor(error);
+    socket.close(code === 'signedOut' ? CLOSE_CODES.signedOut : CLOSE_CODES.unavailable, message);
+  }
+  socket.resume();
+}
+
+function converse(app: FastifyInstance, connections: Connections, connection: Connection): void {
+  const { socket } = connection;
+  if (!connection.isOpen) return;
+  const allowance = connections.add(connection);
+  if (!allowance)
+    return socket.close(
+      CLOSE_CODES.overLimit,
+      `At most ${SOCKET_LIMITS.socketsPerUser} devices or tabs can be connected at once.`,
+    );
+  const conversation = new Conversation(app, connection, allowance);
+  socket.on('message', (data) => conversation.hear(data.toString()));
+  socket.on('close', () => conversation.end());
+}
+
+function tokenOf({ headers }: IncomingMessage): string | undefined {
+  const [protocol, token] = headers['sec-websocket-protocol']?.split(/\s*,\s*/) ?? [];
+  return protocol === BEARER_PROTOCOL ? token : bearerToken(headers.authorization);
+}

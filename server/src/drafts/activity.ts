@@ -1,0 +1,91 @@
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import type { Bid, DraftClocks } from '@fcl/core/protocol/draftState';
+import { countOf } from '@fcl/core/text/phrases';
+import { activityRecorder } from '../leagues/activity';
+
+interface TeamAndPlayer {
+  teamId: string;
+  playerId: string;
+}
+
+const plain = (title: string, sentence: string) => ({ title, sentence: () => sentence });
+
+export const recordDraftActivity = activityRecorder('draft', {
+  started: plain('Draft started', 'The commissioner started the draft.'),
+  paused: plain('Draft paused', 'The commissioner paused the draft.'),
+  held: plain('Draft held', 'The commissioner kept the draft paused after an outage.'),
+  resumed: plain('Draft resumed', 'The commissioner resumed the draft.'),
+  reset: plain('Draft reset', 'The commissioner reset the draft. Every pick was undone.'),
+  finished: plain('Draft finished', 'The draft is over and the rosters are filled.'),
+  reverted: {
+    title: 'Pick reverted',
+    sentence: (
+      { pickNo, later, teamId, playerId }: TeamAndPlayer & { pickNo: number; later: number },
+      names,
+    ) =>
+      `The commissioner undid pick ${pickNo} (${names.player(playerId)}, ${names.team(teamId)})` +
+      (later > 0 ? ` and the ${countOf(later, 'pick')} after it.` : '.'),
+  },
+  bidVoided: {
+    title: 'Bid voided',
+    sentence: ({ teamId, playerId, amount }: TeamAndPlayer & Bid, names) =>
+      `The commissioner voided a bid of ${amount} by ${names.team(teamId)} for ${names.player(playerId)}.`,
+  },
+  clocksChanged: {
+    title: 'Draft clocks changed',
+    sentence: ({ pickSeconds, bidSeconds, rtmSeconds, isAuction }: DraftClocks & { isAuction: boolean }) =>
+      isAuction
+        ? `The commissioner set the clocks to ${pickSeconds} s to nominate, ${bidSeconds} s to bid and ${rtmSeconds} s to match.`
+        : `The commissioner set the pick clock to ${pickSeconds} s.`,
+  },
+  timeAdded: {
+    title: 'Time added',
+    sentence: ({ seconds }: { seconds: number }) => `The commissioner added ${seconds} s to the clock.`,
+  },
+  actedFor: {
+    title: 'Turn taken for a manager',
+    sentence: ({ teamId }: { teamId: string }, names) =>
+      `The commissioner made the clock’s choice for ${names.team(teamId)}, whose manager was disconnected.`,
+  },
+  autoSwitchedOn: {
+    title: 'Auto mode switched on',
+    sentence: ({ teamId }: { teamId: string }, names) =>
+      `The commissioner switched on auto mode for ${names.team(teamId)}, whose manager was disconnected.`,
+  },
+});
+
+export type DraftActivity = Parameters<typeof recordDraftActivity>[3];
+
+/** The entry for an event that only a commissioner can cause. */
+export function commissionerActivity(event: DraftEvent, isAuction: boolean): DraftActivity[] {
+  switch (event.type) {
+    case 'pause':
+      return event.reason === 'commissioner' ? [{ kind: 'paused' }] : [];
+    case 'resume':
+      return event.byCommissioner ? [{ kind: 'resumed' }] : [];
+    case 'auto':
+      return event.byCommissioner ? [{ kind: 'autoSwitchedOn', teamId: event.teamId }] : [];
+    case 'hold':
+      return [{ kind: 'held' }];
+    case 'reset':
+      return [{ kind: 'reset' }];
+    case 'revert':
+      return event.undone
+        .slice(0, 1)
+        .map(({ teamId, playerId }) => ({
+          kind: 'reverted',
+          pickNo: event.pickNo,
+          later: event.undone.length - 1,
+          teamId,
+          playerId,
+        }));
+    case 'bidVoided':
+      return [{ kind: 'bidVoided', teamId: event.teamId, playerId: event.playerId, amount: event.amount }];
+    case 'clocksChanged':
+      return [{ kind: 'clocksChanged', ...event.clocks, isAuction }];
+    case 'timeAdded':
+      return [{ kind: 'timeAdded', seconds: event.seconds }];
+    default:
+      return [];
+  }
+}

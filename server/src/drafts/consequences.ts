@@ -1,0 +1,120 @@
+import { instructionsAfter } from '@fcl/core/draft/instructions';
+import { undoCutoffRefusal } from '@fcl/core/draft/revert';
+import type { Move, RoomFacts } from '@fcl/core/draft/room';
+import { teamOnClock } from '@fcl/core/draft/teams';
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import type { Refusal } from '@fcl/core/refusal';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { enforce } from '../http/errors';
+import { changeLeague, type League, updateLeague } from '../leagues/league';
+import { firstCountedMatchAt } from '../leagues/periods';
+import { clearRosters, fillRosters } from '../rosters/fillRosters';
+import { hasRosterChanged } from '../rosters/rosters';
+import { commissionerActivity, type DraftActivity, recordDraftActivity } from './activity';
+import { changeInstructions } from './instructions';
+import { appendOrThrow, type LogRow, Overtaken } from './log';
+import type { Seating } from './seating';
+
+interface Step {
+  move: Move;
+  events: DraftEvent[];
+  before: DraftState;
+  after: DraftState;
+}
+
+/** What one command changes beyond the log, all of which is stored in the same transaction as its events. */
+export interface Consequences extends Step {
+  activity: DraftActivity[];
+  teamsLosingInstructions: string[];
+}
+
+const instructionsAfterAll = (stored: StoredInstructions, teamId: string, events: DraftEvent[]) =>
+  events.reduce((instructions, event) => instructionsAfter(instructions, teamId, event), stored);
+
+export function consequencesOf(step: Step, { leagueId }: Seating, facts: RoomFacts): Consequences | null {
+  const activity = leagueId ? activityOf(step) : [];
+  const teamsLosingInstructions = [];
+  for (const [teamId, stored] of facts.instructions)
+    if (instructionsAfterAll(stored, teamId, step.events) !== stored) teamsLosingInstructions.push(teamId);
+  return activity.length + teamsLosingInstructions.length > 0
+    ? { ...step, activity, teamsLosingInstructions }
+    : null;
+}
+
+function activityOf({ move, events, before, after }: Step): DraftActivity[] {
+  const isAuction = after.rules.draftType === 'auction';
+  const activity =
+    move.actor.role === 'commissioner'
+      ? events.flatMap((event) => commissionerActivity(event, isAuction))
+      : [];
+  const actedForTeamId = move.command.type === 'actFor' && teamOnClock(before);
+  if (actedForTeamId) activity.push({ kind: 'actedFor', teamId: actedForTeamId });
+  if (after.status === 'done' && before.status !== 'done') activity.push({ kind: 'finished' });
+  return activity;
+}
+
+export async function storeWithConsequences(
+  context: Context,
+  row: LogRow,
+  consequences: Consequences,
+  { seating, facts }: { seating: Seating; facts: RoomFacts },
+): Promise<void> {
+  const { draftId, leagueId } = seating;
+  const { move, events, teamsLosingInstructions } = consequences;
+
+  async function store(tx: Db, league?: League) {
+    const hasLostTheRole =
+      league && move.actor.role === 'commissioner' && league.commissionerId !== seating.commissionerId;
+    if (hasLostTheRole) throw new Overtaken();
+    await appendOrThrow(tx, row);
+    for (const teamId of teamsLosingInstructions)
+      await changeInstructions(tx, { draftId, teamId }, (stored) =>
+        instructionsAfterAll(stored, teamId, events),
+      );
+    if (league) await followInLeague(tx, league, consequences, facts, context.clock.now());
+  }
+
+  await (leagueId ? changeLeague(context, leagueId, store) : context.db.transaction().execute(store));
+  for (const teamId of teamsLosingInstructions)
+    context.bus.publish('instructionsChanged', { draftId, teamId });
+}
+
+async function followInLeague(
+  tx: Db,
+  league: League,
+  { before, after, activity }: Consequences,
+  { pool }: RoomFacts,
+  now: number,
+) {
+  if (before.status === 'done') {
+    enforce(await reopenRefusal(tx, league, now));
+    await clearRosters(tx, league.id, now);
+  }
+  if (after.status === 'done') {
+    const ranked = after.picks.map((pick) => ({
+      ...pick,
+      rank: pool.byId.get(pick.playerId)?.rank ?? Infinity,
+    }));
+    await fillRosters(tx, league, ranked, now);
+  }
+  if (after.status === 'pending' && before.status !== 'pending') {
+    await updateLeague(tx, league.id, { phase: 'setup' });
+    await tx.updateTable('drafts').set({ poolId: null }).where('leagueId', '=', league.id).execute();
+  }
+  for (const entry of activity) await recordDraftActivity(tx, league.id, now, entry);
+}
+
+/** Why a league's finished draft can no longer be reverted or reset. */
+export async function reopenRefusal(db: Db, league: League, now: number): Promise<Refusal | null> {
+  return undoCutoffRefusal(
+    { status: 'done' },
+    {
+      hasCountedMatchStarted:
+        league.phase === 'ended' || ((await firstCountedMatchAt(db, league)) ?? Infinity) <= now,
+      hasRosterChanged: await hasRosterChanged(db, league.id),
+    },
+  );
+}

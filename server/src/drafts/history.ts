@@ -1,0 +1,39 @@
+import { evolve } from '@fcl/core/draft/evolve';
+import { NEW_DRAFT } from '@fcl/core/draft/lobby';
+import type { EventMessage } from '@fcl/core/protocol/socket';
+import type { LogEntry, LogRow } from './log';
+
+/** A draft's stored log, folded: its state, and which commands it has already obeyed. */
+export class History {
+  seq = 0;
+  state = NEW_DRAFT;
+  /** By team, so that nobody can use up another's ids. */
+  private readonly commandIds = new Map<string, Set<string>>();
+
+  constructor(readonly draftId: string) {}
+
+  hasObeyed(teamId: string, commandId: string): boolean {
+    return this.commandIds.get(teamId)?.has(commandId) ?? false;
+  }
+
+  nextRow(entries: LogEntry[]): LogRow {
+    return { draftId: this.draftId, seq: this.seq + 1, entries: JSON.stringify(entries) };
+  }
+
+  addRows(rows: LogRow[]): EventMessage[] {
+    return rows.flatMap(({ entries }) => this.add(JSON.parse(entries) as LogEntry[]));
+  }
+
+  add(entries: LogEntry[]): EventMessage[] {
+    const messages: EventMessage[] = [];
+    for (const { teamId, commandId, events } of entries) {
+      if (teamId && commandId)
+        this.commandIds.set(teamId, (this.commandIds.get(teamId) ?? new Set<string>()).add(commandId));
+      for (const event of events) {
+        this.state = evolve(this.state, event);
+        messages.push({ draftId: this.draftId, seq: ++this.seq, ...event });
+      }
+    }
+    return messages;
+  }
+}

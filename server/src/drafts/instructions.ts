@@ -1,0 +1,33 @@
+import { NO_INSTRUCTIONS, type StoredInstructions } from '@fcl/core/protocol/draftInstructions';
+import type { Db } from '../db/database';
+
+const parse = (instructions: string) => JSON.parse(instructions) as StoredInstructions;
+
+/** By team id. */
+export async function loadInstructions(db: Db, draftId: string): Promise<Map<string, StoredInstructions>> {
+  const rows = await db.selectFrom('draftInstructions').selectAll().where('draftId', '=', draftId).execute();
+  return new Map(rows.map(({ teamId, instructions }) => [teamId, parse(instructions)]));
+}
+
+/** Publish `instructionsChanged` after the commit. */
+export async function changeInstructions(
+  tx: Db,
+  { draftId, teamId }: { draftId: string; teamId: string },
+  change: (stored: StoredInstructions) => StoredInstructions,
+): Promise<StoredInstructions> {
+  // Writing first locks the row, so that two changes take turns.
+  const stored = await tx
+    .insertInto('draftInstructions')
+    .values({ draftId, teamId, instructions: JSON.stringify(NO_INSTRUCTIONS) })
+    .onConflict((conflict) => conflict.columns(['draftId', 'teamId']).doUpdateSet({ teamId }))
+    .returning('instructions')
+    .executeTakeFirstOrThrow();
+  const changed = change(parse(stored.instructions));
+  await tx
+    .updateTable('draftInstructions')
+    .set({ instructions: JSON.stringify(changed) })
+    .where('draftId', '=', draftId)
+    .where('teamId', '=', teamId)
+    .execute();
+  return changed;
+}

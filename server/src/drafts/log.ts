@@ -1,0 +1,41 @@
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import type { Db } from '../db/database';
+import type { DraftTables } from './tables';
+
+export type LogRow = DraftTables['draftLog'];
+
+/** The events of one command, and whose command it was unless the server's own. */
+export interface LogEntry {
+  teamId?: string;
+  commandId?: string;
+  events: DraftEvent[];
+}
+
+export function readLog(db: Db, draftId: string, afterSeq = 0): Promise<LogRow[]> {
+  return db
+    .selectFrom('draftLog')
+    .selectAll()
+    .where('draftId', '=', draftId)
+    .where('seq', '>', afterSeq)
+    .orderBy('seq')
+    .execute();
+}
+
+/** Gives the drafts whose row was stored. The others' places in the log had been taken by another writer. */
+export async function appendToLogs(db: Db, rows: LogRow[]): Promise<Set<string>> {
+  const stored = await db
+    .insertInto('draftLog')
+    // Every process inserts in the same order, so that no two wait for each other.
+    .values(rows.sort((a, b) => (a.draftId < b.draftId ? -1 : 1)))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('draftId')
+    .execute();
+  return new Set(stored.map(({ draftId }) => draftId));
+}
+
+/** A decision was made on facts that have since changed. Catch up, and decide again. */
+export class Overtaken extends Error {}
+
+export async function appendOrThrow(db: Db, row: LogRow): Promise<void> {
+  if ((await appendToLogs(db, [row])).size === 0) throw new Overtaken();
+}

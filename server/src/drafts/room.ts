@@ -1,0 +1,120 @@
+import { isDeepStrictEqual } from 'node:util';
+import { withSetup } from '@fcl/core/draft/lobby';
+import { indexPool, type RoomFacts } from '@fcl/core/draft/room';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import type { EventMessage, MessageOf } from '@fcl/core/protocol/socket';
+import type { Refusal } from '@fcl/core/refusal';
+import type { Context } from '../context';
+import type { Connection } from '../socket/connection';
+import { Audience } from './audience';
+import { History } from './history';
+import { loadInstructions } from './instructions';
+import { readLog } from './log';
+import { loadDraftPool } from './pools';
+import { actorOf, loadSeating, NOT_SEATED, type Seating, setupOf } from './seating';
+import { Sequencer, type RoomServices } from './sequencer';
+
+/** Past this many events at once, a snapshot is smaller and quicker to draw. */
+const MOST_EVENTS_SENT = 100;
+const EMPTY_POOL = indexPool([]);
+
+/** One draft in this process's memory: a copy of what is stored, and the sockets that follow it. */
+export class Room {
+  readonly draftId: string;
+  readonly history: History;
+  readonly audience: Audience;
+  readonly sequencer: Sequencer;
+  facts: RoomFacts;
+  private readonly context: Context;
+
+  constructor(
+    private readonly services: RoomServices,
+    public seating: Seating,
+  ) {
+    this.context = services.context;
+    this.draftId = seating.draftId;
+    this.history = new History(this.draftId);
+    this.audience = new Audience(this.draftId);
+    this.facts = { pool: EMPTY_POOL, instructions: new Map(), presentTeamIds: new Set(), seed: 0 };
+    this.sequencer = new Sequencer(services, this);
+  }
+
+  get state(): DraftState {
+    return this.history.state;
+  }
+
+  admit(connection: Connection, teamId: string): void {
+    this.audience.teamIds.set(connection, teamId);
+    this.followPresence(connection);
+    this.sharePresence();
+    connection.send(this.snapshot());
+  }
+
+  dismiss(connection: Connection, refusal?: Refusal): void {
+    if (!this.audience.teamIds.delete(connection)) return;
+    if (refusal) connection.send({ type: 'refused', draftId: this.draftId, ...refusal });
+    this.followPresence();
+    this.sharePresence();
+  }
+
+  hearPresence(processId: string, teamIds: string[] | null): void {
+    if (teamIds) this.audience.elsewhere.set(processId, teamIds);
+    else this.audience.elsewhere.delete(processId);
+    this.followPresence();
+  }
+
+  tellPresence(): void {
+    this.services.peers.tellPresence(this.draftId, this.history.seq, this.audience.teamIdsHere);
+  }
+
+  /** Reads whatever is new in the database. For the sequencer only, which does one thing at a time. */
+  async reload(): Promise<void> {
+    const { db } = this.context;
+    // The log comes first, so that the seats and the pool are no older than any start in it.
+    const rows = await readLog(db, this.draftId, this.history.seq);
+    const seating = await loadSeating(db, this.draftId);
+    const pool = await loadDraftPool(db, seating);
+    const instructions = await loadInstructions(db, this.draftId);
+
+    const hasChanged = pool !== this.facts.pool || !isDeepStrictEqual(seating, this.seating);
+    this.seating = seating;
+    this.facts = { ...this.facts, pool, instructions, seed: seating.seed };
+    for (const [connection, teamId] of this.audience.teamIds) {
+      if (actorOf(seating, connection.userId)?.teamId !== teamId) this.dismiss(connection, NOT_SEATED);
+    }
+    this.announce(this.history.addRows(rows));
+    if (hasChanged) this.audience.send({ type: 'roomChanged', draftId: this.draftId });
+  }
+
+  announce(events: EventMessage[]): void {
+    const areFew = events.length <= MOST_EVENTS_SENT;
+    if (areFew) for (const event of events) this.audience.send(event);
+    if (this.followSetup() || !areFew) this.audience.send(this.snapshot());
+  }
+
+  /** A lobby shows the seats and rules as they stand. Gives whether that changed its state. */
+  private followSetup(): boolean {
+    if (this.state.status !== 'pending') return false;
+    const before = this.state;
+    this.history.state = withSetup(before, setupOf(this.seating));
+    return !isDeepStrictEqual(this.state, before);
+  }
+
+  private followPresence(newcomer?: Connection): void {
+    this.audience.updatePresence(newcomer);
+    const { presentTeamIds } = this.audience;
+    if (presentTeamIds === this.facts.presentTeamIds) return;
+    this.facts = { ...this.facts, presentTeamIds };
+    this.sequencer.wake();
+  }
+
+  private sharePresence(): void {
+    if (this.audience.elsewhere.size > 0) this.tellPresence();
+  }
+
+  private snapshot(): MessageOf<'state'> {
+    const { draftId, seq, state } = this.history;
+    const presentTeamIds = [...this.facts.presentTeamIds];
+    return { type: 'state', draftId, seq, serverTime: this.context.clock.now(), state, presentTeamIds };
+  }
+}

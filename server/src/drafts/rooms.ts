@@ -1,0 +1,179 @@
+import { randomUUID } from 'node:crypto';
+import type { RoomFacts } from '@fcl/core/draft/room';
+import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import type { Refusal } from '@fcl/core/refusal';
+import type { Context } from '../context';
+import { enforce } from '../http/errors';
+import { UNAVAILABLE } from '../socket/refusals';
+import { Committer } from './committer';
+import { appendToLogs } from './log';
+import { Peers } from './peers';
+import { Pulse } from './pulse';
+import { Room } from './room';
+import { actorOf, loadSeating, requireSeat, type Seating } from './seating';
+import type { RoomServices } from './sequencer';
+import './signals';
+
+type SeatedActor = ReturnType<typeof requireSeat>;
+
+/** The rooms that this process carries. A room is loaded when a member asks for it, and let go when idle. */
+export class Rooms {
+  private readonly byDraftId = new Map<string, Room>();
+  private readonly byLeagueId = new Map<string, Room>();
+  private readonly visitors = new Map<Room, number>();
+  private readonly services: RoomServices;
+  private isClosed = false;
+
+  constructor(private readonly context: Context) {
+    this.services = {
+      context,
+      committer: new Committer(context.db),
+      pulse: new Pulse(context, (downMs) => this.each((room) => this.reintroduce(room, downMs))),
+      peers: new Peers(context, {
+        onFound: () => this.each((room) => this.introduce(room)),
+        onLost: (processId) => this.each((room) => this.forgetCarrier(room, processId)),
+      }),
+    };
+    this.followSignals();
+  }
+
+  get count(): number {
+    return this.byDraftId.size;
+  }
+
+  /** Runs `work` on an up-to-date room, for one of its members. */
+  async visit<Result>(
+    draftId: string,
+    userId: string,
+    work: (room: Room, actor: SeatedActor) => Result | Promise<Result>,
+  ): Promise<Result> {
+    let room = this.byDraftId.get(draftId);
+    if (!room || !actorOf(room.seating, userId)) {
+      const seating = await loadSeating(this.context.db, draftId);
+      requireSeat(seating, userId);
+      room = this.byDraftId.get(draftId) ?? this.add(seating);
+      if (!actorOf(room.seating, userId)) room.sequencer.markStale();
+    }
+    this.visitors.set(room, (this.visitors.get(room) ?? 0) + 1);
+    try {
+      await room.sequencer.upToDate();
+      return await work(room, requireSeat(room.seating, userId));
+    } finally {
+      this.visitors.set(room, (this.visitors.get(room) ?? 1) - 1);
+    }
+  }
+
+  /** Sends a command as a socket would. Throws its refusal. */
+  async submit(draftId: string, userId: string, command: DraftCommand): Promise<void> {
+    const submission = { userId, command, commandId: randomUUID(), receivedAt: this.context.clock.now() };
+    const send = (room: Room) =>
+      new Promise<Refusal | null>((answer) => room.sequencer.submit({ ...submission, answer }));
+    enforce(await this.visit(draftId, userId, send));
+  }
+
+  /** Commits events that were decided in bulk, and gives the new state. For mocks only: nothing but the log changes. */
+  play(
+    draftId: string,
+    userId: string,
+    decideAll: (situation: { state: DraftState; room: RoomFacts; now: number }) => DraftEvent[],
+  ): Promise<DraftState> {
+    const { db, bus, clock } = this.context;
+    return this.visit(draftId, userId, async (room) => {
+      for (let isStored = false; !isStored; await room.sequencer.upToDate()) {
+        const events = decideAll({ state: room.state, room: room.facts, now: clock.now() });
+        if (events.length === 0) break;
+        isStored = (await appendToLogs(db, [room.history.nextRow([{ events }])])).has(draftId);
+        bus.publish('draftChanged', { draftId });
+      }
+      return room.state;
+    });
+  }
+
+  releaseIdle(): void {
+    this.each((room) => {
+      if (room.audience.teamIds.size === 0 && !this.visitors.get(room) && room.sequencer.isIdle)
+        void this.release(room);
+    });
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await Promise.all([...this.byDraftId.values()].map((room) => this.release(room)));
+    this.services.peers.stop();
+    await this.services.pulse.stop();
+  }
+
+  private each(action: (room: Room) => void): void {
+    this.byDraftId.forEach((room) => action(room));
+  }
+
+  private add(seating: Seating): Room {
+    if (this.isClosed) throw UNAVAILABLE;
+    const room = new Room(this.services, seating);
+    this.byDraftId.set(room.draftId, room);
+    if (seating.leagueId) this.byLeagueId.set(seating.leagueId, room);
+    this.introduce(room);
+    return room;
+  }
+
+  private async release(room: Room): Promise<void> {
+    this.byDraftId.delete(room.draftId);
+    if (room.seating.leagueId) this.byLeagueId.delete(room.seating.leagueId);
+    this.visitors.delete(room);
+    await room.sequencer.close();
+    if (room.audience.elsewhere.size > 0)
+      this.services.peers.tellPresence(room.draftId, room.history.seq, null);
+    room.audience.elsewhere.clear();
+  }
+
+  /** Swaps presence with any other process that carries the room. From then on they pass each other its events. */
+  private introduce(room: Room): void {
+    room.tellPresence();
+    this.services.peers.ask(room.draftId);
+  }
+
+  private reintroduce(room: Room, downMs = 0): void {
+    this.introduce(room);
+    room.sequencer.markStale(downMs);
+  }
+
+  /** The process may have stored events that it did not live to pass on. */
+  private forgetCarrier(room: Room, processId: string): void {
+    if (!room.audience.elsewhere.has(processId)) return;
+    room.hearPresence(processId, null);
+    room.sequencer.markStale();
+  }
+
+  private followSignals(): void {
+    const { bus } = this.context;
+    const find = (draftId: string) => this.byDraftId.get(draftId);
+    const refreshWhere = (isAffected: (seating: Seating) => boolean) =>
+      this.each(({ seating, sequencer }) => isAffected(seating) && sequencer.markStale());
+
+    bus.subscribe('leagueChanged', ({ leagueId }) => this.byLeagueId.get(leagueId)?.sequencer.markStale());
+    bus.subscribe('draftChanged', ({ draftId }) => find(draftId)?.sequencer.markStale());
+    bus.subscribe('draftAppended', (row) => find(row.draftId)?.sequencer.hearRow(row));
+    bus.subscribe('tournamentChanged', ({ tournamentId }) =>
+      refreshWhere((seating) => seating.tournamentId === tournamentId && !seating.poolId),
+    );
+    bus.subscribe('accessRevoked', ({ userId }) =>
+      refreshWhere((seating) => seating.commissionerId === userId),
+    );
+    bus.subscribe('signalsMissed', () => this.each((room) => this.reintroduce(room)));
+    bus.subscribe('instructionsChanged', ({ draftId, teamId }) => {
+      find(draftId)?.sequencer.markStale();
+      find(draftId)?.audience.sendToTeam(teamId, { type: 'instructionsChanged', draftId });
+    });
+    bus.subscribe('roomPresence', ({ processId, draftId, seq, teamIds }) => {
+      const room = find(draftId);
+      room?.hearPresence(processId, teamIds);
+      if (room && seq > room.history.seq) room.sequencer.markStale();
+    });
+    bus.subscribe('roomQuestion', ({ draftId, questionId }) => {
+      find(draftId)?.tellPresence();
+      if (find(draftId)?.sequencer.isUnbroken) bus.tellOthers('roomVouchedFor', { questionId });
+    });
+  }
+}

@@ -1,0 +1,71 @@
+import type { Actor } from '@fcl/core/draft/room';
+import type { DraftRules, DraftSetup } from '@fcl/core/protocol/draftState';
+import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
+import type { Db } from '../db/database';
+import { notFound } from '../http/errors';
+import { loadLeague, loadTeams, type Team } from '../leagues/league';
+
+type Seat = Pick<Team, 'id' | 'name' | 'userId' | 'loyalRealTeamId'>;
+
+export interface MockSeating {
+  name: string;
+  tournamentId: string;
+  rules: DraftRules & Partial<LeagueRules>;
+  /** In slot order. */
+  teams: Seat[];
+}
+
+/** Who sits in a draft and under which rules: from its league or, for a mock, from its own row. */
+export interface Seating extends MockSeating {
+  draftId: string;
+  leagueId: string | null;
+  commissionerId: string;
+  poolId: string | null;
+  seed: number;
+  createdAt: number;
+}
+
+export async function loadSeating(db: Db, draftId: string): Promise<Seating> {
+  const draft = await db.selectFrom('drafts').selectAll().where('id', '=', draftId).executeTakeFirst();
+  if (!draft) throw notFound('draft');
+  const { leagueId, ownerId, mockSeating, poolId, seed, createdAt } = draft;
+  const seats = leagueId
+    ? await loadLeagueSeats(db, leagueId)
+    : { ...(JSON.parse(String(mockSeating)) as MockSeating), commissionerId: String(ownerId) };
+  return { draftId, leagueId, poolId, seed, createdAt, ...seats };
+}
+
+async function loadLeagueSeats(db: Db, leagueId: string) {
+  const { name, tournamentId, commissionerId, rules } = await loadLeague(db, leagueId);
+  const teams = await loadTeams(db, leagueId);
+  return {
+    name,
+    tournamentId,
+    commissionerId,
+    rules,
+    teams: teams.map(({ id, name, userId, loyalRealTeamId }) => ({ id, name, userId, loyalRealTeamId })),
+  };
+}
+
+export const setupOf = ({ leagueId, rules, teams }: Seating): DraftSetup => ({
+  isMock: leagueId === null,
+  rules,
+  seats: teams.map(({ id, userId, loyalRealTeamId }) => ({ id, isBot: userId === null, loyalRealTeamId })),
+});
+
+export function actorOf(
+  { teams, commissionerId }: Seating,
+  userId: string,
+): (Actor & { teamId: string }) | undefined {
+  const team = teams.find((seat) => seat.userId === userId);
+  return team && { role: userId === commissionerId ? 'commissioner' : 'manager', teamId: team.id };
+}
+
+/** To outsiders a draft does not exist. */
+export const NOT_SEATED = notFound('draft').refusal;
+
+export function requireSeat(seating: Seating, userId: string) {
+  const actor = actorOf(seating, userId);
+  if (!actor) throw notFound('draft');
+  return actor;
+}

@@ -1,0 +1,53 @@
+import type { Writable } from 'node:stream';
+import type { WebSocket } from '@fastify/websocket';
+import type { ServerMessage } from '@fcl/core/protocol/socket';
+import type { Session } from '../accounts/sessions';
+import { SOCKET_LIMITS } from './limits';
+
+const AS_TEXT = { binary: false };
+
+const encode = (message: ServerMessage) => Buffer.from(JSON.stringify(message));
+
+/** A signed-in user's socket. */
+export class Connection {
+  readonly userId: string;
+  readonly sessionId: string;
+  quietSeconds = 0;
+
+  constructor(
+    { userId, sessionId }: Session,
+    readonly socket: WebSocket,
+    private readonly stream: Writable,
+  ) {
+    this.userId = userId;
+    this.sessionId = sessionId;
+  }
+
+  get isOpen(): boolean {
+    return this.socket.readyState === this.socket.OPEN;
+  }
+
+  send(message: ServerMessage): void {
+    this.sendEncoded(encode(message));
+  }
+
+  sendEncoded(bytes: Buffer): void {
+    if (!this.isOpen) return;
+    if (this.socket.bufferedAmount > SOCKET_LIMITS.unreadBytes) this.socket.terminate();
+    else this.socket.send(bytes, AS_TEXT);
+  }
+
+  cork(): void {
+    this.stream.cork();
+  }
+
+  uncork(): void {
+    this.stream.uncork();
+  }
+}
+
+/** Encodes the message once, however many it goes to. */
+export function broadcast(connections: Iterable<Connection>, message: ServerMessage): void {
+  const bytes = encode(message);
+  for (const connection of connections) connection.sendEncoded(bytes);
+}
