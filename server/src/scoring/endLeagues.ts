@@ -11,7 +11,7 @@ import { loadSeason } from './season';
 import { loadStandings } from './standings';
 
 const SWEEP_EVERY_MS = 30 * SECOND;
-const LEAGUES_PER_PAGE = 250;
+const LEAGUES_PER_PAGE = 100;
 
 const recordSeasonActivity = activityRecorder('season', {
   ended: {

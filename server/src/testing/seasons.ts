@@ -1,10 +1,12 @@
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { getLeague } from '@fcl/core/protocol/leagues';
+import { getStandings } from '@fcl/core/protocol/scoring';
 import type { Db } from '../db/database';
 import { changeLeague, type League, loadTeams } from '../leagues/league';
 import { type DraftedPlayer, fillRosters } from '../rosters/fillRosters';
+import { movePlayers, type PlayerMove } from '../rosters/movePlayers';
 import { loadPool } from '../tournaments/pool';
-import { beginDrafting, setUpLeague } from './leagues';
+import { beginDrafting, setUpLeague, type TestLeague } from './leagues';
 import type { TestServer } from './testServer';
 import { addTournament, type TestTournament } from './tournaments';
 
@@ -58,4 +60,24 @@ export async function setUpSeason(server: Pick<TestServer, 'context' | 'addUser'
     commissioner: managers[0]!,
     freeAgentIds,
   };
+}
+
+/** Moves players at once, with no claim or trade. */
+export const makeMoves = (
+  { context }: Pick<TestServer, 'context'>,
+  { id }: { id: string },
+  moves: PlayerMove[],
+) => changeLeague(context, id, (tx, league) => movePlayers(tx, league, moves, context.clock.now()));
+
+/** A line for `playMatch`, at a run a ball. */
+export const batted = (playerId: string, runs: number) => ({ playerId, runs, ballsFaced: runs });
+
+/** Each team's total in Standings, in draft order. */
+export async function pointsBySlot({
+  commissioner,
+  params,
+  teams,
+}: Pick<TestLeague, 'commissioner' | 'params' | 'teams'>) {
+  const { rows } = await commissioner.call(getStandings, { params });
+  return teams.map(({ id }) => rows.find(({ teamId }) => teamId === id)?.points);
 }

@@ -1,0 +1,55 @@
+import { getLeague } from '@fcl/core/protocol/leagues';
+import { DAY, HOUR, MINUTE } from '@fcl/core/time';
+import { expect } from 'vitest';
+import { readActivity, setUpLeague } from '../testing/leagues';
+import { batted, setUpSeason } from '../testing/seasons';
+import { seedSeasons } from '../testing/seedSeasons';
+import { test } from '../testing/serverTest';
+import { TEST_START } from '../testing/testServer';
+import { addTournament, playMatch } from '../testing/tournaments';
+import { endLeaguesChore } from './endLeagues';
+
+const FIRST_MATCH_ONLY = [{ startAt: TEST_START, endAt: TEST_START + DAY + HOUR }];
+const phaseOf = async ({ commissioner, params }) => (await commissioner.call(getLeague, { params })).phase;
+
+test('a league waits for its last result, then ends once and names its winner', async ({ server }) => {
+  const season = await setUpSeason(server, { periods: FIRST_MATCH_ONLY });
+  await server.advance(DAY + 2 * HOUR);
+  expect(await phaseOf(season)).toBe('season');
+
+  await playMatch(server, season.tournament.matches[0].id, [batted(season.managers[1].playerIds[0], 30)]);
+  const twoProcesses = [endLeaguesChore(server.context), endLeaguesChore(server.context)];
+  await Promise.all(twoProcesses.map((sweep) => sweep()));
+  await server.advance(MINUTE);
+
+  expect(await phaseOf(season)).toBe('ended');
+  expect((await readActivity(season)).filter((message) => message.includes('title'))).toEqual([
+    'Night Watchmen won the title.',
+  ]);
+});
+
+test('a league that never drafted ends with its tournament', async ({ server }) => {
+  const tournament = await addTournament(server, { matches: [{ startAt: TEST_START + HOUR }] });
+  const league = await setUpLeague(server, { tournamentId: tournament.id });
+  await server.advance(2 * DAY);
+  await playMatch(server, tournament.matches[0].id, [batted(tournament.players[0].id, 1)]);
+  await server.advance(DAY);
+  expect(await phaseOf(league)).toBe('setup');
+
+  await server.advance(7 * DAY);
+  expect(await phaseOf(league)).toBe('ended');
+});
+
+test('a sweep reaches every league, past its first page', async ({ server }) => {
+  const tournament = await addTournament(server, { matches: [{ startAt: TEST_START + HOUR }] });
+  const { id } = await server.addUser();
+  const rules = { teamCount: 4, rosterSize: 3, starters: 1, waiverMode: 'preMatch' };
+  await seedSeasons(server.context, tournament, { leagues: 101, managerIdsOf: () => [id], rules });
+  server.clock.advance(3 * DAY);
+  await playMatch(server, tournament.matches[0].id, [batted(tournament.players[0].id, 1)]);
+  await endLeaguesChore(server.context)();
+
+  expect(await server.db.selectFrom('leagues').select('phase').distinct().execute()).toEqual([
+    { phase: 'ended' },
+  ]);
+});
