@@ -39,9 +39,12 @@ export function reviseInstructions(
 function withdrawnBy(
   event: DraftEvent,
   teamId: string,
+  { ceilings }: Instructions,
 ): Partial<Record<keyof Instructions, string[]>> | null {
   if (event.type === 'pass' || event.type === 'bidVoided') {
-    return event.teamId === teamId ? { ceilings: [event.playerId] } : null;
+    // A ceiling that was outbid stays, since it still caps what auto mode would match.
+    const isOutbid = event.type === 'pass' && (limitOn(ceilings, event.playerId)?.amount ?? 0) <= event.price;
+    return event.teamId === teamId && !isOutbid ? { ceilings: [event.playerId] } : null;
   }
   if (event.type !== 'revert') return null;
   const everyone = event.undone.map(({ playerId }) => playerId);
@@ -55,7 +58,7 @@ export function instructionsAfter(
   teamId: string,
   event: DraftEvent,
 ): StoredInstructions {
-  const withdrawn = withdrawnBy(event, teamId);
+  const withdrawn = withdrawnBy(event, teamId, stored);
   if (!withdrawn) return stored;
   const kept = {
     queue: stored.queue.filter((playerId) => !withdrawn.queue?.includes(playerId)),

@@ -53,6 +53,10 @@ function automaticMove(state: DraftState, room: RoomFacts): Move | null {
     : null;
 }
 
+/** The next move that the server owes to an instruction, a bot or a team in auto mode. */
+export const moveOnBehalf = (state: DraftState, room: RoomFacts): Move | null =>
+  instructedMove(state, room) ?? automaticMove(state, room);
+
 function waitMs(state: DraftState, { command }: Move, seed: number): number {
   const isPrompt =
     command.type === 'pass' ||
@@ -68,7 +72,7 @@ export function nextMove(state: DraftState, room: RoomFacts): TimedMove | null {
     return { at: 0, actor: SERVER, command: { type: 'scheduleResume' } };
   }
   if (!clock) return null;
-  const move = instructedMove(state, room) ?? automaticMove(state, room);
+  const move = moveOnBehalf(state, room);
   const after = (ms: number) => Math.min(clock.startedAt + ms, clock.deadlineAt);
   if (move) return { ...move, at: after(waitMs(state, move, room.seed)) };
   if (state.isMock && room.presentTeamIds.size === 0) {

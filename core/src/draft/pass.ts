@@ -12,7 +12,7 @@ export function pass(state: DraftState, team: DraftTeam, at: number): Decision {
   if (refusal) return refusal;
   if (lot.passedIds.includes(team.id)) return [];
   return [
-    { type: 'pass', at, teamId: team.id, playerId: lot.playerId },
+    { type: 'pass', at, teamId: team.id, playerId: lot.playerId, price: lot.highBid.amount },
     ...hammerIfUncontested(state, lotAfterPass(lot, team.id), at),
   ];
 }

@@ -24,7 +24,7 @@ export const draftEventSchema = z.discriminatedUnion('type', [
   }),
   event('nominate', { ...bidSchema.shape, playerId: id, realTeamId: id, madeBy }),
   event('bid', bidSchema.shape),
-  event('pass', { teamId: id, playerId: id }),
+  event('pass', { teamId: id, playerId: id, price: z.int() }),
   event('rtmOpen', rtmWindowSchema.shape),
   event('auto', { teamId: id, on: z.boolean(), byCommissioner: z.boolean() }),
   event('botSeated', { teamId: id }),

@@ -1,0 +1,62 @@
+import type { DraftEvent } from '../protocol/draftEvents';
+import type { DraftState } from '../protocol/draftState';
+import { decide } from './decide';
+import { evolve } from './evolve';
+import { limitOn } from './instructions';
+import { moveOnBehalf } from './nextMove';
+import { statusRefusal } from './refusals';
+import type { Actor, Decision, Move, RoomFacts } from './room';
+import { teamOnClock } from './teams';
+
+export interface Skip {
+  /** The mock's one manager. */
+  teamId: string;
+  to: 'myTurn' | 'end';
+  /** The turn at which they asked, so that a lot that they are skipping does not stop them. */
+  fromTurn: number;
+}
+
+/** Their pick, nomination or Right to Match window, or a lot from their queue that no ceiling will bid on. */
+function needsManager(state: DraftState, { teamId, fromTurn }: Skip, { instructions }: RoomFacts): boolean {
+  const { lot, turn } = state;
+  if (!lot || teamOnClock(state) === teamId) return true;
+  const own = instructions.get(teamId);
+  return turn !== fromTurn && !!own?.queue.includes(lot.playerId) && !limitOn(own.ceilings, lot.playerId);
+}
+
+function skippingMove(state: DraftState, skip: Skip, room: RoomFacts): Move | null {
+  const { teamId, to } = skip;
+  const actor: Actor = { role: 'commissioner', teamId };
+  if (state.status === 'done') return null;
+  if (state.status === 'paused') return { actor, command: { type: 'resume' } };
+  if (to === 'end' && !state.autoTeamIds.includes(teamId)) {
+    return { actor, command: { type: 'setAuto', teamId, on: true } };
+  }
+  return (
+    moveOnBehalf(state, room) ??
+    (needsManager(state, skip, room) ? null : { actor, command: { type: 'pass', turn: state.turn } })
+  );
+}
+
+/** Few enough that a slice takes milliseconds, so that other rooms are served between slices. */
+const PICKS_PER_SLICE = 3;
+
+/**
+ * One slice of a mock played without waiting: bots move, and the manager passes or, to reach the end, goes
+ * into auto mode. No events means that it has arrived.
+ */
+export function fastForward(from: DraftState, skip: Skip, now: number, room: RoomFacts): Decision {
+  const notStarted = statusRefusal(from, 'live', 'paused', 'done');
+  if (notStarted) return notStarted;
+  const events: DraftEvent[] = [];
+  let state = from;
+  while (state.picks.length < from.picks.length + PICKS_PER_SLICE) {
+    const move = skippingMove(state, skip, room);
+    if (!move) break;
+    const decision = decide(state, move, now, room);
+    if (!Array.isArray(decision)) return decision;
+    events.push(...decision);
+    state = decision.reduce(evolve, state);
+  }
+  return events;
+}

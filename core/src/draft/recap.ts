@@ -1,0 +1,66 @@
+import type { PoolPlayer } from '../protocol/cricket';
+import type { DraftPick, DraftState } from '../protocol/draftState';
+import { projectSquads, type SquadProjection } from './advice/projectSquads';
+import { suggestedPrices } from './advice/suggestedPrices';
+import { withSetup } from './lobby';
+import type { DraftPool } from './room';
+import { sumOf } from './statistics';
+
+const HIGHLIGHTS = 5;
+
+export interface Signing extends DraftPick {
+  pickNo: number;
+  player: PoolPlayer;
+  /** The price suggested before the first lot; null in a snake draft. */
+  listPrice: number | null;
+  /** How far under the list price he went or, in a snake draft, how many picks after his rank. */
+  saving: number;
+}
+
+export interface RecapSquad extends SquadProjection {
+  signings: Signing[];
+  spent: number;
+}
+
+export interface Recap {
+  /** Best projected place first. */
+  squads: RecapSquad[];
+  bestValue: Signing[];
+  /** The highest prices or, in a snake draft, the players taken furthest ahead of their rank. */
+  dearest: Signing[];
+}
+
+/** Every pick, in order, beside what was expected of it. */
+export function listSignings(state: DraftState, pool: DraftPool): Signing[] {
+  const listPrices = suggestedPrices(withSetup(state, { rules: state.rules, seats: state.teams }), pool);
+  return state.picks.flatMap((pick, index) => {
+    const player = pool.byId.get(pick.playerId);
+    if (!player) return [];
+    const pickNo = index + 1;
+    const listPrice = listPrices.get(player.id) ?? 1;
+    const value =
+      pick.price === null
+        ? { listPrice: null, saving: pickNo - player.rank }
+        : { listPrice, saving: listPrice - pick.price };
+    return { ...pick, pickNo, player, ...value };
+  });
+}
+
+const topBy = (signings: readonly Signing[], measure: (signing: Signing) => number) =>
+  signings
+    .filter((signing) => measure(signing) > 0)
+    .sort((a, b) => measure(b) - measure(a))
+    .slice(0, HIGHLIGHTS);
+
+export function recapDraft(state: DraftState, pool: DraftPool): Recap {
+  const everyone = listSignings(state, pool);
+  const squads = projectSquads(state, pool).map((squad) => {
+    const signings = everyone.filter(({ teamId }) => teamId === squad.teamId);
+    return { ...squad, signings, spent: sumOf(signings.map(({ price }) => price ?? 0)) };
+  });
+  return {
+    squads: squads.sort((a, b) => a.place - b.place),
+    bestValue: topBy(everyone, ({ saving }) => saving),
+    dearest: topBy(everyone, ({ price, saving }) => price ?? -saving),
+  };
+}

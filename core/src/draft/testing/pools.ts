@@ -1,0 +1,54 @@
+import { seededRandom } from '../../random';
+import { CATEGORY_IDS } from '../../scoring/categories';
+import { sumTotals } from '../../scoring/figures';
+import { rankPlayers } from '../rankPlayers';
+import { indexPool } from '../room';
+
+export const FRANCHISES = ['T', 'U', 'V', 'W'];
+
+export const record = (figures) => ({ ...sumTotals([]), matches: 14, ...figures });
+
+export const player = (id, details = {}) => ({
+  id,
+  name: id,
+  realTeamId: 'T',
+  role: 'bat',
+  photoUrl: null,
+  past: null,
+  operatorRank: null,
+  ...details,
+});
+
+const batting = (skill) =>
+  record({
+    runs: Math.round(600 * skill),
+    ballsFaced: Math.round(60 + 330 * skill),
+    fours: Math.round(70 * skill),
+    forties: Math.round(6 * skill),
+    catches: 5,
+  });
+const bowling = (skill) =>
+  record({
+    wickets: Math.round(24 * skill),
+    ballsBowled: 300,
+    runsConceded: Math.round(500 - 120 * skill),
+    dotBalls: Math.round(140 * skill),
+    threeWicketHauls: Math.round(4 * skill),
+    catches: 4,
+  });
+
+/** Batters and bowlers named by rank: p1 is the best. p1, p5, p9… play for T; p2, p6… for U; and so on. */
+export function rankedPool(size) {
+  const random = seededRandom(size);
+  const players = Array.from({ length: size }, (_, index) =>
+    player(`x${index}`, index % 2 ? { role: 'bowl', past: bowling(random()) } : { past: batting(random()) }),
+  );
+  return indexPool(
+    rankPlayers(players, CATEGORY_IDS).map((ranked, index) => ({
+      ...ranked,
+      id: `p${ranked.rank}`,
+      name: `Player ${ranked.rank}`,
+      realTeamId: FRANCHISES[index % FRANCHISES.length],
+    })),
+  );
+}
