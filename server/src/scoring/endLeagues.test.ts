@@ -1,7 +1,9 @@
 import { getLeague } from '@fcl/core/protocol/leagues';
+import { putLineup } from '@fcl/core/protocol/rosters';
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
 import { expect } from 'vitest';
 import { readActivity, setUpLeague } from '../testing/leagues';
+import { setUpMarket } from '../testing/market';
 import { batted, setUpSeason } from '../testing/seasons';
 import { seedSeasons } from '../testing/seedSeasons';
 import { test } from '../testing/serverTest';
@@ -26,6 +28,19 @@ test('a league waits for its last result, then ends once and names its winner', 
   expect((await readActivity(season)).filter((message) => message.includes('title'))).toEqual([
     'Night Watchmen won the title.',
   ]);
+});
+
+test('the end of a league cancels its open claims and trades, and closes its lineups', async ({ server }) => {
+  const market = await setUpMarket(server, { periods: [{ startAt: TEST_START, endAt: TEST_START + HOUR }] });
+  const [me, rival] = market.managers;
+  await market.bid(me, market.freeAgentIds[0], 5, me.playerIds[4]);
+  const trade = await market.agree(me, rival);
+  await server.advance(HOUR);
+
+  expect(await market.readTrade(trade)).toMatchObject({ state: 'cancelled' });
+  expect(await market.claimsOf(me)).toMatchObject({ pending: [], results: [{ state: 'cancelled' }] });
+  const lineup = { params: { ...market.params, teamId: me.teamId }, body: { starterIds: [] } };
+  await expect(me.call(putLineup, lineup)).rejects.toMatchObject({ code: 'leagueEnded' });
 });
 
 test('a league that never drafted ends with its tournament', async ({ server }) => {
