@@ -3,6 +3,7 @@ import type { LeagueSettings, SettingName } from '../protocol/leagueSettings';
 import { CATEGORY_IDS } from '../scoring/categories';
 import { resize } from './newLeague';
 import { byStart, spanOf } from './periods';
+import { type Calendar, planPeriods } from './planPeriods';
 
 type Source = Pick<LeagueDetail, 'name' | 'rules' | 'orderSource' | 'periods' | 'schedulePlan'> & {
   teams: readonly { id: string }[];
@@ -38,19 +39,21 @@ export function differences(before: Partial<LeagueSettings>, after: Partial<Leag
   return { from: pickSettings(before, changed), to: pickSettings(after, changed) };
 }
 
-/** An order fitted to today's teams: those who have left drop out, and newcomers go last. */
-export const fitOrder = (order: readonly string[], teamIds: readonly string[]) =>
-  [...new Set([...order, ...teamIds])].filter((id) => teamIds.includes(id));
-
-/** Puts lists in a standard form, so that equal settings compare as equal. */
-export function tidySettings<Settings extends Partial<LeagueSettings>>(
-  settings: Settings,
-  teamIds: readonly string[],
-): Settings {
-  const { order, enabledCategories, excludedRealTeamIds, schedule } = settings;
+/** Fits an order to today's teams: those who have left drop out, and newcomers go last. */
+export function fitOrder(settings: Partial<LeagueSettings>, teams: Source['teams']): Partial<LeagueSettings> {
+  if (!settings.order) return settings;
+  const teamIds = teams.map((team) => team.id);
   return {
     ...settings,
-    ...(order && { order: fitOrder(order, teamIds) }),
+    order: [...new Set([...settings.order, ...teamIds])].filter((id) => teamIds.includes(id)),
+  };
+}
+
+/** Puts lists in a standard order, so that equal settings compare as equal. */
+export function tidySettings(settings: Partial<LeagueSettings>): Partial<LeagueSettings> {
+  const { enabledCategories, excludedRealTeamIds, schedule } = settings;
+  return {
+    ...settings,
     ...(enabledCategories && {
       enabledCategories: CATEGORY_IDS.filter((id) => enabledCategories.includes(id)),
     }),
@@ -61,6 +64,21 @@ export function tidySettings<Settings extends Partial<LeagueSettings>>(
   };
 }
 
-export function applyChanges(current: LeagueSettings, changes: Partial<LeagueSettings>): LeagueSettings {
-  return { ...current, ...resize(current, changes.teamCount ?? current.teamCount), ...changes };
+/** The settings after some changes, with what follows from them: the default veto threshold and planned periods. */
+export function applyChanges(
+  current: LeagueSettings,
+  changes: Partial<LeagueSettings>,
+  { matches, now }: Omit<Calendar, 'timeZone'>,
+): LeagueSettings {
+  const next = {
+    ...current,
+    ...resize(current, changes.teamCount ?? current.teamCount),
+    ...tidySettings(changes),
+  };
+  const { schedule, timeZone } = next;
+  const isUntouched = timeZone === current.timeZone && isSame(schedule.plan, current.schedule.plan);
+  if (!schedule.plan) return next;
+  if (isUntouched) return { ...next, schedule: current.schedule };
+  const periods = planPeriods(schedule.plan, current.schedule.periods, { matches, timeZone, now });
+  return { ...next, schedule: { plan: schedule.plan, periods } };
 }

@@ -8,11 +8,16 @@ const PLAYING_ELEVEN = 11;
 
 export type Squads = readonly { id: string; playerCount: number }[];
 
-export function poolSize(realTeams: Squads, excludedRealTeamIds: readonly string[] = []): number {
-  return realTeams
-    .filter(({ id }) => !excludedRealTeamIds.includes(id))
-    .reduce((total, { playerCount }) => total + playerCount, 0);
-}
+export const includedFranchises = <Franchise extends { id: string }>(
+  realTeams: readonly Franchise[],
+  excludedRealTeamIds: readonly string[],
+) => realTeams.filter(({ id }) => !excludedRealTeamIds.includes(id));
+
+export const poolSize = (realTeams: Squads, excludedRealTeamIds: readonly string[] = []) =>
+  includedFranchises(realTeams, excludedRealTeamIds).reduce(
+    (total, { playerCount }) => total + playerCount,
+    0,
+  );
 
 export const mostTeams = (pool: number) => Math.min(MAX_TEAMS, Math.floor(pool / MIN_ROSTER));
 
@@ -21,7 +26,7 @@ export function suggestSizes(
   { teamCount, excludedRealTeamIds }: Pick<LeagueRules, 'teamCount' | 'excludedRealTeamIds'>,
   realTeams: Squads,
 ): Pick<LeagueRules, 'rosterSize' | 'starters'> {
-  const included = realTeams.filter(({ id }) => !excludedRealTeamIds.includes(id));
+  const included = includedFranchises(realTeams, excludedRealTeamIds);
   const fairShare = Math.floor((4 * poolSize(included)) / (5 * teamCount));
   const rosterSize = Math.max(MIN_ROSTER, Math.min(USUAL_ROSTER, fairShare));
   const fielded = Math.floor((PLAYING_ELEVEN * included.length) / teamCount);

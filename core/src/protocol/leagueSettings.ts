@@ -25,12 +25,17 @@ export const saveSettings = endpoint({
   summary: 'Change some settings, all or none',
   access: 'commissioner',
   params: leagueParams,
-  body: z.strictObject({
-    ...leagueSettingsSchema.partial().shape,
-    seen: leagueSettingsSchema
-      .partial()
-      .describe('The same settings as you last read them; a change made since then is never overwritten'),
-  }),
+  body: z
+    .strictObject({
+      ...leagueSettingsSchema.partial().shape,
+      seen: leagueSettingsSchema
+        .partial()
+        .describe('The same settings as you last read them; a change made since then is never overwritten'),
+    })
+    .refine(({ seen, ...changes }) => Object.keys(changes).every((name) => name in seen), {
+      path: ['seen'],
+      error: 'Give the value that you last read for each setting that you change.',
+    }),
   response: done,
 });
 

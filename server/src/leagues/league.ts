@@ -25,6 +25,12 @@ export function loadTeams(db: Db, leagueId: string): Promise<Team[]> {
   return db.selectFrom('teams').selectAll().where('leagueId', '=', leagueId).orderBy('draftSlot').execute();
 }
 
+export async function loadTeam(db: Db, leagueId: string, teamId: string): Promise<Team> {
+  const team = (await loadTeams(db, leagueId)).find(({ id }) => id === teamId);
+  if (!team) throw notFound('team');
+  return team;
+}
+
 export const schedulePlanOf = ({ schedulePlan }: League) =>
   schedulePlan === null ? null : (JSON.parse(schedulePlan) as SchedulePlan);
 

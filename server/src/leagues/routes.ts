@@ -1,15 +1,21 @@
 import { createLeague, getLeague, joinLeague, listLeagues, previewInvite } from '@fcl/core/protocol/leagues';
 import { listActivity } from '@fcl/core/protocol/activity';
+import { leaveLeague, renameTeam, setLoyalty } from '@fcl/core/protocol/members';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
 import { loadActivityPage } from './activityFeed';
+import { commissionerRoutes } from './commissionerRoutes';
 import { describeLeague, summarizeLeaguesOf } from './describeLeague';
+import { fixtureChore } from './fixtureChore';
 import { foundLeague } from './foundLeague';
 import { acceptInvite, describeInvite } from './invites';
+import { changeLeague } from './league';
+import { chooseLoyalty } from './loyalties';
+import { changeTeamName, unseatTeam } from './members';
 
 export function leagueRoutes(app: FastifyInstance): void {
   const { context } = app;
-  const { db, clock } = context;
+  const { db, bus, clock } = context;
 
   route(app, listLeagues, ({ userId }) => summarizeLeaguesOf(db, userId));
   route(app, createLeague, async ({ userId, body }) => ({
@@ -21,4 +27,29 @@ export function leagueRoutes(app: FastifyInstance): void {
   }));
   route(app, getLeague, (membership) => describeLeague(db, membership, clock.now()));
   route(app, listActivity, ({ league, query }) => loadActivityPage(db, league, query.before));
+
+  route(app, setLoyalty, async ({ userId, params: { leagueId, teamId }, body }) => {
+    await changeLeague(context, leagueId, (tx, league) =>
+      chooseLoyalty(tx, league, { ...body, userId, teamId }, clock.now()),
+    );
+    return { ok: true as const };
+  });
+
+  route(app, renameTeam, async ({ team, body }) => {
+    await changeLeague(context, team.leagueId, (tx, league) =>
+      changeTeamName(tx, league, team.id, body.teamName, clock.now()),
+    );
+    return { ok: true as const };
+  });
+
+  route(app, leaveLeague, async ({ team, userId }) => {
+    await changeLeague(context, team.leagueId, (tx, league) =>
+      unseatTeam(tx, league, team.id, 'left', clock.now()),
+    );
+    bus.publish('accessRevoked', { userId });
+    return { ok: true as const };
+  });
+
+  commissionerRoutes(app);
+  app.chores.add('follow fixtures', fixtureChore(context));
 }

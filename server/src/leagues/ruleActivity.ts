@@ -1,5 +1,6 @@
 import { describeChanges, describeOrder } from '@fcl/core/league/describeSettings';
 import type { LeagueSettings } from '@fcl/core/protocol/leagueSettings';
+import { countOf } from '@fcl/core/text/phrases';
 import { activityRecorder } from './activity';
 
 type Change = { from: Partial<LeagueSettings>; to: Partial<LeagueSettings>; teamCount: number };
@@ -18,5 +19,16 @@ export const recordRuleActivity = activityRecorder('rules', {
     title: 'Draft order to be rolled again',
     sentence: ({ teamId }: { teamId: string }, names) =>
       `${names.team(teamId)} joined after the last roll, so the order will be rolled again.`,
+  },
+  renamed: { title: 'League renamed', sentence: () => 'The commissioner renamed the league.' },
+  scheduleFollowed: {
+    title: 'Fixtures changed',
+    sentence: ({ count }: { count: number }) =>
+      `The schedule was fitted to the new fixtures and has ${countOf(count, 'period')}.`,
+  },
+  matchesUncovered: {
+    title: 'Fixtures changed',
+    sentence: ({ count }: { count: number }) =>
+      `The schedule leaves out ${countOf(count, 'match', 'matches')}. The commissioner can mend it in League Settings.`,
   },
 });

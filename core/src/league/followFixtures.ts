@@ -1,0 +1,25 @@
+import type { Schedule, SchedulePlan, Span } from '../protocol/schedule';
+import { mergeWithNext } from './editPeriods';
+import { type Fixture, hasBegun, isCovered, matchesIn } from './periods';
+import { type Calendar, planPeriods } from './planPeriods';
+
+/** Lays the periods out again. Matches that the plan gives no period of their own lengthen the last one begun. */
+export function followFixtures(plan: SchedulePlan, current: readonly Span[], calendar: Calendar): Span[] {
+  const planned = planPeriods(plan, current, calendar);
+  const [added, ...more] = planned.slice(current.length);
+  const wasFullyBegun = current.every((period) => hasBegun(period, calendar.now));
+  if (!added || more.length > 0 || !wasFullyBegun) return planned;
+  const arePlayoffs = matchesIn(added, calendar.matches).every((match) => match.isPlayoff);
+  const belongsToLast = plan.cadence === 'whole' || (plan.playoffs === 'merged' && arePlayoffs);
+  return belongsToLast ? mergeWithNext(planned, current.length - 1) : planned;
+}
+
+/** Matches still to come that no period holds, other than play-offs that were left out on purpose. */
+export function uncoveredMatches<M extends Fixture>(
+  { plan, periods }: Schedule,
+  matches: readonly M[],
+  now: number,
+): M[] {
+  const isLeftOut = (match: M) => match.isPlayoff && plan?.playoffs === 'leftOut';
+  return matches.filter((match) => match.startAt > now && !isLeftOut(match) && !isCovered(periods, match));
+}

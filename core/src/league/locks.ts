@@ -1,0 +1,53 @@
+import type { LeagueDetail } from '../protocol/leagues';
+import type { SettingName } from '../protocol/leagueSettings';
+import type { Refusal } from '../refusal';
+
+export type Control = SettingName | 'loyalty';
+export type Progress = Pick<LeagueDetail, 'phase' | 'firstCountedMatchAt' | 'now'>;
+type Moment = 'draft' | 'firstMatch' | 'end' | 'never';
+
+/** The schedule stays open to the end, but each period locks at its own start. */
+export const LOCKS_AT: Record<Control, Moment> = {
+  name: 'never',
+  draftType: 'draft',
+  draftAt: 'draft',
+  pickSeconds: 'draft',
+  teamCount: 'draft',
+  order: 'draft',
+  rosterSize: 'draft',
+  starters: 'draft',
+  rtmCards: 'draft',
+  rtmStyle: 'draft',
+  loyalty: 'draft',
+  excludedRealTeamIds: 'draft',
+  enabledCategories: 'draft',
+  faabBudget: 'firstMatch',
+  waiverMode: 'firstMatch',
+  tradeReviewHours: 'firstMatch',
+  vetoThreshold: 'firstMatch',
+  tradeDeadlineAt: 'firstMatch',
+  timeZone: 'firstMatch',
+  schedule: 'end',
+};
+
+const REASONS = {
+  draft: 'Locked since the draft started, because every pick depends on it.',
+  firstMatch: "Locked since the league's first counted match, so that the season has one set of rules.",
+  end: 'Locked, because the league has ended.',
+};
+
+/** Why a control can no longer be changed; null while it can. */
+export function lockReason(control: Control, { phase, firstCountedMatchAt, now }: Progress): string | null {
+  const moment = LOCKS_AT[control];
+  if (moment === 'never' || phase === 'setup') return null;
+  if (control === 'pickSeconds' && phase === 'drafting')
+    return 'The draft is under way: pause it, and change its clocks in the draft room.';
+  const hasPlayStarted = firstCountedMatchAt !== null && firstCountedMatchAt <= now;
+  if (moment === 'draft' || (moment === 'firstMatch' && hasPlayStarted)) return REASONS[moment];
+  return phase === 'ended' ? REASONS.end : null;
+}
+
+export function refuseLocked(controls: readonly Control[], progress: Progress): Refusal | null {
+  const [message] = controls.flatMap((control) => lockReason(control, progress) ?? []);
+  return message ? { code: 'locked', message } : null;
+}

@@ -1,0 +1,83 @@
+import type { LeagueSettings, SettingName } from '../protocol/leagueSettings';
+import type { Refusal } from '../refusal';
+import { describeSetting, settingLabel, type SettingNames } from './describeSettings';
+import { periodsProblem } from './editPeriods';
+import { type Progress, refuseLocked } from './locks';
+import { draftDateProblem } from './newLeague';
+import { refuseFields } from './refuseFields';
+import { differences, isSame, namesIn } from './settings';
+import { poolShortfall, poolSize, type Squads } from './sizes';
+
+export interface SettingFacts extends Progress {
+  teams: readonly { id: string; faabSpent?: number }[];
+  realTeams: Squads;
+}
+
+type Check = (next: LeagueSettings, facts: SettingFacts, current: LeagueSettings) => string | null;
+
+const enoughPlayers: Check = (next, { realTeams }) =>
+  poolShortfall(next, poolSize(realTeams, next.excludedRealTeamIds));
+
+/** Each is asked only when its setting changes, so that an old fault never blocks an unrelated save. */
+const CHECKS: Partial<Record<SettingName, Check>> = {
+  teamCount: (next, facts, current) =>
+    next.teamCount < facts.teams.length
+      ? `${facts.teams.length} teams have joined. Remove some under Members first.`
+      : enoughPlayers(next, facts, current),
+  rosterSize: enoughPlayers,
+  excludedRealTeamIds: (next, facts, current) =>
+    next.excludedRealTeamIds.every((id) => facts.realTeams.some((team) => team.id === id))
+      ? enoughPlayers(next, facts, current)
+      : 'One of those franchises is not in this tournament.',
+  draftAt: ({ draftAt }, { now }) => draftDateProblem(draftAt, now),
+  order: ({ order }, { teams }) =>
+    !order || isSame([...order].sort(), teams.map((team) => team.id).sort())
+      ? null
+      : 'The order must hold each team once. A team may just have joined or left: check it and save again.',
+  schedule: (next, { now }, current) => periodsProblem(current.schedule.periods, next.schedule.periods, now),
+  tradeDeadlineAt({ tradeDeadlineAt, draftAt }, { now, phase }) {
+    if (tradeDeadlineAt === null) return null;
+    if (tradeDeadlineAt <= now) return 'Choose a time that has not passed.';
+    return phase === 'setup' && tradeDeadlineAt <= draftAt ? 'Choose a time after the draft.' : null;
+  },
+  faabBudget({ faabBudget }, { teams }) {
+    const spent = Math.max(...teams.map((team) => team.faabSpent ?? 0));
+    return faabBudget < spent ? `A team has already spent ${spent}, so the budget cannot be less.` : null;
+  },
+};
+
+export function refuseSettings(
+  current: LeagueSettings,
+  next: LeagueSettings,
+  facts: SettingFacts,
+): Refusal | null {
+  const changed = namesIn(differences(current, next).to);
+  return (
+    refuseLocked(changed, facts) ??
+    refuseFields({
+      ...Object.fromEntries(changed.map((name) => [name, CHECKS[name]?.(next, facts, current) ?? null])),
+      starters:
+        next.starters > next.rosterSize
+          ? `A roster of ${next.rosterSize} cannot start more than that.`
+          : null,
+    })
+  );
+}
+
+/** Refuses to replace a setting that someone else changed after the sender had `seen` it. */
+export function refuseOverwrite(
+  current: LeagueSettings,
+  { replacing, seen }: { replacing: readonly SettingName[]; seen: Partial<LeagueSettings> },
+  names: SettingNames,
+): Refusal | null {
+  const overtaken = replacing.filter((name) => !isSame(seen[name], current[name]));
+  if (overtaken.length === 0) return null;
+  const wording = { ...names, teamCount: current.teamCount };
+  const values = overtaken.map(
+    (name) => `${settingLabel(name)}: ${describeSetting(name, current, wording)}.`,
+  );
+  return {
+    code: 'changedElsewhere',
+    message: `This was changed elsewhere while you were editing. ${values.join(' ')}`,
+  };
+}

@@ -1,0 +1,55 @@
+import { refuseLoyalty } from '@fcl/core/league/loyalty';
+import type { Db } from '../db/database';
+import { enforce } from '../http/errors';
+import { loadRealTeams } from '../tournaments/tournament';
+import { requireUnlocked } from './changeSettings';
+import { type League, loadTeam, updateTeam } from './league';
+import { recordMemberActivity } from './memberActivity';
+import { requireCommissioner } from './membership';
+
+interface Choice {
+  userId: string;
+  teamId: string;
+  realTeamId: string | null;
+  seen: string | null;
+}
+
+export async function chooseLoyalty(tx: Db, league: League, choice: Choice, now: number): Promise<void> {
+  const { userId, teamId, realTeamId } = choice;
+  const team = await loadTeam(tx, league.id, teamId);
+  const byCommissioner = team.userId !== userId;
+  if (byCommissioner) requireCommissioner(league, userId);
+  await requireUnlocked(tx, league, 'loyalty', now);
+  if (realTeamId === team.loyalRealTeamId) return;
+  enforce(refuseLoyalty(league.rules, team, choice, await loadRealTeams(tx, league.tournamentId)));
+  await updateTeam(tx, teamId, { loyalRealTeamId: realTeamId });
+  await recordMemberActivity(tx, league.id, now, {
+    kind: 'loyaltyChosen',
+    teamId,
+    realTeamId,
+    byCommissioner,
+  });
+}
+
+/** Gives the loyalties that it cleared, so that their managers can be told after the commit. */
+export async function clearLoyaltiesTo(tx: Db, leagueId: string, realTeamIds: string[], now: number) {
+  if (realTeamIds.length === 0) return [];
+  const loyalties = await tx
+    .selectFrom('teams')
+    .innerJoin('realTeams', 'realTeams.id', 'teams.loyalRealTeamId')
+    .select([
+      'teams.id as teamId',
+      'teams.userId',
+      'realTeams.id as realTeamId',
+      'realTeams.name as franchise',
+    ])
+    .where('teams.leagueId', '=', leagueId)
+    .where('realTeams.id', 'in', realTeamIds)
+    .orderBy('teams.draftSlot')
+    .execute();
+  for (const { teamId, realTeamId } of loyalties) {
+    await updateTeam(tx, teamId, { loyalRealTeamId: null });
+    await recordMemberActivity(tx, leagueId, now, { kind: 'loyaltyCleared', teamId, realTeamId });
+  }
+  return loyalties;
+}
