@@ -1,3 +1,4 @@
+import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
 import type { LeagueSummary } from '@fcl/core/protocol/leagues';
 import { useNavigation } from '@react-navigation/native';
 import { formatDateTime } from '../../format/time';
@@ -21,8 +22,7 @@ export function describeGathering({
   teamsJoined,
   rules: { teamCount, draftType, draftAt },
 }: Gathering): string {
-  const draft = draftType === 'auction' ? 'Auction' : 'Snake draft';
-  return `${teamsJoined} of ${teamCount} in · ${draft} ${formatDateTime(draftAt)}`;
+  return `${teamsJoined} of ${teamCount} teams · ${DRAFT_TYPE_LABELS[draftType]} · ${formatDateTime(draftAt)}`;
 }
 
 export function LeagueCard({ league }: { league: LeagueSummary }) {

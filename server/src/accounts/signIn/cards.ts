@@ -32,7 +32,7 @@ export function codeCard(
   const email = escapeHtml(waiting.email);
   const emailPage = escapeHtml(emailPageUrl(authorization));
   const whereItIs = waiting.byConsole
-    ? `Ask your host for the ${CODE_DIGITS}-digit code for <strong>${email}</strong>. It is on the server's console.`
+    ? `Ask your host for the ${CODE_DIGITS}-digit code for <strong>${email}</strong>. The server has printed it in their terminal.`
     : `We have mailed a ${CODE_DIGITS}-digit code to <strong>${email}</strong>.`;
   return `
     <h1>Enter your code</h1>
