@@ -1,0 +1,213 @@
+import { HOUR } from '@fcl/core/time';
+import { setUpMarket } from '../server/src/testing/market';
+import { addTournament, playMatch, practiceCup } from '../server/src/testing/tournaments';
+import { runWaiversNow } from '../server/src/waivers/commands';
+import { capture } from './support/capture';
+import { expect, test } from './support/journey';
+
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const tap = (page, name) => button(page, name).click();
+const confirm = (page, name) => tap(page.getByRole('dialog'), name);
+const tick = (page, name) => page.getByRole('checkbox', { name, exact: true }).click();
+const vote = (page, name) => page.getByRole('radio', { name }).click();
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
+const sees = (page, words) => expect(text(page, words)).toBeVisible();
+
+async function choose(page, field, name) {
+  await tap(page, new RegExp(`^${field}.*:`));
+  await page.getByRole('dialog').getByText(name, { exact: true }).click();
+}
+
+/** A league in season on the Practice Cup's real players. */
+async function setUp(server, open, options) {
+  const league = await setUpMarket(server, { tournament: await practiceCup(server), ...options });
+  return {
+    ...league,
+    nameOf: (playerId) => league.tournament.players.find(({ id }) => id === playerId).name,
+    visit: (manager, screen = '') => open(manager, `/league/${league.leagueId}${screen}`),
+  };
+}
+
+test('acceptance check 8 and fault 13: of blind bids of 12, 9 and 0, only 12 signs and pays', async ({
+  server,
+  open,
+}) => {
+  const { managers, freeAgentIds, nameOf, visit } = await setUp(server, open, {
+    rules: { timeZone: 'Asia/Kolkata' },
+  });
+  const [wanted, spare] = freeAgentIds.map(nameOf);
+
+  async function placeBid(page, manager, name, amount) {
+    await choose(page, 'Add', name);
+    await choose(page, 'Drop', nameOf(manager.playerIds[4]));
+    await page.getByRole('textbox', { name: 'Bid' }).fill(String(amount));
+    await tap(page, 'Place bid');
+  }
+
+  const pages = [];
+  for (const [index, amount] of [12, 9, 0].entries()) {
+    const page = await visit(managers[index], '/trades');
+    await expect(button(page, /^Waivers.*100 left/)).toBeVisible();
+    if (index === 0) await capture(page, 'trades-empty');
+    await tap(page, /^Waivers/);
+    await placeBid(page, managers[index], wanted, amount);
+    await expect(text(page, /^Bid \d+ ·/)).toHaveText([new RegExp(`^Bid ${amount} `)]);
+    pages.push(page);
+  }
+  const [winner, ...losers] = pages;
+
+  await placeBid(winner, managers[0], spare, 101);
+  await sees(winner, 'A bid must be from 0 to 100, the budget left.');
+  await capture(winner, 'waiver-bid');
+  await tap(winner, 'Decrease Bid');
+  await tap(winner, 'Place bid');
+  await button(winner, `Cancel bid for ${spare}`).scrollIntoViewIfNeeded();
+  await capture(winner, 'waiver-pending');
+  await tap(winner, `Cancel bid for ${spare}`);
+  await confirm(winner, 'Cancel bid');
+  await sees(winner, 'You cancelled this bid. You paid nothing.');
+
+  await server.advance(24 * HOUR);
+  await sees(winner, 'You paid 12.');
+  await sees(winner, '88 left');
+  for (const loser of losers) {
+    await sees(loser, 'Outbid: the winning bid was 12. You paid nothing.');
+    await sees(loser, '100 left');
+  }
+  await text(losers[0], /^Outbid/).scrollIntoViewIfNeeded();
+  await capture(losers[0], 'waiver-lost');
+
+  const onlooker = await visit(managers[3], '/activity');
+  await expect(text(onlooker, new RegExp(wanted))).toHaveText([
+    `Cover Drives signed ${wanted} for 12 and dropped ${nameOf(managers[0].playerIds[4])}.`,
+  ]);
+});
+
+test('acceptance check 9: 2 of 4 vetoes stop a trade, until the commissioner overrides', async ({
+  server,
+  open,
+}) => {
+  const { managers, nameOf, visit } = await setUp(server, open, { managers: 6 });
+  const [commissioner, from, to, firstVoter, secondVoter] = managers;
+  const [given, thrownIn, got, dropped] = [...from.playerIds.slice(0, 2), ...to.playerIds.slice(0, 2)].map(
+    nameOf,
+  );
+
+  const receiver = await visit(to);
+  const proposer = await visit(from, '/trades');
+  await tap(proposer, 'Propose a trade');
+  await choose(proposer, 'Trade with', to.teamName);
+  for (const name of [given, thrownIn, got]) await tick(proposer, name);
+  await capture(proposer, 'trade-propose');
+  await tap(proposer, 'Send offer');
+  await sees(proposer, 'Proposed');
+
+  await tap(receiver, 'See the offer');
+  await button(receiver, 'Accept').scrollIntoViewIfNeeded();
+  await capture(receiver, 'trade-offer');
+  await tap(receiver, 'Accept');
+  await confirm(receiver, 'Accept trade');
+  await sees(receiver, `${to.teamName} must drop 1 player to make room.`);
+  await tick(receiver, dropped);
+  await capture(receiver, 'trade-accept');
+  await confirm(receiver, 'Accept trade');
+  await sees(proposer, 'In review');
+  await expect(proposer.getByRole('radio')).toHaveCount(0);
+
+  const first = await open(firstVoter, '/');
+  await sees(first, 'Sunday League: A trade awaits your vote.');
+  await capture(first, 'trade-attention');
+  await tap(first, 'Vote');
+  await sees(first, 'It takes 2 of 4 votes to stop it.');
+  await sees(first, /^(24 h|23 h \d+ min) left$/);
+  await vote(first, 'Veto');
+  await sees(first, '1 veto');
+  await capture(first, 'trade-vote');
+  const second = await visit(secondVoter, '/trades');
+  await vote(second, 'Veto');
+  await confirm(second, 'Veto the trade');
+
+  await sees(proposer, 'Vetoed');
+  await openTab(proposer, 'My Team');
+  await expect(button(proposer, `Bench ${given}`)).toBeVisible();
+  await expect(button(proposer, `Bench ${got}`)).toHaveCount(0);
+
+  const referee = await visit(commissioner, '/trades');
+  await tap(referee, 'Override the vote');
+  await referee
+    .getByRole('textbox', { name: 'Reason' })
+    .fill('A fair swap, vetoed by its two nearest rivals');
+  await capture(referee, 'trade-override');
+  await confirm(referee, 'Approve the trade');
+  await sees(referee, 'Done');
+  await capture(referee, 'trade-done');
+  await expect(button(proposer, `Bench ${got}`)).toBeVisible();
+  await openTab(second, 'Activity');
+  await sees(second, /Reason: “A fair swap/);
+  await capture(second, 'activity');
+});
+
+test('offers are cancelled and rejected, and an unopposed trade completes after its review', async ({
+  server,
+  open,
+}) => {
+  const {
+    managers: [me, partner],
+    offer,
+    agree,
+    visit,
+  } = await setUp(server, open, { rules: { tradeReviewHours: 1 } });
+  const page = await visit(me, '/trades');
+  await offer(me, partner);
+  await tap(page, 'Cancel offer');
+  await confirm(page, 'Cancel offer');
+  await sees(page, 'Cancelled');
+  await offer(partner, me);
+  await tap(page, 'Reject');
+  await confirm(page, 'Reject offer');
+  await sees(page, 'Rejected');
+  await agree(me, partner);
+  await sees(page, 'In review');
+  await server.advance(HOUR);
+  await sees(page, 'Done');
+});
+
+test('acceptance check 12: a dropped player scores 50, and his ghost score shows it', async ({
+  server,
+  open,
+}) => {
+  const league = await setUp(server, open, { tournament: await addTournament(server) });
+  const { commissioner: me, nameOf } = league;
+  const [droppedId] = me.playerIds;
+  const page = await league.visit(me, `/player/${droppedId}`);
+  await tap(page, /^Drop/);
+  await choose(page, 'Add', nameOf(league.freeAgentIds[0]));
+  await tap(page, 'Place bid');
+  await sees(page, `Bid 0 · Drop ${nameOf(droppedId)}`);
+  await runWaiversNow(server.context);
+
+  await server.advance(25 * HOUR);
+  await playMatch(server, league.tournament.matches[0].id, [
+    { playerId: droppedId, runs: 50, ballsFaced: 31 },
+  ]);
+  await page.goBack();
+  await sees(page, /^Would have contributed 50 runs .* since the drop/);
+});
+
+test('fault 14: a stale lineup that holds a dropped player is refused', async ({ server, open }) => {
+  const { commissioner: me, freeAgentIds, nameOf, bid, visit } = await setUp(server, open, {});
+  const [dropped, benched] = me.playerIds.map(nameOf);
+  await bid(me, freeAgentIds[0], 1);
+  const page = await visit(me, '/team');
+  // Waivers run while the lineup is on its way.
+  await page.route('**/lineup', async (request) => {
+    await runWaiversNow(server.context);
+    await request.continue();
+  });
+  await tap(page, `Bench ${benched}`);
+
+  await expect(page.getByRole('alert')).toContainText('no longer');
+  await expect(button(page, `Bench ${dropped}`)).toHaveCount(0);
+  await expect(button(page, `Bench ${benched}`)).toBeVisible();
+});
