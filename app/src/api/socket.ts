@@ -4,6 +4,7 @@ import type { Refusal } from '@fcl/core/refusal';
 import { AppState } from 'react-native';
 import { setReachable, useConnection } from '../stores/connection';
 import { endSession, useSession } from '../stores/session';
+import { newRequestId } from './requestId';
 import { SocketLink } from './socketLink';
 
 const FIRST_RETRY_MS = 250;
@@ -63,7 +64,7 @@ export function subscribe(topic: Topic, onMessage: Subscription['onMessage']): (
 /** Resolves to the refusal, or to null once accepted. A command is sent now or never. */
 export function sendCommand(draftId: string, command: DraftCommand): Promise<Refusal | null> {
   if (!link?.isOpen) return Promise.resolve(OFFLINE);
-  const id = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+  const id = newRequestId();
   const answer = new Promise<Refusal | null>((resolve) => awaitedAnswers.set(id, resolve));
   link.send({ ...command, id, draftId });
   return answer;
@@ -93,11 +94,11 @@ function resyncAll(): void {
 }
 
 function deliver(message: ServerMessage): void {
-  if (message.type === 'pong') return;
   if (message.type === 'accepted') settle(message.id, null);
   else if (message.type === 'refused' && message.id) settle(message.id, message);
   else for (const { onMessage } of subscriptionsTo(message)) onMessage(message);
-  // Only now, so that no button wakes up on what the room showed before the line was lost.
+  if (message.type !== 'state' && message.type !== 'watching') return;
+  // An open line is not enough: the app is back online once it has caught up.
   failures = 0;
   setReachable('socket', true);
 }

@@ -1,11 +1,9 @@
+import type { EmptySeats } from '@fcl/core/league/refuseStart';
 import type { Instructions } from '@fcl/core/protocol/draftInstructions';
 import * as drafts from '@fcl/core/protocol/draftRoom';
-import type { RequestOf } from '@fcl/core/protocol/endpoint';
 import { MINUTE } from '@fcl/core/time';
 import { call } from '../api/client';
 import { serverQuery } from '../api/queries';
-
-export type EmptySeats = RequestOf<typeof drafts.startDraft>['body']['emptySeats'];
 
 export const draftRoomQuery = (draftId: string) => serverQuery(drafts.getDraftRoom, { params: { draftId } });
 

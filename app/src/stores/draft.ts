@@ -24,9 +24,10 @@ export interface LiveDraft {
   presentTeamIds: ReadonlySet<string>;
   /** Why the server will not have this user in the room. */
   shutOutReason: string | null;
-  /** The answer to the last command, if it was no. */
+  /** Why the last thing that this user tried did not happen. */
   refusal: { message: string; at: number } | null;
   receive: (message: ServerMessage) => void;
+  refuse: (message: string) => void;
   /** Resolves to whether the command was accepted. */
   send: (command: DraftCommand) => Promise<boolean>;
 }
@@ -77,11 +78,13 @@ export function createDraftStore(draftId: string): DraftStore {
         }
       },
 
+      refuse: (message) => set({ refusal: { message, at: serverNow() } }),
+
       async send(command) {
         const answer = sendCommand(draftId, command);
         if (get().refusal) set({ refusal: null });
         const refusal = await answer;
-        if (refusal) set({ refusal: { message: refusal.message, at: serverNow() } });
+        if (refusal) get().refuse(refusal.message);
         return !refusal;
       },
     };

@@ -1,0 +1,43 @@
+import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../theme/surface';
+import { space } from '../../theme/tokens';
+import { Row } from '../Layout';
+import { Line } from './Line';
+import { useRules } from './selectors';
+
+/** A small tile for each category that this draft counts. */
+export function CategoryTiles({ figureFor }: { figureFor: (category: CategoryId, index: number) => string }) {
+  const { card, border } = usePalette();
+  return (
+    <Row wrap gap="xs">
+      {useRules().enabledCategories.map((category, index) => {
+        const figure = figureFor(category, index);
+        const { label, shortLabel } = CATEGORIES[category];
+        return (
+          <View
+            key={category}
+            accessible
+            role="group"
+            aria-label={`${label}: ${figure}`}
+            style={[styles.tile, { backgroundColor: card, borderColor: border }]}
+          >
+            <Line variant="label">{figure}</Line>
+            <Line variant="caption">{shortLabel}</Line>
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '18%',
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderRadius: space.sm,
+    borderWidth: 1,
+  },
+});

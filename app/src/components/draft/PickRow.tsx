@@ -1,0 +1,37 @@
+import type { DraftPick } from '@fcl/core/protocol/draftState';
+import type { ReactNode } from 'react';
+import { Badge } from '../Badge';
+import { PlayerRow } from '../PlayerRow';
+import { Text } from '../Text';
+import { useRoom } from './roomContext';
+
+interface Props {
+  pick: DraftPick;
+  note?: string;
+  children?: ReactNode;
+}
+
+export function PickRow({ pick: { playerId, price, viaRtm }, note, children }: Props) {
+  const { pool, franchise, openSheet } = useRoom();
+  const player = pool.byId.get(playerId);
+  if (!player) return null;
+  return (
+    <PlayerRow
+      player={player}
+      franchise={franchise(player.realTeamId)}
+      note={note}
+      onPress={() => openSheet({ name: 'player', playerId })}
+      trailing={
+        <>
+          {viaRtm && <Badge label="RTM" mood="attention" />}
+          {price !== null && (
+            <Text variant="cardTitle" tone="accent" figures>
+              {price}
+            </Text>
+          )}
+          {children}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { indexPool } from '@fcl/core/draft/room';
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
+import { type DraftStore, DraftStoreContext } from '../../stores/draft';
+import { createDraftView } from '../../stores/draftView';
+import { space } from '../../theme/tokens';
+import { Column, Row } from '../Layout';
+import { Screen } from '../Screen';
+import { Dock } from './dock/Dock';
+import { Cues } from './feel/Cues';
+import { News } from './feel/News';
+import { Hero } from './hero/Hero';
+import { PanelGroup } from './panels/PanelGroup';
+import { namesIn, RoomContext } from './roomContext';
+import { OpenSheet } from './sheets/OpenSheet';
+import { TopBar } from './TopBar';
+
+interface Props {
+  info: DraftRoom;
+  players: PoolPlayer[];
+  store: DraftStore;
+}
+
+/** The room's frame. It reads nothing that moves: each part selects its own slice of the draft. */
+export const Room = memo(function Room({ info, players, store }: Props) {
+  const isWide = useIsWide();
+  const [view] = useState(createDraftView);
+  const pool = useMemo(() => indexPool(players), [players]);
+  const room = useMemo(() => ({ ...info, ...namesIn(info, pool), ...view, pool }), [info, pool, view]);
+
+  return (
+    <DraftStoreContext value={store}>
+      <RoomContext value={room}>
+        <Screen surface="dark" layout="bare">
+          <TopBar />
+          {isWide ? <WideLayout /> : <PhoneLayout />}
+        </Screen>
+        <OpenSheet />
+        <Cues />
+      </RoomContext>
+    </DraftStoreContext>
+  );
+});
+
+function PhoneLayout() {
+  return (
+    <>
+      <Column grow style={styles.phone}>
+        <Hero />
+        <PanelGroup panels={['Pool', 'Board', 'Teams', 'Queue', 'History']} />
+        <News />
+      </Column>
+      <Dock />
+    </>
+  );
+}
+
+function WideLayout() {
+  return (
+    <Column grow gap="md" style={styles.wide}>
+      <Row gap="md" style={styles.stretch}>
+        <Column grow>
+          <Hero />
+        </Column>
+        <View style={styles.dock}>
+          <Dock />
+        </View>
+      </Row>
+      <Row grow gap="md" style={styles.stretch}>
+        <View style={styles.pool}>
+          <PanelGroup panels={['Pool', 'Queue']} />
+        </View>
+        <PanelGroup panels={['Board', 'History']} />
+        <View style={styles.teams}>
+          <PanelGroup panels={['Teams']} />
+        </View>
+      </Row>
+      <News />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  phone: { paddingHorizontal: space.sm, overflow: 'hidden' },
+  wide: { padding: space.md, paddingTop: 0 },
+  stretch: { alignItems: 'stretch' },
+  dock: { width: '42%' },
+  pool: { width: '30%', minWidth: 320 },
+  teams: { width: '24%', minWidth: 260 },
+});

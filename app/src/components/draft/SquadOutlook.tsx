@@ -1,0 +1,32 @@
+import { projectSquads } from '@fcl/core/draft/advice/projectSquads';
+import { roleSchema } from '@fcl/core/protocol/cricket';
+import { countOf, ordinal } from '@fcl/core/text/phrases';
+import { ROLE_LABELS } from '../../format/cricket';
+import { useDraft } from '../../stores/draft';
+import { roleColors } from '../../theme/tokens';
+import { Badge } from '../Badge';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+import { CategoryTiles } from './CategoryTiles';
+import { useRoom } from './roomContext';
+
+/** A squad's mix of roles, and where it would rank in each category if its players repeated their past. */
+export function SquadOutlook({ teamId }: { teamId: string }) {
+  const { pool, myTeamId } = useRoom();
+  const outlook = useDraft(({ state }) =>
+    projectSquads(state, pool).find((squad) => squad.teamId === teamId),
+  );
+  if (!outlook) return null;
+  const { place, roles, results } = outlook;
+  return (
+    <Column>
+      <Text variant="label">{`${teamId === myTeamId ? 'Your' : 'This'} squad is projected ${ordinal(place)}`}</Text>
+      <CategoryTiles figureFor={(_, index) => ordinal(Math.floor(results[index]?.rank ?? 0))} />
+      <Row wrap gap="xs">
+        {roleSchema.options.map((role) => (
+          <Badge key={role} label={countOf(roles[role], ROLE_LABELS[role])} fill={roleColors[role]} />
+        ))}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,82 @@
+import { estimateFinish } from '@fcl/core/draft/estimateFinish';
+import { MINUTE } from '@fcl/core/time';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { formatTime } from '../../format/time';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useDraft } from '../../stores/draft';
+import { toggleMute, useDraftSound } from '../../stores/draftSound';
+import { space } from '../../theme/tokens';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Layout';
+import { Line } from './Line';
+import { useRoom } from './roomContext';
+import { useCanSend, useIsAuction, usePicks, useSend, useStatus } from './selectors';
+import { describeAttendance, dotted } from './wording';
+
+export function TopBar() {
+  const navigation = useNavigation();
+  const { name, leagueId, canControl, openSheet } = useRoom();
+  const { isMuted } = useDraftSound();
+  const status = useStatus();
+  const canSend = useCanSend();
+  const send = useSend();
+
+  return (
+    <Row gap={0} style={styles.bar}>
+      <IconButton bare icon="chevron-back-outline" label="Leave the room" onPress={navigation.goBack} />
+      {status === 'live' || status === 'paused' ? (
+        <Progress />
+      ) : (
+        <Title title={name} subline={leagueId ? 'Draft Room' : 'Mock draft'} />
+      )}
+      {canControl && status === 'live' && (
+        <IconButton
+          bare
+          icon="pause-outline"
+          label="Pause"
+          disabled={!canSend}
+          onPress={() => send({ type: 'pause' })}
+        />
+      )}
+      <IconButton
+        bare
+        icon={isMuted ? 'volume-mute-outline' : 'volume-high-outline'}
+        label={isMuted ? 'Turn sound on' : 'Mute'}
+        onPress={toggleMute}
+      />
+      <IconButton bare icon="menu-outline" label="Room menu" onPress={() => openSheet({ name: 'menu' })} />
+    </Row>
+  );
+}
+
+function Progress() {
+  const { name, leagueId } = useRoom();
+  const isWide = useIsWide();
+  const noun = useIsAuction() ? 'Lot' : 'Pick';
+  const pickNo = usePicks().length + 1;
+  const total = useDraft(({ state }) => state.teams.length * state.rules.rosterSize);
+  const attendance = useDraft(describeAttendance);
+  const now = useServerNow(MINUTE);
+  const finishMinute = useDraft(({ state }) => Math.ceil(estimateFinish(state, now) / MINUTE));
+  return (
+    <Title
+      title={dotted(isWide && name, `${noun} ${pickNo} of ${total}`)}
+      subline={dotted(`Ends ~${formatTime(finishMinute * MINUTE)}`, leagueId ? attendance : 'Mock')}
+    />
+  );
+}
+
+function Title({ title, subline }: { title: string; subline: string }) {
+  return (
+    <Column gap={0} grow>
+      <Line variant="label" role="heading" aria-level={1}>
+        {title}
+      </Line>
+      <Line variant="caption">{subline}</Line>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { paddingVertical: 2, paddingRight: space.xs } });

@@ -1,0 +1,40 @@
+import { useRef } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { usePalette } from '../../../theme/surface';
+import { inputStyles } from '../../Field';
+import { MOST_FONT_SCALE } from '../Line';
+import { DOCK_BUTTON_HEIGHT } from './DockButton';
+import { useHotkey } from './Hotkey';
+
+interface Props {
+  label: string;
+  value: string;
+  onChange: (digits: string) => void;
+  onSubmit: () => void;
+}
+
+export function AmountField({ label, value, onChange, onSubmit }: Props) {
+  const { page, text, muted } = usePalette();
+  const input = useRef<TextInput>(null);
+  useHotkey('123456789', () => input.current?.focus());
+  return (
+    <TextInput
+      ref={input}
+      aria-label={label}
+      placeholder="Other"
+      placeholderTextColor={muted}
+      inputMode="numeric"
+      enterKeyHint="send"
+      maxLength={4}
+      maxFontSizeMultiplier={MOST_FONT_SCALE}
+      value={value}
+      onChangeText={(typed) => onChange(typed.replace(/\D/g, '').replace(/^0+/, ''))}
+      onSubmitEditing={() => value !== '' && onSubmit()}
+      style={[inputStyles.box, inputStyles.text, styles.field, { backgroundColor: page, color: text }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { width: 62, minHeight: DOCK_BUTTON_HEIGHT, paddingLeft: 0, paddingRight: 0, textAlign: 'center' },
+});

@@ -1,0 +1,59 @@
+import { isContending } from '@fcl/core/draft/hammer';
+import type { Lot } from '@fcl/core/protocol/draftState';
+import { countOf } from '@fcl/core/text/phrases';
+import { useDraft } from '../../../stores/draft';
+import { describeRtmWindow } from '../feel/describeEvent';
+import { useRoom } from '../roomContext';
+import { useRefusalOf, useSuggestedPrices, useTurn } from '../selectors';
+import { useInstructions } from '../useInstructions';
+import { describeLimits, dotted } from '../wording';
+import { AmountControls } from './AmountControls';
+import { CommandButton } from './DockButton';
+import { Hint } from './Hint';
+
+const RAISES = [20, 5];
+
+export function BidActions() {
+  const { myTeamId } = useRoom();
+  const turn = useTurn();
+  const lot = useDraft(({ state }) => state.lot);
+  if (!lot) return null;
+  return (
+    <>
+      <BidHint lot={lot} turn={turn} />
+      <AmountControls
+        key={turn}
+        playerId={lot.playerId}
+        price={lot.highBid.amount}
+        raises={RAISES}
+        fieldLabel="Your bid"
+        labelFor={(amount) => `Bid ${amount}`}
+        commandFor={(amount) => ({ type: 'bid', turn, amount })}
+        hotkey="B"
+      >
+        <CommandButton
+          label="Pass"
+          hotkey="P"
+          command={{ type: 'pass', turn }}
+          disabled={lot.passedIds.includes(myTeamId)}
+        />
+      </AmountControls>
+    </>
+  );
+}
+
+function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
+  const room = useRoom();
+  const isLive = useDraft(({ state }) => state.status === 'live');
+  const rivals = useDraft(({ state }) => state.teams.filter((team) => isContending(team, lot)).length);
+  const refusal = useRefusalOf({ type: 'bid', turn, amount: lot.highBid.amount + 1 });
+  const suggested = useSuggestedPrices()?.get(lot.playerId);
+  const limits = describeLimits(useInstructions(), lot.playerId);
+
+  if (isLive && lot.rtm) return <Hint text={describeRtmWindow(lot.rtm, room)} />;
+  if (isLive && lot.highBid.teamId === room.myTeamId)
+    return <Hint text={dotted('You lead', `${countOf(rivals, 'rival')} still in`, limits)} />;
+  if (refusal) return <Hint text={refusal} />;
+  if (lot.passedIds.includes(room.myTeamId)) return <Hint text="You passed. Bid to come back in." />;
+  return <Hint text={dotted(`Suggested ${suggested}`, limits || 'Tap the player to set a limit')} />;
+}

@@ -1,0 +1,112 @@
+import { teamOnClock } from '@fcl/core/draft/teams';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { useDraft } from '../../../stores/draft';
+import { colors, radius, space } from '../../../theme/tokens';
+import { Button } from '../../Button';
+import { Row } from '../../Layout';
+import { useRoom } from '../roomContext';
+import { useSend } from '../selectors';
+import { BidActions } from './BidActions';
+import { Hint } from './Hint';
+import { PausedActions } from './PausedActions';
+import { QueueButton } from './QueueButton';
+import { RtmPrompt } from './RtmPrompt';
+import { TurnActions } from './TurnActions';
+
+const ACTIONS = {
+  pending: LobbyActions,
+  paused: PausedActions,
+  done: DoneActions,
+  auto: AutoActions,
+  turn: TurnActions,
+  bid: BidActions,
+  rtm: RtmPrompt,
+};
+
+function situationOf(state: DraftState, myTeamId: string): keyof typeof ACTIONS {
+  if (state.status !== 'live') return state.status;
+  if (state.autoTeamIds.includes(myTeamId)) return 'auto';
+  if (!state.lot) return 'turn';
+  return teamOnClock(state) === myTeamId ? 'rtm' : 'bid';
+}
+
+/** The one thing to do now. Its buttons stand on its bottom edge, so no message above can move them. */
+export function Dock() {
+  const { myTeamId } = useRoom();
+  const isWide = useIsWide();
+  const Actions = ACTIONS[useDraft(({ state }) => situationOf(state, myTeamId))];
+  return (
+    <View role="region" aria-label="Your move" style={[styles.dock, isWide && styles.card]}>
+      <Actions />
+    </View>
+  );
+}
+
+function LobbyActions() {
+  const { canControl, openSheet } = useRoom();
+  return (
+    <>
+      <Hint
+        text={canControl ? 'Nothing starts until you say so.' : 'Waiting for the commissioner to start.'}
+      />
+      <Row>
+        {canControl ? (
+          <Button grow online label="Start draft" onPress={() => openSheet({ name: 'start' })} />
+        ) : (
+          <QueueButton />
+        )}
+      </Row>
+    </>
+  );
+}
+
+function AutoActions() {
+  const send = useSend();
+  const { myTeamId } = useRoom();
+  return (
+    <>
+      <Hint text="Auto mode is drafting for you." />
+      <Button
+        online
+        label="Leave auto mode"
+        onPress={() => send({ type: 'setAuto', teamId: myTeamId, on: false })}
+      />
+    </>
+  );
+}
+
+function DoneActions() {
+  const navigation = useNavigation();
+  const { id: draftId, leagueId } = useRoom();
+  return (
+    <>
+      <Hint />
+      <Row>
+        {leagueId && (
+          <Button
+            kind="secondary"
+            label="My Team"
+            onPress={() => navigation.navigate('LeagueHome', { leagueId, screen: 'MyTeam' }, { pop: true })}
+          />
+        )}
+        <Button grow label="See the recap" onPress={() => navigation.navigate('DraftRecap', { draftId })} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    justifyContent: 'flex-end',
+    gap: 6,
+    padding: space.sm,
+    paddingTop: 6,
+    borderTopWidth: 1,
+    borderColor: colors.plumBorder,
+    backgroundColor: colors.plumCard,
+  },
+  card: { flex: 1, gap: space.md, padding: space.md, borderWidth: 1, borderRadius: radius.card },
+});

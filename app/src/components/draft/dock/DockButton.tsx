@@ -1,0 +1,96 @@
+import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePalette } from '../../../theme/surface';
+import { colors, radius, space } from '../../../theme/tokens';
+import { Tappable } from '../../Tappable';
+import { Line } from '../Line';
+import { useCanSend, useRefusalOf, useSend, useTurn } from '../selectors';
+import { Hotkey } from './Hotkey';
+
+/** A tap meant for the last turn, such as the second of a double tap, must not land on the next. */
+const SETTLING_MS = 400;
+export const DOCK_BUTTON_HEIGHT = 50;
+
+interface Props {
+  label: string;
+  caption?: string;
+  spoken?: string;
+  /** Gold, and takes the row's free width. */
+  main?: boolean;
+  disabled?: boolean;
+  hotkey?: string;
+  onPress: () => void;
+}
+
+/** A button for a room that changes under the thumb: it does what it said when the thumb came down. */
+export function DockButton({ label, caption, spoken = label, main, disabled, hotkey, onPress }: Props) {
+  const { heading, muted } = usePalette();
+  const canSend = useCanSend();
+  const isEnabled = useIsSettled() && canSend && !disabled;
+  const intended = useRef<() => void>(null);
+
+  const press = () => {
+    (intended.current ?? onPress)();
+    intended.current = null;
+  };
+
+  return (
+    <Tappable
+      aria-label={spoken}
+      disabled={!isEnabled}
+      onPressIn={() => (intended.current = onPress)}
+      onPress={press}
+      style={[styles.button, main && styles.main]}
+    >
+      <Line variant={main ? 'cardTitle' : 'label'} figures color={main ? colors.plum : heading}>
+        {label}
+      </Line>
+      {caption ? (
+        <Line variant="caption" color={main ? colors.plum : muted}>
+          {caption}
+        </Line>
+      ) : null}
+      {hotkey && (
+        <Hotkey keys={hotkey} color={main ? colors.plum : muted} onPress={isEnabled ? onPress : undefined} />
+      )}
+    </Tappable>
+  );
+}
+
+/** Sends a command, and is disabled whenever the rules would refuse it. */
+export function CommandButton({
+  command,
+  onAccepted,
+  ...button
+}: Omit<Props, 'onPress'> & { command: DraftCommand; onAccepted?: () => void }) {
+  const send = useSend();
+  const isRefused = useRefusalOf(command) !== null;
+  const press = async () => {
+    if (await send(command)) onAccepted?.();
+  };
+  return <DockButton {...button} disabled={button.disabled || isRefused} onPress={press} />;
+}
+
+function useIsSettled(): boolean {
+  const turn = useTurn();
+  const [settledTurn, setSettledTurn] = useState<number>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledTurn(turn), SETTLING_MS);
+    return () => clearTimeout(timer);
+  }, [turn]);
+  return settledTurn === turn;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: DOCK_BUTTON_HEIGHT,
+    minWidth: 52,
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+  },
+  main: { flex: 1, borderColor: colors.gold, backgroundColor: colors.gold },
+});

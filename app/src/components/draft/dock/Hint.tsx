@@ -1,0 +1,23 @@
+import { useDraft } from '../../../stores/draft';
+import { Text } from '../../Text';
+import { MOST_FONT_SCALE } from '../Line';
+import { useCanSend } from '../selectors';
+
+/** The line above the buttons: what was just refused, or else why they are as they are. */
+export function Hint({ text }: { text?: string | null }) {
+  const refusal = useDraft((draft) => draft.refusal?.message);
+  const standing = useCanSend() ? text : 'Reconnecting to the room…';
+  if (!refusal && !standing) return null;
+  return (
+    <Text
+      variant="caption"
+      center
+      maxFontSizeMultiplier={MOST_FONT_SCALE}
+      tone={refusal ? 'bad' : 'muted'}
+      role={refusal ? 'alert' : undefined}
+      aria-live={refusal ? 'assertive' : undefined}
+    >
+      {refusal ?? standing}
+    </Text>
+  );
+}

@@ -1,0 +1,63 @@
+import { countOf } from '@fcl/core/text/phrases';
+import { StyleSheet } from 'react-native';
+import { useDraft } from '../../../stores/draft';
+import { space } from '../../../theme/tokens';
+import { AttentionCard } from '../../AttentionCard';
+import { Row } from '../../Layout';
+import { useRoom } from '../roomContext';
+import { useMyTeam, useRules, useTurn } from '../selectors';
+import { AmountControls } from './AmountControls';
+import { CommandButton } from './DockButton';
+import { Hint } from './Hint';
+
+/** This user's part in a Right to Match: to match as the card's holder, or to raise once as the winner. */
+export function RtmPrompt() {
+  const { playerName, teamName } = useRoom();
+  const { rtmStyle } = useRules();
+  const turn = useTurn();
+  const lot = useDraft(({ state }) => state.lot);
+  const cards = countOf(useMyTeam()?.rtmLeft ?? 0, 'card');
+  if (!lot?.rtm) return null;
+
+  const { stage, price, holderId } = lot.rtm;
+  const [player, winner] = [playerName(lot.playerId), teamName(lot.highBid.teamId)];
+  const message = {
+    match: `Right to Match: take ${player} for ${price}?`,
+    raise: `${teamName(holderId)} matched ${price}. Raise once, or let ${player} go.`,
+    rematch: `${winner} raised to ${price}. Match that to take ${player}.`,
+  }[stage];
+  const mayBeRaised = stage === 'match' && rtmStyle === 'finalRaise';
+  const decline = <CommandButton label="Decline" hotkey="D" command={{ type: 'decline', turn }} />;
+
+  return (
+    <AttentionCard message={message} style={styles.card}>
+      <Hint
+        text={
+          stage === 'raise'
+            ? null
+            : `You have ${cards}.${mayBeRaised ? ' The winner may then raise once.' : ''}`
+        }
+      />
+      {stage === 'raise' ? (
+        <AmountControls
+          playerId={lot.playerId}
+          price={price}
+          raises={[20]}
+          fieldLabel="Your final raise"
+          labelFor={(amount) => `Raise to ${amount}`}
+          commandFor={(amount) => ({ type: 'raise', turn, amount })}
+          hotkey="B"
+        >
+          {decline}
+        </AmountControls>
+      ) : (
+        <Row>
+          {decline}
+          <CommandButton main label={`Match ${price}`} hotkey="M" command={{ type: 'match', turn }} />
+        </Row>
+      )}
+    </AttentionCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: space.sm, borderWidth: 2 } });

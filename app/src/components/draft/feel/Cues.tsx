@@ -1,0 +1,46 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+import matchSound from '../../../../assets/sounds/match.wav';
+import outbidSound from '../../../../assets/sounds/outbid.wav';
+import turnSound from '../../../../assets/sounds/turn.wav';
+import { useDraftSound } from '../../../stores/draftSound';
+import { useRoom } from '../roomContext';
+import { useStatus } from '../selectors';
+import { Announcer } from './Announcer';
+import { type Cue, cueFor } from './cueFor';
+import { describeEvent } from './describeEvent';
+import { useDraftChange } from './useDraftChange';
+import { useSound } from './useSound';
+import { useStayAwake } from './useStayAwake';
+
+const CUES: Record<Cue, { words: string; buzz: NotificationFeedbackType }> = {
+  turn: { words: 'It is your turn.', buzz: NotificationFeedbackType.Success },
+  outbid: { words: 'You have been outbid.', buzz: NotificationFeedbackType.Warning },
+  match: { words: 'Answer now.', buzz: NotificationFeedbackType.Error },
+};
+
+/** All that the room does without drawing: it sounds, vibrates, speaks and keeps the screen on. */
+export function Cues() {
+  const room = useRoom();
+  const [speech, setSpeech] = useState('');
+  const play = { turn: useSound(turnSound), outbid: useSound(outbidSound), match: useSound(matchSound) };
+  useStayAwake(useStatus() !== 'done');
+
+  useDraftChange(({ state, lastEvent }, before) => {
+    const isOnAuto = state.autoTeamIds.includes(room.myTeamId);
+    const cue = isOnAuto ? null : cueFor(before.state, state, room.myTeamId);
+    // A device that cannot vibrate, or may not yet play, still shows the turn.
+    if (cue)
+      void Promise.allSettled([
+        notificationAsync(CUES[cue].buzz),
+        useDraftSound.getState().isMuted || play[cue](),
+      ]);
+
+    const isNewTurn = state.turn !== before.state.turn && state.turnTeamId !== null && !state.lot;
+    const next = cue ? CUES[cue].words : isNewTurn && `${room.teamName(state.turnTeamId)} is on the clock.`;
+    const sentences = [lastEvent && describeEvent(lastEvent, room)?.message, next].filter(Boolean);
+    if (sentences.length > 0) setSpeech(sentences.join(' '));
+  });
+
+  return <Announcer text={speech} />;
+}

@@ -1,0 +1,86 @@
+import { fullClockMs } from '@fcl/core/draft/clock';
+import { SECOND } from '@fcl/core/time';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServerNow } from '../../../hooks/useServerNow';
+import { useDraft } from '../../../stores/draft';
+import { colors } from '../../../theme/tokens';
+import { Line } from '../Line';
+import { formatCountdown } from '../wording';
+
+const GOING_ONCE_SECONDS = 6;
+const GOING_TWICE_SECONDS = 3;
+
+/** Ticks each second, so only the parts in this file and their like call it. */
+export const useSecondsUntil = (instant: number) =>
+  Math.max(0, (instant - useServerNow(SECOND, instant)) / SECOND);
+
+/** On the draft's clock, running or frozen; null if there is none. */
+function useSecondsLeft(): number | null {
+  const deadlineAt = useDraft(({ state }) => state.clock?.deadlineAt);
+  const frozenMs = useDraft(({ state }) => state.pause?.remainingMs);
+  const running = useSecondsUntil(deadlineAt ?? 0);
+  if (frozenMs !== undefined) return Math.ceil(frozenMs / SECOND);
+  return deadlineAt === undefined ? null : running;
+}
+
+export const Clock = memo(function Clock() {
+  const seconds = useSecondsLeft();
+  const caption = useDraft(({ state: { pause, lot, rules } }) => {
+    if (pause) return 'Paused';
+    if (lot) return lot.rtm ? 'to answer' : 'to bid';
+    return rules.draftType === 'snake' ? 'to pick' : 'to nominate';
+  });
+  if (seconds === null) return null;
+  const isUrgent = seconds <= GOING_ONCE_SECONDS && caption !== 'Paused';
+  const call = seconds <= GOING_TWICE_SECONDS ? 'Going twice' : 'Going once';
+  return (
+    <ClockFace
+      seconds={seconds}
+      caption={isUrgent && caption === 'to bid' ? call : caption}
+      isUrgent={isUrgent}
+    />
+  );
+});
+
+interface FaceProps {
+  seconds: number;
+  caption: string;
+  isUrgent?: boolean;
+}
+
+export function ClockFace({ seconds, caption, isUrgent }: FaceProps) {
+  return (
+    <View accessible role="timer" style={styles.face}>
+      <Line variant="title" figures tone={isUrgent ? 'bad' : 'heading'} style={styles.digits}>
+        {formatCountdown(seconds)}
+      </Line>
+      <Line variant="caption" tone={isUrgent ? 'bad' : 'muted'}>
+        {caption}
+      </Line>
+    </View>
+  );
+}
+
+export function TimeBar() {
+  const seconds = useSecondsLeft();
+  const fullMs = useDraft(({ state }) => fullClockMs(state));
+  if (seconds === null) return null;
+  const transform = [{ scaleX: Math.min(1, (seconds * SECOND) / fullMs) }];
+  return <View style={[styles.bar, seconds <= GOING_ONCE_SECONDS && styles.urgent, { transform }]} />;
+}
+
+const styles = StyleSheet.create({
+  face: { minWidth: 72, alignItems: 'flex-end' },
+  digits: { lineHeight: 30 },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 4,
+    transformOrigin: 'left',
+    backgroundColor: colors.brightGold,
+  },
+  urgent: { backgroundColor: colors.redOnDark },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { useDraft } from '../../../stores/draft';
+import { colors, radius, space } from '../../../theme/tokens';
+import { useIsMyTurn, useStatus } from '../selectors';
+import { TimeBar } from './Clock';
+import { LobbySummary } from './LobbySummary';
+import { LotSummary } from './LotSummary';
+import { TurnSummary } from './TurnSummary';
+
+/** What is happening now. Every summary has the same three rows, so the panels below never jump. */
+export function Hero() {
+  const status = useStatus();
+  const isMyTurn = useIsMyTurn();
+  const lotPlayerId = useDraft(({ state }) => state.lot?.playerId);
+  return (
+    <View role="region" aria-label="Now" style={[styles.hero, isMyTurn && styles.myTurn]}>
+      {status === 'pending' ? (
+        <LobbySummary />
+      ) : lotPlayerId ? (
+        <LotSummary playerId={lotPlayerId} />
+      ) : (
+        <TurnSummary />
+      )}
+      <TimeBar />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    gap: 2,
+    paddingTop: 6,
+    paddingBottom: 10,
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: colors.plumBorder,
+    backgroundColor: colors.plumCard,
+    overflow: 'hidden',
+  },
+  myTurn: { borderColor: colors.brightGold },
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, radius, space } from '../../../theme/tokens';
+import { Column, Row } from '../../Layout';
+import { Line } from '../Line';
+
+export function HeroRow({ children }: { children: ReactNode }) {
+  return (
+    <Row gap="md" style={styles.row}>
+      {children}
+    </Row>
+  );
+}
+
+export function Headline({ title, subline }: { title: string; subline: string }) {
+  return (
+    <Column gap={0} grow>
+      <Line variant="section">{title}</Line>
+      <Line variant="caption" tone="accent">
+        {subline}
+      </Line>
+    </Column>
+  );
+}
+
+/** The last row: a caption, then teams in order, which scroll sideways if there are many. */
+export function Strip({ caption, children }: { caption: string; children?: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.strip}
+    >
+      <Line variant="caption">{caption}</Line>
+      {children}
+    </ScrollView>
+  );
+}
+
+export function TeamPill({ name, note, isMarked }: { name: string; note?: string; isMarked: boolean }) {
+  const color = isMarked ? colors.bronze : colors.white;
+  return (
+    <Row gap="xs" style={[styles.pill, isMarked && styles.marked]}>
+      <Line variant="caption" color={color} style={styles.name}>
+        {name}
+      </Line>
+      {note ? (
+        <Line variant="caption" color={isMarked ? color : colors.brightGold}>
+          {note}
+        </Line>
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 47 },
+  strip: { minHeight: 22, alignItems: 'center', gap: space.xs },
+  pill: {
+    paddingVertical: 2,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.plumBorder,
+  },
+  marked: { backgroundColor: colors.cream },
+  name: { maxWidth: 110 },
+});

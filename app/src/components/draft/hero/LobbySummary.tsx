@@ -1,0 +1,56 @@
+import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
+import { formatDateTime } from '../../../format/time';
+import { useServerData } from '../../../hooks/useServerData';
+import { leagueQuery } from '../../../services/leagues';
+import { useDraft } from '../../../stores/draft';
+import { Column } from '../../Layout';
+import { Figure } from '../Figure';
+import { Line } from '../Line';
+import { useRoom } from '../roomContext';
+import { useRules } from '../selectors';
+import { describeAttendance } from '../wording';
+import { ClockFace, useSecondsUntil } from './Clock';
+import { Headline, HeroRow, Strip } from './HeroRows';
+import { useLeagueUpdates } from '../../../hooks/useLeagueUpdates';
+
+export function LobbySummary() {
+  const { draftAt, teamCount, teams, leagueId } = useRoom();
+  const { draftType, rosterSize, pickSeconds } = useRules();
+  const attendance = useDraft(describeAttendance);
+  return (
+    <>
+      <HeroRow>
+        <Headline title={`${DRAFT_TYPE_LABELS[draftType]} draft lobby`} subline={formatDateTime(draftAt)} />
+        <Countdown draftAt={draftAt} />
+      </HeroRow>
+      <HeroRow>
+        <Column gap={0} grow>
+          <Line variant="cardTitle">{attendance}</Line>
+          <Line variant="caption">{`${teams.length} of ${teamCount} seats taken`}</Line>
+        </Column>
+        <Figure label="Roster" value={rosterSize} />
+        <Figure label="Timer" value={`${pickSeconds} s`} />
+      </HeroRow>
+      {leagueId && <OrderNote leagueId={leagueId} />}
+    </>
+  );
+}
+
+function Countdown({ draftAt }: { draftAt: number }) {
+  const seconds = useSecondsUntil(draftAt);
+  return <ClockFace seconds={seconds} caption={seconds > 0 ? 'to go' : 'It is time'} />;
+}
+
+function OrderNote({ leagueId }: { leagueId: string }) {
+  const { teams, myTeamId } = useRoom();
+  const isSettled = (useServerData(leagueQuery(leagueId)).data?.orderSource ?? 'pending') !== 'pending';
+  const slot = teams.findIndex(({ id }) => id === myTeamId) + 1;
+  useLeagueUpdates(leagueId);
+  return (
+    <Strip
+      caption={
+        isSettled ? `The order is set. You have slot ${slot}` : 'The order is rolled when the draft starts'
+      }
+    />
+  );
+}

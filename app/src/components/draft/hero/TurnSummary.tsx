@@ -1,0 +1,105 @@
+import { picksUntilTurn } from '@fcl/core/draft/advice/picksUntilTurn';
+import { snakePosition } from '@fcl/core/draft/snakeOrder';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import { countOf } from '@fcl/core/text/phrases';
+import { useDraft } from '../../../stores/draft';
+import { Avatar } from '../../Avatar';
+import { Column, Row } from '../../Layout';
+import { Figure } from '../Figure';
+import { Line } from '../Line';
+import { useRoom } from '../roomContext';
+import { useMyTeam } from '../selectors';
+import { dotted } from '../wording';
+import { Clock } from './Clock';
+import { Headline, HeroRow, Strip, TeamPill } from './HeroRows';
+import { Purse } from './Purse';
+
+const MOST_UPCOMING = 8;
+
+/** A pick or a nomination is awaited, or the draft is over. */
+export function TurnSummary() {
+  const { myTeamId, teamName } = useRoom();
+  const state = useDraft((draft) => draft.state);
+  const { rules, picks, teams, turnTeamId } = state;
+  const isAuction = rules.draftType === 'auction';
+  const { round } = snakePosition(picks.length + 1, teams.length);
+  const [myTitle, subline] = isAuction
+    ? ['Your nomination', 'Choosing the next player']
+    : ['Your pick', `On the clock · Round ${round} of ${rules.rosterSize}`];
+
+  return (
+    <>
+      <HeroRow>
+        {turnTeamId ? (
+          <Headline title={turnTeamId === myTeamId ? myTitle : teamName(turnTeamId)} subline={subline} />
+        ) : (
+          <Headline title="Draft complete" subline={`${countOf(picks.length, 'player')} drafted`} />
+        )}
+        <Clock />
+      </HeroRow>
+      <HeroRow>
+        <LastPick picks={picks} />
+        {isAuction ? <Purse /> : <Wait picks={picksUntilTurn(state, myTeamId)} />}
+      </HeroRow>
+      {!turnTeamId ? (
+        <Strip caption="Every roster is full" />
+      ) : isAuction ? (
+        <MyNeeds />
+      ) : (
+        <Upcoming {...state} />
+      )}
+    </>
+  );
+}
+
+function LastPick({ picks }: Pick<DraftState, 'picks'>) {
+  const { pool, teamOrYou } = useRoom();
+  const pick = picks.at(-1);
+  const player = pick && pool.byId.get(pick.playerId);
+  if (!player) {
+    return (
+      <Line variant="detail" grow>
+        Nobody has been drafted yet
+      </Line>
+    );
+  }
+  const owner = teamOrYou(pick.teamId, 'you');
+  return (
+    <Row accessible grow>
+      <Avatar player={player} size={32} />
+      <Column gap={0} grow>
+        <Line variant="label">{player.name}</Line>
+        <Line variant="caption">
+          {pick.price === null ? `Picked by ${owner}` : `${pick.price} to ${owner}`}
+        </Line>
+      </Column>
+    </Row>
+  );
+}
+
+function Wait({ picks }: { picks: number | null }) {
+  if (picks === null) return null;
+  return <Figure label="Your turn" value={picks === 0 ? 'Now' : `In ${countOf(picks, 'pick')}`} />;
+}
+
+function Upcoming({ picks, teams, rules }: DraftState) {
+  const { myTeamId, teamOrYou } = useRoom();
+  const length = Math.min(MOST_UPCOMING, teams.length * rules.rosterSize - picks.length - 1);
+  return (
+    <Strip caption={length > 0 ? 'Next' : 'The last pick of the draft'}>
+      {Array.from({ length }, (_, index) => {
+        const teamId = teams[snakePosition(picks.length + 2 + index, teams.length).slot - 1]?.id ?? null;
+        return <TeamPill key={index} name={teamOrYou(teamId)} isMarked={teamId === myTeamId} />;
+      })}
+    </Strip>
+  );
+}
+
+function MyNeeds() {
+  const { franchise } = useRoom();
+  const team = useMyTeam();
+  if (!team?.openSpots) return <Strip caption="Your roster is full" />;
+  const loyalty = franchise(team.loyalRealTeamId);
+  const cards = loyalty && `${countOf(team.rtmLeft, 'RTM card')} for ${loyalty}`;
+  return <Strip caption={dotted(`You have ${countOf(team.openSpots, 'spot')} to fill`, cards)} />;
+}

@@ -1,0 +1,59 @@
+import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { useDraft } from '../../../stores/draft';
+import { usePicks, useRules } from '../selectors';
+import { BoardCell, BoardHeading, CELL_WIDTH } from './BoardCell';
+
+/** A column a team, a row a round. In an auction, a column fills in the order that its team buys. */
+export function Board() {
+  const { rosterSize, draftType } = useRules();
+  const picks = usePicks();
+  const teamIds = useDraft(useShallow(({ state }) => state.teams.map(({ id }) => id)));
+  const awaitedPickNo = useDraft(({ state }) => state.turnTeamId && state.picks.length + 1);
+  const isSnake = draftType === 'snake';
+  const [firstRound] = useState(isSnake ? Math.max(0, Math.floor(picks.length / teamIds.length) - 2) : 0);
+
+  const rounds = useMemo(() => {
+    const columns = teamIds.map((teamId, index) => ({
+      squad: picks.filter((pick) => pick.teamId === teamId),
+      pickNos: isSnake ? snakePicksOf(index + 1, teamIds.length, rosterSize) : [],
+    }));
+    return Array.from({ length: rosterSize }, (_, round) =>
+      columns.map(({ squad, pickNos }) => ({ pick: squad[round], pickNo: pickNos[round] })),
+    );
+  }, [teamIds, picks, isSnake, rosterSize]);
+
+  return (
+    <ScrollView horizontal contentContainerStyle={[styles.board, { width: teamIds.length * CELL_WIDTH }]}>
+      <View style={styles.fill}>
+        <View style={styles.row}>
+          {teamIds.map((teamId) => (
+            <BoardHeading key={teamId} teamId={teamId} />
+          ))}
+        </View>
+        <FlashList
+          data={rounds}
+          tabIndex={0}
+          initialScrollIndex={firstRound}
+          drawDistance={60}
+          renderItem={({ item: cells }) => (
+            <View style={styles.row}>
+              {cells.map(({ pick, pickNo }, column) => (
+                <BoardCell key={column} pick={pick} pickNo={pickNo} isAwaited={pickNo === awaitedPickNo} />
+              ))}
+            </View>
+          )}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { flexGrow: 1 },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+});

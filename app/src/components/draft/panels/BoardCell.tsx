@@ -1,0 +1,106 @@
+import type { DraftPick } from '@fcl/core/protocol/draftState';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { roleLabel } from '../../../format/cricket';
+import { colors, fonts, roleColors, space } from '../../../theme/tokens';
+import { Tappable } from '../../Tappable';
+import { Line } from '../Line';
+import { useRoom } from '../roomContext';
+import { useIsAuction, useTeam } from '../selectors';
+import { dotted } from '../wording';
+
+export const CELL_WIDTH = 86;
+
+export function BoardHeading({ teamId }: { teamId: string }) {
+  const { myTeamId, teamName, openSheet } = useRoom();
+  const isAuction = useIsAuction();
+  const team = useTeam(teamId);
+  return (
+    <Tappable
+      onPress={() => openSheet({ name: 'team', teamId })}
+      style={[styles.box, styles.heading, teamId === myTeamId && styles.marked]}
+    >
+      <Line variant="caption" tone="heading" center numberOfLines={isAuction ? 1 : 2}>
+        {teamName(teamId)}
+      </Line>
+      {isAuction && <Line variant="caption" tone="accent" center>{`${team?.budget} left`}</Line>}
+    </Tappable>
+  );
+}
+
+interface Props {
+  pick: DraftPick | undefined;
+  /** Known in advance only in a snake draft. */
+  pickNo: number | undefined;
+  isAwaited: boolean;
+}
+
+export const BoardCell = memo(function BoardCell({ pick, pickNo, isAwaited }: Props) {
+  const { pool, franchise, teamName } = useRoom();
+  const player = pick && pool.byId.get(pick.playerId);
+  if (!player) {
+    return (
+      <View style={[styles.box, styles.cell, isAwaited && styles.marked]}>
+        <Line variant="caption" center tone={isAwaited ? 'accent' : 'muted'}>
+          {isAwaited ? 'Picking' : pickNo}
+        </Line>
+      </View>
+    );
+  }
+
+  const { name, role, realTeamId } = player;
+  const { teamId, price, viaRtm } = pick;
+  const cost = price === null ? `pick ${pickNo}` : `${price}${viaRtm ? ' by Right to Match' : ''}`;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${name}, ${roleLabel(role)}, ${teamName(teamId)}, ${cost}`}
+      style={[
+        styles.box,
+        styles.cell,
+        styles.filled,
+        { backgroundColor: role ? roleColors[role] : colors.lilac },
+      ]}
+    >
+      <Line color={colors.plum} numberOfLines={2} style={styles.name}>
+        {name}
+      </Line>
+      <View style={styles.foot}>
+        <Line variant="caption" color={colors.plum} style={styles.small}>
+          {dotted(role?.toUpperCase(), price === null && franchise(realTeamId))}
+        </Line>
+        {viaRtm && (
+          <Line variant="caption" color={colors.brightGold} style={[styles.small, styles.rtm]}>
+            RTM
+          </Line>
+        )}
+        {price !== null && (
+          <Line color={colors.plum} style={[styles.name, styles.whole]}>
+            {price}
+          </Line>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  box: {
+    flex: 1,
+    margin: 1,
+    paddingHorizontal: 3,
+    borderRadius: space.sm,
+    borderWidth: 1,
+    borderColor: colors.clear,
+  },
+  heading: { backgroundColor: colors.bar },
+  cell: { minHeight: 54, justifyContent: 'center', backgroundColor: colors.plumCard },
+  filled: { justifyContent: 'space-between', paddingVertical: 3 },
+  marked: { borderColor: colors.brightGold },
+  name: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 15 },
+  foot: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  small: { fontSize: 10, lineHeight: 14 },
+  rtm: { flexShrink: 0, paddingHorizontal: 2, borderRadius: 3, backgroundColor: colors.plum },
+  whole: { flexShrink: 0 },
+});

@@ -1,0 +1,39 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDraft } from '../../../stores/draft';
+import { EmptyState } from '../../EmptyState';
+import { IconButton } from '../../IconButton';
+import { PickRow } from '../PickRow';
+import { useRoom } from '../roomContext';
+import { refusalOf, usePicks } from '../selectors';
+
+export function History() {
+  const room = useRoom();
+  const canRewind = useDraft(
+    (draft) => refusalOf(draft, room, { type: 'revert', turn: draft.state.turn }) === null,
+  );
+  const latestFirst = usePicks()
+    .map((pick, index) => ({ pick, pickNo: index + 1 }))
+    .reverse();
+
+  return (
+    <FlashList
+      data={latestFirst}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item: { pick, pickNo } }) => (
+        <PickRow pick={pick} note={`Pick ${pickNo} · ${room.teamOrYou(pick.teamId)}`}>
+          {canRewind && (
+            <IconButton
+              bare
+              icon="arrow-undo-outline"
+              label={`Rewind to pick ${pickNo}`}
+              onPress={() => room.openSheet({ name: 'rewind', pickNo })}
+            />
+          )}
+        </PickRow>
+      )}
+      ListEmptyComponent={
+        <EmptyState icon="time-outline" title="No picks yet" hint="Every pick appears here, latest first." />
+      }
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useDraft } from '../../../stores/draft';
+import type { PanelName } from '../../../stores/draftView';
+import { Column } from '../../Layout';
+import { Segments } from '../../Segments';
+import { useRoom, useView } from '../roomContext';
+import { Board } from './Board';
+import { History } from './History';
+import { Pool } from './Pool';
+import { Queue } from './Queue';
+import { Teams } from './Teams';
+
+const PANELS = { Pool, Board, Teams, Queue, History };
+
+/** One panel of several, with the segments that switch between them. The lobby opens on who is here. */
+export function PanelGroup({ panels }: { panels: [PanelName, ...PanelName[]] }) {
+  const { showPanel } = useRoom();
+  const isLobby = useDraft(({ state }) => state.status === 'pending');
+  const chosen = useView(({ chosenPanels }) => chosenPanels.find((name) => panels.includes(name)));
+  const shown = chosen ?? (isLobby && panels.includes('Teams') ? 'Teams' : panels[0]);
+  const Panel = PANELS[shown];
+  return (
+    <Column grow>
+      {panels.length > 1 && (
+        <Segments
+          label={panels.join(', ')}
+          choices={panels.map((name) => ({ value: name, label: name }))}
+          value={shown}
+          onChange={showPanel}
+        />
+      )}
+      <Column grow role="tabpanel" aria-label={shown} gap="xs">
+        <Panel />
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,74 @@
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import type { CategoryId } from '@fcl/core/scoring/categories';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { roleLabel } from '../../../format/cricket';
+import { colors, space } from '../../../theme/tokens';
+import { Avatar } from '../../Avatar';
+import { IconButton } from '../../IconButton';
+import { Tappable } from '../../Tappable';
+import { Line } from '../Line';
+import { useRoom } from '../roomContext';
+import { type InstructionsChange, toggleQueued } from '../useInstructions';
+import { describePast, dotted } from '../wording';
+
+interface Props {
+  player: PoolPlayer;
+  sortBy: CategoryId | null;
+  /** The suggested price, in an auction. */
+  price: number | undefined;
+  isQueued: boolean;
+  onChangeInstructions: (change: InstructionsChange) => void;
+}
+
+export const PoolRow = memo(function PoolRow({
+  player,
+  sortBy,
+  price,
+  isQueued,
+  onChangeInstructions,
+}: Props) {
+  const { franchise, openSheet } = useRoom();
+  const { id, name, rank, role, realTeamId } = player;
+  return (
+    <View style={styles.row}>
+      <Tappable onPress={() => openSheet({ name: 'player', playerId: id })} style={styles.player}>
+        <Avatar player={player} size={36} />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <Line variant="label">{name}</Line>
+            {price !== undefined && (
+              <Line variant="label" tone="accent" figures style={styles.figure}>{`~${price}`}</Line>
+            )}
+          </View>
+          <View style={styles.line}>
+            <Line variant="caption">{dotted(`#${rank} ${roleLabel(role)}`, franchise(realTeamId))}</Line>
+            <Line variant="caption" tone={sortBy ? 'accent' : 'muted'} style={styles.figure}>
+              {describePast(player, sortBy)}
+            </Line>
+          </View>
+        </View>
+      </Tappable>
+      <IconButton
+        bare
+        icon={isQueued ? 'star' : 'star-outline'}
+        label={isQueued ? `Remove ${name} from your queue` : `Queue ${name}`}
+        onPress={() => onChangeInstructions(toggleQueued(id))}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    height: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.plumBorder,
+  },
+  player: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  lines: { flex: 1 },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
+  figure: { flexShrink: 0 },
+});

@@ -1,0 +1,86 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../../../theme/tokens';
+import { Button } from '../../Button';
+import { EmptyState } from '../../EmptyState';
+import { IconButton } from '../../IconButton';
+import { Row } from '../../Layout';
+import { PlayerRow } from '../../PlayerRow';
+import { Text } from '../../Text';
+import { useRoom } from '../roomContext';
+import { useIsAuction, usePicks } from '../selectors';
+import { swapQueued, toggleQueued, useChangeInstructions, useInstructions } from '../useInstructions';
+import { describeLimits } from '../wording';
+
+/** The private queue, then any other player with a limit. Drafted players stay stored, in case of a revert. */
+export function Queue() {
+  const { pool, franchise, openSheet, showPanel } = useRoom();
+  const instructions = useInstructions();
+  const change = useChangeInstructions();
+  const verb = useIsAuction() ? 'nominated' : 'picked';
+  const drafted = new Set(usePicks().map(({ playerId }) => playerId));
+
+  const stillAvailable = (ids: string[]) =>
+    ids.flatMap((id) => (drafted.has(id) ? [] : (pool.byId.get(id) ?? [])));
+  const queued = stillAvailable(instructions.queue);
+  const limitedIds = [...instructions.ceilings, ...instructions.matchLimits].map(({ playerId }) => playerId);
+  const listed = stillAvailable([...new Set([...instructions.queue, ...limitedIds])]);
+
+  if (listed.length === 0) {
+    return (
+      <ScrollView>
+        <EmptyState
+          icon="star-outline"
+          title="Your queue is empty"
+          hint={`Star the players you want. If your time runs out, the first is ${verb}.`}
+        >
+          <Button compact kind="secondary" label="Find players" onPress={() => showPanel('Pool')} />
+        </EmptyState>
+      </ScrollView>
+    );
+  }
+
+  return (
+    <ScrollView>
+      {listed.map((player, index) => {
+        const { id, name } = player;
+        const mover = (direction: 'up' | 'down', neighbourId: string | undefined) => (
+          <IconButton
+            bare
+            icon={`chevron-${direction}-outline`}
+            label={`Move ${name} ${direction}`}
+            disabled={!neighbourId}
+            onPress={() => neighbourId && change(swapQueued(id, neighbourId))}
+          />
+        );
+        return (
+          <PlayerRow
+            key={id}
+            player={player}
+            franchise={franchise(player.realTeamId)}
+            note={describeLimits(instructions, id)}
+            onPress={() => openSheet({ name: 'player', playerId: id })}
+            trailing={
+              index < queued.length && (
+                <Row gap={0}>
+                  {mover('up', queued[index - 1]?.id)}
+                  {mover('down', queued[index + 1]?.id)}
+                  <IconButton
+                    bare
+                    icon="close-outline"
+                    label={`Remove ${name} from your queue`}
+                    onPress={() => change(toggleQueued(id))}
+                  />
+                </Row>
+              )
+            }
+          />
+        );
+      })}
+      <Text variant="detail" center style={styles.note}>
+        Only you see this. If your time runs out, the first in your queue is {verb}.
+      </Text>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ note: { padding: space.md } });

@@ -1,0 +1,86 @@
+import { maximumBid, teamOnClock } from '@fcl/core/draft/teams';
+import type { RoomTeam } from '@fcl/core/protocol/draftRoom';
+import { countOf } from '@fcl/core/text/phrases';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDraft } from '../../../stores/draft';
+import { radius, space } from '../../../theme/tokens';
+import { Card } from '../../Card';
+import { Row } from '../../Layout';
+import { Text } from '../../Text';
+import { Line } from '../Line';
+import { PresenceBadge } from '../PresenceBadge';
+import { useRoom } from '../roomContext';
+import { useIsAuction, usePicks, useTeam } from '../selectors';
+import { SquadOutlook } from '../SquadOutlook';
+import { dotted } from '../wording';
+
+export function Teams() {
+  const { teams, teamCount, myTeamId } = useRoom();
+  const hasPicks = usePicks().length > 0;
+  const emptySeats = teamCount - teams.length;
+  return (
+    <ScrollView contentContainerStyle={styles.list}>
+      {teams.map((team, index) => (
+        <TeamCard key={team.id} slot={index + 1} {...team} />
+      ))}
+      {emptySeats > 0 && (
+        <Text variant="detail" center>
+          {countOf(emptySeats, 'seat is', 'seats are')} still empty.
+        </Text>
+      )}
+      {hasPicks && <SquadOutlook teamId={myTeamId} />}
+    </ScrollView>
+  );
+}
+
+function TeamCard({ id, name, managerName, slot }: RoomTeam & { slot: number }) {
+  const { myTeamId, commissionerTeamId, leagueId, franchise, openSheet } = useRoom();
+  const team = useTeam(id);
+  const isAuction = useIsAuction();
+  if (!team) return null;
+  const loyalty = franchise(team.loyalRealTeamId);
+  const isMine = id === myTeamId;
+  const spots = countOf(team.openSpots, 'spot');
+
+  return (
+    <Card highlighted={isMine} onPress={() => openSheet({ name: 'team', teamId: id })} style={styles.card}>
+      <Row>
+        <Line variant="label" grow>{`${slot}. ${name}`}</Line>
+        <Stance teamId={id} />
+        <PresenceBadge teamId={id} />
+      </Row>
+      <Row>
+        <Line variant="caption" grow>
+          {dotted(isMine ? 'You' : managerName, leagueId && id === commissionerTeamId && 'Commissioner')}
+        </Line>
+        <Line variant="caption">
+          {isAuction ? (loyalty ? `${team.rtmLeft} RTM · ${loyalty}` : 'No RTM') : `${spots} open`}
+        </Line>
+      </Row>
+      {isAuction && (
+        <Line variant="caption" tone="accent" figures>
+          {dotted(`Budget ${team.budget}`, `Max ${maximumBid(team)}`, spots)}
+        </Line>
+      )}
+    </Card>
+  );
+}
+
+/** Where a team stands on this turn or lot. A bid redraws only this word. */
+function Stance({ teamId }: { teamId: string }) {
+  const stance = useDraft(({ state }) => {
+    if (teamOnClock(state) === teamId) return 'On the clock';
+    if (state.lot?.highBid.teamId === teamId) return 'Leads';
+    return state.lot?.passedIds.includes(teamId) ? 'Passed' : '';
+  });
+  return (
+    <Line variant="caption" tone={stance === 'Passed' ? 'muted' : 'good'}>
+      {stance}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 6, paddingBottom: space.sm },
+  card: { gap: 0, paddingVertical: 6, paddingHorizontal: space.md, borderRadius: radius.control },
+});

@@ -1,0 +1,30 @@
+import type { DraftPool } from '@fcl/core/draft/room';
+import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+import type { createDraftView, DraftView } from '../../stores/draftView';
+
+export function namesIn({ teams, realTeams, myTeamId }: DraftRoom, pool: DraftPool) {
+  const teamName = (teamId: string | null) => teams.find(({ id }) => id === teamId)?.name ?? 'A team';
+  return {
+    teamName,
+    teamOrYou: (teamId: string | null, you = 'You') => (teamId === myTeamId ? you : teamName(teamId)),
+    playerName: (playerId: string) => pool.byId.get(playerId)?.name ?? 'A player',
+    franchise: (realTeamId: string | null) => realTeams.find(({ id }) => id === realTeamId)?.shortCode,
+  };
+}
+
+export type RoomNames = ReturnType<typeof namesIn>;
+
+/** What stays the same from bid to bid. All that moves is in the draft store. */
+export type RoomSetting = DraftRoom & RoomNames & ReturnType<typeof createDraftView> & { pool: DraftPool };
+
+export const RoomContext = createContext<RoomSetting | null>(null);
+
+export function useRoom(): RoomSetting {
+  const room = use(RoomContext);
+  if (!room) throw new Error('This part belongs inside the draft room.');
+  return room;
+}
+
+export const useView = <Selected>(select: (view: DraftView) => Selected) => useStore(useRoom().view, select);

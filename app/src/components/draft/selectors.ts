@@ -1,0 +1,56 @@
+import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
+import { decide } from '@fcl/core/draft/decide';
+import { findTeam, teamOnClock } from '@fcl/core/draft/teams';
+import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import { useIsOnline } from '../../stores/connection';
+import { type LiveDraft, useDraft } from '../../stores/draft';
+import { type RoomSetting, useRoom } from './roomContext';
+
+export const useStatus = () => useDraft(({ state }) => state.status);
+export const useRules = () => useDraft(({ state }) => state.rules);
+export const usePicks = () => useDraft(({ state }) => state.picks);
+export const useTurn = () => useDraft(({ state }) => state.turn);
+export const useSend = () => useDraft(({ send }) => send);
+export const useIsAuction = () => useDraft(({ state }) => state.rules.draftType === 'auction');
+export const useTeam = (teamId: string) => useDraft(({ state }) => findTeam(state, teamId));
+export const useMyTeam = () => useTeam(useRoom().myTeamId);
+export const useIsOnAuto = (teamId: string) => useDraft(({ state }) => state.autoTeamIds.includes(teamId));
+
+/** Whether the room is waiting for this user alone: to pick, to nominate or to answer a Right to Match. */
+export function useIsMyTurn(): boolean {
+  const { myTeamId } = useRoom();
+  return useDraft(({ state }) => teamOnClock(state) === myTeamId);
+}
+
+/** Null in a snake draft. */
+export function useSuggestedPrices(): ReadonlyMap<string, number> | null {
+  const { pool } = useRoom();
+  return useDraft(({ state }) => (state.rules.draftType === 'auction' ? suggestedPrices(state, pool) : null));
+}
+
+export function useCanSend(): boolean {
+  const isOnline = useIsOnline();
+  return useDraft(({ isInStep }) => isInStep) && isOnline;
+}
+
+/** Why the server would refuse a command, by its own rules. Only the server judges whether one is late. */
+export function refusalOf(
+  { state, presentTeamIds }: LiveDraft,
+  { pool, myTeamId, canControl, reopenRefusal }: RoomSetting,
+  command: DraftCommand,
+): string | null {
+  if (reopenRefusal && state.status === 'done') return reopenRefusal.message;
+  const actor = { role: canControl ? 'commissioner' : 'manager', teamId: myTeamId } as const;
+  const decision = decide(state, { actor, command }, 0, {
+    pool,
+    presentTeamIds,
+    instructions: new Map(),
+    seed: 0,
+  });
+  return Array.isArray(decision) ? null : decision.message;
+}
+
+export function useRefusalOf(command: DraftCommand): string | null {
+  const room = useRoom();
+  return useDraft((draft) => refusalOf(draft, room, command));
+}

@@ -1,0 +1,46 @@
+import { type DraftClocks, draftClocksSchema } from '@fcl/core/protocol/draftState';
+import { useState } from 'react';
+import { Button } from '../../Button';
+import { NumberField } from '../../NumberField';
+import { Hint } from '../dock/Hint';
+import { useRoom } from '../roomContext';
+import { useIsAuction, useRules, useSend } from '../selectors';
+import { RoomSheet } from './RoomSheet';
+
+export function ClocksSheet() {
+  const { closeSheet } = useRoom();
+  const send = useSend();
+  const isAuction = useIsAuction();
+  const [values, setValues] = useState<DraftClocks>(useRules());
+  const { data: clocks, error } = draftClocksSchema.safeParse(values);
+
+  const save = async () => {
+    if (clocks && (await send({ type: 'setClocks', clocks }))) closeSheet();
+  };
+  const field = (name: keyof DraftClocks, label: string) => (
+    <NumberField
+      label={label}
+      unit="seconds"
+      step={5}
+      min={draftClocksSchema.shape[name].minValue ?? 0}
+      max={draftClocksSchema.shape[name].maxValue ?? 0}
+      value={values[name]}
+      onChange={(seconds) => setValues({ ...values, [name]: seconds })}
+      error={error?.issues.find(({ path }) => path[0] === name)?.message}
+    />
+  );
+  const footer = (
+    <>
+      <Hint />
+      <Button online label="Save clocks" disabled={!clocks} onPress={save} />
+    </>
+  );
+
+  return (
+    <RoomSheet title="Change the clocks" footer={footer}>
+      {field('pickSeconds', isAuction ? 'Time to nominate' : 'Time to pick')}
+      {isAuction && field('bidSeconds', 'Time after each bid')}
+      {isAuction && field('rtmSeconds', 'Time to match')}
+    </RoomSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { limitOn } from '@fcl/core/draft/instructions';
+import { instructionsSchema } from '@fcl/core/protocol/draftInstructions';
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Button } from '../../Button';
+import { Column, Row } from '../../Layout';
+import { Text } from '../../Text';
+import { TextBox } from '../../TextField';
+import { type LimitList, setLimit, useChangeInstructions, useInstructions } from '../useInstructions';
+
+interface Props {
+  list: LimitList;
+  playerId: string;
+  label: string;
+  hint: string;
+}
+
+export function LimitField({ list, playerId, label, hint }: Props) {
+  const saved = String(limitOn(useInstructions()[list], playerId)?.amount ?? '');
+  const change = useChangeInstructions();
+  const [typed, setTyped] = useState<string>();
+  const [error, setError] = useState<string>();
+  const text = typed ?? saved;
+  const isClearing = saved !== '' && (text === saved || text === '');
+
+  function type(next: string) {
+    setTyped(next);
+    setError(undefined);
+  }
+
+  function save() {
+    const amount = instructionsSchema.shape[list].element.shape.amount.safeParse(Number(text));
+    if (!amount.success) return setError(amount.error.issues[0]?.message);
+    type(String(amount.data));
+    change(setLimit(list, playerId, amount.data));
+    Keyboard.dismiss();
+  }
+
+  function clear() {
+    type('');
+    change(setLimit(list, playerId, null));
+  }
+
+  return (
+    <Row>
+      <Column gap={0} grow>
+        <Text variant="label">{label}</Text>
+        <Text variant="caption" tone={error ? 'bad' : saved ? 'good' : 'muted'} aria-live="polite">
+          {error ?? (saved ? `Set at ${saved}. Only you see it.` : hint)}
+        </Text>
+      </Column>
+      <TextBox
+        label={label}
+        error={error}
+        inputMode="numeric"
+        value={text}
+        onChangeText={type}
+        onSubmitEditing={save}
+        style={styles.input}
+      />
+      <Button
+        compact
+        online
+        kind="secondary"
+        label={isClearing ? 'Clear' : 'Set'}
+        spoken={`${isClearing ? 'Clear' : 'Set'}: ${label}`}
+        onPress={isClearing ? clear : save}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { width: 64, minHeight: 44, textAlign: 'center' },
+  button: { minWidth: 64 },
+});

@@ -1,0 +1,79 @@
+import { AUCTION_BUDGET } from '@fcl/core/draft/constants';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import { countOf } from '@fcl/core/text/phrases';
+import { ListCard } from '../../ListCard';
+import { Section } from '../../Section';
+import { SwitchRow } from '../../SwitchRow';
+import { Text } from '../../Text';
+import { useRoom } from '../roomContext';
+import { useCanSend, useIsOnAuto, useRules, useSend, useStatus } from '../selectors';
+import { RoomSheet } from './RoomSheet';
+
+function explainRules({
+  draftType,
+  rosterSize,
+  pickSeconds,
+  bidSeconds,
+  rtmSeconds,
+  rtmCards,
+  rtmStyle,
+}: DraftState['rules']) {
+  if (draftType === 'snake') {
+    return [
+      `${rosterSize} rounds, and the order reverses in each.`,
+      `You have ${pickSeconds} s to pick. After that you get the first in your queue, or else the best available.`,
+    ];
+  }
+  const raise = rtmStyle === 'finalRaise' ? ' The winner may then raise once, and you may match again.' : '';
+  return [
+    `Buy ${rosterSize} players with ${AUCTION_BUDGET}. Your maximum bid holds back 1 for each open spot.`,
+    `Teams nominate in turn. Each bid resets the clock to ${bidSeconds} s; a lot closes sooner if every rival passes. A price like ~120 is a suggestion.`,
+    ...(rtmCards > 0
+      ? [
+          `Right to Match: when a rival wins a player from your loyal franchise, you have ${rtmSeconds} s to take him at that price.${raise} Each team starts with ${countOf(rtmCards, 'card')}.`,
+        ]
+      : []),
+  ];
+}
+
+export function MenuSheet() {
+  const { name, myTeamId, canControl, openSheet } = useRoom();
+  const rules = useRules();
+  const status = useStatus();
+  const isOnAuto = useIsOnAuto(myTeamId);
+  const canSend = useCanSend();
+  const send = useSend();
+
+  return (
+    <RoomSheet title={name}>
+      {status !== 'done' && (
+        <SwitchRow
+          label="Auto mode"
+          hint="Follows your queue and limits, then drafts as a bot would. Everyone sees that it is on."
+          value={isOnAuto}
+          disabled={!canSend}
+          onChange={(on) => send({ type: 'setAuto', teamId: myTeamId, on })}
+        />
+      )}
+      <ListCard
+        title="My squad"
+        subline="Players, roles and projected ranks"
+        onPress={() => openSheet({ name: 'team', teamId: myTeamId })}
+      />
+      {canControl && status !== 'pending' && (
+        <ListCard
+          title="Commissioner tools"
+          subline="Rewind, clocks, absent managers, reset"
+          onPress={() => openSheet({ name: 'tools' })}
+        />
+      )}
+      <Section title="How it works">
+        {explainRules(rules).map((rule) => (
+          <Text key={rule} variant="detail">
+            {rule}
+          </Text>
+        ))}
+      </Section>
+    </RoomSheet>
+  );
+}

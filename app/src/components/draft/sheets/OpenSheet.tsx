@@ -1,0 +1,27 @@
+import { useView } from '../roomContext';
+import { ClocksSheet } from './ClocksSheet';
+import { FilterSheet } from './FilterSheet';
+import { MenuSheet } from './MenuSheet';
+import { PlayerSheet } from './PlayerSheet';
+import { RewindSheet } from './RewindSheet';
+import { StartSheet } from './StartSheet';
+import { TeamSheet } from './TeamSheet';
+import { ToolsSheet } from './ToolsSheet';
+
+const PLAIN_SHEETS = {
+  menu: MenuSheet,
+  filters: FilterSheet,
+  start: StartSheet,
+  tools: ToolsSheet,
+  clocks: ClocksSheet,
+};
+
+export function OpenSheet() {
+  const sheet = useView((view) => view.sheet);
+  if (!sheet) return null;
+  if (sheet.name === 'player') return <PlayerSheet key={sheet.playerId} playerId={sheet.playerId} />;
+  if (sheet.name === 'team') return <TeamSheet teamId={sheet.teamId} />;
+  if (sheet.name === 'rewind') return <RewindSheet firstPickNo={sheet.pickNo} />;
+  const PlainSheet = PLAIN_SHEETS[sheet.name];
+  return <PlainSheet />;
+}

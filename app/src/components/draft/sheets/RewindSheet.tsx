@@ -1,0 +1,79 @@
+import { previewRevert } from '@fcl/core/draft/revert';
+import { wholeNumber } from '@fcl/core/protocol/fields';
+import { countOf, listOf } from '@fcl/core/text/phrases';
+import { useState } from 'react';
+import { useDraft } from '../../../stores/draft';
+import { Button } from '../../Button';
+import { ListCard } from '../../ListCard';
+import { NumberField } from '../../NumberField';
+import { Text } from '../../Text';
+import { Hint } from '../dock/Hint';
+import { useRoom } from '../roomContext';
+import { usePicks, useSend, useTurn } from '../selectors';
+import { dotted } from '../wording';
+import { RoomSheet } from './RoomSheet';
+
+export function RewindSheet({ firstPickNo }: { firstPickNo: number }) {
+  const { closeSheet } = useRoom();
+  const send = useSend();
+  const turn = useTurn();
+  const lastPickNo = usePicks().length;
+  const [pickNo, setPickNo] = useState(firstPickNo);
+  const error = wholeNumber(1, lastPickNo).safeParse(pickNo).error?.issues[0]?.message;
+
+  const rewind = async () => {
+    if (await send({ type: 'revert', turn, pickNo })) closeSheet();
+  };
+  const footer = (
+    <>
+      <Hint />
+      <Button
+        online
+        kind="danger"
+        label={error ? 'Revert' : `Revert ${countOf(lastPickNo - pickNo + 1, 'pick')}`}
+        disabled={error !== undefined}
+        onPress={rewind}
+      />
+    </>
+  );
+
+  return (
+    <RoomSheet title="Rewind the draft" footer={footer}>
+      <NumberField
+        label="Back to pick"
+        unit={`of ${lastPickNo}`}
+        min={1}
+        max={lastPickNo}
+        value={pickNo}
+        onChange={setPickNo}
+        error={error}
+      />
+      {!error && <Preview pickNo={pickNo} />}
+    </RoomSheet>
+  );
+}
+
+function Preview({ pickNo }: { pickNo: number }) {
+  const { teamName, playerName } = useRoom();
+  const { refunds, cancelledLotPlayerId, turnTeamId } = previewRevert(
+    useDraft(({ state }) => state),
+    pickNo,
+  );
+  return (
+    <>
+      <Text variant="detail">
+        {cancelledLotPlayerId && `Bidding for ${playerName(cancelledLotPlayerId)} is cancelled. `}
+        {`${teamName(turnTeamId)} goes on a full clock, and the draft waits until you resume.`}
+      </Text>
+      {refunds.map(({ teamId, playerIds, money, rtmCards }) => (
+        <ListCard
+          key={teamId}
+          title={teamName(teamId)}
+          subline={dotted(money > 0 && `Gets back ${money}`, rtmCards > 0 && countOf(rtmCards, 'RTM card'))}
+        >
+          <Text variant="detail">{`Gives up ${listOf(playerIds.map(playerName))}.`}</Text>
+        </ListCard>
+      ))}
+    </>
+  );
+}

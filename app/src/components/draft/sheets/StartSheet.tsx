@@ -1,0 +1,55 @@
+import { type EmptySeats, refuseStart } from '@fcl/core/league/refuseStart';
+import { countOf, listOf } from '@fcl/core/text/phrases';
+import { useState } from 'react';
+import { useAction } from '../../../hooks/useAction';
+import { startDraft } from '../../../services/drafts';
+import { useDraft } from '../../../stores/draft';
+import { Button } from '../../Button';
+import { Chips } from '../../Chips';
+import { Field } from '../../Field';
+import { Notice } from '../../Notice';
+import { Sheet } from '../../Sheet';
+import { Text } from '../../Text';
+import { useRoom } from '../roomContext';
+import { useRules } from '../selectors';
+
+export function StartSheet() {
+  const { id, teams, teamCount, pool, closeSheet } = useRoom();
+  const { rosterSize } = useRules();
+  const presentTeamIds = useDraft((draft) => draft.presentTeamIds);
+  const [emptySeats, setEmptySeats] = useState<EmptySeats>('shrink');
+  const start = useAction(() => startDraft(id, emptySeats), closeSheet);
+
+  const vacancies = teamCount - teams.length;
+  const absent = teams.filter((team) => !team.isBot && !presentTeamIds.has(team.id)).map(({ name }) => name);
+  const blocker = refuseStart(
+    { phase: 'setup', rules: { teamCount, rosterSize } },
+    { teamsJoined: teams.length, pool: pool.players.length, emptySeats },
+  );
+  const footer = (
+    <>
+      <Notice message={(blocker ?? start.error)?.message} />
+      <Button online label="Start now" busy={start.isBusy} disabled={blocker !== null} onPress={start.run} />
+    </>
+  );
+
+  return (
+    <Sheet title="Start the draft?" onClose={closeSheet} footer={footer}>
+      <Text>The first clock starts at once, and the draft’s rules, order and loyalties lock.</Text>
+      {vacancies > 0 && (
+        <Field label={`${countOf(vacancies, 'seat is', 'seats are')} empty`}>
+          <Chips
+            label="Empty seats"
+            choices={[
+              { value: 'shrink', label: `Play with ${countOf(teams.length, 'team')}` },
+              { value: 'bots', label: `Seat ${countOf(vacancies, 'bot')}` },
+            ]}
+            value={emptySeats}
+            onChange={setEmptySeats}
+          />
+        </Field>
+      )}
+      {absent.length > 0 && <Notice mood="attention" message={`Not in the room: ${listOf(absent)}.`} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,146 @@
+import { teamOnClock } from '@fcl/core/draft/teams';
+import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import { countOf } from '@fcl/core/text/phrases';
+import { StyleSheet } from 'react-native';
+import { useDraft } from '../../../stores/draft';
+import { Button } from '../../Button';
+import { ConfirmButton } from '../../ConfirmDialog';
+import { Column, Row } from '../../Layout';
+import { Text } from '../../Text';
+import { useRoom } from '../roomContext';
+import { useRefusalOf, useSend } from '../selectors';
+import { RoomSheet } from './RoomSheet';
+
+const EXTRA_SECONDS = 30;
+
+export function ToolsSheet() {
+  const { teamName, openSheet } = useRoom();
+  const { state, presentTeamIds, send } = useDraft((draft) => draft);
+  const { status, turn, lot, picks, rules, teams, autoTeamIds } = state;
+  const awaitedId = teamOnClock(state);
+  const absent = teams.filter(
+    ({ id, isBot }) => !isBot && !presentTeamIds.has(id) && !autoTeamIds.includes(id),
+  );
+  const isOver = status === 'done';
+
+  return (
+    <RoomSheet title="Commissioner tools">
+      <Text variant="detail">Everyone in the room is told of whatever you do here.</Text>
+      {status === 'live' && (
+        <Button
+          compact
+          online
+          icon="pause-outline"
+          label="Pause the draft"
+          onPress={() => send({ type: 'pause' })}
+        />
+      )}
+      {absent.some(({ id }) => id === awaitedId) && (
+        <Tool
+          title={`Act for ${teamName(awaitedId)}`}
+          effect="Does now what their clock would do at zero."
+          verb="Act"
+          command={{ type: 'actFor', turn }}
+        />
+      )}
+      <Tool
+        title="Rewind to any pick"
+        effect="Shows what comes back before you confirm."
+        verb="Rewind"
+        command={{ type: 'revert', turn }}
+        onPress={() => openSheet({ name: 'rewind', pickNo: picks.length })}
+      />
+      {lot && (
+        <Tool
+          title="Void the last bid"
+          effect={`Takes back ${lot.highBid.amount} from ${teamName(lot.highBid.teamId)}.`}
+          verb="Void"
+          command={{ type: 'voidBid', turn }}
+          destructive
+        />
+      )}
+      {!isOver && (
+        <>
+          <Tool
+            title={`Add ${EXTRA_SECONDS} seconds`}
+            effect="To the clock that is paused."
+            verb="Add"
+            command={{ type: 'addTime', seconds: EXTRA_SECONDS }}
+          />
+          <Tool
+            title="Change the clocks"
+            effect="For the rest of the draft."
+            verb="Change"
+            command={{ type: 'setClocks', clocks: rules }}
+            onPress={() => openSheet({ name: 'clocks' })}
+          />
+          {absent.map(({ id }) => (
+            <Tool
+              key={id}
+              title={`Auto mode for ${teamName(id)}`}
+              effect="They are away. One tap takes it back."
+              verb="Auto"
+              command={{ type: 'setAuto', teamId: id, on: true }}
+            />
+          ))}
+        </>
+      )}
+      <Tool
+        title="Reset the draft"
+        effect={`Undoes ${countOf(picks.length, 'pick')} and returns to the lobby.`}
+        verb="Reset"
+        command={{ type: 'reset', turn }}
+        destructive
+      />
+    </RoomSheet>
+  );
+}
+
+interface ToolProps {
+  title: string;
+  effect: string;
+  verb: string;
+  command: DraftCommand;
+  destructive?: boolean;
+  /** In place of sending the command, for a tool with a sheet of its own. */
+  onPress?: () => void;
+}
+
+/** A tool that the rules would refuse is disabled, and says why in place of its effect. */
+function Tool({ title, effect, verb, command, destructive, onPress }: ToolProps) {
+  const { closeSheet } = useRoom();
+  const send = useSend();
+  const refusal = useRefusalOf(command);
+  const act = async () => {
+    if (await send(command)) closeSheet();
+  };
+  const button = {
+    label: verb,
+    spoken: title,
+    disabled: refusal !== null,
+    onPress: onPress ?? act,
+    style: styles.button,
+  };
+
+  return (
+    <Row>
+      <Column gap={0} grow>
+        <Text variant="label">{title}</Text>
+        <Text variant="detail">{refusal ?? effect}</Text>
+      </Column>
+      {destructive ? (
+        <ConfirmButton
+          compact
+          online
+          kind="secondary"
+          {...button}
+          question={{ title: `${title}?`, message: effect, confirmLabel: verb, destructive }}
+        />
+      ) : (
+        <Button compact online kind="secondary" {...button} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { minWidth: 84 } });

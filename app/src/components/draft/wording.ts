@@ -1,0 +1,40 @@
+import { limitOn } from '@fcl/core/draft/instructions';
+import type { PoolPlayer, Role } from '@fcl/core/protocol/cricket';
+import type { Instructions } from '@fcl/core/protocol/draftInstructions';
+import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
+import { formatCategory } from '@fcl/core/scoring/categoryValue';
+import type { LiveDraft } from '../../stores/draft';
+
+const TELLING_CATEGORIES: Record<Role, CategoryId[]> = {
+  bat: ['runs', 'strikeRate'],
+  bowl: ['wickets', 'economy'],
+  ar: ['runs', 'wickets'],
+  wk: ['runs', 'dismissals'],
+};
+
+export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
+
+/** "0:09" for a turn; "2d 5h" or "3h 20m" for the wait until the draft. */
+export function formatCountdown(seconds: number): string {
+  const [minutes, hours] = [Math.floor(seconds / 60), Math.floor(seconds / 3600)];
+  if (hours >= 24) return `${Math.floor(hours / 24)}d ${hours % 24}h`;
+  if (hours >= 1) return `${hours}h ${minutes % 60}m`;
+  return `${minutes}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** A player's past in one category, or else in the two that say most about his role. */
+export function describePast({ role, past }: PoolPlayer, category: CategoryId | null): string {
+  if (!past) return 'No past figures';
+  const shown = category ? [category] : TELLING_CATEGORIES[role ?? 'ar'];
+  return dotted(...shown.map((id) => `${formatCategory(id, past)} ${CATEGORIES[id].shortLabel}`));
+}
+
+export function describeLimits({ ceilings, matchLimits }: Instructions, playerId: string): string {
+  const [ceiling, matchLimit] = [limitOn(ceilings, playerId), limitOn(matchLimits, playerId)];
+  return dotted(ceiling && `Bid up to ${ceiling.amount}`, matchLimit && `Match up to ${matchLimit.amount}`);
+}
+
+export function describeAttendance({ state, presentTeamIds }: LiveDraft): string {
+  const managed = state.teams.filter(({ isBot }) => !isBot);
+  return `${managed.filter(({ id }) => presentTeamIds.has(id)).length} of ${managed.length} here`;
+}

@@ -1,0 +1,42 @@
+import type { Role } from '@fcl/core/protocol/cricket';
+import type { CategoryId } from '@fcl/core/scoring/categories';
+import { createStore } from 'zustand';
+
+export type PanelName = 'Pool' | 'Board' | 'Teams' | 'Queue' | 'History';
+
+export type OpenSheet =
+  | { name: 'player'; playerId: string }
+  | { name: 'team'; teamId: string }
+  | { name: 'rewind'; pickNo: number }
+  | { name: 'menu' | 'filters' | 'start' | 'tools' | 'clocks' };
+
+export interface PoolFilter {
+  search: string;
+  role: Role | null;
+  realTeamId: string | null;
+  /** By rank if null. */
+  sortBy: CategoryId | null;
+}
+
+export const NO_FILTER: PoolFilter = { search: '', role: null, realTeamId: null, sortBy: null };
+
+export interface DraftView {
+  /** Latest first. A wide screen has several groups of panels, and each shows its latest. */
+  chosenPanels: PanelName[];
+  sheet: OpenSheet | null;
+  filter: PoolFilter;
+}
+
+/** What this user is looking at in a room. */
+export function createDraftView() {
+  const view = createStore<DraftView>(() => ({ chosenPanels: [], sheet: null, filter: NO_FILTER }));
+  return {
+    view,
+    openSheet: (sheet: OpenSheet) => view.setState({ sheet }),
+    closeSheet: () => view.setState({ sheet: null }),
+    filterPool: (change: Partial<PoolFilter>) =>
+      view.setState(({ filter }) => ({ filter: { ...filter, ...change } })),
+    showPanel: (panel: PanelName) =>
+      view.setState(({ chosenPanels }) => ({ chosenPanels: [...new Set([panel, ...chosenPanels])] })),
+  };
+}
