@@ -1,3 +1,64 @@
+import { planMock, refuseMock } from '@fcl/core/mocks/planMock';
+import {
+  copyInstructionsBack,
+  discardMock,
+  keepMock,
+  listMocks,
+  skipMock,
+  startMock,
+  startRehearsal,
+} from '@fcl/core/protocol/mocks';
 import type { FastifyInstance } from 'fastify';
+import { deleteMockDraft } from '../drafts/mockDrafts';
+import { enforce } from '../http/errors';
+import { route } from '../http/route';
+import { loadRealTeams, loadTournament } from '../tournaments/tournament';
+import { loadMocks, requireMock } from './loadMocks';
+import { openMock } from './openMock';
+import { copyBack, rehearse } from './rehearsals';
+import { skipAhead } from './skipAhead';
 
-export function mockRoutes(_app: FastifyInstance): void {}
+const DONE = { ok: true } as const;
+
+export function mockRoutes(app: FastifyInstance): void {
+  const { db } = app.context;
+
+  route(app, listMocks, ({ userId }) => loadMocks(db, userId));
+
+  route(app, startMock, async ({ body, userId }) => {
+    const { id: tournamentId, name } = await loadTournament(db, body.tournamentId);
+    const realTeams = await loadRealTeams(db, tournamentId);
+    enforce(refuseMock(body, realTeams));
+    return openMock(app, {
+      ...planMock(body, realTeams, Math.random),
+      userId,
+      tournamentId,
+      name: `${name} mock`,
+    });
+  });
+
+  route(app, startRehearsal, ({ league, userId }) => rehearse(app, league, userId));
+
+  route(app, skipMock, async ({ params: { draftId }, body, userId }) => {
+    await requireMock(db, draftId, userId);
+    await skipAhead(app.rooms, draftId, userId, body.to);
+    return DONE;
+  });
+
+  route(app, copyInstructionsBack, async ({ params: { draftId }, userId }) => {
+    await copyBack(app.context, draftId, userId);
+    return DONE;
+  });
+
+  route(app, keepMock, async ({ params: { draftId }, userId }) => {
+    await requireMock(db, draftId, userId);
+    await db.updateTable('mocks').set({ isKept: 1 }).where('draftId', '=', draftId).execute();
+    return DONE;
+  });
+
+  route(app, discardMock, async ({ params: { draftId }, userId }) => {
+    await requireMock(db, draftId, userId);
+    await deleteMockDraft(app.context, draftId);
+    return DONE;
+  });
+}

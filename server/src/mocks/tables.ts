@@ -1,1 +1,10 @@
-export interface MockTables {}
+import type { Flag } from '../db/columns';
+
+export interface MockTables {
+  /** What a mock has beyond its row in `drafts`, which holds its owner and seats. */
+  mocks: {
+    draftId: string;
+    rehearsedLeagueId: string | null;
+    isKept: Flag;
+  };
+}

@@ -1,1 +1,12 @@
-export async function up(): Promise<void> {}
+import type { Kysely } from 'kysely';
+import { counter, partOf } from '../columns';
+
+export async function up({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('mocks')
+    .addColumn('draftId', 'text', (column) => partOf('drafts')(column).primaryKey())
+    .addColumn('rehearsedLeagueId', 'text', (column) => column.references('leagues.id').onDelete('set null'))
+    .addColumn('isKept', 'integer', counter)
+    .execute();
+  await schema.createIndex('mocksByLeague').on('mocks').column('rehearsedLeagueId').execute();
+}

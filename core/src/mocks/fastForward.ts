@@ -1,17 +1,18 @@
+import { decide } from '../draft/decide';
+import { evolve } from '../draft/evolve';
+import { limitOn } from '../draft/instructions';
+import { moveOnBehalf } from '../draft/nextMove';
+import { statusRefusal } from '../draft/refusals';
+import type { Actor, Decision, Move, RoomFacts } from '../draft/room';
+import { teamOnClock } from '../draft/teams';
 import type { DraftEvent } from '../protocol/draftEvents';
 import type { DraftState } from '../protocol/draftState';
-import { decide } from './decide';
-import { evolve } from './evolve';
-import { limitOn } from './instructions';
-import { moveOnBehalf } from './nextMove';
-import { statusRefusal } from './refusals';
-import type { Actor, Decision, Move, RoomFacts } from './room';
-import { teamOnClock } from './teams';
+import type { SkipTarget } from '../protocol/mocks';
 
 export interface Skip {
   /** The mock's one manager. */
   teamId: string;
-  to: 'myTurn' | 'end';
+  to: SkipTarget;
   /** The turn at which they asked, so that a lot that they are skipping does not stop them. */
   fromTurn: number;
 }

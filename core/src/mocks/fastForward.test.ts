@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { HOUR } from '../time';
-import { evolve } from './evolve';
+import { evolve } from '../draft/evolve';
 import { fastForward } from './fastForward';
-import { teamOnClock } from './teams';
-import { auction, snake } from './testing/table';
+import { teamOnClock } from '../draft/teams';
+import { auction, snake } from '../draft/testing/table';
 
 const MOCK = { teams: 'BCDA', bots: 'BCD', isMock: true };
 

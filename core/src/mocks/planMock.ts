@@ -1,0 +1,63 @@
+import { botTeams } from '../league/botTeams';
+import { defaultRules } from '../league/newLeague';
+import { refuseFields } from '../league/refuseFields';
+import { poolShortfall, poolSize, type Squads } from '../league/sizes';
+import type { LeagueRules } from '../protocol/leagueRules';
+import { MOCK_TEAMS, type NewMock } from '../protocol/mocks';
+import type { Random } from '../random';
+import type { Refusal } from '../refusal';
+
+const MY_TEAM_NAME = 'My Team';
+
+interface MockTeam {
+  name: string;
+  loyalRealTeamId: string | null;
+  /** Bots play all the others. */
+  isMine?: boolean;
+}
+
+export interface MockPlan {
+  rules: LeagueRules;
+  /** In slot order. */
+  teams: MockTeam[];
+}
+
+/** Those of a new ten-team league. */
+export const mockRules = ({ draftType, tournamentId }: NewMock, realTeams: Squads): LeagueRules =>
+  defaultRules(
+    {
+      tournamentId,
+      draftType,
+      teamCount: MOCK_TEAMS,
+      pickSeconds: 60,
+      draftAt: 0,
+      timeZone: 'UTC',
+      name: '',
+      teamName: '',
+    },
+    realTeams,
+  );
+
+export function refuseMock(form: NewMock, realTeams: Squads): Refusal | null {
+  const isKnownFranchise =
+    form.loyalRealTeamId === null || realTeams.some(({ id }) => id === form.loyalRealTeamId);
+  return refuseFields({
+    tournamentId: poolShortfall(mockRules(form, realTeams), poolSize(realTeams)),
+    loyalRealTeamId: isKnownFranchise ? null : 'Choose a franchise from this tournament.',
+  });
+}
+
+export function planMock(form: NewMock, realTeams: Squads, random: Random): MockPlan {
+  const rules = mockRules(form, realTeams);
+  const loyalRealTeamId = form.draftType === 'auction' ? form.loyalRealTeamId : null;
+  const mine = { name: MY_TEAM_NAME, loyalRealTeamId, isMine: true };
+  const bots = botTeams(rules, [mine], realTeams, random);
+  const botsBeforeMe = form.slot === null ? Math.floor(random() * MOCK_TEAMS) : form.slot - 1;
+  return { rules, teams: [...bots.slice(0, botsBeforeMe), mine, ...bots.slice(botsBeforeMe)] };
+}
+
+/** A league's draft as it stands, with bots in its empty seats too. */
+export const planRehearsal = ({ rules, teams }: MockPlan, realTeams: Squads, random: Random): MockPlan => ({
+  rules,
+  teams: [...teams, ...botTeams(rules, teams, realTeams, random)],
+});

@@ -1,0 +1,61 @@
+import { setImmediate as yieldToRooms } from 'node:timers/promises';
+import type { Mock } from '@fcl/core/protocol/mocks';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../db/database';
+import { History } from '../drafts/history';
+import { readLog } from '../drafts/log';
+import type { MockSeating } from '../drafts/seating';
+import { notFound } from '../http/errors';
+
+/** By draft and last log row, so that an entry can never be stale. */
+const pickCounts = new LRUCache<string, number>({ max: 10_000 });
+
+async function countPicks(db: Db, draftId: string, lastSeq: number | null): Promise<number> {
+  const key = `${draftId}:${lastSeq}`;
+  const known = pickCounts.get(key);
+  if (known !== undefined) return known;
+  await yieldToRooms();
+  const history = new History(draftId);
+  history.addRows(await readLog(db, draftId, 0));
+  pickCounts.set(key, history.state.picks.length);
+  return history.state.picks.length;
+}
+
+const mocksOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('mocks')
+    .innerJoin('drafts', 'drafts.id', 'mocks.draftId')
+    .where('ownerId', '=', userId)
+    .selectAll('mocks');
+
+/** Newest first. */
+export async function loadMocks(db: Db, userId: string): Promise<Mock[]> {
+  const rows = await mocksOf(db, userId)
+    .select(({ selectFrom }) => [
+      'createdAt',
+      'mockSeating',
+      selectFrom('draftLog')
+        .select(({ fn }) => fn.max('seq').as('seq'))
+        .whereRef('draftLog.draftId', '=', 'drafts.id')
+        .as('lastSeq'),
+    ])
+    .orderBy('createdAt', 'desc')
+    .execute();
+  const mocks: Mock[] = [];
+  for (const { mockSeating, lastSeq, isKept, ...row } of rows) {
+    const { name, rules, teams } = JSON.parse(String(mockSeating)) as MockSeating;
+    const picksMade = await countPicks(db, row.draftId, lastSeq);
+    const picksLeft = teams.length * rules.rosterSize - picksMade;
+    mocks.push({ ...row, name, draftType: rules.draftType, isKept: isKept === 1, picksMade, picksLeft });
+  }
+  return mocks;
+}
+
+export const countMocks = async (db: Db, userId: string) => (await mocksOf(db, userId).execute()).length;
+
+/** To anyone but its owner a mock does not exist, and a league's draft is never one. */
+export async function requireMock(db: Db, draftId: string, userId: string) {
+  const mock = await mocksOf(db, userId).where('draftId', '=', draftId).executeTakeFirst();
+  if (!mock) throw notFound('mock draft');
+  return mock;
+}

@@ -1,0 +1,63 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { mockToReplace, refuseAnotherMock } from '@fcl/core/mocks/mockLimit';
+import type { MockPlan } from '@fcl/core/mocks/planMock';
+import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
+import type { FastifyInstance } from 'fastify';
+import type { Db } from '../db/database';
+import { changeInstructions } from '../drafts/instructions';
+import { createMockDraft, deleteMockDraft } from '../drafts/mockDrafts';
+import { beginDraft } from '../drafts/start';
+import { enforce } from '../http/errors';
+import { loadPool } from '../tournaments/pool';
+import { countMocks, loadMocks } from './loadMocks';
+
+interface Opening extends MockPlan {
+  userId: string;
+  name: string;
+  tournamentId: string;
+  rehearsal?: { leagueId: string; instructions: StoredInstructions };
+}
+
+/** Makes a user's requests take turns, so that several at once cannot pass the limit together. */
+const lockUser = (tx: Db, userId: string) =>
+  tx
+    .updateTable('users')
+    .set(({ ref }) => ({ createdAt: ref('createdAt') }))
+    .where('id', '=', userId)
+    .execute();
+
+/** Stores a mock and starts it. */
+export async function openMock(app: FastifyInstance, { userId, teams, rehearsal, ...draft }: Opening) {
+  const { db, clock } = app.context;
+  const pool = await loadPool(db, draft.tournamentId, draft.rules);
+  const replaced = mockToReplace(await loadMocks(db, userId));
+  if (replaced) await deleteMockDraft(app.context, replaced.draftId);
+
+  const teamId = randomUUID();
+  const seats = teams.map(({ name, loyalRealTeamId, isMine }) => ({
+    name,
+    loyalRealTeamId,
+    ...(isMine ? { id: teamId, userId } : { id: randomUUID(), userId: null }),
+  }));
+  const draftId = await db.transaction().execute(async (tx) => {
+    await lockUser(tx, userId);
+    enforce(refuseAnotherMock(await countMocks(tx, userId)));
+    const seed = randomInt(2 ** 31);
+    const id = await createMockDraft(tx, {
+      ...draft,
+      teams: seats,
+      ownerId: userId,
+      pool,
+      seed,
+      now: clock.now(),
+    });
+    await tx
+      .insertInto('mocks')
+      .values({ draftId: id, rehearsedLeagueId: rehearsal?.leagueId ?? null, isKept: 0 })
+      .execute();
+    if (rehearsal) await changeInstructions(tx, { draftId: id, teamId }, () => rehearsal.instructions);
+    return id;
+  });
+  await beginDraft(app, { draftId, userId });
+  return { draftId };
+}

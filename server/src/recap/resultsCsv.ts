@@ -1,0 +1,47 @@
+import { listSignings } from '@fcl/core/draft/recap';
+import type { DraftPool } from '@fcl/core/draft/room';
+import { snakePosition } from '@fcl/core/draft/snakeOrder';
+import type { RealTeam } from '@fcl/core/protocol/cricket';
+import type { CsvFile } from '@fcl/core/protocol/draftResults';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import Papa from 'papaparse';
+import type { Seating } from '../drafts/seating';
+
+/** A spreadsheet runs a cell that begins with one of these. Papa's own pattern misses cells with a line break. */
+const FORMULA = /^[=+\-@\t\r]/;
+
+export function resultsCsv(
+  seating: Seating,
+  state: DraftState,
+  pool: DraftPool,
+  realTeams: readonly RealTeam[],
+): CsvFile {
+  const isAuction = state.rules.draftType === 'auction';
+  const names = new Map([...seating.teams, ...realTeams].map(({ id, name }) => [id, name]));
+  const fields = [
+    'Pick',
+    'Team',
+    'Player',
+    'Role',
+    'Franchise',
+    'Rank',
+    ...(isAuction ? ['Price', 'List price', 'Right to Match'] : ['Round']),
+  ];
+  const data = listSignings(state, pool).map(({ pickNo, teamId, player, price, listPrice, viaRtm }) => [
+    pickNo,
+    names.get(teamId),
+    player.name,
+    player.role,
+    names.get(player.realTeamId),
+    player.rank,
+    ...(isAuction
+      ? [price, listPrice, viaRtm ? 'yes' : 'no']
+      : [snakePosition(pickNo, state.teams.length).round]),
+  ]);
+  const words = seating.name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return {
+    fileName: `${[...words, 'draft'].join('-').toLowerCase()}.csv`,
+    // Without the byte order mark, Excel garbles names that are not in Latin letters.
+    csv: Papa.BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { escapeFormulae: FORMULA }),
+  };
+}
