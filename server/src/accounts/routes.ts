@@ -1,5 +1,6 @@
 import {
   createSession,
+  deleteMe,
   deleteOtherSessions,
   deleteSession,
   getMe,
@@ -9,6 +10,7 @@ import {
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
 import { markSignInsSeen } from './consoleSignIns';
+import { deleteAccount } from './deleteAccount';
 import { forgetExpired } from './forgetExpired';
 import { loadMe, rename } from './profile';
 import { closeSessions } from './sessions';
@@ -44,6 +46,11 @@ export async function accountRoutes(app: FastifyInstance): Promise<void> {
   route(app, putMe, async ({ body, ...session }) => {
     await rename(db, session.userId, body.displayName);
     return loadMe(db, session);
+  });
+
+  route(app, deleteMe, async ({ userId }) => {
+    await deleteAccount(context, userId);
+    return DONE;
   });
 
   route(app, putSignInsSeen, async ({ sessionId, body }) => {

@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { forgetAnswers } from '../http/actOnce';
+import { forgetAttempts } from '../http/guesses';
+import { releaseTeamsOf } from '../leagues/releaseTeams';
+
+/** Erases a user. Their sessions and mock drafts go with their row; their teams stay, unmanaged. */
+export async function deleteAccount({ db, bus, clock, settings }: Context, userId: string): Promise<void> {
+  const leagueIds = await db.transaction().execute(async (tx) => {
+    const changedLeagueIds = await releaseTeamsOf(tx, userId, clock.now());
+    const user = await tx.deleteFrom('users').where('id', '=', userId).returning('email').executeTakeFirst();
+    if (user) {
+      await tx.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+      await forgetAttempts(tx, [userId, user.email]);
+      await forgetAnswers(tx);
+    }
+    return changedLeagueIds;
+  });
+  bus.publish('accessRevoked', { userId });
+  for (const leagueId of leagueIds) bus.publish('leagueChanged', { leagueId });
+  if (!settings.databaseUrl) await emptyWriteAheadLog(db);
+}
+
+/** SQLite's log still holds the old pages. It is emptied without waiting, as a backup may be reading it. */
+function emptyWriteAheadLog(db: Db): Promise<void> {
+  return db.connection().execute(async (connection) => {
+    const pragma = (text: string) => sql<{ timeout: number }>`pragma ${sql.raw(text)}`.execute(connection);
+    const [usual] = (await pragma('busy_timeout')).rows;
+    await pragma('busy_timeout = 0');
+    await pragma('wal_checkpoint(truncate)').finally(() => pragma(`busy_timeout = ${usual?.timeout}`));
+  });
+}
