@@ -16,6 +16,7 @@ import { serveWebApp } from './http/webApp';
 import { leagueRoutes } from './leagues/routes';
 import { marketRoutes } from './market/routes';
 import { mockRoutes } from './mocks/routes';
+import { recapRoutes } from './recap/routes';
 import { scoringRoutes } from './scoring/routes';
 import { socketRoutes } from './socket/routes';
 import { tournamentRoutes } from './tournaments/routes';
@@ -39,6 +40,7 @@ const FEATURES: Feature[] = [
   leagueRoutes,
   draftRoutes,
   mockRoutes,
+  recapRoutes,
   waiverRoutes,
   tradeRoutes,
   marketRoutes,
