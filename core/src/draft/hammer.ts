@@ -12,16 +12,20 @@ export interface RtmHolder {
   upTo: number;
 }
 
-/** Who could match the high bid, in the order that they would be asked: worst slot first. */
+/** The teams loyal to a franchise, in the order that they are asked to match: worst slot first. */
+export const rtmAskingOrder = <Team extends Pick<DraftTeam, 'loyalRealTeamId'>>(
+  teamsInSlotOrder: readonly Team[],
+  realTeamId: string,
+): Team[] => teamsInSlotOrder.filter((team) => team.loyalRealTeamId === realTeamId).reverse();
+
+/** Who could match the high bid, in the order that they would be asked. */
 export const rtmHolders = (
   teams: readonly DraftTeam[],
   { realTeamId, highBid }: Pick<Lot, 'realTeamId' | 'highBid'>,
 ): RtmHolder[] =>
-  teams
-    .filter((team) => team.loyalRealTeamId === realTeamId && team.rtmLeft > 0 && team.id !== highBid.teamId)
-    .map((team) => ({ teamId: team.id, upTo: maximumBid(team) }))
-    .filter(({ upTo }) => upTo >= highBid.amount)
-    .reverse();
+  rtmAskingOrder(teams, realTeamId)
+    .filter((team) => team.rtmLeft > 0 && team.id !== highBid.teamId && maximumBid(team) >= highBid.amount)
+    .map((team) => ({ teamId: team.id, upTo: maximumBid(team) }));
 
 export const sellToWinner = ({ playerId, highBid }: Lot, price: number, at: number): DraftEvent => ({
   type: 'pick',

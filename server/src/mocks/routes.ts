@@ -41,7 +41,7 @@ export function mockRoutes(app: FastifyInstance): void {
 
   route(app, skipMock, async ({ params: { draftId }, body, userId }) => {
     await requireMock(db, draftId, userId);
-    await skipAhead(app.rooms, draftId, userId, body.to);
+    await skipAhead(app, draftId, userId, body.to);
     return DONE;
   });
 

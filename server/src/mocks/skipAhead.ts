@@ -1,24 +1,60 @@
 import { setImmediate as yieldToRooms } from 'node:timers/promises';
-import { fastForward } from '@fcl/core/mocks/fastForward';
+import { evolve } from '@fcl/core/draft/evolve';
+import { pause } from '@fcl/core/draft/pause';
+import type { RoomFacts } from '@fcl/core/draft/room';
+import { fastForward, type Skip } from '@fcl/core/mocks/fastForward';
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { SkipTarget } from '@fcl/core/protocol/mocks';
-import type { Rooms } from '../drafts/rooms';
+import type { FastifyInstance } from 'fastify';
 import { Refused } from '../http/errors';
 
-/** Plays a mock a slice at a time, storing each and serving other rooms in between. */
+/** One at a time for each user, so that nobody can crowd out the live rooms. */
+const skippingUserIds = new Set<string>();
+
+async function playInSlices(
+  from: DraftState,
+  skip: Skip,
+  now: number,
+  facts: RoomFacts,
+): Promise<DraftEvent[]> {
+  const events: DraftEvent[] = [];
+  for (let state = from; ; await yieldToRooms()) {
+    const slice = fastForward(state, skip, now, facts);
+    if (!Array.isArray(slice)) throw new Refused(409, slice);
+    if (slice.length === 0) return events;
+    events.push(...slice);
+    state = slice.reduce(evolve, state);
+  }
+}
+
+/** Plays ahead on a copy and stores the outcome whole, so that the app draws it once. */
 export async function skipAhead(
-  rooms: Rooms,
+  { rooms, context }: FastifyInstance,
   draftId: string,
   userId: string,
   to: SkipTarget,
-): Promise<void> {
-  await rooms.visit(draftId, userId, async ({ state: { turn } }, { teamId }) => {
-    for (let hasArrived = false; !hasArrived; await yieldToRooms()) {
-      await rooms.play(draftId, userId, ({ state, room, now }) => {
-        const slice = fastForward(state, { teamId, to, fromTurn: turn }, now, room);
-        if (!Array.isArray(slice)) throw new Refused(409, slice);
-        hasArrived = slice.length === 0;
-        return slice;
-      });
-    }
-  });
+) {
+  if (skippingUserIds.has(userId)) {
+    throw new Refused(409, {
+      code: 'alreadySkipping',
+      message: 'A mock of yours is already skipping ahead.',
+    });
+  }
+  skippingUserIds.add(userId);
+  await rooms
+    .visit(draftId, userId, async (room, { teamId }) => {
+      const skip = { teamId, to, fromTurn: room.state.turn };
+      for (let isStored = false; !isStored;) {
+        const from = room.state;
+        const events = await playInSlices(from, skip, context.clock.now(), room.facts);
+        await rooms.play(draftId, userId, ({ state, now }) => {
+          isStored = state === from;
+          // If a bot moved meanwhile, a pause holds the room still for the next try.
+          const outcome = isStored ? events : pause(state, now);
+          return Array.isArray(outcome) ? outcome : [];
+        });
+      }
+    })
+    .finally(() => skippingUserIds.delete(userId));
 }

@@ -1,0 +1,38 @@
+import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
+import { isFinished } from '@fcl/core/mocks/mockLimit';
+import type { Mock } from '@fcl/core/protocol/mocks';
+import { useNavigation } from '@react-navigation/native';
+import { formatDateTime } from '../../format/time';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { ListCard } from '../ListCard';
+import { MockActions } from './MockActions';
+
+export function MockBadge({ mock }: { mock: Mock }) {
+  const { picksMade, picksLeft, isKept } = mock;
+  if (!isFinished(mock))
+    return <Badge mood="attention" label={`Pick ${picksMade + 1} of ${picksMade + picksLeft}`} />;
+  return isKept ? <Badge mood="good" label="Kept" /> : <Badge label="Finished" />;
+}
+
+export function MockCard({ mock }: { mock: Mock }) {
+  const navigation = useNavigation();
+  const { draftId, name, draftType, createdAt } = mock;
+  return (
+    <ListCard
+      title={name}
+      subline={`${DRAFT_TYPE_LABELS[draftType]} · ${formatDateTime(createdAt)}`}
+      trailing={<MockBadge mock={mock} />}
+    >
+      <MockActions mock={mock}>
+        <Button
+          grow
+          compact
+          kind="secondary"
+          label={isFinished(mock) ? 'Recap' : 'Continue'}
+          onPress={() => navigation.navigate(isFinished(mock) ? 'DraftRecap' : 'DraftRoom', { draftId })}
+        />
+      </MockActions>
+    </ListCard>
+  );
+}

@@ -1,0 +1,89 @@
+import { AUCTION_BUDGET } from '@fcl/core/draft/constants';
+import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
+import { mockRules, refuseMock } from '@fcl/core/mocks/planMock';
+import type { Tournament } from '@fcl/core/protocol/cricket';
+import type { DraftRules } from '@fcl/core/protocol/draftState';
+import { MOCK_TEAMS, newMockSchema, type NewMock } from '@fcl/core/protocol/mocks';
+import { ordinal } from '@fcl/core/text/phrases';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from '../../hooks/useForm';
+import { useServerData } from '../../hooks/useServerData';
+import { startMock } from '../../services/mocks';
+import { tournamentQuery } from '../../services/tournaments';
+import { Button } from '../Button';
+import { Chips } from '../Chips';
+import { Field } from '../Field';
+import { Column } from '../Layout';
+import { ListCard } from '../ListCard';
+import { Notice } from '../Notice';
+import { SelectField } from '../SelectField';
+
+const DRAFT_TYPES = newMockSchema.shape.draftType.options.map((value) => ({
+  value,
+  label: DRAFT_TYPE_LABELS[value],
+}));
+const SLOTS = [
+  { value: null, label: 'Random' },
+  ...Array.from({ length: MOCK_TEAMS }, (_, index) => ({ value: index + 1, label: ordinal(index + 1) })),
+];
+
+const describeDraft = ({ draftType, rosterSize }: DraftRules) =>
+  draftType === 'snake'
+    ? `Take turns for ${rosterSize} rounds; the order reverses each round.`
+    : `Bid for ${rosterSize} players with a budget of ${AUCTION_BUDGET}.`;
+
+export function NewMockForm({ tournaments }: { tournaments: [Tournament, ...Tournament[]] }) {
+  const navigation = useNavigation();
+  const initial: NewMock = {
+    tournamentId: tournaments[0].id,
+    draftType: 'snake',
+    slot: null,
+    loyalRealTeamId: null,
+  };
+  const form = useForm({
+    initial,
+    schema: newMockSchema,
+    send: startMock,
+    onDone: (mock) => navigation.navigate('DraftRoom', mock),
+  });
+  const realTeams = useServerData(tournamentQuery(form.values.tournamentId)).data?.realTeams;
+  const refusal = realTeams && refuseMock(form.values, realTeams);
+
+  return (
+    <ListCard hero title="Practise your draft" subline="You against nine bots">
+      <Column gap="md">
+        {tournaments.length > 1 && (
+          <SelectField
+            label="Tournament"
+            choices={tournaments.map(({ id, name, season }) => ({ value: id, label: `${name} ${season}` }))}
+            {...form.field('tournamentId')}
+            onChange={(tournamentId) => form.set({ tournamentId, loyalRealTeamId: null })}
+          />
+        )}
+        <Field label="Draft type" hint={realTeams && describeDraft(mockRules(form.values, realTeams))}>
+          <Chips label="Draft type" choices={DRAFT_TYPES} {...form.field('draftType')} />
+        </Field>
+        <SelectField label="Your slot" choices={SLOTS} {...form.field('slot')} />
+        {form.values.draftType === 'auction' && (
+          <SelectField
+            label="Loyal franchise"
+            hint="You may match a rival’s winning bid for its players."
+            choices={[
+              { value: null, label: 'None' },
+              ...(realTeams ?? []).map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            {...form.field('loyalRealTeamId')}
+          />
+        )}
+        <Notice message={refusal?.message ?? form.message} />
+        <Button
+          online
+          label="Start mock draft"
+          busy={form.isBusy}
+          disabled={!!refusal}
+          onPress={form.submit}
+        />
+      </Column>
+    </ListCard>
+  );
+}

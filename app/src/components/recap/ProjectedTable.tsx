@@ -1,0 +1,45 @@
+import type { RecapSquad } from '@fcl/core/draft/recap';
+import type { DraftRules } from '@fcl/core/protocol/draftState';
+import { CATEGORIES } from '@fcl/core/scoring/categories';
+import { formatCategoryValue } from '@fcl/core/scoring/categoryValue';
+import { countOf } from '@fcl/core/text/phrases';
+import { formatPlace } from '../../format/scoring';
+import type { RoomNames } from '../draft/roomContext';
+import { Section } from '../Section';
+import { Table } from '../Table';
+
+interface Props {
+  squads: RecapSquad[];
+  rules: DraftRules;
+  names: RoomNames;
+  myTeamId: string;
+}
+
+export function ProjectedTable({ squads, rules: { enabledCategories, starters }, names, myTeamId }: Props) {
+  return (
+    <Section title="Projected standings" hint={`If each squad’s best ${starters} repeat their past form.`}>
+      <Table
+        nameLabel="Team"
+        columns={enabledCategories.map((id) => ({
+          label: CATEGORIES[id].shortLabel,
+          spoken: CATEGORIES[id].label,
+        }))}
+        rows={squads.map(({ teamId, points, results }) => ({
+          key: teamId,
+          highlighted: teamId === myTeamId,
+          name: {
+            text: names.teamName(teamId),
+            note: `${formatPlace(points, squads)} · ${countOf(points, 'pt')}`,
+          },
+          cells: enabledCategories.map((category, index) => ({
+            text: formatPlace(
+              results[index]?.points ?? 0,
+              squads.flatMap((squad) => squad.results[index] ?? []),
+            ),
+            note: formatCategoryValue(category, results[index]?.value ?? null),
+          })),
+        }))}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,76 @@
+import { recapDraft } from '@fcl/core/draft/recap';
+import { indexPool } from '@fcl/core/draft/room';
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import { useMemo, useState } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { exportResults } from '../../services/draftResults';
+import { Button } from '../Button';
+import { namesIn } from '../draft/roomContext';
+import { Notice } from '../Notice';
+import { Segments } from '../Segments';
+import { Highlights } from './Highlights';
+import { ProjectedTable } from './ProjectedTable';
+import { RecapHero } from './RecapHero';
+import { SquadCard } from './SquadCard';
+
+type View = 'Projection' | 'Squads' | 'Highlights';
+
+export function Recap({
+  room,
+  state,
+  players,
+}: {
+  room: DraftRoom;
+  state: DraftState;
+  players: PoolPlayer[];
+}) {
+  const canProject = players.some(({ past }) => past !== null);
+  const views: View[] = canProject ? ['Projection', 'Squads', 'Highlights'] : ['Squads', 'Highlights'];
+  const [view, setView] = useState(views[0]);
+  const pool = useMemo(() => indexPool(players), [players]);
+  const recap = useMemo(() => recapDraft(state, pool), [state, pool]);
+  const exporting = useAction(() => exportResults(room.id));
+
+  const { myTeamId } = room;
+  const names = namesIn(room, pool);
+  const mineFirst = [...recap.squads].sort(
+    (a, b) => Number(b.teamId === myTeamId) - Number(a.teamId === myTeamId),
+  );
+
+  return (
+    <>
+      {state.status !== 'done' && (
+        <Notice mood="attention" message="The draft has not finished. This is how it stands." />
+      )}
+      <RecapHero
+        room={room}
+        projected={canProject ? recap.squads : []}
+        categories={state.rules.enabledCategories}
+      />
+      <Segments
+        label="Recap"
+        choices={views.map((value) => ({ value, label: value }))}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'Projection' && (
+        <ProjectedTable squads={recap.squads} rules={state.rules} names={names} myTeamId={myTeamId} />
+      )}
+      {view === 'Squads' &&
+        mineFirst.map((squad) => (
+          <SquadCard key={squad.teamId} squad={squad} names={names} isMine={squad.teamId === myTeamId} />
+        ))}
+      {view === 'Highlights' && <Highlights recap={recap} rules={state.rules} names={names} />}
+      <Notice message={exporting.error?.message} />
+      <Button
+        online
+        icon="download-outline"
+        label="Export results as CSV"
+        busy={exporting.isBusy}
+        onPress={exporting.run}
+      />
+    </>
+  );
+}

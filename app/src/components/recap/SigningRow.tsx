@@ -1,0 +1,33 @@
+import type { Signing } from '@fcl/core/draft/recap';
+import { Badge } from '../Badge';
+import type { RoomNames } from '../draft/roomContext';
+import { PlayerRow } from '../PlayerRow';
+import { Text } from '../Text';
+
+interface Props {
+  signing: Signing;
+  names: RoomNames;
+  note: string;
+}
+
+/** What was expected of a signing, to set beside what it cost. */
+export const describeExpectation = ({ listPrice, player }: Signing) =>
+  listPrice === null ? `rank\u00A0${player.rank}` : `list\u00A0price\u00A0${listPrice}`;
+
+export function SigningRow({ signing: { player, price, pickNo, viaRtm }, names, note }: Props) {
+  return (
+    <PlayerRow
+      player={player}
+      franchise={names.franchise(player.realTeamId)}
+      note={note}
+      trailing={
+        <>
+          {viaRtm && <Badge label="RTM" mood="attention" />}
+          <Text variant={price === null ? 'label' : 'cardTitle'} tone="accent" figures>
+            {price ?? `Pick ${pickNo}`}
+          </Text>
+        </>
+      }
+    />
+  );
+}
