@@ -78,7 +78,7 @@ function RtmLineUp() {
         <TeamPill
           key={teamId}
           name={`${index + 1}. ${teamOrYou(teamId)}`}
-          note={`to ${upTo}`}
+          note={`up to ${upTo}`}
           isMarked={teamId === (askedId ?? myTeamId)}
         />
       ))}

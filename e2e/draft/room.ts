@@ -1,0 +1,50 @@
+import { TestClock } from '../../server/src/testing/testClock';
+import { startTestServer } from '../../server/src/testing/testServer';
+import { expect, test as journey } from '../support/journey';
+
+/** Journeys on a server whose clock moves only when told, so that a slow machine misses no turn. */
+export const test = journey.extend({
+  async server({}, provide) {
+    const server = await startTestServer({ clock: new TestClock(Date.now()) });
+    await provide(server);
+    await server.close();
+  },
+});
+
+export const roomPath = ({ draftId }) => `/draft/${draftId}`;
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const hero = (page) => page.getByRole('region', { name: 'Now' });
+export const dock = (page) => page.getByRole('region', { name: 'Your move' });
+export const sheet = (page) => page.getByRole('dialog');
+export const announcement = (page, text) => page.getByRole('status').filter({ hasText: text });
+
+export async function showPanel(page, name) {
+  await page.getByRole('tab', { name }).click();
+  return page.getByRole('tabpanel', { name });
+}
+
+export async function findPlayer(page, { name }) {
+  const pool = await showPanel(page, 'Pool');
+  await pool.getByRole('textbox').fill(name.toUpperCase());
+  return pool.getByText(name, { exact: true });
+}
+
+export async function openPlayer(page, player) {
+  await (await findPlayer(page, player)).click();
+  return sheet(page);
+}
+
+export async function typeBid(page, amount) {
+  await page.getByLabel('Your bid').fill(String(amount));
+  await button(page, `Bid ${amount}`).last().click();
+}
+
+export async function startFromLobby(page) {
+  await button(page, 'Start draft').click();
+  await button(page, 'Start now').click();
+  await expect(sheet(page)).toBeHidden();
+}
+
+export async function passAll(draft, slots) {
+  for (const slot of slots) await draft.act(slot, { type: 'pass' });
+}

@@ -1,0 +1,146 @@
+import { LAG_MS } from '@fcl/core/draft/constants';
+import { MINUTE } from '@fcl/core/time';
+import { setUpDraft } from '../../server/src/testing/drafts';
+import { setUpLeague } from '../../server/src/testing/leagues';
+import { practiceCup } from '../../server/src/testing/tournaments';
+import { capture } from '../support/capture';
+import { LAN_HOST } from '../support/chromium';
+import { expect } from '../support/journey';
+import {
+  announcement,
+  button,
+  dock,
+  findPlayer,
+  hero,
+  openPlayer,
+  roomPath,
+  sheet,
+  showPanel,
+  startFromLobby,
+  test,
+} from './room';
+
+const draftBest = (page) => button(dock(page), /^Draft /).click();
+
+test('acceptance check 3, acceptance check 4, acceptance check 5: four browsers finish a snake draft over plain http', async ({
+  server,
+  open,
+}) => {
+  const { players } = await practiceCup(server);
+  const managers = await Promise.all(['Asha', 'Ben', 'Chitra', 'Dev'].map((name) => server.addUser(name)));
+  const league = await setUpLeague(server, { managers, rules: { teamCount: 6, rosterSize: 3, starters: 2 } });
+  const origin = server.url.replace('127.0.0.1', LAN_HOST);
+  const pages = await Promise.all(managers.map((manager) => open(manager, roomPath(league), { origin })));
+  const [first, second, third, fourth] = pages;
+  const [queued, wanted] = [players[40], players[20]];
+  const pick = async (page, pickNo) => {
+    await expect(page.getByText(`Pick ${pickNo} of 12`)).toBeVisible();
+    await draftBest(page);
+  };
+
+  await test.step('the lobby shows who is here and takes a queue', async () => {
+    await expect(hero(first)).toContainText('4 of 4 here');
+    await capture(first, 'draft-lobby');
+    for (const player of [players[41], queued]) {
+      await findPlayer(third, player);
+      await button(third, `Queue ${player.name}`).click();
+    }
+    await showPanel(third, 'Queue');
+    await button(third, `Move ${queued.name} up`).click();
+    await capture(third, 'draft-queue');
+    await startFromLobby(first);
+  });
+
+  await test.step('the same team makes picks 4 and 5', async () => {
+    for (const [index, page] of pages.entries()) await pick(page, index + 1);
+    await expect(fourth.getByText('Pick 5 of 12')).toBeVisible();
+    await expect(hero(fourth)).toContainText('Your pick');
+    await expect(first.getByLabel('Your turn: In 3 picks')).toBeVisible();
+    await capture(fourth, 'draft-my-pick');
+    const details = await openPlayer(fourth, wanted);
+    await capture(fourth, 'draft-player');
+    await button(details, `Draft ${wanted.name}`).click();
+
+    const history = await showPanel(second, 'History');
+    await expect(history).toContainText('Pick 4 · Googly Eyes');
+    await expect(history).toContainText('Pick 5 · Googly Eyes');
+    await expect(history.getByRole('button', { name: 'Pick 3 · Silly Points' })).toContainText(queued.name);
+    await capture(second, 'draft-history');
+  });
+
+  await test.step('an expired timer makes the pick and moves the clock on', async () => {
+    await server.advance(MINUTE + LAG_MS);
+    await expect(hero(third)).toContainText(`${players[41].name}Picked by you`);
+    await expect(hero(second)).toContainText('Your pick');
+  });
+
+  await test.step('a revert returns the player and the turn', async () => {
+    await expect(await findPlayer(third, players[41])).toBeHidden();
+    await button(first, 'Pause').click();
+    await button(first, 'Revert Last Pick').click();
+    await expect(sheet(first)).toContainText(`Gives up ${players[41].name}`);
+    await button(first, 'Revert 1 pick').click();
+    await expect(announcement(second, 'The commissioner went back to pick 6')).toBeVisible();
+    await capture(first, 'draft-paused');
+    await expect(await findPlayer(third, players[41])).toBeVisible();
+    await expect(hero(third)).toContainText('Your pick');
+    await expect(third.getByRole('timer')).toHaveText('1:00Paused');
+    await button(first, 'Resume').click();
+  });
+
+  await test.step('the rest is played to the recap', async () => {
+    for (const [index, page] of [third, second, first, first, second, third].entries())
+      await pick(page, index + 6);
+    await showPanel(first, 'Board');
+    await capture(first, 'draft-board');
+    await pick(fourth, 12);
+    for (const page of pages) await expect(hero(page)).toContainText('Draft complete');
+    await expect(first.getByRole('tabpanel').getByRole('group')).toHaveCount(12);
+    await capture(first, 'draft-done');
+    await button(first, 'See the recap').click();
+    await expect(first).toHaveURL(/recap$/);
+    await button(fourth, 'My Team').click();
+    await expect(fourth).toHaveURL(/team$/);
+  });
+});
+
+test('fault 3: a double tap at pick 4 makes one pick, and pick 5 is still theirs', async ({
+  server,
+  open,
+}) => {
+  const draft = await setUpDraft(server);
+  await draft.pickBest(3);
+  const page = await open(draft.manager(4), roomPath(draft));
+  await button(dock(page), /^Draft /).dblclick();
+  await expect(page.getByText('Pick 5 of 60')).toBeVisible();
+  await expect(button(dock(page), /^Draft /)).toBeEnabled();
+  expect(draft.state().picks).toHaveLength(4);
+});
+
+test('the pool is filtered and sorted, and auto mode is left with one tap', async ({ server, open }) => {
+  const draft = await setUpDraft(server);
+  const page = await open(draft.manager(2), roomPath(draft));
+  const wicketsOf = ({ past }) => past?.wickets ?? 0;
+  const [best] = draft.pool.players
+    .filter(({ role }) => role === 'ar')
+    .sort((a, b) => wicketsOf(b) - wicketsOf(a));
+
+  await button(page, 'Filter and sort').click();
+  await page.getByRole('radio', { name: 'All-rounder' }).click();
+  await page.getByRole('radio', { name: 'Wickets' }).click();
+  await capture(page, 'draft-filters');
+  await button(page, 'Show players').click();
+  await expect(page.getByRole('tabpanel').getByRole('button', { name: 'Wkts' }).first()).toContainText(
+    best.name,
+  );
+  await capture(page, 'draft-waiting');
+
+  await button(page, 'Room menu').click();
+  await page.getByRole('switch', { name: 'Auto mode' }).click();
+  await expect.poll(() => draft.state().autoTeamIds).toEqual([draft.teamId(2)]);
+  await capture(page, 'draft-menu');
+  await button(page, 'Close').click();
+  await capture(page, 'draft-auto');
+  await button(page, 'Leave auto mode').click();
+  await expect.poll(() => draft.state().autoTeamIds).toEqual([]);
+});
