@@ -4,7 +4,8 @@ import { SECOND } from '@fcl/core/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { activityRecorder } from '../leagues/activity';
-import { changeLeague, type League, loadLeague } from '../leagues/league';
+import { catchUpWithFixtures } from '../leagues/fixtureChore';
+import { changeLeague, type League, loadLeague, updateLeague } from '../leagues/league';
 import { closeMarket } from '../market/closeMarket';
 import { loadResults } from './results';
 import { loadSeason } from './season';
@@ -76,8 +77,10 @@ async function isDueToEnd(db: Db, league: League, now: number): Promise<boolean>
 function endLeague(context: Context, leagueId: string): Promise<void> {
   return changeLeague(context, leagueId, async (tx, league) => {
     const now = context.clock.now();
+    // A final that has just been postponed may yet lengthen the schedule.
+    await catchUpWithFixtures(tx, league, (await loadResults(tx, league.tournamentId)).matches, now);
     if (!(await isDueToEnd(tx, league, now))) return;
-    await tx.updateTable('leagues').set({ phase: 'ended' }).where('id', '=', leagueId).execute();
+    await updateLeague(tx, leagueId, { phase: 'ended' });
     await closeMarket(tx, leagueId, now);
     const winnerIds = winnerIdsOf(await loadStandings(tx, league, now));
     await recordSeasonActivity(tx, leagueId, now, { kind: 'ended', winnerIds });
