@@ -3,6 +3,10 @@ import { type Random, shuffled } from '../random';
 import { refuseTeamName } from './membership';
 import type { Squads } from './sizes';
 
+const BOT_NAMES = 'Yorker Googly Bouncer Doosra Slog Gully Scoop Flipper Maiden Cutter Sweep Seam'
+  .split(' ')
+  .map((word) => `${word} Bot`);
+
 /** Teams for the empty places. In an auction each backs a franchise that no manager does, while any is left. */
 export function botTeams(
   rules: LeagueRules,
@@ -13,8 +17,7 @@ export function botTeams(
   const taken = [...rules.excludedRealTeamIds, ...teams.map((team) => team.loyalRealTeamId)];
   const unbacked = realTeams.filter(({ id, playerCount }) => playerCount > 0 && !taken.includes(id));
   const franchises = rules.draftType === 'auction' ? shuffled(unbacked, random) : [];
-  return Array.from({ length: rules.teamCount }, (_, index) => `Bot ${index + 1}`)
-    .filter((name) => !refuseTeamName(name, teams))
+  return BOT_NAMES.filter((name) => !refuseTeamName(name, teams))
     .slice(0, rules.teamCount - teams.length)
     .map((name, index) => ({
       name,

@@ -7,11 +7,12 @@ import { type Calendar, planPeriods } from './planPeriods';
 export function followFixtures(plan: SchedulePlan, current: readonly Span[], calendar: Calendar): Span[] {
   const planned = planPeriods(plan, current, calendar);
   const [added, ...more] = planned.slice(current.length);
-  const wasFullyBegun = current.every((period) => hasBegun(period, calendar.now));
-  if (!added || more.length > 0 || !wasFullyBegun) return planned;
+  const last = current.at(-1);
+  if (!added || more.length > 0 || !last || !hasBegun(last, calendar.now)) return planned;
+  const leftOut = matchesIn({ startAt: last.endAt, endAt: added.startAt }, calendar.matches);
   const arePlayoffs = matchesIn(added, calendar.matches).every((match) => match.isPlayoff);
   const belongsToLast = plan.cadence === 'whole' || (plan.playoffs === 'merged' && arePlayoffs);
-  return belongsToLast ? mergeWithNext(planned, current.length - 1) : planned;
+  return belongsToLast && leftOut.length === 0 ? mergeWithNext(planned, current.length - 1) : planned;
 }
 
 /** Matches still to come that no period holds, other than play-offs that were left out on purpose. */

@@ -36,14 +36,17 @@ const REASONS = {
   end: 'Locked, because the league has ended.',
 };
 
+export const hasPlayStarted = ({ firstCountedMatchAt, now }: Progress) =>
+  firstCountedMatchAt !== null && firstCountedMatchAt <= now;
+
 /** Why a control can no longer be changed; null while it can. */
-export function lockReason(control: Control, { phase, firstCountedMatchAt, now }: Progress): string | null {
+export function lockReason(control: Control, progress: Progress): string | null {
+  const { phase } = progress;
   const moment = LOCKS_AT[control];
   if (moment === 'never' || phase === 'setup') return null;
   if (control === 'pickSeconds' && phase === 'drafting')
     return 'The draft is under way: pause it, and change its clocks in the draft room.';
-  const hasPlayStarted = firstCountedMatchAt !== null && firstCountedMatchAt <= now;
-  if (moment === 'draft' || (moment === 'firstMatch' && hasPlayStarted)) return REASONS[moment];
+  if (moment === 'draft' || (moment === 'firstMatch' && hasPlayStarted(progress))) return REASONS[moment];
   return phase === 'ended' ? REASONS.end : null;
 }
 

@@ -7,6 +7,8 @@ import { HOUR } from '../time';
 import { refuseFields } from './refuseFields';
 import { MIN_TEAMS, poolShortfall, poolSize, type Squads, suggestSizes } from './sizes';
 
+export const DEFAULT_PICK_SECONDS = 60;
+
 /** With four teams only two vote, and half of them would let one rival block any trade. */
 export const defaultVetoThreshold = (teamCount: number) => (teamCount === MIN_TEAMS ? 1 : 0.5);
 

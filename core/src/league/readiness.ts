@@ -10,7 +10,7 @@ import { isCovered } from './periods';
 import { MIN_TEAMS, poolShortfall, poolSize } from './sizes';
 
 export type SectionId =
-  'draft' | 'order' | 'schedule' | 'scoring' | 'rtm' | 'trades' | 'exclusions' | 'members';
+  'draft' | 'order' | 'schedule' | 'scoring' | 'rtm' | 'trades' | 'exclusions' | 'members' | 'league';
 
 export interface Finding {
   level: 'blocker' | 'advice' | 'note';

@@ -17,6 +17,7 @@ export const teamSchema = z.object({
   isCommissioner: z.boolean(),
   draftSlot: z.int().describe('Counts from 1'),
   loyalRealTeamId: id.nullable(),
+  lostLoyaltyId: id.nullable().describe('The franchise that it backed until that was excluded'),
 });
 export type LeagueTeam = z.infer<typeof teamSchema>;
 
@@ -41,6 +42,7 @@ export type LeagueSummary = z.infer<typeof leagueSummarySchema>;
 
 const leagueDetailSchema = leagueBasics.extend({
   inviteCode: z.string().nullable().describe('Given to the commissioner only'),
+  inviteOrigin: z.string().nullable().describe('Where friends can reach this server, if it knows'),
   teams: z.array(teamSchema).describe('In draft order'),
   orderSource: orderSourceSchema,
   periods: z.array(periodSchema),

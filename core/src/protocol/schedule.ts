@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id, instant, wholeNumber } from './fields';
 
 export const MAX_PERIODS = 200;
+export const MAX_MATCHES_PER_PERIOD = 100;
 
 /** From `startAt` up to, but not including, `endAt`. */
 const spanSchema = z.object({ startAt: instant, endAt: instant });
@@ -12,7 +13,7 @@ export type Period = z.infer<typeof periodSchema>;
 
 export const schedulePlanSchema = z.object({
   cadence: z.enum(['weekly', 'matches', 'whole']),
-  matchesPerPeriod: wholeNumber(1, 100).describe('Used when the cadence is "matches"'),
+  matchesPerPeriod: wholeNumber(1, MAX_MATCHES_PER_PERIOD).describe('Used when the cadence is "matches"'),
   playoffs: z.enum(['included', 'merged', 'leftOut']),
 });
 export type SchedulePlan = z.infer<typeof schedulePlanSchema>;

@@ -1,8 +1,8 @@
 import type { AddressInfo } from 'node:net';
-import { networkInterfaces } from 'node:os';
 import type { Command } from 'commander';
 import QRCode from 'qrcode';
 import { openContext } from '../context';
+import { ALL_ADDRESSES, lanAddresses } from '../lanAddresses';
 import { readSettings } from '../settings';
 
 const SETTINGS_HELP = `
@@ -29,7 +29,7 @@ export function addServeCommand(program: Command): void {
 async function serve({ lan = false }): Promise<void> {
   // Loaded here so that the other commands start quickly.
   const { buildServer } = await import('../server');
-  const settings = readSettings({ ...process.env, ...(lan && { HOST: '0.0.0.0' }) });
+  const settings = readSettings({ ...process.env, ...(lan && { HOST: ALL_ADDRESSES }) });
   const app = await buildServer(await openContext(settings, 'server'));
   try {
     await app.listen({ host: settings.host, port: settings.port });
@@ -49,12 +49,7 @@ async function serve({ lan = false }): Promise<void> {
 }
 
 async function printLanAddresses(port: number): Promise<void> {
-  const [first, ...others] = Object.values(networkInterfaces())
-    .flatMap((addresses) => addresses ?? [])
-    .filter(({ family, internal }) => family === 'IPv4' && !internal)
-    // Home Wi-Fi is nearly always 192.168.x.x; the rest are more often a VPN or a container bridge.
-    .sort((a, b) => Number(b.address.startsWith('192.168.')) - Number(a.address.startsWith('192.168.')))
-    .map(({ address }) => `http://${address}:${port}`);
+  const [first, ...others] = lanAddresses(port);
   if (!first) return console.log('This computer is on no network, so phones cannot reach it.');
   console.log(`\nPhones on the same Wi-Fi can open ${first}\n`);
   console.log(await QRCode.toString(first, { type: 'terminal', small: true }));

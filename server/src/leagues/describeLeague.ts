@@ -1,5 +1,7 @@
 import type { LeagueDetail, LeagueSummary } from '@fcl/core/protocol/leagues';
+import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { originForFriends } from '../lanAddresses';
 import { loadTournament, loadTournaments } from '../tournaments/tournament';
 import { parseLeague, schedulePlanOf } from './league';
 import type { Membership } from './membership';
@@ -33,9 +35,8 @@ export async function summarizeLeaguesOf(db: Db, userId: string): Promise<League
 }
 
 export async function describeLeague(
-  db: Db,
+  { db, clock, settings }: Context,
   { league, team }: Membership,
-  now: number,
 ): Promise<LeagueDetail> {
   const isCommissioner = team.userId === league.commissionerId;
   const teams = await db
@@ -58,6 +59,7 @@ export async function describeLeague(
     myTeamId: team.id,
     isCommissioner,
     inviteCode: isCommissioner ? league.inviteCode : null,
+    inviteOrigin: isCommissioner && league.phase === 'setup' ? originForFriends(settings) : null,
     teams: teams.map((row) => ({
       ...row,
       isManaged: row.userId !== null,
@@ -66,6 +68,6 @@ export async function describeLeague(
     periods: await loadPeriods(db, league.id),
     schedulePlan: schedulePlanOf(league),
     firstCountedMatchAt: await firstCountedMatchAt(db, league),
-    now,
+    now: clock.now(),
   };
 }

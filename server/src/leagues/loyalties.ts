@@ -22,7 +22,7 @@ export async function chooseLoyalty(tx: Db, league: League, choice: Choice, now:
   await requireUnlocked(tx, league, 'loyalty', now);
   if (realTeamId === team.loyalRealTeamId) return;
   enforce(refuseLoyalty(league.rules, team, choice, await loadRealTeams(tx, league.tournamentId)));
-  await updateTeam(tx, teamId, { loyalRealTeamId: realTeamId });
+  await updateTeam(tx, teamId, { loyalRealTeamId: realTeamId, lostLoyaltyId: null });
   await recordMemberActivity(tx, league.id, now, {
     kind: 'loyaltyChosen',
     teamId,
@@ -48,7 +48,7 @@ export async function clearLoyaltiesTo(tx: Db, leagueId: string, realTeamIds: st
     .orderBy('teams.draftSlot')
     .execute();
   for (const { teamId, realTeamId } of loyalties) {
-    await updateTeam(tx, teamId, { loyalRealTeamId: null });
+    await updateTeam(tx, teamId, { loyalRealTeamId: null, lostLoyaltyId: realTeamId });
     await recordMemberActivity(tx, leagueId, now, { kind: 'loyaltyCleared', teamId, realTeamId });
   }
   return loyalties;

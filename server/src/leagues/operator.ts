@@ -23,7 +23,7 @@ export async function listAllLeagues({ db, print }: Context, search = ''): Promi
   print(lines.join('\n') || (search ? `No league matches "${search}".` : 'There are no leagues yet.'));
 }
 
-async function findLeague(db: Db, nameOrId: string) {
+export async function findLeague(db: Db, nameOrId: string) {
   const [league, ...namesakes] = (await loadAllLeagues(db)).filter(
     ({ id, name }) => id === nameOrId || foldText(name) === foldText(nameOrId),
   );

@@ -25,7 +25,7 @@ export function leagueRoutes(app: FastifyInstance): void {
   route(app, joinLeague, async ({ userId, body }) => ({
     leagueId: await acceptInvite(context, userId, body.code, body.teamName),
   }));
-  route(app, getLeague, (membership) => describeLeague(db, membership, clock.now()));
+  route(app, getLeague, (membership) => describeLeague(context, membership));
   route(app, listActivity, ({ league, query }) => loadActivityPage(db, league, query.before));
 
   route(app, setLoyalty, async ({ userId, params: { leagueId, teamId }, body }) => {

@@ -32,6 +32,8 @@ export interface LeagueTables {
     /** Counts from 1. */
     draftSlot: number;
     loyalRealTeamId: string | null;
+    /** The franchise that it backed until that was excluded; cleared by its next choice. */
+    lostLoyaltyId: string | null;
     faabSpent: Generated<number>;
     joinedAt: number;
   };

@@ -1,7 +1,9 @@
 import type { EmptySeats } from '@fcl/core/league/refuseStart';
+import { namesIn, pickSettings, settingsOf } from '@fcl/core/league/settings';
 import { listActivity } from '@fcl/core/protocol/activity';
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
 import { createLeague, getLeague, joinLeague, type NewLeague } from '@fcl/core/protocol/leagues';
+import { type LeagueSettings, saveSettings } from '@fcl/core/protocol/leagueSettings';
 import type { Span } from '@fcl/core/protocol/schedule';
 import { HOUR } from '@fcl/core/time';
 import { changeLeague, loadLeague, loadTeams, updateLeague, updateTeam } from '../leagues/league';
@@ -108,14 +110,25 @@ export async function setUpLeague(server: Pick<TestServer, 'context' | 'addUser'
 export const beginDrafting = ({ context }: Host, { id }: { id: string }, emptySeats: EmptySeats = 'shrink') =>
   changeLeague(context, id, (tx, league) => readyLeagueForDraft(tx, league, emptySeats, context.clock.now()));
 
-/** The messages on Activity's first page, newest first. */
-export async function readActivity({
-  commissioner,
-  params,
-}: {
+interface Governed {
   commissioner: TestUser;
   params: { leagueId: string };
-}) {
+}
+
+export const readLeague = ({ commissioner, params }: Governed) => commissioner.call(getLeague, { params });
+
+/** Saves settings as a device that has just read them would. */
+export async function editSettings(
+  league: Governed,
+  changes: Partial<LeagueSettings>,
+  user = league.commissioner,
+) {
+  const seen = pickSettings(settingsOf(await readLeague(league)), namesIn(changes));
+  await user.call(saveSettings, { params: league.params, body: { ...changes, seen } });
+}
+
+/** The messages on Activity's first page, newest first. */
+export async function readActivity({ commissioner, params }: Governed) {
   const { items } = await commissioner.call(listActivity, { params, query: {} });
   return items.map((item) => item.message);
 }

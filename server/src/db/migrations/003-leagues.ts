@@ -31,6 +31,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('name', 'text', required)
     .addColumn('draftSlot', 'integer', required)
     .addColumn('loyalRealTeamId', 'text', (column) => column.references('realTeams.id'))
+    .addColumn('lostLoyaltyId', 'text')
     .addColumn('faabSpent', 'integer', counter)
     .addColumn('joinedAt', 'bigint', required)
     .addUniqueConstraint('oneTeamPerUser', ['leagueId', 'userId'])
