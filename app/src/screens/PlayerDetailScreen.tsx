@@ -36,7 +36,7 @@ function Profile({ player }: { player: PlayerDetail }) {
   return (
     <>
       <ProfileBand player={player} />
-      {move && <Button {...move} />}
+      {move && <Button {...move} label={move.spoken} compact />}
       {nextMatch && <MatchLine match={nextMatch} totals={liveLine} />}
       {[...ghostScores].reverse().map((ghost, index) => (
         <GhostScoreTiles key={index} ghost={ghost} />

@@ -2,10 +2,12 @@ import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TOUCH_TARGET } from '../../theme/tokens';
-import { IconButton } from '../IconButton';
+import { space, TOUCH_TARGET } from '../../theme/tokens';
+import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { PlayerRow } from '../PlayerRow';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
 import { useLeagueView } from './leagueView';
 import { useMarketMove } from './useMarketMove';
 
@@ -27,13 +29,23 @@ export function LeaguePlayerRow({ player, note, children }: Props) {
       note={note}
       onPress={() => navigation.navigate('PlayerDetail', { leagueId, playerId: player.id })}
       trailing={
-        <Row gap={0} style={!move && league.phase === 'season' && styles.withoutMove}>
+        <Row gap="xs" style={!move && league.phase === 'season' && styles.withoutMove}>
           {children}
-          {move && <IconButton bare icon={move.icon} label={move.spoken} onPress={move.onPress} />}
+          {move && (
+            <Tappable aria-label={move.spoken} onPress={move.onPress} style={styles.move}>
+              <Icon name={move.icon} size={18} />
+              <Text variant="caption" tone="accent">
+                {move.label}
+              </Text>
+            </Tappable>
+          )}
         </Row>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ withoutMove: { paddingRight: TOUCH_TARGET } });
+const styles = StyleSheet.create({
+  move: { alignItems: 'center' },
+  withoutMove: { paddingRight: TOUCH_TARGET + space.xs },
+});

@@ -32,8 +32,8 @@ export function useMarketMove({ id: playerId, name, teamId }: LeaguePlayer): Mar
   const isManaged = league.teams.some((team) => team.id === teamId && team.isManaged);
   if (!isManaged || checkTradingOpen(league, league.now)) return null;
   return {
-    label: 'Propose a trade',
-    spoken: `Propose a trade for ${name}`,
+    label: 'Trade',
+    spoken: `Trade for ${name}`,
     icon: 'swap-horizontal-outline',
     kind: 'primary',
     onPress: () => navigation.navigate('ProposeTrade', { leagueId, teamId, playerId }),
