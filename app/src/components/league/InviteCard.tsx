@@ -1,0 +1,78 @@
+import type { LeagueDetail } from '@fcl/core/protocol/leagues';
+import { countOf } from '@fcl/core/text/phrases';
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { serverUrl } from '../../api/serverUrl';
+import { useAction } from '../../hooks/useAction';
+import { replaceInviteCode } from '../../services/members';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { ConfirmButton } from '../ConfirmDialog';
+import { Column, Row } from '../Layout';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+
+const OWN_COMPUTER = /^https?:\/\/(localhost|127\.0\.0\.1)(:|$)/;
+
+/** The invite code and link, for the commissioner, while teams can still join. */
+export function InviteCard({ league, replaceable }: { league: LeagueDetail; replaceable?: boolean }) {
+  const [copied, setCopied] = useState<string>();
+  const replace = useAction(() => replaceInviteCode(league.id));
+  const { inviteCode, inviteOrigin, phase, rules, teams } = league;
+  if (!inviteCode || phase !== 'setup') return null;
+
+  const open = rules.teamCount - teams.length;
+  const origin = (OWN_COMPUTER.test(serverUrl()) && inviteOrigin) || serverUrl();
+  const copyButton = (what: string, text: string) => (
+    <Button
+      grow
+      compact
+      kind="secondary"
+      icon={copied === text ? 'checkmark-outline' : 'copy-outline'}
+      label={copied === text ? 'Copied' : `Copy ${what}`}
+      onPress={async () => setCopied((await setStringAsync(text)) ? text : undefined)}
+    />
+  );
+
+  return (
+    <Card>
+      <Row>
+        <Column gap={0} grow>
+          <Text variant="caption">Invite code</Text>
+          <Text variant="title" tone="accent" selectable style={styles.code}>
+            {inviteCode}
+          </Text>
+        </Column>
+        <Badge
+          label={open > 0 ? `${countOf(open, 'place')} left` : 'Full'}
+          mood={open > 0 ? 'neutral' : 'good'}
+        />
+      </Row>
+      <Row>
+        {copyButton('code', inviteCode)}
+        {copyButton('link', `${origin}/join/${inviteCode}`)}
+      </Row>
+      {replaceable && (
+        <ConfirmButton
+          online
+          compact
+          kind="quiet"
+          icon="refresh-outline"
+          label="Replace the code"
+          busy={replace.isBusy}
+          onPress={replace.run}
+          question={{
+            title: 'Replace the invite code?',
+            message: `${inviteCode} and its link will stop working. Teams that have joined stay.`,
+            confirmLabel: 'Replace',
+          }}
+        />
+      )}
+      <Notice message={replace.error?.message} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ code: { letterSpacing: 3 } });

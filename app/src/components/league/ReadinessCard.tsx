@@ -1,0 +1,53 @@
+import { checkReadiness } from '@fcl/core/league/readiness';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme/tokens';
+import { Badge } from '../Badge';
+import { Icon } from '../Icon';
+import { Column } from '../Layout';
+import { ListCard } from '../ListCard';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import type { LeagueSetup } from './useLeagueSetup';
+
+const MARKS = {
+  blocker: { name: 'close-circle-outline', tone: 'bad' },
+  advice: { name: 'warning-outline', tone: 'accent' },
+  note: { name: 'time-outline', tone: 'muted' },
+} as const;
+
+/** What stands between the league and its draft. Each line opens the settings that mend it. */
+export function ReadinessCard({ league, cricket }: LeagueSetup) {
+  const navigation = useNavigation();
+  if (league.phase !== 'setup' || !league.isCommissioner) return null;
+  const findings = checkReadiness(league, cricket);
+  const isBlocked = findings.some(({ level }) => level === 'blocker');
+  return (
+    <ListCard
+      title="Before the draft"
+      trailing={<Badge label={isBlocked ? 'Not ready' : 'Ready'} mood={isBlocked ? 'bad' : 'good'} />}
+    >
+      <Column gap={0}>
+        {findings.map(({ level, message, fix }) => (
+          <Tappable
+            key={message}
+            style={styles.finding}
+            onPress={() =>
+              navigation.navigate('LeagueSettingsSection', { leagueId: league.id, section: fix })
+            }
+          >
+            <Icon {...MARKS[level]} />
+            <Text variant="detail" tone={level === 'blocker' ? 'bad' : 'text'} grow>
+              {message}
+            </Text>
+            <Icon name="chevron-forward-outline" tone="muted" size={18} />
+          </Tappable>
+        ))}
+      </Column>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  finding: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs },
+});

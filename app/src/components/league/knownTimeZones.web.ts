@@ -1,0 +1,1 @@
+export const knownTimeZones = (): string[] => Intl.supportedValuesOf('timeZone');

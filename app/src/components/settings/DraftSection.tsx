@@ -1,0 +1,68 @@
+import { likelyDraftMs } from '@fcl/core/draft/estimateFinish';
+import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
+import { lockReason } from '@fcl/core/league/locks';
+import { roughLength } from '@fcl/core/league/readiness';
+import { poolSize, suggestSizes } from '@fcl/core/league/sizes';
+import { DateTimeField } from '../DateTimeField';
+import { DRAFT_TYPE_HINTS, PICK_TIMER_HINTS, yourTimeHint } from '../league/draftHints';
+import type { LeagueSetup } from '../league/useLeagueSetup';
+import { Notice } from '../Notice';
+import { StatTiles } from '../StatTiles';
+import { SectionPage } from './SectionPage';
+import { ChipsField, NumberSetting, Setting } from './Setting';
+import { useSettingsForm } from './useSettingsForm';
+
+export function DraftSection(setup: LeagueSetup) {
+  const { league, cricket } = setup;
+  const form = useSettingsForm(setup);
+  const { draftType, draftAt, teamCount, rosterSize, starters, excludedRealTeamIds, timeZone } = form.preview;
+  const canEdit = form.canEdit('draftType');
+
+  const picks = teamCount * rosterSize;
+  const freeAgents = poolSize(cricket.realTeams, excludedRealTeamIds) - picks;
+  const length = roughLength(likelyDraftMs(form.preview));
+  const suggested = suggestSizes(form.preview, cricket.realTeams);
+  const isSuggested = suggested.rosterSize === rosterSize && suggested.starters === starters;
+  const timerLock = league.isCommissioner && league.phase === 'drafting' && lockReason('pickSeconds', league);
+
+  return (
+    <SectionPage form={form} control="draftType" effect={`${picks} picks, taking about ${length}.`}>
+      <StatTiles
+        stats={[
+          { label: 'Picks', value: picks },
+          { label: freeAgents < 0 ? 'Players short' : 'Left over', value: Math.abs(freeAgents) },
+          { label: 'Likely length', value: length },
+        ]}
+      />
+      <Setting form={form} name="draftType" hint={DRAFT_TYPE_HINTS[draftType]}>
+        {(control) => <ChipsField {...control} labels={DRAFT_TYPE_LABELS} />}
+      </Setting>
+      <Setting form={form} name="draftAt" hint={canEdit ? yourTimeHint(draftAt, timeZone) : undefined}>
+        {(control) => <DateTimeField {...control} />}
+      </Setting>
+      <NumberSetting
+        form={form}
+        name="pickSeconds"
+        unit="seconds"
+        step={15}
+        hint={timerLock || PICK_TIMER_HINTS[draftType]}
+      />
+      <NumberSetting form={form} name="teamCount" unit={`${league.teams.length} joined`} />
+      <NumberSetting form={form} name="rosterSize" unit="players a team" />
+      <NumberSetting
+        form={form}
+        name="starters"
+        unit={`of ${rosterSize}`}
+        hint="Only starters score. Any mix of roles may start."
+      />
+      {canEdit && !isSuggested && (
+        <Notice
+          mood="neutral"
+          icon="bulb-outline"
+          message={`Suggested for ${teamCount} teams: rosters of ${suggested.rosterSize}, with ${suggested.starters} starting.`}
+          action={{ label: 'Use', spoken: 'Use the suggested sizes', onPress: () => form.set(suggested) }}
+        />
+      )}
+    </SectionPage>
+  );
+}

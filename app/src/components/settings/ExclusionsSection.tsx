@@ -1,0 +1,65 @@
+import { usesLoyalty } from '@fcl/core/league/loyalty';
+import { poolSize, suggestSizes } from '@fcl/core/league/sizes';
+import { countOf, listOf } from '@fcl/core/text/phrases';
+import { Column } from '../Layout';
+import type { LeagueSetup } from '../league/useLeagueSetup';
+import { Notice } from '../Notice';
+import { StatTiles } from '../StatTiles';
+import { Text } from '../Text';
+import { SectionPage } from './SectionPage';
+import { SettingSwitch } from './Setting';
+import { useSettingsForm } from './useSettingsForm';
+
+export function ExclusionsSection(setup: LeagueSetup) {
+  const { league, cricket } = setup;
+  const form = useSettingsForm(setup);
+  const { excludedRealTeamIds: excluded, teamCount, rosterSize } = form.preview;
+
+  const pool = poolSize(cricket.realTeams, excluded);
+  const needed = teamCount * rosterSize;
+  const suggested = suggestSizes(form.preview, cricket.realTeams);
+  const backersOf = (ids: (string | null)[]) =>
+    listOf(
+      league.teams
+        .filter((team) => usesLoyalty(league.rules) && ids.includes(team.loyalRealTeamId))
+        .map((team) => team.name),
+    );
+  const effects = [
+    `${pool} players for ${needed} spots.`,
+    rosterSize !== league.rules.rosterSize && `Rosters shrink to ${rosterSize}.`,
+    backersOf(excluded) && `${backersOf(excluded)} must choose another franchise.`,
+  ];
+
+  const toggle = (id: string, isIn: boolean) =>
+    form.set({ excludedRealTeamIds: isIn ? excluded.filter((other) => other !== id) : [...excluded, id] });
+  const shrink = { label: `Rosters of ${suggested.rosterSize}`, onPress: () => form.set(suggested) };
+
+  return (
+    <SectionPage form={form} control="excludedRealTeamIds" effect={effects.filter(Boolean).join(' ')}>
+      <StatTiles
+        stats={[
+          { label: 'In the pool', value: pool },
+          { label: 'Spots to fill', value: needed },
+          { label: pool < needed ? 'Players short' : 'Left over', value: Math.abs(pool - needed) },
+        ]}
+      />
+      <Notice
+        message={form.errors.excludedRealTeamIds}
+        action={suggested.rosterSize < rosterSize ? shrink : undefined}
+      />
+      <Column>
+        <Text variant="detail">The players of a franchise that is off appear nowhere in this league.</Text>
+        {cricket.realTeams.map(({ id, name, playerCount }) => (
+          <SettingSwitch
+            key={id}
+            canEdit={form.canEdit('excludedRealTeamIds')}
+            label={name}
+            hint={[countOf(playerCount, 'player'), backersOf([id])].filter(Boolean).join(' · backed by ')}
+            value={!excluded.includes(id)}
+            onChange={(isIn) => toggle(id, isIn)}
+          />
+        ))}
+      </Column>
+    </SectionPage>
+  );
+}

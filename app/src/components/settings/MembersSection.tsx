@@ -1,0 +1,64 @@
+import { refuseRemoval, refuseTeamName } from '@fcl/core/league/membership';
+import * as api from '@fcl/core/protocol/members';
+import { useForm } from '../../hooks/useForm';
+import { leaveLeague, renameTeam } from '../../services/members';
+import { Button } from '../Button';
+import { InviteCard } from '../league/InviteCard';
+import type { LeagueSetup } from '../league/useLeagueSetup';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { Section } from '../Section';
+import { Text } from '../Text';
+import { TextField } from '../TextField';
+import { UnsavedChanges } from '../UnsavedChanges';
+import { ExitButton } from './ExitButton';
+import { MemberRow } from './MemberRow';
+import { RowGroup } from './RowGroup';
+
+function TeamNameForm({ league }: Pick<LeagueSetup, 'league'>) {
+  const others = league.teams.filter((team) => team.id !== league.myTeamId);
+  const form = useForm({
+    initial: { teamName: league.teams.find((team) => team.id === league.myTeamId)?.name ?? '' },
+    schema: api.renameTeam.body,
+    check: ({ teamName }) => refuseTeamName(teamName, others),
+    send: ({ teamName }) => renameTeam(league.id, teamName),
+  });
+  return (
+    <>
+      <UnsavedChanges form={form} />
+      <TextField label="Team name" {...form.text('teamName')} onSubmitEditing={form.submit} />
+      <Notice message={form.message} />
+      {form.isDirty && <Button online label="Rename my team" busy={form.isBusy} onPress={form.submit} />}
+    </>
+  );
+}
+
+export function MembersSection({ league }: LeagueSetup) {
+  const cannotLeave = refuseRemoval(league.phase, league);
+  return (
+    <Screen surface="light">
+      <InviteCard league={league} replaceable />
+      <Section title={`${league.teams.length} of ${league.rules.teamCount} teams`}>
+        <RowGroup>
+          {league.teams.map((team) => (
+            <MemberRow key={team.id} league={league} team={team} />
+          ))}
+        </RowGroup>
+      </Section>
+      <Section title="Your team">
+        <TeamNameForm league={league} />
+      </Section>
+      {cannotLeave ? (
+        <Text variant="detail">{cannotLeave.message}</Text>
+      ) : (
+        <ExitButton
+          label="Leave league"
+          exit={() => leaveLeague(league.id)}
+          title={`Leave ${league.name}?`}
+          message="Your team is taken out. You can join again with the invite code while there is room."
+          confirmLabel="Leave"
+        />
+      )}
+    </Screen>
+  );
+}

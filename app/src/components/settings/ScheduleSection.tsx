@@ -1,0 +1,116 @@
+import { describeSchedule } from '@fcl/core/league/describeSettings';
+import { uncoveredMatches } from '@fcl/core/league/followFixtures';
+import { lockReason } from '@fcl/core/league/locks';
+import { DEFAULT_PLAN } from '@fcl/core/league/planPeriods';
+import { MAX_MATCHES_PER_PERIOD, type SchedulePlan, type Span } from '@fcl/core/protocol/schedule';
+import { countOf } from '@fcl/core/text/phrases';
+import { formatDay } from '../../format/time';
+import { EmptyState } from '../EmptyState';
+import { TimeZoneField } from '../league/TimeZoneField';
+import type { LeagueSetup } from '../league/useLeagueSetup';
+import { Notice } from '../Notice';
+import { NumberField } from '../NumberField';
+import { Section } from '../Section';
+import { PeriodCard } from './PeriodCard';
+import { SectionPage } from './SectionPage';
+import { ChipsField, Setting } from './Setting';
+import { type SettingsForm, useSettingsForm } from './useSettingsForm';
+
+const CADENCES = { weekly: 'Weekly', matches: 'By matches', whole: 'Just one' };
+const PLAYOFFS = { included: 'Included', merged: 'Merged', leftOut: 'Left out' };
+const CADENCE_HINTS = {
+  weekly: 'Seven days each. They follow the fixtures if those change.',
+  matches: 'A set number of matches each. They follow the fixtures if those change.',
+  whole: 'One period for the whole tournament.',
+};
+const PLAYOFF_HINTS = {
+  included: 'They are laid out like any other matches.',
+  merged: 'They join the last period, so that a few franchises do not decide one alone.',
+  leftOut: 'They do not score: the league ends with the group stage.',
+};
+
+function PlanFields({ form }: { form: SettingsForm }) {
+  const { plan } = form.values.schedule;
+  const replan = (change: Partial<SchedulePlan>) =>
+    form.set({ schedule: { ...form.saved.schedule, plan: { ...DEFAULT_PLAN, ...plan, ...change } } });
+  return (
+    <>
+      <ChipsField
+        label="Generate periods"
+        labels={CADENCES}
+        value={plan?.cadence}
+        hint={plan ? CADENCE_HINTS[plan.cadence] : 'Set by hand. Choosing one of these replaces your edits.'}
+        onChange={(cadence) => replan({ cadence })}
+      />
+      {plan?.cadence === 'matches' && (
+        <NumberField
+          label="Matches in a period"
+          min={1}
+          max={MAX_MATCHES_PER_PERIOD}
+          value={plan.matchesPerPeriod}
+          error={form.errors.schedule}
+          onChange={(matchesPerPeriod) => replan({ matchesPerPeriod })}
+        />
+      )}
+      {plan && (
+        <ChipsField
+          label="Play-offs"
+          labels={PLAYOFFS}
+          value={plan.playoffs}
+          hint={PLAYOFF_HINTS[plan.playoffs]}
+          onChange={(playoffs) => replan({ playoffs })}
+        />
+      )}
+      {plan?.cadence !== 'matches' && <Notice message={form.errors.schedule} />}
+    </>
+  );
+}
+
+export function ScheduleSection(setup: LeagueSetup) {
+  const { league, cricket } = setup;
+  const form = useSettingsForm(setup);
+  const { schedule, timeZone } = form.preview;
+
+  const uncovered = uncoveredMatches(schedule, cricket.matches, league.now);
+  const gap =
+    uncovered[0] &&
+    `${countOf(uncovered.length, 'match is', 'matches are')} in no period and will not score, from ${formatDay(uncovered[0].startAt, timeZone)}.`;
+  const zoneHint = lockReason('timeZone', league) ?? 'Periods and midnight waivers keep to this clock.';
+  const edit = (periods: Span[]) => form.set({ schedule: { plan: null, periods } });
+
+  return (
+    <SectionPage form={form} control="schedule" effect={`${describeSchedule(schedule)}. ${gap ?? ''}`}>
+      <Setting form={form} name="timeZone" hint={zoneHint}>
+        {(control) => <TimeZoneField {...control} />}
+      </Setting>
+      <Setting form={form} name="schedule">
+        {() => <PlanFields form={form} />}
+      </Setting>
+      <Section title="Periods" hint="In league time, with each franchise's number of matches.">
+        <Notice mood="attention" message={gap} />
+        {schedule.periods.length === 0 && !gap && (
+          <EmptyState
+            icon="calendar-outline"
+            title="No periods yet"
+            hint="They are laid out by themselves once the tournament has fixtures to come."
+          />
+        )}
+        {schedule.periods.map((period, index) => (
+          <PeriodCard
+            key={index}
+            place={{
+              period,
+              index,
+              periods: schedule.periods,
+              timeZone,
+              now: league.now,
+              matches: cricket.matches,
+            }}
+            setup={setup}
+            onEdit={form.canEdit('schedule') ? edit : undefined}
+          />
+        ))}
+      </Section>
+    </SectionPage>
+  );
+}

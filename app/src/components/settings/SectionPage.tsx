@@ -1,0 +1,79 @@
+import { type Control, lockReason, LOCKS_AT } from '@fcl/core/league/locks';
+import type { ReactNode } from 'react';
+import { AttentionCard } from '../AttentionCard';
+import { Button } from '../Button';
+import { Column, Row } from '../Layout';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { Text } from '../Text';
+import { UnsavedChanges } from '../UnsavedChanges';
+import type { SettingsForm } from './useSettingsForm';
+
+interface Props {
+  form: SettingsForm;
+  /** The control whose lock closes the page. */
+  control: Control;
+  /** What saving would cause, kept in view when its preview may have scrolled away. */
+  effect?: string;
+  children: ReactNode;
+}
+
+const OPEN_UNTIL = {
+  draft: 'Open until the draft starts.',
+  firstMatch: "Open until the league's first counted match.",
+  end: 'Each period is open until it begins.',
+  never: '',
+};
+
+function SaveBar({ form, effect }: Pick<Props, 'form' | 'effect'>) {
+  if (form.conflict) {
+    return (
+      <AttentionCard message={form.conflict.message}>
+        <Row>
+          <Button grow compact kind="secondary" label="Discard mine" onPress={form.reset} />
+          <Button grow compact label="Keep mine" onPress={form.keepMine} />
+        </Row>
+      </AttentionCard>
+    );
+  }
+  const hasErrors = Object.values(form.errors).some(Boolean);
+  const status = hasErrors ? 'Correct the marked value to save.' : form.isDirty && effect;
+  return (
+    <>
+      {!hasErrors && <Notice message={form.message} />}
+      {form.isSaved && <Notice mood="good" message="Saved, and posted in Activity." />}
+      {status ? (
+        <Text variant="caption" tone={hasErrors ? 'bad' : 'accent'} aria-live="polite">
+          {status}
+        </Text>
+      ) : null}
+      <Row>
+        {form.isDirty && <Button kind="secondary" label="Undo" onPress={form.reset} />}
+        <Button grow online label="Save" disabled={!form.isDirty} busy={form.isBusy} onPress={form.submit} />
+      </Row>
+    </>
+  );
+}
+
+export function SectionPage({ form, control, effect, children }: Props) {
+  const lock = lockReason(control, form.league);
+  const canEdit = form.canEdit(control);
+  return (
+    <Screen surface="light" footer={canEdit && <SaveBar form={form} effect={effect} />}>
+      <UnsavedChanges form={{ isDirty: canEdit && form.isDirty, isBusy: form.isBusy }} />
+      {!canEdit && (
+        <Notice
+          mood="neutral"
+          icon={lock ? 'lock-closed-outline' : 'eye-outline'}
+          message={lock ?? 'Only the commissioner can change these rules.'}
+        />
+      )}
+      <Column gap={canEdit ? 'lg' : 'md'}>{children}</Column>
+      {!lock && (
+        <Text variant="detail" center>
+          {OPEN_UNTIL[LOCKS_AT[control]]}
+        </Text>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { leagueRulesSchema } from '@fcl/core/protocol/leagueRules';
+import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
+import type { ComponentProps, ReactNode } from 'react';
+import { Badge } from '../Badge';
+import { Chips } from '../Chips';
+import { Field, type FieldProps } from '../Field';
+import { Card } from '../Card';
+import { Column } from '../Layout';
+import { NumberField } from '../NumberField';
+import { SwitchRow } from '../SwitchRow';
+import { Text } from '../Text';
+import { GroupRow, RowGroup } from './RowGroup';
+import type { SettingsForm } from './useSettingsForm';
+
+type Control<Value> = FieldProps & { value: Value; onChange: (value: Value) => void };
+type NumberName =
+  'teamCount' | 'pickSeconds' | 'rosterSize' | 'starters' | 'rtmCards' | 'tradeReviewHours' | 'faabBudget';
+
+interface Props<Name extends SettingName> {
+  form: SettingsForm;
+  name: Name;
+  /** What the present choice will cause. */
+  hint?: string;
+}
+
+/** A setting's control for whoever may change it, and its value in words for everyone else. */
+export function Setting<Name extends SettingName>({
+  form,
+  name,
+  hint,
+  children,
+}: Props<Name> & { children: (control: Control<LeagueSettings[Name]>) => ReactNode }) {
+  const field = form.field(name);
+  if (form.canEdit(name)) return children({ ...field, hint });
+  return (
+    <Card>
+      <Column gap={0}>
+        <Text variant="caption">{field.label}</Text>
+        <Text variant="cardTitle">{form.describe(name)}</Text>
+        {hint ? <Text variant="detail">{hint}</Text> : null}
+      </Column>
+    </Card>
+  );
+}
+
+export function rangeOf(name: NumberName) {
+  const { minValue, maxValue } = leagueRulesSchema.shape[name];
+  return { min: minValue ?? 0, max: maxValue ?? Infinity };
+}
+
+export function NumberSetting({
+  unit,
+  step,
+  ...setting
+}: Props<NumberName> & { unit: string; step?: number }) {
+  return (
+    <Setting {...setting}>
+      {(control) => <NumberField {...control} {...rangeOf(setting.name)} unit={unit} step={step} />}
+    </Setting>
+  );
+}
+
+export function ChipsField<Value extends string>({
+  labels,
+  value,
+  onChange,
+  ...field
+}: FieldProps & {
+  labels: Record<Value, string>;
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}) {
+  const choices = (Object.keys(labels) as Value[]).map((key) => ({ value: key, label: labels[key] }));
+  return (
+    <Field {...field}>
+      <Chips<Value | undefined>
+        label={field.label}
+        choices={choices}
+        value={value}
+        onChange={(chosen) => chosen && onChange(chosen)}
+      />
+    </Field>
+  );
+}
+
+/** Without `canEdit` it shows its state as a word, since a greyed switch is hard to read. */
+export function SettingSwitch({ canEdit, ...row }: ComponentProps<typeof SwitchRow> & { canEdit: boolean }) {
+  if (canEdit) return <SwitchRow {...row} />;
+  const state = <Badge label={row.value ? 'On' : 'Off'} mood={row.value ? 'good' : 'bad'} />;
+  return (
+    <RowGroup>
+      <GroupRow title={row.label} detail={row.hint} trailing={state} />
+    </RowGroup>
+  );
+}

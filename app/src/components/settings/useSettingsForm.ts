@@ -1,0 +1,81 @@
+import { describeSetting, settingLabel } from '@fcl/core/league/describeSettings';
+import { type Control, lockReason } from '@fcl/core/league/locks';
+import { refuseOverwrite, refuseSettings } from '@fcl/core/league/refuseSettings';
+import {
+  applyChanges,
+  differences,
+  fitOrder,
+  namesIn,
+  pickSettings,
+  settingsOf,
+  tidySettings,
+} from '@fcl/core/league/settings';
+import * as api from '@fcl/core/protocol/leagueSettings';
+import { useForm } from '../../hooks/useForm';
+import { saveSettings } from '../../services/leagueSettings';
+import { type LeagueSetup, wordingFor } from '../league/useLeagueSetup';
+
+type Changes = Partial<api.LeagueSettings>;
+export type SettingsForm = ReturnType<typeof useSettingsForm>;
+
+const UNTOUCHED: Changes & { seen: Changes } = { seen: {} };
+
+/** Holds only the settings that were touched, so that the rest keep following the server. */
+export function useSettingsForm(setup: LeagueSetup) {
+  const { league, cricket } = setup;
+  const facts = { ...league, ...cricket };
+  const saved = settingsOf(league);
+  const changesIn = ({ seen, ...touched }: typeof UNTOUCHED) =>
+    fitOrder(differences(seen, tidySettings(touched)).to, league.teams);
+
+  const form = useForm({
+    initial: UNTOUCHED,
+    schema: api.saveSettings.body,
+    check: (edit) => refuseSettings(saved, applyChanges(saved, changesIn(edit), facts), facts),
+    send: (edit) => saveSettings(league.id, changesIn(edit), edit.seen),
+  });
+
+  const changes = changesIn(form.values);
+  const values = applyChanges(saved, changes, facts);
+  const isWellFormed = (name: api.SettingName) =>
+    api.leagueSettingsSchema.shape[name].safeParse(changes[name]).success;
+  const preview = applyChanges(saved, pickSettings(changes, namesIn(changes).filter(isWellFormed)), facts);
+  const errors = { ...refuseSettings(saved, preview, facts)?.fields, ...form.errors };
+  const replacing = namesIn(differences(saved, changes).to);
+  const seen = fitOrder(form.values.seen, league.teams);
+
+  const set = (edits: Changes) =>
+    form.set({
+      ...edits,
+      seen: { ...seen, ...pickSettings(saved, namesIn(edits)), ...pickSettings(seen, replacing) },
+    });
+
+  return {
+    league,
+    saved,
+    /** As typed, right or wrong. */
+    values,
+    /** As they would be saved, leaving out what is half typed. */
+    preview,
+    errors,
+    /** A failure that belongs to no field. */
+    message: form.serverError?.code === 'changedElsewhere' ? undefined : form.message,
+    conflict: form.isBusy ? null : refuseOverwrite(saved, { replacing, seen }, wordingFor(setup)),
+    isDirty: namesIn(differences(saved, values).to).length > 0,
+    isBusy: form.isBusy,
+    isSaved: form.isSaved,
+    canEdit: (control: Control) => league.isCommissioner && !lockReason(control, league),
+    describe: (name: api.SettingName) => describeSetting(name, saved, wordingFor(setup)),
+    field: <Name extends api.SettingName>(name: Name) => ({
+      label: settingLabel(name),
+      value: values[name],
+      error: errors[name],
+      onChange: (value: api.LeagueSettings[Name]) => set({ [name]: value }),
+    }),
+    set,
+    submit: form.submit,
+    reset: form.reset,
+    /** Accepts that saving will replace what was changed elsewhere. */
+    keepMine: () => form.set({ seen: { ...seen, ...pickSettings(saved, replacing) } }),
+  };
+}
