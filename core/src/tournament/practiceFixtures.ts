@@ -1,4 +1,4 @@
-import type { Match } from '../protocol/cricket';
+import type { Match, MatchSummary } from '../protocol/cricket';
 import { DAY, HOUR } from '../time';
 
 const PLAYOFF_COUNT = 3;
@@ -27,4 +27,24 @@ function roundRobin(teamIds: readonly string[]): Pairing[] {
       .slice(0, circle.length / 2)
       .map((homeId, seat) => ({ homeId, awayId: circle.at(-1 - seat) ?? null }));
   });
+}
+
+type PlayedMatch = Pick<Match, 'id' | 'isPlayoff'> & Pairing & { summary: MatchSummary | null };
+
+/** First meets fourth and second meets third; their winners meet in the final. */
+export function playoffPairing(matchId: string, matches: readonly PlayedMatch[]): Pairing {
+  const group = matches.filter((match) => !match.isPlayoff);
+  const playoffs = matches.filter((match) => match.isPlayoff);
+  const wins = (teamId: string | null) => group.filter((match) => winnerOf(match) === teamId).length;
+  const table = [...new Set(group.flatMap(({ homeId, awayId }) => [homeId, awayId]))];
+  const [first = null, second = null, third = null, fourth = null] = table.sort((a, b) => wins(b) - wins(a));
+  if (matchId === playoffs[0]?.id) return { homeId: first, awayId: fourth };
+  if (matchId === playoffs[1]?.id) return { homeId: second, awayId: third };
+  return { homeId: winnerOf(playoffs[0]) ?? first, awayId: winnerOf(playoffs[1]) ?? second };
+}
+
+function winnerOf(match: PlayedMatch | undefined): string | null {
+  const [set, chase] = match?.summary?.innings ?? [];
+  if (!set || !chase || set.runs === chase.runs) return null;
+  return (set.runs > chase.runs ? set : chase).realTeamId;
 }

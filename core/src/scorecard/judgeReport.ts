@@ -1,0 +1,57 @@
+import type { Scorecard, Verdict } from '../protocol/feed';
+import { FIGURE_NAMES, type Figures } from '../scoring/figures';
+
+export type ReportSource = 'feed' | 'cricsheet' | 'sheet' | 'playback';
+
+/** A scorecard as it reached us. A revision compares only with others from the same source. */
+export interface Report extends Pick<Scorecard, 'status' | 'revision'> {
+  source: ReportSource;
+  /** Equal for reports that say the same. */
+  print: string;
+  /** `key` stands for the person, who may not be linked to a player yet. */
+  lines: (Figures & { innings: number; key: string })[];
+}
+
+/** Whether a report should replace the stored one. `finalPrints` are those of the results stored so far. */
+export function judgeReport(
+  incoming: Report,
+  stored: Report | null,
+  finalPrints: readonly string[],
+): Verdict {
+  if (!stored) return 'recorded';
+  if (incoming.print === stored.print) return 'repeated';
+  const order = revisionOrder(incoming, stored);
+  if (order < 0 || (order === 0 && finalPrints.includes(incoming.print))) return 'late';
+  if (incoming.status === 'abandoned') return 'recorded';
+  if (incoming.status === 'live' && isBehind(incoming, stored, order > 0)) return 'late';
+
+  // A finished ball-by-ball record is whole, so it may rightly name fewer players than were typed or fed.
+  const isBallByBall = incoming.source === 'cricsheet' || incoming.source === 'playback';
+  const settles =
+    isBallByBall && incoming.status === 'done' && (order > 0 || incoming.source !== stored.source);
+  if (settles && incoming.lines.length > 0) return 'recorded';
+  const hasLostLines =
+    incoming.lines.length < stored.lines.length && gain(incoming, stored, FIGURE_NAMES) < 0;
+  return hasLostLines ? 'incomplete' : 'recorded';
+}
+
+/** Positive when the incoming report is the newer, and zero when revisions cannot tell. */
+export function revisionOrder(incoming: Report, stored: Report): number {
+  if (incoming.source !== stored.source || incoming.revision === undefined) return 0;
+  return incoming.revision - (stored.revision ?? -1);
+}
+
+function isBehind(live: Report, stored: Report, isNewer: boolean): boolean {
+  const faced = gain(live, stored, ['ballsFaced']);
+  const bowled = gain(live, stored, ['ballsBowled']);
+  if (stored.status !== 'live') return !isNewer || faced + bowled <= 0;
+  // A sheet's revision is only when it was saved. A mended slip lowers one count; an old copy lowers both.
+  if (isNewer) return live.source === 'sheet' && faced < 0 && bowled < 0;
+  return faced + bowled < 0;
+}
+
+function gain(incoming: Report, stored: Report, names: readonly (keyof Figures)[]): number {
+  const total = ({ lines }: Report) =>
+    lines.reduce((sum, line) => names.reduce((lineSum, name) => lineSum + line[name], sum), 0);
+  return total(incoming) - total(stored);
+}

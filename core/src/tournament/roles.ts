@@ -1,0 +1,28 @@
+import type { Role } from '../protocol/cricket';
+import type { Figures } from '../scoring/figures';
+import { lettersOf } from './playerNames';
+
+/** In this order, so that a "batting all-rounder" and a "wicketkeeper batter" are not batters. */
+const SPELLINGS: [Role, RegExp][] = [
+  ['wk', /keep|^wk|wk$/],
+  ['ar', /round|^(ar|all|alr)$/],
+  ['bat', /bat|open|order/],
+  ['bowl', /bowl|spin|pace|seam|fast|^bwl$/],
+];
+
+/** The role that a squad list means by this text, if any. */
+export const readRole = (text: string) =>
+  SPELLINGS.find(([, spelling]) => spelling.test(lettersOf(text)))?.[0];
+
+/** The role that a player's figures suggest; null until they have batted, bowled or stumped someone. */
+export function inferRole({
+  ballsFaced,
+  ballsBowled,
+  stumpings,
+}: Pick<Figures, 'ballsFaced' | 'ballsBowled' | 'stumpings'>): Role | null {
+  if (stumpings > 0) return 'wk';
+  if (ballsFaced + ballsBowled === 0) return null;
+  const bowlingShare = ballsBowled / (ballsFaced + ballsBowled);
+  if (bowlingShare < 0.2) return 'bat';
+  return bowlingShare < 0.8 ? 'ar' : 'bowl';
+}
