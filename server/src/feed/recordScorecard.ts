@@ -1,32 +1,95 @@
-import type { Scorecard } from '@fcl/core/protocol/feed';
+import type { Receipt, Scorecard } from '@fcl/core/protocol/feed';
+import { judgeReport, type ReportSource, revisionOrder } from '@fcl/core/scorecard/judgeReport';
 import type { Context } from '../context';
+import type { Db } from '../db/database';
 import { lockTournament, refreshStatus } from '../tournaments/changeTournament';
+import { loadPlayerIds, noteAppearances } from '../tournaments/links';
+import { updateMatch } from '../tournaments/matchEdits';
+import { saveRows } from '../tournaments/saveRows';
+import type { MatchRow } from '../tournaments/tables';
+import { TeamDirectory } from '../tournaments/teamDirectory';
+import { replaceLines } from './lines';
+import { badScorecard, type MatchReport, parseReport, toReport } from './report';
 
-/** The one way in for figures: replaces a match's lines with its scorecard so far. */
-export async function recordScorecard({ db, bus, clock }: Context, matchId: string, scorecard: Scorecard) {
-  const { status } = scorecard;
-  const { tournamentId } = await db
-    .selectFrom('matches')
-    .select('tournamentId')
-    .where('id', '=', matchId)
-    .executeTakeFirstOrThrow();
-  const lines = scorecard.lines.flatMap(({ playerId, sourceId, name, team, ...figures }) =>
-    playerId && status !== 'abandoned' ? { ...figures, playerId, matchId } : [],
-  );
-  await db.transaction().execute(async (tx) => {
-    await lockTournament(tx, tournamentId, 'matchesVersion');
-    await tx.deleteFrom('lines').where('matchId', '=', matchId).execute();
-    if (lines.length > 0) await tx.insertInto('lines').values(lines).execute();
-    await tx
-      .updateTable('matches')
-      .set((eb) => ({
-        status,
-        resultAt: status === 'live' ? null : clock.now(),
-        version: eb('version', '+', 1),
-      }))
-      .where('id', '=', matchId)
-      .execute();
-    await refreshStatus(tx, tournamentId, clock.now());
+const REMEMBERED_RESULTS = 50;
+
+const loadMatchRow = (db: Db, matchId: string) =>
+  db.selectFrom('matches').selectAll().where('id', '=', matchId).executeTakeFirstOrThrow();
+
+/** The one way in for figures. A scorecard replaces the one before, so nothing can count twice. */
+export async function recordScorecard(
+  context: Context,
+  matchId: string,
+  scorecard: Scorecard,
+  source: ReportSource = 'feed',
+): Promise<Receipt> {
+  const match = await loadMatchRow(context.db, matchId);
+  const teams = await TeamDirectory.load(context.db, match.tournamentId);
+  return recordReport(context, match, toReport(scorecard, source, match, teams));
+}
+
+export async function recordReport(
+  { db, bus, clock }: Context,
+  { id: matchId, tournamentId }: Pick<MatchRow, 'id' | 'tournamentId'>,
+  report: MatchReport,
+): Promise<Receipt> {
+  const { hasPoolChanged, ...receipt } = await db.transaction().execute(async (tx) => {
+    await lockTournament(tx, tournamentId);
+    const match = await loadMatchRow(tx, matchId);
+    const verdict = match.isAbandonedByOperator ? 'closed' : await keepIfNewer(tx, matchId, report);
+    const hasPoolChanged =
+      verdict === 'recorded' && (await noteAppearances(tx, tournamentId, report.mentions));
+    const playerIds = await loadPlayerIds(tx, tournamentId);
+    const unlinked = unlinkedNames(report, playerIds);
+    if (verdict === 'recorded') {
+      await replaceLines(tx, matchId, report, playerIds);
+      await applyToMatch(tx, match, report, clock.now());
+    }
+    return { verdict, unlinked, hasPoolChanged };
   });
-  bus.publish('scoreChanged', { tournamentId, matchId });
+  if (hasPoolChanged) bus.publish('tournamentChanged', { tournamentId });
+  if (receipt.verdict === 'recorded') bus.publish('scoreChanged', { tournamentId, matchId });
+  return receipt;
+}
+
+async function keepIfNewer(tx: Db, matchId: string, report: MatchReport): Promise<Receipt['verdict']> {
+  const row = await tx.selectFrom('scorecards').selectAll().where('matchId', '=', matchId).executeTakeFirst();
+  const stored = row ? parseReport(row.report) : null;
+  const prints = row ? (JSON.parse(row.finalPrints) as string[]) : [];
+  const verdict = judgeReport(report, stored, prints);
+  // A repeat's newer revision is kept, so that an update sent between the two is known to be late.
+  const isNewerRepeat = verdict === 'repeated' && stored && revisionOrder(report, stored) > 0;
+  if (verdict === 'recorded' && report.status !== 'live') prints.push(report.print);
+  if (verdict === 'recorded' || isNewerRepeat) {
+    const finalPrints = JSON.stringify(prints.slice(-REMEMBERED_RESULTS));
+    await saveRows(tx, 'scorecards', [{ matchId, report: JSON.stringify(report), finalPrints }]);
+  }
+  return verdict;
+}
+
+function unlinkedNames({ lines, mentions }: MatchReport, playerIds: Map<string, string>): string[] {
+  const keys = new Set(lines.map(({ key }) => key).filter((key) => !playerIds.has(key)));
+  return [...keys].map((key) => {
+    const mention = mentions.find((one) => one.key === key);
+    if (!mention) throw badScorecard(`This tournament has no ${key}.`);
+    return mention.name || key;
+  });
+}
+
+async function applyToMatch(
+  tx: Db,
+  match: MatchRow,
+  { status, summary, sides }: MatchReport,
+  now: number,
+): Promise<void> {
+  const newlyNamed = sides.filter((side) => side !== match.homeId && side !== match.awayId);
+  await updateMatch(tx, match.id, {
+    status,
+    summary: summary && JSON.stringify(summary),
+    resultAt: status === 'live' ? null : (match.resultAt ?? now),
+    homeId: match.homeId ?? newlyNamed.shift(),
+    awayId: match.awayId ?? newlyNamed.shift(),
+  });
+  await lockTournament(tx, match.tournamentId, 'matchesVersion');
+  if (status !== match.status) await refreshStatus(tx, match.tournamentId, now);
 }

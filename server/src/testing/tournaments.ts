@@ -113,6 +113,8 @@ export async function addTournament(host: Host, options: Options = {}): Promise<
   return describeTournament(host, tournamentId);
 }
 
+let lastRevision = 0;
+
 /** Sends a match's whole scorecard so far. Figures left out are zero, and the innings is the first. */
 export async function playMatch(
   { context }: Host,
@@ -122,6 +124,7 @@ export async function playMatch(
 ): Promise<void> {
   await recordScorecard(context, matchId, {
     status,
+    revision: ++lastRevision,
     lines: lines.map((line) => ({ ...zeroFigures(), innings: 1, ...line })),
   });
 }

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { tournamentDates, tournamentStatus } from '@fcl/core/tournament/lifecycle';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -49,3 +50,6 @@ export async function changeTournament<Result>(
   bus.publish('tournamentChanged', { tournamentId });
   return result;
 }
+
+/** SQLite keeps no queue for its write lock, so long work leaves a gap between transactions for the server's. */
+export const letOthersWrite = () => setTimeout(6);

@@ -1,7 +1,10 @@
 import { getTournament, listTournamentPlayers, listTournaments } from '@fcl/core/protocol/tournaments';
 import type { FastifyInstance } from 'fastify';
+import { feedRoutes } from '../feed/routes';
 import { route } from '../http/route';
 import { ensurePracticeCup } from '../practice/practiceCup';
+import { selfPlayChore } from '../practice/selfPlay';
+import { photoRoute } from './photos';
 import { loadPlayers } from './pool';
 import { advanceTournaments } from './statusChore';
 import { loadMatches, loadRealTeams, loadTournament, loadTournaments } from './tournament';
@@ -21,7 +24,11 @@ export async function tournamentRoutes(app: FastifyInstance): Promise<void> {
     return loadPlayers(db, tournament.id);
   });
 
+  photoRoute(app);
+  feedRoutes(app);
+
   await ensurePracticeCup(context);
+  app.chores.add('play practice and replayed matches', selfPlayChore(context));
   app.chores.add('advance tournaments', () => advanceTournaments(context));
   app.chores.add('start the next Practice Cup', () => ensurePracticeCup(context));
 }

@@ -44,7 +44,7 @@ export interface TournamentTables {
     sourceId: string | null;
     /** What the operator calls it; it stays the same when the match moves. */
     number: Generated<number>;
-    /** How far a replayed or practice match has moved from its original start. */
+    /** How far it is played from the start that its files give. */
     shiftedByMs: Generated<number>;
     /** When its result reached us. */
     resultAt: number | null;
@@ -65,20 +65,31 @@ export interface TournamentTables {
   /** The input that a match's lines are made from, unlinked players included. */
   scorecards: {
     matchId: string;
-    /** JSON: a `Report`. */
+    /** JSON: a `MatchReport`. */
     report: string;
     /** JSON: the fingerprints of every result that the match has had. */
     finalPrints: string;
   };
-  /** JSON: a `Recording`, kept for replays. */
-  recordings: { matchId: string; recording: string };
-  /** Someone named in match input, and which player that is, once known. */
+  /** What a replay or a practice match plays back. */
+  recordings: {
+    matchId: string;
+    /** JSON: a `Recording`. */
+    recording: string | null;
+    /** JSON: the `MatchReport` that was the result before the tournament was shifted. */
+    heldReport: string | null;
+  };
+  /** Someone named in a scorecard or a history. With a source id, they are the player who has that id. */
   playerLinks: {
     tournamentId: string;
     key: string;
     sourceId: string | null;
     name: string;
-    realTeamId: string | null;
+    /** JSON: the teams that they may belong to. */
+    realTeamIds: string;
+    hasPlayed: Flag;
+    /** JSON: a `PlayingRecord`, which their player takes. */
+    past: string | null;
+    /** The link of someone known only by name. */
     playerId: string | null;
   };
   feedTokens: { tournamentId: string; tokenHash: string };
@@ -88,4 +99,3 @@ export type TournamentRow = Selectable<TournamentTables['tournaments']>;
 export type RealTeamRow = Selectable<TournamentTables['realTeams']>;
 export type PlayerRow = Selectable<TournamentTables['players']>;
 export type MatchRow = Selectable<TournamentTables['matches']>;
-export type PlayerLink = TournamentTables['playerLinks'];

@@ -1,7 +1,7 @@
 import type { Match, MatchSummary } from '@fcl/core/protocol/cricket';
 import type { CountedRealTeam } from '@fcl/core/protocol/tournaments';
 import type { Db } from '../db/database';
-import { notFound } from '../http/errors';
+import { notFound, Refused } from '../http/errors';
 import type { MatchRow, TournamentRow } from './tables';
 
 export type StoredMatch = Omit<MatchRow, 'isPlayoff' | 'summary'> & Match & { summary: MatchSummary | null };
@@ -52,4 +52,17 @@ export async function loadMatches(db: Db, tournamentId: string): Promise<StoredM
     isPlayoff: row.isPlayoff === 1,
     summary: row.summary ? (JSON.parse(row.summary) as MatchSummary) : null,
   }));
+}
+
+/** The match with this number, source id or id. */
+export async function findMatch(db: Db, tournamentId: string, reference: string): Promise<StoredMatch> {
+  const matches = await loadMatches(db, tournamentId);
+  const match =
+    matches.find(({ number }) => String(number) === reference) ??
+    matches.find(({ id, sourceId }) => reference === id || reference === sourceId);
+  if (match) return match;
+  throw new Refused(404, {
+    code: 'notFound',
+    message: `There is no match ${reference}. See "fcl match list".`,
+  });
 }

@@ -112,7 +112,8 @@ async function createInput({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createTable('recordings')
     .addColumn('matchId', 'text', (column) => partOf('matches')(column).primaryKey())
-    .addColumn('recording', 'text', required)
+    .addColumn('recording', 'text')
+    .addColumn('heldReport', 'text')
     .execute();
   await schema
     .createTable('playerLinks')
@@ -120,7 +121,9 @@ async function createInput({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('key', 'text', required)
     .addColumn('sourceId', 'text')
     .addColumn('name', 'text', required)
-    .addColumn('realTeamId', 'text', (column) => column.references('realTeams.id'))
+    .addColumn('realTeamIds', 'text', required)
+    .addColumn('hasPlayed', 'integer', required)
+    .addColumn('past', 'text')
     .addColumn('playerId', 'text', (column) => column.references('players.id').onDelete('set null'))
     .addPrimaryKeyConstraint('playerLinksKey', ['tournamentId', 'key'])
     .execute();

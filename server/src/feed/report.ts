@@ -1,0 +1,56 @@
+import { hash } from 'node:crypto';
+import type { Match, MatchSummary } from '@fcl/core/protocol/cricket';
+import type { Scorecard } from '@fcl/core/protocol/feed';
+import type { Report, ReportSource } from '@fcl/core/scorecard/judgeReport';
+import { FIGURE_NAMES } from '@fcl/core/scoring/figures';
+import { Refused } from '../http/errors';
+import { type Mention, mentionOf, playerKey } from '../tournaments/links';
+import type { TeamDirectory } from '../tournaments/teamDirectory';
+
+/** A scorecard in our own terms: teams by id, and people by key. */
+export interface MatchReport extends Report {
+  sides: string[];
+  mentions: Mention[];
+  summary: MatchSummary | null;
+}
+
+export const parseReport = (stored: string) => JSON.parse(stored) as MatchReport;
+export const badScorecard = (message: string) => new Refused(400, { code: 'badScorecard', message });
+
+export function toReport(
+  { status, revision, lines, totals, result }: Scorecard,
+  source: ReportSource,
+  { homeId, awayId }: Pick<Match, 'homeId' | 'awayId'>,
+  teams: TeamDirectory,
+): MatchReport {
+  const sides = new Set([homeId, awayId].filter((id) => id !== null));
+  const sideOf = (label: string) => {
+    const id = teams.find(label)?.id;
+    if (id && sides.add(id).size <= 2) return id;
+    throw badScorecard(`"${label}" does not play in ${teams.pairingOf({ homeId, awayId })}.`);
+  };
+
+  const mentions = new Map<string, Mention>();
+  const merged = new Map<string, Report['lines'][number]>();
+  for (const { playerId, sourceId, name, team, ...figures } of lines) {
+    const mention = mentionOf({ sourceId, name }, team ? [sideOf(team)] : [...sides]);
+    const key = playerId ? playerKey(playerId) : mention.key;
+    if (!playerId) mentions.set(key, mention);
+    // One player's bowling and fielding may come on separate lines, and a line may come twice.
+    const line = merged.get(`${figures.innings}:${key}`) ?? { key, ...figures };
+    merged.set(`${figures.innings}:${key}`, line);
+    for (const figure of FIGURE_NAMES) {
+      line[figure] ||= figures[figure];
+      if (figures[figure] && figures[figure] !== line[figure])
+        throw badScorecard(
+          `${name ?? key} has two different figures for ${figure} in innings ${line.innings}.`,
+        );
+    }
+  }
+
+  const innings = (totals ?? []).map(({ team, ...total }) => ({ realTeamId: sideOf(team), ...total }));
+  const summary = totals || result ? { innings, result: result ?? null } : null;
+  const content = { status, lines: [...merged.values()], summary };
+  const print = hash('sha256', JSON.stringify(content), 'base64url');
+  return { ...content, source, revision, print, sides: [...sides], mentions: [...mentions.values()] };
+}

@@ -1,0 +1,51 @@
+import { isFinished } from '@fcl/core/tournament/lifecycle';
+import type { Context } from '../context';
+import { letOthersWrite } from '../tournaments/changeTournament';
+import { skipAhead, startEarly } from '../tournaments/moveTime';
+import type { TournamentRow } from '../tournaments/tables';
+import { loadMatches, type StoredMatch } from '../tournaments/tournament';
+import { Playback } from './playback';
+
+const TICK_MS = 200;
+
+export interface Pace {
+  /** Times faster than real play; Infinity gives the result at once. */
+  speed: number;
+  onTick?: () => Promise<void>;
+}
+
+export async function matchesToPlay({ db }: Context, tournamentId: string): Promise<StoredMatch[]> {
+  return (await loadMatches(db, tournamentId)).filter((match) => !isFinished(match));
+}
+
+export async function hasRecordings({ db }: Context, tournamentId: string): Promise<boolean> {
+  const recorded = db
+    .selectFrom('recordings')
+    .innerJoin('matches', 'matches.id', 'matchId')
+    .select('matchId');
+  return Boolean(await recorded.where('tournamentId', '=', tournamentId).limit(1).executeTakeFirst());
+}
+
+/** Plays a match without waiting for its date. If it is the next one, the rest of the season comes forward with it. */
+export async function playNow(
+  context: Context,
+  tournament: Pick<TournamentRow, 'id' | 'kind'>,
+  matchId: string,
+  { speed, onTick }: Pace = { speed: Infinity },
+): Promise<void> {
+  const { clock } = context;
+  const waiting = await matchesToPlay(context, tournament.id);
+  const match = waiting.find(({ id }) => id === matchId);
+  if (!match) return;
+  await letOthersWrite();
+  const movesSeason = tournament.kind !== 'real' && match.startAt === waiting[0]?.startAt;
+  await (movesSeason ? skipAhead(context, tournament.id) : startEarly(context, match));
+
+  const playback = await Playback.open(context, match);
+  const startedAt = clock.now();
+  while (!(await playback.showAt(Math.max(1, clock.now() - startedAt) * speed))) {
+    await onTick?.();
+    await new Promise<void>((resolve) => clock.after(TICK_MS, resolve));
+  }
+  if (movesSeason && waiting.length === 1) await skipAhead(context, tournament.id);
+}

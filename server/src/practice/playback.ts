@@ -1,0 +1,76 @@
+import type { MatchFormat } from '@fcl/core/protocol/cricket';
+import { scorecardOf } from '@fcl/core/scorecard/countFigures';
+import { ballCount, ballsPlayedIn, type Recording, recordingAfter } from '@fcl/core/scorecard/recording';
+import type { Context } from '../context';
+import { recordReport, recordScorecard } from '../feed/recordScorecard';
+import { type MatchReport, parseReport } from '../feed/report';
+import { inferRoles } from '../tournaments/inferRoles';
+import { saveRows } from '../tournaments/saveRows';
+import type { MatchRow } from '../tournaments/tables';
+import { loadTournament } from '../tournaments/tournament';
+import { simulateFixture } from './simulateFixture';
+
+type Fixture = Pick<MatchRow, 'id' | 'tournamentId'>;
+
+/** Feeds a recorded or simulated match in ball by ball, as a live feed would. */
+export class Playback {
+  private shownBalls = -1;
+
+  private constructor(
+    private readonly context: Context,
+    private readonly match: Fixture,
+    private readonly format: MatchFormat,
+    private readonly recording: Recording | null,
+    private readonly heldReport: MatchReport | null,
+  ) {}
+
+  static async open(context: Context, match: Fixture): Promise<Playback> {
+    const { db } = context;
+    const tournament = await loadTournament(db, match.tournamentId);
+    const stored = await db
+      .selectFrom('recordings')
+      .selectAll()
+      .where('matchId', '=', match.id)
+      .executeTakeFirst();
+    let recording = stored?.recording ? (JSON.parse(stored.recording) as Recording) : null;
+    if (!recording && tournament.kind === 'practice') {
+      recording = await simulateFixture(db, tournament, match.id);
+      // Kept so that editing a player cannot change a match under way.
+      await saveRows(db, 'recordings', [
+        { matchId: match.id, recording: recording && JSON.stringify(recording) },
+      ]);
+    }
+    const heldReport = stored?.heldReport ? parseReport(stored.heldReport) : null;
+    return new Playback(context, match, tournament.format, recording, heldReport);
+  }
+
+  /** Records the match as it stood this long after its start. Answers whether it is over. */
+  async showAt(elapsedMs: number): Promise<boolean> {
+    const { context, match, recording } = this;
+    const balls = ballsPlayedIn(elapsedMs, this.format);
+    if (!recording || balls >= ballCount(recording)) {
+      await this.finish();
+      return true;
+    }
+    if (balls > this.shownBalls) {
+      const soFar = scorecardOf(recordingAfter(recording, balls));
+      await recordScorecard(context, match.id, { ...soFar, revision: balls }, 'playback');
+      this.shownBalls = balls;
+    }
+    return false;
+  }
+
+  private async finish(): Promise<void> {
+    const { context, match, recording, heldReport } = this;
+    const revision = Number.MAX_SAFE_INTEGER;
+    if (heldReport) {
+      await recordReport(context, match, { ...heldReport, source: 'playback', revision });
+    } else {
+      // A match that was washed out left no recording.
+      const scorecard = recording ? scorecardOf(recording) : { lines: [], result: 'No result' };
+      const status = recording?.status === 'done' ? 'done' : 'abandoned';
+      await recordScorecard(context, match.id, { ...scorecard, status, revision }, 'playback');
+    }
+    await inferRoles(context, match.tournamentId);
+  }
+}

@@ -1,0 +1,33 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Context } from '../context';
+import { Playback } from './playback';
+
+/** A chore that plays practice and replayed matches at the pace of real ones. Real tournaments are never touched. */
+export function selfPlayChore(context: Context): () => Promise<void> {
+  let underWay = new Map<string, Playback>();
+  return async () => {
+    const now = context.clock.now();
+    const due = await context.db
+      .selectFrom('matches')
+      .select(['id', 'tournamentId', 'startAt'])
+      .where('tournamentId', 'in', ({ selectFrom }) =>
+        selectFrom('tournaments')
+          .select('tournaments.id')
+          .where('kind', '!=', 'real')
+          .where('tournaments.status', '!=', 'ended'),
+      )
+      .where('startAt', '<=', now)
+      .where('status', 'in', ['scheduled', 'live'])
+      .orderBy('startAt')
+      .orderBy('number')
+      .execute();
+    const stillPlaying = new Map<string, Playback>();
+    for (const match of due) {
+      const playback = underWay.get(match.id) ?? (await Playback.open(context, match));
+      if (!(await playback.showAt(now - match.startAt))) stillPlaying.set(match.id, playback);
+      // After downtime many are due at once, and drafts must not wait for them.
+      await setImmediate();
+    }
+    underWay = stillPlaying;
+  };
+}

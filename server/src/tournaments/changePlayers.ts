@@ -1,0 +1,20 @@
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { rewriteStaleLines } from '../feed/lines';
+import { changeTournament, letOthersWrite } from './changeTournament';
+import { inferRoles } from './inferRoles';
+import { linkWhoeverIsSure } from './links';
+
+/** Changes players or links, then brings up to date what follows from them: links, figures and roles. */
+export async function changePlayers<Result>(
+  context: Context,
+  tournamentId: string,
+  change: (tx: Db) => Promise<Result>,
+): Promise<Result> {
+  const result = await changeTournament(context, tournamentId, change);
+  await letOthersWrite();
+  await changeTournament(context, tournamentId, (tx) => linkWhoeverIsSure(tx, tournamentId));
+  await rewriteStaleLines(context, tournamentId);
+  await inferRoles(context, tournamentId);
+  return result;
+}

@@ -1,0 +1,41 @@
+import { candidateFinder } from '@fcl/core/tournament/linkNames';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { changePlayers } from './changePlayers';
+import { type Link, loadLinks, loadPlayerIds, loadPlayerRows, saveLinks } from './links';
+import type { PlayerRow } from './tables';
+
+export type DoubtfulLink = Link & { candidates: PlayerRow[] };
+
+/** Everyone who has played and is not linked, and everyone in the history who might be one of our players. */
+export async function listDoubtfulLinks(db: Db, tournamentId: string): Promise<DoubtfulLink[]> {
+  const players = await loadPlayerRows(db, tournamentId);
+  const playerIds = await loadPlayerIds(db, tournamentId);
+  const amongAll = candidateFinder(players);
+  const amongFree = candidateFinder(players.filter((player) => !player.sourceId));
+  const unlinked = (await loadLinks(db, tournamentId)).filter((link) => !playerIds.has(link.key));
+  return unlinked.flatMap((link) => {
+    const free = link.sourceId ? amongFree(link) : [];
+    if (free.length > 0) return { ...link, candidates: free };
+    return link.hasPlayed ? { ...link, candidates: amongAll(link) } : [];
+  });
+}
+
+/** Makes a person this player, in place of any earlier link of theirs, and moves their figures. */
+export function linkByHand(context: Context, link: Link, player: PlayerRow): Promise<void> {
+  const { tournamentId, sourceId } = link;
+  return changePlayers(context, tournamentId, (tx) =>
+    sourceId ? giveSourceId(tx, player, sourceId) : saveLinks(tx, [{ ...link, playerId: player.id }]),
+  );
+}
+
+/** A history belongs to its source id, so whoever loses an id loses that too. */
+export async function giveSourceId(tx: Db, player: PlayerRow, sourceId: string): Promise<void> {
+  if (player.sourceId === sourceId) return;
+  const players = tx.updateTable('players').where('tournamentId', '=', player.tournamentId);
+  await players
+    .set({ sourceId: null, past: null })
+    .where('sourceId', 'in', [sourceId, player.sourceId ?? sourceId])
+    .execute();
+  await players.set({ sourceId }).where('id', '=', player.id).execute();
+}
