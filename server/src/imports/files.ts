@@ -1,0 +1,50 @@
+import { readFile, stat } from 'node:fs/promises';
+import { unzipSync, type UnzipFileInfo } from 'fflate';
+
+export const MB = 1024 * 1024;
+
+export const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
+
+/** Runs `work`, naming the file or row in whatever it throws. */
+export function at<Result>(place: string, work: () => Result): Result {
+  try {
+    return work();
+  } catch (error) {
+    throw new Error(`${place}: ${messageOf(error)}`, { cause: error });
+  }
+}
+
+export async function statOf(path: string) {
+  return stat(path).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'ENOENT' ? new Error(`${path} does not exist.`) : error;
+  });
+}
+
+export function requireSize(name: string, bytes: number, maxBytes: number): void {
+  if (bytes > maxBytes) throw new Error(`${name} is larger than the limit of ${maxBytes / MB} MB.`);
+}
+
+export async function readBytes(path: string, maxBytes: number): Promise<Buffer> {
+  const stats = await statOf(path);
+  if (stats.isDirectory()) throw new Error(`${path} is a folder. Name a file in it.`);
+  requireSize(path, stats.size, maxBytes);
+  return readFile(path);
+}
+
+export const decodeText = (bytes: Uint8Array) =>
+  at('Save it as UTF-8 text', () => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+
+/** What a zip holds, without unpacking any of it. */
+export function zipEntries(zip: Uint8Array): UnzipFileInfo[] {
+  const entries: UnzipFileInfo[] = [];
+  unzipSync(zip, {
+    filter(entry) {
+      entries.push(entry);
+      return false;
+    },
+  });
+  return entries;
+}
+
+export const unpackedSize = (entries: UnzipFileInfo[]) =>
+  entries.reduce((sum, entry) => sum + entry.originalSize, 0);

@@ -1,0 +1,50 @@
+import { MINUTE } from '@fcl/core/time';
+import Papa from 'papaparse';
+import { at, decodeText, MB, readBytes, requireSize, unpackedSize, zipEntries } from './files';
+
+const MAX_FILE_BYTES = 5 * MB;
+const MAX_UNPACKED_BYTES = 30 * MB;
+export const MAX_ROWS = 10_000;
+const SEPARATORS = [',', ';', '\t', '|'];
+
+export interface Grid {
+  sheetName?: string;
+  rows: string[][];
+}
+
+/** The tables that a file might be: each sheet of a workbook, or a CSV split at each usual separator. */
+export async function readGrids(path: string): Promise<Grid[]> {
+  if (/\.(xls|ods|numbers|pdf|docx?|zip|json)$/i.test(path))
+    throw new Error(`${path}: Save it as CSV or XLSX.`);
+  const bytes = await readBytes(path, MAX_FILE_BYTES);
+  if (/\.xls[xm]$/i.test(path)) return readWorkbook(path, bytes);
+  const text = at(path, () => decodeText(bytes)).replace(/\r+\n?/g, '\n');
+  return SEPARATORS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(text, { delimiter, preview: MAX_ROWS + 1 });
+    return { rows: data.map((row) => row.map(cellText)) };
+  });
+}
+
+async function readWorkbook(path: string, bytes: Buffer): Promise<Grid[]> {
+  const entries = at(`${path} is not an XLSX workbook`, () => zipEntries(bytes));
+  requireSize(`${path}, unpacked,`, unpackedSize(entries), MAX_UNPACKED_BYTES);
+  const { default: readSheets } = await import('read-excel-file/node');
+  const sheets = await readSheets(bytes);
+  return sheets.map(({ sheet, data }) => ({ sheetName: sheet, rows: data.map((row) => row.map(cellText)) }));
+}
+
+function cellText(cell: unknown): string {
+  if (cell instanceof Date) return wallClockText(cell);
+  return String(cell ?? '')
+    .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim();
+}
+
+/** A workbook's dates have no zone; the reader hands them over as if in UTC, and a bare time as a day in 1899 or 1904. */
+function wallClockText(date: Date): string {
+  const iso = new Date(Math.round(date.getTime() / MINUTE) * MINUTE).toISOString();
+  const [day, time] = [iso.slice(0, 10), iso.slice(11, 16)];
+  if (date.getUTCFullYear() <= 1904) return time;
+  return time === '00:00' ? day : `${day} ${time}`;
+}

@@ -1,0 +1,47 @@
+import { isDateOnly, isSameDay, type Listing, placeFixtures } from '@fcl/core/tournament/placeMatches';
+import type { Context } from '../context';
+import { changeTournament } from '../tournaments/changeTournament';
+import { requireWithinLimit } from '../tournaments/limits';
+import { TeamDirectory } from '../tournaments/teamDirectory';
+import type { StoredMatch } from '../tournaments/tournament';
+import { at } from './files';
+import type { FixtureRow } from './fixtureFile';
+import { loadListedMatches, saveListings } from './fixtureList';
+
+/** Adds and moves the listed matches in one transaction. Matches that the list leaves out stay. */
+export function importFixtures(context: Context, tournamentId: string, rows: FixtureRow[]) {
+  requireWithinLimit('matches', rows.length);
+  return changeTournament(context, tournamentId, async (tx, tournament) => {
+    const teams = await TeamDirectory.load(tx, tournamentId);
+    const listings = rows.map((row) => at(`Row ${row.row}`, () => toListing(row, teams)));
+    const listed = await loadListedMatches(tx, tournamentId);
+    const known = placeFixtures(listings, listed);
+    const placements = listings.map((listing) => {
+      const match = known.get(listing);
+      return { match, listing: match ? revise(match, listing) : listing };
+    });
+    await teams.save(tx);
+    const { matchIds, added, changed } = await saveListings(tx, tournament, listed, placements);
+    const unlisted = listed.filter(({ id, status }) => status === 'scheduled' && !matchIds.includes(id));
+    return { added, changed, unlisted: unlisted.map(({ number }) => number) };
+  });
+}
+
+function toListing({ home, away, startAt, isPlayoff, sourceId }: FixtureRow, teams: TeamDirectory): Listing {
+  const [homeId = null, awayId = null] = [home, away].map((label) => label && teams.findSide(label).id);
+  if (homeId && homeId === awayId) throw new Error(`"${home}" and "${away}" are the same team.`);
+  return { homeId, awayId, startAt, isPlayoff, sourceId };
+}
+
+/** A list never takes away what we know: a time of day, a play-off's teams, or the day on which a match was played. */
+function revise(match: StoredMatch, row: Listing): Listing {
+  const keepsStart = isSameDay(match, row) ? isDateOnly(row.startAt) : match.status !== 'scheduled';
+  const { homeId, awayId } = match.homeId && match.awayId && !(row.homeId && row.awayId) ? match : row;
+  return {
+    homeId,
+    awayId,
+    startAt: keepsStart ? match.startAt : row.startAt,
+    isPlayoff: match.isPlayoff || row.isPlayoff,
+    sourceId: row.sourceId ?? match.sourceId,
+  };
+}

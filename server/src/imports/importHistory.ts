@@ -1,0 +1,70 @@
+import type { PlayingRecord } from '@fcl/core/protocol/cricket';
+import { scorecardOf } from '@fcl/core/scorecard/countFigures';
+import { inningsTotals, sumTotals } from '@fcl/core/scoring/figures';
+import { candidateFinder } from '@fcl/core/tournament/linkNames';
+import type { Context } from '../context';
+import { changePlayers } from '../tournaments/changePlayers';
+import {
+  linkWhoeverIsSure,
+  loadLinks,
+  loadPlayerRows,
+  type Mention,
+  mentionOf,
+  saveLinks,
+} from '../tournaments/links';
+import { TeamDirectory } from '../tournaments/teamDirectory';
+import type { MatchFile } from './matchFiles';
+
+/** Replaces the past totals that rank a pool with those of these matches. Gives how many players now have some. */
+export async function importHistory(context: Context, tournamentId: string, files: MatchFile[]) {
+  const { db } = context;
+  const players = await loadPlayerRows(db, tournamentId);
+  if (players.length === 0) throw new Error('There is nobody to rank yet. Run "fcl import squads" first.');
+  const results = files.filter(({ status }) => status === 'done');
+  const sourceIds = new Set(players.flatMap(({ sourceId }) => sourceId ?? []));
+  const candidatesFor = candidateFinder(players);
+  const careers = totalCareers(results, await TeamDirectory.load(db, tournamentId)).filter(
+    ({ mention }) => sourceIds.has(mention.key) || candidatesFor(mention).length > 0,
+  );
+  if (careers.length === 0) throw new Error("None of this tournament's players is in those matches.");
+
+  await changePlayers(context, tournamentId, async (tx) => {
+    await tx.updateTable('players').set({ past: null }).where('tournamentId', '=', tournamentId).execute();
+    await tx
+      .updateTable('playerLinks')
+      .set({ past: null })
+      .where('tournamentId', '=', tournamentId)
+      .execute();
+    const known = new Map((await loadLinks(tx, tournamentId)).map((link) => [link.key, link]));
+    const links = careers.map(({ mention, record }) => ({
+      ...(known.get(mention.key) ?? { ...mention, tournamentId, hasPlayed: 0 as const, playerId: null }),
+      past: JSON.stringify(record),
+    }));
+    await saveLinks(tx, links);
+    // In the same transaction, so that no draft can start on a pool with no history.
+    await linkWhoeverIsSure(tx, tournamentId);
+  });
+  const ranked = (await loadPlayerRows(db, tournamentId)).filter(({ past }) => past);
+  return { matchCount: results.length, rankedCount: ranked.length, playerCount: players.length };
+}
+
+function totalCareers(results: MatchFile[], teams: TeamDirectory) {
+  const careers = new Map<string, { mention: Mention; record: PlayingRecord }>();
+  for (const match of results) {
+    const { lines } = scorecardOf(match);
+    const teamIds = match.teams.map((label) => teams.find(label)?.id);
+    for (const person of match.people) {
+      const teamId = teamIds[person.side];
+      const mention = mentionOf(person, teamId ? [teamId] : []);
+      const earlier = careers.get(mention.key);
+      const innings = lines.filter(({ name }) => name === person.name).map(inningsTotals);
+      const totals = sumTotals(earlier ? [earlier.record, ...innings] : innings);
+      mention.realTeamIds = [...new Set([...mention.realTeamIds, ...(earlier?.mention.realTeamIds ?? [])])];
+      careers.set(mention.key, {
+        mention,
+        record: { ...totals, matches: (earlier?.record.matches ?? 0) + 1 },
+      });
+    }
+  }
+  return [...careers.values()];
+}

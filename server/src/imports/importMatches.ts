@@ -1,0 +1,80 @@
+import type { Receipt, Scorecard } from '@fcl/core/protocol/feed';
+import { scorecardOf } from '@fcl/core/scorecard/countFigures';
+import { isFinished } from '@fcl/core/tournament/lifecycle';
+import type { Context } from '../context';
+import { receiveScorecard } from '../feed/receiveScorecard';
+import { toReport } from '../feed/report';
+import { letOthersWrite } from '../tournaments/changeTournament';
+import { inferRoles } from '../tournaments/inferRoles';
+import { saveRows } from '../tournaments/saveRows';
+import type { TournamentRow } from '../tournaments/tables';
+import { TeamDirectory } from '../tournaments/teamDirectory';
+import { findMatch, type StoredMatch } from '../tournaments/tournament';
+import { at, statOf } from './files';
+import type { MatchFile, OnProgress } from './matchFiles';
+import { type PlacedMatch, placeMatchFiles } from './placeMatchFiles';
+import { readScorecardFile } from './scorecardFile';
+
+export interface Outcome {
+  match: StoredMatch;
+  /** A replay holds a result back until its match is played. */
+  verdict: Receipt['verdict'] | 'held';
+  unlinked: string[];
+}
+
+/** Records Cricsheet matches, each in a short transaction of its own so that drafts go on meanwhile. */
+export async function importMatches(
+  context: Context,
+  tournament: Pick<TournamentRow, 'id' | 'kind'>,
+  files: MatchFile[],
+  onProgress?: OnProgress,
+): Promise<Outcome[]> {
+  const outcomes: Outcome[] = [];
+  for (const placed of await placeMatchFiles(context, tournament.id, files)) {
+    const { match, recording } = placed;
+    const scorecard = { ...scorecardOf(recording), revision: recording.revision };
+    await letOthersWrite();
+    const isHeld = tournament.kind === 'replay' && !isFinished(match);
+    const receipt = isHeld
+      ? { verdict: 'held' as const, unlinked: [] }
+      : await receiveScorecard(context, match, scorecard, 'cricsheet');
+    if (isHeld || receipt.verdict === 'recorded') await keepRecording(context, placed);
+    outcomes.push({ match, ...receipt });
+    onProgress?.(outcomes.length, files.length);
+  }
+  if (files.some(isFinished)) await inferRoles(context, tournament.id);
+  return outcomes;
+}
+
+export function keepRecording({ db }: Context, { match, recording }: PlacedMatch): Promise<void> {
+  return saveRows(db, 'recordings', [
+    { matchId: match.id, recording: JSON.stringify(recording), heldReport: null },
+  ]);
+}
+
+/** Records a scorecard typed in a spreadsheet. Its revision is the time at which it was saved. */
+export async function importScorecardFile(
+  context: Context,
+  tournamentId: string,
+  path: string,
+): Promise<Outcome[]> {
+  const revision = Math.round((await statOf(path)).mtimeMs);
+  const teams = await TeamDirectory.load(context.db, tournamentId);
+  const checked: { match: StoredMatch; scorecard: Scorecard }[] = [];
+  for (const [reference, scorecard] of await readScorecardFile(path)) {
+    const match = await findMatch(context.db, tournamentId, reference);
+    // A fault in one of the file's matches stops them all.
+    at(`${path}, match ${reference}`, () => toReport(scorecard, 'sheet', match, teams));
+    checked.push({ match, scorecard });
+  }
+  const outcomes: Outcome[] = [];
+  for (const { match, scorecard } of checked) {
+    await letOthersWrite();
+    outcomes.push({
+      match,
+      ...(await receiveScorecard(context, match, { ...scorecard, revision }, 'sheet')),
+    });
+  }
+  if (checked.some(({ scorecard }) => isFinished(scorecard))) await inferRoles(context, tournamentId);
+  return outcomes;
+}

@@ -1,0 +1,102 @@
+import type { Recording } from '@fcl/core/scorecard/recording';
+import { DAY } from '@fcl/core/time';
+import { LONGEST_MATCH_MS } from '@fcl/core/tournament/formats';
+import { isSameDay, type Listing, placeResults } from '@fcl/core/tournament/placeMatches';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { changeTournament, letOthersWrite, lockTournament } from '../tournaments/changeTournament';
+import { requireWithinLimit } from '../tournaments/limits';
+import { mentionOf, noteAppearances } from '../tournaments/links';
+import { TeamDirectory } from '../tournaments/teamDirectory';
+import { loadMatches, type StoredMatch } from '../tournaments/tournament';
+import { at } from './files';
+import { loadListedMatches, saveListings } from './fixtureList';
+import type { MatchFile } from './matchFiles';
+
+export interface PlacedMatch {
+  match: StoredMatch;
+  /** With its teams by id, so that it outlasts their renaming. */
+  recording: Recording & Pick<MatchFile, 'revision' | 'event' | 'season' | 'format'>;
+}
+
+/** Finds or adds each file's match, teams and players. It records no figures. */
+export async function placeMatchFiles(
+  context: Context,
+  tournamentId: string,
+  files: MatchFile[],
+): Promise<PlacedMatch[]> {
+  const { db, bus } = context;
+  requireWithinLimit('matches', files.length);
+  const { placements } = await plan(db, tournamentId, files);
+  // Most changes to a watched file are one more ball of a match that we know.
+  const begunIds = placements.flatMap(({ match, listing }) =>
+    match && match.status !== 'scheduled' && match.sourceId === listing.sourceId ? match.id : [],
+  );
+  const matchIds =
+    begunIds.length === files.length ? begunIds : await saveMatches(context, tournamentId, files);
+
+  const teams = await TeamDirectory.load(db, tournamentId);
+  const matches = new Map((await loadMatches(db, tournamentId)).map((match) => [match.id, match]));
+  const placed = files.flatMap((file, index): PlacedMatch | [] => {
+    const match = matches.get(matchIds[index] ?? '');
+    const [first, second] = file.teams;
+    return match
+      ? { match, recording: { ...file, teams: [teams.require(first).id, teams.require(second).id] } }
+      : [];
+  });
+
+  // All at once: a name is surer when every rival for it is in view.
+  const mentions = placed.flatMap(({ recording }) =>
+    recording.people.map((person) => mentionOf(person, [recording.teams[person.side]])),
+  );
+  await letOthersWrite();
+  const hasPoolChanged = await db.transaction().execute(async (tx) => {
+    await lockTournament(tx, tournamentId);
+    return noteAppearances(tx, tournamentId, mentions);
+  });
+  if (hasPoolChanged) bus.publish('tournamentChanged', { tournamentId });
+  return placed;
+}
+
+function saveMatches(context: Context, tournamentId: string, files: MatchFile[]): Promise<string[]> {
+  return changeTournament(context, tournamentId, async (tx, tournament) => {
+    const { teams, listed, placements } = await plan(tx, tournamentId, files);
+    await teams.save(tx);
+    // Locks last as long as the tournament's longest kind of match.
+    const [format = tournament.format] = files
+      .map((file) => file.format)
+      .sort((a, b) => LONGEST_MATCH_MS[b] - LONGEST_MATCH_MS[a]);
+    if (LONGEST_MATCH_MS[format] >= LONGEST_MATCH_MS[tournament.format])
+      await tx.updateTable('tournaments').set({ format }).where('id', '=', tournamentId).execute();
+    return (await saveListings(tx, tournament, listed, placements)).matchIds;
+  });
+}
+
+async function plan(db: Db, tournamentId: string, files: MatchFile[]) {
+  const teams = await TeamDirectory.load(db, tournamentId);
+  const listed = await loadListedMatches(db, tournamentId);
+  const results = files.map(({ name, teams: sides, startAt, isPlayoff, sourceId }): Listing => {
+    const [homeId = null, awayId = null] = at(`${name}.json`, () =>
+      sides.map((side) => teams.findSide(side).id),
+    );
+    return { homeId, awayId, startAt, isPlayoff, sourceId };
+  });
+  const known = placeResults(results, listed);
+  const placements = results.map((result) => {
+    const match = known.get(result);
+    return { match, listing: match ? asPlayed(match, result) : result };
+  });
+  return { teams, listed, placements };
+}
+
+/** The fixture keeps its home side and its time of day, which match files do not give. */
+function asPlayed(match: StoredMatch, result: Listing): Listing {
+  const { homeId, awayId } = match.homeId && match.awayId ? match : result;
+  return {
+    homeId,
+    awayId,
+    startAt: isSameDay(match, result) ? match.startAt : result.startAt + (match.startAt % DAY),
+    isPlayoff: match.isPlayoff || result.isPlayoff,
+    sourceId: result.sourceId ?? match.sourceId,
+  };
+}

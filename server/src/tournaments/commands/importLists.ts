@@ -1,0 +1,93 @@
+import { countOf, listOf } from '@fcl/core/text/phrases';
+import { type Command, Option } from 'commander';
+import { printJson, printTable, progress, remark } from '../../cli/output';
+import { readFixtureFile } from '../../imports/fixtureFile';
+import { importFixtures } from '../../imports/importFixtures';
+import { importPhotos, importSquads } from '../../imports/importSquads';
+import { readSquadFile } from '../../imports/squadFile';
+import { readZone } from '../../imports/startTimes';
+import { titleOf } from '../manageTournaments';
+import { printAdvice } from './advice';
+import { addCommand, tournamentOption, type TournamentOptions, withOwnTournament } from './shared';
+
+export type SheetOptions = TournamentOptions & { dryRun?: boolean; json?: boolean };
+
+export function addListImports(group: Command): void {
+  const squads = addCommand(
+    group,
+    'squads <file>',
+    'load players from a CSV or XLSX with the columns Name and Team; Role, Rank, Source id and Photo are optional',
+    'fcl import squads squads.xlsx',
+    'fcl import squads squads.csv --dry-run --json',
+  );
+  withSheetOptions(squads).action(loadSquads);
+  const fixtures = addCommand(
+    group,
+    'fixtures <file>',
+    'load matches from a CSV or XLSX with the columns Date, Home and Away; Time, Stage and Source id are optional',
+    'fcl import fixtures fixtures.csv --zone Asia/Kolkata',
+    'fcl import fixtures fixtures.csv --zone UTC --dry-run --json',
+  ).option('--zone <zone>', "the time zone of the file's times, needed unless the file names it", readZone);
+  withSheetOptions(fixtures).action(loadFixtures);
+}
+
+export function withSheetOptions(command: Command): Command {
+  return command
+    .option('--dry-run', 'show what was read and change nothing; needs no tournament')
+    .addOption(new Option('--json', 'a dry run, as JSON').implies({ dryRun: true }))
+    .addOption(tournamentOption());
+}
+
+export const printDryRun = ({ json }: SheetOptions, rows: Record<string, string | number | null>[]) =>
+  json ? printJson(rows) : printTable(rows);
+
+async function loadSquads(listPath: string, options: SheetOptions): Promise<void> {
+  const { rows, notes } = await readSquadFile(listPath);
+  remark(...notes);
+  if (options.dryRun)
+    return printDryRun(
+      options,
+      rows.map(({ name, team, role }) => ({ name, team, role })),
+    );
+  return withOwnTournament(options, async (context, tournament) => {
+    const { added, teamCount, unlisted, photos } = await importSquads(context, tournament.id, rows);
+    console.log(
+      `${titleOf(tournament)}: read ${countOf(rows.length, 'player')} of ${countOf(teamCount, 'team')}; ${added} new.`,
+    );
+    if (unlisted.length > 0)
+      console.log(`Not in this list, and kept until "fcl player remove": ${listOf(unlisted)}.`);
+    const failures = await importPhotos(context, tournament.id, {
+      photos,
+      listPath,
+      onProgress: progress('Copying photos'),
+    });
+    remark(...failures);
+    if (photos.length > 0)
+      console.log(`Copied ${photos.length - failures.length} of ${countOf(photos.length, 'photo')}.`);
+    await printAdvice(context, tournament.id);
+  });
+}
+
+async function loadFixtures(path: string, options: SheetOptions & { zone?: string }): Promise<void> {
+  const { rows, notes } = await readFixtureFile(path, options.zone);
+  remark(...notes);
+  if (options.dryRun) {
+    const read = rows.map(({ home, away, startAt }) => ({
+      home,
+      away,
+      startAt: new Date(startAt).toISOString(),
+    }));
+    return printDryRun(options, read);
+  }
+  return withOwnTournament(options, async (context, tournament) => {
+    const { added, changed, unlisted } = await importFixtures(context, tournament.id, rows);
+    console.log(
+      `${titleOf(tournament)}: read ${countOf(rows.length, 'fixture')}; ${added} new, ${changed} changed.`,
+    );
+    if (unlisted.length > 0)
+      console.log(
+        `Not in this list, and kept until "fcl match abandon": match ${listOf(unlisted.map(String))}.`,
+      );
+    await printAdvice(context, tournament.id);
+  });
+}

@@ -1,0 +1,102 @@
+import { countOf } from '@fcl/core/text/phrases';
+import type { Command } from 'commander';
+import { progress } from '../../cli/output';
+import { withContext } from '../../cli/withContext';
+import { importHistory } from '../../imports/importHistory';
+import { importMatches, importScorecardFile } from '../../imports/importMatches';
+import { readMatchFiles } from '../../imports/matchFiles';
+import { describeOutcome } from '../../imports/outcomes';
+import { readScorecardFile } from '../../imports/scorecardFile';
+import { tournamentOfFiles } from '../../imports/tournamentOfFiles';
+import { titleOf } from '../manageTournaments';
+import { TeamDirectory } from '../teamDirectory';
+import { printAdvice } from './advice';
+import { printDryRun, type SheetOptions, withSheetOptions } from './importLists';
+import { addCommand, tournamentOption, type TournamentOptions, withOwnTournament } from './shared';
+
+type SeasonOptions = TournamentOptions & { season?: string[] };
+
+export function addResultImports(group: Command): void {
+  const matches = addCommand(
+    group,
+    'matches <path...>',
+    'record results from Cricsheet JSON (files, folders or zips), making their tournament if there is none',
+    'fcl import matches 1473438.json',
+    'fcl import matches ipl_json.zip --season 2025',
+  ).action(loadMatchFiles);
+  const history = addCommand(
+    group,
+    'history <path...>',
+    'rank the players from earlier Cricsheet matches, in place of any history loaded before',
+    'fcl import history ipl_json.zip --season 2025,2026',
+  ).action(loadHistory);
+  for (const command of [matches, history]) {
+    command
+      .option('--season <seasons>', 'only these seasons, separated by commas', (list) => list.split(','))
+      .addOption(tournamentOption());
+  }
+  const typed = addCommand(
+    group,
+    'scorecard <file>',
+    'record a scorecard typed in a spreadsheet',
+    'fcl import scorecard match-12.csv',
+  );
+  withSheetOptions(typed).action(loadScorecard);
+}
+
+const countMatches = (count: number) => countOf(count, 'match', 'matches');
+const read = (paths: string[], { season }: SeasonOptions) =>
+  readMatchFiles(paths, { seasons: season, onProgress: progress('Reading matches') });
+
+async function loadMatchFiles(paths: string[], options: SeasonOptions): Promise<void> {
+  const files = await read(paths, options);
+  return withContext(async (context) => {
+    const tournament = await tournamentOfFiles(context, files, options.tournament);
+    const outcomes = await importMatches(context, tournament, files, progress('Recording matches'));
+    const taken = { recorded: 'recorded', repeated: 'unchanged', held: 'held back for the replay' };
+    const counts = Object.entries(taken).flatMap(([wanted, words]) => {
+      const count = outcomes.filter(({ verdict }) => verdict === wanted).length;
+      return count > 0 ? `; ${count} ${words}` : [];
+    });
+    console.log(`${titleOf(tournament)}: read ${countMatches(files.length)}${counts.join('')}.`);
+    const teams = await TeamDirectory.load(context.db, tournament.id);
+    for (const outcome of outcomes)
+      if (!(outcome.verdict in taken)) console.log(describeOutcome(outcome, teams));
+    await printAdvice(context, tournament.id);
+  });
+}
+
+function loadHistory(paths: string[], options: SeasonOptions): Promise<void> {
+  return withOwnTournament(options, async (context, tournament) => {
+    const { matchCount, rankedCount, playerCount } = await importHistory(
+      context,
+      tournament.id,
+      await read(paths, options),
+    );
+    console.log(
+      `${titleOf(tournament)}: ${rankedCount} of ${playerCount} players have figures from ${countMatches(matchCount)}.`,
+    );
+    await printAdvice(context, tournament.id);
+  });
+}
+
+async function loadScorecard(path: string, options: SheetOptions): Promise<void> {
+  if (options.dryRun) {
+    const rows = [...(await readScorecardFile(path))].flatMap(([match, { status, lines }]) =>
+      lines.map(({ name = null, team = null, sourceId = null, playerId, ...figures }) => ({
+        match,
+        status,
+        name,
+        team,
+        sourceId,
+        ...figures,
+      })),
+    );
+    return printDryRun(options, rows);
+  }
+  return withOwnTournament(options, async (context, { id }) => {
+    const teams = await TeamDirectory.load(context.db, id);
+    for (const outcome of await importScorecardFile(context, id, path))
+      console.log(describeOutcome(outcome, teams));
+  });
+}

@@ -1,0 +1,100 @@
+import { lettersOf } from '@fcl/core/tournament/playerNames';
+import type { Command } from 'commander';
+import { printJson, printTable } from '../../cli/output';
+import type { Context } from '../../context';
+import { type Link, loadLinks, loadPlayerIds, loadPlayerRows } from '../links';
+import { linkByHand, listDoubtfulLinks } from '../manualLinks';
+import { findPlayer } from '../playerEdits';
+import type { PlayerRow } from '../tables';
+import { TeamDirectory } from '../teamDirectory';
+import { addCommand, tournamentOption, type TournamentOptions, withTournament } from './shared';
+
+type LinkOptions = TournamentOptions & { accept?: string[]; all?: boolean; json?: boolean };
+
+export function addLinkCommand(program: Command): void {
+  addCommand(
+    program,
+    'link [person] [player]',
+    'list doubtful names in match files, or say which player one is',
+    'fcl link',
+    'fcl link "AK Rao" "Asha Rao"',
+    'fcl link --accept 1a2b3c4d 5e6f7a8b',
+  )
+    .option('--accept <people...>', 'link each of these names or source ids to its first candidate')
+    .option('--all', 'list everyone, with the player whom each is linked to')
+    .option('--json', 'list as JSON')
+    .addOption(tournamentOption())
+    .action((person: string | undefined, player: string | undefined, options: LinkOptions) =>
+      withTournament(options, async (context, { id }) => {
+        if (options.accept) return accept(context, id, options.accept);
+        if (!person) return list(context, id, options);
+        if (!player) throw new Error(`Name the player too: fcl link "${person}" "Name in the squad list"`);
+        return link(
+          context,
+          await loadLinks(context.db, id),
+          person,
+          await findPlayer(context.db, id, player),
+        );
+      }),
+    );
+}
+
+const isCalled = (reference: string) => (link: Link) =>
+  link.sourceId === reference || lettersOf(link.name) === lettersOf(reference);
+
+async function link(context: Context, links: Link[], reference: string, player: PlayerRow): Promise<void> {
+  const named = links.filter(isCalled(reference));
+  const teammates = named.filter(({ realTeamIds }) => realTeamIds.includes(player.realTeamId));
+  const people = named.length > 1 ? teammates : named;
+  if (named.length === 0)
+    throw new Error(`Nobody in the match files is called "${reference}". See "fcl link --all".`);
+  if (people.length === 0 || people.filter(({ sourceId }) => sourceId).length > 1)
+    throw new Error(`Several people are called "${reference}". Give the source id from "fcl link --all".`);
+  for (const person of people) await linkByHand(context, person, player);
+  console.log(`${people[0]?.name || reference} is ${player.name}, who now has their figures.`);
+}
+
+async function accept(context: Context, tournamentId: string, references: string[]): Promise<void> {
+  for (const reference of references) {
+    const [person, namesake] = (await listDoubtfulLinks(context.db, tournamentId)).filter(
+      isCalled(reference),
+    );
+    const candidate = person?.candidates[0];
+    if (!person || namesake || !candidate)
+      throw new Error(`"${reference}" is not one doubtful person with a candidate. See "fcl link".`);
+    await link(context, [person], reference, candidate);
+  }
+}
+
+async function list({ db }: Context, tournamentId: string, options: LinkOptions): Promise<void> {
+  const teams = await TeamDirectory.load(db, tournamentId);
+  const players = new Map((await loadPlayerRows(db, tournamentId)).map((player) => [player.id, player]));
+  const playerIds = await loadPlayerIds(db, tournamentId);
+  const doubtful = new Map((await listDoubtfulLinks(db, tournamentId)).map((person) => [person.key, person]));
+  const people = (options.all ? await loadLinks(db, tournamentId) : [...doubtful.values()]).map((person) => ({
+    name: person.name,
+    sourceId: person.sourceId,
+    team: person.realTeamIds.map((realTeamId) => teams.codeOf(realTeamId)).join('/'),
+    seenIn: person.hasPlayed ? 'matches' : 'history',
+    player: players.get(playerIds.get(person.key) ?? '')?.name ?? null,
+    candidates: (doubtful.get(person.key)?.candidates ?? []).map(
+      ({ name, realTeamId }) => `${name} (${teams.codeOf(realTeamId)})`,
+    ),
+  }));
+  if (options.json) return printJson(people);
+  const rows = people.map((person) => ({
+    Person: person.name,
+    'Source id': person.sourceId,
+    Team: person.team,
+    'Seen in': person.seenIn,
+    ...(options.all && { 'Linked to': person.player }),
+    Candidates: person.candidates.join(', '),
+  }));
+  printTable(rows, 'No name is in doubt.');
+  if (doubtful.size === 0) return;
+  console.log(`
+Their figures are kept, and count once they are linked:
+  fcl link PERSON PLAYER       to say who someone is
+  fcl link --accept PERSON...  where the first candidate is right
+  fcl player add NAME --team TEAM --source-id ID  for someone who is in no squad`);
+}

@@ -1,0 +1,118 @@
+import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
+import { matchesSearch } from '@fcl/core/text/search';
+import type { Command } from 'commander';
+import { printTable } from '../../cli/output';
+import type { Context } from '../../context';
+import { messageOf } from '../../imports/files';
+import { readGivenRole, readName, readRank, readSourceId } from '../../imports/values';
+import { loadPlayerRows } from '../links';
+import { copyPhoto } from '../photos';
+import { addPlayer, editPlayer, findPlayer, type PlayerChanges, removePlayer } from '../playerEdits';
+import { loadPool } from '../pool';
+import { TeamDirectory } from '../teamDirectory';
+import { addCommand, tournamentOption, type TournamentOptions, withTournament } from './shared';
+
+type PlayerOptions = TournamentOptions & Omit<PlayerChanges, 'photoUrl'> & { photo?: string };
+
+export function addPlayerCommand(program: Command): void {
+  const group = addCommand(program, 'player', "list, add and edit a tournament's players");
+  addCommand(
+    group,
+    'list [search]',
+    'list the players by rank',
+    'fcl player list csk',
+    'fcl player list --inferred',
+  )
+    .option('--inferred', 'only those who were given no role')
+    .addOption(tournamentOption())
+    .action(list);
+  withDetails(
+    addCommand(
+      group,
+      'add <name>',
+      'add a replacement player',
+      'fcl player add "Asha Rao" --team CSK --role bowler',
+    ),
+  )
+    .requiredOption('--team <team>', "the team's name or code")
+    .action(add);
+  withDetails(
+    addCommand(
+      group,
+      'edit <player>',
+      "change a player's details",
+      'fcl player edit Dhoni --role keeper --photo dhoni.jpg',
+    ),
+  )
+    .option('--name <name>', 'the name to show', readName)
+    .option('--team <team>', "the team's name or code")
+    .action(edit);
+  addCommand(group, 'remove <player>', 'remove someone listed by mistake', 'fcl player remove "Asha Rao"')
+    .addOption(tournamentOption())
+    .action(remove);
+}
+
+function withDetails(command: Command): Command {
+  return command
+    .option('--role <role>', 'batter, bowler, all-rounder or keeper', readGivenRole)
+    .option('--rank <rank>', 'the place in the draft ranking; 1 is best', readRank)
+    .option('--source-id <id>', "the player's Cricsheet id", readSourceId)
+    .option('--photo <photo>', 'a URL or a file')
+    .addOption(tournamentOption());
+}
+
+function list(search = '', options: TournamentOptions & { inferred?: boolean }): Promise<void> {
+  return withTournament(options, async ({ db }, { id }) => {
+    const teams = await TeamDirectory.load(db, id);
+    const pool = await loadPool(db, id, { excludedRealTeamIds: [], enabledCategories: CATEGORY_IDS });
+    const ranks = new Map(pool.map((player) => [player.id, player.rank]));
+    const rows = (await loadPlayerRows(db, id))
+      .filter(({ role, isRoleInferred }) => !options.inferred || !role || isRoleInferred)
+      .map((player) => ({
+        Rank: ranks.get(player.id) ?? 0,
+        Name: player.name,
+        Team: teams.codeOf(player.realTeamId),
+        Role: player.role ? player.role + (player.isRoleInferred ? ' (inferred)' : '') : 'none yet',
+        'Source id': player.sourceId,
+      }))
+      .filter(({ Name, Team }) => matchesSearch(`${Name} ${Team}`, search))
+      .sort((a, b) => a.Rank - b.Rank);
+    printTable(rows, 'No such players.');
+  });
+}
+
+function add(name: string, options: PlayerOptions & { team: string }): Promise<void> {
+  return withTournament(options, async (context, { id }) => {
+    await addPlayer(context, id, {
+      ...options,
+      name: readName(name),
+      photoUrl: await photoUrlOf(context, options),
+    });
+    console.log(`Added ${name}, who is a free agent in leagues that have drafted.`);
+  });
+}
+
+function edit(reference: string, options: PlayerOptions): Promise<void> {
+  if (Object.keys(options).every((option) => option === 'tournament'))
+    throw new Error('Say what to change: --name, --team, --role, --rank, --source-id or --photo.');
+  return withTournament(options, async (context, { id }) => {
+    const player = await findPlayer(context.db, id, reference);
+    await editPlayer(context, player, { ...options, photoUrl: await photoUrlOf(context, options) });
+    console.log(`Saved ${options.name ?? player.name}.`);
+  });
+}
+
+function remove(reference: string, options: TournamentOptions): Promise<void> {
+  return withTournament(options, async (context, { id }) => {
+    const player = await findPlayer(context.db, id, reference);
+    await removePlayer(context, player);
+    console.log(`Removed ${player.name}.`);
+  });
+}
+
+async function photoUrlOf({ db }: Context, { photo }: PlayerOptions): Promise<string | undefined> {
+  if (!photo) return undefined;
+  return copyPhoto(db, photo, '.').catch((error: unknown) => {
+    throw new Error(`The photo was not copied, so nothing was changed. ${messageOf(error)}`);
+  });
+}
