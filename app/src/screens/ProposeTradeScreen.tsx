@@ -1,5 +1,6 @@
-import { offerSchema } from '@fcl/core/protocol/trades';
-import { checkOffer, checkTradingOpen, termsOfOffer, tradePartners } from '@fcl/core/trades/offer';
+import type { MarketView } from '@fcl/core/protocol/market';
+import { type Offer, offerSchema } from '@fcl/core/protocol/trades';
+import { checkCanPropose, checkOffer, termsOfOffer, tradePartners } from '@fcl/core/trades/offer';
 import { sidesOf } from '@fcl/core/trades/terms';
 import { serverNow } from '../api/serverClock';
 import { Button } from '../components/Button';
@@ -8,6 +9,7 @@ import { DropPicker } from '../components/market/DropPicker';
 import { PlayerPicker } from '../components/market/PlayerPicker';
 import { movablePlayers, namesOf } from '../components/market/players';
 import { WhileOpen } from '../components/market/WhileOpen';
+import { describeMissingChoice } from '../components/market/wording';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { SelectField } from '../components/SelectField';
@@ -19,71 +21,86 @@ import type { ScreenProps } from '../navigation/routes';
 import { marketQuery } from '../services/market';
 import { proposeTrade } from '../services/trades';
 
-const NOBODY: string[] = [];
+type Props = ScreenProps<'ProposeTrade'>;
 
-export function ProposeTradeScreen({ navigation, route }: ScreenProps<'ProposeTrade'>) {
+const whyClosed = (market: MarketView) => checkCanPropose(market, market.myTeamId, serverNow());
+
+export function ProposeTradeScreen(props: Props) {
+  const query = useServerData(marketQuery(props.route.params.leagueId));
+  if (query.data && !whyClosed(query.data)) return <OfferForm {...props} market={query.data} />;
+  return (
+    <Screen surface="light">
+      <Loaded query={query}>{(market) => <WhileOpen closed={whyClosed(market)} />}</Loaded>
+    </Screen>
+  );
+}
+
+function OfferForm({ market, navigation, route }: Props & { market: MarketView }) {
   const { leagueId, teamId = '', playerId } = route.params;
-  const marketData = useServerData(marketQuery(leagueId));
-  const { data } = marketData;
+  const { myTeamId } = market;
+  const partners = tradePartners(market, myTeamId);
+  const playersToGet = (partnerId: string) =>
+    partners.some(({ id }) => id === partnerId) ? movablePlayers(market, partnerId) : [];
+  const wanted = playersToGet(teamId).filter(({ id }) => id === playerId);
+  const initial: Offer = { toTeamId: teamId, give: [], get: wanted.map(({ id }) => id), drops: [] };
   const form = useForm({
-    initial: { toTeamId: teamId, give: NOBODY, get: playerId ? [playerId] : NOBODY, drops: NOBODY },
+    initial,
     schema: offerSchema,
-    check: (offer) => (data ? checkOffer(data, termsOfOffer(data.myTeamId, offer), serverNow()) : null),
+    check: (offer) => checkOffer(market, termsOfOffer(myTeamId, offer), serverNow()),
     send: (offer) => proposeTrade(leagueId, offer),
     onDone: () => navigation.popTo('LeagueHome', { leagueId, screen: 'Trades' }),
   });
 
   const { toTeamId, give, get } = form.values;
-  const hasBothSides = give.length > 0 && get.length > 0;
+  const theirs = playersToGet(toTeamId);
+  const [mySide] = sidesOf(termsOfOffer(myTeamId, form.values));
+  const missing = describeMissingChoice(market, mySide);
 
-  const footer = data && !checkTradingOpen(data, serverNow()) && (
+  // Another swap may need another number of drops.
+  const changeSwap = (changes: Partial<Offer>) => form.set({ ...changes, drops: [] });
+
+  const footer = (
     <>
       <Notice message={form.message} />
       <Text variant="detail" center numberOfLines={2}>
-        {hasBothSides
-          ? `${namesOf(data, give)} for ${namesOf(data, get)}`
-          : 'Choose at least one player from each team.'}
+        {missing ?? `${namesOf(market, give)} for ${namesOf(market, get)}`}
       </Text>
-      <Button online label="Send offer" disabled={!hasBothSides} busy={form.isBusy} onPress={form.submit} />
+      <Button
+        online
+        label="Send offer"
+        disabled={missing !== null}
+        busy={form.isBusy}
+        onPress={form.submit}
+      />
     </>
   );
-
   return (
     <Screen surface="light" footer={footer}>
-      <Loaded query={marketData}>
-        {(market) => {
-          const partners = tradePartners(market, market.myTeamId);
-          const [mySide] = sidesOf(termsOfOffer(market.myTeamId, form.values));
-          return (
-            <WhileOpen closed={checkTradingOpen(market, serverNow())}>
-              <SelectField
-                label="Trade with"
-                placeholder="Choose a team"
-                choices={partners.map(({ id, name }) => ({ value: id, label: name }))}
-                value={toTeamId}
-                onChange={(chosen) => form.set({ toTeamId: chosen, get: NOBODY, drops: NOBODY })}
-              />
-              {partners.some(({ id }) => id === toTeamId) && (
-                <PlayerPicker
-                  label="You get"
-                  players={movablePlayers(market, toTeamId)}
-                  value={get}
-                  onChange={(chosen) => form.set({ get: chosen, drops: NOBODY })}
-                />
-              )}
-              <PlayerPicker
-                label="You give"
-                players={movablePlayers(market, market.myTeamId)}
-                value={give}
-                onChange={(chosen) => form.set({ give: chosen, drops: NOBODY })}
-              />
-              {hasBothSides && (
-                <DropPicker market={market} side={mySide} onChange={(drops) => form.set({ drops })} />
-              )}
-            </WhileOpen>
-          );
-        }}
-      </Loaded>
+      <SelectField
+        label="Trade with"
+        placeholder="Choose a team"
+        hint={market.deals.length > 0 ? 'Players whose move is already agreed are not listed.' : undefined}
+        choices={partners.map(({ id, name }) => ({ value: id, label: name }))}
+        value={toTeamId}
+        onChange={(chosen) => changeSwap({ toTeamId: chosen, get: [] })}
+      />
+      {theirs.length > 0 && (
+        <PlayerPicker
+          label="You get"
+          players={theirs}
+          value={get}
+          onChange={(chosen) => changeSwap({ get: chosen })}
+        />
+      )}
+      <PlayerPicker
+        label="You give"
+        players={movablePlayers(market, myTeamId)}
+        value={give}
+        onChange={(chosen) => changeSwap({ give: chosen })}
+      />
+      {give.length > 0 && (
+        <DropPicker market={market} side={mySide} onChange={(drops) => form.set({ drops })} />
+      )}
       <UnsavedChanges form={form} />
     </Screen>
   );

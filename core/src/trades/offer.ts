@@ -18,6 +18,12 @@ export function checkTradingOpen(league: Pick<Market, 'phase' | 'rules'>, now: n
 export const tradePartners = ({ teams }: Market, teamId: string) =>
   teams.filter(({ id, isManaged }) => isManaged && id !== teamId);
 
+export function checkCanPropose(market: Market, teamId: string, now: number): Refusal | null {
+  const closed = checkTradingOpen(market, now) ?? checkManaged(market, teamId);
+  if (closed || tradePartners(market, teamId).length > 0) return closed;
+  return { code: 'noPartners', message: 'No other team has a manager to trade with.' };
+}
+
 /** The receiver names its own drops when it accepts. */
 export const termsOfOffer = (fromTeamId: string, { toTeamId, give, get, drops }: Offer): Terms => ({
   fromTeamId,
@@ -29,7 +35,7 @@ export const termsOfOffer = (fromTeamId: string, { toTeamId, give, get, drops }:
 });
 
 export function checkOffer(market: Market, terms: Terms, now: number): Refusal | null {
-  const closed = checkTradingOpen(market, now) ?? checkManaged(market, terms.fromTeamId);
+  const closed = checkCanPropose(market, terms.fromTeamId, now);
   if (closed) return closed;
   if (!tradePartners(market, terms.fromTeamId).some(({ id }) => id === terms.toTeamId))
     return { code: 'notPartner', message: 'Choose another team in this league that has a manager.' };

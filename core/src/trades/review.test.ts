@@ -50,7 +50,7 @@ test('a trade is rechecked at completion', () => {
   changed.teams[0].playerIds = ['a2', 'a3'];
   expect(advanceTrade(changed, trade, new Set(), END)).toMatchObject({
     state: 'cancelled',
-    cancelReason: 'A player in this trade is not on the roster of Team A.',
+    cancelReason: 'The rosters no longer allow it.',
   });
 });
 

@@ -69,8 +69,8 @@ export function advanceTrade(
   const hasPassed = trade.state === 'accepted';
   if (!hasPassed && (trade.state !== 'inReview' || isWithinWindow(trade, now))) return trade;
   if (trade.ruling?.verdict === 'veto') return { ...trade, state: 'vetoed' };
-  const obstacle = checkTerms(market, trade);
-  if (obstacle) return { ...trade, state: 'cancelled', cancelReason: obstacle.message };
+  if (checkTerms(market, trade))
+    return { ...trade, state: 'cancelled', cancelReason: 'The rosters no longer allow it.' };
   if (!involvesAny(tradeDeal(trade), lockedPlayerIds)) return { ...trade, state: 'done' };
   return hasPassed ? trade : { ...trade, state: 'accepted' };
 }

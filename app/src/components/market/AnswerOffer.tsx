@@ -14,7 +14,7 @@ import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { DropPicker } from './DropPicker';
 import { namesOf } from './players';
-import { describeReview } from './wording';
+import { describeMissingChoice, describeReview } from './wording';
 
 interface Props {
   trade: Trade;
@@ -70,11 +70,23 @@ function AcceptSheet({ trade, market, now, onClose }: Props & { onClose: () => v
     send: ({ drops }) => acceptTrade(trade.id, drops),
   });
   const [, mySide] = sidesOf({ ...trade, toDrops: form.values.drops });
+  const missing = describeMissingChoice(market, mySide);
 
   const footer = (
     <>
       <Notice message={form.message} />
-      <Button online label="Accept trade" busy={form.isBusy} onPress={form.submit} />
+      {missing && (
+        <Text variant="detail" center>
+          {missing}
+        </Text>
+      )}
+      <Button
+        online
+        label="Accept trade"
+        disabled={missing !== null}
+        busy={form.isBusy}
+        onPress={form.submit}
+      />
     </>
   );
   return (

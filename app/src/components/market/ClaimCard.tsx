@@ -4,20 +4,14 @@ import { formatDateTime } from '../../format/time';
 import { useAction } from '../../hooks/useAction';
 import { cancelClaim } from '../../services/waivers';
 import { Avatar } from '../Avatar';
-import { Badge, type Mood } from '../Badge';
+import { Badge } from '../Badge';
 import { ConfirmButton } from '../ConfirmDialog';
 import { ListCard } from '../ListCard';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { playersOf } from './players';
 
-const MOODS: Record<Claim['state'], Mood> = {
-  pending: 'attention',
-  won: 'good',
-  lost: 'bad',
-  invalid: 'bad',
-  cancelled: 'neutral',
-};
+const MOODS = { won: 'good', lost: 'bad', invalid: 'bad', cancelled: 'neutral' } as const;
 
 function describeResult({ state, bid, reason, movedAt }: Claim): string {
   if (state !== 'won') return `${reason ?? 'You cancelled this bid.'} You paid nothing.`;
@@ -30,31 +24,34 @@ export function ClaimCard({ claim, market }: { claim: Claim; market: MarketView 
   const [dropped] = playersOf(market, [claim.dropPlayerId]);
   const name = added?.name ?? 'A player no longer in the pool';
 
+  const cancelButton = (
+    <ConfirmButton
+      online
+      compact
+      kind="secondary"
+      label="Cancel"
+      spoken={`Cancel bid for ${name}`}
+      busy={cancel.isBusy}
+      onPress={cancel.run}
+      question={{
+        title: 'Cancel this bid?',
+        message: `Your bid of ${claim.bid} for ${name} will be left out of the next run.`,
+        confirmLabel: 'Cancel bid',
+        cancelLabel: 'Keep it',
+        destructive: true,
+      }}
+    />
+  );
   return (
     <ListCard
       title={name}
-      subline={`Bid ${claim.bid} · ${dropped ? `Drop ${dropped.name}` : 'No drop'}`}
+      subline={`Bid ${claim.bid}\n${dropped ? `Drop ${dropped.name}` : 'No drop'}`}
       leading={added && <Avatar player={added} />}
-      trailing={<Badge label={claim.state} mood={MOODS[claim.state]} />}
+      trailing={
+        claim.state === 'pending' ? cancelButton : <Badge label={claim.state} mood={MOODS[claim.state]} />
+      }
     >
-      {claim.decidedAt === null ? (
-        <ConfirmButton
-          online
-          compact
-          kind="secondary"
-          label="Cancel bid"
-          spoken={`Cancel bid for ${name}`}
-          busy={cancel.isBusy}
-          onPress={cancel.run}
-          question={{
-            title: 'Cancel this bid?',
-            message: `Your bid of ${claim.bid} for ${name} will be left out of the next run.`,
-            confirmLabel: 'Cancel bid',
-            cancelLabel: 'Keep it',
-            destructive: true,
-          }}
-        />
-      ) : (
+      {claim.decidedAt !== null && (
         <>
           <Text variant="detail" tone="text">
             {describeResult(claim)}

@@ -1,6 +1,6 @@
 import { isFreeAgent, openSpots, teamOf } from '@fcl/core/market/market';
 import type { MarketView } from '@fcl/core/protocol/market';
-import { type Claim, claimTermsSchema } from '@fcl/core/protocol/waivers';
+import { type Claim, type ClaimTerms, claimTermsSchema } from '@fcl/core/protocol/waivers';
 import { checkClaim, isSameSwap } from '@fcl/core/waivers/claim';
 import { useState } from 'react';
 import { z } from 'zod';
@@ -22,22 +22,24 @@ interface Props {
 }
 
 const schema = claimTermsSchema.extend({ addPlayerId: z.string().min(1, 'Choose a player to add.') });
+const BLANK: ClaimTerms = { addPlayerId: '', dropPlayerId: null, bid: 0 };
 const NO_DROP = { value: null, label: 'Nobody', detail: 'You have an open spot' };
 
 export function ClaimForm({ market, pending, addPlayerId = '', dropPlayerId }: Props) {
   const { leagueId, myTeamId } = market;
-  const [preset, setPreset] = useState({ addPlayerId, dropPlayerId: dropPlayerId ?? null });
+  const [placedId, setPlacedId] = useState<string>();
   const form = useForm({
-    initial: { ...preset, bid: 0 },
+    initial: placedId ? BLANK : { ...BLANK, addPlayerId, dropPlayerId: dropPlayerId ?? null },
     schema,
     check: (terms) => checkClaim(market, myTeamId, terms, pending),
     send: (terms) => placeClaim(leagueId, terms),
-    onDone: () => setPreset({ addPlayerId: '', dropPlayerId: null }),
+    onDone: (claim) => setPlacedId(claim.id),
   });
 
   const { faabLeft } = teamOf(market, myTeamId);
   const freeAgents = market.players.filter(({ id }) => isFreeAgent(market, id)).map(playerChoice);
   const drops = movablePlayers(market, myTeamId).map(playerChoice);
+  const isJustPlaced = form.isSaved && pending.some(({ id }) => id === placedId);
   const isChange = pending.some((claim) => isSameSwap(claim, form.values));
 
   return (
@@ -64,7 +66,7 @@ export function ClaimForm({ market, pending, addPlayerId = '', dropPlayerId }: P
       />
       <Notice message={form.message} />
       <Button online label={isChange ? 'Change bid' : 'Place bid'} busy={form.isBusy} onPress={form.submit} />
-      {form.isSaved && <Notice mood="good" message="Your bid is in for the next run." />}
+      {isJustPlaced && <Notice mood="good" message="Your bid is in for the next run." />}
       <UnsavedChanges form={form} />
     </>
   );

@@ -13,7 +13,7 @@ interface Props {
 /** Asks whom to drop, if the trade would overfill this side's roster. */
 export function DropPicker({ market, side, onChange }: Props) {
   const needed = dropsNeeded(market, side);
-  if (needed === 0) return null;
+  if (needed === 0 && side.drops.length === 0) return null;
   return (
     <PlayerPicker
       label={`Drop ${countOf(needed, 'player')} to make room`}

@@ -2,8 +2,10 @@ import type { MarketView } from '@fcl/core/protocol/market';
 import { overrideSchema, type Ruling, type Trade } from '@fcl/core/protocol/trades';
 import { isParty } from '@fcl/core/trades/terms';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useForm } from '../../hooks/useForm';
 import { overrideTrade } from '../../services/trades';
+import { space } from '../../theme/tokens';
 import { Button } from '../Button';
 import { Chips } from '../Chips';
 import { Notice } from '../Notice';
@@ -62,15 +64,18 @@ export function OverrideButton({ trade, market, verdicts }: Props) {
           ) : (
             <Text>Your ruling acts at once, whatever the votes.</Text>
           )}
-          <Chips
-            label="Ruling"
-            choices={verdicts.map((value) => ({ value, label: LABELS[value] }))}
-            {...form.field('verdict')}
-          />
+          {verdicts.some((other) => other !== verdict) && (
+            <Chips
+              label="Ruling"
+              choices={verdicts.map((value) => ({ value, label: LABELS[value] }))}
+              {...form.field('verdict')}
+            />
+          )}
           <TextField
             label="Reason"
             hint="The whole league will read it."
-            onSubmitEditing={form.submit}
+            multiline
+            style={styles.reason}
             {...form.text('reason')}
           />
         </Sheet>
@@ -78,3 +83,7 @@ export function OverrideButton({ trade, market, verdicts }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  reason: { minHeight: 72, paddingVertical: space.md, textAlignVertical: 'top' },
+});

@@ -1,16 +1,16 @@
 import { teamOf } from '@fcl/core/market/market';
 import type { MarketView } from '@fcl/core/protocol/market';
-import { formatDateTime, formatWithLeagueTime } from '../../format/time';
+import { formatDateTime } from '../../format/time';
 import { Surface } from '../../theme/surface';
 import { ListCard } from '../ListCard';
 import { Text } from '../Text';
 
-function describeNextRun({ nextRunAt, rules, timeZone }: MarketView): string {
-  if (nextRunAt === null) return 'No run is due until there is another match';
-  return rules.waiverMode === 'midnight'
-    ? `Next run ${formatWithLeagueTime(nextRunAt, timeZone)}`
-    : `Next run ${formatDateTime(nextRunAt)}, an hour before the match`;
-}
+const RUN_TIMES = { midnight: 'Midnight, league time', preMatch: 'An hour before the match' };
+
+const describeNextRun = ({ nextRunAt, rules }: MarketView) =>
+  nextRunAt === null
+    ? 'No run until there is another match'
+    : `Runs ${formatDateTime(nextRunAt)}\n${RUN_TIMES[rules.waiverMode]}`;
 
 export function WaiverSummary({ market, onPress }: { market: MarketView; onPress?: () => void }) {
   return (
