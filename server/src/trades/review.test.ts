@@ -1,3 +1,4 @@
+import { saveSettings } from '@fcl/core/protocol/leagueSettings';
 import { overrideTrade, voteOnTrade } from '@fcl/core/protocol/trades';
 import { HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
@@ -119,4 +120,23 @@ test("an override of the commissioner's own trade is flagged and runs the full w
   expect((await readActivity(league))[0]).toContain("It is the commissioner's own trade");
   await server.advance(3 * HOUR);
   expect(await league.readTrade(trade)).toMatchObject({ state: 'done' });
+});
+
+test('changed trade rules govern later trades, not one already in review', async ({ server }) => {
+  const {
+    managers: [commissioner, b, c, d],
+    params,
+    agree,
+    readTrade,
+  } = await setUpMarket(server, SIX_TEAMS);
+  const earlier = await agree(commissioner, b);
+  await commissioner.call(saveSettings, {
+    params,
+    body: { vetoThreshold: 1, tradeReviewHours: 1, seen: SIX_TEAMS.rules },
+  });
+  expect(await readTrade(earlier)).toMatchObject({
+    vetoesNeeded: 2,
+    reviewEndsAt: server.clock.now() + 3 * HOUR,
+  });
+  expect(await agree(c, d)).toMatchObject({ vetoesNeeded: 4, reviewEndsAt: server.clock.now() + HOUR });
 });

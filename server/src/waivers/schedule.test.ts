@@ -1,3 +1,4 @@
+import { saveSettings } from '@fcl/core/protocol/leagueSettings';
 import { getMarket } from '@fcl/core/protocol/market';
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
 import { expect } from 'vitest';
@@ -95,4 +96,14 @@ test('a match that is called off has no run', async ({ server }) => {
   await claim();
   await changeFirstMatch({ status: 'abandoned' });
   expect([await isDecidedAfter(48 * HOUR), await isDecidedAfter(HOUR)]).toEqual([false, true]);
+});
+
+test("a booked run follows the commissioner's change of waiver mode", async ({ server }) => {
+  const { commissioner, params, claim, isDecidedAfter } = await setUp(server, {}, [5]);
+  await claim();
+  await commissioner.call(saveSettings, {
+    params,
+    body: { waiverMode: 'preMatch', seen: { waiverMode: 'midnight' } },
+  });
+  expect(await isDecidedAfter(4 * HOUR)).toBe(true);
 });

@@ -1,0 +1,78 @@
+import { deleteMe } from '@fcl/core/protocol/accounts';
+import { overrideTrade, voteOnTrade } from '@fcl/core/protocol/trades';
+import { HOUR } from '@fcl/core/time';
+import { expect } from 'vitest';
+import { changeLeague } from '../leagues/league';
+import { clearRosters } from '../rosters/fillRosters';
+import { setUpMarket } from '../testing/market';
+import { test } from '../testing/serverTest';
+import { TEST_START } from '../testing/testServer';
+import { addTournament, playMatch } from '../testing/tournaments';
+import { runWaiversNow } from '../waivers/commands';
+
+const veto = (manager, trade) => manager.call(voteOnTrade, { params: trade, body: { veto: true } });
+
+test("a league's end cancels its open claims and trades, and takes no more", async ({ server }) => {
+  const tournament = await addTournament(server, { matches: [{ startAt: TEST_START + HOUR }] });
+  const periods = [{ startAt: TEST_START, endAt: TEST_START + 6 * HOUR }];
+  const league = await setUpMarket(server, { tournament, periods });
+  const [a, b, c] = league.managers;
+  await league.bid(c, league.freeAgentIds[0], 5);
+  const trades = [await league.offer(a, c), await league.agree(a, b)];
+  await server.advance(4 * HOUR);
+  await playMatch(server, tournament.matches[0].id, [{ playerId: a.playerIds[0], runs: 1, ballsFaced: 1 }]);
+  await server.advance(2 * HOUR);
+
+  expect(await league.claimsOf(c)).toMatchObject({ pending: [], results: [{ state: 'cancelled' }] });
+  for (const trade of trades) expect(await league.readTrade(trade)).toMatchObject({ state: 'cancelled' });
+  await expect(league.bid(c, league.freeAgentIds[0], 5)).rejects.toMatchObject({ code: 'marketClosed' });
+  await expect(league.offer(a, c)).rejects.toMatchObject({ code: 'marketClosed' });
+});
+
+test('reopening the draft cancels trades, and refunds a win that was waiting for a lock', async ({
+  server,
+}) => {
+  const matches = [{ startAt: TEST_START - HOUR }, { startAt: TEST_START + 48 * HOUR }];
+  const league = await setUpMarket(server, { tournament: await addTournament(server, { matches }) });
+  const [winner, , c, d] = league.managers;
+  const trade = await league.agree(c, d);
+  await league.bid(winner, league.freeAgentIds[0], 30);
+  await runWaiversNow(server.context);
+  expect((await league.teamOf(winner)).faabLeft).toBe(70);
+
+  await changeLeague(server.context, league.id, (tx) => clearRosters(tx, league.id, server.clock.now()));
+  expect((await league.teamOf(winner)).faabLeft).toBe(100);
+  expect((await league.claimsOf(winner)).results).toMatchObject([{ state: 'cancelled' }]);
+  expect(await league.readTrade(trade)).toMatchObject({ state: 'cancelled' });
+});
+
+test("a deleted account's team loses its claims, trades and votes, and the rest stand", async ({
+  server,
+}) => {
+  const league = await setUpMarket(server, { managers: 6 });
+  const [commissioner, leaver, c, d] = league.managers;
+  const [own, others] = [await league.agree(leaver, commissioner), await league.agree(c, d)];
+  await veto(leaver, others);
+  await league.bid(leaver, league.freeAgentIds[0], 50, leaver.playerIds[1]);
+  await league.bid(c, league.freeAgentIds[0], 1, c.playerIds[1]);
+  await leaver.call(deleteMe);
+
+  expect(await league.readTrade(own)).toMatchObject({ state: 'cancelled' });
+  expect(await league.readTrade(others)).toMatchObject({ state: 'inReview', vetoes: 0 });
+  await expect(league.offer(commissioner, leaver)).rejects.toMatchObject({ code: 'notPartner' });
+  await server.advance(12 * HOUR);
+  expect((await league.claimsOf(c)).results).toMatchObject([{ state: 'won' }]);
+});
+
+test('no override revives a vetoed trade with a team that has lost its manager', async ({ server }) => {
+  const {
+    managers: [commissioner, leaver, ...voters],
+    agree,
+  } = await setUpMarket(server);
+  const params = await agree(commissioner, leaver);
+  for (const voter of voters) await veto(voter, params);
+  await leaver.call(deleteMe);
+  await expect(
+    commissioner.call(overrideTrade, { params, body: { verdict: 'approve', reason: 'Nobody minds' } }),
+  ).rejects.toMatchObject({ code: 'reviewOver' });
+});
