@@ -1,5 +1,5 @@
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
@@ -11,10 +11,13 @@ const COMPRESSIBLE = /\.(js|ttf|html|json)$/;
 export async function buildServerBundle(): Promise<void> {
   if (!isStale('server/dist/fcl.js', ['server/src'])) return;
   console.error('Building the server…');
+  rmSync('server/dist', { recursive: true, force: true });
   await build({
     entryPoints: ['server/src/cli/fcl.ts'],
-    outfile: 'server/dist/fcl.js',
+    outdir: 'server/dist',
     bundle: true,
+    // Each command then loads only the libraries that it uses.
+    splitting: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',
