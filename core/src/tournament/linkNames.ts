@@ -1,4 +1,4 @@
-import { LIKENESSES, likenessOf, type ParsedName, parseName } from './playerNames';
+import { isFaintlyLike, LIKENESSES, likenessOf, parseName } from './playerNames';
 
 /** Someone named in a file, and the teams that they may belong to. */
 export interface NamedPerson {
@@ -46,29 +46,20 @@ export function linkNames<Person extends NamedPerson, Player extends NamedPlayer
   return links;
 }
 
-/** Gives the players whom a person might be, likeliest first: a like name anywhere, or a word shared in the team. */
+/** Gives the players whom a person might be, likeliest first: a like name anywhere, then a faint one in the team. */
 export function candidateFinder<Player extends NamedPlayer>(players: readonly Player[]) {
-  const bySound = new Map<string, { player: Player; name: ParsedName }[]>();
-  for (const entry of withParsedNames(players))
+  const squads = withParsedNames(players);
+  const bySound = new Map<string, typeof squads>();
+  for (const entry of squads)
     for (const sound of entry.name.sounds) bySound.set(sound, [...(bySound.get(sound) ?? []), entry]);
 
   return (person: NamedPerson): Player[] => {
     const personName = parseName(person.name);
-    const isTeammate = (player: Player) => person.realTeamIds.includes(player.realTeamId);
-    const namesakes = [...new Set(personName.sounds.flatMap((sound) => bySound.get(sound) ?? []))]
-      .map(({ player, name }) => ({
-        player,
-        score: 2 * Number(likenessOf(personName, name) !== null) + Number(isTeammate(player)),
-      }))
-      .filter(({ score }) => score > 0)
-      .sort((a, b) => b.score - a.score)
-      .map(({ player }) => player);
-    const spellsInitials = ({ name }: Player) =>
-      parseName(name)
-        .words.map((word) => word[0])
-        .join('') === personName.initials;
-    const byInitials = players.filter(isTeammate).filter(spellsInitials);
-    return [...new Set([...namesakes, ...byInitials])].slice(0, MAX_CANDIDATES);
+    const teammates = squads.filter(({ player }) => person.realTeamIds.includes(player.realTeamId));
+    const namesakes = personName.sounds.flatMap((sound) => bySound.get(sound) ?? []);
+    const alike = [...teammates, ...namesakes].filter(({ name }) => likenessOf(personName, name));
+    const faint = teammates.filter(({ name }) => isFaintlyLike(personName, name));
+    return [...new Set([...alike, ...faint])].slice(0, MAX_CANDIDATES).map(({ player }) => player);
   };
 }
 

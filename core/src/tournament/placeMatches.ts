@@ -83,9 +83,12 @@ function pairUp<Wanted extends Listing, Fixture extends Known>(
   const inOrder = [...listings].sort((a, b) => a.startAt - b.startAt);
   for (const fit of fits) {
     for (const listing of inOrder.filter((one) => !pairs.has(one))) {
+      // Play-offs that have moved keep their order.
+      const distance = (match: Known) =>
+        listing.isPlayoff && !isSameDay(listing, match) ? match.startAt : gap(listing, match);
       const [nearest] = [...free]
         .filter((match) => fit(listing, match))
-        .sort((a, b) => gap(listing, a) - gap(listing, b));
+        .sort((a, b) => distance(a) - distance(b));
       if (!nearest) continue;
       pairs.set(listing, nearest);
       free.delete(nearest);

@@ -54,6 +54,18 @@ export function likenessOf(a: ParsedName, b: ParsedName): Likeness | null {
   return abbreviates(a, b) || abbreviates(b, a) ? 'initialled' : null;
 }
 
+/** Worth suggesting, but never enough to link: a shared word, a misspelt surname, or a name that spells the initials. */
+export function isFaintlyLike(person: ParsedName, player: ParsedName): boolean {
+  const outline = ({ letters, words }: ParsedName) =>
+    `${letters[0]} ${words.at(-1)?.slice(0, 2)} ${letters.at(-1)}`;
+  const spelt = player.words.map(([letter]) => letter).join('');
+  return (
+    person.sounds.some((sound) => player.sounds.includes(sound)) ||
+    outline(person) === outline(player) ||
+    (spelt.length > 1 && spelt === person.initials)
+  );
+}
+
 /** Two or more of the same words in any order, at least one of them spelt the same. */
 function isPartOf(part: ParsedName, whole: ParsedName): boolean {
   return (

@@ -1,4 +1,4 @@
-import { candidateFinder } from '@fcl/core/tournament/linkNames';
+import { candidateFinder, resemblesAny } from '@fcl/core/tournament/linkNames';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { changePlayers } from './changePlayers';
@@ -15,9 +15,12 @@ export async function listDoubtfulLinks(db: Db, tournamentId: string): Promise<D
   const amongFree = candidateFinder(players.filter((player) => !player.sourceId));
   const unlinked = (await loadLinks(db, tournamentId)).filter((link) => !playerIds.has(link.key));
   return unlinked.flatMap((link) => {
-    const free = link.sourceId ? amongFree(link) : [];
-    if (free.length > 0) return { ...link, candidates: free };
-    return link.hasPlayed ? { ...link, candidates: amongAll(link) } : [];
+    // Someone who has played may also be a player who was linked wrongly before.
+    const linkedAlike = link.hasPlayed
+      ? amongAll(link).filter((player) => resemblesAny(link.name, [player]))
+      : [];
+    const candidates = link.sourceId ? [...new Set([...amongFree(link), ...linkedAlike])] : amongAll(link);
+    return link.hasPlayed || candidates.length > 0 ? { ...link, candidates } : [];
   });
 }
 
