@@ -1,19 +1,20 @@
-import { tidyInviteCode } from '@fcl/core/league/inviteCode';
 import { countOf } from '@fcl/core/text/phrases';
 import type { Command } from 'commander';
 import { withContext } from '../cli/withContext';
 import type { Context } from '../context';
+import type { Db } from '../db/database';
 import { changeLeague } from '../leagues/league';
+import { findLeague } from '../leagues/operator';
 import { forEachLeague } from '../market/dueWork';
 import { runWaivers } from './run';
 
 export function addWaiverCommands(program: Command): void {
   program
     .command('waivers')
-    .description('decide waiver bids')
+    .description('Decide waiver bids')
     .command('run')
-    .description('decide the pending bids now; the scheduled run still follows')
-    .argument('[league]', "the league's id or invite code")
+    .description('Decide the pending bids now; the scheduled run still follows')
+    .argument('[league]', 'its name, or its id from "fcl league list"')
     .option('--all', 'every league that has a pending bid')
     .action((league: string | undefined, { all = false }: { all?: boolean }) => {
       if (all === (league !== undefined)) throw new Error('Name one league, or give --all.');
@@ -21,23 +22,22 @@ export function addWaiverCommands(program: Command): void {
     });
 }
 
-/** Runs waivers in the league with this id or invite code, or in all that have a pending bid. */
-export async function runWaiversNow(context: Context, reference?: string): Promise<void> {
-  const { db, clock, print } = context;
-  const leagues = await db
-    .selectFrom('leagues')
-    .select('id')
-    .where((eb) =>
-      reference === undefined
-        ? eb('id', 'in', eb.selectFrom('claims').select('leagueId').where('state', '=', 'pending'))
-        : eb('id', '=', reference).or('inviteCode', '=', tidyInviteCode(reference)),
-    )
+async function leaguesWithBids(db: Db): Promise<string[]> {
+  const rows = await db
+    .selectFrom('claims')
+    .select('leagueId')
+    .distinct()
+    .where('state', '=', 'pending')
     .execute();
-  if (leagues.length === 0 && reference !== undefined)
-    throw new Error(`No league has the id or invite code "${reference}".`);
-  if (leagues.length === 0) print('No bids are pending.');
+  return rows.map(({ leagueId }) => leagueId);
+}
 
-  const leagueIds = leagues.map(({ id }) => id);
+/** Runs waivers in one league, or in all that have a pending bid. */
+export async function runWaiversNow(context: Context, nameOrId?: string): Promise<void> {
+  const { db, clock, print } = context;
+  const leagueIds =
+    nameOrId === undefined ? await leaguesWithBids(db) : [(await findLeague(db, nameOrId)).id];
+  if (leagueIds.length === 0) print('No bids are pending.');
   await forEachLeague(leagueIds, async (leagueId) => {
     const summary = await changeLeague(context, leagueId, async (tx, league) => {
       const decisions = await runWaivers(tx, league, clock.now());
