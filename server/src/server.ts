@@ -9,7 +9,7 @@ import { accountRoutes } from './accounts/routes';
 import { Chores } from './chores';
 import type { Context } from './context';
 import { draftRoutes } from './drafts/routes';
-import { answerError } from './http/errors';
+import { answerError } from './http/answerError';
 import { guardRequests, guardOptions } from './http/guards';
 import { route, SECURITY_SCHEMES } from './http/route';
 import { serveWebApp } from './http/webApp';

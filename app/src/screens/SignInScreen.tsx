@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { z } from 'zod';
 import { isServerFixed, serverUrl } from '../api/serverUrl';
 import { serverAddressSchema } from '../api/signIn/serverAddress';
@@ -19,17 +18,15 @@ interface Props {
 const schema = z.object({ serverAddress: serverAddressSchema });
 
 export function SignInScreen({ earlierError }: Props) {
-  const [hasTried, setHasTried] = useState(false);
   const form = useForm({
     initial: { serverAddress: serverUrl() },
     schema,
     send({ serverAddress }) {
-      setHasTried(true);
       useSession.setState({ serverAddress });
       return signIn();
     },
   });
-  const error = hasTried ? form.message : earlierError;
+  const error = form.isBusy || form.isSaved ? undefined : (form.message ?? earlierError);
 
   return (
     <Welcome title="Fantasy Cricket League" subline="Draft night, and a season with friends">

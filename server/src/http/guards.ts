@@ -3,7 +3,7 @@ import { SIGN_IN } from '@fcl/core/protocol/accounts';
 import { SECOND } from '@fcl/core/time';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import type { Settings } from '../settings';
-import { answerError } from './errors';
+import { answerError } from './answerError';
 import { addRateLimits } from './rateLimits';
 
 export const MAX_BODY_BYTES = 256 * 1024;

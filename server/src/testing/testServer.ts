@@ -18,12 +18,13 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestUser = Awaited<ReturnType<typeof addUser>>;
 
 /** Calls endpoints over HTTP. A refusal rejects with `{ status, code, message, fields }`. */
-export function apiCaller(url: string, token?: string) {
+export function apiCaller(url: string, token?: string, headers: Record<string, string> = {}) {
   return async <E extends Endpoint>(endpoint: E, request?: RequestOf<E>): Promise<ResponseOf<E>> => {
     const { params, query, body } = (request ?? {}) as Record<string, Record<string, string> | undefined>;
     const response = await fetch(`${url}${fillPath(endpoint.path, params)}?${new URLSearchParams(query)}`, {
       method: endpoint.method,
       headers: {
+        ...headers,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body && { 'content-type': 'application/json' }),
       },

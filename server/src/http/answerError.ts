@@ -1,0 +1,34 @@
+import type { Refusal } from '@fcl/core/refusal';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { Refused, TooMany } from './errors';
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  if (error instanceof TooMany) reply.header('retry-after', Math.ceil(error.waitMs / 1000));
+  const { statusCode, refusal } = toRefused(error, request);
+  return reply.code(statusCode).send(refusal);
+}
+
+/** What to tell the caller about any error. Our own faults are logged, and not described to them. */
+export function toRefused(error: FastifyError, request: FastifyRequest): Refused {
+  if (error instanceof Refused) return error;
+  const { statusCode = 500, message } = error;
+  if (hasZodFastifySchemaValidationErrors(error))
+    return new Refused(400, describeInvalidFields(error.validation));
+  if (statusCode < 500) return new Refused(statusCode, { code: 'badRequest', message });
+  console.error(`${request.method} ${request.routeOptions.url} failed:`, error.stack);
+  return new Refused(500, { code: 'serverError', message: 'The server had a problem. Please try again.' });
+}
+
+function describeInvalidFields(problems: { instancePath: string; message?: string }[]): Refusal {
+  const fields = new Map(
+    problems
+      .slice(0, 20)
+      .map(({ instancePath, message = 'Not valid.' }) => [
+        instancePath.slice(1).replaceAll('/', '.'),
+        message,
+      ]),
+  );
+  const message = [...fields].map(([field, problem]) => (field ? `${field}: ${problem}` : problem)).join(' ');
+  return { code: 'invalid', message, fields: Object.fromEntries(fields) };
+}
