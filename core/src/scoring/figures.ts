@@ -38,8 +38,25 @@ export function inningsTotals(innings: Figures): Totals {
   return { ...innings, forties: Number(innings.runs >= 40), threeWicketHauls: Number(innings.wickets >= 3) };
 }
 
+const ZERO_TOTALS = inningsTotals(zeroFigures());
+
+// Spelled out because it runs for every league on every ball, and a loop over the names is several times slower.
 export function sumTotals(parts: Iterable<Totals>): Totals {
-  const sum = inningsTotals(zeroFigures());
-  for (const part of parts) for (const name of TOTAL_NAMES) sum[name] += part[name];
+  const sum = { ...ZERO_TOTALS };
+  for (const part of parts) {
+    sum.runs += part.runs;
+    sum.ballsFaced += part.ballsFaced;
+    sum.fours += part.fours;
+    sum.sixes += part.sixes;
+    sum.wickets += part.wickets;
+    sum.ballsBowled += part.ballsBowled;
+    sum.runsConceded += part.runsConceded;
+    sum.dotBalls += part.dotBalls;
+    sum.catches += part.catches;
+    sum.stumpings += part.stumpings;
+    sum.runOuts += part.runOuts;
+    sum.forties += part.forties;
+    sum.threeWicketHauls += part.threeWicketHauls;
+  }
   return sum;
 }

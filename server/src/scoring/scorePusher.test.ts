@@ -39,7 +39,7 @@ test('a ball brings watchers the tables that a request would give, and other tou
 test('after a burst of balls, every league of several batches holds the last', async ({ server }) => {
   const tournament = await addTournament(server);
   const seasons = await Promise.all(
-    Array.from({ length: 12 }, () => watchSeason(server, { tournament, managers: 1 })),
+    Array.from({ length: 21 }, () => watchSeason(server, { tournament, managers: 1 })),
   );
   await server.advance(DAY);
   for (let runs = 1; runs <= 6; runs++) await score(server, tournament, runs);
@@ -47,7 +47,7 @@ test('after a burst of balls, every league of several batches holds the last', a
   await Promise.all(seasons.map(({ hearsOf }) => hearsOf(6)));
   await server.advance(0);
   await Promise.all(seasons.map(({ socket }) => socket.ping()));
-  expect(seasons.map(({ leadingRuns }) => leadingRuns())).toEqual(Array(12).fill(6));
+  expect(seasons.map(({ leadingRuns }) => leadingRuns())).toEqual(Array(21).fill(6));
 });
 
 test('a round that fails is sent again', async ({ server }) => {

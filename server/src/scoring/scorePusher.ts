@@ -1,15 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
-import { currentPeriod } from '@fcl/core/scoring/periods';
-import { periodTableOf } from '@fcl/core/scoring/standings';
 import type { Context } from '../context';
 import { parseLeague } from '../leagues/league';
 import type { Watchers } from '../socket/watchers';
-import { loadResults, type Results } from './results';
-import { loadSeason } from './season';
-import { leagueStandings } from './standings';
+import { loadResults } from './results';
+import { loadScoreMessage } from './standings';
 
-/** Bids and requests get their turn after each batch. */
-const LEAGUES_PER_BATCH = 10;
+const LEAGUES_PER_QUERY = 20;
 
 /** Sends new tables to the leagues watched on this process. Balls that arrive during a round share the next one. */
 export class ScorePusher {
@@ -45,27 +41,17 @@ export class ScorePusher {
   }
 
   private async pushTournament(tournamentId: string): Promise<void> {
+    const { db, clock } = this.context;
     const waiting = this.watchers.leagueIds(tournamentId);
     if (waiting.length === 0) return;
-    const results = await loadResults(this.context.db, tournamentId);
+    const results = await loadResults(db, tournamentId);
     while (waiting.length > 0) {
-      await this.pushLeagues(waiting.splice(0, LEAGUES_PER_BATCH), results);
-      await setImmediate();
-    }
-  }
-
-  private async pushLeagues(leagueIds: string[], results: Results): Promise<void> {
-    const { db, clock } = this.context;
-    const rows = await db.selectFrom('leagues').selectAll().where('id', 'in', leagueIds).execute();
-    for (const league of rows.map(parseLeague)) {
-      const season = await loadSeason(db, league);
-      const period = currentPeriod(season, results.matches, clock.now());
-      this.watchers.send(league.id, {
-        type: 'score',
-        leagueId: league.id,
-        standings: leagueStandings(league, season, results, clock.now()),
-        table: period ? periodTableOf(season, period, results.matches) : null,
-      });
+      const batch = waiting.splice(0, LEAGUES_PER_QUERY);
+      for (const row of await db.selectFrom('leagues').selectAll().where('id', 'in', batch).execute()) {
+        this.watchers.send(row.id, await loadScoreMessage(db, parseLeague(row), results, clock.now()));
+        // Bids and requests get their turn after each league.
+        await setImmediate();
+      }
     }
   }
 }

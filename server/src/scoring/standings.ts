@@ -1,6 +1,7 @@
-import type { Standings } from '@fcl/core/protocol/scoring';
+import type { ScoreMessage, Standings } from '@fcl/core/protocol/scoring';
+import { currentPeriod, type Moment } from '@fcl/core/scoring/periods';
 import type { ScoredMatch, Season } from '@fcl/core/scoring/season';
-import { type PeriodPoints, pointsInPeriod, standingsOf } from '@fcl/core/scoring/standings';
+import { type PeriodPoints, periodTableOf, pointsInPeriod, standingsOf } from '@fcl/core/scoring/standings';
 import type { Db } from '../db/database';
 import type { League } from '../leagues/league';
 import { loadResults, type Results } from './results';
@@ -24,16 +25,35 @@ const rememberedPoints: PeriodPoints = (season, matches, periodId) => {
   return points;
 };
 
-export function leagueStandings(league: League, season: Season, results: Results, now: number): Standings {
-  const isOver = results.hasEnded || league.phase === 'ended';
-  return standingsOf(season, results.matches, { now, isOver }, rememberedPoints);
-}
+const momentOf = (league: League, { hasEnded }: Results, now: number): Moment => ({
+  now,
+  isOver: hasEnded || league.phase === 'ended',
+});
 
 export async function loadStandings(db: Db, league: League, now: number): Promise<Standings> {
-  return leagueStandings(
-    league,
+  const results = await loadResults(db, league.tournamentId);
+  return standingsOf(
     await loadSeason(db, league),
-    await loadResults(db, league.tournamentId),
-    now,
+    results.matches,
+    momentOf(league, results, now),
+    rememberedPoints,
   );
+}
+
+/** The current period's table, and standings that take that period's points from it. */
+export async function loadScoreMessage(
+  db: Db,
+  league: League,
+  results: Results,
+  now: number,
+): Promise<ScoreMessage> {
+  const season = await loadSeason(db, league);
+  const period = currentPeriod(season, results.matches, now);
+  const table = period ? periodTableOf(season, period, results.matches) : null;
+  const pointsIn: PeriodPoints = (_, matches, periodId) =>
+    periodId === table?.periodId
+      ? season.teams.map(({ id }) => table.rows.find(({ teamId }) => teamId === id)?.points ?? 0)
+      : rememberedPoints(season, matches, periodId);
+  const standings = standingsOf(season, results.matches, momentOf(league, results, now), pointsIn);
+  return { type: 'score', leagueId: league.id, standings, table };
 }
