@@ -55,7 +55,7 @@ test('acceptance check 3, acceptance check 4, acceptance check 5: four browsers 
     for (const [index, page] of pages.entries()) await pick(page, index + 1);
     await expect(fourth.getByText('Pick 5 of 12')).toBeVisible();
     await expect(hero(fourth)).toContainText('Your pick');
-    await expect(first.getByLabel('Your turn: In 3 picks')).toBeVisible();
+    await expect(first.getByLabel('Until yours: 3 picks')).toBeVisible();
     await capture(fourth, 'draft-my-pick');
     const details = await openPlayer(fourth, wanted);
     await capture(fourth, 'draft-player');
@@ -127,6 +127,7 @@ test('the pool is filtered and sorted, and auto mode is left with one tap', asyn
 
   await button(page, 'Filter and sort').click();
   await page.getByRole('radio', { name: 'All-rounder' }).click();
+  await button(page, 'Sort by: Rank').click();
   await page.getByRole('radio', { name: 'Wickets' }).click();
   await capture(page, 'draft-filters');
   await button(page, 'Show players').click();

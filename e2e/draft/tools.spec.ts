@@ -7,6 +7,7 @@ test('two friends cannot start alone, but can seat bots', async ({ server, open 
   const draft = await setUpLobby(server, { managers: 2 });
   const page = await open(draft.manager(1), roomPath(draft));
   await button(page, 'Start draft').click();
+  await page.getByRole('radio', { name: 'Play with 2 teams' }).click();
   await expect(sheet(page)).toContainText('A draft needs 4 teams');
   await expect(button(page, 'Start now')).toBeDisabled();
   await capture(page, 'draft-start');

@@ -2,7 +2,7 @@ import type { Role } from '@fcl/core/protocol/cricket';
 import type { CategoryId } from '@fcl/core/scoring/categories';
 import { createStore } from 'zustand';
 
-export type PanelName = 'Pool' | 'Board' | 'Teams' | 'Queue' | 'History';
+export type PanelName = 'Pool' | 'Board' | 'Teams' | 'Queue' | 'History' | 'Squad';
 
 export type OpenSheet =
   | { name: 'player'; playerId: string }

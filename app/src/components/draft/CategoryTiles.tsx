@@ -6,11 +6,16 @@ import { Row } from '../Layout';
 import { Line } from './Line';
 import { useRules } from './selectors';
 
+interface Props {
+  figureFor: (category: CategoryId, index: number) => string;
+  oneRow?: boolean;
+}
+
 /** A small tile for each category that this draft counts. */
-export function CategoryTiles({ figureFor }: { figureFor: (category: CategoryId, index: number) => string }) {
+export function CategoryTiles({ figureFor, oneRow }: Props) {
   const { card, border } = usePalette();
   return (
-    <Row wrap gap="xs">
+    <Row wrap={!oneRow} gap="xs">
       {useRules().enabledCategories.map((category, index) => {
         const figure = figureFor(category, index);
         const { label, shortLabel } = CATEGORIES[category];
@@ -34,6 +39,7 @@ export function CategoryTiles({ figureFor }: { figureFor: (category: CategoryId,
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: '18%',
     alignItems: 'center',
     paddingVertical: space.xs,

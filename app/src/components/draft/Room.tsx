@@ -8,6 +8,7 @@ import { type DraftStore, DraftStoreContext } from '../../stores/draft';
 import { createDraftView } from '../../stores/draftView';
 import { space } from '../../theme/tokens';
 import { Column, Row } from '../Layout';
+import { MockControls } from '../mock/MockControls';
 import { Screen } from '../Screen';
 import { Dock } from './dock/Dock';
 import { Cues } from './feel/Cues';
@@ -50,6 +51,7 @@ function PhoneLayout() {
     <>
       <Column grow style={styles.phone}>
         <Hero />
+        <MockControls />
         <PanelGroup panels={['Pool', 'Board', 'Teams', 'Queue', 'History']} />
         <News />
       </Column>
@@ -62,9 +64,7 @@ function WideLayout() {
   return (
     <Column grow gap="md" style={styles.wide}>
       <Row gap="md" style={styles.stretch}>
-        <Column grow>
-          <Hero />
-        </Column>
+        <Hero grow />
         <View style={styles.dock}>
           <Dock />
         </View>
@@ -75,7 +75,8 @@ function WideLayout() {
         </View>
         <PanelGroup panels={['Board', 'History']} />
         <View style={styles.teams}>
-          <PanelGroup panels={['Teams']} />
+          <PanelGroup panels={['Teams', 'Squad']} />
+          <MockControls />
         </View>
       </Row>
       <News />
@@ -89,5 +90,5 @@ const styles = StyleSheet.create({
   stretch: { alignItems: 'stretch' },
   dock: { width: '42%' },
   pool: { width: '30%', minWidth: 320 },
-  teams: { width: '24%', minWidth: 260 },
+  teams: { gap: space.sm, width: '24%', minWidth: 260 },
 });

@@ -4,9 +4,10 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { createDraftView, DraftView } from '../../stores/draftView';
 
-export function namesIn({ teams, realTeams, myTeamId }: DraftRoom, pool: DraftPool) {
+export function namesIn({ teams, realTeams, myTeamId, canControl }: DraftRoom, pool: DraftPool) {
   const teamName = (teamId: string | null) => teams.find(({ id }) => id === teamId)?.name ?? 'A team';
   return {
+    commissioner: canControl ? 'You' : 'The commissioner',
     teamName,
     teamOrYou: (teamId: string | null, you = 'You') => (teamId === myTeamId ? you : teamName(teamId)),
     playerName: (playerId: string) => pool.byId.get(playerId)?.name ?? 'A player',

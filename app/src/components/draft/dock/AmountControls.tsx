@@ -69,7 +69,13 @@ export function AmountControls(props: Props) {
   return (
     <Row style={styles.row}>
       {children}
-      <AmountField label={fieldLabel} value={typed} onChange={setTyped} onSubmit={() => offer(amount)} />
+      <AmountField
+        label={fieldLabel}
+        placeholder={price === 0 ? 'Price' : 'Other'}
+        value={typed}
+        onChange={setTyped}
+        onSubmit={() => offer(amount)}
+      />
       {raises.map((raise) => (
         <Raise
           key={raise}

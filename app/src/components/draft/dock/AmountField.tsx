@@ -8,12 +8,13 @@ import { useHotkey } from './Hotkey';
 
 interface Props {
   label: string;
+  placeholder: string;
   value: string;
   onChange: (digits: string) => void;
   onSubmit: () => void;
 }
 
-export function AmountField({ label, value, onChange, onSubmit }: Props) {
+export function AmountField({ label, placeholder, value, onChange, onSubmit }: Props) {
   const { page, text, muted } = usePalette();
   const input = useRef<TextInput>(null);
   useHotkey('123456789', () => input.current?.focus());
@@ -21,7 +22,7 @@ export function AmountField({ label, value, onChange, onSubmit }: Props) {
     <TextInput
       ref={input}
       aria-label={label}
-      placeholder="Other"
+      placeholder={placeholder}
       placeholderTextColor={muted}
       inputMode="numeric"
       enterKeyHint="send"

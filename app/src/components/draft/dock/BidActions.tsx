@@ -10,6 +10,7 @@ import { describeLimits, dotted } from '../wording';
 import { AmountControls } from './AmountControls';
 import { CommandButton } from './DockButton';
 import { Hint } from './Hint';
+import { PastFigures } from './PastFigures';
 
 const RAISES = [20, 5];
 
@@ -20,6 +21,7 @@ export function BidActions() {
   if (!lot) return null;
   return (
     <>
+      <PastFigures playerId={lot.playerId} />
       <BidHint lot={lot} turn={turn} />
       <AmountControls
         key={turn}

@@ -25,9 +25,10 @@ interface Props {
 
 /** A button for a room that changes under the thumb: it does what it said when the thumb came down. */
 export function DockButton({ label, caption, spoken = label, main, disabled, hotkey, onPress }: Props) {
-  const { heading, muted } = usePalette();
-  const canSend = useCanSend();
-  const isEnabled = useIsSettled() && canSend && !disabled;
+  const { heading, muted, border } = usePalette();
+  const isAllowed = useCanSend() && !disabled;
+  const isEnabled = useIsSettled() && isAllowed;
+  const ink = main && isAllowed ? colors.plum : undefined;
   const intended = useRef<() => void>(null);
 
   const press = () => {
@@ -41,19 +42,17 @@ export function DockButton({ label, caption, spoken = label, main, disabled, hot
       disabled={!isEnabled}
       onPressIn={() => (intended.current = onPress)}
       onPress={press}
-      style={[styles.button, main && styles.main]}
+      style={[styles.button, main && [styles.main, { backgroundColor: isAllowed ? colors.gold : border }]]}
     >
-      <Line variant={main ? 'cardTitle' : 'label'} figures color={main ? colors.plum : heading}>
+      <Line variant={main ? 'cardTitle' : 'label'} figures color={ink ?? heading}>
         {label}
       </Line>
       {caption ? (
-        <Line variant="caption" color={main ? colors.plum : muted}>
+        <Line variant="caption" color={ink ?? muted}>
           {caption}
         </Line>
       ) : null}
-      {hotkey && (
-        <Hotkey keys={hotkey} color={main ? colors.plum : muted} onPress={isEnabled ? onPress : undefined} />
-      )}
+      {hotkey && <Hotkey keys={hotkey} color={ink ?? muted} onPress={isEnabled ? onPress : undefined} />}
     </Tappable>
   );
 }
@@ -92,5 +91,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.inputBorder,
   },
-  main: { flex: 1, borderColor: colors.gold, backgroundColor: colors.gold },
+  main: { flex: 1, borderWidth: 0 },
 });

@@ -4,6 +4,7 @@ import { useDraft } from '../../../stores/draft';
 import { space } from '../../../theme/tokens';
 import { AttentionCard } from '../../AttentionCard';
 import { Row } from '../../Layout';
+import { Text } from '../../Text';
 import { useRoom } from '../roomContext';
 import { useMyTeam, useRules, useTurn } from '../selectors';
 import { AmountControls } from './AmountControls';
@@ -31,13 +32,10 @@ export function RtmPrompt() {
 
   return (
     <AttentionCard message={message} style={styles.card}>
-      <Hint
-        text={
-          stage === 'raise'
-            ? null
-            : `You have ${cards}.${mayBeRaised ? ' The winner may then raise once.' : ''}`
-        }
-      />
+      {stage !== 'raise' && (
+        <Text variant="caption">{`You have ${cards}.${mayBeRaised ? ' The winner may then raise once.' : ''}`}</Text>
+      )}
+      <Hint />
       {stage === 'raise' ? (
         <AmountControls
           playerId={lot.playerId}
@@ -60,4 +58,4 @@ export function RtmPrompt() {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: space.sm, borderWidth: 2 } });
+const styles = StyleSheet.create({ card: { gap: space.xs, padding: space.sm, borderWidth: 2 } });

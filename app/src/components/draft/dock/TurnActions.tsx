@@ -9,6 +9,7 @@ import { useInstructions } from '../useInstructions';
 import { AmountControls } from './AmountControls';
 import { CommandButton } from './DockButton';
 import { Hint } from './Hint';
+import { PastFigures } from './PastFigures';
 
 /** Offers the first player left in the queue, or else the best available. */
 export function TurnActions() {
@@ -20,10 +21,13 @@ export function TurnActions() {
   const playerId = queuedId ?? availableIds[0];
   if (!playerId) return null;
   return (
-    <TakePlayer
-      playerId={playerId}
-      hint={`${queuedId ? 'First in your queue' : 'Best available'} · Or tap any player`}
-    />
+    <>
+      <PastFigures playerId={playerId} />
+      <TakePlayer
+        playerId={playerId}
+        hint={`${queuedId ? 'First in your queue' : 'Best available'} · Or tap any player`}
+      />
+    </>
   );
 }
 

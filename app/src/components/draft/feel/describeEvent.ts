@@ -13,10 +13,10 @@ const MOST_NAMED = 3;
 
 const notice = (message: string): Report => ({ kind: 'notice', message });
 const spoken = (message: string): Report => ({ kind: 'spoken', message });
-const ruling = (deed: string) => notice(`The commissioner ${deed}.`);
 
 export function describeEvent(event: DraftEvent, names: RoomNames): Report | null {
   const { playerName, teamName, teamOrYou } = names;
+  const ruling = (deed: string) => notice(`${names.commissioner} ${deed}.`);
   switch (event.type) {
     case 'start':
       return spoken('The draft has started.');
@@ -37,7 +37,7 @@ export function describeEvent(event: DraftEvent, names: RoomNames): Report | nul
     case 'resumeScheduled':
       return spoken('The draft resumes in a minute.');
     case 'hold':
-      return ruling('is keeping the draft paused');
+      return ruling('kept the draft paused');
     case 'resume':
       return event.byCommissioner ? ruling('resumed the draft') : notice('The draft has resumed.');
     case 'revert': {
@@ -61,10 +61,10 @@ export function describeEvent(event: DraftEvent, names: RoomNames): Report | nul
 function describeTurn(
   { teamId, playerId, madeBy }: { teamId: string; playerId: string; madeBy?: MadeBy },
   verb: string,
-  { playerName, teamOrYou }: RoomNames,
+  { commissioner, playerName, teamOrYou }: RoomNames,
 ): Report {
   const [player, team] = [playerName(playerId), teamOrYou(teamId, 'you')];
-  if (madeBy === 'commissioner') return ruling(`${verb} ${player} for ${team}`);
+  if (madeBy === 'commissioner') return notice(`${commissioner} ${verb} ${player} for ${team}.`);
   if (madeBy === 'clock') return notice(`Time ran out, so ${player} was ${verb} for ${team}.`);
   return spoken(`${teamOrYou(teamId)} ${verb} ${player}.`);
 }

@@ -4,14 +4,14 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { useDraft } from '../../../stores/draft';
-import { colors } from '../../../theme/tokens';
+import { colors, space } from '../../../theme/tokens';
 import { Line } from '../Line';
 import { formatCountdown } from '../wording';
 
 const GOING_ONCE_SECONDS = 6;
 const GOING_TWICE_SECONDS = 3;
 
-/** Ticks each second, so only the parts in this file and their like call it. */
+/** Redraws its caller each second, so keep that small. */
 export const useSecondsUntil = (instant: number) =>
   Math.max(0, (instant - useServerNow(SECOND, instant)) / SECOND);
 
@@ -55,9 +55,15 @@ export function ClockFace({ seconds, caption, isUrgent }: FaceProps) {
       <Line variant="title" figures tone={isUrgent ? 'bad' : 'heading'} style={styles.digits}>
         {formatCountdown(seconds)}
       </Line>
-      <Line variant="caption" tone={isUrgent ? 'bad' : 'muted'}>
-        {caption}
-      </Line>
+      {caption === 'Paused' ? (
+        <Line variant="caption" color={colors.bronze} style={styles.paused}>
+          {caption}
+        </Line>
+      ) : (
+        <Line variant="caption" tone={isUrgent ? 'bad' : 'muted'}>
+          {caption}
+        </Line>
+      )}
     </View>
   );
 }
@@ -73,6 +79,12 @@ export function TimeBar() {
 const styles = StyleSheet.create({
   face: { minWidth: 72, alignItems: 'flex-end' },
   digits: { lineHeight: 30 },
+  paused: {
+    paddingHorizontal: space.sm,
+    borderRadius: space.sm,
+    backgroundColor: colors.cream,
+    textTransform: 'uppercase',
+  },
   bar: {
     position: 'absolute',
     left: 0,

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDraft } from '../../../stores/draft';
 import { colors, radius, space } from '../../../theme/tokens';
+import { Column } from '../../Layout';
 import { useIsMyTurn, useStatus } from '../selectors';
 import { TimeBar } from './Clock';
 import { LobbySummary } from './LobbySummary';
@@ -8,12 +9,12 @@ import { LotSummary } from './LotSummary';
 import { TurnSummary } from './TurnSummary';
 
 /** What is happening now. Every summary has the same three rows, so the panels below never jump. */
-export function Hero() {
+export function Hero({ grow }: { grow?: boolean }) {
   const status = useStatus();
   const isMyTurn = useIsMyTurn();
   const lotPlayerId = useDraft(({ state }) => state.lot?.playerId);
   return (
-    <View role="region" aria-label="Now" style={[styles.hero, isMyTurn && styles.myTurn]}>
+    <Column role="region" aria-label="Now" style={[styles.hero, isMyTurn && styles.myTurn]} grow={grow}>
       {status === 'pending' ? (
         <LobbySummary />
       ) : lotPlayerId ? (
@@ -22,13 +23,14 @@ export function Hero() {
         <TurnSummary />
       )}
       <TimeBar />
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   hero: {
     gap: 2,
+    justifyContent: 'space-between',
     paddingTop: 6,
     paddingBottom: 10,
     paddingHorizontal: space.md,

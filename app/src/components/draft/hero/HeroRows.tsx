@@ -4,6 +4,9 @@ import { colors, radius, space } from '../../../theme/tokens';
 import { Column, Row } from '../../Layout';
 import { Line } from '../Line';
 
+const LONG_TITLE = 16;
+export const STRIP_HEIGHT = 23;
+
 export function HeroRow({ children }: { children: ReactNode }) {
   return (
     <Row gap="md" style={styles.row}>
@@ -15,7 +18,7 @@ export function HeroRow({ children }: { children: ReactNode }) {
 export function Headline({ title, subline }: { title: string; subline: string }) {
   return (
     <Column gap={0} grow>
-      <Line variant="section">{title}</Line>
+      <Line variant={title.length > LONG_TITLE ? 'cardTitle' : 'section'}>{title}</Line>
       <Line variant="caption" tone="accent">
         {subline}
       </Line>
@@ -38,15 +41,22 @@ export function Strip({ caption, children }: { caption: string; children?: React
   );
 }
 
-export function TeamPill({ name, note, isMarked }: { name: string; note?: string; isMarked: boolean }) {
+interface PillProps {
+  name: string;
+  note?: string;
+  isMarked: boolean;
+  isCrowded?: boolean;
+}
+
+export function TeamPill({ name, note, isMarked, isCrowded }: PillProps) {
   const color = isMarked ? colors.bronze : colors.white;
   return (
-    <Row gap="xs" style={[styles.pill, isMarked && styles.marked]}>
+    <Row gap="xs" style={[styles.pill, isMarked && styles.marked, isCrowded && styles.twoToARow]}>
       <Line variant="caption" color={color} style={styles.name}>
         {name}
       </Line>
       {note ? (
-        <Line variant="caption" color={isMarked ? color : colors.brightGold}>
+        <Line variant="caption" color={isMarked ? color : colors.brightGold} style={styles.note}>
           {note}
         </Line>
       ) : null}
@@ -56,7 +66,7 @@ export function TeamPill({ name, note, isMarked }: { name: string; note?: string
 
 const styles = StyleSheet.create({
   row: { minHeight: 47 },
-  strip: { minHeight: 22, alignItems: 'center', gap: space.xs },
+  strip: { minHeight: STRIP_HEIGHT, alignItems: 'center', gap: space.xs },
   pill: {
     paddingVertical: 2,
     paddingHorizontal: space.sm,
@@ -64,5 +74,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.plumBorder,
   },
   marked: { backgroundColor: colors.cream },
-  name: { maxWidth: 110 },
+  name: { maxWidth: 130 },
+  note: { flexShrink: 0 },
+  twoToARow: { maxWidth: '49%' },
 });

@@ -1,6 +1,4 @@
-import { rtmHolders } from '@fcl/core/draft/hammer';
 import { StyleSheet } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { roleLabel } from '../../../format/cricket';
 import { useDraft } from '../../../stores/draft';
 import { space } from '../../../theme/tokens';
@@ -11,8 +9,9 @@ import { Line } from '../Line';
 import { useRoom } from '../roomContext';
 import { dotted } from '../wording';
 import { Clock } from './Clock';
-import { Headline, HeroRow, Strip, TeamPill } from './HeroRows';
+import { Headline, HeroRow } from './HeroRows';
 import { Purse } from './Purse';
+import { RtmLineUp } from './RtmLineUp';
 
 export function LotSummary({ playerId }: { playerId: string }) {
   const { pool, franchise, openSheet } = useRoom();
@@ -34,7 +33,7 @@ export function LotSummary({ playerId }: { playerId: string }) {
         <Price />
         <Purse />
       </HeroRow>
-      <RtmLineUp />
+      <RtmLineUp key={playerId} />
     </>
   );
 }
@@ -59,30 +58,6 @@ function Price() {
         </Line>
       </Column>
     </Row>
-  );
-}
-
-/** Who could take this player from the winner, in the order that they would be asked. */
-function RtmLineUp() {
-  const { myTeamId, teamOrYou } = useRoom();
-  const askedId = useDraft(({ state }) => state.lot?.rtm?.holderId);
-  const limits = useDraft(
-    useShallow(
-      ({ state: { teams, lot } }) =>
-        new Map(lot && rtmHolders(teams, lot).map(({ teamId, upTo }) => [teamId, upTo])),
-    ),
-  );
-  return (
-    <Strip caption={limits.size > 0 ? 'RTM' : 'Nobody can use Right to Match on this bid'}>
-      {[...limits].map(([teamId, upTo], index) => (
-        <TeamPill
-          key={teamId}
-          name={`${index + 1}. ${teamOrYou(teamId)}`}
-          note={`up to ${upTo}`}
-          isMarked={teamId === (askedId ?? myTeamId)}
-        />
-      ))}
-    </Strip>
   );
 }
 

@@ -70,7 +70,7 @@ function LastPick({ picks }: Pick<DraftState, 'picks'>) {
       <Column gap={0} grow>
         <Line variant="label">{player.name}</Line>
         <Line variant="caption">
-          {pick.price === null ? `Picked by ${owner}` : `${pick.price} to ${owner}`}
+          {pick.price === null ? `Picked by ${owner}` : `Sold for ${pick.price} to ${owner}`}
         </Line>
       </Column>
     </Row>
@@ -78,8 +78,8 @@ function LastPick({ picks }: Pick<DraftState, 'picks'>) {
 }
 
 function Wait({ picks }: { picks: number | null }) {
-  if (picks === null) return null;
-  return <Figure label="Your turn" value={picks === 0 ? 'Now' : `In ${countOf(picks, 'pick')}`} />;
+  if (!picks) return null;
+  return <Figure label="Until yours" value={countOf(picks, 'pick')} />;
 }
 
 function Upcoming({ picks, teams, rules }: DraftState) {

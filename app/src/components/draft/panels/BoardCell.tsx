@@ -50,6 +50,7 @@ export const BoardCell = memo(function BoardCell({ pick, pickNo, isAwaited }: Pr
 
   const { name, role, realTeamId } = player;
   const { teamId, price, viaRtm } = pick;
+  const surnameAt = name.indexOf(' ') + 1;
   const cost = price === null ? `pick ${pickNo}` : `${price}${viaRtm ? ' by Right to Match' : ''}`;
   return (
     <View
@@ -63,12 +64,17 @@ export const BoardCell = memo(function BoardCell({ pick, pickNo, isAwaited }: Pr
         { backgroundColor: role ? roleColors[role] : colors.lilac },
       ]}
     >
-      <Line color={colors.plum} numberOfLines={2} style={styles.name}>
-        {name}
-      </Line>
+      <View>
+        <Line variant="caption" color={colors.plum} style={styles.small}>
+          {name.slice(0, surnameAt)}
+        </Line>
+        <Line color={colors.plum} style={styles.name}>
+          {name.slice(surnameAt)}
+        </Line>
+      </View>
       <View style={styles.foot}>
         <Line variant="caption" color={colors.plum} style={styles.small}>
-          {dotted(role?.toUpperCase(), price === null && franchise(realTeamId))}
+          {dotted(!viaRtm && role?.toUpperCase(), price === null && franchise(realTeamId))}
         </Line>
         {viaRtm && (
           <Line variant="caption" color={colors.brightGold} style={[styles.small, styles.rtm]}>

@@ -1,15 +1,17 @@
+import { ScrollView } from 'react-native';
 import { useDraft } from '../../../stores/draft';
 import type { PanelName } from '../../../stores/draftView';
 import { Column } from '../../Layout';
 import { Segments } from '../../Segments';
 import { useRoom, useView } from '../roomContext';
+import { Squad } from '../Squad';
 import { Board } from './Board';
 import { History } from './History';
 import { Pool } from './Pool';
 import { Queue } from './Queue';
 import { Teams } from './Teams';
 
-const PANELS = { Pool, Board, Teams, Queue, History };
+const PANELS = { Pool, Board, Teams, Queue, History, Squad: MySquad };
 
 /** One panel of several, with the segments that switch between them. The lobby opens on who is here. */
 export function PanelGroup({ panels }: { panels: [PanelName, ...PanelName[]] }) {
@@ -20,17 +22,24 @@ export function PanelGroup({ panels }: { panels: [PanelName, ...PanelName[]] }) 
   const Panel = PANELS[shown];
   return (
     <Column grow>
-      {panels.length > 1 && (
-        <Segments
-          label={panels.join(', ')}
-          choices={panels.map((name) => ({ value: name, label: name }))}
-          value={shown}
-          onChange={showPanel}
-        />
-      )}
+      <Segments
+        label={panels.join(', ')}
+        choices={panels.map((name) => ({ value: name, label: name }))}
+        value={shown}
+        onChange={showPanel}
+      />
       <Column grow role="tabpanel" aria-label={shown} gap="xs">
         <Panel />
       </Column>
     </Column>
+  );
+}
+
+function MySquad() {
+  const { myTeamId } = useRoom();
+  return (
+    <ScrollView>
+      <Squad teamId={myTeamId} />
+    </ScrollView>
   );
 }

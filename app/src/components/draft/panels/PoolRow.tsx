@@ -3,9 +3,9 @@ import type { CategoryId } from '@fcl/core/scoring/categories';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { roleLabel } from '../../../format/cricket';
-import { colors, space } from '../../../theme/tokens';
+import { colors, fonts, space } from '../../../theme/tokens';
 import { Avatar } from '../../Avatar';
-import { IconButton } from '../../IconButton';
+import { Icon } from '../../Icon';
 import { Tappable } from '../../Tappable';
 import { Line } from '../Line';
 import { useRoom } from '../roomContext';
@@ -42,19 +42,26 @@ export const PoolRow = memo(function PoolRow({
             )}
           </View>
           <View style={styles.line}>
-            <Line variant="caption">{dotted(`#${rank} ${roleLabel(role)}`, franchise(realTeamId))}</Line>
-            <Line variant="caption" tone={sortBy ? 'accent' : 'muted'} style={styles.figure}>
+            <Line variant="caption" style={styles.plain}>
+              {dotted(`#${rank} ${roleLabel(role)}`, franchise(realTeamId))}
+            </Line>
+            <Line
+              variant="caption"
+              tone={sortBy ? 'accent' : 'muted'}
+              style={[styles.figure, !sortBy && styles.plain]}
+            >
               {describePast(player, sortBy)}
             </Line>
           </View>
         </View>
       </Tappable>
-      <IconButton
-        bare
-        icon={isQueued ? 'star' : 'star-outline'}
-        label={isQueued ? `Remove ${name} from your queue` : `Queue ${name}`}
+      <Tappable
+        style={styles.star}
+        aria-label={isQueued ? `Remove ${name} from your queue` : `Queue ${name}`}
         onPress={() => onChangeInstructions(toggleQueued(id))}
-      />
+      >
+        <Icon name={isQueued ? 'star' : 'star-outline'} tone={isQueued ? 'accent' : 'muted'} />
+      </Tappable>
     </View>
   );
 });
@@ -70,5 +77,7 @@ const styles = StyleSheet.create({
   player: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   lines: { flex: 1 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
+  plain: { fontFamily: fonts.regular },
+  star: { alignItems: 'center' },
   figure: { flexShrink: 0 },
 });

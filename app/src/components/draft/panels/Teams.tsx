@@ -2,8 +2,10 @@ import { maximumBid, teamOnClock } from '@fcl/core/draft/teams';
 import type { RoomTeam } from '@fcl/core/protocol/draftRoom';
 import { countOf } from '@fcl/core/text/phrases';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { useDraft } from '../../../stores/draft';
 import { radius, space } from '../../../theme/tokens';
+import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { Row } from '../../Layout';
 import { Text } from '../../Text';
@@ -11,15 +13,24 @@ import { Line } from '../Line';
 import { PresenceBadge } from '../PresenceBadge';
 import { useRoom } from '../roomContext';
 import { useIsAuction, usePicks, useTeam } from '../selectors';
-import { SquadOutlook } from '../SquadOutlook';
 import { dotted } from '../wording';
 
 export function Teams() {
-  const { teams, teamCount, myTeamId } = useRoom();
+  const { teams, teamCount, myTeamId, openSheet } = useRoom();
+  const isWide = useIsWide();
   const hasPicks = usePicks().length > 0;
   const emptySeats = teamCount - teams.length;
   return (
     <ScrollView contentContainerStyle={styles.list}>
+      {hasPicks && !isWide && (
+        <Button
+          compact
+          kind="secondary"
+          icon="stats-chart-outline"
+          label="My squad and projected ranks"
+          onPress={() => openSheet({ name: 'team', teamId: myTeamId })}
+        />
+      )}
       {teams.map((team, index) => (
         <TeamCard key={team.id} slot={index + 1} {...team} />
       ))}
@@ -28,7 +39,6 @@ export function Teams() {
           {countOf(emptySeats, 'seat is', 'seats are')} still empty.
         </Text>
       )}
-      {hasPicks && <SquadOutlook teamId={myTeamId} />}
     </ScrollView>
   );
 }

@@ -1,12 +1,12 @@
 import { roleSchema } from '@fcl/core/protocol/cricket';
 import { CATEGORIES } from '@fcl/core/scoring/categories';
 import { ROLE_LABELS } from '../../../format/cricket';
-import { useIsWide } from '../../../hooks/useIsWide';
 import { NO_FILTER } from '../../../stores/draftView';
 import { Button } from '../../Button';
-import { Chips, type ChoiceProps } from '../../Chips';
+import { Chips, type Choice } from '../../Chips';
 import { Field } from '../../Field';
 import { Row } from '../../Layout';
+import { SelectField } from '../../SelectField';
 import { useRoom, useView } from '../roomContext';
 import { useRules } from '../selectors';
 import { RoomSheet } from './RoomSheet';
@@ -23,35 +23,39 @@ export function FilterSheet() {
   );
   return (
     <RoomSheet title="Filter and sort" footer={footer}>
-      <OptionalChoice
-        label="Role"
-        none="All"
-        choices={roleSchema.options.map((role) => ({ value: role, label: ROLE_LABELS[role] }))}
-        value={filter.role}
-        onChange={(role) => filterPool({ role })}
-      />
-      <OptionalChoice
-        label="Sort by"
-        none="Rank"
-        choices={enabledCategories.map((id) => ({ value: id, label: CATEGORIES[id].label }))}
-        value={filter.sortBy}
-        onChange={(sortBy) => filterPool({ sortBy })}
-      />
-      <OptionalChoice
+      <Field label="Role">
+        <Chips
+          label="Role"
+          choices={orElse(
+            'All',
+            roleSchema.options.map((role) => ({ value: role, label: ROLE_LABELS[role] })),
+          )}
+          value={filter.role}
+          onChange={(role) => filterPool({ role })}
+        />
+      </Field>
+      <SelectField
         label="Franchise"
-        none="All"
-        choices={realTeams.map(({ id, shortCode }) => ({ value: id, label: shortCode }))}
+        choices={orElse(
+          'All',
+          realTeams.map(({ id, name }) => ({ value: id, label: name })),
+        )}
         value={filter.realTeamId}
         onChange={(realTeamId) => filterPool({ realTeamId })}
+      />
+      <SelectField
+        label="Sort by"
+        choices={orElse(
+          'Rank',
+          enabledCategories.map((id) => ({ value: id, label: CATEGORIES[id].label })),
+        )}
+        value={filter.sortBy}
+        onChange={(sortBy) => filterPool({ sortBy })}
       />
     </RoomSheet>
   );
 }
 
-function OptionalChoice<Value>({ none, choices, ...chips }: ChoiceProps<Value | null> & { none: string }) {
-  return (
-    <Field label={chips.label}>
-      <Chips {...chips} scroll={!useIsWide()} choices={[{ value: null, label: none }, ...choices]} />
-    </Field>
-  );
+function orElse<Value>(label: string, choices: Choice<Value>[]): Choice<Value | null>[] {
+  return [{ value: null, label }, ...choices];
 }

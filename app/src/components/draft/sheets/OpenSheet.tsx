@@ -1,11 +1,12 @@
-import { useView } from '../roomContext';
+import { useRoom, useView } from '../roomContext';
+import { Squad } from '../Squad';
 import { ClocksSheet } from './ClocksSheet';
 import { FilterSheet } from './FilterSheet';
 import { MenuSheet } from './MenuSheet';
 import { PlayerSheet } from './PlayerSheet';
 import { RewindSheet } from './RewindSheet';
+import { RoomSheet } from './RoomSheet';
 import { StartSheet } from './StartSheet';
-import { TeamSheet } from './TeamSheet';
 import { ToolsSheet } from './ToolsSheet';
 
 const PLAIN_SHEETS = {
@@ -17,10 +18,16 @@ const PLAIN_SHEETS = {
 };
 
 export function OpenSheet() {
+  const { teamName } = useRoom();
   const sheet = useView((view) => view.sheet);
   if (!sheet) return null;
   if (sheet.name === 'player') return <PlayerSheet key={sheet.playerId} playerId={sheet.playerId} />;
-  if (sheet.name === 'team') return <TeamSheet teamId={sheet.teamId} />;
+  if (sheet.name === 'team')
+    return (
+      <RoomSheet title={teamName(sheet.teamId)}>
+        <Squad teamId={sheet.teamId} />
+      </RoomSheet>
+    );
   if (sheet.name === 'rewind') return <RewindSheet firstPickNo={sheet.pickNo} />;
   const PlainSheet = PLAIN_SHEETS[sheet.name];
   return <PlainSheet />;

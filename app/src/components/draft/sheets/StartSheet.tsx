@@ -1,4 +1,5 @@
 import { type EmptySeats, refuseStart } from '@fcl/core/league/refuseStart';
+import { MIN_TEAMS } from '@fcl/core/league/sizes';
 import { countOf, listOf } from '@fcl/core/text/phrases';
 import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
@@ -17,7 +18,7 @@ export function StartSheet() {
   const { id, teams, teamCount, pool, closeSheet } = useRoom();
   const { rosterSize } = useRules();
   const presentTeamIds = useDraft((draft) => draft.presentTeamIds);
-  const [emptySeats, setEmptySeats] = useState<EmptySeats>('shrink');
+  const [emptySeats, setEmptySeats] = useState<EmptySeats>(teams.length < MIN_TEAMS ? 'bots' : 'shrink');
   const start = useAction(() => startDraft(id, emptySeats), closeSheet);
 
   const vacancies = teamCount - teams.length;

@@ -25,7 +25,7 @@ export function ToolsSheet() {
 
   return (
     <RoomSheet title="Commissioner tools">
-      <Text variant="detail">Everyone in the room is told of whatever you do here.</Text>
+      <Text variant="detail">The room is told of whatever you do here.</Text>
       {status === 'live' && (
         <Button
           compact

@@ -5,13 +5,34 @@ import { ROLE_LABELS } from '../../format/cricket';
 import { useDraft } from '../../stores/draft';
 import { roleColors } from '../../theme/tokens';
 import { Badge } from '../Badge';
+import { EmptyState } from '../EmptyState';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { CategoryTiles } from './CategoryTiles';
+import { PickRow } from './PickRow';
 import { useRoom } from './roomContext';
+import { usePicks } from './selectors';
+
+export function Squad({ teamId }: { teamId: string }) {
+  const picks = usePicks().filter((pick) => pick.teamId === teamId);
+  if (picks.length === 0)
+    return (
+      <EmptyState icon="shirt-outline" title="No players yet" hint="Projected ranks appear with the first." />
+    );
+  return (
+    <Column>
+      <Outlook teamId={teamId} />
+      <Column gap={0}>
+        {picks.map((pick) => (
+          <PickRow key={pick.playerId} pick={pick} />
+        ))}
+      </Column>
+    </Column>
+  );
+}
 
 /** A squad's mix of roles, and where it would rank in each category if its players repeated their past. */
-export function SquadOutlook({ teamId }: { teamId: string }) {
+function Outlook({ teamId }: { teamId: string }) {
   const { pool, myTeamId } = useRoom();
   const outlook = useDraft(({ state }) =>
     projectSquads(state, pool).find((squad) => squad.teamId === teamId),
