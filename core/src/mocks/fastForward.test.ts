@@ -9,11 +9,8 @@ const MOCK = { teams: 'BCDA', bots: 'BCD', isMock: true };
 
 function skip(table, to) {
   const request = { teamId: 'A', to, fromTurn: table.state.turn };
-  for (;;) {
-    const events = fastForward(table.state, request, table.now, table.room);
-    if (events.length === 0) return table.state;
-    table.state = events.reduce(evolve, table.state);
-  }
+  table.state = [...fastForward(table.state, request, table.now, table.room)].reduce(evolve, table.state);
+  return table.state;
 }
 
 function nominated(options = {}) {

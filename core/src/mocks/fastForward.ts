@@ -2,8 +2,7 @@ import { decide } from '../draft/decide';
 import { evolve } from '../draft/evolve';
 import { limitOn } from '../draft/instructions';
 import { moveOnBehalf } from '../draft/nextMove';
-import { statusRefusal } from '../draft/refusals';
-import type { Actor, Decision, Move, RoomFacts } from '../draft/room';
+import type { Actor, Move, RoomFacts } from '../draft/room';
 import { teamOnClock } from '../draft/teams';
 import type { DraftEvent } from '../protocol/draftEvents';
 import type { DraftState } from '../protocol/draftState';
@@ -28,7 +27,7 @@ function needsManager(state: DraftState, { teamId, fromTurn }: Skip, { instructi
 function skippingMove(state: DraftState, skip: Skip, room: RoomFacts): Move | null {
   const { teamId, to } = skip;
   const actor: Actor = { role: 'commissioner', teamId };
-  if (state.status === 'done') return null;
+  if (state.status === 'pending' || state.status === 'done') return null;
   if (state.status === 'paused') return { actor, command: { type: 'resume' } };
   if (to === 'end' && !state.autoTeamIds.includes(teamId)) {
     return { actor, command: { type: 'setAuto', teamId, on: true } };
@@ -39,25 +38,22 @@ function skippingMove(state: DraftState, skip: Skip, room: RoomFacts): Move | nu
   );
 }
 
-/** Few enough that a slice takes milliseconds, so that other rooms are served between slices. */
-const PICKS_PER_SLICE = 3;
-
 /**
- * One slice of a mock played without waiting: bots move, and the manager passes or, to reach the end, goes
- * into auto mode. No events means that it has arrived.
+ * Plays a mock without waiting: bots move, and the manager passes or, to reach the end, goes into auto mode.
+ * It works only as its events are read, so that the reader can break off to serve other rooms.
  */
-export function fastForward(from: DraftState, skip: Skip, now: number, room: RoomFacts): Decision {
-  const notStarted = statusRefusal(from, 'live', 'paused', 'done');
-  if (notStarted) return notStarted;
-  const events: DraftEvent[] = [];
+export function* fastForward(
+  from: DraftState,
+  skip: Skip,
+  now: number,
+  room: RoomFacts,
+): Generator<DraftEvent> {
   let state = from;
-  while (state.picks.length < from.picks.length + PICKS_PER_SLICE) {
-    const move = skippingMove(state, skip, room);
-    if (!move) break;
+  for (let move = skippingMove(state, skip, room); move; move = skippingMove(state, skip, room)) {
     const decision = decide(state, move, now, room);
-    if (!Array.isArray(decision)) return decision;
-    events.push(...decision);
+    if (!Array.isArray(decision))
+      throw new Error(`A mock's own ${move.command.type} was refused: ${decision.code}.`);
     state = decision.reduce(evolve, state);
+    yield* decision;
   }
-  return events;
 }

@@ -1,10 +1,8 @@
 import { setImmediate as yieldToRooms } from 'node:timers/promises';
 import { evolve } from '@fcl/core/draft/evolve';
 import { pause } from '@fcl/core/draft/pause';
-import type { RoomFacts } from '@fcl/core/draft/room';
-import { fastForward, type Skip } from '@fcl/core/mocks/fastForward';
+import { fastForward } from '@fcl/core/mocks/fastForward';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
-import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { SkipTarget } from '@fcl/core/protocol/mocks';
 import type { FastifyInstance } from 'fastify';
 import { Refused } from '../http/errors';
@@ -12,20 +10,19 @@ import { Refused } from '../http/errors';
 /** One at a time for each user, so that nobody can crowd out the live rooms. */
 const skippingUserIds = new Set<string>();
 
-async function playInSlices(
-  from: DraftState,
-  skip: Skip,
-  now: number,
-  facts: RoomFacts,
-): Promise<DraftEvent[]> {
+/** The longest that other rooms are kept waiting. */
+const SLICE_MS = 1;
+
+async function collectInSlices(source: Iterable<DraftEvent>): Promise<DraftEvent[]> {
   const events: DraftEvent[] = [];
-  for (let state = from; ; await yieldToRooms()) {
-    const slice = fastForward(state, skip, now, facts);
-    if (!Array.isArray(slice)) throw new Refused(409, slice);
-    if (slice.length === 0) return events;
-    events.push(...slice);
-    state = slice.reduce(evolve, state);
+  let sliceStartedAt = performance.now();
+  for (const event of source) {
+    events.push(event);
+    if (performance.now() - sliceStartedAt < SLICE_MS) continue;
+    await yieldToRooms();
+    sliceStartedAt = performance.now();
   }
+  return events;
 }
 
 /** Plays ahead on a copy and stores the outcome whole, so that the app draws it once. */
@@ -47,7 +44,7 @@ export async function skipAhead(
       const skip = { teamId, to, fromTurn: room.state.turn };
       for (let isStored = false; !isStored;) {
         const from = room.state;
-        const events = await playInSlices(from, skip, context.clock.now(), room.facts);
+        const events = await collectInSlices(fastForward(from, skip, context.clock.now(), room.facts));
         await rooms.play(draftId, userId, ({ state, now }) => {
           isStored = state === from;
           // If a bot moved meanwhile, a pause holds the room still for the next try.
