@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Db } from '../db/database';
@@ -6,8 +7,8 @@ import type { Receive, Relay } from './relay';
 
 const CHANNEL = 'fcl_signals';
 const PAYLOAD_BYTES = 7900;
-const RECONNECT_MS = 250;
-const CHECK_MS = 5000;
+const CHECK_MS = 250;
+const TIMEOUT_MS = 5000;
 const SIGNALS_MISSED = JSON.stringify(['signalsMissed', null]);
 
 export async function openPostgresRelay(db: Db, databaseUrl: string, receive?: Receive): Promise<Relay> {
@@ -42,49 +43,52 @@ function pack(sender: string, signals: string[]): string[] {
 }
 
 async function listen(databaseUrl: string, self: string, receive: Receive): Promise<() => Promise<void>> {
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-  let isStopped = false;
+  let client = await connect(databaseUrl, self, receive);
+  const stop = new AbortController();
 
-  async function connect() {
-    client = new pg.Client({
-      connectionString: databaseUrl,
-      application_name: CHANNEL,
-      connectionTimeoutMillis: 10_000,
-      query_timeout: CHECK_MS,
-    });
-    // Every failure, of connecting too, is followed by `end`.
-    client.on('error', () => undefined).once('end', reconnectSoon);
-    client.on('notification', ({ payload = '' }) => {
-      const [sender, ...signals] = payload.split('\n');
-      if (sender !== self) signals.forEach(receive);
-    });
-    await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+  // A network can drop a quiet connection without a word to either end, so it is asked.
+  async function keepConnected() {
+    while (await setTimeout(CHECK_MS, true, { signal: stop.signal }).catch(() => false)) {
+      await client
+        .query('select 1')
+        .catch(reconnect)
+        .catch(() => undefined);
+    }
   }
 
-  function reconnectSoon() {
-    if (isStopped) return;
-    retry = setTimeout(
-      () =>
-        connect().then(
-          () => receive(SIGNALS_MISSED),
-          () => client.end(),
-        ),
-      RECONNECT_MS,
-    );
+  async function reconnect() {
+    await client.end();
+    client = await connect(databaseUrl, self, receive);
+    receive(SIGNALS_MISSED);
   }
 
-  await connect();
-  // A network can drop a quiet connection without a word to either end.
-  const check = setInterval(() => {
-    const checked = client;
-    checked.query('select 1').catch(() => checked.end());
-  }, CHECK_MS);
+  const keeping = keepConnected();
   return async () => {
-    isStopped = true;
-    clearTimeout(retry);
-    clearInterval(check);
+    stop.abort();
+    await keeping;
     await client.end();
   };
+}
+
+async function connect(connectionString: string, self: string, receive: Receive): Promise<pg.Client> {
+  const client = new pg.Client({
+    connectionString,
+    application_name: CHANNEL,
+    connectionTimeoutMillis: TIMEOUT_MS,
+    query_timeout: TIMEOUT_MS,
+  });
+  // The next check reports the loss; unheard, the event would end the process.
+  client.on('error', () => undefined);
+  client.on('notification', ({ payload = '' }) => {
+    const [sender, ...signals] = payload.split('\n');
+    if (sender !== self) signals.forEach(receive);
+  });
+  try {
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+    return client;
+  } catch (error) {
+    await client.end();
+    throw error;
+  }
 }
