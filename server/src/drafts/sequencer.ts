@@ -81,7 +81,7 @@ export class Sequencer {
   /** Resolves once the room is fit to be shown: caught up, and paused if it was interrupted. */
   async upToDate(): Promise<void> {
     if (this.closedBy) throw this.closedBy;
-    if (this.isCaughtUp && this.isUnbroken) return;
+    if (!this.running && this.isUnbroken) return;
     this.wake();
     await new Promise<void>((resolve, reject) => this.readers.push({ resolve, reject }));
   }

@@ -4,6 +4,7 @@ import { SECOND } from '@fcl/core/time';
 import { expect } from 'vitest';
 import { loadRosters } from '../rosters/rosters';
 import { setUpDraft } from '../testing/drafts';
+import { eventually } from '../testing/eventually';
 import { test } from '../testing/serverTest';
 
 test('acceptance check 3: the same team makes picks 4 and 5', async ({ server }) => {
@@ -99,11 +100,9 @@ test('a draft that everyone has left runs on', async ({ server }) => {
   await Promise.all(draft.sockets.map((socket) => socket.close()));
   await server.advance(30 * SECOND);
   await server.advance(31 * SECOND);
-  await expect
-    .poll(async () => (await draft.manager(1).call(getDraftState, { params: draft.params })).state, {
-      timeout: 30_000,
-    })
-    .toMatchObject({ status: 'live', turnTeamId: draft.teamId(2) });
+  await eventually(
+    async () => (await draft.manager(1).call(getDraftState, { params: draft.params })).state,
+  ).toMatchObject({ status: 'live', turnTeamId: draft.teamId(2) });
 });
 
 test('the notifier hears of each pick, and of the turn of a manager who is away', async ({ server }) => {

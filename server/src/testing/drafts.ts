@@ -5,6 +5,7 @@ import { getDraftPool, startDraft } from '@fcl/core/protocol/draftRoom';
 import { setUpLeague } from './leagues';
 import { joinRoom, type LooseCommand } from './sockets';
 import type { TestServer } from './testServer';
+import { addTournament } from './tournaments';
 
 type Options = Parameters<typeof setUpLeague>[1] & {
   /** The process that each manager connects to, in turn. */
@@ -72,4 +73,18 @@ export async function setUpDraft(server: TestServer, options?: Options): Promise
   const draft = await setUpLobby(server, options);
   await draft.start();
   return draft;
+}
+
+/** An auction in which slot 1 has opened the bidding on the best player at 50. Slot 3 is loyal to his franchise. */
+export async function setUpLot(server: TestServer, { rules, ...options }: Options = {}) {
+  const { id: tournamentId, players } = await addTournament(server);
+  const player = players[0]!;
+  const draft = await setUpDraft(server, {
+    tournamentId,
+    loyalties: [null, null, player.realTeamId],
+    rules: { draftType: 'auction', rtmCards: 1, ...rules },
+    ...options,
+  });
+  await draft.act(1, { type: 'nominate', playerId: player.id, amount: 50 });
+  return { ...draft, player };
 }
