@@ -38,8 +38,10 @@ export function Button(props: ButtonProps) {
   } = props;
   const palette = usePalette();
   const isOnline = useIsOnline();
+  const isUnavailable = disabled || (online && !isOnline);
   const [color, backgroundColor, borderColor = backgroundColor] = {
-    primary: [colors.plum, colors.gold],
+    // Faded gold turns muddy on purple.
+    primary: isUnavailable ? [palette.heading, palette.unavailable] : [colors.plum, colors.gold],
     secondary: [palette.heading, colors.clear, colors.inputBorder],
     danger: [colors.white, colors.destructive],
     quiet: [palette.accent, colors.clear],
@@ -49,7 +51,7 @@ export function Button(props: ButtonProps) {
     <Tappable
       aria-label={spoken ?? label}
       aria-busy={busy}
-      disabled={disabled || busy || (online && !isOnline)}
+      disabled={isUnavailable || busy}
       onPress={() => onPress()}
       style={[
         styles.button,

@@ -14,6 +14,7 @@ const PALETTES = {
     bad: colors.redOnDark,
     selected: colors.gold,
     onSelected: colors.plum,
+    unavailable: colors.mauve,
   },
   light: {
     page: colors.lavender,
@@ -27,6 +28,7 @@ const PALETTES = {
     bad: colors.destructive,
     selected: colors.plum,
     onSelected: colors.white,
+    unavailable: colors.paleMauve,
   },
 };
 

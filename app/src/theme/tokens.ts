@@ -10,6 +10,8 @@ export const colors = {
   brightGold: '#F4B400',
   lavender: '#F8F5FB',
   lilac: '#EDE4F5',
+  mauve: '#70488C',
+  paleMauve: '#D3C6DF',
   white: '#FFFFFF',
   silver: '#DDDDDD',
   hairline: '#E5E7EB',
