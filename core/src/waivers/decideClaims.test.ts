@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { testMarket, testOffer } from '../market/testMarket';
 import { tradeDeal } from '../trades/terms';
-import { decideClaims } from './decideClaims';
+import { decideClaims, turnedOnTie, winnersOf } from './decideClaims';
 
 const claim = (teamId, addPlayerId, bid, dropPlayerId = `${teamId.toLowerCase()}1`) => ({
   id: `${teamId} ${addPlayerId} ${dropPlayerId}`,
@@ -92,15 +92,27 @@ test('a claim is invalid if its drop has since entered an accepted trade', () =>
   ]);
 });
 
+const anyClaim = fc
+  .tuple(fc.constantFrom(...'ABCD'), fc.constantFrom(...'uvwxyz'), fc.constantFrom(0, 30, 45, 80), fc.nat(3))
+  .map(([team, add, bid, drop]) => claim(team, add, bid, drop ? `${team.toLowerCase()}${drop}` : null));
+
+test('the standings matter only to a run in which a claim loses a tie', () => {
+  const market = testMarket({ rosterSize: 4 });
+  const points = new Map(Object.entries({ A: 1, B: 2, C: 3, D: 4 }));
+  const holds = fc.property(fc.array(anyClaim), (claims) => {
+    const level = decideClaims(market, claims, new Map());
+    fc.pre(!turnedOnTie(level));
+    expect(decideClaims(market, claims, points)).to.have.deep.members(level);
+  });
+  fc.assert(holds, { seed: 8, numRuns: 1000 });
+});
+
 test('whatever is claimed, a player has one owner, rosters fit and no budget is overspent', () => {
-  const anyClaim = fc
-    .tuple(fc.constantFrom(...'ABCD'), fc.constantFrom(...'uvwxyz'), fc.nat(100), fc.nat(3))
-    .map(([team, add, bid, drop]) => claim(team, add, bid, drop ? `${team.toLowerCase()}${drop}` : null));
   const market = testMarket({ rosterSize: 4 });
   const holds = fc.property(fc.array(anyClaim, { maxLength: 30, size: 'max' }), (claims) => {
     const decisions = decideClaims(market, claims, new Map());
     expect(decisions).toHaveLength(claims.length);
-    const wins = decisions.filter(({ state }) => state === 'won').map((decision) => decision.claim);
+    const wins = winnersOf(decisions);
     const moved = wins.flatMap((win) => [win.addPlayerId, win.dropPlayerId]).filter(Boolean);
     expect(new Set(moved).size).toBe(moved.length);
     for (const team of market.teams) {

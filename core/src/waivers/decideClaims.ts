@@ -2,8 +2,8 @@ import { isFreeAgent, teamOf } from '../market/market';
 import type { Market } from '../protocol/market';
 import { checkMeans, claimDeal, type TeamClaim } from './claim';
 
-export interface Decision {
-  claim: TeamClaim;
+export interface Decision<Claim = TeamClaim> {
+  claim: Claim;
   state: 'won' | 'lost' | 'invalid';
   reason: string | null;
 }
@@ -12,11 +12,11 @@ export interface Decision {
  * One waiver run. `claims` come oldest first, which settles a team's own equal bids;
  * `points` are the standings as the run starts.
  */
-export function decideClaims(
+export function decideClaims<Claim extends TeamClaim>(
   opening: Market,
-  claims: readonly TeamClaim[],
+  claims: readonly Claim[],
   points: ReadonlyMap<string, number>,
-): Decision[] {
+): Decision<Claim>[] {
   const pointsOf = ({ teamId }: TeamClaim) => points.get(teamId) ?? 0;
   const slotOf = ({ teamId }: TeamClaim) => teamOf(opening, teamId).draftSlot;
   const winners = new Map<string, TeamClaim>();
@@ -29,7 +29,7 @@ export function decideClaims(
       : `Tied at ${claim.bid} and level in the standings: the later draft slot won.`;
   }
 
-  function decide(claim: TeamClaim): Decision {
+  function decide(claim: Claim): Decision<Claim> {
     const obstacle = checkMeans(market, claim.teamId, claim);
     if (obstacle) return { claim, state: 'invalid', reason: obstacle.message };
     const winner = winners.get(claim.addPlayerId);
@@ -57,6 +57,13 @@ function afterWin(market: Market, claim: TeamClaim): Market {
   };
 }
 
-/** Only equal bids for one player make a run depend on the standings. */
-export const hasTiedBids = (claims: readonly TeamClaim[]) =>
-  new Set(claims.map(({ addPlayerId, bid }) => `${addPlayerId} ${bid}`)).size < claims.length;
+/** Whether a claim lost to an equal bid. If none did, the standings make no difference to the run. */
+export const turnedOnTie = (decisions: readonly Decision[]) =>
+  decisions.some(
+    ({ claim: lost, state }) =>
+      state === 'lost' &&
+      winnersOf(decisions).some((won) => won.addPlayerId === lost.addPlayerId && won.bid === lost.bid),
+  );
+
+export const winnersOf = (decisions: readonly Decision[]) =>
+  decisions.filter(({ state }) => state === 'won').map(({ claim }) => claim);

@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { involvesAny } from '@fcl/core/market/market';
 import type { Deal } from '@fcl/core/protocol/market';
 import { countOf } from '@fcl/core/text/phrases';
@@ -19,7 +19,8 @@ export async function forEachLeague(
   const failures: unknown[] = [];
   for (const leagueId of new Set(leagueIds)) {
     await work(leagueId).catch((failure: unknown) => failures.push(failure));
-    await setImmediate();
+    // A bid takes several turns of the event loop, so yielding just one would leave it waiting for more leagues.
+    await setTimeout(1);
   }
   if (failures.length > 0)
     throw new Error(`${countOf(failures.length, 'league')} failed: ${String(failures[0])}`, {

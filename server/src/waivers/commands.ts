@@ -1,4 +1,5 @@
 import { countOf } from '@fcl/core/text/phrases';
+import { winnersOf } from '@fcl/core/waivers/decideClaims';
 import type { Command } from 'commander';
 import { withContext } from '../cli/withContext';
 import type { Context } from '../context';
@@ -41,8 +42,7 @@ export async function runWaiversNow(context: Context, nameOrId?: string): Promis
   await forEachLeague(leagueIds, async (leagueId) => {
     const summary = await changeLeague(context, leagueId, async (tx, league) => {
       const decisions = await runWaivers(tx, league, clock.now());
-      const wins = decisions.filter(({ state }) => state === 'won');
-      return `${league.name}: ${countOf(decisions.length, 'bid')}, ${countOf(wins.length, 'signing')}.`;
+      return `${league.name}: ${countOf(decisions.length, 'bid')}, ${countOf(winnersOf(decisions).length, 'signing')}.`;
     });
     print(summary);
   });

@@ -1,6 +1,6 @@
 import { involvesAny } from '@fcl/core/market/market';
 import { claimDeal } from '@fcl/core/waivers/claim';
-import { decideClaims, type Decision, hasTiedBids } from '@fcl/core/waivers/decideClaims';
+import { decideClaims, type Decision, turnedOnTie, winnersOf } from '@fcl/core/waivers/decideClaims';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { changeLeague, type League } from '../leagues/league';
@@ -26,27 +26,40 @@ export async function runDueWaivers(context: Context): Promise<void> {
 
 /** Decides every pending claim, charges the winners, and moves the players who are not in a live match. */
 export async function runWaivers(tx: Db, league: League, now: number): Promise<Decision[]> {
-  const claims = await selectPendingClaims(tx, league.id).execute();
-  const standings = hasTiedBids(claims) ? (await loadStandings(tx, league, now)).rows : [];
-  const points = new Map(standings.map((row) => [row.teamId, row.points]));
-  const decisions = decideClaims(await loadMarket(tx, league), claims, points);
+  const decisions = await decidePendingClaims(tx, league, now);
   const locked = await lockedPlayerIds(tx, league.tournamentId, now);
-
-  for (const { claim, state, reason } of decisions) {
-    const { id, teamId, addPlayerId, dropPlayerId, bid } = claim;
-    await tx.updateTable('claims').set({ state, reason, decidedAt: now }).where('id', '=', id).execute();
-    if (state !== 'won') continue;
+  for (const claim of winnersOf(decisions)) {
+    const { teamId, addPlayerId, dropPlayerId, bid } = claim;
+    const signing = { teamId, addPlayerId, dropPlayerId, bid };
+    const isHeldUp = involvesAny(claimDeal(claim), locked);
     await chargeBudget(tx, teamId, bid);
-    const signing = {
-      teamId,
-      addPlayerId,
-      dropPlayerId,
-      bid,
-      isHeldUp: involvesAny(claimDeal(claim), locked),
-    };
-    await recordWaiverActivity(tx, league.id, now, { kind: 'signed', ...signing });
+    await recordWaiverActivity(tx, league.id, now, { kind: 'signed', ...signing, isHeldUp });
   }
   await completeSignings(tx, league, locked, now);
   await recordRun(tx, league, now);
+  return decisions;
+}
+
+async function decidePendingClaims(tx: Db, league: League, now: number): Promise<Decision[]> {
+  const claims = await selectPendingClaims(tx, league.id).execute();
+  if (claims.length === 0) return [];
+  const market = await loadMarket(tx, league);
+  // Working out the standings costs as much as the rest of a run, so it is done only for a tie.
+  let decisions = decideClaims(market, claims, new Map());
+  if (turnedOnTie(decisions)) {
+    const { rows } = await loadStandings(tx, league, now);
+    decisions = decideClaims(market, claims, new Map(rows.map(({ teamId, points }) => [teamId, points])));
+  }
+  await tx
+    .insertInto('claims')
+    .values(decisions.map(({ claim, state, reason }) => ({ ...claim, state, reason })))
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet(({ ref }) => ({
+        state: ref('excluded.state'),
+        reason: ref('excluded.reason'),
+        decidedAt: now,
+      })),
+    )
+    .execute();
   return decisions;
 }

@@ -25,7 +25,7 @@ async function createWaiverTables({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('movedAt', 'bigint')
     .execute();
   await schema.createIndex('claimsByLeague').on('claims').columns(['leagueId', 'state', 'movedAt']).execute();
-  await schema.createIndex('claimsByTeam').on('claims').columns(['teamId', 'decidedAt']).execute();
+  await schema.createIndex('claimsByTeam').on('claims').column('teamId').execute();
   await schema.createIndex('claimsByState').on('claims').columns(['state', 'movedAt']).execute();
   await schema
     .createTable('waiverSchedules')
