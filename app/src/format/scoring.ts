@@ -24,14 +24,14 @@ export const hasBatted = ({ runs, ballsFaced }: Figures) => runs + ballsFaced > 
 export const hasBowled = ({ ballsBowled, runsConceded, wickets }: Figures) =>
   ballsBowled + runsConceded + wickets > 0;
 
-/** A player's match in a line, such as "45 (30), 2/28, 1 catch". */
+/** A player's match in a line, such as "45 (30), 2/28, 1 ct". */
 export function formatLine(figures: Figures): string {
   const { runs, ballsFaced, wickets, runsConceded, catches, stumpings, runOuts } = figures;
   return [
     hasBatted(figures) && `${runs}\u00A0(${ballsFaced})`,
     hasBowled(figures) && `${wickets}/${runsConceded}`,
-    catches > 0 && countOf(catches, 'catch', 'catches'),
-    stumpings > 0 && countOf(stumpings, 'stumping'),
+    catches > 0 && `${catches}\u00A0ct`,
+    stumpings > 0 && `${stumpings}\u00A0st`,
     runOuts > 0 && countOf(runOuts, 'run-out'),
   ]
     .filter(Boolean)

@@ -3,9 +3,8 @@ import { EVERY_PLAYER, findPlayers, type PlayerFilter } from '@fcl/core/rosters/
 import { CATEGORIES } from '@fcl/core/scoring/categories';
 import { formatCategory } from '@fcl/core/scoring/categoryValue';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, useTransition } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Column } from '../components/Layout';
@@ -29,12 +28,12 @@ export function PlayersScreen({ leagueId }: LeagueTabProps) {
     <SeasonScreen leagueId={leagueId} surface="light" layout="list">
       <Loaded query={query}>
         {(players) => (
-          <FlashList
+          <FlatList
             data={findPlayers(players, filter)}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <PoolRow player={item} sortBy={filter.sortBy} />}
             keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
+            windowSize={5}
             refreshing={isRefreshing}
             onRefresh={() => startRefresh(async () => void (await query.refetch()))}
             ListHeaderComponent={
@@ -63,9 +62,13 @@ export function PlayersScreen({ leagueId }: LeagueTabProps) {
 }
 
 function PoolRow({ player, sortBy }: { player: LeaguePlayer } & Pick<PlayerFilter, 'sortBy'>) {
-  const { teamName } = useLeagueView();
+  const { league, teamName } = useLeagueView();
   return (
-    <LeaguePlayerRow player={player} note={player.teamId ? teamName(player.teamId) : 'Free\u00A0agent'}>
+    <LeaguePlayerRow
+      player={player}
+      keepsButtonSpace={league.phase === 'season'}
+      note={player.teamId ? teamName(player.teamId) : 'Free\u00A0agent'}
+    >
       <Column gap={0} style={styles.figure}>
         <Text variant="label" figures>
           {sortBy ? formatCategory(sortBy, player.season) : player.rank}

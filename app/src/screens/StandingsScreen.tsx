@@ -4,6 +4,7 @@ import { listOf } from '@fcl/core/text/phrases';
 import { AttentionCards } from '../components/AttentionCards';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
+import { PreDraftCards } from '../components/league/PreDraftCards';
 import { ListCard } from '../components/ListCard';
 import { Loaded } from '../components/Loaded';
 import { Leaderboard } from '../components/season/Leaderboard';
@@ -20,7 +21,7 @@ export function StandingsScreen({ leagueId }: LeagueTabProps) {
   const query = useServerData(standingsQuery(leagueId));
   return (
     <SeasonScreen leagueId={leagueId} surface="dark">
-      <AttentionCards leagueId={leagueId} />
+      <PreDraftCards leagueId={leagueId} />
       <Loaded query={query}>{(standings) => <LeagueTable standings={standings} />}</Loaded>
     </SeasonScreen>
   );
@@ -41,6 +42,7 @@ function LeagueTable({ standings }: { standings: Standings }) {
 
   return (
     <>
+      {phase === 'season' && <AttentionCards leagueId={league.id} />}
       {phase === 'ended' && (
         <ListCard
           highlighted

@@ -1,60 +1,40 @@
-import type { CategoryResult, PeriodTable } from '@fcl/core/protocol/scoring';
+import type { PeriodTable } from '@fcl/core/protocol/scoring';
 import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
-import { formatCategoryValue } from '@fcl/core/scoring/categoryValue';
 import { countOf } from '@fcl/core/text/phrases';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatPlace } from '../../format/scoring';
+import { useIsWide } from '../../hooks/useIsWide';
 import { Section } from '../Section';
-import { StatTiles } from '../StatTiles';
 import { Table } from '../Table';
 import { Text } from '../Text';
-import { ContributionSheet, type RankedFigure } from './ContributionSheet';
+import { CategoryTiles } from './CategoryTiles';
+import { ContributionSheet } from './ContributionSheet';
 import { useLeagueView } from './leagueView';
-
-function figuresOf({ categories, rows }: PeriodTable): RankedFigure[] {
-  return categories.flatMap((category, index) => {
-    const field = rows.map(({ teamId, results }) => ({ teamId, ...(results[index] as CategoryResult) }));
-    return field.map((result) => ({
-      ...result,
-      category,
-      text:
-        formatCategoryValue(category, result.value) +
-        (result.meetsMinimum || result.value === null ? '' : '*'),
-      place: formatPlace(result.points, field),
-    }));
-  });
-}
+import { rankedFigures } from './rankedFigures';
 
 export function CategoryTable({ table }: { table: PeriodTable }) {
   const { league, leagueId, teamName } = useLeagueView();
   const navigation = useNavigation();
+  const isWide = useIsWide();
   const [opened, setOpened] = useState<{ teamId: string; category: CategoryId }>();
 
-  const figures = figuresOf(table);
+  const figures = rankedFigures(table);
   const figuresFor = (teamId?: string) => figures.filter((figure) => figure.teamId === teamId);
   const openedFigure = figuresFor(opened?.teamId).find(({ category }) => category === opened?.category);
 
   return (
     <>
       <Section title="Your categories">
-        <StatTiles
-          stats={figuresFor(league.myTeamId).map(({ category, text, place }) => ({
-            label: `${CATEGORIES[category].shortLabel} · ${place}`,
-            value: text,
-          }))}
-        />
+        <CategoryTiles figures={figuresFor(league.myTeamId)} onOpen={setOpened} />
       </Section>
-      <Section
-        title="All teams"
-        hint="Each figure with its rank and points. Tap one for the players behind it."
-      >
+      <Section title="All teams" hint="Tap a figure for its points and players.">
         <Table
           nameLabel="Team"
           columns={table.categories.map((category) => ({
             label: CATEGORIES[category].shortLabel,
             spoken: CATEGORIES[category].label,
-            width: 80,
+            width: isWide ? 64 : 50,
           }))}
           rows={table.rows.map(({ teamId, points }) => ({
             key: teamId,
@@ -65,7 +45,7 @@ export function CategoryTable({ table }: { table: PeriodTable }) {
             },
             cells: figuresFor(teamId).map((figure) => ({
               text: figure.text,
-              note: `${figure.place} · ${figure.points}`,
+              note: figure.place,
               onPress: () => setOpened(figure),
             })),
             highlighted: teamId === league.myTeamId,

@@ -1,4 +1,4 @@
-import type { CategoryResult, PeriodTable } from '@fcl/core/protocol/scoring';
+import type { PeriodTable } from '@fcl/core/protocol/scoring';
 import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
 import { formatCategory } from '@fcl/core/scoring/categoryValue';
 import { countOf } from '@fcl/core/text/phrases';
@@ -14,13 +14,7 @@ import { Sheet } from '../Sheet';
 import { StatTiles } from '../StatTiles';
 import { Text } from '../Text';
 import { useLeagueView } from './leagueView';
-
-export interface RankedFigure extends CategoryResult {
-  teamId: string;
-  category: CategoryId;
-  text: string;
-  place: string;
-}
+import type { RankedFigure } from './rankedFigures';
 
 interface Props {
   table: PeriodTable;

@@ -5,10 +5,11 @@ import { formatCategory } from '@fcl/core/scoring/categoryValue';
 import { type Figures, inningsTotals } from '@fcl/core/scoring/figures';
 import { useNavigation } from '@react-navigation/native';
 import { formatOvers, hasBatted, hasBowled } from '../../format/scoring';
+import { useIsWide } from '../../hooks/useIsWide';
 import { Table, type TableColumn } from '../Table';
 import { useLeagueView } from './leagueView';
 
-type FigureColumn = TableColumn & { read: (figures: Figures) => string | number };
+type FigureColumn = Required<TableColumn> & { read: (figures: Figures) => string | number };
 
 const figure = (name: keyof Figures, label: string, spoken: string, width: number): FigureColumn => ({
   label,
@@ -68,6 +69,7 @@ const disciplinesOf = (format: MatchFormat) => [
 export function InningsTables({ lines }: Pick<LeagueScorecard, 'lines'>) {
   const { league, leagueId, teamName } = useLeagueView();
   const navigation = useNavigation();
+  const stretch = useIsWide() ? 2 : 1;
 
   return disciplinesOf(league.tournament.format).map(({ title, tookPart, columns }) => {
     const rows = lines
@@ -82,6 +84,7 @@ export function InningsTables({ lines }: Pick<LeagueScorecard, 'lines'>) {
         cells: columns.map(({ read }) => ({ text: read(figures) })),
         highlighted: teamId === league.myTeamId,
       }));
-    return rows.length > 0 && <Table key={title} nameLabel={title} columns={columns} rows={rows} />;
+    const sized = columns.map((column) => ({ ...column, width: column.width * stretch }));
+    return rows.length > 0 && <Table key={title} nameLabel={title} columns={sized} rows={rows} />;
   });
 }

@@ -14,12 +14,14 @@ import { useMarketMove } from './useMarketMove';
 interface Props {
   player: LeaguePlayer;
   note?: string;
+  /** In a list where only some rows have the button, keeps its place in the others. */
+  keepsButtonSpace?: boolean;
   /** Stands before the button that signs, drops or trades for the player. */
   children: ReactNode;
 }
 
-export function LeaguePlayerRow({ player, note, children }: Props) {
-  const { league, leagueId, franchiseCode } = useLeagueView();
+export function LeaguePlayerRow({ player, note, keepsButtonSpace, children }: Props) {
+  const { leagueId, franchiseCode } = useLeagueView();
   const navigation = useNavigation();
   const move = useMarketMove(player);
   return (
@@ -29,7 +31,7 @@ export function LeaguePlayerRow({ player, note, children }: Props) {
       note={note}
       onPress={() => navigation.navigate('PlayerDetail', { leagueId, playerId: player.id })}
       trailing={
-        <Row gap="xs" style={!move && league.phase === 'season' && styles.withoutMove}>
+        <Row gap="xs" style={!move && keepsButtonSpace && styles.withoutMove}>
           {children}
           {move && (
             <Tappable aria-label={move.spoken} onPress={move.onPress} style={styles.move}>

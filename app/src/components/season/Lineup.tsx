@@ -20,9 +20,9 @@ function describeNextMatch(player: RosterPlayer, { league, versus }: LeagueView)
   const { nextMatch, liveLine, isLocked } = player;
   if (league.phase !== 'season') return undefined;
   if (!nextMatch) return 'No match ahead';
-  if (!isLocked)
-    return `${versus(nextMatch, player)} ${formatDateTime(nextMatch.startAt).replaceAll(' ', '\u00A0')}`;
-  return liveLine ? `Live:\u00A0${formatLine(liveLine)}` : `Playing ${versus(nextMatch, player)}`;
+  const start = formatDateTime(nextMatch.startAt).replaceAll(' ', '\u00A0');
+  const progress = liveLine ? `Live:\u00A0${formatLine(liveLine)}` : 'Under\u00A0way';
+  return `${versus(nextMatch, player)} ${isLocked ? progress : start}`;
 }
 
 export function Lineup({ teamId, squad: { players, canSetLineup } }: { teamId: string; squad: Squad }) {

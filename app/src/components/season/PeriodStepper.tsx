@@ -1,6 +1,7 @@
 import type { PeriodStatus, Standings } from '@fcl/core/protocol/scoring';
 import { StyleSheet } from 'react-native';
-import { formatDay } from '../../format/time';
+import { formatPeriod } from '../../format/period';
+import { deviceTimeZone } from '../../format/time';
 import { Badge, type Mood } from '../Badge';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
@@ -38,7 +39,7 @@ export function PeriodStepper({ periods, periodId, onChange }: Props) {
           <Badge label={period.status} mood={STATUS_MOODS[period.status]} />
         </Row>
         <Text variant="caption" center>
-          {formatDay(period.startAt)} to {formatDay(period.endAt - 1)}
+          {formatPeriod(period, deviceTimeZone())}
         </Text>
       </Column>
       <IconButton
