@@ -42,7 +42,7 @@ export function readCricsheet(json: unknown): CricsheetMatch {
     revision: meta.revision,
     startAt: Date.parse(info.dates[0]),
     format: formatOf(info),
-    event: info.event?.name ?? [...info.teams].sort().join(' v '),
+    event: info.event?.name || [...info.teams].sort().join(' v '),
     season: info.season ?? info.dates[0].slice(0, 4),
     isPlayoff: PLAYOFF_STAGE.test(info.event?.stage ?? ''),
     teams: info.teams,

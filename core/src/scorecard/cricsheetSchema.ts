@@ -3,7 +3,7 @@ import { id, typedText } from '../protocol/fields';
 
 const runs = z.int().min(0).max(100);
 const label = typedText(1, 80);
-const personName = z.string().min(1).max(80);
+const personName = z.string().regex(/^\P{Cc}{1,80}$/u, 'Use 1 to 80 printable characters');
 
 const deliverySchema = z.object({
   batter: personName,
@@ -48,7 +48,7 @@ export const cricsheetSchema = z.object({
     balls_per_over: z.int().nullish(),
     dates: z.tuple([z.iso.date()], z.string()),
     season: z.coerce.string().pipe(label).optional(),
-    event: z.object({ name: label, stage: z.string() }).partial().nullish(),
+    event: z.object({ name: typedText(0, 80).nullish(), stage: z.string().nullish() }).nullish(),
     teams: z.tuple([label, label]),
     players: z.record(z.string(), z.array(personName).max(30)).default({}),
     registry: z.object({ people: z.record(z.string(), id) }).default({ people: {} }),

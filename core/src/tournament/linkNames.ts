@@ -23,40 +23,51 @@ export function linkNames<Person extends NamedPerson, Player extends NamedPlayer
   people: readonly Person[],
   players: readonly Player[],
 ): Map<Person, Player> {
-  const squads = withParsedNames(players);
+  const squads = indexBy(withParsedNames(players), ({ player }) => [player.realTeamId]);
   let open = people.flatMap((person) => {
     const personName = parseName(person.name);
-    return squads
-      .filter(({ player }) => person.realTeamIds.includes(player.realTeamId))
-      .flatMap(({ player, name }) => {
-        const likeness = likenessOf(personName, name);
-        return likeness ? { person, player, doubt: LIKENESSES.indexOf(likeness) } : [];
-      });
+    return person.realTeamIds.flatMap(squads).flatMap(({ player, name }) => {
+      const likeness = likenessOf(personName, name);
+      return likeness ? { person, player, doubt: LIKENESSES.indexOf(likeness) } : [];
+    });
   });
-  type Pair = (typeof open)[number];
-  const overlap = (a: Pair, b: Pair) => a.person === b.person || a.player === b.player;
-  const isSure = (pair: Pair) =>
-    !open.some((rival) => rival !== pair && overlap(pair, rival) && rival.doubt <= pair.doubt);
 
   const links = new Map<Person, Player>();
-  for (let sure = open.filter(isSure); sure.length > 0; sure = open.filter(isSure)) {
+  for (let sure = surePairs(open); sure.length > 0; sure = surePairs(open)) {
     for (const { person, player } of sure) links.set(person, player);
-    open = open.filter((pair) => !sure.some((taken) => overlap(pair, taken)));
+    const taken = new Set(links.values());
+    open = open.filter(({ person, player }) => !links.has(person) && !taken.has(player));
   }
   return links;
 }
 
+/** The pairs that are likelier than any other pair of the same person or player. */
+function surePairs<Pair extends { person: object; player: object; doubt: number }>(pairs: Pair[]): Pair[] {
+  const pairsOf = indexBy(pairs, ({ person, player }) => [person, player]);
+  return pairs.filter((pair) =>
+    [pair.person, pair.player].flatMap(pairsOf).every((rival) => rival === pair || rival.doubt > pair.doubt),
+  );
+}
+
+function indexBy<Item, Key>(
+  items: readonly Item[],
+  keysOf: (item: Item) => readonly Key[],
+): (key: Key) => Item[] {
+  const index = new Map<Key, Item[]>();
+  for (const item of items) for (const key of keysOf(item)) index.set(key, [...(index.get(key) ?? []), item]);
+  return (key) => index.get(key) ?? [];
+}
+
 /** Gives the players whom a person might be, likeliest first: a like name anywhere, then a faint one in the team. */
 export function candidateFinder<Player extends NamedPlayer>(players: readonly Player[]) {
-  const squads = withParsedNames(players);
-  const bySound = new Map<string, typeof squads>();
-  for (const entry of squads)
-    for (const sound of entry.name.sounds) bySound.set(sound, [...(bySound.get(sound) ?? []), entry]);
+  const named = withParsedNames(players);
+  const squads = indexBy(named, ({ player }) => [player.realTeamId]);
+  const bySound = indexBy(named, ({ name }) => name.sounds);
 
   return (person: NamedPerson): Player[] => {
     const personName = parseName(person.name);
-    const teammates = squads.filter(({ player }) => person.realTeamIds.includes(player.realTeamId));
-    const namesakes = personName.sounds.flatMap((sound) => bySound.get(sound) ?? []);
+    const teammates = person.realTeamIds.flatMap(squads);
+    const namesakes = personName.sounds.flatMap(bySound);
     const alike = [...teammates, ...namesakes].filter(({ name }) => likenessOf(personName, name));
     const faint = teammates.filter(({ name }) => isFaintlyLike(personName, name));
     return [...new Set([...alike, ...faint])].slice(0, MAX_CANDIDATES).map(({ player }) => player);

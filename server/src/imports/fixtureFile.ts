@@ -99,8 +99,12 @@ function whenOf(cells: Cells): { date: string; time: string } {
   return { date, time: cells.time && cells.time !== cells.date ? cells.time : time };
 }
 
-function sidesOf({ home, away, pairing }: Cells, { headings }: Sheet<Column>): string[] {
-  if (headings.home && headings.away) return [home, away];
+function sidesOf({ home, away, pairing, stage, label }: Cells, { headings }: Sheet<Column>): string[] {
+  if (headings.home && headings.away) {
+    if (!home !== !away && !PLAYOFF_STAGE.test(`${stage} ${label}`))
+      throw new Error('One team is missing. Write TBA if it is not yet known.');
+    return [home, away];
+  }
   const sides = pairing.replace(/^[^:]*: |, .*$/g, '').split(VERSUS);
   if (sides.length === 2) return sides;
   if (PLAYOFF_STAGE.test(pairing) || (pairing && UNKNOWN_TEAM.test(pairing))) return [];

@@ -41,7 +41,6 @@ const STATUSES: [Scorecard['status'], RegExp][] = [
   ['done', /^(done|final|finished|completed?|result)$/],
   ['abandoned', /^(abandoned|noresult)$/],
 ];
-const NOT_A_PLAYER = /^(extras|total)$/i;
 
 /** Scorecards typed in a spreadsheet, by the number or source id of their match. */
 export async function readScorecardFile(path: string): Promise<Map<string, Scorecard>> {
@@ -54,7 +53,7 @@ export async function readScorecardFile(path: string): Promise<Map<string, Score
     const { cells } = row;
     if (row.isShort && row === sheet.rows.at(-1))
       throw new Error('The row has fewer cells than the header, as if the file were half written.');
-    if (NOT_A_PLAYER.test(cells.name)) return;
+    if (/^(extras|total)$/i.test(cells.name)) return;
     const match = cells.match.replace(/[.,]0+$/, '') || matchAbove;
     if (!match)
       throw new Error(

@@ -4,6 +4,7 @@ import { at } from './files';
 import { type Grid, MAX_ROWS, readGrids } from './grids';
 
 const MAX_TITLE_ROWS = 30;
+const TOTAL = /^\s*(grand )?totals?\b/i;
 const BLANK = /^([-–—?]+|#?n\/a|null)$/i;
 
 /** What one kind of file looks like. */
@@ -106,7 +107,7 @@ function placeColumns<Column extends string>(
   return places;
 }
 
-/** The rows under the header, without blank ones, repeats of the header, and footnotes after a gap. */
+/** The rows under the header, without blank ones, repeats of the header, totals, and footnotes after a gap. */
 function bodyOf({ rows }: Grid, headerIndex: number, path: string) {
   const header = rows[headerIndex] ?? [];
   const filled = (row: string[]) => row.filter(Boolean).length;
@@ -120,5 +121,5 @@ function bodyOf({ rows }: Grid, headerIndex: number, path: string) {
   return rows
     .map((row, index) => ({ row, number: index + 1 }))
     .slice(headerIndex + 1, gap < 0 ? undefined : gap)
-    .filter(({ row }) => filled(row) > 0 && row.join() !== header.join());
+    .filter(({ row }) => filled(row) > 0 && row.join() !== header.join() && !TOTAL.test(row.join(' ')));
 }

@@ -9,7 +9,9 @@ function reader<Value>(what: string, schema: z.ZodType<Value>) {
     const { data, error } = schema.safeParse(text);
     if (!error) return data;
     if (!text) throw new Error(`The ${what} is missing.`);
-    throw new Error(`The ${what} "${text.slice(0, 80)}" is not valid. ${error.issues[0]?.message}`);
+    throw new Error(
+      `The ${what} ${JSON.stringify(text.slice(0, 80))} is not valid. ${error.issues[0]?.message}`,
+    );
   };
 }
 

@@ -52,4 +52,4 @@ export async function changeTournament<Result>(
 }
 
 /** SQLite keeps no queue for its write lock, so long work leaves a gap between transactions for the server's. */
-export const letOthersWrite = () => setTimeout(6);
+export const letOthersWrite = () => setTimeout(10);
