@@ -91,7 +91,7 @@ function describeEditedPeriods(from: Schedule, to: Schedule, { time }: SettingNa
   return edited.length <= PERIODS_SPELLED_OUT ? edited.join('') : '';
 }
 
-/** A sentence for each setting that changed. `teamCount` is the count after the change. */
+/** A line for each setting that changed. `teamCount` is the count after the change. */
 export function describeChanges(
   { from, to, teamCount }: { from: Partial<LeagueSettings>; to: Partial<LeagueSettings>; teamCount: number },
   names: SettingNames,
@@ -104,5 +104,5 @@ export function describeChanges(
     const before = describeSetting(name, from, { ...names, teamCount: from.teamCount ?? teamCount });
     return `${settingLabel(name)}: ${after} (was ${before}).`;
   });
-  return sentences.join(' ');
+  return sentences.join('\n');
 }

@@ -1,4 +1,5 @@
 import type { Schedule, SchedulePlan, Span } from '../protocol/schedule';
+import { countOf } from '../text/phrases';
 import { mergeWithNext } from './editPeriods';
 import { type Fixture, hasBegun, isCovered, matchesIn } from './periods';
 import { type Calendar, planPeriods } from './planPeriods';
@@ -24,3 +25,6 @@ export function uncoveredMatches<M extends Fixture>(
   const isLeftOut = (match: M) => match.isPlayoff && plan?.playoffs === 'leftOut';
   return matches.filter((match) => match.startAt > now && !isLeftOut(match) && !isCovered(periods, match));
 }
+
+export const describeUncovered = (count: number) =>
+  count > 0 ? `${countOf(count, 'match is', 'matches are')} in no period and will not score.` : null;

@@ -40,6 +40,13 @@ test.each([
     'rtm',
     { teams: [team, team, team, { ...team, loyalRealTeamId: null }] },
   ],
+  [
+    '1 place is empty. You can shrink the league or seat bots.',
+    'advice',
+    'members',
+    { rules: { teamCount: 5 } },
+  ],
+  ['No match is left to play, so nothing will score.', 'advice', 'schedule', { now: 8 * DAY }],
   ['One vote is enough to veto a trade.', 'advice', 'trades', { rules: { vetoThreshold: 0.5 } }],
   [
     '2 matches are in no period and will not score.',

@@ -2,11 +2,11 @@ import { likelyDraftMs } from '../draft/estimateFinish';
 import type { LeagueDetail } from '../protocol/leagues';
 import type { TournamentDetail } from '../protocol/tournaments';
 import { countOf } from '../text/phrases';
-import { HOUR, MINUTE } from '../time';
+import { MINUTE } from '../time';
 import { vetoesNeeded } from '../trades/veto';
-import { uncoveredMatches } from './followFixtures';
+import { describeUncovered, uncoveredMatches } from './followFixtures';
 import { usesLoyalty } from './loyalty';
-import { isCovered } from './periods';
+import { isCovered, matchesIn } from './periods';
 import { MIN_TEAMS, poolShortfall, poolSize } from './sizes';
 
 export type SectionId =
@@ -22,8 +22,6 @@ export interface Finding {
 type League = Pick<LeagueDetail, 'rules' | 'teams' | 'periods' | 'schedulePlan' | 'now'>;
 type Cricket = Pick<TournamentDetail, 'realTeams' | 'matches'>;
 
-const LONG_EVENING = 3 * HOUR;
-
 /** A length to the nearest five minutes: "2 h 5 min". */
 export function roughLength(ms: number): string {
   const minutes = Math.max(5, 5 * Math.round(ms / (5 * MINUTE)));
@@ -31,55 +29,61 @@ export function roughLength(ms: number): string {
   return [hours && `${hours} h`, rest && `${rest} min`].filter(Boolean).join(' ');
 }
 
-/** What stops the draft, then what the commissioner would want to know before starting it. */
-export function checkReadiness(league: League, { realTeams, matches }: Cricket): Finding[] {
-  const { rules, teams, periods, schedulePlan, now } = league;
-  const findings: Finding[] = [];
-  const find = (level: Finding['level'], fix: SectionId, message: string) =>
-    findings.push({ level, fix, message });
+function tooFewTeams({ teams }: League) {
+  const missing = MIN_TEAMS - teams.length;
+  return missing > 0 && `A draft needs ${MIN_TEAMS} teams. Invite ${missing} more, or start with bots.`;
+}
 
-  if (teams.length < MIN_TEAMS)
-    find(
-      'blocker',
-      'members',
-      `A draft needs ${MIN_TEAMS} teams. Invite ${MIN_TEAMS - teams.length} more, or start with bots.`,
-    );
-  const shortfall = poolShortfall(rules, poolSize(realTeams, rules.excludedRealTeamIds));
-  if (shortfall) find('blocker', 'draft', shortfall);
+function poolTooSmall({ rules }: League, { realTeams }: Cricket) {
+  return poolShortfall(rules, poolSize(realTeams, rules.excludedRealTeamIds));
+}
 
-  const neutral = teams.filter((team) => team.isManaged && team.loyalRealTeamId === null).length;
-  if (usesLoyalty(rules) && neutral > 0)
-    find(
-      'advice',
-      'rtm',
-      `${countOf(neutral, 'team backs', 'teams back')} no franchise, and so cannot use Right to Match.`,
-    );
-  if (vetoesNeeded(rules.vetoThreshold, rules.teamCount) === 1)
-    find('advice', 'trades', 'One vote is enough to veto a trade.');
-
-  const uncovered = uncoveredMatches({ plan: schedulePlan, periods }, matches, now).length;
-  if (uncovered > 0)
-    find(
-      'advice',
-      'schedule',
-      `${countOf(uncovered, 'match is', 'matches are')} in no period and will not score.`,
-    );
-  const draftMs = likelyDraftMs(rules);
-  const ahead = matches.filter((match) => match.startAt > now && isCovered(periods, match));
-  const missed = ahead.filter((match) => match.startAt <= Math.max(rules.draftAt, now) + draftMs).length;
-  if (ahead.length + uncovered === 0)
-    find('advice', 'schedule', 'No match is scheduled yet. Periods will follow when the fixtures arrive.');
-  if (missed > 0)
-    find(
-      'advice',
-      'draft',
-      `${countOf(missed, 'match starts', 'matches start')} before the draft is likely to end, and will not score.`,
-    );
-
-  find(
-    draftMs > LONG_EVENING ? 'advice' : 'note',
-    'draft',
-    `The draft should take about ${roughLength(draftMs)}.`,
+function emptyPlaces({ rules, teams }: League) {
+  const empty = teams.length < MIN_TEAMS ? 0 : rules.teamCount - teams.length;
+  return (
+    empty > 0 && `${countOf(empty, 'place is', 'places are')} empty. You can shrink the league or seat bots.`
   );
-  return findings;
+}
+
+function missingLoyalties({ rules, teams }: League) {
+  const neutral = usesLoyalty(rules) ? teams.filter((team) => team.loyalRealTeamId === null).length : 0;
+  const who = countOf(neutral, 'team backs', 'teams back');
+  return neutral > 0 && `${who} no franchise, and so cannot use Right to Match.`;
+}
+
+function loneVeto({ rules }: League) {
+  return vetoesNeeded(rules.vetoThreshold, rules.teamCount) === 1 && 'One vote is enough to veto a trade.';
+}
+
+function scheduleGaps({ schedulePlan: plan, periods, now }: League, { matches }: Cricket) {
+  if (matches.length === 0) return 'No match is scheduled yet. Periods will follow when the fixtures arrive.';
+  if (matches.every((match) => match.startAt <= now))
+    return 'No match is left to play, so nothing will score.';
+  return describeUncovered(uncoveredMatches({ plan, periods }, matches, now).length);
+}
+
+function matchesMissed({ rules, periods, now }: League, { matches }: Cricket) {
+  const untilDrafted = { startAt: now, endAt: Math.max(rules.draftAt, now) + likelyDraftMs(rules) };
+  const missed = matchesIn(untilDrafted, matches).filter((match) => isCovered(periods, match)).length;
+  const which = countOf(missed, 'match starts', 'matches start');
+  return missed > 0 && `${which} before the draft is likely to end, and will not score.`;
+}
+
+const CHECKS: [Finding['level'], SectionId, (league: League, cricket: Cricket) => string | false | null][] = [
+  ['blocker', 'members', tooFewTeams],
+  ['blocker', 'draft', poolTooSmall],
+  ['advice', 'members', emptyPlaces],
+  ['advice', 'rtm', missingLoyalties],
+  ['advice', 'trades', loneVeto],
+  ['advice', 'schedule', scheduleGaps],
+  ['advice', 'draft', matchesMissed],
+  ['note', 'draft', ({ rules }) => `The draft should take about ${roughLength(likelyDraftMs(rules))}.`],
+];
+
+/** What stops the draft, then what the commissioner would want to know before starting it. */
+export function checkReadiness(league: League, cricket: Cricket): Finding[] {
+  return CHECKS.flatMap(([level, fix, check]) => {
+    const message = check(league, cricket);
+    return message ? { level, fix, message } : [];
+  });
 }

@@ -5,5 +5,5 @@ export function refuseFields(problems: Record<string, string | null>): Refusal |
   const faults = Object.entries(problems).filter((entry): entry is [string, string] => entry[1] !== null);
   if (faults.length === 0) return null;
   const fields = Object.fromEntries(faults);
-  return { code: 'invalid', message: Object.values(fields).join(' '), fields };
+  return { code: 'invalid', message: [...new Set(Object.values(fields))].join(' '), fields };
 }

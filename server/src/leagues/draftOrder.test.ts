@@ -70,7 +70,7 @@ test('starting with empty seats shrinks the league, but never below four teams',
   const four = await setUpLeague(server, { managers: 4, rules: { teamCount: 8 } });
   expect((await beginDrafting(server, four)).league.rules).toMatchObject({ teamCount: 4, vetoThreshold: 1 });
   expect((await readActivity(four))[0]).toBe(
-    'Teams: 4 (was 8). Veto threshold: 2 of 2 votes (was 3 of 6 votes).',
+    'Teams: 4 (was 8).\nVeto threshold: 2 of 2 votes (was 3 of 6 votes).',
   );
   const three = await setUpLeague(server, { managers: 3 });
   await expect(beginDrafting(server, three)).rejects.toThrow('A draft needs 4 teams and this league has 3.');

@@ -92,11 +92,14 @@ test('a league with nobody left is deleted, even when its managers go at once', 
 });
 
 test('a team or league named after a deleted account loses that name', async ({ server }) => {
-  const league = await setUpLeague(server, { managers: await named(server), name: "Ben's Bash" });
+  const managers = await named(server);
+  const league = await setUpLeague(server, { managers, name: "Ben's Bash" });
+  const other = await setUpLeague(server, { managers, name: 'Bengal Tigers' });
   const [, ben] = league.managers;
   await ben.call(renameTeam, { params: league.params, body: { teamName: 'BEN XI' } });
   await release(server, ben);
   expect(JSON.stringify([await readLeague(league), await readActivity(league)])).not.toMatch(/\bben\b/i);
+  expect((await readLeague(other)).name).toBe('Bengal Tigers');
 });
 
 test('the operator lists leagues and gives one a new commissioner', async ({ server }) => {

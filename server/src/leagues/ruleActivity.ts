@@ -7,7 +7,7 @@ type Change = { from: Partial<LeagueSettings>; to: Partial<LeagueSettings>; team
 
 export const recordRuleActivity = activityRecorder('rules', {
   changed: {
-    title: 'The commissioner changed the rules',
+    title: 'Rules changed',
     sentence: (change: Change, names) => describeChanges(change, names),
   },
   orderRolled: {

@@ -2,17 +2,18 @@ import type { LeagueDetail } from '@fcl/core/protocol/leagues';
 import { countOf } from '@fcl/core/text/phrases';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Share, StyleSheet } from 'react-native';
 import { serverUrl } from '../../api/serverUrl';
 import { useAction } from '../../hooks/useAction';
 import { replaceInviteCode } from '../../services/members';
-import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ConfirmButton } from '../ConfirmDialog';
+import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
+import { canShare } from './canShare';
 
 const OWN_COMPUTER = /^https?:\/\/(localhost|127\.0\.0\.1)(:|$)/;
 
@@ -25,6 +26,10 @@ export function InviteCard({ league, replaceable }: { league: LeagueDetail; repl
 
   const open = rules.teamCount - teams.length;
   const origin = (OWN_COMPUTER.test(serverUrl()) && inviteOrigin) || serverUrl();
+  const link = `${origin}/join/${inviteCode}`;
+  // A browser reports a dismissed share sheet as a failure.
+  const share = () =>
+    Share.share({ message: `Join ${league.name} with the code ${inviteCode}: ${link}` }).catch(() => null);
   const copyButton = (what: string, text: string) => (
     <Button
       grow
@@ -40,19 +45,18 @@ export function InviteCard({ league, replaceable }: { league: LeagueDetail; repl
     <Card>
       <Row>
         <Column gap={0} grow>
-          <Text variant="caption">Invite code</Text>
+          <Text variant="caption">
+            Invite code · {open > 0 ? `${countOf(open, 'place')} left` : 'league full'}
+          </Text>
           <Text variant="title" tone="accent" selectable style={styles.code}>
             {inviteCode}
           </Text>
         </Column>
-        <Badge
-          label={open > 0 ? `${countOf(open, 'place')} left` : 'Full'}
-          mood={open > 0 ? 'neutral' : 'good'}
-        />
+        {canShare() && <IconButton icon="share-outline" label="Share the invite" onPress={share} />}
       </Row>
       <Row>
         {copyButton('code', inviteCode)}
-        {copyButton('link', `${origin}/join/${inviteCode}`)}
+        {copyButton('link', link)}
       </Row>
       {replaceable && (
         <ConfirmButton

@@ -51,7 +51,7 @@ function describeSizes(teamCount: number, { realTeams }: TournamentDetail): stri
     return 'This tournament has too few players for a league. Its squads may not be loaded yet.';
   if (!(teamCount >= MIN_TEAMS && teamCount <= most)) return `This tournament has room for up to ${most}.`;
   const { rosterSize, starters } = suggestSizes({ teamCount, excludedRealTeamIds: [] }, realTeams);
-  return `Rosters of ${rosterSize}, with ${starters} starting. You can change that next.`;
+  return `Rosters of ${rosterSize}, with ${starters} starting.`;
 }
 
 export function NewLeagueForm({ tournaments, onCreated }: Props) {

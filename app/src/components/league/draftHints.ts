@@ -2,7 +2,7 @@ import { AUCTION_BUDGET, BID_SECONDS } from '@fcl/core/draft/constants';
 import { formatDateTime } from '../../format/time';
 
 export const DRAFT_TYPE_HINTS = {
-  snake: 'Teams pick in turn, and the order reverses each round.',
+  snake: 'Teams pick in turn, reversing each round.',
   auction: `Each team bids from a budget of ${AUCTION_BUDGET}, with Right to Match for the franchise that it backs.`,
 };
 

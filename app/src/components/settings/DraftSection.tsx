@@ -30,7 +30,7 @@ export function DraftSection(setup: LeagueSetup) {
       <StatTiles
         stats={[
           { label: 'Picks', value: picks },
-          { label: freeAgents < 0 ? 'Players short' : 'Left over', value: Math.abs(freeAgents) },
+          { label: freeAgents < 0 ? 'Players short' : 'Free agents', value: Math.abs(freeAgents) },
           { label: 'Likely length', value: length },
         ]}
       />

@@ -40,7 +40,7 @@ export function ExclusionsSection(setup: LeagueSetup) {
         stats={[
           { label: 'In the pool', value: pool },
           { label: 'Spots to fill', value: needed },
-          { label: pool < needed ? 'Players short' : 'Left over', value: Math.abs(pool - needed) },
+          { label: pool < needed ? 'Players short' : 'Free agents', value: Math.abs(pool - needed) },
         ]}
       />
       <Notice

@@ -19,8 +19,8 @@ import { type SettingsForm, useSettingsForm } from './useSettingsForm';
 const CADENCES = { weekly: 'Weekly', matches: 'By matches', whole: 'Just one' };
 const PLAYOFFS = { included: 'Included', merged: 'Merged', leftOut: 'Left out' };
 const CADENCE_HINTS = {
-  weekly: 'Seven days each. They follow the fixtures if those change.',
-  matches: 'A set number of matches each. They follow the fixtures if those change.',
+  weekly: 'Seven days each, following the fixtures.',
+  matches: 'A set number each, following the fixtures.',
   whole: 'One period for the whole tournament.',
 };
 const PLAYOFF_HINTS = {
@@ -74,19 +74,22 @@ export function ScheduleSection(setup: LeagueSetup) {
   const uncovered = uncoveredMatches(schedule, cricket.matches, league.now);
   const gap =
     uncovered[0] &&
-    `${countOf(uncovered.length, 'match is', 'matches are')} in no period and will not score, from ${formatDay(uncovered[0].startAt, timeZone)}.`;
+    `${describeUncovered(uncovered.length)} The first is on ${formatDay(uncovered[0].startAt, timeZone)}.`;
+  const sizes = schedule.periods.map((period) => matchesIn(period, cricket.matches).length);
+  const range = [...new Set([Math.min(...sizes), Math.max(...sizes)])].join(' to ');
+  const effect = sizes.length > 0 ? `${describeSchedule(schedule)}. Matches in each: ${range}.` : undefined;
   const zoneHint = lockReason('timeZone', league) ?? 'Periods and midnight waivers keep to this clock.';
   const edit = (periods: Span[]) => form.set({ schedule: { plan: null, periods } });
 
   return (
-    <SectionPage form={form} control="schedule" effect={`${describeSchedule(schedule)}. ${gap ?? ''}`}>
+    <SectionPage form={form} control="schedule" effect={effect}>
       <Setting form={form} name="timeZone" hint={zoneHint}>
         {(control) => <TimeZoneField {...control} />}
       </Setting>
       <Setting form={form} name="schedule">
         {() => <PlanFields form={form} />}
       </Setting>
-      <Section title="Periods" hint="In league time, with each franchise's number of matches.">
+      <Section title="Periods" hint="In league time, with matches per franchise.">
         <Notice mood="attention" message={gap} />
         {schedule.periods.length === 0 && !gap && (
           <EmptyState

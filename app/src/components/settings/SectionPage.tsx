@@ -1,4 +1,5 @@
 import { type Control, lockReason, LOCKS_AT } from '@fcl/core/league/locks';
+import { listOf } from '@fcl/core/text/phrases';
 import type { ReactNode } from 'react';
 import { AttentionCard } from '../AttentionCard';
 import { Button } from '../Button';
@@ -36,8 +37,8 @@ function SaveBar({ form, effect }: Pick<Props, 'form' | 'effect'>) {
       </AttentionCard>
     );
   }
-  const hasErrors = Object.values(form.errors).some(Boolean);
-  const status = hasErrors ? 'Correct the marked value to save.' : form.isDirty && effect;
+  const hasErrors = form.faulty.length > 0;
+  const status = hasErrors ? `To save, correct ${listOf(form.faulty)}.` : form.isDirty && effect;
   return (
     <>
       {!hasErrors && <Notice message={form.message} />}

@@ -6,6 +6,7 @@ import { settingsOf } from '@fcl/core/league/settings';
 import { poolSize } from '@fcl/core/league/sizes';
 import type { SettingName } from '@fcl/core/protocol/leagueSettings';
 import { countOf, listOf } from '@fcl/core/text/phrases';
+import { formatDay } from '../../format/time';
 import type { IconName } from '../Icon';
 import { type LeagueSetup, wordingFor } from '../league/useLeagueSetup';
 
@@ -27,7 +28,7 @@ export const SECTIONS: Record<SectionId, SettingsSection> = {
     summary: ({ league: { rules } }, say) => [
       say('draftType'),
       `${rules.teamCount} teams of ${rules.rosterSize}`,
-      say('pickSeconds'),
+      formatDay(rules.draftAt),
     ],
   },
   order: {

@@ -39,13 +39,16 @@ export function useSettingsForm(setup: LeagueSetup) {
   const values = applyChanges(saved, changes, facts);
   const isWellFormed = (name: api.SettingName) =>
     api.leagueSettingsSchema.shape[name].safeParse(changes[name]).success;
-  const preview = applyChanges(saved, pickSettings(changes, namesIn(changes).filter(isWellFormed)), facts);
+  const wellFormed = pickSettings(changes, namesIn(changes).filter(isWellFormed));
+  const preview = applyChanges(saved, wellFormed, facts);
   const errors = { ...refuseSettings(saved, preview, facts)?.fields, ...form.errors };
   const replacing = namesIn(differences(saved, changes).to);
   const seen = fitOrder(form.values.seen, league.teams);
 
+  // Setting the well-formed values again clears their old errors, which an edit to another field may have mended.
   const set = (edits: Changes) =>
     form.set({
+      ...wellFormed,
       ...edits,
       seen: { ...seen, ...pickSettings(saved, namesIn(edits)), ...pickSettings(seen, replacing) },
     });
@@ -58,6 +61,10 @@ export function useSettingsForm(setup: LeagueSetup) {
     /** As they would be saved, leaving out what is half typed. */
     preview,
     errors,
+    /** The labels of the settings that have an error. */
+    faulty: namesIn(saved)
+      .filter((name) => errors[name])
+      .map(settingLabel),
     /** A failure that belongs to no field. */
     message: form.serverError?.code === 'changedElsewhere' ? undefined : form.message,
     conflict: form.isBusy ? null : refuseOverwrite(saved, { replacing, seen }, wordingFor(setup)),
