@@ -1,9 +1,9 @@
 import { describeSchedule } from '@fcl/core/league/describeSettings';
-import { uncoveredMatches } from '@fcl/core/league/followFixtures';
+import { describeUncovered, uncoveredMatches } from '@fcl/core/league/followFixtures';
 import { lockReason } from '@fcl/core/league/locks';
+import { matchesIn } from '@fcl/core/league/periods';
 import { DEFAULT_PLAN } from '@fcl/core/league/planPeriods';
 import { MAX_MATCHES_PER_PERIOD, type SchedulePlan, type Span } from '@fcl/core/protocol/schedule';
-import { countOf } from '@fcl/core/text/phrases';
 import { formatDay } from '../../format/time';
 import { EmptyState } from '../EmptyState';
 import { TimeZoneField } from '../league/TimeZoneField';
@@ -31,8 +31,9 @@ const PLAYOFF_HINTS = {
 
 function PlanFields({ form }: { form: SettingsForm }) {
   const { plan } = form.values.schedule;
+  const savedPlan = form.saved.schedule.plan ?? DEFAULT_PLAN;
   const replan = (change: Partial<SchedulePlan>) =>
-    form.set({ schedule: { ...form.saved.schedule, plan: { ...DEFAULT_PLAN, ...plan, ...change } } });
+    form.set({ schedule: { ...form.saved.schedule, plan: { ...savedPlan, ...plan, ...change } } });
   return (
     <>
       <ChipsField
@@ -40,7 +41,7 @@ function PlanFields({ form }: { form: SettingsForm }) {
         labels={CADENCES}
         value={plan?.cadence}
         hint={plan ? CADENCE_HINTS[plan.cadence] : 'Set by hand. Choosing one of these replaces your edits.'}
-        onChange={(cadence) => replan({ cadence })}
+        onChange={(cadence) => replan({ cadence, matchesPerPeriod: savedPlan.matchesPerPeriod })}
       />
       {plan?.cadence === 'matches' && (
         <NumberField
