@@ -48,7 +48,7 @@ const FEATURES: Feature[] = [
   serveWebApp,
 ];
 
-const getHealth = endpoint({
+export const getHealth = endpoint({
   method: 'GET',
   path: '/health',
   summary: 'Whether the server and its database answer',
