@@ -118,11 +118,10 @@ test('a 401 returns to Sign in, and signing in again returns to the same screen'
   open,
 }) => {
   const user = await server.addUser('Zoya');
-  const page = await open(user);
-  await expect(page.getByText('No leagues yet')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  const page = await open(user, '/settings');
+  await expect(page.getByLabel('Display name')).toHaveValue('Zoya');
   await server.db.deleteFrom('sessions').execute();
-  await button(page, 'Settings').click();
+  await page.reload();
 
   await signIn(page, server, user.email);
   await expect(page.getByLabel('Display name')).toHaveValue('Zoya');

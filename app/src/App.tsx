@@ -7,10 +7,10 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/cache';
 import { CrashGuard } from './components/CrashGuard';
+import { GestureRoot } from './components/GestureRoot';
 import { useStartUp } from './hooks/useStartUp';
 import { SessionGate } from './navigation/SessionGate';
 
@@ -29,7 +29,7 @@ export function App() {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
@@ -38,6 +38,6 @@ export function App() {
           </CrashGuard>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

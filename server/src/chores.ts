@@ -6,6 +6,7 @@ type Chore = () => Promise<void>;
 export class Chores {
   private readonly chores = new Map<string, Chore>();
   private readonly running = new Map<string, Promise<void>>();
+  private readonly failing = new Set<string>();
   private timer?: NodeJS.Timeout;
 
   add(name: string, chore: Chore): void {
@@ -21,13 +22,8 @@ export class Chores {
     this.timer = setInterval(() => {
       for (const [name, chore] of this.chores) {
         if (this.running.has(name)) continue;
-        const run = chore().catch((error: unknown) =>
-          console.error(`"${name}" failed and will be retried:`, error),
-        );
-        this.running.set(
-          name,
-          run.finally(() => this.running.delete(name)),
-        );
+        const run = this.attempt(name, chore).finally(() => this.running.delete(name));
+        this.running.set(name, run);
       }
     }, PAUSE_MS);
   }
@@ -35,5 +31,16 @@ export class Chores {
   async stop(): Promise<void> {
     clearInterval(this.timer);
     await Promise.all(this.running.values());
+  }
+
+  /** A run of failures, as while the database is down, is logged once. */
+  private async attempt(name: string, chore: Chore): Promise<void> {
+    try {
+      await chore();
+      this.failing.delete(name);
+    } catch (error) {
+      if (!this.failing.has(name)) console.error(`"${name}" failed and will be retried: ${String(error)}`);
+      this.failing.add(name);
+    }
   }
 }
