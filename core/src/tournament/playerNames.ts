@@ -38,6 +38,7 @@ export function parseName(name: string): ParsedName {
 /** What a word's romanised spellings share: its first vowel and its consonants. */
 function soundOf(word: string): string {
   return word
+    .replace(/^mohd$/, 'mohammad')
     .replace(/(?<=.)h/g, '')
     .replace(/ee/g, 'i')
     .replace(/o+/g, 'u')
