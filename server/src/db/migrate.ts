@@ -37,5 +37,5 @@ export async function migrate(db: Kysely<Tables>): Promise<void> {
     db,
     provider: { getMigrations: async () => MIGRATIONS },
   }).migrateToLatest();
-  if (error) throw new Error('The database could not be migrated.', { cause: error });
+  if (error) throw new Error(`The database could not be migrated. ${String(error)}`, { cause: error });
 }

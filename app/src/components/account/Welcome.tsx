@@ -19,8 +19,12 @@ export function Welcome({ title, subline, children }: Props) {
   return (
     <Screen surface="dark">
       <Column style={styles.column}>
-        <Image source={require('../../../assets/logo.png')} alt="" style={styles.logo} />
-        <Text variant="title" role="heading" center>
+        <Image
+          source={require('../../../assets/logo.png')}
+          accessibilityLabel="A ball hitting the stumps"
+          style={styles.logo}
+        />
+        <Text variant="title" role="heading" aria-level={1} center>
           {title}
         </Text>
         <Text variant="label" tone="accent" center>

@@ -15,7 +15,7 @@ export function HomeHeader({ name }: { name?: string | null }) {
     <Row>
       <Column gap={0} grow>
         <Text variant="detail">{greeting()}</Text>
-        <Text variant="hero" role="heading">
+        <Text variant="hero" role="heading" aria-level={1}>
           {name}
         </Text>
       </Column>

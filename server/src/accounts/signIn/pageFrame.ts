@@ -52,6 +52,7 @@ export function createPageFrame(): (card: string) => string {
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="theme-color" content="#2B0540">
+<link rel="icon" href="/icon-192.png">
 <title>Sign in to Fantasy Cricket League</title>
 <style>${fonts.join('')}${STYLE}</style>
 <main>${logo}<header>Fantasy Cricket League</header><section>${card}</section></main>

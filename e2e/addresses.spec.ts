@@ -1,0 +1,55 @@
+import { setUpSeason } from '../server/src/testing/seasons';
+import { addTournament } from '../server/src/testing/tournaments';
+import { endTournament } from '../server/src/tournaments/manageTournaments';
+import { loadTournaments } from '../server/src/tournaments/tournament';
+import { capture } from './support/capture';
+import { expect, test } from './support/journey';
+
+test('every screen opens from its own address, and stays there', async ({ server, open }) => {
+  const { commissioner, leagueId, draftId, tournament } = await setUpSeason(server);
+  const inLeague = [
+    ...['', '/team', '/matchups', '/players', '/trades', '/activity'],
+    ...['/settings', '/settings/scoring', '/waivers', '/propose'],
+    `/player/${tournament.players[0].id}`,
+    `/match/${tournament.matches[0].id}`,
+    `/squad/${commissioner.teamId}`,
+  ].map((path) => `/league/${leagueId}${path}`);
+  const outside = ['/settings', '/create', '/join', '/mock', `/draft/${draftId}`, `/draft/${draftId}/recap`];
+  const page = await open(commissioner);
+  const back = page.getByRole('link', { name: /back/i });
+
+  for (const path of [...outside, ...inLeague]) {
+    await page.goto(path);
+    await expect(back, path).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    await expect(page.getByText('Something went wrong'), path).toBeHidden();
+    await expect(page).toHaveURL(path);
+  }
+  await back.click();
+  await expect(page).toHaveURL(`/league/${leagueId}`);
+});
+
+test("an unknown address, or someone else's league, leads back to Home", async ({ server, open }) => {
+  const { leagueId } = await setUpSeason(server);
+  const page = await open(await server.addUser(), '/no/such/page');
+  await expect(page.getByText('No leagues yet')).toBeVisible();
+  await expect(page).toHaveURL('/');
+
+  await page.goto(`/league/${leagueId}/team`);
+  await expect(page.getByText('You are not in this league')).toBeVisible();
+  await capture(page, 'not-a-member');
+  await page.getByRole('button', { name: 'Back to Home' }).click();
+  await expect(page.getByText('No leagues yet')).toBeVisible();
+});
+
+test('with no active tournament, Home is the Off-season page, which offers only Settings', async ({
+  server,
+  open,
+}) => {
+  await addTournament(server);
+  for (const { id } of await loadTournaments(server.db)) await endTournament(server.context, id);
+  const page = await open(await server.addUser());
+  await expect(page.getByText('will return for the next season')).toBeVisible();
+  await expect(page.getByRole('button')).toHaveAccessibleName('Settings');
+  await capture(page, 'off-season');
+});
