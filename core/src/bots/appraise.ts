@@ -1,7 +1,6 @@
-import { oncePerPick } from '../draft/advice/oncePerPick';
 import { countRoles } from '../draft/advice/projectSquads';
 import type { PoolPlayer } from '../protocol/cricket';
-import type { Bot } from './bot';
+import { oncePerBotAndPick } from './bot';
 import { survey } from './survey';
 import { weighNeeds } from './weighNeeds';
 
@@ -14,13 +13,15 @@ const FAVOURITE_BONUS = 0.1;
 /** Too small to outweigh figures; it balances a squad when the pool has none. */
 const COST_OF_REPEATING_A_ROLE = 0.02;
 
-function appraiseAfresh({ state, pool, team, temperament }: Bot): Appraisal[] {
+/** The players left, most useful to this bot first: their value, tilted towards what its squad needs. */
+export const appraise = oncePerBotAndPick(({ state, pool, team, temperament }): Appraisal[] => {
   const { available, outlooks } = survey(state, pool);
   const own = outlooks.find(({ teamId }) => teamId === team.id);
   if (!own) return [];
   const needs = weighNeeds(
     own,
     outlooks.filter((rival) => rival !== own),
+    temperament.resignation,
   );
   const tilts = state.rules.enabledCategories.map(
     (category, index) =>
@@ -35,14 +36,4 @@ function appraiseAfresh({ state, pool, team, temperament }: Bot): Appraisal[] {
         (player.role ? roles[player.role] * COST_OF_REPEATING_A_ROLE : 0),
     }))
     .sort((a, b) => b.worth - a.worth);
-}
-
-const appraisalsByTeam = oncePerPick(() => new Map<string, Appraisal[]>());
-
-/** The players left, most useful to this bot first: their value, tilted towards what its squad needs. */
-export function appraise(bot: Bot): Appraisal[] {
-  const known = appraisalsByTeam(bot.state, bot.pool);
-  const appraisals = known.get(bot.team.id) ?? appraiseAfresh(bot);
-  known.set(bot.team.id, appraisals);
-  return appraisals;
-}
+});

@@ -1,3 +1,4 @@
+import { oncePerPick } from '../draft/advice/oncePerPick';
 import type { DraftPool } from '../draft/room';
 import type { DraftState, DraftTeam } from '../protocol/draftState';
 import type { Temperament } from './temperament';
@@ -8,4 +9,15 @@ export interface Bot {
   pool: DraftPool;
   team: DraftTeam;
   temperament: Temperament;
+}
+
+/** Remembers a bot's thinking until the next pick, since no bid changes it. */
+export function oncePerBotAndPick<Result>(think: (bot: Bot) => Result): (bot: Bot) => Result {
+  const resultsByTeam = oncePerPick(() => new Map<string, Result>());
+  return (bot) => {
+    const known = resultsByTeam(bot.state, bot.pool);
+    const result = known.get(bot.team.id) ?? think(bot);
+    known.set(bot.team.id, result);
+    return result;
+  };
 }

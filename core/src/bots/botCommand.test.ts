@@ -29,8 +29,14 @@ test('they pace their budgets: none blows half on a player, and little is left o
 
 test('a close category matters more than one that is won or lost', () => {
   const outlook = (strengths) => ({ strengths, squad: [], openSpots: 5 });
-  const [won, close, lost] = weighNeeds(outlook([20, 10, 0]), [outlook([10, 11, 10]), outlook([9, 9, 11])]);
+  const [own, ...rivals] = [
+    [20, 10, 0],
+    [10, 11, 10],
+    [9, 9, 11],
+  ].map(outlook);
+  const [won, close, lost] = weighNeeds(own, rivals, 1);
   expect(close).toBeGreaterThan(10 * Math.max(won, lost));
+  expect(weighNeeds(own, rivals, 0)[2], 'unless the bot never gives up').toBeGreaterThan(1);
 });
 
 test.each([

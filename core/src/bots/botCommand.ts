@@ -5,10 +5,11 @@ import type { DraftCommand } from '../protocol/draftCommands';
 import type { Lot, RtmWindow } from '../protocol/draftState';
 import { appraise } from './appraise';
 import type { Bot } from './bot';
-import { priceLimit } from './priceLimit';
+import { priceLimits } from './priceLimits';
 
-/** Keeps a bidding war short: no raise is less than this share of the price. */
+// These keep a bidding war short: the least share of the price, and of the way to its limit, that a bot raises by.
 const SMALLEST_RAISE = 0.03;
+const SMALLEST_STRIDE = 0.25;
 /** A card is kept for one of the best few players that the franchise has left: this many for each card. */
 const CANDIDATES_PER_CARD = 3;
 
@@ -27,7 +28,11 @@ function bidOrPass(bot: Bot, lot: Lot, limit: number): DraftCommand {
   if (limit <= price || meansToMatch) return { type: 'pass', turn };
   // It strides towards the going rate, and past that creeps, so as not to pay its whole limit for nothing.
   const goingRate = Math.min(limit, suggestedPrices(bot.state, bot.pool).get(lot.playerId) ?? 1);
-  const raise = Math.max((goingRate - price) * bot.temperament.stride, price * SMALLEST_RAISE);
+  const raise = Math.max(
+    (goingRate - price) * bot.temperament.stride,
+    (limit - price) * SMALLEST_STRIDE,
+    price * SMALLEST_RAISE,
+  );
   return { type: 'bid', turn, amount: Math.min(limit, price + Math.ceil(raise)) };
 }
 
@@ -43,6 +48,6 @@ function answerWindow(bot: Bot, lot: Lot, { stage, price }: RtmWindow, limit: nu
 export function botCommand(bot: Bot): DraftCommand {
   const { lot } = bot.state;
   if (!lot) return turnCommand(bot.state, appraise(bot)[0]?.player.id ?? '');
-  const limit = priceLimit(bot, lot.playerId);
+  const limit = priceLimits(bot)(lot.playerId);
   return lot.rtm ? answerWindow(bot, lot, lot.rtm, limit) : bidOrPass(bot, lot, limit);
 }

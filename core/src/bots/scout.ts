@@ -1,4 +1,4 @@
-import { contributions, perMatch } from '../draft/contributions';
+import { chanceToPlayAmong, contributions } from '../draft/contributions';
 import type { DraftPool } from '../draft/room';
 import type { PoolPlayer } from '../protocol/cricket';
 import type { CategoryId } from '../scoring/categories';
@@ -10,17 +10,13 @@ export interface Report {
   strengths: number[];
 }
 
-/** The most often picked fifth of a pool are taken to play every match. */
-const SHARE_OF_REGULARS = 0.2;
-
 function writeReports({ players }: DraftPool, categories: readonly CategoryId[]): Report[] {
   const records = players.map(({ past }) => past);
-  const mostPlayedFirst = records.filter((past) => past !== null).sort((a, b) => b.matches - a.matches);
-  const regular = mostPlayedFirst[Math.floor(mostPlayedFirst.length * SHARE_OF_REGULARS)];
+  const chanceToPlayOf = chanceToPlayAmong(records);
   const perMatchPlayed = contributions(records, categories);
   return players.map((player, index) => {
     const { past, value } = player;
-    const chanceToPlay = past && regular ? Math.min(1, perMatch(1, regular) / perMatch(1, past)) : 1;
+    const chanceToPlay = chanceToPlayOf(past);
     const strengths = (perMatchPlayed[index] ?? []).map((strength) => strength * chanceToPlay);
     return { player, value: value * chanceToPlay, strengths };
   });

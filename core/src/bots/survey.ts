@@ -13,6 +13,9 @@ export interface Outlook {
   strengths: number[];
 }
 
+/** How far a bot reads past the players who are expected to be drafted. */
+const LONG_SHOTS = 40;
+
 const strengthOf = (reports: readonly Report[], category: number) =>
   reports.reduce((sum, { strengths }) => sum + (strengths[category] ?? 0), 0);
 
@@ -44,5 +47,5 @@ export const survey = oncePerPick(({ rules, teams, picks }, pool) => {
     );
     return { teamId: team.id, squad, openSpots: team.openSpots, strengths };
   });
-  return { available, outlooks };
+  return { available: available.slice(0, spots + LONG_SHOTS), outlooks };
 });

@@ -4,6 +4,8 @@ import type { CategoryId } from '../scoring/categories';
 export interface Temperament {
   /** The categories that it rates a little above their due. */
   favourites: readonly CategoryId[];
+  /** From 0, which fights for every category, to 1, which gives up on those that it is losing. */
+  resignation: number;
   /** What it will pay, as a share of what it thinks a player is worth. */
   boldness: number;
   /** Above 0 it pays extra for stars and fills up cheaply; below 0 it prefers depth. */
@@ -14,11 +16,18 @@ export interface Temperament {
   loyalty: number;
 }
 
-/** Also how auto mode drafts for a manager. */
-export const STEADY: Temperament = { favourites: [], boldness: 1, starBias: 0, stride: 0.55, loyalty: 1.15 };
+const STEADY: Temperament = {
+  favourites: [],
+  resignation: 0.4,
+  boldness: 1,
+  starBias: 0,
+  stride: 0.55,
+  loyalty: 1.15,
+};
 const STAR_HUNTER: Temperament = {
   ...STEADY,
   favourites: ['boundaries', 'forties'],
+  resignation: 0.7,
   starBias: 0.05,
   stride: 0.75,
 };

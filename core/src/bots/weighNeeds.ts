@@ -11,14 +11,16 @@ const varianceOf = ({ squad, openSpots }: Outlook) =>
 
 /**
  * How much each category matters to a team, averaging 1. Rank points come from passing rivals, so a category
- * matters by how many rivals are close in it: little if the team is far ahead, and little if it is out of reach.
+ * matters by how many rivals are close in it: little if the team is far ahead, and, as far as it is
+ * resigned to that, little if it is far behind.
  */
-export function weighNeeds(own: Outlook, rivals: readonly Outlook[]): number[] {
+export function weighNeeds(own: Outlook, rivals: readonly Outlook[], resignation: number): number[] {
   const closeness = own.strengths.map((strength, category) =>
     sumOf(
       rivals.map((rival) => {
         const variance = varianceOf(own) + varianceOf(rival);
-        const gap = strength - (rival.strengths[category] ?? 0);
+        const lead = strength - (rival.strengths[category] ?? 0);
+        const gap = lead < 0 ? lead * resignation : lead;
         return Math.exp(-(gap ** 2) / (2 * variance)) / Math.sqrt(variance);
       }),
     ),

@@ -1,5 +1,5 @@
 import { botCommand } from '../bots/botCommand';
-import { STEADY, temperamentOf } from '../bots/temperament';
+import { temperamentOf } from '../bots/temperament';
 import type { DraftCommand } from '../protocol/draftCommands';
 import type { DraftState, DraftTeam } from '../protocol/draftState';
 import { turnCommand } from './expire';
@@ -29,6 +29,6 @@ function instructedCommand(state: DraftState, team: DraftTeam, room: RoomFacts):
 
 /** The move of a bot, or of a team in auto mode, which follows its manager's instructions first. */
 export function autoCommand(state: DraftState, team: DraftTeam, room: RoomFacts): DraftCommand {
-  const temperament = team.isBot ? temperamentOf(room.seed, state.teams.indexOf(team)) : STEADY;
+  const temperament = temperamentOf(room.seed, state.teams.indexOf(team));
   return instructedCommand(state, team, room) ?? botCommand({ state, pool: room.pool, team, temperament });
 }

@@ -32,3 +32,17 @@ export function contributions(
   });
   return records.map((past) => columns.map(({ measure, spread }) => (past ? measure(past) / spread : 0)));
 }
+
+export const SEASON_MATCHES = 14;
+/** Short of a whole season's matches, the most often picked fifth of a pool still count as regulars. */
+const SHARE_OF_REGULARS = 0.2;
+
+/** Judges, from how often a player was picked, the share of his team's matches that he will play. */
+export function chanceToPlayAmong(
+  records: readonly (PlayingRecord | null)[],
+): (past: PlayingRecord | null) => number {
+  const mostFirst = records.flatMap((past) => past?.matches ?? []).sort((a, b) => b - a);
+  const regular = Math.min(SEASON_MATCHES, mostFirst[Math.floor(mostFirst.length * SHARE_OF_REGULARS)] ?? 0);
+  return (past) =>
+    past ? Math.min(1, (past.matches + SHRINKAGE_MATCHES) / (regular + SHRINKAGE_MATCHES)) : 1;
+}

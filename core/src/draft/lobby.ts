@@ -9,7 +9,6 @@ export const NEW_DRAFT: DraftState = {
   rules: {
     draftType: 'snake',
     rosterSize: 15,
-    starters: 11,
     rtmCards: 0,
     rtmStyle: 'match',
     enabledCategories: [...CATEGORY_IDS],
@@ -34,7 +33,7 @@ export function withSetup(
   state: DraftState,
   { rules, seats, isMock = state.isMock }: DraftSetup,
 ): DraftState {
-  const { draftType, rosterSize, starters, rtmCards, rtmStyle, enabledCategories, pickSeconds } = rules;
+  const { draftType, rosterSize, rtmCards, rtmStyle, enabledCategories, pickSeconds } = rules;
   return {
     ...NEW_DRAFT,
     isMock,
@@ -44,7 +43,6 @@ export function withSetup(
       ...NEW_DRAFT.rules,
       draftType,
       rosterSize,
-      starters,
       rtmCards,
       rtmStyle,
       enabledCategories,

@@ -6,7 +6,6 @@ export const draftRulesSchema = leagueRulesSchema.pick({
   draftType: true,
   pickSeconds: true,
   rosterSize: true,
-  starters: true,
   rtmCards: true,
   rtmStyle: true,
   enabledCategories: true,

@@ -28,11 +28,12 @@ export function MockControls() {
   const openRecap = () => navigation.dispatch(StackActions.replace('DraftRecap', { draftId }));
 
   if (!isUnderWay) return null;
-  const look = { kind: 'secondary', compact: true, grow: true, online: true } as const;
+  const look = { kind: 'secondary', compact: true, online: true } as const;
   return (
     <Row>
       <Button
         {...look}
+        grow
         icon="play-skip-forward-outline"
         label="Skip to my turn"
         busy={skip.isPending && skip.variables === 'myTurn'}
@@ -41,7 +42,6 @@ export function MockControls() {
       />
       <ConfirmButton
         {...look}
-        icon="flag-outline"
         label="Finish now"
         busy={skip.isPending && skip.variables === 'end'}
         disabled={skip.isPending}

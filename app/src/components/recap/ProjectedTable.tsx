@@ -15,9 +15,9 @@ interface Props {
   myTeamId: string;
 }
 
-export function ProjectedTable({ squads, rules: { enabledCategories, starters }, names, myTeamId }: Props) {
+export function ProjectedTable({ squads, rules: { enabledCategories }, names, myTeamId }: Props) {
   return (
-    <Section title="Projected standings" hint={`If each squad’s best ${starters} repeat their past form.`}>
+    <Section title="Projected standings" hint="If the players repeat their past form.">
       <Table
         nameLabel="Team"
         columns={enabledCategories.map((id) => ({

@@ -39,7 +39,9 @@ export function RecapHero({ room, projected, categories }: Props) {
     <ListCard
       hero
       title={
-        mine ? `Projected ${formatPlace(mine.points, projected)} of ${projected.length}` : 'The squads are in'
+        mine
+          ? `Projected ${formatPlace(mine.points, projected).replace('=', 'joint ')} of ${projected.length}`
+          : 'The squads are in'
       }
       subline={room.name}
       trailing={mock?.isKept && <MockBadge mock={mock} />}

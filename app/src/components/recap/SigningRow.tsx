@@ -12,7 +12,7 @@ interface Props {
 
 /** What was expected of a signing, to set beside what it cost. */
 export const describeExpectation = ({ listPrice, player }: Signing) =>
-  listPrice === null ? `rank\u00A0${player.rank}` : `list\u00A0price\u00A0${listPrice}`;
+  listPrice === null ? `rank\u00A0${player.rank}` : `worth\u00A0${listPrice}`;
 
 export function SigningRow({ signing: { player, price, pickNo, viaRtm }, names, note }: Props) {
   return (

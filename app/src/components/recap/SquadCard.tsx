@@ -15,7 +15,7 @@ import { describeExpectation, SigningRow } from './SigningRow';
 const describeRoles = ({ roles }: RecapSquad) =>
   roleSchema.options
     .filter((role) => roles[role] > 0)
-    .map((role) => countOf(roles[role], ROLE_LABELS[role].toLowerCase()))
+    .map((role) => countOf(roles[role], ROLE_LABELS[role].toLowerCase()).replace(' ', '\u00A0'))
     .join(', ');
 
 export function SquadCard({

@@ -2,12 +2,10 @@ import type { PoolPlayer, Role } from '../../protocol/cricket';
 import { sumTotals, TOTAL_NAMES, type Totals } from '../../scoring/figures';
 import { placeOf, rankTeams, type TeamResult } from '../../scoring/rankPoints';
 import { availablePlayers, squadOf } from '../availablePlayers';
-import { perMatch } from '../contributions';
+import { chanceToPlayAmong, perMatch, SEASON_MATCHES } from '../contributions';
+import type { DraftPool } from '../room';
 import { totalOpenSpots } from '../teams';
 import { oncePerPick } from './oncePerPick';
-
-/** The length of the season that figures are projected over. */
-const PROJECTED_MATCHES = 14;
 
 export interface SquadProjection extends TeamResult {
   teamId: string;
@@ -15,12 +13,16 @@ export interface SquadProjection extends TeamResult {
   roles: Record<Role, number>;
 }
 
-function projectTotals(players: readonly PoolPlayer[], matchesEach: number): Totals {
-  const totals = sumTotals([]);
-  for (const { past } of players) {
-    if (past) for (const name of TOTAL_NAMES) totals[name] += perMatch(past[name], past) * matchesEach;
-  }
-  return totals;
+function seasonProjector(pool: DraftPool) {
+  const chanceToPlay = chanceToPlayAmong(pool.players.map(({ past }) => past));
+  return (players: readonly PoolPlayer[], shareOfEach: number): Totals => {
+    const totals = sumTotals([]);
+    for (const { past } of players) {
+      const matches = SEASON_MATCHES * chanceToPlay(past) * shareOfEach;
+      if (past) for (const name of TOTAL_NAMES) totals[name] += perMatch(past[name], past) * matches;
+    }
+    return totals;
+  };
 }
 
 export function countRoles(players: readonly PoolPlayer[]): Record<Role, number> {
@@ -30,24 +32,20 @@ export function countRoles(players: readonly PoolPlayer[]): Record<Role, number>
 }
 
 /**
- * How each team, in slot order, would rank if its starters repeated their past. A starter not yet drafted
+ * How each team, in slot order, would rank if its players repeated their past. An open spot
  * counts as the average of the players still to go, so that a team is not last merely for picking last.
  */
 export const projectSquads = oncePerPick((state, pool): SquadProjection[] => {
-  const { starters, enabledCategories } = state.rules;
+  const project = seasonProjector(pool);
   const stillToGo = availablePlayers(state, pool).slice(0, totalOpenSpots(state.teams));
-  const squads = state.teams.map(({ id }) => {
-    const players = squadOf(state, pool, id).sort((a, b) => a.rank - b.rank);
-    const gaps = Math.max(0, starters - players.length);
-    const totals = sumTotals([
-      projectTotals(players.slice(0, starters), PROJECTED_MATCHES),
-      projectTotals(stillToGo, (PROJECTED_MATCHES * gaps) / (stillToGo.length || 1)),
-    ]);
+  const squads = state.teams.map(({ id, openSpots }) => {
+    const players = squadOf(state, pool, id);
+    const totals = sumTotals([project(players, 1), project(stillToGo, openSpots / stillToGo.length)]);
     return { teamId: id, roles: countRoles(players), totals };
   });
   const table = rankTeams(
     squads.map(({ totals }) => totals),
-    enabledCategories,
+    state.rules.enabledCategories,
   );
   const allPoints = table.map(({ points }) => points);
   return squads.map(({ teamId, roles }, index) => {

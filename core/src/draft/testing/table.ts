@@ -33,7 +33,7 @@ class Table {
     const presentTeamIds = new Set([...teams].filter((id) => !bots.includes(id)));
     this.room = { pool, seed, presentTeamIds, instructions: new Map() };
     this.setup = {
-      rules: { ...NEW_DRAFT.rules, rosterSize: 5, starters: 5, rtmCards: 2, ...rules },
+      rules: { ...NEW_DRAFT.rules, rosterSize: 5, rtmCards: 2, ...rules },
       seats,
       isMock,
     };

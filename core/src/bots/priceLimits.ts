@@ -2,28 +2,30 @@ import { priceScale, spareMoney } from '../draft/advice/suggestedPrices';
 import { sumOf } from '../draft/statistics';
 import { maximumBid, totalOpenSpots } from '../draft/teams';
 import { appraise } from './appraise';
-import type { Bot } from './bot';
+import { oncePerBotAndPick } from './bot';
 
 /** A squad bought at exactly its worth is only average, so a bot holds out for a discount. */
 const USUAL_SHARE = 0.9;
 /** A bot expects to win about one in this many of the players that it chases. */
 const CHASES_PER_WIN = 3;
 
-/** The most that a bot would bid for a player now. */
-export function priceLimit(bot: Bot, playerId: string): number {
+/** The most that a bot would now bid for any player. */
+export const priceLimits = oncePerBotAndPick((bot) => {
   const { state, team, temperament } = bot;
   const appraisals = appraise(bot);
   const worths = appraisals.map(({ worth }) => worth);
   const priceOf = priceScale(state.teams, worths);
-  const fairPrice = priceOf(appraisals.find(({ player }) => player.id === playerId)?.worth ?? -Infinity);
+  const spots = totalOpenSpots(state.teams);
+  const averagePrice = 1 + sumOf(state.teams.map(spareMoney)) / spots;
 
   // Money left at the end is lost, so a bot with more than its remaining targets should cost pays over the odds.
-  const step = Math.min(CHASES_PER_WIN, totalOpenSpots(state.teams) / team.openSpots);
+  const step = Math.min(CHASES_PER_WIN, spots / team.openSpots);
   const targets = Array.from({ length: team.openSpots }, (_, spot) => worths[Math.floor(spot * step)] ?? 0);
-  const targetsCost = sumOf(targets.map(priceOf));
-  const urgency = Math.max(USUAL_SHARE, (spareMoney(team) + team.openSpots) / targetsCost);
+  const urgency = Math.max(USUAL_SHARE, (spareMoney(team) + team.openSpots) / sumOf(targets.map(priceOf)));
 
-  const averagePrice = 1 + sumOf(state.teams.map(spareMoney)) / totalOpenSpots(state.teams);
-  const taste = temperament.boldness * (fairPrice / averagePrice) ** temperament.starBias;
-  return Math.min(maximumBid(team), Math.max(1, Math.round(fairPrice * urgency * taste)));
-}
+  return (playerId: string): number => {
+    const fairPrice = priceOf(appraisals.find(({ player }) => player.id === playerId)?.worth ?? -Infinity);
+    const taste = temperament.boldness * (fairPrice / averagePrice) ** temperament.starBias;
+    return Math.min(maximumBid(team), Math.max(1, Math.round(fairPrice * urgency * taste)));
+  };
+});
