@@ -49,3 +49,13 @@ test('a ceiling does not make the voided bid again', () => {
   table.step();
   expect(table.lastPick).toMatchObject({ teamId: 'B', playerId: 'p5', price: 1 });
 });
+
+test('a voided final raise leaves the match standing, and the winner may raise again', () => {
+  const table = pausedAfterBids({ D: 50 }, { loyalties: { C: 'T' }, rtmStyle: 'finalRaise' });
+  table.send('A', 'resume');
+  table.send('C', 'match');
+  table.send('D', 'raise', { amount: 600 });
+  table.send('A', 'pause');
+  expect(table.send('A', 'voidBid')).toMatchObject([{ teamId: 'D', amount: 600 }]);
+  expect([table.state.lot.rtm, table.msLeft]).toEqual([{ stage: 'raise', holderId: 'C', price: 50 }, 10_000]);
+});

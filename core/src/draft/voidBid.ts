@@ -1,10 +1,13 @@
-import type { DraftState } from '../protocol/draftState';
+import type { Bid, DraftState, Lot } from '../protocol/draftState';
 import type { Refusal } from '../refusal';
 import { pauseOnFullClock } from './clock';
 import { statusRefusal } from './refusals';
 import type { Decision } from './room';
 
 const NO_BID: Refusal = { code: 'noBid', message: 'There is no bid to void.' };
+
+/** The high bid or, once the winner has made one, the final raise. */
+export const lastBid = ({ highBid, rtm }: Lot): Bid => ({ ...highBid, amount: rtm?.price ?? highBid.amount });
 
 export function voidBidRefusal(state: DraftState, commissionerTeamId: string | null): Refusal | null {
   const notPaused = statusRefusal(state, 'paused');
@@ -22,15 +25,19 @@ export function voidBid(state: DraftState, commissionerTeamId: string | null, at
   if (!lot) return NO_BID;
   return (
     voidBidRefusal(state, commissionerTeamId) ?? [
-      { type: 'bidVoided', at, ...lot.highBid, playerId: lot.playerId },
+      { type: 'bidVoided', at, ...lastBid(lot), playerId: lot.playerId },
     ]
   );
 }
 
 /** Bidding reopens at the bid before. With no bid to go back to, the lot is cancelled and nominated afresh. */
-export function afterBidVoided(state: DraftState): DraftState {
-  const [highBid, ...earlierBids] = state.lot?.earlierBids ?? [];
+function lotBeforeLastBid(lot: Lot): Lot | null {
+  if (lot.rtm?.stage === 'rematch')
+    return { ...lot, rtm: { ...lot.rtm, stage: 'raise', price: lot.highBid.amount } };
+  const [highBid, ...earlierBids] = lot.earlierBids;
   // Those who passed did so at a price that no longer stands.
-  const lot = state.lot && highBid ? { ...state.lot, highBid, earlierBids, passedIds: [], rtm: null } : null;
-  return pauseOnFullClock({ ...state, lot });
+  return highBid ? { ...lot, highBid, earlierBids, passedIds: [], rtm: null } : null;
 }
+
+export const afterBidVoided = (state: DraftState): DraftState =>
+  pauseOnFullClock({ ...state, lot: state.lot && lotBeforeLastBid(state.lot) });
