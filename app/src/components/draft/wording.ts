@@ -1,5 +1,5 @@
 import { limitOn } from '@fcl/core/draft/instructions';
-import type { PoolPlayer, Role } from '@fcl/core/protocol/cricket';
+import type { PlayingRecord, PoolPlayer, Role } from '@fcl/core/protocol/cricket';
 import type { Instructions } from '@fcl/core/protocol/draftInstructions';
 import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
 import { formatCategory } from '@fcl/core/scoring/categoryValue';
@@ -11,6 +11,16 @@ const TELLING_CATEGORIES: Record<Role, CategoryId[]> = {
   ar: ['runs', 'wickets'],
   wk: ['runs', 'dismissals'],
 };
+
+const FEW_WICKETS = 3;
+const FEW_RUNS = 75;
+
+/** Many who are listed as all-rounders have hardly bowled, or hardly batted. */
+function roleShownBy({ runs, wickets }: PlayingRecord, role: Role | null): Role {
+  if (role && role !== 'ar') return role;
+  if (wickets <= FEW_WICKETS) return 'bat';
+  return runs <= FEW_RUNS ? 'bowl' : 'ar';
+}
 
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
@@ -25,7 +35,7 @@ export function formatCountdown(seconds: number): string {
 /** A player's past in one category, or else in the two that say most about his role. */
 export function describePast({ role, past }: PoolPlayer, category: CategoryId | null): string {
   if (!past) return 'No past figures';
-  const shown = category ? [category] : TELLING_CATEGORIES[role ?? 'ar'];
+  const shown = category ? [category] : TELLING_CATEGORIES[roleShownBy(past, role)];
   return dotted(...shown.map((id) => `${formatCategory(id, past)} ${CATEGORIES[id].shortLabel}`));
 }
 

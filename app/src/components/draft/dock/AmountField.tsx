@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { usePalette } from '../../../theme/surface';
+import { colors } from '../../../theme/tokens';
 import { inputStyles } from '../../Field';
 import { MOST_FONT_SCALE } from '../Line';
 import { DOCK_BUTTON_HEIGHT } from './DockButton';
@@ -15,7 +15,6 @@ interface Props {
 }
 
 export function AmountField({ label, placeholder, value, onChange, onSubmit }: Props) {
-  const { page, text, muted } = usePalette();
   const input = useRef<TextInput>(null);
   useHotkey('123456789', () => input.current?.focus());
   return (
@@ -23,7 +22,7 @@ export function AmountField({ label, placeholder, value, onChange, onSubmit }: P
       ref={input}
       aria-label={label}
       placeholder={placeholder}
-      placeholderTextColor={muted}
+      placeholderTextColor={colors.slate}
       inputMode="numeric"
       enterKeyHint="send"
       maxLength={4}
@@ -31,7 +30,7 @@ export function AmountField({ label, placeholder, value, onChange, onSubmit }: P
       value={value}
       onChangeText={(typed) => onChange(typed.replace(/\D/g, '').replace(/^0+/, ''))}
       onSubmitEditing={() => value !== '' && onSubmit()}
-      style={[inputStyles.box, inputStyles.text, styles.field, { backgroundColor: page, color: text }]}
+      style={[inputStyles.box, inputStyles.text, styles.field]}
     />
   );
 }

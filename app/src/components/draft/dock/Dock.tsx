@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
     borderColor: colors.plumBorder,
     backgroundColor: colors.plumCard,
   },
-  card: { flex: 1, minHeight: 156, padding: space.md, borderWidth: 1, borderRadius: radius.card },
+  card: { flex: 1, minHeight: 164, padding: space.md, borderWidth: 1, borderRadius: radius.card },
 });

@@ -1,9 +1,8 @@
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { usePalette } from '../../../theme/surface';
 import { colors, radius, space } from '../../../theme/tokens';
-import { Tappable } from '../../Tappable';
 import { Line } from '../Line';
 import { useCanSend, useRefusalOf, useSend, useTurn } from '../selectors';
 import { Hotkey } from './Hotkey';
@@ -18,14 +17,24 @@ interface Props {
   spoken?: string;
   /** Gold, and takes the row's free width. */
   main?: boolean;
+  grow?: boolean;
   disabled?: boolean;
   hotkey?: string;
   onPress: () => void;
 }
 
 /** A button for a room that changes under the thumb: it does what it said when the thumb came down. */
-export function DockButton({ label, caption, spoken = label, main, disabled, hotkey, onPress }: Props) {
-  const { heading, muted, border } = usePalette();
+export function DockButton({
+  label,
+  caption,
+  spoken = label,
+  main,
+  grow = main,
+  disabled,
+  hotkey,
+  onPress,
+}: Props) {
+  const { heading, muted, unavailable } = usePalette();
   const isAllowed = useCanSend() && !disabled;
   const isEnabled = useIsSettled() && isAllowed;
   const ink = main && isAllowed ? colors.plum : undefined;
@@ -37,12 +46,19 @@ export function DockButton({ label, caption, spoken = label, main, disabled, hot
   };
 
   return (
-    <Tappable
+    <Pressable
+      role="button"
       aria-label={spoken}
       disabled={!isEnabled}
       onPressIn={() => (intended.current = onPress)}
       onPress={press}
-      style={[styles.button, main && [styles.main, { backgroundColor: isAllowed ? colors.gold : border }]]}
+      // Settling does not dim it, or every turn would begin with a flicker.
+      style={({ pressed }) => [
+        styles.button,
+        grow && styles.grow,
+        main && [styles.main, { backgroundColor: isAllowed ? colors.gold : unavailable }],
+        (pressed || !isAllowed) && styles.dimmed,
+      ]}
     >
       <Line variant={main ? 'cardTitle' : 'label'} figures color={ink ?? heading}>
         {label}
@@ -53,7 +69,7 @@ export function DockButton({ label, caption, spoken = label, main, disabled, hot
         </Line>
       ) : null}
       {hotkey && <Hotkey keys={hotkey} color={ink ?? muted} onPress={isEnabled ? onPress : undefined} />}
-    </Tappable>
+    </Pressable>
   );
 }
 
@@ -86,10 +102,13 @@ const styles = StyleSheet.create({
     minHeight: DOCK_BUTTON_HEIGHT,
     minWidth: 52,
     alignItems: 'center',
+    justifyContent: 'center',
     paddingHorizontal: space.sm,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.inputBorder,
   },
-  main: { flex: 1, borderWidth: 0 },
+  dimmed: { opacity: 0.55 },
+  grow: { flex: 1 },
+  main: { borderWidth: 0 },
 });

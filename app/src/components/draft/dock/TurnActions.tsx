@@ -4,29 +4,51 @@ import { useMemo } from 'react';
 import { useDraft } from '../../../stores/draft';
 import { Row } from '../../Layout';
 import { useRoom } from '../roomContext';
-import { refusalOf, useIsAuction, usePicks, useTurn } from '../selectors';
-import { useInstructions } from '../useInstructions';
+import { refusalOf, useIsAuction, useIsMyTurn, useMyTeam, usePicks, useTurn } from '../selectors';
+import { toggleQueued, useChangeInstructions, useInstructions } from '../useInstructions';
 import { AmountControls } from './AmountControls';
-import { CommandButton } from './DockButton';
+import { CommandButton, DockButton } from './DockButton';
 import { Hint } from './Hint';
 import { PastFigures } from './PastFigures';
 
-/** Offers the first player left in the queue, or else the best available. */
+/** On this user's turn, offers the first player in their queue or else the best left. Until then, grows the queue. */
 export function TurnActions() {
-  const { pool } = useRoom();
+  const { pool, playerName } = useRoom();
   const picks = usePicks();
+  const isMyTurn = useIsMyTurn();
+  const isFull = useMyTeam()?.openSpots === 0;
   const { queue } = useInstructions();
+  const change = useChangeInstructions();
   const availableIds = useMemo(() => availablePlayers({ picks }, pool).map(({ id }) => id), [picks, pool]);
   const queuedId = queue.find((playerId) => availableIds.includes(playerId));
-  const playerId = queuedId ?? availableIds[0];
-  if (!playerId) return null;
+  const playerId = isMyTurn ? (queuedId ?? availableIds[0]) : availableIds.find((id) => !queue.includes(id));
+  if (isFull) return <Hint text="Your roster is full. The recap opens when the others finish." />;
+  if (!playerId) return <Hint text="Everyone left is in your queue." />;
+
   return (
     <>
       <PastFigures playerId={playerId} />
-      <TakePlayer
-        playerId={playerId}
-        hint={`${queuedId ? 'First in your queue' : 'Best available'} · Or tap any player`}
-      />
+      {isMyTurn ? (
+        <TakePlayer
+          playerId={playerId}
+          hint={`${queuedId ? 'First in your queue' : 'Best available'} · Or tap any player`}
+        />
+      ) : (
+        <>
+          <Hint
+            text={
+              queuedId ? `First in your queue: ${playerName(queuedId)}` : 'Not your turn yet. Plan ahead:'
+            }
+          />
+          <Row>
+            <DockButton
+              grow
+              label={`Add ${playerName(playerId)} to queue`}
+              onPress={() => change(toggleQueued(playerId))}
+            />
+          </Row>
+        </>
+      )}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useDraft } from '../../../stores/draft';
 import { colors, space } from '../../../theme/tokens';
 import { Line } from '../Line';
 import { formatCountdown } from '../wording';
+import { BigFigure } from './HeroRows';
 
 const GOING_ONCE_SECONDS = 6;
 const GOING_TWICE_SECONDS = 3;
@@ -52,9 +53,7 @@ interface FaceProps {
 export function ClockFace({ seconds, caption, isUrgent }: FaceProps) {
   return (
     <View accessible role="timer" style={styles.face}>
-      <Line variant="title" figures tone={isUrgent ? 'bad' : 'heading'} style={styles.digits}>
-        {formatCountdown(seconds)}
-      </Line>
+      <BigFigure tone={isUrgent ? 'bad' : 'heading'}>{formatCountdown(seconds)}</BigFigure>
       {caption === 'Paused' ? (
         <Line variant="caption" color={colors.bronze} style={styles.paused}>
           {caption}
@@ -78,7 +77,6 @@ export function TimeBar() {
 
 const styles = StyleSheet.create({
   face: { minWidth: 72, alignItems: 'flex-end' },
-  digits: { lineHeight: 30 },
   paused: {
     paddingHorizontal: space.sm,
     borderRadius: space.sm,

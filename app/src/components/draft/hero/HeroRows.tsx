@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useIsWide } from '../../../hooks/useIsWide';
+import type { Tone } from '../../../theme/surface';
 import { colors, radius, space } from '../../../theme/tokens';
 import { Column, Row } from '../../Layout';
 import { Line } from '../Line';
@@ -16,13 +18,23 @@ export function HeroRow({ children }: { children: ReactNode }) {
 }
 
 export function Headline({ title, subline }: { title: string; subline: string }) {
+  const variant = useIsWide() ? 'title' : title.length > LONG_TITLE ? 'cardTitle' : 'section';
   return (
     <Column gap={0} grow>
-      <Line variant={title.length > LONG_TITLE ? 'cardTitle' : 'section'}>{title}</Line>
+      <Line variant={variant}>{title}</Line>
       <Line variant="caption" tone="accent">
         {subline}
       </Line>
     </Column>
+  );
+}
+
+/** The clock or the price: what must be read from across a table. */
+export function BigFigure({ tone, children }: { tone: Tone; children: string | number }) {
+  return (
+    <Line variant="title" figures tone={tone} style={[styles.figure, useIsWide() && styles.wideFigure]}>
+      {children}
+    </Line>
   );
 }
 
@@ -33,6 +45,7 @@ export function Strip({ caption, children }: { caption: string; children?: React
       horizontal
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
       contentContainerStyle={styles.strip}
     >
       <Line variant="caption">{caption}</Line>
@@ -66,6 +79,9 @@ export function TeamPill({ name, note, isMarked, isCrowded }: PillProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: 47 },
+  figure: { flexShrink: 0, minWidth: 40, lineHeight: 30, textAlign: 'center' },
+  wideFigure: { minWidth: 56, fontSize: 44, lineHeight: 46 },
+  scroller: { flexGrow: 0 },
   strip: { minHeight: STRIP_HEIGHT, alignItems: 'center', gap: space.xs },
   pill: {
     paddingVertical: 2,

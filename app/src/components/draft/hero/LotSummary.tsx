@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { roleLabel } from '../../../format/cricket';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { useDraft } from '../../../stores/draft';
 import { space } from '../../../theme/tokens';
 import { Avatar } from '../../Avatar';
@@ -9,19 +10,20 @@ import { Line } from '../Line';
 import { useRoom } from '../roomContext';
 import { dotted } from '../wording';
 import { Clock } from './Clock';
-import { Headline, HeroRow } from './HeroRows';
+import { BigFigure, Headline, HeroRow } from './HeroRows';
 import { Purse } from './Purse';
 import { RtmLineUp } from './RtmLineUp';
 
 export function LotSummary({ playerId }: { playerId: string }) {
   const { pool, franchise, openSheet } = useRoom();
+  const isWide = useIsWide();
   const player = pool.byId.get(playerId);
   if (!player) return null;
   return (
     <>
       <HeroRow>
         <Tappable onPress={() => openSheet({ name: 'player', playerId })} style={styles.player}>
-          <Avatar player={player} />
+          <Avatar player={player} size={isWide ? 56 : 40} />
           <Headline
             title={player.name}
             subline={dotted(roleLabel(player.role), franchise(player.realTeamId), `Rank ${player.rank}`)}
@@ -31,6 +33,7 @@ export function LotSummary({ playerId }: { playerId: string }) {
       </HeroRow>
       <HeroRow>
         <Price />
+        {isWide && <EarlierBids />}
         <Purse />
       </HeroRow>
       <RtmLineUp key={playerId} />
@@ -46,9 +49,7 @@ function Price() {
   const isMine = highBid.teamId === myTeamId;
   return (
     <Row accessible grow>
-      <Line variant="title" figures tone={isMine ? 'good' : 'accent'} style={styles.price}>
-        {rtm?.price ?? highBid.amount}
-      </Line>
+      <BigFigure tone={isMine ? 'good' : 'accent'}>{rtm?.price ?? highBid.amount}</BigFigure>
       <Column gap={0} grow>
         <Line variant="label" tone={isMine ? 'good' : 'heading'}>
           {teamOrYou(highBid.teamId)}
@@ -61,7 +62,18 @@ function Price() {
   );
 }
 
+function EarlierBids() {
+  const { teamOrYou } = useRoom();
+  const bids = useDraft(({ state }) => state.lot?.earlierBids);
+  return (
+    <Column gap={0} grow>
+      {bids?.slice(0, 2).map(({ teamId, amount }, index) => (
+        <Line key={index} variant="detail">{`${teamOrYou(teamId)} bid ${amount}`}</Line>
+      ))}
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
   player: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  price: { flexShrink: 0, minWidth: 40, textAlign: 'center' },
 });

@@ -3,8 +3,7 @@ import { snakePosition } from '@fcl/core/draft/snakeOrder';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
 import { useDraft } from '../../../stores/draft';
-import { Avatar } from '../../Avatar';
-import { Column, Row } from '../../Layout';
+import { Column } from '../../Layout';
 import { Figure } from '../Figure';
 import { Line } from '../Line';
 import { useRoom } from '../roomContext';
@@ -53,27 +52,21 @@ export function TurnSummary() {
 }
 
 function LastPick({ picks }: Pick<DraftState, 'picks'>) {
-  const { pool, teamOrYou } = useRoom();
+  const { playerName, teamOrYou } = useRoom();
   const pick = picks.at(-1);
-  const player = pick && pool.byId.get(pick.playerId);
-  if (!player) {
+  if (!pick) {
     return (
       <Line variant="detail" grow>
         Nobody has been drafted yet
       </Line>
     );
   }
-  const owner = teamOrYou(pick.teamId, 'you');
+  const isSale = pick.price !== null;
   return (
-    <Row accessible grow>
-      <Avatar player={player} size={32} />
-      <Column gap={0} grow>
-        <Line variant="label">{player.name}</Line>
-        <Line variant="caption">
-          {pick.price === null ? `Picked by ${owner}` : `Sold for ${pick.price} to ${owner}`}
-        </Line>
-      </Column>
-    </Row>
+    <Column accessible gap={0} grow>
+      <Line variant="caption">{dotted(isSale ? 'Last sold' : 'Last pick', teamOrYou(pick.teamId))}</Line>
+      <Line variant="label">{dotted(isSale && String(pick.price), playerName(pick.playerId))}</Line>
+    </Column>
   );
 }
 
