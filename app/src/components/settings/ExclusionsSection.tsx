@@ -3,7 +3,6 @@ import { poolSize, suggestSizes } from '@fcl/core/league/sizes';
 import { countOf, listOf } from '@fcl/core/text/phrases';
 import { Column } from '../Layout';
 import type { LeagueSetup } from '../league/useLeagueSetup';
-import { Notice } from '../Notice';
 import { StatTiles } from '../StatTiles';
 import { Text } from '../Text';
 import { SectionPage } from './SectionPage';
@@ -35,17 +34,21 @@ export function ExclusionsSection(setup: LeagueSetup) {
   const shrink = { label: `Rosters of ${suggested.rosterSize}`, onPress: () => form.set(suggested) };
 
   return (
-    <SectionPage form={form} control="excludedRealTeamIds" effect={effects.filter(Boolean).join(' ')}>
+    <SectionPage
+      form={form}
+      control="excludedRealTeamIds"
+      problem={{
+        message: form.errors.excludedRealTeamIds,
+        action: suggested.rosterSize < rosterSize ? shrink : undefined,
+      }}
+      effect={effects.filter(Boolean).join(' ')}
+    >
       <StatTiles
         stats={[
           { label: 'In the pool', value: pool },
           { label: 'Spots to fill', value: needed },
           { label: pool < needed ? 'Players short' : 'Free agents', value: Math.abs(pool - needed) },
         ]}
-      />
-      <Notice
-        message={form.errors.excludedRealTeamIds}
-        action={suggested.rosterSize < rosterSize ? shrink : undefined}
       />
       <Column>
         <Text variant="detail">The players of a franchise that is off appear nowhere in this league.</Text>

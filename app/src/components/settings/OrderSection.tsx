@@ -80,7 +80,7 @@ export function OrderSection(setup: LeagueSetup) {
       <Section title={order ? 'The order' : 'What each slot gets'} hint={source}>
         <RowGroup>
           {slots.map(({ slot, teamId }) => {
-            const vacant = order ? 'Open place' : `Slot ${slot}`;
+            const vacant = order ? 'Open place' : 'To be drawn';
             const name = teamId ? wordingFor(setup).team(teamId) : vacant;
             const arrows = canEdit && teamId && (
               <Row gap="xs">

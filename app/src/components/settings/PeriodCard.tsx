@@ -13,7 +13,7 @@ import type { LeagueSetup } from '../league/useLeagueSetup';
 import { ListCard } from '../ListCard';
 import { ChoiceSheet } from '../SelectField';
 import { Text } from '../Text';
-import { PeriodDatesSheet, type PeriodPlace } from './PeriodDatesSheet';
+import { PeriodDatesSheet, type PeriodPlace, type PeriodSheetProps } from './PeriodDatesSheet';
 
 interface Props {
   place: PeriodPlace;
@@ -35,15 +35,29 @@ function FranchiseCounts({ franchises, matches }: { franchises: RealTeam[]; matc
   );
 }
 
-function PeriodActions({ place, onEdit }: Required<Omit<Props, 'setup'>>) {
+function SplitSheet({ place, onEdit, onClose }: PeriodSheetProps) {
   const { period, index, periods, matches, timeZone } = place;
-  const [sheet, setSheet] = useState<'dates' | 'split' | null>(null);
-  const name = `period ${index + 1}`;
   const splits = splitPoints(period, matches, timeZone).map(({ at, before, after }) => ({
     value: at,
     label: `New period from ${formatPeriodStart(at, timeZone)}`,
     detail: `${countOf(before, 'match', 'matches')}, then ${after}`,
   }));
+  return (
+    <ChoiceSheet
+      label={`Split period ${index + 1}`}
+      choices={splits}
+      value={NaN}
+      onChange={(at) => onEdit(splitPeriod(periods, at))}
+      onClose={onClose}
+    />
+  );
+}
+
+function PeriodActions({ place, onEdit }: Omit<PeriodSheetProps, 'onClose'>) {
+  const { period, index, periods, matches } = place;
+  const [sheet, setSheet] = useState<'dates' | 'split' | null>(null);
+  const name = `period ${index + 1}`;
+  const startTimes = new Set(matchesIn(period, matches).map((match) => match.startAt));
   const action = { compact: true, grow: true, kind: 'secondary' } as const;
   const close = () => setSheet(null);
   return (
@@ -53,7 +67,7 @@ function PeriodActions({ place, onEdit }: Required<Omit<Props, 'setup'>>) {
         {...action}
         label="Split"
         spoken={`Split ${name}`}
-        disabled={splits.length === 0}
+        disabled={startTimes.size < 2}
         onPress={() => setSheet('split')}
       />
       {index + 1 < periods.length && (
@@ -65,15 +79,7 @@ function PeriodActions({ place, onEdit }: Required<Omit<Props, 'setup'>>) {
         />
       )}
       {sheet === 'dates' && <PeriodDatesSheet place={place} onEdit={onEdit} onClose={close} />}
-      {sheet === 'split' && (
-        <ChoiceSheet
-          label={`Split ${name}`}
-          choices={splits}
-          value={NaN}
-          onChange={(at) => onEdit(splitPeriod(periods, at))}
-          onClose={close}
-        />
-      )}
+      {sheet === 'split' && <SplitSheet place={place} onEdit={onEdit} onClose={close} />}
     </Row>
   );
 }

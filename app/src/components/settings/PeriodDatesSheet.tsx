@@ -19,13 +19,13 @@ export interface PeriodPlace extends Calendar {
   periods: readonly Span[];
 }
 
-interface Props {
+export interface PeriodSheetProps {
   place: PeriodPlace;
   onEdit: (periods: Span[]) => void;
   onClose: () => void;
 }
 
-export function PeriodDatesSheet({ place, onEdit, onClose }: Props) {
+export function PeriodDatesSheet({ place, onEdit, onClose }: PeriodSheetProps) {
   const { period, index, periods, matches, timeZone, now } = place;
   const [dates, setDates] = useState(period);
   const [lastMoved, setLastMoved] = useState<keyof Span>();

@@ -53,7 +53,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
     paddingVertical: 10,
   },
 });

@@ -54,13 +54,16 @@ export function RtmSection(setup: LeagueSetup) {
 
   return (
     <SectionPage form={form} control="rtmCards">
-      <NumberSetting form={form} name="rtmCards" unit="cards" hint={cardsHint} />
+      <NumberSetting form={form} name="rtmCards" unit="each" hint={cardsHint} />
       {rtmCards > 0 && (
         <>
           <Setting form={form} name="rtmStyle" hint={STYLE_HINTS[rtmStyle]}>
             {(control) => <ChipsField {...control} labels={RTM_STYLE_LABELS} />}
           </Setting>
-          <Section title="Loyalties">
+          <Section
+            title="Loyalties"
+            hint="Each manager chooses, or the commissioner for them. A choice is saved at once."
+          >
             <RowGroup>
               {setup.league.teams.map((team) => (
                 <LoyaltyRow key={team.id} setup={setup} team={team} title={team.name} />

@@ -7,7 +7,6 @@ import { Badge } from '../Badge';
 import { Column } from '../Layout';
 import type { LeagueSetup } from '../league/useLeagueSetup';
 import { Loaded } from '../Loaded';
-import { Notice } from '../Notice';
 import { PlayerRow } from '../PlayerRow';
 import { Section } from '../Section';
 import { Text } from '../Text';
@@ -44,6 +43,7 @@ export function ScoringSection(setup: LeagueSetup) {
     <SectionPage
       form={form}
       control="enabledCategories"
+      problem={{ message: form.errors.enabledCategories }}
       effect={leaders && `${leaders} would lead the ranking.`}
     >
       <Column>
@@ -57,7 +57,6 @@ export function ScoringSection(setup: LeagueSetup) {
             onChange={(isOn) => toggle(id, isOn)}
           />
         ))}
-        <Notice message={form.errors.enabledCategories} />
       </Column>
       <Loaded query={players}>
         {() => (

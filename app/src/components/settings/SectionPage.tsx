@@ -1,6 +1,6 @@
 import { type Control, lockReason, LOCKS_AT } from '@fcl/core/league/locks';
 import { listOf } from '@fcl/core/text/phrases';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { AttentionCard } from '../AttentionCard';
 import { Button } from '../Button';
 import { Column, Row } from '../Layout';
@@ -16,6 +16,8 @@ interface Props {
   control: Control;
   /** What saving would cause, kept in view when its preview may have scrolled away. */
   effect?: string;
+  /** The error of a list of switches, which has no one field to stand beside. */
+  problem?: ComponentProps<typeof Notice>;
   children: ReactNode;
 }
 
@@ -26,7 +28,7 @@ const OPEN_UNTIL = {
   never: '',
 };
 
-function SaveBar({ form, effect }: Pick<Props, 'form' | 'effect'>) {
+function SaveBar({ form, effect, problem }: Omit<Props, 'control' | 'children'>) {
   if (form.conflict) {
     return (
       <AttentionCard message={form.conflict.message}>
@@ -43,7 +45,8 @@ function SaveBar({ form, effect }: Pick<Props, 'form' | 'effect'>) {
     <>
       {!hasErrors && <Notice message={form.message} />}
       {form.isSaved && <Notice mood="good" message="Saved, and posted in Activity." />}
-      {status ? (
+      {problem && <Notice {...problem} />}
+      {status && !problem?.message ? (
         <Text variant="caption" tone={hasErrors ? 'bad' : 'accent'} aria-live="polite">
           {status}
         </Text>
@@ -56,11 +59,11 @@ function SaveBar({ form, effect }: Pick<Props, 'form' | 'effect'>) {
   );
 }
 
-export function SectionPage({ form, control, effect, children }: Props) {
+export function SectionPage({ form, control, children, ...bar }: Props) {
   const lock = lockReason(control, form.league);
   const canEdit = form.canEdit(control);
   return (
-    <Screen surface="light" footer={canEdit && <SaveBar form={form} effect={effect} />}>
+    <Screen surface="light" footer={canEdit && <SaveBar form={form} {...bar} />}>
       <UnsavedChanges form={{ isDirty: canEdit && form.isDirty, isBusy: form.isBusy }} />
       {!canEdit && (
         <Notice

@@ -36,11 +36,17 @@ export function useSettingsForm(setup: LeagueSetup) {
   });
 
   const changes = changesIn(form.values);
-  const values = applyChanges(saved, changes, facts);
   const isWellFormed = (name: api.SettingName) =>
     api.leagueSettingsSchema.shape[name].safeParse(changes[name]).success;
   const wellFormed = pickSettings(changes, namesIn(changes).filter(isWellFormed));
   const preview = applyChanges(saved, wellFormed, facts);
+  const values = {
+    ...preview,
+    ...pickSettings(
+      changes,
+      namesIn(changes).filter((name) => !isWellFormed(name)),
+    ),
+  };
   const errors = { ...refuseSettings(saved, preview, facts)?.fields, ...form.errors };
   const replacing = namesIn(differences(saved, changes).to);
   const seen = fitOrder(form.values.seen, league.teams);
