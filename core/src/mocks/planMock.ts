@@ -56,8 +56,21 @@ export function planMock(form: NewMock, realTeams: Squads, random: Random): Mock
   return { rules, teams: [...bots.slice(0, botsBeforeMe), mine, ...bots.slice(botsBeforeMe)] };
 }
 
-/** A league's draft as it stands, with bots in its empty seats too. */
-export const planRehearsal = ({ rules, teams }: MockPlan, realTeams: Squads, random: Random): MockPlan => ({
-  rules,
-  teams: [...teams, ...botTeams(rules, teams, realTeams, random)],
-});
+/**
+ * A league's draft as it stands, with bots in every other seat. None of its names is copied:
+ * they may name a person, and a copy would outlive that person's account.
+ */
+export function planRehearsal(
+  rules: LeagueRules,
+  seats: readonly Omit<MockTeam, 'name'>[],
+  realTeams: Squads,
+  random: Random,
+): MockPlan {
+  const standIns = botTeams(rules, [], realTeams, random);
+  const teams = seats.map(({ loyalRealTeamId, isMine }, index) => ({
+    loyalRealTeamId,
+    isMine,
+    name: isMine ? MY_TEAM_NAME : (standIns[index]?.name ?? ''),
+  }));
+  return { rules, teams: [...teams, ...botTeams(rules, teams, realTeams, random)] };
+}

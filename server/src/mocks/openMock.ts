@@ -9,11 +9,11 @@ import { createMockDraft, deleteMockDraft } from '../drafts/mockDrafts';
 import { beginDraft } from '../drafts/start';
 import { enforce } from '../http/errors';
 import { loadPool } from '../tournaments/pool';
+import { loadTournament } from '../tournaments/tournament';
 import { countMocks, loadMocks } from './loadMocks';
 
 interface Opening extends MockPlan {
   userId: string;
-  name: string;
   tournamentId: string;
   rehearsal?: { leagueId: string; instructions: StoredInstructions };
 }
@@ -29,6 +29,7 @@ const lockUser = (tx: Db, userId: string) =>
 /** Stores a mock and starts it. */
 export async function openMock(app: FastifyInstance, { userId, teams, rehearsal, ...draft }: Opening) {
   const { db, clock } = app.context;
+  const tournament = await loadTournament(db, draft.tournamentId);
   const pool = await loadPool(db, draft.tournamentId, draft.rules);
   const replaced = mockToReplace(await loadMocks(db, userId));
   if (replaced) await deleteMockDraft(app.context, replaced.draftId);
@@ -45,6 +46,7 @@ export async function openMock(app: FastifyInstance, { userId, teams, rehearsal,
     const seed = randomInt(2 ** 31);
     const id = await createMockDraft(tx, {
       ...draft,
+      name: `${tournament.name} ${rehearsal ? 'rehearsal' : 'mock'}`,
       teams: seats,
       ownerId: userId,
       pool,

@@ -32,21 +32,16 @@ async function loadLeagueSeat(db: Db, leagueId: string, userId: string) {
   return loadSeat(db, draft.id, userId);
 }
 
-export async function rehearse(
-  app: FastifyInstance,
-  { id, name, tournamentId, rules }: League,
-  userId: string,
-) {
+export async function rehearse(app: FastifyInstance, { id, tournamentId, rules }: League, userId: string) {
   const { db } = app.context;
   const realTeams = await loadRealTeams(db, tournamentId);
   enforce(refuseFields({ rosterSize: poolShortfall(rules, poolSize(realTeams, rules.excludedRealTeamIds)) }));
   const teams = (await loadTeams(db, id)).map((team) => ({ ...team, isMine: team.userId === userId }));
   const { instructions } = await loadLeagueSeat(db, id, userId);
   return openMock(app, {
-    ...planRehearsal({ rules, teams }, realTeams, Math.random),
+    ...planRehearsal(rules, teams, realTeams, Math.random),
     userId,
     tournamentId,
-    name: `${name} rehearsal`,
     rehearsal: { leagueId: id, instructions },
   });
 }

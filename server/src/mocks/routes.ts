@@ -26,15 +26,10 @@ export function mockRoutes(app: FastifyInstance): void {
   route(app, listMocks, ({ userId }) => loadMocks(db, userId));
 
   route(app, startMock, async ({ body, userId }) => {
-    const { id: tournamentId, name } = await loadTournament(db, body.tournamentId);
+    const { id: tournamentId } = await loadTournament(db, body.tournamentId);
     const realTeams = await loadRealTeams(db, tournamentId);
     enforce(refuseMock(body, realTeams));
-    return openMock(app, {
-      ...planMock(body, realTeams, Math.random),
-      userId,
-      tournamentId,
-      name: `${name} mock`,
-    });
+    return openMock(app, { ...planMock(body, realTeams, Math.random), userId, tournamentId });
   });
 
   route(app, startRehearsal, ({ league, userId }) => rehearse(app, league, userId));

@@ -3,6 +3,8 @@ import { isFinished } from '@fcl/core/mocks/mockLimit';
 import type { Mock } from '@fcl/core/protocol/mocks';
 import { useNavigation } from '@react-navigation/native';
 import { formatDateTime } from '../../format/time';
+import { useServerData } from '../../hooks/useServerData';
+import { leaguesQuery } from '../../services/leagues';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { ListCard } from '../ListCard';
@@ -18,9 +20,10 @@ export function MockBadge({ mock }: { mock: Mock }) {
 export function MockCard({ mock }: { mock: Mock }) {
   const navigation = useNavigation();
   const { draftId, name, draftType, createdAt } = mock;
+  const league = useServerData(leaguesQuery()).data?.find(({ id }) => id === mock.rehearsedLeagueId);
   return (
     <ListCard
-      title={name}
+      title={league ? `${league.name} rehearsal` : name}
       subline={`${DRAFT_TYPE_LABELS[draftType]} · ${formatDateTime(createdAt)}`}
       trailing={<MockBadge mock={mock} />}
     >
