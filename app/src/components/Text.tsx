@@ -38,5 +38,5 @@ export function Text({ variant = 'body', tone, color, figures, center, grow, sty
 const styles = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },
   center: { textAlign: 'center' },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 });
