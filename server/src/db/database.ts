@@ -22,7 +22,7 @@ export function openDatabase({
 
 export function openSqlite(file: string): Promise<Db> {
   const db: Db = new Kysely({
-    dialect: new SharedSqliteDialect({ database: new Sqlite(file, { timeout: 10_000 }) }),
+    dialect: new SharedSqliteDialect(new Sqlite(file, { timeout: 10_000 })),
   });
   return prepare(db, async () => {
     await sql`pragma journal_mode = wal`.execute(db);
