@@ -6,6 +6,7 @@ import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
 import { type Consequences, consequencesOf } from './consequences';
 import type { History } from './history';
+import { tooManyCommandsRefusal } from './limits';
 import type { LogEntry } from './log';
 import { actorOf, NOT_SEATED, type Seating } from './seating';
 
@@ -55,7 +56,9 @@ export class Batch {
     // Judged as of its arrival, so that a queue in the server makes nobody late.
     const at = Math.max(receivedAt, this.state.clock?.startedAt ?? 0);
     const move = { actor, command };
-    const events = decide(this.state, move, at, this.facts);
+    const events =
+      tooManyCommandsRefusal(this.history.countCommandsOf(actor.teamId)) ??
+      decide(this.state, move, at, this.facts);
     if (!Array.isArray(events)) return this.answer(events);
     return (
       (events.length === 0 || this.add(move, { teamId: actor.teamId, commandId, events })) &&

@@ -16,6 +16,10 @@ export class History {
     return this.commandIds.get(teamId)?.has(commandId) ?? false;
   }
 
+  countCommandsOf(teamId: string): number {
+    return this.commandIds.get(teamId)?.size ?? 0;
+  }
+
   nextRow(entries: LogEntry[]): LogRow {
     return { draftId: this.draftId, seq: this.seq + 1, entries: JSON.stringify(entries) };
   }

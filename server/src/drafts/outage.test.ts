@@ -2,9 +2,10 @@ import { MINUTE, SECOND } from '@fcl/core/time';
 import { sql } from 'kysely';
 import { expect, onTestFinished, vi } from 'vitest';
 import { loadLeague } from '../leagues/league';
-import { test } from '../testing/cluster';
+import { ON_POSTGRES, test } from '../testing/cluster';
 import { failCommits } from '../testing/databaseFaults';
 import { setUpDraft, setUpLot } from '../testing/drafts';
+import { eventually } from '../testing/eventually';
 import { readLog } from './log';
 
 const pausedByOutage = (remainingMs) => ({ status: 'paused', pause: { reason: 'outage', remainingMs } });
@@ -117,4 +118,44 @@ test('a room deleted under a shared commit does not fail the others', async ({ s
   );
   expect(bids).toMatchObject([{ reason: { code: 'notFound' } }, { status: 'fulfilled' }]);
   expect(other.state().status).toBe('live');
+});
+
+test('a clock that runs out just after a process has gone quiet pauses only for a manager who was on it', async ({
+  server,
+}) => {
+  const draft = await setUpDraft(server);
+  await draft.socket(2).close();
+  await draft.socket(1).until(({ presentTeamIds }) => presentTeamIds.length === 3);
+  server.context.bus.publish('roomPresence', {
+    ...draft.params,
+    processId: 'dying',
+    seq: 0,
+    teamIds: [draft.teamId(2)],
+  });
+  server.clock.stall(2 * SECOND);
+  await draft.reconnect(3);
+
+  await draft.expire();
+  await draft.expire();
+  expect(draft.state()).toMatchObject({ ...pausedByOutage(MINUTE), picks: [{ teamId: draft.teamId(1) }] });
+});
+
+test('a commit that hangs on a lock does not use up the next clock', ON_POSTGRES, async ({ server }) => {
+  const draft = await setUpDraft(server);
+  const lock = await server.db.startTransaction().execute();
+  await sql`lock table "draftLog" in share mode`.execute(lock);
+  const pick = draft.pickBest();
+  await eventually(
+    async () =>
+      (
+        await sql`select 1 from pg_locks where not granted and relation = '"draftLog"'::regclass`.execute(
+          server.db,
+        )
+      ).rows,
+  ).not.toEqual([]);
+  server.clock.stall(2 * MINUTE);
+  await lock.commit().execute();
+  await pick;
+  await untilPaused(draft);
+  expect(draft.state()).toMatchObject({ ...pausedByOutage(MINUTE), picks: { length: 1 } });
 });

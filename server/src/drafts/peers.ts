@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { SECOND } from '@fcl/core/time';
 import type { Context } from '../context';
 import type { LogRow } from './log';
+import { BEAT_MS, LONGEST_NORMAL_GAP_MS } from './pulse';
 
-const SILENT_FOR_DEAD_MS = 4 * SECOND;
+/** Long enough for a dead process's clients to have noticed and moved. */
+const SILENT_FOR_DEAD_MS = 12 * SECOND;
 const ANSWER_WAIT_MS = 2 * SECOND;
 /** Escaped again as a signal, a row this long still fits one notification. */
 const LONGEST_ROW_SENT_WHOLE = 3500;
@@ -11,15 +13,17 @@ const LONGEST_ROW_SENT_WHOLE = 3500;
 interface PeerListener {
   /** A process is new, or is back after having been given up for dead. */
   onFound(): void;
+  /** A process has missed a few beats. It may have stored events that it did not live to pass on. */
+  onQuiet(processId: string): void;
   onLost(processId: string): void;
 }
 
 /** The other server processes on this database. SQLite has none. */
 export class Peers {
   private readonly processId = randomUUID();
-  private readonly lastHeardAt = new Map<string, number>();
+  private readonly processes = new Map<string, { heardAt: number; wasQuiet: boolean }>();
   private readonly questions = new Map<string, (isVouchedFor: boolean) => void>();
-  private readonly timer = setInterval(() => this.beat(), SECOND);
+  private readonly timer = setInterval(() => this.beat(), BEAT_MS);
 
   constructor(
     private readonly context: Context,
@@ -28,6 +32,10 @@ export class Peers {
     context.bus.subscribe('processAlive', ({ processId }) => this.hear(processId));
     context.bus.subscribe('roomPresence', ({ processId }) => this.hear(processId));
     context.bus.subscribe('roomVouchedFor', ({ questionId }) => this.questions.get(questionId)?.(true));
+  }
+
+  isQuiet(processId: string): boolean {
+    return this.silenceMs(processId) > LONGEST_NORMAL_GAP_MS;
   }
 
   tellPresence(draftId: string, seq: number, teamIds: string[] | null): void {
@@ -62,16 +70,23 @@ export class Peers {
   }
 
   private hear(processId: string): void {
-    const isKnown = this.lastHeardAt.has(processId);
-    this.lastHeardAt.set(processId, this.context.clock.realNow());
+    const isKnown = this.processes.has(processId);
+    this.processes.set(processId, { heardAt: this.context.clock.realNow(), wasQuiet: false });
     if (!isKnown) this.listener.onFound();
+  }
+
+  private silenceMs(processId: string): number {
+    return this.context.clock.realNow() - (this.processes.get(processId)?.heardAt ?? 0);
   }
 
   private beat(): void {
     this.context.bus.tellOthers('processAlive', { processId: this.processId });
-    for (const [processId, heardAt] of this.lastHeardAt) {
-      if (this.context.clock.realNow() - heardAt < SILENT_FOR_DEAD_MS) continue;
-      this.lastHeardAt.delete(processId);
+    for (const [processId, peer] of this.processes) {
+      if (!this.isQuiet(processId)) continue;
+      if (!peer.wasQuiet) this.listener.onQuiet(processId);
+      peer.wasQuiet = true;
+      if (this.silenceMs(processId) < SILENT_FOR_DEAD_MS) continue;
+      this.processes.delete(processId);
       this.listener.onLost(processId);
     }
   }

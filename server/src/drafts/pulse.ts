@@ -2,9 +2,9 @@ import { SECOND } from '@fcl/core/time';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 
-const BEAT_MS = 250;
+export const BEAT_MS = 250;
 /** A longer wait between beats means that the process was frozen or could not reach the database. */
-const LONGEST_NORMAL_GAP_MS = SECOND;
+export const LONGEST_NORMAL_GAP_MS = SECOND;
 
 /** Notices downtime from the inside, by making a round trip to the database several times a second. */
 export class Pulse {

@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { enforce } from '../http/errors';
 import { UNAVAILABLE } from '../socket/refusals';
 import { Committer } from './committer';
+import { mockTooLongRefusal } from './limits';
 import { appendToLogs } from './log';
 import { Peers } from './peers';
 import { Pulse } from './pulse';
@@ -30,10 +31,11 @@ export class Rooms {
     this.services = {
       context,
       committer: new Committer(context.db),
-      pulse: new Pulse(context, (downMs) => this.each((room) => this.reintroduce(room, downMs))),
+      pulse: new Pulse(context, (downMs) => this.each((room) => room.sequencer.noteDowntime(downMs))),
       peers: new Peers(context, {
         onFound: () => this.each((room) => this.introduce(room)),
-        onLost: (processId) => this.each((room) => this.forgetCarrier(room, processId)),
+        onQuiet: (processId) => this.refreshWhere((room) => room.audience.elsewhere.has(processId)),
+        onLost: (processId) => this.each((room) => room.hearPresence(processId, null)),
       }),
     };
     this.followSignals();
@@ -81,6 +83,7 @@ export class Rooms {
   ): Promise<DraftState> {
     const { db, bus, clock } = this.context;
     return this.visit(draftId, userId, async (room) => {
+      enforce(mockTooLongRefusal(room.history.seq));
       for (let isStored = false; !isStored; await room.sequencer.upToDate()) {
         const events = decideAll({ state: room.state, room: room.facts, now: clock.now() });
         if (events.length === 0) break;
@@ -109,6 +112,10 @@ export class Rooms {
     this.byDraftId.forEach((room) => action(room));
   }
 
+  private refreshWhere(isAffected: (room: Room) => boolean): void {
+    this.each((room) => isAffected(room) && room.sequencer.markStale());
+  }
+
   private add(seating: Seating): Room {
     if (this.isClosed) throw UNAVAILABLE;
     const room = new Room(this.services, seating);
@@ -134,34 +141,23 @@ export class Rooms {
     this.services.peers.ask(room.draftId);
   }
 
-  private reintroduce(room: Room, downMs = 0): void {
-    this.introduce(room);
-    room.sequencer.markStale(downMs);
-  }
-
-  /** The process may have stored events that it did not live to pass on. */
-  private forgetCarrier(room: Room, processId: string): void {
-    if (!room.audience.elsewhere.has(processId)) return;
-    room.hearPresence(processId, null);
-    room.sequencer.markStale();
-  }
-
   private followSignals(): void {
     const { bus } = this.context;
     const find = (draftId: string) => this.byDraftId.get(draftId);
-    const refreshWhere = (isAffected: (seating: Seating) => boolean) =>
-      this.each(({ seating, sequencer }) => isAffected(seating) && sequencer.markStale());
 
     bus.subscribe('leagueChanged', ({ leagueId }) => this.byLeagueId.get(leagueId)?.sequencer.markStale());
     bus.subscribe('draftChanged', ({ draftId }) => find(draftId)?.sequencer.markStale());
     bus.subscribe('draftAppended', (row) => find(row.draftId)?.sequencer.hearRow(row));
     bus.subscribe('tournamentChanged', ({ tournamentId }) =>
-      refreshWhere((seating) => seating.tournamentId === tournamentId && !seating.poolId),
+      this.refreshWhere(({ seating }) => seating.tournamentId === tournamentId && !seating.poolId),
     );
     bus.subscribe('accessRevoked', ({ userId }) =>
-      refreshWhere((seating) => seating.commissionerId === userId),
+      this.refreshWhere(({ seating }) => seating.commissionerId === userId),
     );
-    bus.subscribe('signalsMissed', () => this.each((room) => this.reintroduce(room)));
+    bus.subscribe('signalsMissed', () => {
+      this.each((room) => this.introduce(room));
+      this.refreshWhere(() => true);
+    });
     bus.subscribe('instructionsChanged', ({ draftId, teamId }) => {
       find(draftId)?.sequencer.markStale();
       find(draftId)?.audience.sendToTeam(teamId, { type: 'instructionsChanged', draftId });

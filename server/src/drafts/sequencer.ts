@@ -9,7 +9,7 @@ import type { Committer } from './committer';
 import { storeWithConsequences } from './consequences';
 import { type LogRow, Overtaken } from './log';
 import { notifyOfPicks } from './notices';
-import { OutageWatch } from './outage';
+import { awaitsStrandedManager, OutageWatch } from './outage';
 import type { Peers } from './peers';
 import { OUTAGE_PAUSE, Planner } from './planner';
 import type { Pulse } from './pulse';
@@ -34,8 +34,8 @@ export class Sequencer {
   private readonly submissions: Submission[] = [];
   private readonly readers: { resolve(): void; reject(error: Refused): void }[] = [];
   private readonly rowsHeard: LogRow[] = [];
-  private readonly outage = new OutageWatch();
   private readonly planner = new Planner();
+  private readonly outage: OutageWatch;
   private readonly alarm: Alarm;
   private isStale = true;
   private failures = 0;
@@ -45,6 +45,7 @@ export class Sequencer {
     private readonly services: RoomServices,
     private readonly room: Room,
   ) {
+    this.outage = new OutageWatch(services.context.clock);
     this.alarm = new Alarm(services.context.clock, () => this.wake());
   }
 
@@ -66,9 +67,12 @@ export class Sequencer {
     this.wake();
   }
 
-  /** Has the room read the database again and, after downtime, judge whether that was an outage. */
-  markStale(downMs = 0): void {
-    this.outage.addDowntime(downMs);
+  noteDowntime(downMs: number): void {
+    this.outage.noteDowntime(downMs);
+    this.wake();
+  }
+
+  markStale(): void {
     this.isStale = true;
     this.wake();
   }
@@ -105,10 +109,13 @@ export class Sequencer {
 
   private async run(): Promise<void> {
     let hasMore = true;
+    this.outage.startStep();
     while (hasMore) {
       try {
         await this.services.committer.waitForTurn();
+        this.outage.endStep();
         await (this.isCaughtUp ? this.commitNext() : this.catchUp());
+        this.outage.endStep();
         hasMore = this.planAhead();
       } catch (error) {
         hasMore = await this.recoverFrom(error);
@@ -120,7 +127,7 @@ export class Sequencer {
 
   private async catchUp(): Promise<void> {
     const { room, outage } = this;
-    const { context, peers, pulse } = this.services;
+    const { peers, pulse } = this.services;
     if (pulse.isLate) await pulse.beat();
     for (const row of this.rowsHeard.splice(0)) {
       if (row.seq > room.history.seq + 1) this.isStale = true;
@@ -130,8 +137,7 @@ export class Sequencer {
       this.isStale = false;
       await room.reload();
     }
-    if (outage.hasDowntime)
-      await outage.judgeDowntime(room.state, context.clock.now(), () => peers.vouchFor(room.draftId));
+    if (outage.hasDowntime) await outage.judgeDowntime(room.state, () => peers.vouchFor(room.draftId));
   }
 
   private async commitNext(): Promise<void> {
@@ -153,11 +159,15 @@ export class Sequencer {
   }
 
   private decideNext(): Batch {
-    const batch = new Batch(this.room.history, this.room.seating, this.room.facts);
+    const { history, seating, facts, state, audience } = this.room;
+    const batch = new Batch(history, seating, facts);
     const now = this.services.context.clock.now();
     const move = this.serverMove();
     const isFirst = move && move.at <= now && move.at < (this.submissions[0]?.receivedAt ?? Infinity);
-    return isFirst ? batch.takeServerMove(move, now) : batch.take(this.submissions);
+    if (!isFirst) return batch.take(this.submissions);
+    const isUnfair =
+      move.command.type === 'expire' && awaitsStrandedManager(state, audience, this.services.peers);
+    return batch.takeServerMove(isUnfair ? OUTAGE_PAUSE : move, now);
   }
 
   private serverMove(): TimedMove | null {

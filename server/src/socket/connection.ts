@@ -27,13 +27,17 @@ export class Connection {
     return this.socket.readyState === this.socket.OPEN;
   }
 
+  get isTooFarBehind(): boolean {
+    return this.socket.bufferedAmount > SOCKET_LIMITS.unreadBytes;
+  }
+
   send(message: ServerMessage): void {
     this.sendEncoded(encode(message));
   }
 
   sendEncoded(bytes: Buffer): void {
     if (!this.isOpen) return;
-    if (this.socket.bufferedAmount > SOCKET_LIMITS.unreadBytes) this.socket.terminate();
+    if (this.isTooFarBehind) this.socket.terminate();
     else this.socket.send(bytes, AS_TEXT);
   }
 

@@ -42,7 +42,8 @@ export class Connections {
       for (const connection of connections) {
         connection.quietSeconds += 1;
         if (connection.quietSeconds === SOCKET_LIMITS.quietSecondsBeforePing) connection.socket.ping();
-        if (connection.quietSeconds >= SOCKET_LIMITS.quietSecondsBeforeCutOff) connection.socket.terminate();
+        if (connection.quietSeconds >= SOCKET_LIMITS.quietSecondsBeforeCutOff || connection.isTooFarBehind)
+          connection.socket.terminate();
       }
     }
   }

@@ -1,6 +1,8 @@
 import { CLOSE_CODES } from '@fcl/core/protocol/socket';
 import { SECOND } from '@fcl/core/time';
 import { expect, onTestFinished, vi } from 'vitest';
+import { MOST_COMMANDS_FROM_A_TEAM } from '../drafts/limits';
+import { appendToLogs } from '../drafts/log';
 import { test } from '../testing/cluster';
 import { setUpLot } from '../testing/drafts';
 import { eventually } from '../testing/eventually';
@@ -71,4 +73,21 @@ test('a silent client is pinged, and dropped if it does not answer', async ({ st
     (SOCKET_LIMITS.quietSecondsBeforeCutOff - SOCKET_LIMITS.quietSecondsBeforePing) * SECOND,
   );
   await eventually(() => draft.socket(1).presentTeamIds.sort()).toEqual([1, 2, 3].map(draft.teamId).sort());
+});
+
+test('a team that has acted too often in one draft is refused, and the others are not', async ({
+  server,
+}) => {
+  const draft = await setUpLot(server);
+  const teamId = draft.teamId(2);
+  const entries = Array.from({ length: MOST_COMMANDS_FROM_A_TEAM }, (_, index) => ({
+    teamId,
+    commandId: String(index),
+    events: [{ type: 'auto', at: 0, teamId, on: index % 2 === 0, byCommissioner: false }],
+  }));
+  await appendToLogs(server.db, [
+    { ...draft.params, seq: draft.socket(1).seq + 1, entries: JSON.stringify(entries) },
+  ]);
+  await expect(draft.act(2, { type: 'bid', amount: 60 })).rejects.toMatchObject({ code: 'tooManyCommands' });
+  await draft.act(3, { type: 'bid', amount: 60 });
 });
