@@ -62,7 +62,9 @@ async function keepIfNewer(tx: Db, matchId: string, report: MatchReport): Promis
   if (verdict === 'recorded' && report.status !== 'live') prints.push(report.print);
   if (verdict === 'recorded' || isNewerRepeat) {
     const finalPrints = JSON.stringify(prints.slice(-REMEMBERED_RESULTS));
-    await saveRows(tx, 'scorecards', [{ matchId, report: JSON.stringify(report), finalPrints }]);
+    await saveRows(tx, 'scorecards', [
+      { matchId, source: report.source, report: JSON.stringify(report), finalPrints },
+    ]);
   }
   return verdict;
 }

@@ -33,6 +33,8 @@ export function toReport(
   const mentions = new Map<string, Mention>();
   const merged = new Map<string, Report['lines'][number]>();
   for (const { playerId, sourceId, name, team, ...figures } of lines) {
+    if (!playerId && !sourceId && !team && !(homeId && awayId))
+      throw badScorecard(`This match's teams are not yet known, so say which team ${name} plays for.`);
     const mention = mentionOf({ sourceId, name }, team ? [sideOf(team)] : [...sides]);
     const key = playerId ? playerKey(playerId) : mention.key;
     if (!playerId) mentions.set(key, mention);

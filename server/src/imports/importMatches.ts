@@ -34,11 +34,12 @@ export async function importMatches(
     const { match, recording } = placed;
     const scorecard = { ...scorecardOf(recording), revision: recording.revision };
     await letOthersWrite();
-    const isHeld = tournament.kind === 'replay' && !isFinished(match);
+    const isHeld = tournament.kind === 'replay' && match.status === 'scheduled' && isFinished(recording);
     const receipt = isHeld
       ? { verdict: 'held' as const, unlinked: [] }
       : await receiveScorecard(context, match, scorecard, 'cricsheet');
-    if (isHeld || receipt.verdict === 'recorded') await keepRecording(context, placed);
+    if (isHeld || (receipt.verdict === 'recorded' && isFinished(recording)))
+      await keepRecording(context, placed);
     outcomes.push({ match, ...receipt });
     onProgress?.(outcomes.length, files.length);
   }

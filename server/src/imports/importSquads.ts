@@ -1,27 +1,18 @@
-import { dirname } from 'node:path';
 import { linkNames } from '@fcl/core/tournament/linkNames';
 import { lettersOf } from '@fcl/core/tournament/playerNames';
 import type { Context } from '../context';
+import type { Db } from '../db/database';
 import { changePlayers } from '../tournaments/changePlayers';
-import { changeTournament } from '../tournaments/changeTournament';
 import { requireWithinLimit } from '../tournaments/limits';
 import { loadPlayerRows, newPlayer } from '../tournaments/links';
-import { copyPhoto } from '../tournaments/photos';
 import { saveRows } from '../tournaments/saveRows';
 import type { PlayerRow } from '../tournaments/tables';
 import { TeamDirectory } from '../tournaments/teamDirectory';
-import { at, messageOf } from './files';
-import type { OnProgress } from './matchFiles';
+import { at } from './files';
+import type { WantedPhoto } from './importPhotos';
 import type { SquadRow } from './squadFile';
 
 type Listed = SquadRow & { realTeamIds: [string] };
-export interface WantedPhoto {
-  row: number;
-  playerId: string;
-  source: string;
-}
-
-const PHOTOS_AT_ONCE = 8;
 
 /** Adds and updates the listed players in one transaction. Players whom the list leaves out stay. */
 export function importSquads(context: Context, tournamentId: string, rows: SquadRow[]) {
@@ -36,6 +27,7 @@ export function importSquads(context: Context, tournamentId: string, rows: Squad
     const existing = await loadPlayerRows(tx, tournamentId);
     const { known, unlisted } = recognise(listed, existing);
     requireWithinLimit('players', existing.length + listed.length - known.size);
+    await releaseSourceIds(tx, listed, existing, known);
 
     const photos: WantedPhoto[] = [];
     const players = listed.map((row) => {
@@ -55,47 +47,42 @@ export function importSquads(context: Context, tournamentId: string, rows: Squad
   });
 }
 
-/** Which stored player each row is: by source id, by name within the team, or by name from a team that no longer lists them. */
+/** Which stored player each row is. An unchanged name comes before a source id, which may have been linked wrongly. */
 function recognise(listed: Listed[], existing: PlayerRow[]) {
   const known = new Map<Listed, PlayerRow>();
   const free = new Set(existing);
-  const take = (row: Listed, player?: PlayerRow) => player && free.delete(player) && known.set(row, player);
   const open = () => listed.filter((row) => !known.has(row));
+  function take(row: Listed, player?: PlayerRow) {
+    if (player && free.delete(player)) known.set(row, player);
+  }
+  function takeTeammates(isSure: (row: Listed, player: PlayerRow) => boolean) {
+    for (const [row, player] of linkNames(open(), [...free])) if (isSure(row, player)) take(row, player);
+  }
+
+  takeTeammates((row, player) => lettersOf(row.name) === lettersOf(player.name));
+  const bySourceId = new Map(existing.map((player) => [player.sourceId, player]));
+  for (const row of open()) if (row.sourceId) take(row, bySourceId.get(row.sourceId));
+  takeTeammates((row, player) => !row.sourceId || !player.sourceId);
+
+  // Someone whom their team no longer lists, and another team does, has moved.
   const listedTeamIds = new Set(listed.flatMap((row) => row.realTeamIds));
   const leftOut = () => [...free].filter((player) => listedTeamIds.has(player.realTeamId));
-
-  const bySourceId = new Map(existing.map((player) => [player.sourceId, player]));
-  for (const row of listed) if (row.sourceId) take(row, bySourceId.get(row.sourceId));
-  for (const [row, player] of linkNames(open(), [...free])) take(row, player);
   const byName = new Map(leftOut().map((player) => [lettersOf(player.name), player]));
-  for (const row of open()) if (!row.sourceId) take(row, byName.get(lettersOf(row.name)));
+  for (const row of open()) take(row, byName.get(lettersOf(row.name)));
   return { known, unlisted: leftOut().map(({ name }) => name) };
 }
 
-/** Copies the photos that a squad list names, and gives a sentence for each that failed. */
-export async function importPhotos(
-  context: Context,
-  tournamentId: string,
-  { photos, listPath, onProgress }: { photos: WantedPhoto[]; listPath: string; onProgress?: OnProgress },
-): Promise<string[]> {
-  const copied = new Map<string, string>();
-  const failures: string[] = [];
-  const queue = photos.values();
-  async function copyFromQueue() {
-    for (const { row, playerId, source } of queue) {
-      try {
-        copied.set(playerId, await copyPhoto(context.db, source, dirname(listPath)));
-      } catch (error) {
-        failures.push(`Row ${row}: the photo ${source} was not copied. ${messageOf(error)}`);
-      }
-      onProgress?.(copied.size + failures.length, photos.length);
-    }
-  }
-  await Promise.all(Array.from({ length: PHOTOS_AT_ONCE }, copyFromQueue));
-  if (copied.size === 0) return failures;
-  await changeTournament(context, tournamentId, async (tx) => {
-    for (const [id, photoUrl] of copied)
-      await tx.updateTable('players').set({ photoUrl }).where('id', '=', id).execute();
-  });
-  return failures;
+/** Takes each listed source id from whoever else holds it. */
+async function releaseSourceIds(
+  tx: Db,
+  listed: Listed[],
+  existing: PlayerRow[],
+  known: Map<Listed, PlayerRow>,
+): Promise<void> {
+  const owners = new Map(listed.map((row) => [row.sourceId, known.get(row)]));
+  const losers = existing.filter(
+    (player) => player.sourceId && owners.has(player.sourceId) && owners.get(player.sourceId) !== player,
+  );
+  for (const player of losers) Object.assign(player, { sourceId: null, past: null });
+  await saveRows(tx, 'players', losers);
 }

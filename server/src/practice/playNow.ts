@@ -43,7 +43,8 @@ export async function playNow(
 
   const playback = await Playback.open(context, match);
   const startedAt = clock.now();
-  while (!(await playback.showAt(Math.max(1, clock.now() - startedAt) * speed))) {
+  const playedMs = () => (playback.hasBalls ? Math.max(1, clock.now() - startedAt) * speed : Infinity);
+  while (!(await playback.showAt(playedMs()))) {
     await onTick?.();
     await new Promise<void>((resolve) => clock.after(TICK_MS, resolve));
   }

@@ -1,6 +1,7 @@
 import type { MatchFormat } from '@fcl/core/protocol/cricket';
 import { scorecardOf } from '@fcl/core/scorecard/countFigures';
 import { ballCount, ballsPlayedIn, type Recording, recordingAfter } from '@fcl/core/scorecard/recording';
+import { LONGEST_MATCH_MS } from '@fcl/core/tournament/formats';
 import type { Context } from '../context';
 import { recordReport, recordScorecard } from '../feed/recordScorecard';
 import { type MatchReport, parseReport } from '../feed/report';
@@ -44,15 +45,19 @@ export class Playback {
     return new Playback(context, match, tournament.format, recording, heldReport);
   }
 
+  get hasBalls(): boolean {
+    return this.recording !== null;
+  }
+
   /** Records the match as it stood this long after its start. Answers whether it is over. */
   async showAt(elapsedMs: number): Promise<boolean> {
     const { context, match, recording } = this;
     const balls = ballsPlayedIn(elapsedMs, this.format);
-    if (!recording || balls >= ballCount(recording)) {
+    if (recording ? balls >= ballCount(recording) : elapsedMs >= LONGEST_MATCH_MS[this.format]) {
       await this.finish();
       return true;
     }
-    if (balls > this.shownBalls) {
+    if (recording && balls > this.shownBalls) {
       const soFar = scorecardOf(recordingAfter(recording, balls));
       await recordScorecard(context, match.id, { ...soFar, revision: balls }, 'playback');
       this.shownBalls = balls;

@@ -9,6 +9,7 @@ export function selfPlayChore(context: Context): () => Promise<void> {
     const now = context.clock.now();
     const due = await context.db
       .selectFrom('matches')
+      .leftJoin('scorecards', 'matchId', 'matches.id')
       .select(['id', 'tournamentId', 'startAt'])
       .where('tournamentId', 'in', ({ selectFrom }) =>
         selectFrom('tournaments')
@@ -18,6 +19,8 @@ export function selfPlayChore(context: Context): () => Promise<void> {
       )
       .where('startAt', '<=', now)
       .where('status', 'in', ['scheduled', 'live'])
+      // A match that the operator feeds or types is theirs to finish.
+      .where((eb) => eb('source', 'is', null).or('source', '=', 'playback'))
       .orderBy('startAt')
       .orderBy('number')
       .execute();

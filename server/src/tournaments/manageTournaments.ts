@@ -10,17 +10,17 @@ import { loadTournaments } from './tournament';
 
 /** The tournaments that a command can work on, and what to say when there is none. */
 export interface Need {
-  kinds: Tournament['kind'][];
+  fits(tournament: TournamentRow): boolean;
   otherwise: string;
 }
 
 const CREATE_ONE = 'Start one with: fcl tournament create "IPL" --season 2027';
 export const ANY_TOURNAMENT: Need = {
-  kinds: ['real', 'replay', 'practice'],
+  fits: () => true,
   otherwise: `There is no tournament yet. ${CREATE_ONE}`,
 };
 export const OWN_TOURNAMENT: Need = {
-  kinds: ['real', 'replay'],
+  fits: ({ kind }) => kind !== 'practice',
   otherwise: `This needs a tournament of your own. ${CREATE_ONE}`,
 };
 
@@ -64,7 +64,7 @@ export async function chooseTournament(
   const named = reference === undefined ? all : tournamentsCalled(reference, all);
   if (reference !== undefined && named.length === 0)
     throw new Error(`No tournament is called "${reference}". See "fcl tournament list".`);
-  const fitting = named.filter(({ kind }) => need.kinds.includes(kind));
+  const fitting = named.filter(need.fits);
   const own = prefer(fitting, ({ kind }) => kind !== 'practice');
   const chosen = onlyOne(prefer(own, ({ status }) => status !== 'ended'));
   if (!chosen) throw new Error(need.otherwise);

@@ -2,7 +2,7 @@ import { candidateFinder, resemblesAny } from '@fcl/core/tournament/linkNames';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { changePlayers } from './changePlayers';
-import { type Link, loadLinks, loadPlayerIds, loadPlayerRows, saveLinks } from './links';
+import { type Link, loadLinks, loadPlayerIds, loadPlayerRows } from './links';
 import type { PlayerRow } from './tables';
 
 export type DoubtfulLink = Link & { candidates: PlayerRow[] };
@@ -28,8 +28,17 @@ export async function listDoubtfulLinks(db: Db, tournamentId: string): Promise<D
 export function linkByHand(context: Context, link: Link, player: PlayerRow): Promise<void> {
   const { tournamentId, sourceId } = link;
   return changePlayers(context, tournamentId, (tx) =>
-    sourceId ? giveSourceId(tx, player, sourceId) : saveLinks(tx, [{ ...link, playerId: player.id }]),
+    sourceId ? giveSourceId(tx, player, sourceId) : linkName(tx, link, player),
   );
+}
+
+async function linkName(tx: Db, { tournamentId, key }: Link, player: PlayerRow): Promise<void> {
+  await tx
+    .updateTable('playerLinks')
+    .set({ playerId: player.id })
+    .where('tournamentId', '=', tournamentId)
+    .where('key', '=', key)
+    .execute();
 }
 
 /** A history belongs to its source id, so whoever loses an id loses that too. */

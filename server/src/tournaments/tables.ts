@@ -1,4 +1,5 @@
 import type { Match, Role, Tournament } from '@fcl/core/protocol/cricket';
+import type { ReportSource } from '@fcl/core/scorecard/judgeReport';
 import type { Figures } from '@fcl/core/scoring/figures';
 import type { Generated, Selectable } from 'kysely';
 import type { Flag } from '../db/columns';
@@ -65,6 +66,7 @@ export interface TournamentTables {
   /** The input that a match's lines are made from, unlinked players included. */
   scorecards: {
     matchId: string;
+    source: ReportSource;
     /** JSON: a `MatchReport`. */
     report: string;
     /** JSON: the fingerprints of every result that the match has had. */

@@ -106,6 +106,7 @@ async function createInput({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createTable('scorecards')
     .addColumn('matchId', 'text', (column) => partOf('matches')(column).primaryKey())
+    .addColumn('source', 'text', required)
     .addColumn('report', 'text', required)
     .addColumn('finalPrints', 'text', required)
     .execute();

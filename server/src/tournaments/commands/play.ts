@@ -22,11 +22,11 @@ type PlayOptions = TournamentOptions & { speed: string; count?: number; all?: bo
 
 const SHIFT_FIRST = 'Run "fcl tournament shift" first, so that a league can draft and score its matches.';
 const REPLAY: Need = {
-  kinds: ['replay'],
+  fits: ({ kind }) => kind === 'replay',
   otherwise: `This needs a past tournament made into a replay. ${SHIFT_FIRST}`,
 };
 const PRACTICE: Need = {
-  kinds: ['practice'],
+  fits: ({ kind }) => kind === 'practice',
   otherwise: 'This needs a Practice Cup: real tournaments are never simulated.',
 };
 

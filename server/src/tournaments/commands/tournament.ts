@@ -8,18 +8,13 @@ import type { Context } from '../../context';
 import { readStart } from '../../imports/startTimes';
 import { readName, readSeason } from '../../imports/values';
 import { ensurePracticeCup } from '../../practice/practiceCup';
-import { shiftTournament } from '../../practice/shiftTournament';
+import { chooseToShift, shiftTournament } from '../../practice/shiftTournament';
 import { changeTournament } from '../changeTournament';
 import { createTournament, endTournament, titleOf } from '../manageTournaments';
+import { advanceTournaments } from '../statusChore';
 import { loadMatches, loadRealTeams, loadTournament, loadTournaments } from '../tournament';
 import { printAdvice } from './advice';
-import {
-  addCommand,
-  tournamentOption,
-  type TournamentOptions,
-  withOwnTournament,
-  withTournament,
-} from './shared';
+import { addCommand, tournamentOption, type TournamentOptions, withTournament } from './shared';
 
 const formatOption = () => new Option('--format <format>', 'the kind of match').choices(formatSchema.options);
 
@@ -79,6 +74,7 @@ function create(name: string, options: { season?: string; format: MatchFormat })
 
 async function list(context: Context): Promise<void> {
   const { db } = context;
+  await advanceTournaments(context);
   await ensurePracticeCup(context);
   const rows = (await loadTournaments(db)).map(async (tournament) => {
     const teams = await loadRealTeams(db, tournament.id);
@@ -122,13 +118,12 @@ function shift(
   options: TournamentOptions & { start?: string },
 ): Promise<void> {
   const opensOn = options.start ? readStart({ date: options.start, time: '' }) : Date.now() + 7 * DAY;
-  return withOwnTournament({ tournament: reference ?? options.tournament }, async (context, { id, slug }) => {
+  return withContext(async (context) => {
+    const { id, slug } = await chooseToShift(context, reference ?? options.tournament);
     await shiftTournament(context, id, opensOn);
     const replay = await loadTournament(context.db, id);
-    console.log(
-      `${titleOf(replay)} is now a replay. Its first match is at ${utcText(replay.startAt ?? opensOn)}.`,
-    );
-    console.log('Create a league on it and draft. Each match then plays itself at its new time.');
-    console.log(`To play one without waiting: fcl replay -t ${slug}`);
+    console.log(`${titleOf(replay)} is now a replay. Its first match is at ${utcText(replay.startAt ?? opensOn)}.
+Create a league on it and draft. Each match then plays itself at its new time.
+To play one without waiting: fcl replay -t ${slug}`);
   });
 }

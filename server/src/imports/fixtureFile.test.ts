@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+import { scratchFile } from '../testing/operatorFiles';
+import { readFixtureFile } from './fixtureFile';
+
+const read = async (content, { name = 'fixtures.csv', zone } = {}) =>
+  (await readFixtureFile(scratchFile(name, content), zone)).rows;
+const startsOf = async (...given) =>
+  (await read(...given)).map(({ startAt }) => new Date(startAt).toISOString().slice(0, 16));
+const onDates = (...dates) => ['Date,Home,Away', ...dates.map((date) => `"${date}",Hawks,Stars`)].join('\n');
+
+test.each([
+  '2027-03-28 19:30',
+  '2027-03-28T14:00:00.000Z',
+  '2027-03-28T15:00+01:00',
+  '28/03/2027 19:30',
+  '28.03.2027 19.30.00',
+  '03/28/2027 7:30 PM',
+  '28-Mar-27 7.30pm',
+  'Sunday, 28th March 2027 at 14:00 GMT',
+  'Mar 28, 2027, 7:30 p.m.',
+  '46474.8125',
+])('%s is read as 14:00 UTC, given India as the zone', async (start) => {
+  expect(await startsOf(onDates(start), { zone: 'Asia/Kolkata' })).toEqual(['2027-03-28T14:00']);
+});
+
+test('a zone follows its clock changes', async () => {
+  const starts = await startsOf(onDates('27/03/2027 14:00', '28/03/2027 14:00'), { zone: 'Europe/London' });
+  expect(starts).toEqual(['2027-03-27T14:00', '2027-03-28T13:00']);
+});
+
+test.each([
+  ['a heading', 'Date,Time (IST),Match\n28/03/2027,19:30,Hawks v Stars', undefined],
+  ['a title', 'All times UTC+5:30\nDate,Time,Match\n28/03/2027,19:30,Hawks v Stars', undefined],
+  ['its name', 'Date,Time,Match\n28/03/2027,19:30,Hawks v Stars', 'list-ist.csv'],
+])('a file can name its zone in %s', async (_, content, name) => {
+  expect(await startsOf(content, { name })).toEqual(['2027-03-28T14:00']);
+});
+
+test('dates are day first, and one with no time starts at 00:00 UTC in any zone', async () => {
+  const starts = await startsOf(onDates('06/02/2027', '09/02/2027'), { zone: 'Asia/Kolkata' });
+  expect(starts).toEqual(['2027-02-06T00:00', '2027-02-09T00:00']);
+});
+
+test('play-offs may have no teams yet, and a legend is not a match', async () => {
+  const rows = await read(`Match #,Date,Match
+1,2027-03-28,Royal Challengers vs Stars
+Qualifier 2,2027-04-01,Stars v Winner of Eliminator
+3,2027-04-02,Final
+Key,Double header (3:30 PM),`);
+  expect(rows).toMatchObject([
+    { home: 'Royal Challengers', away: 'Stars', isPlayoff: false },
+    { home: 'Stars', away: null, isPlayoff: true },
+    { home: null, away: null, isPlayoff: true },
+  ]);
+});
+
+test.each([
+  [onDates('28/03/2027 19:30'), 'row 2: Nothing says which time zone "19:30" is in. Add --zone'],
+  [onDates('02/06/2027', '02/09/2027'), 'could be day first or month first'],
+  [onDates('28/03/2027', '31/04/2027'), 'row 3: "31/04/2027" is not a date'],
+  [onDates('28 March'), 'row 2: "28 March" is not a date with a day, month and year'],
+  [onDates('28/03/2027 25:00'), 'row 2: "25:00" is not a time'],
+  [onDates('28/03/2027', '28/03/2027'), 'row 3: Hawks v Stars at that time is also in row 2.'],
+  ['Date,Home,Away\n28/03/2027,Hawks,', 'row 2: One team is missing.'],
+  ['Home,Away\nHawks,Stars', 'has no column for the date'],
+])('faulty list %# is refused with its cause', async (content, message) => {
+  await expect(read(content)).rejects.toThrow(message);
+});

@@ -1,0 +1,41 @@
+import { expect, test } from 'vitest';
+import { scratchFile } from '../testing/operatorFiles';
+import { readScorecardFile } from './scorecardFile';
+
+const read = async (content, name = 'match-12.csv') =>
+  Object.fromEntries(await readScorecardFile(scratchFile(name, content)));
+
+test('a scorecard is read as a scorer would type it', async () => {
+  const scorecards = await read(`Inns;Player;R;B;4s;Overs;Conceded;W;Status
+1;Asha Rao (c);41*;28;5;;;;Final
+1;Extras;9;;;;;;
+1;Meg Stone;;;;4,3;22;2;`);
+  expect(scorecards).toMatchObject({
+    12: {
+      status: 'done',
+      lines: [
+        { name: 'Asha Rao', runs: 41, ballsFaced: 28, fours: 5, ballsBowled: 0 },
+        { name: 'Meg Stone', runs: 0, ballsBowled: 27, runsConceded: 22, wickets: 2 },
+      ],
+    },
+  });
+});
+
+test('one file can hold several matches, each live until it says otherwise', async () => {
+  expect(
+    await read('Match,Player,Runs,Status\n1,Asha,5,done\n,Meg,6,\n2,Asha,7,', 'scores.csv'),
+  ).toMatchObject({
+    1: { status: 'done', lines: [{ runs: 5 }, { runs: 6 }] },
+    2: { status: 'live', lines: [{ runs: 7 }] },
+  });
+});
+
+test.each([
+  ['Player,Runs,Balls\nAsha,41,28\nMeg,1', 'row 3: The row has fewer cells than the header'],
+  ['Player,Runs,6s\nAsha,5,1', 'row 2: The boundaries come to more than the runs.'],
+  ['Player,Overs,Conceded\nMeg,3.7,20', 'row 2: "3.7" is not a number of overs'],
+  ['Player,O,R,W\nMeg,4,22,2', "has no column for the bowlers' runs"],
+  ['Player,Runs,Status\nAsha,5,tea', 'row 2: The status "tea"'],
+])('faulty scorecard %# is refused with its cause', async (content, message) => {
+  await expect(read(content)).rejects.toThrow(message);
+});

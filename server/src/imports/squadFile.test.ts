@@ -1,0 +1,89 @@
+import { strToU8, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { scratchFile } from '../testing/operatorFiles';
+import { readSquadFile } from './squadFile';
+
+const read = (content, name = 'squads.csv') => readSquadFile(scratchFile(name, content));
+const CLEAN = [
+  { name: 'Zoë Rao', team: 'Hawks', role: 'wk' },
+  { name: 'Meg Stone', team: 'Stars', role: null },
+];
+
+function workbook(rows) {
+  const cells = (row, number) =>
+    row.map((text, index) => `<c r="${'ABC'[index]}${number}" t="inlineStr"><is><t>${text}</t></is></c>`);
+  const sheetData = rows
+    .map((row, index) => `<row r="${index + 1}">${cells(row, index + 1).join('')}</row>`)
+    .join('');
+  const worksheet = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
+  return zipSync({
+    'xl/workbook.xml': strToU8(
+      '<workbook><sheets><sheet name="All" sheetId="1" r:id="a"/></sheets></workbook>',
+    ),
+    'xl/_rels/workbook.xml.rels': strToU8(
+      `<Relationships><Relationship Id="a" Type="${worksheet}" Target="all.xml"/></Relationships>`,
+    ),
+    'xl/all.xml': strToU8(`<worksheet><sheetData>${sheetData}</sheetData></worksheet>`),
+  });
+}
+
+test.each([
+  ['plain', 'Name,Team,Role\nZoë Rao,Hawks,wk\nMeg Stone,Stars,\n'],
+  [
+    'semicolons under a title',
+    '\ufeffHarbour Cup, all squads\r\n\r\nFRANCHISE;Player Name;Playing role\r\nHawks;Zoë Rao;Keeper\r\n;;\r\nStars; Meg  Stone ;-\r\n',
+  ],
+  [
+    'tabs and split names',
+    'First name\tSurname\tCountry\tType\nZoë\tRao\tHawks\tWK-Batter\nMeg\tStone\tStars\tn/a',
+  ],
+  [
+    'marked names and no roles',
+    'Team,Player,Country\nHawks,Zoë Rao (c & wk),India\nStars,Meg Stone*,Wales\n',
+  ],
+  [
+    'a repeated header, a total and a footnote',
+    'Name,Team,Role\nZoë Rao,Hawks,wk\nName,Team,Role\nMeg Stone,Stars,\nTotal,2,\n\nCorrect on 1 May\n',
+  ],
+])('a list saved as %s gives the same players', async (_, content) => {
+  expect((await read(content)).rows).toMatchObject(CLEAN);
+});
+
+test('a workbook gives the same players', async () => {
+  const rows = [['Squads'], ['Name', 'Team', 'Role'], ['Zoë Rao', 'Hawks', 'wk'], ['Meg Stone', 'Stars']];
+  expect((await read(workbook(rows), 'squads.xlsx')).rows).toMatchObject(CLEAN);
+});
+
+test('rank, source id and photo are read, but a bare id is not', async () => {
+  const { rows } = await read(
+    'ID,Name,Team,Rank,Cricsheet ID,Photo URL\n7,Zoë Rao,Hawks,#3,01e23456,zoe.png',
+  );
+  expect(rows).toMatchObject([{ rank: 3, sourceId: '01e23456', photo: 'zoe.png' }]);
+});
+
+test('an unknown role and a name in two teams stop nothing, and are remarked on', async () => {
+  const { rows, notes } = await read('Name,Team,Role\nZoë Rao,Hawks,Captain\nZoë Rao,Stars,bat');
+  expect(rows).toHaveLength(2);
+  expect(notes).toEqual([
+    expect.stringContaining('Row 2: "Captain"'),
+    expect.stringContaining('Hawks (row 2) and Stars (row 3)'),
+  ]);
+});
+
+test.each([
+  ['Name,Role\nZoë Rao,bat', 'has no column for the team'],
+  ['Name,Team\nZoë Rao,Hawks\nMeg Stone,', 'row 3: The team is missing.'],
+  ['Name,Team\nZoë Rao,Hawks\nzoe rao,HAWKS', 'row 3: zoe rao of HAWKS is also in row 2.'],
+  ['Name,Team,Rank\nZoë Rao,Hawks,first', 'row 2: The rank "first" is not valid.'],
+  ['Name,Team\n"Zoë Rao,Hawks\nMeg Stone,Stars\n', 'row 2: A quotation mark is never closed.'],
+  ['Name,Team\n', 'has no players'],
+  ['', 'is empty'],
+  [Buffer.from('Name,Team\nZoë Rao,Hawks', 'latin1'), 'Save it as UTF-8'],
+])('faulty list %# is refused with its cause', async (content, message) => {
+  await expect(read(content)).rejects.toThrow(message);
+});
+
+test('a list past a limit is refused', async () => {
+  await expect(read(`Name,Team\n${'a,b\n'.repeat(10_000)}`)).rejects.toThrow('limit of 10000 rows');
+  await expect(read(Buffer.alloc(6e6))).rejects.toThrow('limit of 5 MB');
+});

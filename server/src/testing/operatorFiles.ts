@@ -1,0 +1,77 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { cricsheetJson } from '@fcl/core/scorecard/testing/cricsheetJson';
+import { onTestFinished } from 'vitest';
+import { readFixtureFile } from '../imports/fixtureFile';
+import { importFixtures } from '../imports/importFixtures';
+import { importMatches } from '../imports/importMatches';
+import { importSquads } from '../imports/importSquads';
+import { readMatchFiles } from '../imports/matchFiles';
+import { readSquadFile } from '../imports/squadFile';
+import { loadPlayerRows } from '../tournaments/links';
+import { createTournament } from '../tournaments/manageTournaments';
+import { findPlayer } from '../tournaments/playerEdits';
+import { loadMatches, loadTournament } from '../tournaments/tournament';
+import type { TestServer } from './testServer';
+
+export const SQUADS_CSV = `Name,Team,Role
+Asha Rao,Northern Hawks,Batter
+Bina Patel,Northern Hawks,Bowler
+Cara Stone,Southern Stars,Wicket Keeper
+Devi Naidoo,Southern Stars,
+`;
+export const FIXTURES_CSV = `Date (UTC),Home,Away
+2026-06-01 14:00,Southern Stars,Northern Hawks
+2026-06-20 14:00,TBA,TBA
+`;
+
+export function scratchFolder(): string {
+  const folder = mkdtempSync(join(tmpdir(), 'fcl-test-'));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+export function scratchFile(name: string, content: string | Uint8Array, folder = scratchFolder()): string {
+  writeFileSync(join(folder, name), content);
+  return join(folder, name);
+}
+
+export const matchFile = (options?: Parameters<typeof cricsheetJson>[0], name = '100001.json') =>
+  scratchFile(name, JSON.stringify(cricsheetJson(options)));
+
+/** An empty real tournament, with short ways to import into it and to read it back. */
+export async function emptyCup({ context, db }: TestServer) {
+  const { id } = await createTournament(context, { name: 'Harbour Cup', season: '2026', format: 't20' });
+  return {
+    id,
+    importSquads: async (path: string) => importSquads(context, id, (await readSquadFile(path)).rows),
+    importFixtures: async (path: string) => importFixtures(context, id, (await readFixtureFile(path)).rows),
+    importMatches: async (...paths: string[]) =>
+      importMatches(context, await loadTournament(db, id), await readMatchFiles(paths)),
+    tournament: () => loadTournament(db, id),
+    matches: () => loadMatches(db, id),
+    players: () => loadPlayerRows(db, id),
+    player: (name: string) => findPlayer(db, id, name),
+    /** The runs that count, by player. */
+    async runs() {
+      const rows = await db
+        .selectFrom('lines')
+        .innerJoin('players', 'players.id', 'playerId')
+        .select(({ fn }) => ['name', fn.sum<number>('runs').as('runs')])
+        .where('tournamentId', '=', id)
+        .where('runs', '>', 0)
+        .groupBy('name')
+        .execute();
+      return Object.fromEntries(rows.map(({ name, runs }) => [name, runs]));
+    },
+  };
+}
+
+/** The two teams of `cricsheetJson`'s match, with its fixture and a final. */
+export async function harbourCup(server: TestServer) {
+  const cup = await emptyCup(server);
+  await cup.importSquads(scratchFile('squads.csv', SQUADS_CSV));
+  await cup.importFixtures(scratchFile('fixtures.csv', FIXTURES_CSV));
+  return cup;
+}
