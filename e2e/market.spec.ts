@@ -1,4 +1,4 @@
-import { HOUR } from '@fcl/core/time';
+import { DAY, HOUR } from '@fcl/core/time';
 import { setUpMarket } from '../server/src/testing/market';
 import { addTournament, playMatch, practiceCup } from '../server/src/testing/tournaments';
 import { runWaiversNow } from '../server/src/waivers/commands';
@@ -21,6 +21,8 @@ async function choose(page, field, name) {
 
 /** A league in season on the Practice Cup's real players. */
 async function setUp(server, open, options) {
+  // 06:00 UTC is far from midnight in the zones used here, so no run comes by surprise.
+  server.clock.advance(DAY + 6 * HOUR - (server.clock.now() % DAY));
   const league = await setUpMarket(server, { tournament: await practiceCup(server), ...options });
   return {
     ...league,

@@ -3,6 +3,6 @@ import type { ReactNode } from 'react';
 import { Notice } from '../Notice';
 
 /** Shows its controls, or in their place the reason that they are closed. */
-export function WhileOpen({ closed, children }: { closed: Refusal | null; children: ReactNode }) {
+export function WhileOpen({ closed, children }: { closed: Refusal | null; children?: ReactNode }) {
   return closed ? <Notice mood="neutral" icon="lock-closed-outline" message={closed.message} /> : children;
 }
