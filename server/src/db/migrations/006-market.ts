@@ -1,7 +1,5 @@
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import type { Kysely } from 'kysely';
 import { partOf, primaryKey, required } from '../columns';
-
-const player = (column: ColumnDefinitionBuilder) => column.references('players.id');
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await createWaiverTables(db);
@@ -14,8 +12,8 @@ async function createWaiverTables({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('id', 'text', primaryKey)
     .addColumn('leagueId', 'text', partOf('leagues'))
     .addColumn('teamId', 'text', partOf('teams'))
-    .addColumn('addPlayerId', 'text', (column) => player(column).notNull())
-    .addColumn('dropPlayerId', 'text', player)
+    .addColumn('addPlayerId', 'text', partOf('players'))
+    .addColumn('dropPlayerId', 'text', (column) => column.references('players.id').onDelete('cascade'))
     .addColumn('bid', 'integer', required)
     .addColumn('position', 'integer', required)
     .addColumn('state', 'text', required)
