@@ -13,22 +13,30 @@ const wordsOf = (text: string) =>
     .replace(/[\p{P}\s]+/gu, ' ')
     .trim()} `;
 
+interface Person {
+  displayName: string | null;
+  email: string;
+}
+
+const identifiersOf = ({ displayName, email }: Person) => [displayName ?? email, email];
+
+/** Matches whole words, so that Ben does not take everyone's "Bengal Tigers" with him. */
+export const mentions = (text: string, person: Person) =>
+  identifiersOf(person).some((identifier) => wordsOf(text).includes(wordsOf(identifier)));
+
 /** People name teams and leagues after themselves; such a name goes with the account, and any other stays. */
 export function anonymousNames(
-  { displayName, email }: { displayName: string | null; email: string },
+  person: Person,
   { teamName, leagueName }: { teamName: string; leagueName: string },
   otherTeams: readonly { name: string }[],
 ) {
-  const personal = [displayName ?? email, email];
+  const isNamesake = identifiersOf(person).some((identifier) =>
+    foldText(teamName).includes(foldText(identifier)),
+  );
   let number = 1;
   while (refuseTeamName(`Team ${number}`, otherTeams)) number += 1;
   return {
-    teamName: personal.some((text) => foldText(teamName).includes(foldText(text)))
-      ? `Team ${number}`
-      : teamName,
-    // The league's name is everyone's, so Ben does not take "Bengal Tigers" with him.
-    leagueName: personal.some((text) => wordsOf(leagueName).includes(wordsOf(text)))
-      ? 'Our League'
-      : leagueName,
+    teamName: isNamesake ? `Team ${number}` : teamName,
+    leagueName: mentions(leagueName, person) ? 'Our League' : leagueName,
   };
 }

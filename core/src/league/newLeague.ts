@@ -10,7 +10,7 @@ import { MIN_TEAMS, poolShortfall, poolSize, type Squads, suggestSizes } from '.
 export const DEFAULT_PICK_SECONDS = 60;
 
 /** With four teams only two vote, and half of them would let one rival block any trade. */
-export const defaultVetoThreshold = (teamCount: number) => (teamCount === MIN_TEAMS ? 1 : 0.5);
+const defaultVetoThreshold = (teamCount: number) => (teamCount === MIN_TEAMS ? 1 : 0.5);
 
 export function defaultRules(
   { teamCount, draftType, draftAt, pickSeconds, timeZone }: NewLeague,

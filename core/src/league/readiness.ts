@@ -12,7 +12,7 @@ import { MIN_TEAMS, poolShortfall, poolSize } from './sizes';
 export type SectionId =
   'draft' | 'order' | 'schedule' | 'scoring' | 'rtm' | 'trades' | 'exclusions' | 'members' | 'league';
 
-export interface Finding {
+interface Finding {
   level: 'blocker' | 'advice' | 'note';
   message: string;
   /** The section of the settings that mends it. */

@@ -8,7 +8,7 @@ import { refuseFields } from './refuseFields';
 import { differences, isSame, namesIn } from './settings';
 import { poolShortfall, poolSize, type Squads } from './sizes';
 
-export interface SettingFacts extends Progress {
+interface SettingFacts extends Progress {
   teams: readonly { id: string; faabSpent?: number }[];
   realTeams: Squads;
 }

@@ -9,7 +9,7 @@ import { periodSchema, schedulePlanSchema } from './schedule';
 export const leagueNameSchema = typedText(3, 40);
 export const teamNameSchema = typedText(2, 30);
 
-export const teamSchema = z.object({
+const teamSchema = z.object({
   id,
   name: z.string(),
   isManaged: z.boolean().describe("False for a bot's or a deleted account's team"),

@@ -1,6 +1,7 @@
-import { anonymousNames, longestStanding } from '@fcl/core/league/departure';
+import { anonymousNames, longestStanding, mentions } from '@fcl/core/league/departure';
 import type { Db } from '../db/database';
 import { closeMarket } from '../market/closeMarket';
+import { redactRulings } from '../trades/redactRulings';
 import { loadTeams, lockLeague, type Team, updateLeague, updateTeam } from './league';
 import { recordMemberActivity } from './memberActivity';
 import { appointCommissioner } from './members';
@@ -22,6 +23,7 @@ async function releaseTeam(tx: Db, team: Leaver, now: number): Promise<void> {
   );
   await updateTeam(tx, team.id, { userId: null, name: teamName });
   await updateLeague(tx, league.id, { name: leagueName });
+  await redactRulings(tx, league.id, (text) => mentions(text, team));
   await closeMarket(tx, league.id, now, team.id);
   await recordMemberActivity(tx, league.id, now, { kind: 'unmanaged', teamId: team.id });
   if (league.commissionerId === team.userId) await appointCommissioner(tx, league, heir, 'deletion', now);
