@@ -1,0 +1,166 @@
+import { DAY, HOUR, MINUTE } from '@fcl/core/time';
+import { setUpLobby } from '../server/src/testing/drafts';
+import { batted, setUpSeason } from '../server/src/testing/seasons';
+import { addTournament, playMatch, practiceCup } from '../server/src/testing/tournaments';
+import { capture } from './support/capture';
+import { expect, test } from './support/journey';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true }).first();
+const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+const addManagers = (server, ...names) => Promise.all(names.map((name) => server.addUser(name)));
+
+test('a league drafts, plays its matches and sees the table move without a reload', async ({
+  server,
+  open,
+}) => {
+  const day = (count) => server.clock.now() + count * DAY;
+  const tournament = await addTournament(server, {
+    teams: 2,
+    matches: [{ startAt: day(1) }, { startAt: day(3) }],
+  });
+  const [first, second] = tournament.matches.map(({ id }) => id);
+  const ranked = (rank) => tournament.players[rank - 1].id;
+  const [start, boundary] = [day(0), day(2)];
+  const draft = await setUpLobby(server, {
+    managers: await addManagers(server, 'Asha', 'Ben', 'Chitra', 'Dev'),
+    tournamentId: tournament.id,
+    rules: { rosterSize: 3, starters: 2, enabledCategories: ['runs', 'economy'] },
+    periods: [
+      { startAt: start, endAt: boundary },
+      { startAt: boundary, endAt: day(4) },
+    ],
+  });
+  const page = await open(draft.manager(1), `/league/${draft.league.id}`);
+
+  await test.step('the draft fills My Team, where a full lineup offers a swap', async () => {
+    await expect(button(page, 'Cover Drives, Asha, 0 points')).toBeVisible();
+    await capture(page, 'standings-before-draft');
+    await openTab(page, 'My Team');
+    await expect(text(page, 'No players yet')).toBeVisible();
+    await draft.start();
+    await draft.pickBest(12);
+    await button(page, 'Start Player 9').click();
+    await capture(page, 'my-team-swap');
+    await page.getByRole('radio', { name: /Player 8/ }).click();
+    await expect(button(page, 'Start Player 8')).toBeEnabled();
+  });
+
+  await test.step('a live match locks its players and moves Standings', async () => {
+    await server.advance(DAY + MINUTE);
+    await playMatch(server, first, [batted(ranked(2), 30), batted(ranked(8), 70)], 'live');
+    await expect(text(page, 'Locked')).toBeVisible();
+    await expect(button(page, 'Start Player 8')).toBeHidden();
+    await openTab(page, 'Standings');
+    await expect(button(page, '2nd, Cover Drives, Asha, 4.5 points')).toBeVisible();
+    const bowled = { playerId: ranked(1), ballsBowled: 23, runsConceded: 10 };
+    await playMatch(server, first, [
+      batted(ranked(2), 30),
+      batted(ranked(8), 70),
+      batted(ranked(9), 30),
+      bowled,
+    ]);
+    await expect(button(page, '1st, Cover Drives, Asha, 6 points')).toBeVisible();
+    await expect(text(page, 'Provisional')).toBeVisible();
+  });
+
+  await test.step('acceptance check 10: two teams tied for first in Runs both get 3.5 points', async () => {
+    await openTab(page, 'Matchups');
+    for (const [team, scorer] of [
+      ['Night Watchmen', /Player 2/],
+      ['Cover Drives', /Player 9/],
+    ]) {
+      await button(page, `${team}, Runs: 30, =1st`).click();
+      await expect(page.getByRole('dialog')).toContainText('3.5Points');
+      await expect(page.getByRole('dialog').getByRole('button', { name: /Player/ })).toHaveText([scorer]);
+      await button(page, 'Close').click();
+    }
+  });
+
+  await test.step('fault 16: a correction from 23 balls to 24 meets the Economy minimum', async () => {
+    await expect(button(page, 'Cover Drives, Economy: 2.61*, =1st')).toBeVisible();
+    const bowled = { playerId: ranked(1), ballsBowled: 24, runsConceded: 10 };
+    await playMatch(server, first, [
+      batted(ranked(2), 30),
+      batted(ranked(8), 70),
+      batted(ranked(9), 30),
+      bowled,
+    ]);
+    await expect(button(page, 'Cover Drives, Economy: 2.50, 1st')).toBeVisible();
+  });
+
+  await test.step('the last period is settled and the winner is shown', async () => {
+    await openTab(page, 'Standings');
+    await server.advance(2 * DAY);
+    await playMatch(server, second, [batted(ranked(1), 12)]);
+    await server.advance(DAY);
+    await expect(text(page, 'Cover Drives won the title.')).toBeVisible();
+    await capture(page, 'standings-ended');
+  });
+});
+
+test('a Practice Cup league follows simulated matches, players and squads', async ({ server, open }) => {
+  const tournament = await practiceCup(server);
+  const managers = await addManagers(
+    server,
+    'Asha',
+    'முத்துக்குமார்',
+    'प्रियंका शर्मा',
+    'Bartholomew Fothergi',
+    'Dev',
+  );
+  const rules = { teamCount: 8, rosterSize: 14, starters: 11 };
+  const season = await setUpSeason(server, { tournament, managers, rules });
+  await server.advance(tournament.matches[12].startAt + 2 * HOUR - server.clock.now());
+  const page = await open(season.commissioner, `/league/${season.id}`);
+
+  await expect(text(page, 'By period')).toBeVisible();
+  await capture(page, 'standings');
+  await button(page, /Unmanaged/)
+    .first()
+    .click();
+  await button(page, /^Bench /)
+    .first()
+    .click();
+  await expect(text(page, '10 of 11')).toBeVisible();
+  await capture(page, 'squad');
+  await page.goBack();
+
+  await openTab(page, 'My Team');
+  await expect(text(page, '11 of 11')).toBeVisible();
+  await capture(page, 'my-team');
+
+  await openTab(page, 'Matchups');
+  await expect(text(page, 'Your categories')).toBeVisible();
+  await capture(page, 'matchups');
+  await button(page, /^Cover Drives, Strike Rate/).click();
+  await expect(text(page, /off \d+ balls/)).toBeVisible();
+  await capture(page, 'matchups-lines');
+  await button(page, 'Close').click();
+  await capture(page, 'matchups-table');
+  await button(page, /Simulated.*Live/i).click();
+  await page.getByRole('tab', { name: '1st innings' }).click();
+  await expect(text(page, 'Bowling')).toBeVisible();
+  await capture(page, 'scorecard');
+  await page.goBack();
+
+  await openTab(page, 'Players');
+  const [best] = tournament.players;
+  const freeKeeper = tournament.players.find(
+    ({ id, role }) => role === 'wk' && season.freeAgentIds.includes(id),
+  );
+  await expect(button(page, `Drop ${best.name}`)).toBeVisible();
+  await capture(page, 'players');
+  await button(page, new RegExp(`^${best.name}`)).click();
+  await expect(text(page, /^Drafted/)).toBeVisible();
+  await capture(page, 'player-detail');
+  await text(page, 'Match by match').scrollIntoViewIfNeeded();
+  await capture(page, 'player-history');
+  await page.goBack();
+  await openTab(page, 'Free agents');
+  await button(page, 'Role: Any role').click();
+  await page.getByRole('radio', { name: 'Keeper' }).click();
+  await expect(button(page, /^Bid for/).first()).toHaveAccessibleName(`Bid for ${freeKeeper.name}`);
+  await button(page, `Bid for ${freeKeeper.name}`).click();
+  await expect(page).toHaveURL(new RegExp(`waivers\\?addPlayerId=${freeKeeper.id}`));
+});
