@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import { endpoint } from '@fcl/core/protocol/endpoint';
-import { done } from '@fcl/core/protocol/fields';
+import { DONE, done } from '@fcl/core/protocol/fields';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
@@ -79,7 +79,7 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
   route(app, getHealth, async () => {
     await sql`select 1`.execute(context.db);
-    return { ok: true as const };
+    return DONE;
   });
   return app;
 }

@@ -12,6 +12,7 @@ export const instant = z
   .describe('Milliseconds since 1970, UTC');
 export const leagueParams = z.object({ leagueId: id });
 export const done = z.object({ ok: z.literal(true) });
+export const DONE = { ok: true } as const;
 export const refusalSchema = z.object({
   code: z.string(),
   message: z.string(),

@@ -7,6 +7,7 @@ import {
   putMe,
   putSignInsSeen,
 } from '@fcl/core/protocol/accounts';
+import { DONE } from '@fcl/core/protocol/fields';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
 import { markSignInsSeen } from './consoleSignIns';
@@ -16,8 +17,6 @@ import { loadMe, rename } from './profile';
 import { closeSessions } from './sessions';
 import { exchangeGrant } from './signIn/oauth';
 import { signInPages } from './signIn/pages';
-
-const DONE = { ok: true } as const;
 
 export async function accountRoutes(app: FastifyInstance): Promise<void> {
   const { context } = app;

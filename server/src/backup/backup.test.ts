@@ -44,6 +44,16 @@ test("a running server moves from SQLite to this project's database and back, ro
   expect(await server.db.selectFrom('teams').selectAll().execute()).toEqual([]);
 });
 
+test('every column holds what JSON can carry, and none has a sequence to move on', async () => {
+  const tables = await withConnection(readSettings(await newStorage()), ({ db }) =>
+    db.introspection.getTables(),
+  );
+  const columns = tables.flatMap((table) => table.columns);
+  const isPlain = ({ dataType, isAutoIncrementing }) =>
+    /^(text|int|bigint)/i.test(dataType) && !isAutoIncrementing;
+  expect(columns.filter((column) => !isPlain(column))).toEqual([]);
+});
+
 test('a backup sees one moment, while the server goes on writing', async () => {
   const storage = await newStorage();
   const server = await serverWith(storage);
@@ -52,7 +62,7 @@ test('a backup sees one moment, while the server goes on writing', async () => {
   const names = await withConnection(readSettings(storage), async ({ db, dialect }) => {
     const seen = [];
     await dialect.beginSnapshot(db);
-    for await (const _session of dialect.readRows(db, 'sessions')) await server.addUser('During');
+    for await (const user of dialect.readRows(db, 'users')) await server.addUser(`Not ${user.displayName}`);
     for await (const user of dialect.readRows(db, 'users')) seen.push(user.displayName);
     return seen;
   });

@@ -62,9 +62,12 @@ export const postgres: Dialect = {
   },
 
   async isOpenElsewhere(db) {
-    const servers =
-      "select 1 from pg_stat_activity where datname = current_database() and query ilike 'listen %'";
-    return (await run(db, servers)).length > 0;
+    const others = await run(
+      db,
+      `select 1 from pg_stat_activity where backend_type = 'client backend'
+       and datname = current_database() and usename = current_user and pid <> pg_backend_pid()`,
+    );
+    return others.length > 0;
   },
 
   async beginLoad(db) {

@@ -17,7 +17,8 @@ export function restore(
   return withConnection(location, async (connection) => {
     const { db, dialect, tables, schema } = connection;
     // A running server would carry on from the rooms in its memory.
-    if (await dialect.isOpenElsewhere(db)) throw new Error('A server is using this database. Stop it first.');
+    if (await dialect.isOpenElsewhere(db))
+      throw new Error('A server or another program is using this database. Stop it first.');
     const checkReferences = await dialect.beginLoad(db);
     if (!overwrite && (await holdsData(connection)))
       throw new Error('This database already holds data. Add --overwrite to replace all of it.');

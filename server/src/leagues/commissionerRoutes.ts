@@ -1,3 +1,4 @@
+import { DONE } from '@fcl/core/protocol/fields';
 import { deleteLeague } from '@fcl/core/protocol/leagues';
 import { rollDraftOrder, saveSettings } from '@fcl/core/protocol/leagueSettings';
 import { handOverLeague, removeTeam, replaceInviteCode } from '@fcl/core/protocol/members';
@@ -10,8 +11,6 @@ import { changeLeague, type League, loadTeam } from './league';
 import { clearLoyaltiesTo } from './loyalties';
 import { appointCommissioner, unseatTeam } from './members';
 import { requireCommissioner } from './membership';
-
-const DONE = { ok: true } as const;
 
 export function commissionerRoutes(app: FastifyInstance): void {
   const { context } = app;

@@ -1,5 +1,6 @@
 import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
 import type { LeagueSummary } from '@fcl/core/protocol/leagues';
+import { titleOf } from '@fcl/core/tournament/title';
 import { useNavigation } from '@react-navigation/native';
 import { formatDateTime } from '../../format/time';
 import { Badge, type Mood } from '../Badge';
@@ -30,7 +31,7 @@ export function LeagueCard({ league }: { league: LeagueSummary }) {
   return (
     <ListCard
       title={league.name}
-      subline={league.tournament.name}
+      subline={titleOf(league.tournament)}
       trailing={<Badge {...PHASES[league.phase]} />}
       onPress={() => navigation.navigate('LeagueHome', { leagueId: league.id })}
     >

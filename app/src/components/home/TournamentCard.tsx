@@ -1,4 +1,5 @@
 import type { Tournament } from '@fcl/core/protocol/cricket';
+import { titleOf } from '@fcl/core/tournament/title';
 import { formatDay } from '../../format/time';
 import { Badge } from '../Badge';
 import { ListCard } from '../ListCard';
@@ -10,14 +11,14 @@ const NOT_REAL = {
 };
 
 export function TournamentCard({ tournament, hero }: { tournament: Tournament; hero?: boolean }) {
-  const { name, kind, status, startAt, endAt } = tournament;
+  const { kind, status, startAt, endAt } = tournament;
   const dates = startAt && endAt ? `${formatDay(startAt)} to ${formatDay(endAt)}` : 'Dates to come';
   const { label, note } =
     kind === 'real' ? { label: status === 'live' ? 'Live' : 'Upcoming', note: null } : NOT_REAL[kind];
   return (
     <ListCard
       hero={hero}
-      title={name}
+      title={titleOf(tournament)}
       subline={dates}
       trailing={<Badge label={label} mood={kind === 'real' && status === 'live' ? 'good' : 'neutral'} />}
     >

@@ -1,4 +1,5 @@
 import * as api from '@fcl/core/protocol/leagues';
+import { titleOf } from '@fcl/core/tournament/title';
 import { useForm } from '../../hooks/useForm';
 import { joinLeague } from '../../services/leagues';
 import { Button } from '../Button';
@@ -27,7 +28,7 @@ export function TeamNameForm({ invite, onJoined, onChangeCode }: Props) {
   });
   return (
     <>
-      <ListCard hero title={invite.name} subline={invite.tournament.name}>
+      <ListCard hero title={invite.name} subline={titleOf(invite.tournament)}>
         <Text variant="detail">{describeGathering(invite)}</Text>
       </ListCard>
       <TextField
