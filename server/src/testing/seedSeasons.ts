@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { defaultRules } from '@fcl/core/league/newLeague';
 import { DEFAULT_PLAN, planPeriods } from '@fcl/core/league/planPeriods';
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
@@ -25,7 +26,9 @@ interface Options {
   swapsPerTeam?: number;
 }
 
-const LEAGUES_PER_COMMIT = 50;
+const LEAGUES_PER_COMMIT = 100;
+/** A server that is waiting for SQLite's write lock tries again every 100 ms. */
+const GAP_MS = 120;
 
 /** Many leagues in season, each with squads of its own, written straight to the database. For benchmarks. */
 export async function seedSeasons(context: Context, tournament: TestTournament, options: Options) {
@@ -89,6 +92,7 @@ export async function seedSeasons(context: Context, tournament: TestTournament, 
     await context.db.transaction().execute(async (tx) => {
       while (seeded.length < until) seeded.push(await seedLeague(tx, seeded.length));
     });
+    await setTimeout(GAP_MS);
   }
   return seeded;
 }
