@@ -8,7 +8,7 @@ type TimedMatch = Pick<Match, 'startAt' | 'status'>;
 /** `resultAt` is when the result reached us. */
 type ReportedMatch = TimedMatch & { resultAt: number | null };
 
-export interface TournamentDates {
+interface TournamentDates {
   startAt: number | null;
   endAt: number | null;
   /** When it ends by itself. */

@@ -1,7 +1,7 @@
 import { isFaintlyLike, LIKENESSES, likenessOf, parseName } from './playerNames';
 
 /** Someone named in a file, and the teams that they may belong to. */
-export interface NamedPerson {
+interface NamedPerson {
   name: string;
   realTeamIds: readonly string[];
 }

@@ -1,6 +1,6 @@
 import { foldText } from '../text/search';
 
-export interface ParsedName {
+interface ParsedName {
   /** "ms" for MS Dhoni. */
   initials: string;
   words: string[];
@@ -11,7 +11,7 @@ export interface ParsedName {
 
 /** How surely two names are one person's, surest first. */
 export const LIKENESSES = ['same', 'respelt', 'initialled'] as const;
-export type Likeness = (typeof LIKENESSES)[number];
+type Likeness = (typeof LIKENESSES)[number];
 
 /** Shorter surnames that sound alike, such as Patel and Patil, are different families'. */
 const LONG_SURNAME = 8;

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { scratchFile } from '../testing/operatorFiles';
+import { workbook } from '../testing/workbook';
 import { readFixtureFile } from './fixtureFile';
 
 const read = async (content, { name = 'fixtures.csv', zone } = {}) =>
@@ -21,6 +22,16 @@ test.each([
   '46474.8125',
 ])('%s is read as 14:00 UTC, given India as the zone', async (start) => {
   expect(await startsOf(onDates(start), { zone: 'Asia/Kolkata' })).toEqual(['2027-03-28T14:00']);
+});
+
+test("a workbook's own dates and times are read in the zone given", async () => {
+  const rows = [
+    ['Date', 'Time', 'Match'],
+    [46474, 0.8125, 'Hawks v Stars'],
+    [46475.645833333, '', 'Stars v Hawks'],
+  ];
+  const starts = await startsOf(workbook(rows), { name: 'fixtures.xlsx', zone: 'Asia/Kolkata' });
+  expect(starts).toEqual(['2027-03-28T14:00', '2027-03-29T10:00']);
 });
 
 test('a zone follows its clock changes', async () => {

@@ -14,7 +14,7 @@ export async function loadListedMatches(db: Db, tournamentId: string): Promise<S
   return matches.map((match) => ({ ...match, startAt: match.startAt - match.shiftedByMs }));
 }
 
-export interface Placement {
+interface Placement {
   listing: Listing;
   /** One of the listed matches; without it, the listing is a new match. */
   match?: StoredMatch;

@@ -15,7 +15,7 @@ export interface Layout<Column extends string> {
   missing(has: (column: Column) => boolean): (string | false)[];
 }
 
-export interface SheetRow<Column extends string> {
+interface SheetRow<Column extends string> {
   /** As a spreadsheet numbers it. */
   number: number;
   cells: Record<Column, string>;

@@ -1,6 +1,6 @@
-import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { scratchFile } from '../testing/operatorFiles';
+import { workbook } from '../testing/workbook';
 import { readSquadFile } from './squadFile';
 
 const read = (content, name = 'squads.csv') => readSquadFile(scratchFile(name, content));
@@ -8,24 +8,6 @@ const CLEAN = [
   { name: 'Zoë Rao', team: 'Hawks', role: 'wk' },
   { name: 'Meg Stone', team: 'Stars', role: null },
 ];
-
-function workbook(rows) {
-  const cells = (row, number) =>
-    row.map((text, index) => `<c r="${'ABC'[index]}${number}" t="inlineStr"><is><t>${text}</t></is></c>`);
-  const sheetData = rows
-    .map((row, index) => `<row r="${index + 1}">${cells(row, index + 1).join('')}</row>`)
-    .join('');
-  const worksheet = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
-  return zipSync({
-    'xl/workbook.xml': strToU8(
-      '<workbook><sheets><sheet name="All" sheetId="1" r:id="a"/></sheets></workbook>',
-    ),
-    'xl/_rels/workbook.xml.rels': strToU8(
-      `<Relationships><Relationship Id="a" Type="${worksheet}" Target="all.xml"/></Relationships>`,
-    ),
-    'xl/all.xml': strToU8(`<worksheet><sheetData>${sheetData}</sheetData></worksheet>`),
-  });
-}
 
 test.each([
   ['plain', 'Name,Team,Role\nZoë Rao,Hawks,wk\nMeg Stone,Stars,\n'],

@@ -5,7 +5,13 @@ import { batted, pointsBySlot, setUpSeason } from '../testing/seasons';
 import { test } from '../testing/serverTest';
 import { TEST_START } from '../testing/testServer';
 import { addTournament, describeTournament, playMatch } from '../testing/tournaments';
-import { ANY_TOURNAMENT, chooseTournament, endTournament, OWN_TOURNAMENT } from './manageTournaments';
+import {
+  ANY_TOURNAMENT,
+  chooseToEnd,
+  chooseTournament,
+  endTournament,
+  OWN_TOURNAMENT,
+} from './manageTournaments';
 import { moveMatch, voidMatch } from './matchEdits';
 import { editPlayer, findPlayer, removePlayer } from './playerEdits';
 import { findMatch, loadTournament } from './tournament';
@@ -44,6 +50,12 @@ test('a command picks the tournament by itself only when one is possible', async
   expect(await choose('test trophy')).toBe('Test Trophy');
   await endTournament(server.context, trophy.id);
   expect(await choose()).toBe('Harbour Cup');
+});
+
+test('a tournament with leagues is ended only by name', async ({ server }) => {
+  const { tournament } = await setUpSeason(server);
+  await expect(chooseToEnd(server.db)).rejects.toThrow('That would end 1 league for good.');
+  expect(await chooseToEnd(server.db, tournament.slug)).toMatchObject({ id: tournament.id });
 });
 
 test('a voided match leaves the standings, and only then can it move ahead', async ({ server }) => {

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Tournament } from '@fcl/core/protocol/cricket';
+import { countOf } from '@fcl/core/text/phrases';
 import { foldText } from '@fcl/core/text/search';
 import { lettersOf, wordsOf } from '@fcl/core/tournament/playerNames';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { changeTournament } from './changeTournament';
+import { openLeagueIds } from './moveTime';
 import type { TournamentRow } from './tables';
 import { loadTournaments } from './tournament';
 
@@ -42,6 +44,16 @@ export async function createTournament(
   if (!tournament) throw new Error(`${titleOf(given)} already exists, as ${slug}.`);
   bus.publish('tournamentChanged', { tournamentId: tournament.id });
   return tournament;
+}
+
+/** An ended league cannot start again, so a tournament that has leagues must be named. */
+export async function chooseToEnd(db: Db, reference?: string): Promise<TournamentRow> {
+  const tournament = await chooseTournament(db, reference, ANY_TOURNAMENT);
+  const { length } = await openLeagueIds(db, tournament.id).execute();
+  if (reference || length === 0) return tournament;
+  throw new Error(
+    `That would end ${countOf(length, 'league')} for good. To go ahead: fcl tournament end ${tournament.slug}`,
+  );
 }
 
 export function endTournament(context: Context, tournamentId: string): Promise<void> {

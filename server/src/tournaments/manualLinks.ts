@@ -5,7 +5,7 @@ import { changePlayers } from './changePlayers';
 import { type Link, loadLinks, loadPlayerIds, loadPlayerRows } from './links';
 import type { PlayerRow } from './tables';
 
-export type DoubtfulLink = Link & { candidates: PlayerRow[] };
+type DoubtfulLink = Link & { candidates: PlayerRow[] };
 
 /** Everyone who has played and is not linked, and everyone in the history who might be one of our players. */
 export async function listDoubtfulLinks(db: Db, tournamentId: string): Promise<DoubtfulLink[]> {

@@ -9,7 +9,7 @@ import { updateMatch } from './matchEdits';
 import { loadMatches, type StoredMatch } from './tournament';
 
 /** Every instant later than `after` moves by `byMs`, but none to before `after`. */
-export interface TimeMove {
+interface TimeMove {
   after: number;
   byMs: number;
 }
@@ -25,7 +25,7 @@ function movedColumn(column: 'startAt' | 'endAt', { after, byMs }: TimeMove) {
     when ${instant} + ${byMs} < ${after} then ${after} else ${instant} + ${byMs} end`;
 }
 
-const openLeagueIds = (tx: Db, tournamentId: string) =>
+export const openLeagueIds = (tx: Db, tournamentId: string) =>
   tx
     .selectFrom('leagues')
     .select('id')

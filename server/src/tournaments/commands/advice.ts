@@ -1,8 +1,9 @@
 import { countOf } from '@fcl/core/text/phrases';
 import type { Context } from '../../context';
 import { loadPlayerRows } from '../links';
+import { OWN_TOURNAMENT } from '../manageTournaments';
 import { listDoubtfulLinks } from '../manualLinks';
-import { loadTournament } from '../tournament';
+import { loadTournament, loadTournaments } from '../tournament';
 
 /** Says what a tournament still lacks, and the command that supplies it. */
 export async function printAdvice({ db, clock }: Context, tournamentId: string): Promise<void> {
@@ -25,8 +26,10 @@ export async function printAdvice({ db, clock }: Context, tournamentId: string):
       'tournament shift',
     ],
   ];
+  const own = (await loadTournaments(db)).filter(OWN_TOURNAMENT.fits);
+  const which = own.length > 1 ? ` -t ${slug}` : '';
   const lines = advice.flatMap(([isDue, reason, command]) =>
-    isDue ? `  ${reason}: fcl ${command} -t ${slug}` : [],
+    isDue ? `  ${reason}: fcl ${command}${which}` : [],
   );
-  console.log(lines.length > 0 ? `\nNext:\n${lines.join('\n')}` : '\nThe tournament lacks nothing.');
+  console.log(lines.length > 0 ? `\nNext:\n${lines.join('\n')}` : '\nNothing else is needed.');
 }

@@ -10,7 +10,7 @@ import { readName, readSeason } from '../../imports/values';
 import { ensurePracticeCup } from '../../practice/practiceCup';
 import { chooseToShift, shiftTournament } from '../../practice/shiftTournament';
 import { changeTournament } from '../changeTournament';
-import { createTournament, endTournament, titleOf } from '../manageTournaments';
+import { chooseToEnd, createTournament, endTournament, titleOf } from '../manageTournaments';
 import { advanceTournaments } from '../statusChore';
 import { loadMatches, loadRealTeams, loadTournament, loadTournaments } from '../tournament';
 import { printAdvice } from './advice';
@@ -107,7 +107,8 @@ function edit(
 }
 
 function end(reference: string | undefined, options: TournamentOptions): Promise<void> {
-  return withTournament({ tournament: reference ?? options.tournament }, async (context, tournament) => {
+  return withContext(async (context) => {
+    const tournament = await chooseToEnd(context.db, reference ?? options.tournament);
     await endTournament(context, tournament.id);
     console.log(`${titleOf(tournament)} has ended.`);
   });
