@@ -1,8 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 // The default of a second is too short for a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction(act);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
