@@ -44,7 +44,7 @@ export function expire(state: DraftState, now: number, room: RoomFacts): Decisio
   return takeDefault(state, 'clock', now, room);
 }
 
-export function actForRefusal(state: DraftState, presentTeamIds: ReadonlySet<string>): Refusal | null {
+function actForRefusal(state: DraftState, presentTeamIds: ReadonlySet<string>): Refusal | null {
   const notLive = statusRefusal(state, 'live');
   if (notLive) return notLive;
   const team = findTeam(state, teamOnClock(state));

@@ -6,7 +6,7 @@ import { maximumBid } from './teams';
 export const isContending = (team: DraftTeam, { highBid, passedIds }: Lot) =>
   team.id !== highBid.teamId && maximumBid(team) > highBid.amount && !passedIds.includes(team.id);
 
-export interface RtmHolder {
+interface RtmHolder {
   teamId: string;
   /** The highest price that this team could match. */
   upTo: number;

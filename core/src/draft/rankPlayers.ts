@@ -3,7 +3,7 @@ import type { CategoryId } from '../scoring/categories';
 import { contributions } from './contributions';
 import { sumOf } from './statistics';
 
-export interface UnrankedPlayer extends Player {
+interface UnrankedPlayer extends Player {
   past: PlayingRecord | null;
   operatorRank: number | null;
 }

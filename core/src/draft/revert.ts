@@ -7,7 +7,7 @@ import type { Decision } from './room';
 import { sumOf } from './statistics';
 
 /** What one team gives up and gets back. */
-export interface Refund {
+interface Refund {
   teamId: string;
   playerIds: string[];
   money: number;

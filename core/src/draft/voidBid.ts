@@ -9,7 +9,7 @@ const NO_BID: Refusal = { code: 'noBid', message: 'There is no bid to void.' };
 /** The high bid or, once the winner has made one, the final raise. */
 export const lastBid = ({ highBid, rtm }: Lot): Bid => ({ ...highBid, amount: rtm?.price ?? highBid.amount });
 
-export function voidBidRefusal(state: DraftState, commissionerTeamId: string | null): Refusal | null {
+function voidBidRefusal(state: DraftState, commissionerTeamId: string | null): Refusal | null {
   const notPaused = statusRefusal(state, 'paused');
   if (notPaused) return notPaused;
   const { lot } = state;

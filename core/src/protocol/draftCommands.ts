@@ -35,7 +35,7 @@ export const draftCommandSchema = z.discriminatedUnion('type', [
 export type DraftCommand = z.infer<typeof draftCommandSchema>;
 
 /** What only the server sends. No schema admits these, so no client can. */
-export type ServerCommand =
+type ServerCommand =
   | { type: 'begin'; setup: DraftSetup }
   | { type: 'expire'; turn: number }
   | { type: 'bidCeilings'; turn: number }

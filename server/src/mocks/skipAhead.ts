@@ -1,5 +1,4 @@
 import { setImmediate as yieldToRooms } from 'node:timers/promises';
-import { evolve } from '@fcl/core/draft/evolve';
 import { pause } from '@fcl/core/draft/pause';
 import { fastForward } from '@fcl/core/mocks/fastForward';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';

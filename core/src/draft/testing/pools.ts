@@ -4,7 +4,7 @@ import { sumTotals } from '../../scoring/figures';
 import { rankPlayers } from '../rankPlayers';
 import { indexPool } from '../room';
 
-export const FRANCHISES = ['T', 'U', 'V', 'W'];
+const FRANCHISES = ['T', 'U', 'V', 'W'];
 
 export const record = (figures) => ({ ...sumTotals([]), matches: 14, ...figures });
 
