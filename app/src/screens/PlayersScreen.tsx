@@ -2,7 +2,6 @@ import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
 import { EVERY_PLAYER, findPlayers, type PlayerFilter } from '@fcl/core/rosters/findPlayers';
 import { CATEGORIES } from '@fcl/core/scoring/categories';
 import { formatCategory } from '@fcl/core/scoring/categoryValue';
-import { useNavigation } from '@react-navigation/native';
 import { useState, useTransition } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';

@@ -1,6 +1,7 @@
 import type { Standings } from '@fcl/core/protocol/scoring';
 import { describeTitle, winnerIdsOf } from '@fcl/core/scoring/leagueEnd';
 import { listOf } from '@fcl/core/text/phrases';
+import { titleOf } from '@fcl/core/tournament/title';
 import { AttentionCards } from '../components/AttentionCards';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
@@ -38,7 +39,7 @@ function LeagueTable({ standings }: { standings: Standings }) {
     season: isProvisional && <Badge label="Provisional" mood="attention" />,
     ended: <Badge label="Final" mood="good" />,
   }[phase];
-  const hint = [`${tournament.name} ${tournament.season}`, phase === 'season' && describeProgress(standings)];
+  const hint = [titleOf(tournament), phase === 'season' && describeProgress(standings)];
 
   return (
     <>

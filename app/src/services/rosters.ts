@@ -1,4 +1,5 @@
 import { getLeaguePlayers, getPlayerDetail, getSquad, putLineup } from '@fcl/core/protocol/rosters';
+import { MINUTE } from '@fcl/core/time';
 import { call } from '../api/client';
 import { serverQuery } from '../api/queries';
 
@@ -8,8 +9,11 @@ export const leaguePlayersQuery = (leagueId: string) =>
 export const playerDetailQuery = (leagueId: string, playerId: string) =>
   serverQuery(getPlayerDetail, { params: { leagueId, playerId } });
 
-export const squadQuery = (leagueId: string, teamId: string) =>
-  serverQuery(getSquad, { params: { leagueId, teamId } });
+// A lock begins by the clock, which no message announces.
+export const squadQuery = (leagueId: string, teamId: string) => ({
+  ...serverQuery(getSquad, { params: { leagueId, teamId } }),
+  refetchInterval: MINUTE,
+});
 
 export const saveLineup = (leagueId: string, teamId: string, starterIds: string[]) =>
   call(putLineup, { params: { leagueId, teamId }, body: { starterIds } });

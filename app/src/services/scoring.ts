@@ -6,6 +6,7 @@ import {
   getStandings,
   type ScoreMessage,
 } from '@fcl/core/protocol/scoring';
+import { matchQuery, type Query } from '@tanstack/react-query';
 import { queryClient } from '../api/cache';
 import { serverQuery } from '../api/queries';
 
@@ -21,24 +22,28 @@ export const contributionsQuery = (leagueId: string, periodId: string, teamId: s
 export const scorecardQuery = (leagueId: string, matchId: string) =>
   serverQuery(getScorecard, { params: { leagueId, matchId } });
 
-const PATHS_WITH_FIGURES = new Set<unknown>(
-  [getMatchups, getContributions, getScorecard, getLeaguePlayers, getPlayerDetail, getSquad].map(
-    ({ path }) => path,
-  ),
-);
+const WITH_FIGURES = [
+  getStandings,
+  getMatchups,
+  getContributions,
+  getScorecard,
+  getLeaguePlayers,
+  getPlayerDetail,
+  getSquad,
+];
 
 /** Stores the two tables that the message carries, and reloads whatever else shows figures. */
 export function applyScore({ leagueId, standings, table }: ScoreMessage): void {
-  const { queryKey } = matchupsQuery(leagueId);
-  queryClient.setQueryData(standingsQuery(leagueId).queryKey, standings);
-  queryClient.setQueryData(queryKey, { table });
-  const stored = queryClient.getQueryCache().find({ queryKey });
-  // A reload under way is left to finish: on a slow network, each ball would otherwise cancel the last one's.
-  void queryClient.invalidateQueries(
-    {
-      queryKey: [leagueId],
-      predicate: (query) => query !== stored && PATHS_WITH_FIGURES.has(query.queryKey[1]),
-    },
-    { cancelRefetch: false },
-  );
+  const carried = [
+    [standingsQuery(leagueId).queryKey, standings],
+    [matchupsQuery(leagueId).queryKey, { table }],
+  ] as const;
+  for (const [queryKey, data] of carried) queryClient.setQueryData(queryKey, data);
+  // A request already under way may bring older figures, so it is made again.
+  const isCurrent = (query: Query) =>
+    carried.some(([queryKey]) => matchQuery({ queryKey, exact: true, fetchStatus: 'idle' }, query));
+  void queryClient.invalidateQueries({
+    queryKey: [leagueId],
+    predicate: (query) => WITH_FIGURES.some(({ path }) => query.queryKey.includes(path)) && !isCurrent(query),
+  });
 }

@@ -1,5 +1,5 @@
 import type { PeriodTable } from '@fcl/core/protocol/scoring';
-import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
+import { CATEGORIES } from '@fcl/core/scoring/categories';
 import { formatCategory } from '@fcl/core/scoring/categoryValue';
 import { countOf } from '@fcl/core/text/phrases';
 import { useNavigation } from '@react-navigation/native';
