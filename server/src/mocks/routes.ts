@@ -1,4 +1,5 @@
 import { planMock, refuseMock } from '@fcl/core/mocks/planMock';
+import { DONE } from '@fcl/core/protocol/fields';
 import {
   copyInstructionsBack,
   discardMock,
@@ -17,8 +18,6 @@ import { loadMocks, requireMock } from './loadMocks';
 import { openMock } from './openMock';
 import { copyBack, rehearse } from './rehearsals';
 import { skipAhead } from './skipAhead';
-
-const DONE = { ok: true } as const;
 
 export function mockRoutes(app: FastifyInstance): void {
   const { db } = app.context;

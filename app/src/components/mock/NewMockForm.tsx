@@ -5,6 +5,7 @@ import type { Tournament } from '@fcl/core/protocol/cricket';
 import type { DraftRules } from '@fcl/core/protocol/draftState';
 import { MOCK_TEAMS, newMockSchema, type NewMock } from '@fcl/core/protocol/mocks';
 import { ordinal } from '@fcl/core/text/phrases';
+import { titleOf } from '@fcl/core/tournament/title';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from '../../hooks/useForm';
 import { useServerData } from '../../hooks/useServerData';
@@ -55,7 +56,7 @@ export function NewMockForm({ tournaments }: { tournaments: [Tournament, ...Tour
         {tournaments.length > 1 && (
           <SelectField
             label="Tournament"
-            choices={tournaments.map(({ id, name, season }) => ({ value: id, label: `${name} ${season}` }))}
+            choices={tournaments.map((tournament) => ({ value: tournament.id, label: titleOf(tournament) }))}
             {...form.field('tournamentId')}
             onChange={(tournamentId) => form.set({ tournamentId, loyalRealTeamId: null })}
           />
