@@ -15,6 +15,9 @@ interface Props {
   myTeamId: string;
 }
 
+/** On a small phone this cuts the last visible column, which shows that the table scrolls. */
+const COLUMN_WIDTH = 51;
+
 export function ProjectedTable({ squads, rules: { enabledCategories }, names, myTeamId }: Props) {
   return (
     <Section title="Projected standings" hint="If the players repeat their past form.">
@@ -23,6 +26,7 @@ export function ProjectedTable({ squads, rules: { enabledCategories }, names, my
         columns={enabledCategories.map((id) => ({
           label: CATEGORIES[id].shortLabel,
           spoken: CATEGORIES[id].label,
+          width: COLUMN_WIDTH,
         }))}
         rows={squads.map(({ teamId, points, results }) => ({
           key: teamId,
