@@ -3,7 +3,7 @@ import { setUpDraft } from '../../server/src/testing/drafts';
 import { practiceCup } from '../../server/src/testing/tournaments';
 import { capture } from '../support/capture';
 import { expect, test as testOnRunningClock } from '../support/journey';
-import { announcement, button, dock, hero, passAll, roomPath, test } from './room';
+import { button, dock, hero, passAll, roomPath, test } from './room';
 
 /** Reads the server's clock before and after the screen's, so that a slow reading counts against nobody. */
 async function secondsOff(page, server, draft) {
@@ -35,7 +35,7 @@ testOnRunningClock(
     await server.advance(40 * SECOND);
 
     await page.context().setOffline(false);
-    await expect(announcement(page, `While you were away: Rivals took ${star.name} (50).`)).toBeVisible();
+    await expect(page.getByText(`While you were away: Rivals took ${star.name} (50).`)).toBeVisible();
     await expect(page.getByRole('alert')).toBeHidden();
     expect(await secondsOff(page, server, draft)).toBeLessThanOrEqual(1);
     await capture(page, 'draft-back');

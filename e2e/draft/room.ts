@@ -16,7 +16,6 @@ export const button = (scope, name) => scope.getByRole('button', { name, exact: 
 export const hero = (page) => page.getByRole('region', { name: 'Now' });
 export const dock = (page) => page.getByRole('region', { name: 'Your move' });
 export const sheet = (page) => page.getByRole('dialog');
-export const announcement = (page, text) => page.getByRole('status').filter({ hasText: text });
 
 export async function showPanel(page, name) {
   await page.getByRole('tab', { name }).click();

@@ -7,7 +7,6 @@ import { capture } from '../support/capture';
 import { LAN_HOST } from '../support/chromium';
 import { expect } from '../support/journey';
 import {
-  announcement,
   button,
   dock,
   findPlayer,
@@ -70,7 +69,7 @@ test('acceptance check 3, acceptance check 4, acceptance check 5: four browsers 
 
   await test.step('an expired timer makes the pick and moves the clock on', async () => {
     await server.advance(MINUTE + LAG_MS);
-    await expect(hero(third)).toContainText(`${players[41].name}Picked by you`);
+    await expect(hero(third)).toContainText(`Last pick · You${players[41].name}`);
     await expect(hero(second)).toContainText('Your pick');
   });
 
@@ -80,7 +79,7 @@ test('acceptance check 3, acceptance check 4, acceptance check 5: four browsers 
     await button(first, 'Revert Last Pick').click();
     await expect(sheet(first)).toContainText(`Gives up ${players[41].name}`);
     await button(first, 'Revert 1 pick').click();
-    await expect(announcement(second, 'The commissioner went back to pick 6')).toBeVisible();
+    await expect(second.getByRole('log')).toContainText('The commissioner went back to pick 6');
     await capture(first, 'draft-paused');
     await expect(await findPlayer(third, players[41])).toBeVisible();
     await expect(hero(third)).toContainText('Your pick');
@@ -117,13 +116,20 @@ test('fault 3: a double tap at pick 4 makes one pick, and pick 5 is still theirs
   expect(draft.state().picks).toHaveLength(4);
 });
 
-test('the pool is filtered and sorted, and auto mode is left with one tap', async ({ server, open }) => {
+test('the pool is scrolled, filtered and sorted, and auto mode is left with one tap', async ({
+  server,
+  open,
+}) => {
   const draft = await setUpDraft(server);
   const page = await open(draft.manager(2), roomPath(draft));
   const wicketsOf = ({ past }) => past?.wickets ?? 0;
   const [best] = draft.pool.players
     .filter(({ role }) => role === 'ar')
     .sort((a, b) => wicketsOf(b) - wicketsOf(a));
+
+  await page.getByText(draft.bestAvailable().name, { exact: true }).hover();
+  await page.mouse.wheel(0, 20_000);
+  await expect(page.getByText(draft.pool.players.at(-1).name)).toBeInViewport();
 
   await button(page, 'Filter and sort').click();
   await page.getByRole('radio', { name: 'All-rounder' }).click();

@@ -3,6 +3,7 @@ import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useIsWide } from '../../hooks/useIsWide';
 import { type DraftStore, DraftStoreContext } from '../../stores/draft';
 import { createDraftView } from '../../stores/draftView';
@@ -14,6 +15,7 @@ import { Dock } from './dock/Dock';
 import { Cues } from './feel/Cues';
 import { News } from './feel/News';
 import { Hero } from './hero/Hero';
+import { Ticker } from './hero/Ticker';
 import { PanelGroup } from './panels/PanelGroup';
 import { namesIn, RoomContext } from './roomContext';
 import { OpenSheet } from './sheets/OpenSheet';
@@ -46,13 +48,15 @@ export const Room = memo(function Room({ info, players, store }: Props) {
   );
 });
 
+/** A keyboard takes half of a phone, so the hero folds to a line and leaves a search room for its results. */
 function PhoneLayout() {
+  const isTyping = useIsKeyboardOpen();
   return (
     <>
       <Column grow style={styles.phone}>
-        <Hero />
-        <MockControls />
-        <PanelGroup panels={['Pool', 'Board', 'Teams', 'Queue', 'History']} />
+        {isTyping ? <Ticker /> : <Hero />}
+        {!isTyping && <MockControls />}
+        <PanelGroup panels={['Pool', 'Board', 'Teams', 'Queue', 'History']} isBare={isTyping} />
         <News />
       </Column>
       <Dock />

@@ -12,7 +12,7 @@ export function SoldBanner({ message }: { message: string }) {
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
       if (isReduced) return;
       scale.setValue(STAMP_FALLS_FROM);
-      Animated.spring(scale, { toValue: 1, speed: 24, useNativeDriver: Platform.OS !== 'web' }).start();
+      Animated.timing(scale, { toValue: 1, duration: 180, useNativeDriver: Platform.OS !== 'web' }).start();
     });
   }, [scale]);
 

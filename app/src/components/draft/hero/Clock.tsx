@@ -17,7 +17,7 @@ export const useSecondsUntil = (instant: number) =>
   Math.max(0, (instant - useServerNow(SECOND, instant)) / SECOND);
 
 /** On the draft's clock, running or frozen; null if there is none. */
-function useSecondsLeft(): number | null {
+export function useSecondsLeft(): number | null {
   const deadlineAt = useDraft(({ state }) => state.clock?.deadlineAt);
   const frozenMs = useDraft(({ state }) => state.pause?.remainingMs);
   const running = useSecondsUntil(deadlineAt ?? 0);

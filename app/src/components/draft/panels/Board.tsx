@@ -1,11 +1,11 @@
 import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useDraft } from '../../../stores/draft';
 import { usePicks, useRules } from '../selectors';
-import { BoardCell, BoardHeading, CELL_WIDTH } from './BoardCell';
+import { BoardCell, BoardHeading, CELL_HEIGHT, CELL_WIDTH } from './BoardCell';
+import { EvenList } from './EvenList';
 
 /** A column a team, a row a round. In an auction, a column fills in the order that its team buys. */
 export function Board() {
@@ -34,12 +34,11 @@ export function Board() {
             <BoardHeading key={teamId} teamId={teamId} />
           ))}
         </View>
-        <FlashList
-          data={rounds}
-          tabIndex={0}
-          initialScrollIndex={firstRound}
-          drawDistance={60}
-          renderItem={({ item: cells }) => (
+        <EvenList
+          items={rounds}
+          rowHeight={CELL_HEIGHT}
+          firstRow={firstRound}
+          renderRow={(cells) => (
             <View style={styles.row}>
               {cells.map(({ pick, pickNo }, column) => (
                 <BoardCell key={column} pick={pick} pickNo={pickNo} isAwaited={pickNo === awaitedPickNo} />

@@ -10,6 +10,8 @@ import { useIsAuction, useTeam } from '../selectors';
 import { dotted } from '../wording';
 
 export const CELL_WIDTH = 86;
+export const CELL_HEIGHT = 60;
+const MARGIN = 1;
 
 export function BoardHeading({ teamId }: { teamId: string }) {
   const { myTeamId, teamName, openSheet } = useRoom();
@@ -94,15 +96,15 @@ export const BoardCell = memo(function BoardCell({ pick, pickNo, isAwaited }: Pr
 const styles = StyleSheet.create({
   box: {
     flex: 1,
-    margin: 1,
+    margin: MARGIN,
     paddingHorizontal: 3,
     borderRadius: space.sm,
     borderWidth: 1,
     borderColor: colors.clear,
   },
   heading: { backgroundColor: colors.bar },
-  cell: { minHeight: 54, justifyContent: 'center', backgroundColor: colors.plumCard },
-  filled: { justifyContent: 'space-between', paddingVertical: 3 },
+  cell: { height: CELL_HEIGHT - 2 * MARGIN, justifyContent: 'center', backgroundColor: colors.plumCard },
+  filled: { justifyContent: 'space-evenly' },
   marked: { borderColor: colors.brightGold },
   name: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 15 },
   foot: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

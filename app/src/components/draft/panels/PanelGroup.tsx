@@ -14,7 +14,7 @@ import { Teams } from './Teams';
 const PANELS = { Pool, Board, Teams, Queue, History, Squad: MySquad };
 
 /** One panel of several, with the segments that switch between them. The lobby opens on who is here. */
-export function PanelGroup({ panels }: { panels: [PanelName, ...PanelName[]] }) {
+export function PanelGroup({ panels, isBare }: { panels: [PanelName, ...PanelName[]]; isBare?: boolean }) {
   const { showPanel } = useRoom();
   const isLobby = useDraft(({ state }) => state.status === 'pending');
   const chosen = useView(({ chosenPanels }) => chosenPanels.find((name) => panels.includes(name)));
@@ -22,12 +22,14 @@ export function PanelGroup({ panels }: { panels: [PanelName, ...PanelName[]] }) 
   const Panel = PANELS[shown];
   return (
     <Column grow>
-      <Segments
-        label={panels.join(', ')}
-        choices={panels.map((name) => ({ value: name, label: name }))}
-        value={shown}
-        onChange={showPanel}
-      />
+      {!isBare && (
+        <Segments
+          label={panels.join(', ')}
+          choices={panels.map((name) => ({ value: name, label: name }))}
+          value={shown}
+          onChange={showPanel}
+        />
+      )}
       <Column grow role="tabpanel" aria-label={shown} gap="xs">
         <Panel />
       </Column>

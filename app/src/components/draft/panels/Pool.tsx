@@ -1,8 +1,7 @@
 import { availablePlayers } from '@fcl/core/draft/availablePlayers';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { CATEGORIES } from '@fcl/core/scoring/categories';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { ROLE_LABELS } from '../../../format/cricket';
 import { NO_FILTER } from '../../../stores/draftView';
 import { Button } from '../../Button';
@@ -10,77 +9,90 @@ import { EmptyState } from '../../EmptyState';
 import { IconButton } from '../../IconButton';
 import { Row } from '../../Layout';
 import { SearchBox } from '../../SearchBox';
-import { Line } from '../Line';
+import { Text } from '../../Text';
 import { useRoom, useView } from '../roomContext';
 import { usePicks, useSuggestedPrices } from '../selectors';
 import { useChangeInstructions, useInstructions } from '../useInstructions';
 import { dotted } from '../wording';
+import { EvenList } from './EvenList';
 import { narrowPool } from './narrowPool';
-import { PoolRow } from './PoolRow';
+import { POOL_ROW_HEIGHT, PoolRow } from './PoolRow';
 
 export function Pool() {
-  const { pool, franchise, filterPool, openSheet } = useRoom();
-  const filter = useView((view) => view.filter);
+  const { pool, openSheet } = useRoom();
+  const sortBy = useView(({ filter }) => filter.sortBy);
   const picks = usePicks();
   const prices = useSuggestedPrices();
   const { queue } = useInstructions();
   const changeInstructions = useChangeInstructions();
-  const list = useRef<FlashListRef<PoolPlayer>>(null);
 
   const available = useMemo(() => availablePlayers({ picks }, pool), [picks, pool]);
-  const found = useMemo(() => narrowPool(available, filter), [available, filter]);
-  const { search, role, realTeamId, sortBy } = filter;
-  const narrowing = dotted(
-    role && `${ROLE_LABELS[role]}s`,
-    franchise(realTeamId),
-    sortBy && `By ${CATEGORIES[sortBy].label}`,
+  const renderRow = (player: PoolPlayer) => (
+    <PoolRow
+      player={player}
+      sortBy={sortBy}
+      price={prices?.get(player.id)}
+      isQueued={queue.includes(player.id)}
+      onChangeInstructions={changeInstructions}
+    />
   );
-  useEffect(() => list.current?.scrollToTop(), [filter]);
 
   return (
     <>
       <Row>
-        <SearchBox
-          grow
-          label="Search players"
-          value={search}
-          onChange={(text) => filterPool({ search: text })}
-        />
+        <Search />
         <IconButton
           icon="options-outline"
           label="Filter and sort"
           onPress={() => openSheet({ name: 'filters' })}
         />
       </Row>
+      <Results available={available} renderRow={renderRow} />
+    </>
+  );
+}
+
+function Search() {
+  const { filterPool } = useRoom();
+  const value = useView(({ filter }) => filter.search);
+  return (
+    <SearchBox grow label="Search players" value={value} onChange={(search) => filterPool({ search })} />
+  );
+}
+
+interface ResultsProps {
+  available: PoolPlayer[];
+  renderRow: (player: PoolPlayer) => ReactNode;
+}
+
+function Results({ available, renderRow }: ResultsProps) {
+  const { franchise, filterPool } = useRoom();
+  const filter = useView((view) => view.filter);
+  const found = narrowPool(available, filter);
+  const { role, realTeamId, sortBy } = filter;
+  const narrowing = dotted(
+    role && `${ROLE_LABELS[role]}s`,
+    franchise(realTeamId),
+    sortBy && `By ${CATEGORIES[sortBy].label}`,
+  );
+
+  return (
+    <>
       {narrowing !== '' && (
-        <Line variant="caption" tone="accent">
+        <Text variant="caption" tone="accent">
           {narrowing}
-        </Line>
+        </Text>
       )}
-      <FlashList
-        ref={list}
-        data={found}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <PoolRow
-            player={item}
-            sortBy={sortBy}
-            price={prices?.get(item.id)}
-            isQueued={queue.includes(item.id)}
-            onChangeInstructions={changeInstructions}
-          />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title="Nobody left matches"
-            hint="He may be drafted already: see History."
-          >
-            <Button compact kind="secondary" label="Show everyone" onPress={() => filterPool(NO_FILTER)} />
-          </EmptyState>
-        }
-      />
+      {found.length === 0 && (
+        <EmptyState
+          icon="search-outline"
+          title="Nobody left matches"
+          hint="He may be drafted already: see History."
+        >
+          <Button compact kind="secondary" label="Show everyone" onPress={() => filterPool(NO_FILTER)} />
+        </EmptyState>
+      )}
+      <EvenList items={found} rowHeight={POOL_ROW_HEIGHT} resetKey={filter} renderRow={renderRow} />
     </>
   );
 }

@@ -12,6 +12,8 @@ import { useRoom } from '../roomContext';
 import { type InstructionsChange, toggleQueued } from '../useInstructions';
 import { describePast, dotted } from '../wording';
 
+export const POOL_ROW_HEIGHT = 52;
+
 interface Props {
   player: PoolPlayer;
   sortBy: CategoryId | null;
@@ -68,7 +70,7 @@ export const PoolRow = memo(function PoolRow({
 
 const styles = StyleSheet.create({
   row: {
-    height: 52,
+    height: POOL_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     borderBottomWidth: 1,

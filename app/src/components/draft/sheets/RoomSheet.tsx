@@ -1,16 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDraft } from '../../../stores/draft';
-import { colors, space } from '../../../theme/tokens';
-import { Row } from '../../Layout';
 import { Sheet } from '../../Sheet';
 import { Hint } from '../dock/Hint';
 import { RtmPrompt } from '../dock/RtmPrompt';
-import { useSecondsUntil } from '../hero/Clock';
-import { Line } from '../Line';
+import { Ticker } from '../hero/Ticker';
 import { useRoom } from '../roomContext';
 import { useIsMyTurn } from '../selectors';
-import { formatCountdown } from '../wording';
 
 interface Props {
   title: string;
@@ -36,33 +31,3 @@ export function RoomSheet({ title, children, footer }: Props) {
     </Sheet>
   );
 }
-
-function Ticker() {
-  const { playerName, teamOrYou, teamName } = useRoom();
-  const { lot, turnTeamId, clock } = useDraft(({ state }) => state);
-  const isMyTurn = useIsMyTurn();
-  const seconds = useSecondsUntil(clock?.deadlineAt ?? 0);
-  const turn = isMyTurn ? 'Your turn' : `${teamName(turnTeamId)} is on the clock`;
-  const color = isMyTurn ? colors.brightGold : colors.white;
-  return (
-    <Row style={styles.ticker}>
-      <Line variant="caption" color={color} grow>
-        {lot
-          ? `${playerName(lot.playerId)} · ${lot.rtm?.price ?? lot.highBid.amount} · ${teamOrYou(lot.highBid.teamId)}`
-          : turn}
-      </Line>
-      <Line variant="label" color={color} figures>
-        {formatCountdown(seconds)}
-      </Line>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  ticker: {
-    paddingVertical: space.xs,
-    paddingHorizontal: space.md,
-    borderRadius: space.sm,
-    backgroundColor: colors.plum,
-  },
-});

@@ -1,5 +1,7 @@
 import { teamOnClock } from '@fcl/core/draft/teams';
+import { lastBid } from '@fcl/core/draft/voidBid';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import type { Lot } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
 import { StyleSheet } from 'react-native';
 import { useDraft } from '../../../stores/draft';
@@ -53,7 +55,7 @@ export function ToolsSheet() {
       {lot && (
         <Tool
           title="Void the last bid"
-          effect={`Takes back ${lot.highBid.amount} from ${teamName(lot.highBid.teamId)}.`}
+          effect={describeVoid(lot, teamName(lot.highBid.teamId))}
           verb="Void"
           command={{ type: 'voidBid', turn }}
           destructive
@@ -94,6 +96,12 @@ export function ToolsSheet() {
       />
     </RoomSheet>
   );
+}
+
+function describeVoid(lot: Lot, bidder: string): string {
+  const { amount } = lastBid(lot);
+  const isOnlyBid = lot.earlierBids.length === 0 && amount === lot.highBid.amount;
+  return `Takes back ${amount} from ${bidder}${isOnlyBid ? ', and cancels the lot' : ''}.`;
 }
 
 interface ToolProps {

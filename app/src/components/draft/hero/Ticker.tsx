@@ -1,0 +1,48 @@
+import { maximumBid } from '@fcl/core/draft/teams';
+import { StyleSheet } from 'react-native';
+import { useDraft } from '../../../stores/draft';
+import { colors, space } from '../../../theme/tokens';
+import { Row } from '../../Layout';
+import { Line } from '../Line';
+import { useRoom } from '../roomContext';
+import { useIsMyTurn, useMyTeam } from '../selectors';
+import { dotted, formatCountdown } from '../wording';
+import { useSecondsLeft } from './Clock';
+
+/** The hero in one line, for when a sheet or the keyboard leaves no room for it. */
+export function Ticker() {
+  const { playerName, teamOrYou, teamName } = useRoom();
+  const { lot, turnTeamId } = useDraft(({ state }) => state);
+  const maximum = maximumBid(useMyTeam());
+  const isMyTurn = useIsMyTurn();
+  const seconds = useSecondsLeft();
+  if (seconds === null) return null;
+
+  const turn = isMyTurn ? 'Your turn' : `${teamName(turnTeamId)} is on the clock`;
+  const color = isMyTurn ? colors.brightGold : colors.white;
+  return (
+    <Row style={styles.ticker}>
+      <Line variant="caption" color={color} grow>
+        {lot
+          ? dotted(
+              `${lot.rtm?.price ?? lot.highBid.amount} for ${playerName(lot.playerId)}`,
+              teamOrYou(lot.highBid.teamId),
+            )
+          : turn}
+      </Line>
+      {lot && <Line variant="caption" color={colors.silver}>{`Max ${maximum}`}</Line>}
+      <Line variant="label" color={color} figures>
+        {formatCountdown(seconds)}
+      </Line>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  ticker: {
+    paddingVertical: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: space.sm,
+    backgroundColor: colors.bar,
+  },
+});
