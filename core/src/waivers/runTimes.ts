@@ -1,7 +1,6 @@
 import { tz } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
-import { startOfDay } from 'date-fns/startOfDay';
+import { leagueMidnight } from '../league/leagueTime';
 import type { Match } from '../protocol/cricket';
 import type { LeagueRules } from '../protocol/leagueRules';
 import { MINUTE } from '../time';
@@ -19,14 +18,15 @@ export interface RunsPassed {
 
 export const NO_RUNS: RunsPassed = { lastDate: '', lastMatchStart: 0 };
 
-const leagueDate = (instant: number | Date, timeZone: string) =>
+const leagueDate = (instant: number, timeZone: string) =>
   formatISO(instant, { representation: 'date', in: tz(timeZone) });
 
 /** The start of the next league date that has had no run. Where clocks skip midnight, that is 01:00. */
 export function nextMidnight(timeZone: string, { lastDate }: RunsPassed, now: number): number {
-  let day = addDays(startOfDay(now, { in: tz(timeZone) }), 1);
-  while (leagueDate(day, timeZone) <= lastDate) day = addDays(day, 1);
-  return startOfDay(day).getTime();
+  let midnight = leagueMidnight(now, timeZone);
+  do midnight = leagueMidnight(midnight, timeZone, 1);
+  while (leagueDate(midnight, timeZone) <= lastDate);
+  return midnight;
 }
 
 const startsOf = (matches: readonly Fixture[]) =>

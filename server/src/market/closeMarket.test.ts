@@ -6,6 +6,7 @@ import { changeLeague } from '../leagues/league';
 import { clearRosters } from '../rosters/fillRosters';
 import { setUpMarket } from '../testing/market';
 import { test } from '../testing/serverTest';
+import { everyRow } from '../testing/storage';
 import { TEST_START } from '../testing/testServer';
 import { addTournament, playMatch } from '../testing/tournaments';
 import { runWaiversNow } from '../waivers/commands';
@@ -75,4 +76,20 @@ test('no override revives a vetoed trade with a team that has lost its manager',
   await expect(
     commissioner.call(overrideTrade, { params, body: { verdict: 'approve', reason: 'Nobody minds' } }),
   ).rejects.toMatchObject({ code: 'reviewOver' });
+});
+
+test("a commissioner's reason that names a manager goes with their account", async ({ server }) => {
+  const {
+    managers: [commissioner, leaver, c, d],
+    agree,
+    readTrade,
+  } = await setUpMarket(server);
+  const [named, unnamed] = [await agree(leaver, c), await agree(commissioner, d)];
+  const rule = (params, reason) =>
+    commissioner.call(overrideTrade, { params, body: { verdict: 'approve', reason } });
+  await rule(named, `${leaver.displayName} asked nicely`);
+  await rule(unnamed, 'A fair swap');
+  await leaver.call(deleteMe);
+  expect((await everyRow(server.db)).filter((row) => row.includes(leaver.displayName))).toEqual([]);
+  expect((await readTrade(unnamed)).ruling.reason).toBe('A fair swap');
 });

@@ -1,9 +1,10 @@
+import { involvesAny } from '@fcl/core/market/market';
 import type { Trade } from '@fcl/core/protocol/trades';
 import { advanceTrade } from '@fcl/core/trades/review';
 import { tradeDeal } from '@fcl/core/trades/terms';
 import type { Context } from '../context';
 import { carryOut } from '../market/carryOut';
-import { forEachLeague, leaguesFreeToMove } from '../market/dueWork';
+import { forEachLeague } from '../market/forEachLeague';
 import { loadMarket } from '../market/market';
 import { lockedPlayerIds } from '../rosters/locks';
 import { recordTradeActivity } from './activity';
@@ -24,29 +25,27 @@ export async function settle({ tx, league, now, save }: Desk, agreed: Trade): Pr
 
 /** Settles the trades whose review has ended, or whose wait for a live match has. */
 export async function settleDueTrades(context: Context): Promise<void> {
-  const { db, clock } = context;
-  const reviewed = await db
-    .selectFrom('trades')
-    .select('leagueId')
-    .where('state', '=', 'inReview')
-    .where('reviewEndsAt', '<=', clock.now())
-    .execute();
-  const heldUp = await db
-    .selectFrom('trades')
-    .innerJoin('leagues', 'leagues.id', 'trades.leagueId')
-    .selectAll('trades')
-    .select('leagues.tournamentId')
-    .where('state', '=', 'accepted')
-    .execute();
-  const waiting = heldUp.map((row) => ({ ...row, deal: tradeDeal(parseTrade(row)) }));
-  const leagueIds = [
-    ...reviewed.map(({ leagueId }) => leagueId),
-    ...(await leaguesFreeToMove(context, waiting)),
-  ];
-
-  await forEachLeague(leagueIds, (leagueId) =>
+  await forEachLeague(await leaguesWithDueTrades(context), (leagueId) =>
     atDesk(context, leagueId, async (desk) => {
       for (const trade of await loadTrades(desk.tx, leagueId, AGREED)) await settle(desk, trade);
     }),
   );
+}
+
+async function leaguesWithDueTrades({ db, clock }: Context): Promise<string[]> {
+  const now = clock.now();
+  const reviewed = await db
+    .selectFrom('trades')
+    .innerJoin('leagues', 'leagues.id', 'trades.leagueId')
+    .selectAll('trades')
+    .select('leagues.tournamentId')
+    .where('state', 'in', AGREED)
+    .where('reviewEndsAt', '<=', now)
+    .execute();
+  const locked = new Set<string>();
+  for (const tournamentId of new Set(reviewed.map((row) => row.tournamentId)))
+    for (const playerId of await lockedPlayerIds(db, tournamentId, now)) locked.add(playerId);
+  return reviewed
+    .filter((row) => row.state === 'inReview' || !involvesAny(tradeDeal(parseTrade(row)), locked))
+    .map(({ leagueId }) => leagueId);
 }

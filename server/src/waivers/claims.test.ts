@@ -6,6 +6,7 @@ import { loadLeague } from '../leagues/league';
 import { setUpMarket } from '../testing/market';
 import { test } from '../testing/serverTest';
 import { addTournament } from '../testing/tournaments';
+import { removePlayer } from '../tournaments/playerEdits';
 
 test('bidding again for the same add and drop changes the bid', async ({ server }) => {
   const {
@@ -44,6 +45,14 @@ test('a player of an excluded franchise or another tournament cannot be claimed'
   const { commissioner, bid } = await setUpMarket(server, { tournament, rules });
   await expect(bid(commissioner, excluded.id, 1)).rejects.toMatchObject({ status: 404 });
   await expect(bid(commissioner, other.players[0].id, 1)).rejects.toMatchObject({ status: 404 });
+});
+
+test('a claim goes with a player whom the operator removes', async ({ server }) => {
+  const { commissioner, tournamentId, freeAgentIds, bid, claimsOf } = await setUpMarket(server);
+  await bid(commissioner, freeAgentIds[0], 1);
+  await removePlayer(server.context, { id: freeAgentIds[0], tournamentId });
+  await server.advance(DAY / 2);
+  expect(await claimsOf(commissioner)).toEqual({ pending: [], results: [] });
 });
 
 test('only its bidder can cancel a claim, and only before the run', async ({ server }) => {

@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { changeLeague } from '../leagues/league';
 import { findLeague } from '../leagues/operator';
-import { forEachLeague } from '../market/dueWork';
+import { forEachLeague } from '../market/forEachLeague';
 import { runWaivers } from './run';
 
 export function addWaiverCommands(program: Command): void {

@@ -4,7 +4,7 @@ import { decideClaims, type Decision, turnedOnTie, winnersOf } from '@fcl/core/w
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { changeLeague, type League } from '../leagues/league';
-import { forEachLeague } from '../market/dueWork';
+import { forEachLeague } from '../market/forEachLeague';
 import { loadMarket } from '../market/market';
 import { lockedPlayerIds } from '../rosters/locks';
 import { loadStandings } from '../scoring/standings';

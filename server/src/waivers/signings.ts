@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { changeLeague, type League } from '../leagues/league';
 import { carryOut } from '../market/carryOut';
-import { forEachLeague, leaguesFreeToMove } from '../market/dueWork';
+import { forEachLeague } from '../market/forEachLeague';
 import { lockedPlayerIds } from '../rosters/locks';
 import { selectWaitingWins } from './store';
 
@@ -25,15 +25,33 @@ export async function completeSignings(
 
 /** Completes the signings that were waiting for a match that has now ended. */
 export async function completeFreedSignings(context: Context): Promise<void> {
-  const wins = await selectWaitingWins(context.db)
-    .innerJoin('leagues', 'leagues.id', 'claims.leagueId')
-    .select('leagues.tournamentId')
-    .execute();
-  const waiting = wins.map((win) => ({ ...win, deal: claimDeal(win) }));
-  await forEachLeague(await leaguesFreeToMove(context, waiting), (leagueId) =>
+  await forEachLeague(await leaguesWithFreedWins(context), (leagueId) =>
     changeLeague(context, leagueId, async (tx, league) => {
       const now = context.clock.now();
       await completeSignings(tx, league, await lockedPlayerIds(tx, league.tournamentId, now), now);
     }),
   );
+}
+
+/** After a run during a match, thousands of wins may be waiting; so the database sifts them. */
+async function leaguesWithFreedWins({ db, clock }: Context): Promise<string[]> {
+  const waiting = selectWaitingWins(db)
+    .clearSelect()
+    .innerJoin('leagues', 'leagues.id', 'claims.leagueId')
+    .distinct();
+  const leagueIds: string[] = [];
+  for (const { tournamentId } of await waiting.select('tournamentId').execute()) {
+    const locked = [...(await lockedPlayerIds(db, tournamentId, clock.now()))];
+    const freed = await waiting
+      .select('leagueId')
+      .where('tournamentId', '=', tournamentId)
+      .$if(locked.length > 0, (query) =>
+        query
+          .where('addPlayerId', 'not in', locked)
+          .where((eb) => eb('dropPlayerId', 'is', null).or('dropPlayerId', 'not in', locked)),
+      )
+      .execute();
+    leagueIds.push(...freed.map(({ leagueId }) => leagueId));
+  }
+  return leagueIds;
 }
