@@ -1,10 +1,12 @@
 import { MINUTE } from '@fcl/core/time';
+import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { at, decodeText, MB, readBytes, requireSize, unpackedSize, zipEntries } from './files';
 
 const MAX_FILE_BYTES = 5 * MB;
 const MAX_UNPACKED_BYTES = 30 * MB;
 export const MAX_ROWS = 10_000;
+const FAR_CELL = /<c r="([A-Z]{3}\d+|[A-Z]+\d{5,})"[^>/]*>/;
 const SEPARATORS = [',', ';', '\t', '|'];
 
 export interface Grid {
@@ -28,6 +30,11 @@ export async function readGrids(path: string): Promise<Grid[]> {
 async function readWorkbook(path: string, bytes: Buffer): Promise<Grid[]> {
   const entries = at(`${path} is not an XLSX workbook`, () => zipEntries(bytes));
   requireSize(`${path}, unpacked,`, unpackedSize(entries), MAX_UNPACKED_BYTES);
+  // The reader makes room for every cell up to the farthest, however empty the sheet is.
+  for (const part of Object.values(unzipSync(bytes, { filter: ({ name }) => name.endsWith('.xml') }))) {
+    const farCell = FAR_CELL.exec(strFromU8(part))?.[1];
+    if (farCell) throw new Error(`${path} has a value in cell ${farCell}, and the limit is ZZ9999.`);
+  }
   const { default: readSheets } = await import('read-excel-file/node');
   const sheets = await readSheets(bytes);
   return sheets.map(({ sheet, data }) => ({ sheetName: sheet, rows: data.map((row) => row.map(cellText)) }));

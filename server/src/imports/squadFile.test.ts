@@ -67,5 +67,8 @@ test.each([
 
 test('a list past a limit is refused', async () => {
   await expect(read(`Name,Team\n${'a,b\n'.repeat(10_000)}`)).rejects.toThrow('limit of 10000 rows');
+  await expect(read(workbook([...Array(9999).fill([]), ['Stray']]), 'squads.xlsx')).rejects.toThrow(
+    'cell A10000',
+  );
   await expect(read(Buffer.alloc(6e6))).rejects.toThrow('limit of 5 MB');
 });
