@@ -3,6 +3,7 @@ import type { Tournament } from '@fcl/core/protocol/cricket';
 import { countOf } from '@fcl/core/text/phrases';
 import { foldText } from '@fcl/core/text/search';
 import { lettersOf, wordsOf } from '@fcl/core/tournament/playerNames';
+import { titleOf } from '@fcl/core/tournament/title';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { changeTournament } from './changeTournament';
@@ -25,9 +26,6 @@ export const OWN_TOURNAMENT: Need = {
   fits: ({ kind }) => kind !== 'practice',
   otherwise: `This needs a tournament of your own. ${CREATE_ONE}`,
 };
-
-export const titleOf = ({ name, season }: Pick<Tournament, 'name' | 'season'>) =>
-  name.includes(season) ? name : `${name} ${season}`;
 
 export async function createTournament(
   { db, bus }: Context,

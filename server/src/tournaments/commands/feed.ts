@@ -1,8 +1,8 @@
+import { titleOf } from '@fcl/core/tournament/title';
 import type { Command } from 'commander';
 import { remark } from '../../cli/output';
 import { issueFeedToken, revokeFeedToken } from '../../feed/tokens';
 import { watchFolder } from '../../feed/watchFolder';
-import { titleOf } from '../manageTournaments';
 import {
   addCommand,
   tournamentOption,

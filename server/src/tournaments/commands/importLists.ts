@@ -1,4 +1,5 @@
 import { countOf, listOf } from '@fcl/core/text/phrases';
+import { titleOf } from '@fcl/core/tournament/title';
 import { type Command, Option } from 'commander';
 import { printJson, printTable, progress, remark } from '../../cli/output';
 import { readFixtureFile } from '../../imports/fixtureFile';
@@ -7,7 +8,6 @@ import { importPhotos } from '../../imports/importPhotos';
 import { importSquads } from '../../imports/importSquads';
 import { readSquadFile } from '../../imports/squadFile';
 import { readZone } from '../../imports/startTimes';
-import { titleOf } from '../manageTournaments';
 import { printAdvice } from './advice';
 import { addCommand, tournamentOption, type TournamentOptions, withOwnTournament } from './shared';
 

@@ -1,4 +1,5 @@
 import { countOf } from '@fcl/core/text/phrases';
+import { titleOf } from '@fcl/core/tournament/title';
 import type { Command } from 'commander';
 import { progress } from '../../cli/output';
 import { withContext } from '../../cli/withContext';
@@ -8,7 +9,6 @@ import { readMatchFiles } from '../../imports/matchFiles';
 import { describeOutcome } from '../../imports/outcomes';
 import { readScorecardFile } from '../../imports/scorecardFile';
 import { tournamentOfFiles } from '../../imports/tournamentOfFiles';
-import { titleOf } from '../manageTournaments';
 import { TeamDirectory } from '../teamDirectory';
 import { printAdvice } from './advice';
 import { printDryRun, type SheetOptions, withSheetOptions } from './importLists';

@@ -1,5 +1,6 @@
 import { countOf } from '@fcl/core/text/phrases';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
+import { titleOf } from '@fcl/core/tournament/title';
 import type { Command } from 'commander';
 import { progress, remark, statusLine, utcText } from '../../cli/output';
 import { withContext } from '../../cli/withContext';
@@ -12,7 +13,7 @@ import { countReader, readSpeed } from '../../imports/values';
 import { hasRecordings, matchesToPlay, playNow } from '../../practice/playNow';
 import { ensurePracticeCup } from '../../practice/practiceCup';
 import { letOthersWrite } from '../changeTournament';
-import { chooseTournament, type Need, titleOf } from '../manageTournaments';
+import { chooseTournament, type Need } from '../manageTournaments';
 import type { TournamentRow } from '../tables';
 import { TeamDirectory } from '../teamDirectory';
 import { findMatch, loadTournaments, type StoredMatch } from '../tournament';

@@ -1,6 +1,7 @@
 import { formatSchema, type MatchFormat } from '@fcl/core/protocol/cricket';
 import { DAY } from '@fcl/core/time';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
+import { titleOf } from '@fcl/core/tournament/title';
 import { type Command, Option } from 'commander';
 import { printTable, utcText } from '../../cli/output';
 import { withContext } from '../../cli/withContext';
@@ -10,7 +11,7 @@ import { readName, readSeason } from '../../imports/values';
 import { ensurePracticeCup } from '../../practice/practiceCup';
 import { chooseToShift, shiftTournament } from '../../practice/shiftTournament';
 import { changeTournament } from '../changeTournament';
-import { chooseToEnd, createTournament, endTournament, titleOf } from '../manageTournaments';
+import { chooseToEnd, createTournament, endTournament } from '../manageTournaments';
 import { advanceTournaments } from '../statusChore';
 import { loadMatches, loadRealTeams, loadTournament, loadTournaments } from '../tournament';
 import { printAdvice } from './advice';
