@@ -7,6 +7,7 @@ import type { Connection } from './connection';
 import { SOCKET_LIMITS } from './limits';
 
 const SESSIONS_IN_A_QUERY = 500;
+const PING_SPREAD_MS = 5 * SECOND;
 
 /** Every signed-in socket on this process, by user. */
 export class Connections {
@@ -41,11 +42,16 @@ export class Connections {
       if (connections.length === 0 && allowance.isFull) this.users.delete(userId);
       for (const connection of connections) {
         connection.quietSeconds += 1;
-        if (connection.quietSeconds === SOCKET_LIMITS.quietSecondsBeforePing) connection.socket.ping();
+        if (connection.quietSeconds === SOCKET_LIMITS.quietSecondsBeforePing) this.pingSoon(connection);
         if (connection.quietSeconds >= SOCKET_LIMITS.quietSecondsBeforeCutOff || connection.isTooFarBehind)
           connection.socket.terminate();
       }
     }
+  }
+
+  /** Sockets that connected together, as after a restart, must not all be pinged in one turn of the event loop. */
+  private pingSoon({ socket }: Connection): void {
+    setTimeout(() => socket.ping(), Math.random() * PING_SPREAD_MS).unref();
   }
 
   private async closeEndedSessions(): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Refusal } from '@fcl/core/refusal';
 import { Refused } from '../http/errors';
 import { SOCKET_LIMITS } from './limits';
+import { reportFailure } from './reportFailure';
 
 export const UNAVAILABLE = new Refused(503, {
   code: 'unavailable',
@@ -21,6 +22,6 @@ export const TOO_MANY_LEAGUES = new Refused(429, {
 
 export function refusalFor(error: unknown): Refusal {
   if (error instanceof Refused) return error.refusal;
-  console.error(`A socket's request failed: ${String(error)}`);
+  reportFailure("A socket's request failed", error);
   return UNAVAILABLE.refusal;
 }
