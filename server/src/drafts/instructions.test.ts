@@ -9,7 +9,7 @@ import {
 } from '@fcl/core/protocol/draftRoom';
 import { getLeague } from '@fcl/core/protocol/leagues';
 import { SECOND } from '@fcl/core/time';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { setUpLot } from '../testing/drafts';
 import { test } from '../testing/serverTest';
 
@@ -93,4 +93,18 @@ test('a pass withdraws the ceiling on that lot', async ({ server }) => {
   await draft.act(2, { type: 'pass' });
   await draft.expire();
   expect(draft.state().picks).toMatchObject([{ teamId: draft.teamId(1), price: 50 }]);
+});
+
+test('instructions that never stop changing hold up neither bids, clocks nor joins', async ({ server }) => {
+  const draft = await setUpLot(server, { rules: { rtmCards: 0 } });
+  let next = setImmediate(function change() {
+    server.context.bus.publish('instructionsChanged', { ...draft.params, teamId: 'restless' });
+    next = setImmediate(change);
+  });
+  onTestFinished(() => clearImmediate(next));
+
+  await draft.act(2, { type: 'bid', amount: 60 });
+  await draft.reconnect(3);
+  await draft.expire();
+  expect(draft.state().picks).toMatchObject([{ teamId: draft.teamId(2), price: 60 }]);
 });

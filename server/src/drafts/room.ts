@@ -7,16 +7,27 @@ import type { Refusal } from '@fcl/core/refusal';
 import type { Context } from '../context';
 import type { Connection } from '../socket/connection';
 import { Audience } from './audience';
+import type { Committer } from './committer';
 import { History } from './history';
 import { loadInstructions } from './instructions';
 import { readLog } from './log';
+import type { Peers } from './peers';
 import { loadDraftPool } from './pools';
+import type { Pulse } from './pulse';
 import { actorOf, loadSeating, NOT_SEATED, type Seating, setupOf } from './seating';
-import { Sequencer, type RoomServices } from './sequencer';
+import { Sequencer } from './sequencer';
 
 /** Past this many events at once, a snapshot is smaller and quicker to draw. */
 const MOST_EVENTS_SENT = 100;
 const EMPTY_POOL = indexPool([]);
+
+/** What all of a process's rooms share. */
+export interface RoomServices {
+  context: Context;
+  committer: Committer;
+  peers: Peers;
+  pulse: Pulse;
+}
 
 /** One draft in this process's memory: a copy of what is stored, and the sockets that follow it. */
 export class Room {
@@ -83,6 +94,8 @@ export class Room {
       if (actorOf(seating, connection.userId)?.teamId !== teamId) this.dismiss(connection, NOT_SEATED);
     }
     this.announce(this.history.addRows(rows));
+    // A row may be our own, from a commit that seemed to fail and so was never passed on.
+    if (rows.length > 0) this.sharePresence();
     if (hasChanged) this.audience.send({ type: 'roomChanged', draftId: this.draftId });
   }
 

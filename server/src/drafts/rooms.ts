@@ -12,9 +12,8 @@ import { mockTooLongRefusal } from './limits';
 import { appendToLogs } from './log';
 import { Peers } from './peers';
 import { Pulse } from './pulse';
-import { Room } from './room';
+import { Room, type RoomServices } from './room';
 import { actorOf, loadSeating, requireSeat, type Seating } from './seating';
-import type { RoomServices } from './sequencer';
 import './signals';
 
 type SeatedActor = ReturnType<typeof requireSeat>;

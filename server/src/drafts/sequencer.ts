@@ -1,36 +1,32 @@
 import { setTimeout } from 'node:timers/promises';
 import type { TimedMove } from '@fcl/core/draft/nextMove';
-import type { Context } from '../context';
 import { Refused } from '../http/errors';
 import { UNAVAILABLE } from '../socket/refusals';
+import { reportFailure } from '../socket/reportFailure';
 import { Alarm } from './alarm';
 import { Batch, type Submission } from './batch';
-import type { Committer } from './committer';
 import { storeWithConsequences } from './consequences';
 import { type LogRow, Overtaken } from './log';
 import { notifyOfPicks } from './notices';
 import { awaitsStrandedManager, OutageWatch } from './outage';
-import type { Peers } from './peers';
 import { OUTAGE_PAUSE, Planner } from './planner';
-import type { Pulse } from './pulse';
-import type { Room } from './room';
+import type { Room, RoomServices } from './room';
 
 /** After the last of these, waiting commands are refused and the room counts as interrupted. */
 const RETRY_DELAYS_MS = [0, 100, 300];
 const LATER_RETRY_MS = 500;
 
-/** What all of a process's rooms share. */
-export interface RoomServices {
-  context: Context;
-  committer: Committer;
-  peers: Peers;
-  pulse: Pulse;
+/** How much was waiting at one moment. */
+interface Backlog {
+  now: number;
+  submissions: number;
+  readers: number;
 }
 
 /** Moves a room on, one step at a time: catch up with the database, decide, commit, and only then tell. */
 export class Sequencer {
   /** Why the room takes no more commands. */
-  closedBy: Refused | null = null;
+  private closedBy: Refused | null = null;
   private readonly submissions: Submission[] = [];
   private readonly readers: { resolve(): void; reject(error: Refused): void }[] = [];
   private readonly rowsHeard: LogRow[] = [];
@@ -56,9 +52,7 @@ export class Sequencer {
 
   /** Whether this process can say that the room's clock has run fairly up to now. */
   get isUnbroken(): boolean {
-    return (
-      !this.services.pulse.isLate && !this.outage.hasDowntime && !this.outage.isPauseOwed(this.room.state)
-    );
+    return !this.isInDoubt && !this.outage.isPauseOwed(this.room.state);
   }
 
   submit(submission: Submission): void {
@@ -101,21 +95,16 @@ export class Sequencer {
     this.alarm.clear();
   }
 
-  private get isCaughtUp(): boolean {
-    return (
-      !this.isStale && this.rowsHeard.length === 0 && !this.outage.hasDowntime && !this.services.pulse.isLate
-    );
+  private get isInDoubt(): boolean {
+    return this.services.pulse.isLate || this.outage.hasDowntime;
   }
 
   private async run(): Promise<void> {
-    let hasMore = true;
     this.outage.startStep();
+    let hasMore = true;
     while (hasMore) {
       try {
-        await this.services.committer.waitForTurn();
-        this.outage.endStep();
-        await (this.isCaughtUp ? this.commitNext() : this.catchUp());
-        this.outage.endStep();
+        await this.step();
         hasMore = this.planAhead();
       } catch (error) {
         hasMore = await this.recoverFrom(error);
@@ -125,14 +114,32 @@ export class Sequencer {
     this.running = undefined;
   }
 
+  private async step(): Promise<void> {
+    const beforeCatchingUp = this.backlog();
+    if (this.isStale || this.isInDoubt) await this.catchUp();
+    await this.services.committer.waitForTurn();
+    this.outage.endStep();
+    this.applyRowsHeard();
+    if (this.isInDoubt) return;
+    // What came before the last read need not wait for the next, so no stream of changes can hold the room up.
+    const backlog = this.isStale ? beforeCatchingUp : this.backlog();
+    await this.commit(this.decide(backlog));
+    this.outage.endStep();
+    if (this.isUnbroken) for (const reader of this.readers.splice(0, backlog.readers)) reader.resolve();
+  }
+
+  private backlog(): Backlog {
+    return {
+      now: this.services.context.clock.now(),
+      submissions: this.submissions.length,
+      readers: this.readers.length,
+    };
+  }
+
   private async catchUp(): Promise<void> {
     const { room, outage } = this;
     const { peers, pulse } = this.services;
     if (pulse.isLate) await pulse.beat();
-    for (const row of this.rowsHeard.splice(0)) {
-      if (row.seq > room.history.seq + 1) this.isStale = true;
-      else if (row.seq > room.history.seq && !this.isStale) room.announce(room.history.addRows([row]));
-    }
     if (this.isStale) {
       this.isStale = false;
       await room.reload();
@@ -140,10 +147,17 @@ export class Sequencer {
     if (outage.hasDowntime) await outage.judgeDowntime(room.state, () => peers.vouchFor(room.draftId));
   }
 
-  private async commitNext(): Promise<void> {
+  private applyRowsHeard(): void {
+    const { history } = this.room;
+    for (const row of this.rowsHeard.splice(0)) {
+      if (row.seq > history.seq + 1) this.isStale = true;
+      else if (row.seq > history.seq && !this.isStale) this.room.announce(history.addRows([row]));
+    }
+  }
+
+  private async commit({ entries, answers, consequences }: Batch): Promise<void> {
     const { room } = this;
     const { context, committer, peers } = this.services;
-    const { entries, answers, consequences } = this.decideNext();
     if (entries.length > 0) {
       const row = room.history.nextRow(entries);
       await (consequences ? storeWithConsequences(context, row, consequences, room) : committer.append(row));
@@ -158,13 +172,12 @@ export class Sequencer {
     notifyOfPicks(context.notifier, events, room);
   }
 
-  private decideNext(): Batch {
+  private decide({ now, submissions }: Backlog): Batch {
     const { history, seating, facts, state, audience } = this.room;
     const batch = new Batch(history, seating, facts);
-    const now = this.services.context.clock.now();
     const move = this.serverMove();
     const isFirst = move && move.at <= now && move.at < (this.submissions[0]?.receivedAt ?? Infinity);
-    if (!isFirst) return batch.take(this.submissions);
+    if (!isFirst) return batch.take(this.submissions.slice(0, submissions));
     const isUnfair =
       move.command.type === 'expire' && awaitsStrandedManager(state, audience, this.services.peers);
     return batch.takeServerMove(isUnfair ? OUTAGE_PAUSE : move, now);
@@ -178,8 +191,7 @@ export class Sequencer {
   /** Gives whether there is more to do at once; otherwise sets the alarm for the server's next move. */
   private planAhead(): boolean {
     if (this.isStale || !this.isUnbroken) return !this.closedBy || this.refuseAll(this.closedBy);
-    while (this.readers.length > 0) this.readers.shift()?.resolve();
-    if (this.submissions.length > 0 || this.rowsHeard.length > 0) return true;
+    if (this.submissions.length + this.readers.length + this.rowsHeard.length > 0) return true;
     const move = this.serverMove();
     if (move && move.at <= this.services.context.clock.now()) return true;
     if (move) this.alarm.set(move.at);
@@ -198,10 +210,9 @@ export class Sequencer {
     }
     if (this.closedBy) return this.refuseAll(this.closedBy);
 
-    if (this.failures === RETRY_DELAYS_MS.length)
-      console.error(`Draft ${this.room.draftId} is held up: ${String(error)}`);
     const delayMs = RETRY_DELAYS_MS[this.failures++];
     if (delayMs === undefined) {
+      reportFailure('A draft is held up', error);
       this.outage.interrupt(this.room.state);
       this.refuseAll(UNAVAILABLE);
     }

@@ -12,6 +12,7 @@ export class Outbox {
 
   /** A repeated signal is sent once, in its latest place. */
   add(signal: string): void {
+    if (this.isClosing) return;
     this.waiting.delete(signal);
     this.waiting.add(signal);
     this.sending ??= this.drain();
