@@ -54,7 +54,7 @@ test('acceptance check 3, acceptance check 4, acceptance check 5: four browsers 
     for (const [index, page] of pages.entries()) await pick(page, index + 1);
     await expect(fourth.getByText('Pick 5 of 12')).toBeVisible();
     await expect(hero(fourth)).toContainText('Your pick');
-    await expect(first.getByLabel('Until yours: 3 picks')).toBeVisible();
+    await expect(first.getByLabel('until yours: 3 picks')).toBeVisible();
     await capture(fourth, 'draft-my-pick');
     const details = await openPlayer(fourth, wanted);
     await capture(fourth, 'draft-player');

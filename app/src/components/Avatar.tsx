@@ -2,6 +2,7 @@ import type { Player } from '@fcl/core/protocol/cricket';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { serverUrl } from '../api/serverUrl';
+import { styleFor } from '../theme/styleFor';
 import { colors, roleColors } from '../theme/tokens';
 import { Text } from './Text';
 
@@ -21,19 +22,8 @@ function initialsOf(name: string): string {
 /** A player's photo over their initials, which show if there is none or it fails to load. */
 export function Avatar({ player: { name, role, photoUrl }, size = 40 }: Props) {
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.disc,
-        { width: size, height: size, backgroundColor: role ? roleColors[role] : colors.lilac },
-      ]}
-    >
-      <Text
-        variant="label"
-        color={colors.plum}
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.36, lineHeight: size }}
-      >
+    <View aria-hidden style={[styles.disc, discOf(size), fillOf(role ? roleColors[role] : colors.lilac)]}>
+      <Text variant="label" color={colors.plum} allowFontScaling={false} style={lettersOf(size)}>
         {initialsOf(name)}
       </Text>
       {photoUrl ? (
@@ -49,6 +39,9 @@ export function Avatar({ player: { name, role, photoUrl }, size = 40 }: Props) {
   );
 }
 
+const discOf = styleFor((size: number) => ({ width: size, height: size }));
+const fillOf = styleFor((backgroundColor: string) => ({ backgroundColor }));
+const lettersOf = styleFor((size: number) => ({ fontSize: size * 0.36, lineHeight: size }));
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: 999, overflow: 'hidden' },
 });

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { type Tone, usePalette } from '../theme/surface';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -10,7 +11,7 @@ interface Props {
   color?: string;
 }
 
-export function Icon({ name, size = 20, tone = 'accent', color }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'accent', color }: Props) {
   const palette = usePalette();
   return <Ionicons aria-hidden name={name} size={size} color={color ?? palette[tone]} />;
-}
+});

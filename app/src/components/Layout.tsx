@@ -1,4 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { styleFor } from '../theme/styleFor';
 import { space } from '../theme/tokens';
 
 interface Props extends ViewProps {
@@ -7,13 +8,14 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 'sm', grow, style, ...rest }: Props) {
-  return <View style={[{ gap: gap && space[gap] }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[gapOf(gap && space[gap]), grow && styles.grow, style]} {...rest} />;
 }
 
 export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }) {
   return <Column style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
 }
 
+const gapOf = styleFor((gap: number) => ({ gap }));
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },

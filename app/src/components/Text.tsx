@@ -1,5 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { type Tone, usePalette } from '../theme/surface';
+import { styleFor } from '../theme/styleFor';
 import { typeScale } from '../theme/tokens';
 
 type Variant = keyof typeof typeScale;
@@ -23,8 +24,8 @@ export function Text({ variant = 'body', tone, color, figures, center, grow, sty
   return (
     <NativeText
       style={[
-        typeScale[variant],
-        { color: color ?? palette[tone ?? PLAIN[variant] ?? 'heading'] },
+        typeOf(variant),
+        inkOf(color ?? palette[tone ?? PLAIN[variant] ?? 'heading']),
         figures && styles.figures,
         center && styles.center,
         grow && styles.grow,
@@ -35,6 +36,8 @@ export function Text({ variant = 'body', tone, color, figures, center, grow, sty
   );
 }
 
+const typeOf = styleFor((variant: Variant) => typeScale[variant]);
+const inkOf = styleFor((color: string) => ({ color }));
 const styles = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },
   center: { textAlign: 'center' },

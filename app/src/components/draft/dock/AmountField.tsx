@@ -36,5 +36,5 @@ export function AmountField({ label, placeholder, value, onChange, onSubmit }: P
 }
 
 const styles = StyleSheet.create({
-  field: { width: 62, minHeight: DOCK_BUTTON_HEIGHT, paddingLeft: 0, paddingRight: 0, textAlign: 'center' },
+  field: { width: 66, minHeight: DOCK_BUTTON_HEIGHT, paddingLeft: 0, paddingRight: 0, textAlign: 'center' },
 });

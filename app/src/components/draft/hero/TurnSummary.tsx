@@ -72,7 +72,7 @@ function LastPick({ picks }: Pick<DraftState, 'picks'>) {
 
 function Wait({ picks }: { picks: number | null }) {
   if (!picks) return null;
-  return <Figure label="Until yours" value={countOf(picks, 'pick')} />;
+  return <Figure label="until yours" value={countOf(picks, 'pick')} />;
 }
 
 function Upcoming({ picks, teams, rules }: DraftState) {

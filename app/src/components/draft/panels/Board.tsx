@@ -4,8 +4,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useDraft } from '../../../stores/draft';
 import { usePicks, useRules } from '../selectors';
-import { BoardCell, BoardHeading, CELL_HEIGHT, CELL_WIDTH } from './BoardCell';
+import { BoardCell, BoardHeading, CELL_HEIGHT } from './BoardCell';
 import { EvenList } from './EvenList';
+
+const COLUMNS_THAT_FIT = 4;
+/** Leaves half a column showing on a phone, as a sign that there are more. */
+const COLUMN_WIDTH = 98;
 
 /** A column a team, a row a round. In an auction, a column fills in the order that its team buys. */
 export function Board() {
@@ -15,6 +19,8 @@ export function Board() {
   const awaitedPickNo = useDraft(({ state }) => state.turnTeamId && state.picks.length + 1);
   const isSnake = draftType === 'snake';
   const [firstRound] = useState(isSnake ? Math.max(0, Math.floor(picks.length / teamIds.length) - 2) : 0);
+
+  const width = teamIds.length > COLUMNS_THAT_FIT ? teamIds.length * COLUMN_WIDTH : '100%';
 
   const rounds = useMemo(() => {
     const columns = teamIds.map((teamId, index) => ({
@@ -27,7 +33,7 @@ export function Board() {
   }, [teamIds, picks, isSnake, rosterSize]);
 
   return (
-    <ScrollView horizontal contentContainerStyle={[styles.board, { width: teamIds.length * CELL_WIDTH }]}>
+    <ScrollView horizontal contentContainerStyle={[styles.board, { width }]}>
       <View style={styles.fill}>
         <View style={styles.row}>
           {teamIds.map((teamId) => (

@@ -9,7 +9,6 @@ import { useRoom } from '../roomContext';
 import { useIsAuction, useTeam } from '../selectors';
 import { dotted } from '../wording';
 
-export const CELL_WIDTH = 86;
 export const CELL_HEIGHT = 60;
 const MARGIN = 1;
 
