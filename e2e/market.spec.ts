@@ -19,10 +19,11 @@ async function choose(page, field, name) {
   await page.getByRole('dialog').getByText(name, { exact: true }).click();
 }
 
+// 06:00 UTC is far from midnight in the zones used here, so no run comes by surprise.
+test.beforeEach(({ server }) => server.clock.advance(DAY + 6 * HOUR - (server.clock.now() % DAY)));
+
 /** A league in season on the Practice Cup's real players. */
 async function setUp(server, open, options) {
-  // 06:00 UTC is far from midnight in the zones used here, so no run comes by surprise.
-  server.clock.advance(DAY + 6 * HOUR - (server.clock.now() % DAY));
   const league = await setUpMarket(server, { tournament: await practiceCup(server), ...options });
   return {
     ...league,
