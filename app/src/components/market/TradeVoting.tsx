@@ -56,11 +56,11 @@ export function TradeVoting({ trade, market, now }: Props) {
             </Text>
           )}
         </Row>
-        {!trade.ruling && (
-          <Text variant="detail">
-            It takes {describeVetoes(trade.vetoesNeeded, market.rules.teamCount)} to stop it.
-          </Text>
-        )}
+        <Text variant="detail">
+          {trade.ruling
+            ? "The commissioner's ruling overrides the vote."
+            : `It takes ${describeVetoes(trade.vetoesNeeded, market.rules.teamCount)} to stop it.`}
+        </Text>
       </Column>
       {!checkVote(trade, market.myTeamId, now) && (
         <Row>
