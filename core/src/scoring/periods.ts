@@ -3,7 +3,7 @@ import type { Match } from '../protocol/cricket';
 import type { Period } from '../protocol/schedule';
 import type { PeriodStatus } from '../protocol/scoring';
 import { isFinished } from '../tournament/lifecycle';
-import { hasFigures, type Season } from './season';
+import { isCounted, type Season } from './season';
 
 /** The moment at which a season is looked at. */
 export interface Moment {
@@ -31,7 +31,7 @@ export function periodStatus(
   { now, isOver }: Moment,
 ): PeriodStatus {
   if (isOver || (now >= period.endAt && ownMatches.every(isFinished))) return 'settled';
-  return hasBegun(period, now) || ownMatches.some(hasFigures) ? 'provisional' : 'upcoming';
+  return hasBegun(period, now) || ownMatches.some(isCounted) ? 'provisional' : 'upcoming';
 }
 
 /** The period to show first: that of a live match, else the latest to have begun, else the first. */
@@ -40,7 +40,7 @@ export function currentPeriod(
   matches: readonly Match[],
   now: number,
 ): Period | undefined {
-  const latest = matches.filter(hasFigures).slice(-1);
+  const latest = matches.filter(isCounted).slice(-1);
   const isLive = (period: Period) =>
     periodMatches(season, period, latest).some(({ status }) => status === 'live');
   const begun = season.periods.filter((period) => hasBegun(period, now));

@@ -1,7 +1,7 @@
 import { coversStart } from '../rosters/spots';
 import { sumTotals, type Totals } from './figures';
 import { rankTeams, type TeamResult } from './rankPoints';
-import { hasFigures, type ScoredMatch, type Season, type SeasonTeam } from './season';
+import { isCounted, type ScoredMatch, type Season, type SeasonTeam } from './season';
 
 export interface Contribution {
   playerId: string;
@@ -23,7 +23,7 @@ export function contributionsOf(team: SeasonTeam, matches: readonly ScoredMatch[
 
 /** Each team's results over a period's own matches, in the order of the teams; none until a match counts. */
 export function scorePeriod(season: Season, ownMatches: readonly ScoredMatch[]): TeamResult[] {
-  const counted = ownMatches.filter(hasFigures);
+  const counted = ownMatches.filter(isCounted);
   if (counted.length === 0) return [];
   const teamTotals = season.teams.map((team) =>
     sumTotals(contributionsOf(team, counted).map(({ totals }) => totals)),

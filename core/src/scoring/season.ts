@@ -31,11 +31,11 @@ export interface ScoredMatch extends MatchScore {
   totals: ReadonlyMap<string, Totals>;
 }
 
-export const hasFigures = ({ status }: Pick<Match, 'status'>) => status === 'live' || status === 'done';
+export const isCounted = ({ status }: Pick<Match, 'status'>) => status === 'live' || status === 'done';
 
 export function scoreMatch(match: MatchScore, lines: readonly PlayerLine[]): ScoredMatch {
   const totals = new Map<string, Totals>();
-  for (const line of hasFigures(match) ? lines : []) {
+  for (const line of isCounted(match) ? lines : []) {
     const earlier = totals.get(line.playerId);
     totals.set(line.playerId, sumTotals([inningsTotals(line), ...(earlier ? [earlier] : [])]));
   }

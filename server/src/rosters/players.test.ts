@@ -1,4 +1,4 @@
-import { getLeaguePlayers, getPlayerDetail } from '@fcl/core/protocol/rosters';
+import { getLeaguePlayers, getPlayerDetail, getSquad } from '@fcl/core/protocol/rosters';
 import { getScorecard } from '@fcl/core/protocol/scoring';
 import { DAY, HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
@@ -6,6 +6,7 @@ import { batted, makeMoves, setUpSeason } from '../testing/seasons';
 import { test } from '../testing/serverTest';
 import { TEST_START } from '../testing/testServer';
 import { addTournament, playMatch } from '../testing/tournaments';
+import { changeTournament } from '../tournaments/changeTournament';
 
 const detailOf = ({ commissioner, leagueId }, playerId) =>
   commissioner.call(getPlayerDetail, { params: { leagueId, playerId } });
@@ -93,4 +94,22 @@ test('an excluded franchise’s players appear nowhere', async ({ server }) => {
   const { lines } = await commissioner.call(getScorecard, { params: { ...params, matchId } });
   expect(lines.map(({ player }) => player.id)).toEqual([allowed.id]);
   await expect(detailOf(season, excluded.id)).rejects.toMatchObject({ status: 404 });
+});
+
+test('an owned player who moves to an excluded franchise stays in their team’s squad', async ({ server }) => {
+  const tournament = await addTournament(server);
+  const realTeamId = tournament.realTeams[0].id;
+  const { commissioner, leagueId } = await setUpSeason(server, {
+    tournament,
+    rules: { excludedRealTeamIds: [realTeamId] },
+  });
+  const [moved, ...others] = commissioner.playerIds;
+  await changeTournament(server.context, tournament.id, (tx) =>
+    tx.updateTable('players').set({ realTeamId }).where('id', '=', moved).execute(),
+  );
+
+  const { players } = await commissioner.call(getSquad, {
+    params: { leagueId, teamId: commissioner.teamId },
+  });
+  expect(players.map(({ id }) => id)).toEqual([...others, moved]);
 });

@@ -8,15 +8,15 @@ import type { Db } from '../db/database';
 import { findById } from '../http/findById';
 import { type League, loadTeams } from '../leagues/league';
 import { loadResults } from '../scoring/results';
-import { loadPool } from '../tournaments/pool';
+import { loadLeaguePool } from './leaguePool';
 import { selectLineupSpots } from './lineups';
 import { loadOwners } from './rosters';
 
 /** A league's pool, with the means to say where any of its players stands. */
 async function surveyPool(db: Db, league: League, now: number) {
-  const pool = await loadPool(db, league.tournamentId, league.rules);
   const { matches, format } = await loadResults(db, league.tournamentId);
   const owners = await loadOwners(db, league.id);
+  const pool = await loadLeaguePool(db, league, owners.keys());
   const starting = await selectLineupSpots(db, league.id).where('toAt', 'is', null).execute();
   const starterIds = new Set(starting.map(({ playerId }) => playerId));
   const locked = lockedRealTeamIds(matches, format, now);

@@ -6,7 +6,7 @@ import { periodTableOf } from '@fcl/core/scoring/standings';
 import type { Db } from '../db/database';
 import { findById } from '../http/findById';
 import type { League } from '../leagues/league';
-import { loadPool } from '../tournaments/pool';
+import { loadLeaguePool } from '../rosters/leaguePool';
 import { loadResults } from './results';
 import { loadSeason } from './season';
 
@@ -31,12 +31,9 @@ export async function loadContributions(
 ): Promise<ResponseOf<typeof getContributions>> {
   const season = await loadSeason(db, league);
   const { matches } = await loadResults(db, league.tournamentId);
-  const pool = await loadPool(db, league.tournamentId, league.rules);
   const ownMatches = periodMatches(season, findById(season.periods, periodId, 'period'), matches);
-  return contributionsOf(findById(season.teams, teamId, 'team'), ownMatches).flatMap(
-    ({ playerId, ...line }) => {
-      const player = pool.find(({ id }) => id === playerId);
-      return player ? { player, ...line } : [];
-    },
-  );
+  const lines = contributionsOf(findById(season.teams, teamId, 'team'), ownMatches);
+  const scorerIds = lines.map(({ playerId }) => playerId);
+  const pool = await loadLeaguePool(db, league, scorerIds);
+  return lines.map(({ playerId, ...line }) => ({ player: findById(pool, playerId, 'player'), ...line }));
 }

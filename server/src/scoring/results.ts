@@ -1,6 +1,6 @@
 import type { MatchFormat } from '@fcl/core/protocol/cricket';
 import { matchScoreSchema } from '@fcl/core/protocol/scoring';
-import { hasFigures, type PlayerLine, type ScoredMatch, scoreMatch } from '@fcl/core/scoring/season';
+import { isCounted, type PlayerLine, type ScoredMatch, scoreMatch } from '@fcl/core/scoring/season';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/database';
 import { loadMatches, loadTournament } from '../tournaments/tournament';
@@ -41,7 +41,7 @@ async function readMatches(
     const key = `${stored.id}@${stored.version}`;
     const match =
       known?.get(key) ??
-      scoreMatch(matchScoreSchema.parse(stored), hasFigures(stored) ? await loadLines(db, stored.id) : []);
+      scoreMatch(matchScoreSchema.parse(stored), isCounted(stored) ? await loadLines(db, stored.id) : []);
     matches.set(key, match);
   }
   return matches;

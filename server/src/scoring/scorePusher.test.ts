@@ -1,9 +1,11 @@
+import { putLineup } from '@fcl/core/protocol/rosters';
 import { getMatchups, getStandings } from '@fcl/core/protocol/scoring';
 import { DAY } from '@fcl/core/time';
 import { expect, vi } from 'vitest';
+import { ON_POSTGRES, test } from '../testing/cluster';
 import { batted, setUpSeason } from '../testing/seasons';
-import { test } from '../testing/serverTest';
 import { openSocket } from '../testing/sockets';
+import { apiCaller } from '../testing/testServer';
 import { addTournament, playMatch } from '../testing/tournaments';
 
 async function watchSeason(server, options) {
@@ -63,3 +65,22 @@ test('a round that fails is sent again', async ({ server }) => {
   await server.advance(0);
   await hearsOf(4);
 });
+
+test(
+  'a watcher follows lineups and balls that another process recorded',
+  ON_POSTGRES,
+  async ({ startServer }) => {
+    const [watched, other] = [await startServer(), await startServer()];
+    const { commissioner, params, tournament, hearsOf } = await watchSeason(watched);
+    const { token, teamId, playerIds } = commissioner;
+    await commissioner.call(getStandings, { params });
+
+    await apiCaller(other.url, token)(putLineup, {
+      params: { ...params, teamId },
+      body: { starterIds: [playerIds[4]] },
+    });
+    await other.advance(DAY);
+    await playMatch(other, tournament.matches[0].id, [batted(playerIds[0], 50), batted(playerIds[4], 7)]);
+    expect(await hearsOf(7)).toBe(true);
+  },
+);

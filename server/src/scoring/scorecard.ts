@@ -4,7 +4,7 @@ import { contributionsOf } from '@fcl/core/scoring/scorePeriod';
 import type { Db } from '../db/database';
 import { findById } from '../http/findById';
 import type { League } from '../leagues/league';
-import { loadPool } from '../tournaments/pool';
+import { loadLeaguePool } from '../rosters/leaguePool';
 import { loadLines, loadResults } from './results';
 import { loadSeason } from './season';
 
@@ -13,7 +13,6 @@ export async function loadScorecard(db: Db, league: League, matchId: string): Pr
   const { matches } = await loadResults(db, league.tournamentId);
   const match = findById(matches, matchId, 'match');
   const season = await loadSeason(db, league);
-  const pool = await loadPool(db, league.tournamentId, league.rules);
   const lines = await loadLines(db, matchId);
 
   const isInSchedule = season.periods.some((period) => periodMatches(season, period, [match]).length > 0);
@@ -22,6 +21,7 @@ export async function loadScorecard(db: Db, league: League, matchId: string): Pr
       contributionsOf(team, isInSchedule ? [match] : []).map(({ playerId }) => [playerId, team.id] as const),
     ),
   );
+  const pool = await loadLeaguePool(db, league, scoresFor.keys());
   return {
     match,
     isInSchedule,
