@@ -40,7 +40,7 @@ test('acceptance check 7: four browsers finish an auction, with a Right to Match
   await test.step('the loyal manager matches a winning bid of 120', async () => {
     await capture(first, 'auction-nominate');
     await button(await openPlayer(first, star), /^Nominate at 1/).click();
-    await button(fourth, 'Bid 6').click();
+    await button(fourth, 'Bid 6 (+5)').click();
     await expect(hero(bidder)).toContainText('6Googly Eyes');
     await typeBid(bidder, 120);
     await expect(hero(fourth)).toContainText('120Night Watchmen');
@@ -92,7 +92,7 @@ test('acceptance check 6: with 50 left and 10 spots to fill, a bid of 45 is reje
   await passAll(draft, [1, 2, 4]);
 
   await draft.act(2, { type: 'nominate', playerId: draft.bestAvailable().id, amount: 30 });
-  await expect(button(page, 'Bid 50')).toBeDisabled();
+  await expect(button(page, 'Bid 50 (+20)')).toBeDisabled();
   await expect(page.getByLabel('Budget: 50')).toBeVisible();
   await typeBid(page, 45);
   await expect(dock(page).getByRole('alert')).toContainText('Your maximum bid is 40');

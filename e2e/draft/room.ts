@@ -35,7 +35,7 @@ export async function openPlayer(page, player) {
 
 export async function typeBid(page, amount) {
   await page.getByLabel('Your bid').fill(String(amount));
-  await button(page, `Bid ${amount}`).last().click();
+  await button(page, `Bid ${amount}`).click();
 }
 
 export async function startFromLobby(page) {

@@ -64,8 +64,8 @@ describe('bidding', () => {
 
   test('a raise past the maximum is disabled', async () => {
     await openLot(990);
-    expect(button('Bid 995')).toBeEnabled();
-    expect(button('Bid 1010')).toBeDisabled();
+    expect(button('Bid 995 (+5)')).toBeEnabled();
+    expect(button('Bid 1010 (+20)')).toBeDisabled();
   });
 
   test('a late tap on Bid cannot land on Match', async () => {
@@ -91,7 +91,7 @@ describe('staying in step', () => {
     await openLot();
     act(() => setReachable('network', false));
     expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
-    for (const name of ['Pass', 'Bid 51', 'Bid 55', 'Bid 70']) expect(button(name)).toBeDisabled();
+    for (const name of ['Pass', 'Bid 51', 'Bid 55 (+5)', 'Bid 70 (+20)']) expect(button(name)).toBeDisabled();
   });
 
   test('a gap in the events stops bidding until a snapshot mends it', async () => {

@@ -120,7 +120,7 @@ function Raise({ by, to, labelFor, commandFor, onOffer }: RaiseProps) {
     <DockButton
       label={String(to)}
       caption={`+${by}`}
-      spoken={labelFor(to)}
+      spoken={`${labelFor(to)} (+${by})`}
       disabled={isRefused}
       onPress={() => onOffer(to)}
     />

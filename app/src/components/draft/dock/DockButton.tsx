@@ -1,6 +1,6 @@
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import { useEffect, useRef, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../../theme/surface';
 import { colors, radius, space } from '../../../theme/tokens';
 import { Line } from '../Line';
@@ -46,30 +46,31 @@ export function DockButton({
   };
 
   return (
-    <Pressable
-      role="button"
-      aria-label={spoken}
-      disabled={!isEnabled}
-      onPressIn={() => (intended.current = onPress)}
-      onPress={press}
-      // Settling does not dim it, or every turn would begin with a flicker.
-      style={({ pressed }) => [
-        styles.button,
-        grow && styles.grow,
-        main && [styles.main, { backgroundColor: isAllowed ? colors.gold : unavailable }],
-        (pressed || !isAllowed) && styles.dimmed,
-      ]}
-    >
-      <Line variant={main ? 'cardTitle' : 'label'} figures color={ink ?? heading}>
-        {label}
-      </Line>
-      {caption ? (
-        <Line variant="caption" color={ink ?? muted}>
-          {caption}
+    <View style={grow && styles.grow}>
+      <Pressable
+        role="button"
+        aria-label={spoken}
+        disabled={!isEnabled}
+        onPressIn={() => (intended.current = onPress)}
+        onPress={press}
+        // Settling does not dim it, or every turn would begin with a flicker.
+        style={({ pressed }) => [
+          styles.button,
+          main && [styles.main, { backgroundColor: isAllowed ? colors.gold : unavailable }],
+          (pressed || !isAllowed) && styles.dimmed,
+        ]}
+      >
+        <Line variant={main ? 'cardTitle' : 'label'} figures color={ink ?? heading}>
+          {label}
         </Line>
-      ) : null}
+        {caption ? (
+          <Line variant="caption" color={ink ?? muted}>
+            {caption}
+          </Line>
+        ) : null}
+      </Pressable>
       {hotkey && <Hotkey keys={hotkey} color={ink ?? muted} onPress={isEnabled ? onPress : undefined} />}
-    </Pressable>
+    </View>
   );
 }
 

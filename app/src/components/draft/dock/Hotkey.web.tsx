@@ -32,4 +32,6 @@ export function Hotkey({ keys, color, onPress }: HotkeyProps) {
   );
 }
 
-const styles = StyleSheet.create({ key: { position: 'absolute', top: 0, right: 7, fontSize: 10 } });
+const styles = StyleSheet.create({
+  key: { position: 'absolute', top: 0, right: 7, fontSize: 10, pointerEvents: 'none' },
+});
