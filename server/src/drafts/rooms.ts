@@ -1,9 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { RoomFacts } from '@fcl/core/draft/room';
-import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { DraftState } from '@fcl/core/protocol/draftState';
-import type { Refusal } from '@fcl/core/refusal';
 import type { Context } from '../context';
 import { enforce } from '../http/errors';
 import { UNAVAILABLE } from '../socket/refusals';
@@ -64,14 +61,6 @@ export class Rooms {
     } finally {
       this.visitors.set(room, (this.visitors.get(room) ?? 1) - 1);
     }
-  }
-
-  /** Sends a command as a socket would. Throws its refusal. */
-  async submit(draftId: string, userId: string, command: DraftCommand): Promise<void> {
-    const submission = { userId, command, commandId: randomUUID(), receivedAt: this.context.clock.now() };
-    const send = (room: Room) =>
-      new Promise<Refusal | null>((answer) => room.sequencer.submit({ ...submission, answer }));
-    enforce(await this.visit(draftId, userId, send));
   }
 
   /** Commits events that were decided in bulk, and gives the new state. For mocks only: nothing but the log changes. */

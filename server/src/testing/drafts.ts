@@ -12,7 +12,7 @@ type Options = Parameters<typeof setUpLeague>[1] & {
   processes?: TestServer[];
 };
 
-export type TestDraft = Awaited<ReturnType<typeof setUpLobby>>;
+type TestDraft = Awaited<ReturnType<typeof setUpLobby>>;
 
 /** A league whose managers have all joined its draft room. Slots count from 1. */
 export async function setUpLobby(server: TestServer, { processes = [server], ...options }: Options = {}) {
