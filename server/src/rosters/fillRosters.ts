@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { defaultLineup } from '@fcl/core/rosters/lineup';
 import type { Db } from '../db/database';
 import { type League, updateLeague } from '../leagues/league';
@@ -18,7 +17,13 @@ export async function fillRosters(
   picks: readonly DraftedPlayer[],
   now: number,
 ): Promise<void> {
-  const spotOf = (teamId: string, playerId: string) => ({ id: randomUUID(), teamId, playerId, fromAt: now });
+  // Ids that share a prefix share an index page, where random ones would each dirty their own.
+  const spotOf = (teamId: string, playerId: string) => ({
+    id: `${teamId}:${playerId}`,
+    teamId,
+    playerId,
+    fromAt: now,
+  });
   const lineupSpots = [...new Set(picks.map(({ teamId }) => teamId))].flatMap((teamId) => {
     const squad = picks.filter((pick) => pick.teamId === teamId);
     return defaultLineup(squad, league.rules.starters).map((playerId) => spotOf(teamId, playerId));

@@ -118,6 +118,8 @@ async function writeSwaps(tx: Db, swaps: ReturnType<typeof chooseSwaps>, at: num
     .execute();
   await tx
     .insertInto('lineupSpots')
-    .values(swaps.map(({ teamId, playerId }) => ({ id: randomUUID(), teamId, playerId, fromAt: at })))
+    .values(
+      swaps.map(({ teamId, playerId }) => ({ id: `${teamId}:${playerId}`, teamId, playerId, fromAt: at })),
+    )
     .execute();
 }
