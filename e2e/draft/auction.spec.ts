@@ -10,6 +10,7 @@ import {
   button,
   dock,
   hero,
+  openLotAsHolder,
   openPlayer,
   passAll,
   roomPath,
@@ -127,7 +128,7 @@ test('in the final raise style, the winner raises once and the holder matches ag
   await button(holder, 'Match 100').click();
   await expect(dock(winner)).toContainText('Silly Points matched 100');
   await capture(winner, 'auction-final-raise');
-  await button(winner, 'Raise to 120').click();
+  await button(winner, 'Raise to 120 (+20)').click();
   await button(holder, 'Match 120').click();
   await expect(holder.getByLabel('Budget: 879')).toBeVisible();
 });
@@ -136,13 +137,7 @@ test('a ceiling bids by itself, keys bid on a desktop, and no bid moves a button
   server,
   open,
 }) => {
-  const [star] = (await practiceCup(server)).players;
-  const draft = await setUpDraft(server, {
-    rules: { draftType: 'auction' },
-    loyalties: [null, star.realTeamId],
-  });
-  const page = await open(draft.manager(2), roomPath(draft));
-  await draft.act(1, { type: 'nominate', playerId: star.id, amount: 1 });
+  const { draft, page } = await openLotAsHolder({ server, open }, 1);
   const placesOfButtons = () =>
     dock(page)
       .getByRole('button')

@@ -1,9 +1,8 @@
 import { MINUTE, SECOND } from '@fcl/core/time';
 import { setUpDraft } from '../../server/src/testing/drafts';
-import { practiceCup } from '../../server/src/testing/tournaments';
 import { capture } from '../support/capture';
 import { expect, test as testOnRunningClock } from '../support/journey';
-import { button, dock, hero, passAll, roomPath, test } from './room';
+import { button, dock, hero, openLotAsHolder, passAll, roomPath, test } from './room';
 
 /** Reads the server's clock before and after the screen's, so that a slow reading counts against nobody. */
 async function secondsOff(page, server, draft) {
@@ -72,13 +71,7 @@ test('fault 5: a holder whose phone sleeps for 4 s at the hammer returns to abou
   server,
   open,
 }) => {
-  const [star] = (await practiceCup(server)).players;
-  const draft = await setUpDraft(server, {
-    rules: { draftType: 'auction' },
-    loyalties: [null, star.realTeamId],
-  });
-  const page = await open(draft.manager(2), roomPath(draft));
-  await draft.act(1, { type: 'nominate', playerId: star.id, amount: 120 });
+  const { draft, page } = await openLotAsHolder({ server, open }, 120);
   await expect(button(page, 'Bid 121')).toBeEnabled();
 
   await page.context().setOffline(true);

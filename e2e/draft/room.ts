@@ -1,5 +1,7 @@
+import { setUpDraft } from '../../server/src/testing/drafts';
 import { TestClock } from '../../server/src/testing/testClock';
 import { startTestServer } from '../../server/src/testing/testServer';
+import { practiceCup } from '../../server/src/testing/tournaments';
 import { expect, test as journey } from '../support/journey';
 
 /** Journeys on a server whose clock moves only when told, so that a slow machine misses no turn. */
@@ -46,4 +48,16 @@ export async function startFromLobby(page) {
 
 export async function passAll(draft, slots) {
   for (const slot of slots) await draft.act(slot, { type: 'pass' });
+}
+
+/** An auction's first lot, on the screen of slot 2, who could match it. */
+export async function openLotAsHolder({ server, open }, amount) {
+  const [star] = (await practiceCup(server)).players;
+  const draft = await setUpDraft(server, {
+    rules: { draftType: 'auction' },
+    loyalties: [null, star.realTeamId],
+  });
+  const page = await open(draft.manager(2), roomPath(draft));
+  await draft.act(1, { type: 'nominate', playerId: star.id, amount });
+  return { draft, page };
 }

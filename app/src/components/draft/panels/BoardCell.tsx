@@ -74,14 +74,13 @@ export const BoardCell = memo(function BoardCell({ pick, pickNo, isAwaited }: Pr
         </Line>
       </View>
       <View style={styles.foot}>
-        <Line variant="caption" color={colors.plum} style={styles.small}>
-          {dotted(!viaRtm && role?.toUpperCase(), price === null && franchise(realTeamId))}
+        <Line
+          variant="caption"
+          color={viaRtm ? colors.brightGold : colors.plum}
+          style={[styles.small, viaRtm && styles.rtm]}
+        >
+          {viaRtm ? 'RTM' : dotted(role?.toUpperCase(), price === null && franchise(realTeamId))}
         </Line>
-        {viaRtm && (
-          <Line variant="caption" color={colors.brightGold} style={[styles.small, styles.rtm]}>
-            RTM
-          </Line>
-        )}
         {price !== null && (
           <Line color={colors.plum} style={[styles.name, styles.whole]}>
             {price}
@@ -96,7 +95,7 @@ const styles = StyleSheet.create({
   box: {
     flex: 1,
     margin: MARGIN,
-    paddingHorizontal: 3,
+    paddingHorizontal: space.xs,
     borderRadius: space.sm,
     borderWidth: 1,
     borderColor: colors.clear,
