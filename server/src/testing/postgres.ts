@@ -55,12 +55,23 @@ export async function startPostgres({ durable = false } = {}) {
   };
 }
 
-/** Makes an empty database on that server and returns its address. */
+/** Makes an empty database on that server. Dropping it promptly keeps a run from writing gigabytes. */
 export async function createPostgresDatabase(serverUrl: string): Promise<string> {
   const name = `fcl_${randomBytes(8).toString('hex')}`;
+  await administer(serverUrl, `create database ${name}`);
+  return new URL(name, serverUrl).href;
+}
+
+export function dropPostgresDatabase(url: string): Promise<void> {
+  return administer(
+    new URL('postgres', url).href,
+    `drop database if exists ${new URL(url).pathname.slice(1)} with (force)`,
+  );
+}
+
+async function administer(serverUrl: string, statement: string): Promise<void> {
   const client = new pg.Client(serverUrl);
   await client.connect();
-  await client.query(`create database ${name}`);
+  await client.query(statement);
   await client.end();
-  return new URL(name, serverUrl).href;
 }

@@ -9,7 +9,7 @@ import { type Context, openContext } from '../context';
 import { openSqlite } from '../db/database';
 import { buildServer } from '../server';
 import { readSettings } from '../settings';
-import { createPostgresDatabase } from './postgres';
+import { createPostgresDatabase, dropPostgresDatabase } from './postgres';
 import { TestClock } from './testClock';
 
 export const TEST_START = Date.parse('2027-03-01T12:00:00Z');
@@ -97,6 +97,7 @@ export async function startTestServer({ clock = new TestClock(TEST_START), env =
     },
     async close() {
       await app.close();
+      if (DATABASE_URL) await dropPostgresDatabase(DATABASE_URL);
       rmSync(scratchDir, { recursive: true, force: true });
     },
   };
