@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { instantOfWallTime } from '@fcl/core/league/leagueTime';
 import { timeZoneSchema } from '@fcl/core/protocol/leagueRules';
 import { MINUTE } from '@fcl/core/time';
 import { type DateOrder, readDate } from './calendarDates';
@@ -68,9 +68,8 @@ export function readStart(
       `Nothing says which time zone "${time}" is in. Add --zone, such as --zone Asia/Kolkata or --zone UTC.`,
     );
   const offset = offsetMinutesOf(readZone(ownZone));
-  if (offset !== null) return day + (minutes - offset) * MINUTE;
-  const utc = new Date(day);
-  return new TZDate(utc.getUTCFullYear(), utc.getUTCMonth(), utc.getUTCDate(), 0, minutes, ownZone).getTime();
+  const wallTime = day + minutes * MINUTE;
+  return offset === null ? instantOfWallTime(wallTime, ownZone) : wallTime - offset * MINUTE;
 }
 
 function readClock(time: string): { minutes: number; ownZone?: string } {
