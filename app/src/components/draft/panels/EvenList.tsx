@@ -16,7 +16,7 @@ interface Props<Item> {
 
 /**
  * A list of rows of one height. At its top it draws only the rows in view and refills them in place.
- * FlashList also draws and measures rows out of view, which doubled the cost of each key of a search.
+ * Drawing and measuring rows out of view as well doubles the cost of each key of a search.
  */
 export function EvenList<Item>({ items, rowHeight, renderRow, firstRow = 0, resetKey }: Props<Item>) {
   const scroller = useRef<ScrollView>(null);

@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlatList } from 'react-native';
 import { useDraft } from '../../../stores/draft';
 import { EmptyState } from '../../EmptyState';
 import { IconButton } from '../../IconButton';
@@ -16,9 +16,10 @@ export function History() {
     .reverse();
 
   return (
-    <FlashList
+    <FlatList
       data={latestFirst}
-      maintainVisibleContentPosition={{ disabled: true }}
+      keyExtractor={({ pickNo }) => String(pickNo)}
+      windowSize={3}
       renderItem={({ item: { pick, pickNo } }) => (
         <PickRow pick={pick} note={`Pick ${pickNo} · ${room.teamOrYou(pick.teamId)}`}>
           {canRewind && (
