@@ -25,7 +25,7 @@ export class Batch {
   readonly answers: (Refusal | null)[] = [];
   /** Set when the batch is a single command that changes more than the log. */
   consequences: Consequences | null = null;
-  private state: DraftState;
+  state: DraftState;
 
   constructor(
     private readonly history: History,

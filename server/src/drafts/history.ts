@@ -28,15 +28,17 @@ export class History {
     return rows.flatMap(({ entries }) => this.add(JSON.parse(entries) as LogEntry[]));
   }
 
-  add(entries: LogEntry[]): EventMessage[] {
+  /** Whoever decided the entries has already worked out the state that they lead to. */
+  add(
+    entries: LogEntry[],
+    after = entries.flatMap(({ events }) => events).reduce(evolve, this.state),
+  ): EventMessage[] {
+    this.state = after;
     const messages: EventMessage[] = [];
     for (const { teamId, commandId, events } of entries) {
       if (teamId && commandId)
         this.commandIds.set(teamId, (this.commandIds.get(teamId) ?? new Set<string>()).add(commandId));
-      for (const event of events) {
-        this.state = evolve(this.state, event);
-        messages.push({ draftId: this.draftId, seq: ++this.seq, ...event });
-      }
+      for (const event of events) messages.push({ draftId: this.draftId, seq: ++this.seq, ...event });
     }
     return messages;
   }

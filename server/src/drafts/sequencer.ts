@@ -155,7 +155,7 @@ export class Sequencer {
     }
   }
 
-  private async commit({ entries, answers, consequences }: Batch): Promise<void> {
+  private async commit({ entries, answers, consequences, state }: Batch): Promise<void> {
     const { room } = this;
     const { context, committer, peers } = this.services;
     if (entries.length > 0) {
@@ -164,7 +164,7 @@ export class Sequencer {
       this.failures = 0;
       if (room.audience.elsewhere.size > 0) peers.tellAppended(row);
     }
-    const events = room.history.add(entries);
+    const events = room.history.add(entries, state);
     room.audience.inOneWrite(() => {
       room.announce(events);
       for (const answer of answers) this.submissions.shift()?.answer(answer);
