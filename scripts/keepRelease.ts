@@ -1,0 +1,105 @@
+// Run with `npx tsx scripts/keepRelease.ts` at each release. It keeps a small database, and what the server read from
+// it, for server/src/db/releases.test.ts.
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { putInstructions } from '@fcl/core/protocol/draftRoom';
+import { skipMock, startMock } from '@fcl/core/protocol/mocks';
+import { acceptTrade, proposeTrade, voteOnTrade } from '@fcl/core/protocol/trades';
+import { placeClaim } from '@fcl/core/protocol/waivers';
+import { DAY, HOUR } from '@fcl/core/time';
+import manifest from '../package.json' with { type: 'json' };
+import { setUpLot } from '../server/src/testing/drafts';
+import { readAnswers, releaseFiles } from '../server/src/testing/releases';
+import { startTestServer } from '../server/src/testing/testServer';
+import { describeTournament, playMatch } from '../server/src/testing/tournaments';
+
+const dataDir = mkdtempSync(join(tmpdir(), 'fcl-release-'));
+const server = await startTestServer({ env: { FCL_DATA_DIR: dataDir } });
+const draft = await setUpLot(server, { rules: { rosterSize: 3, starters: 2 } });
+const { leagueId, tournamentId, commissioner: me } = draft.league;
+const { players, matches } = await describeTournament(server, tournamentId);
+const squadOf = (slot: number) =>
+  draft
+    .state()
+    .picks.filter(({ teamId }) => teamId === draft.teamId(slot))
+    .map(({ playerId }) => playerId);
+
+async function finishAuction() {
+  const unwanted = { playerId: players.at(-1)!.id, amount: 5 };
+  const body = { queue: [players[5]!.id], ceilings: [unwanted], matchLimits: [unwanted] };
+  await me.call(putInstructions, { params: draft.params, body });
+  await draft.act(2, { type: 'bid', amount: 120 });
+  await draft.act(4, { type: 'pass' });
+  await draft.expire();
+  await draft.act(3, { type: 'match' });
+  while (draft.state().picks.length < 2) await draft.expire();
+  for (const type of ['pause', 'revert', 'resume'] as const) await draft.act(1, { type });
+  while (draft.state().status !== 'done') await draft.expire();
+}
+
+async function playTwoDays() {
+  const claim = (index: number) =>
+    me.call(placeClaim, {
+      body: { leagueId, addPlayerId: players[40 + index]!.id, dropPlayerId: squadOf(1)[index], bid: 12 },
+    });
+  await claim(0);
+  const offer = {
+    leagueId,
+    toTeamId: draft.teamId(2),
+    give: squadOf(1).slice(2),
+    get: squadOf(2).slice(0, 1),
+  };
+  const { id } = await me.call(proposeTrade, { body: offer });
+  await draft.manager(2).call(acceptTrade, { params: { id }, body: {} });
+  await draft.manager(3).call(voteOnTrade, { params: { id }, body: { veto: true } });
+  const lines = players
+    .slice(0, 20)
+    .map(({ id: playerId, rank }) => ({ playerId, runs: 7 * rank, ballsFaced: 40 }));
+  for (const match of matches.slice(0, 2)) {
+    await server.advance(DAY);
+    await playMatch(server, match.id, lines);
+    await server.advance(HOUR);
+  }
+  await claim(1);
+}
+
+await finishAuction();
+await playTwoDays();
+const mock = await me.call(startMock, {
+  body: { tournamentId, draftType: 'snake', slot: 1, loyalRealTeamId: null },
+});
+await me.call(skipMock, { params: mock, body: { to: 'end' } });
+
+const leagueParts = [
+  'standings',
+  'matchups',
+  'activity',
+  'trades',
+  'waivers',
+  `teams/${me.teamId}/squad`,
+  `players/${squadOf(1)[0]}`,
+];
+const answers = await readAnswers(server.url, me.token, [
+  ...[
+    '/me',
+    '/mocks',
+    `/tournaments/${tournamentId}`,
+    `/leagues/${leagueId}`,
+    `/drafts/${mock.draftId}/state`,
+  ],
+  ...['state', 'pool', 'instructions'].map((part) => `/drafts/${draft.draftId}/${part}`),
+  ...leagueParts.map((part) => `/leagues/${leagueId}/${part}`),
+]);
+await server.close();
+
+const files = releaseFiles(manifest.version);
+const neverOverwrite = { flag: 'wx' };
+writeFileSync(files.database, gzipSync(readFileSync(join(dataDir, 'fcl.sqlite'))), neverOverwrite);
+writeFileSync(
+  files.reading,
+  gzipSync(JSON.stringify({ now: server.clock.now(), token: me.token, answers })),
+  neverOverwrite,
+);
+rmSync(dataDir, { recursive: true });

@@ -1,0 +1,30 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { expect, onTestFinished, test } from 'vitest';
+import { backUp } from '../backup/backUp';
+import { restore } from '../backup/restore';
+import { readSettings } from '../settings';
+import { readAnswers, releaseFiles } from '../testing/releases';
+import { newStorage } from '../testing/storage';
+import { TestClock } from '../testing/testClock';
+import { startTestServer } from '../testing/testServer';
+
+const RELEASES = ['1.0.0'];
+
+test.each(RELEASES)('a database written by %s opens whole', async (version) => {
+  const files = releaseFiles(version);
+  const { now, token, answers } = JSON.parse(gunzipSync(readFileSync(files.reading)));
+  const env = await newStorage();
+  writeFileSync(join(env.FCL_DATA_DIR, 'fcl.sqlite'), gunzipSync(readFileSync(files.database)));
+  if (env.DATABASE_URL) {
+    const backup = join(env.FCL_DATA_DIR, 'move.backup.gz');
+    await backUp(readSettings({ FCL_DATA_DIR: env.FCL_DATA_DIR }), backup);
+    await restore(readSettings(env), backup);
+  }
+
+  const server = await startTestServer({ env, clock: new TestClock(now) });
+  onTestFinished(() => server.close());
+  expect(Object.keys(answers)).not.toHaveLength(0);
+  expect(await readAnswers(server.url, token, Object.keys(answers))).toMatchObject(answers);
+});
