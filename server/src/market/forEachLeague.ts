@@ -2,6 +2,7 @@ import { performance } from 'node:perf_hooks';
 import { setTimeout } from 'node:timers/promises';
 import { countOf } from '@fcl/core/text/phrases';
 
+const WORK_BETWEEN_RESTS_MS = 10;
 const LONGEST_REST_MS = 20;
 /** An event loop busier than this over a rest had other work to do. */
 const BUSY_SHARE = 0.4;
@@ -12,9 +13,12 @@ export async function forEachLeague(
   work: (leagueId: string) => Promise<unknown>,
 ): Promise<void> {
   const failures: unknown[] = [];
+  let restedAt = performance.now();
   for (const leagueId of new Set(leagueIds)) {
     await work(leagueId).catch((failure: unknown) => failures.push(failure));
+    if (performance.now() - restedAt < WORK_BETWEEN_RESTS_MS) continue;
     await giveWay();
+    restedAt = performance.now();
   }
   if (failures.length > 0)
     throw new Error(`${countOf(failures.length, 'league')} failed: ${String(failures[0])}`, {
