@@ -59,3 +59,12 @@ test('a voided final raise leaves the match standing, and the winner may raise a
   expect(table.send('A', 'voidBid')).toMatchObject([{ teamId: 'D', amount: 600 }]);
   expect([table.state.lot.rtm, table.msLeft]).toEqual([{ stage: 'raise', holderId: 'C', price: 50 }, 10_000]);
 });
+
+test("a commissioner who has matched cannot void the winner's final raise", () => {
+  const table = pausedAfterBids({ D: 50 }, { loyalties: { A: 'T' }, rtmStyle: 'finalRaise' });
+  table.send('A', 'resume');
+  table.send('A', 'match');
+  table.send('D', 'raise', { amount: 600 });
+  table.send('A', 'pause');
+  expect(table.attempt('A', 'voidBid').code).toBe('interestedParty');
+});

@@ -15,7 +15,8 @@ function voidBidRefusal(state: DraftState, commissionerTeamId: string | null): R
   const { lot } = state;
   if (!lot) return NO_BID;
   const isRivalsBid = lot.highBid.teamId !== commissionerTeamId;
-  return isRivalsBid && lot.bidderIds.some((teamId) => teamId === commissionerTeamId)
+  const hasMatched = lot.rtm?.holderId === commissionerTeamId && lot.rtm.stage !== 'match';
+  return isRivalsBid && (hasMatched || lot.bidderIds.some((teamId) => teamId === commissionerTeamId))
     ? { code: 'interestedParty', message: 'You bid on this player, so you cannot void a rival’s bid.' }
     : null;
 }
