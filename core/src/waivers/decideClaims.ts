@@ -10,12 +10,13 @@ export interface Decision<Claim = TeamClaim> {
 
 /**
  * One waiver run. `claims` come oldest first, which settles a team's own equal bids;
- * `points` are the standings as the run starts.
+ * `points` are the standings as the run starts. A player may have left the pool since the claim was placed.
  */
 export function decideClaims<Claim extends TeamClaim>(
   opening: Market,
   claims: readonly Claim[],
   points: ReadonlyMap<string, number>,
+  isInPool: (playerId: string) => boolean = () => true,
 ): Decision<Claim>[] {
   const pointsOf = ({ teamId }: TeamClaim) => points.get(teamId) ?? 0;
   const slotOf = ({ teamId }: TeamClaim) => teamOf(opening, teamId).draftSlot;
@@ -30,6 +31,8 @@ export function decideClaims<Claim extends TeamClaim>(
   }
 
   function decide(claim: Claim): Decision<Claim> {
+    if (!isInPool(claim.addPlayerId))
+      return { claim, state: 'invalid', reason: 'That player is no longer in this league’s pool.' };
     const obstacle = checkMeans(market, claim.teamId, claim);
     if (obstacle) return { claim, state: 'invalid', reason: obstacle.message };
     const winner = winners.get(claim.addPlayerId);

@@ -2,7 +2,7 @@ import { listAttention } from '@fcl/core/protocol/attention';
 import { getMarket } from '@fcl/core/protocol/market';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
-import { loadPool } from '../tournaments/pool';
+import { loadLeaguePool } from '../rosters/leaguePool';
 import { loadRealTeams } from '../tournaments/tournament';
 import { loadNextRunAt } from '../waivers/schedule';
 import { loadAttention } from './attention';
@@ -16,9 +16,11 @@ export function marketRoutes(app: FastifyInstance): void {
   route(app, getMarket, async ({ league, team, userId }) => {
     const realTeams = await loadRealTeams(db, league.tournamentId);
     const shortCodes = new Map(realTeams.map(({ id, shortCode }) => [id, shortCode]));
-    const pool = await loadPool(db, league.tournamentId, league.rules);
+    const market = await loadMarket(db, league);
+    const ownedIds = market.teams.flatMap(({ playerIds }) => playerIds);
+    const pool = await loadLeaguePool(db, league, ownedIds);
     return {
-      ...(await loadMarket(db, league)),
+      ...market,
       leagueId: league.id,
       myTeamId: team.id,
       isCommissioner: league.commissionerId === userId,

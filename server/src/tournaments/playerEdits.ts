@@ -3,6 +3,7 @@ import { matchesSearch } from '@fcl/core/text/search';
 import { lettersOf } from '@fcl/core/tournament/playerNames';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { selectWaitingWins } from '../waivers/store';
 import { changePlayers } from './changePlayers';
 import { changeTournament } from './changeTournament';
 import { requireWithinLimit } from './limits';
@@ -88,6 +89,7 @@ export function removePlayer(
         .select('playerId')
         .where('playerId', '=', id),
       'a league has signed them': tx.selectFrom('rosterSpots').select('id').where('playerId', '=', id),
+      'a team has won them on waivers': selectWaitingWins(tx).where('addPlayerId', '=', id),
       'a draft is under way': tx
         .selectFrom('leagues')
         .select('id')

@@ -8,6 +8,7 @@ import { forEachLeague } from '../market/forEachLeague';
 import { loadMarket } from '../market/market';
 import { lockedPlayerIds } from '../rosters/locks';
 import { loadStandings } from '../scoring/standings';
+import { loadPool } from '../tournaments/pool';
 import { recordWaiverActivity } from './activity';
 import { chargeBudget } from './budget';
 import { findDueRuns, isRunDue, recordRun } from './schedule';
@@ -44,11 +45,14 @@ async function decidePendingClaims(tx: Db, league: League, now: number): Promise
   const claims = await selectPendingClaims(tx, league.id).execute();
   if (claims.length === 0) return [];
   const market = await loadMarket(tx, league);
+  const pool = await loadPool(tx, league.tournamentId, league.rules);
+  const isInPool = (playerId: string) => pool.some(({ id }) => id === playerId);
   // Working out the standings costs as much as the rest of a run, so it is done only for a tie.
-  let decisions = decideClaims(market, claims, new Map());
+  let decisions = decideClaims(market, claims, new Map(), isInPool);
   if (turnedOnTie(decisions)) {
     const { rows } = await loadStandings(tx, league, now);
-    decisions = decideClaims(market, claims, new Map(rows.map(({ teamId, points }) => [teamId, points])));
+    const pointsByTeam = new Map(rows.map(({ teamId, points }) => [teamId, points]));
+    decisions = decideClaims(market, claims, pointsByTeam, isInPool);
   }
   await tx
     .insertInto('claims')

@@ -1,0 +1,53 @@
+import { getMarket } from '@fcl/core/protocol/market';
+import { DAY, HOUR } from '@fcl/core/time';
+import { expect } from 'vitest';
+import { setUpMarket } from '../testing/market';
+import { test } from '../testing/serverTest';
+import { addTournament } from '../testing/tournaments';
+import { runWaiversNow } from '../waivers/commands';
+import { editPlayer, findPlayer, removePlayer } from './playerEdits';
+
+const remove = async ({ context, db }, { tournamentId }, playerId) =>
+  removePlayer(context, await findPlayer(db, tournamentId, playerId));
+
+const moveToTeamD = async ({ context, db }, { tournamentId }, playerId) =>
+  editPlayer(context, await findPlayer(db, tournamentId, playerId), { team: 'TD' });
+
+async function leagueWithoutTeamD(server) {
+  const tournament = await addTournament(server);
+  return setUpMarket(server, { tournament, rules: { excludedRealTeamIds: [tournament.realTeams[3].id] } });
+}
+
+test('a player who is paid for, and waits for a match to end, cannot be removed', async ({ server }) => {
+  const league = await setUpMarket(server);
+  const [wanted] = league.freeAgentIds;
+  await server.advance(DAY + HOUR);
+  await league.bid(league.commissioner, wanted, 40);
+  await runWaiversNow(server.context);
+  await expect(remove(server, league, wanted)).rejects.toThrow('a team has won them on waivers');
+});
+
+test('an owned player who moves to an excluded franchise can still be dropped or traded', async ({
+  server,
+}) => {
+  const league = await leagueWithoutTeamD(server);
+  const [id] = league.commissioner.playerIds;
+  await moveToTeamD(server, league, id);
+  const { players } = await league.commissioner.call(getMarket, { params: league.params });
+  expect(players.find((player) => player.id === id)).toMatchObject({ franchise: 'TD' });
+});
+
+test('a bid for a free agent who then moves to an excluded franchise is invalid', async ({ server }) => {
+  const league = await leagueWithoutTeamD(server);
+  const { commissioner, freeAgentIds } = league;
+  await league.bid(commissioner, freeAgentIds[0], 40);
+  await league.bid(commissioner, freeAgentIds[1], 5);
+  await moveToTeamD(server, league, freeAgentIds[0]);
+  await runWaiversNow(server.context);
+
+  expect((await league.claimsOf(commissioner)).results).toMatchObject([
+    { state: 'invalid', reason: 'That player is no longer in this league’s pool.' },
+    { state: 'won' },
+  ]);
+  expect((await league.teamOf(commissioner)).faabLeft).toBe(95);
+});
