@@ -1,5 +1,6 @@
-import { setUpSeason } from '../server/src/testing/seasons';
-import { addTournament } from '../server/src/testing/tournaments';
+import { listLeagues } from '@fcl/core/protocol/leagues';
+import { batted, setUpSeason } from '../server/src/testing/seasons';
+import { playMatch } from '../server/src/testing/tournaments';
 import { endTournament } from '../server/src/tournaments/manageTournaments';
 import { loadTournaments } from '../server/src/tournaments/tournament';
 import { capture } from './support/capture';
@@ -42,13 +43,16 @@ test("an unknown address, or someone else's league, leads back to Home", async (
   await expect(page.getByText('No leagues yet')).toBeVisible();
 });
 
-test('with no active tournament, Home is the Off-season page, which offers only Settings', async ({
+test('with no active tournament, Home is the Off-season page, which names the winners and offers only Settings', async ({
   server,
   open,
 }) => {
-  await addTournament(server);
+  const { tournament, managers } = await setUpSeason(server);
+  await playMatch(server, tournament.matches[0].id, [batted(managers[1].playerIds[0], 30)]);
   for (const { id } of await loadTournaments(server.db)) await endTournament(server.context, id);
-  const page = await open(await server.addUser());
+  await expect.poll(async () => (await managers[0].call(listLeagues))[0].phase).toBe('ended');
+  const page = await open(managers[0]);
+  await expect(page.getByText('Night Watchmen won the title.')).toBeVisible();
   await expect(page.getByText('will return for the next season')).toBeVisible();
   await expect(page.getByRole('button')).toHaveAccessibleName('Settings');
   await capture(page, 'off-season');

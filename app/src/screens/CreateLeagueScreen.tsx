@@ -1,3 +1,5 @@
+import { hasMatchesAhead } from '@fcl/core/tournament/lifecycle';
+import { serverNow } from '../api/serverClock';
 import { EmptyState } from '../components/EmptyState';
 import { NewLeagueForm } from '../components/league/NewLeagueForm';
 import { Loaded } from '../components/Loaded';
@@ -9,6 +11,8 @@ import { tournamentsQuery } from '../services/tournaments';
 export function CreateLeagueScreen({ navigation }: ScreenProps<'CreateLeague'>) {
   const query = useServerData(tournamentsQuery());
   const active = query.data?.filter((tournament) => tournament.status !== 'ended') ?? [];
+  // One that has played its last match stays active for a week, but must not be the default.
+  active.sort((a, b) => Number(hasMatchesAhead(b, serverNow())) - Number(hasMatchesAhead(a, serverNow())));
 
   // Going back from the settings should lead to the new league, not to this form.
   const openSettings = (params: { leagueId: string }) =>

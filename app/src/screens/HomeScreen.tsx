@@ -21,7 +21,7 @@ export function HomeScreen() {
   const tournaments = useServerData(tournamentsQuery());
   const [featured, ...others] = tournaments.data?.filter(({ status }) => status !== 'ended') ?? [];
 
-  if (tournaments.data && !featured) return <OffSeasonScreen name={me?.displayName} />;
+  if (tournaments.data && !featured) return <OffSeasonScreen name={me?.displayName} leagues={leagues.data} />;
   return (
     <Screen surface="dark">
       <HomeHeader name={me?.displayName} />

@@ -36,6 +36,8 @@ const REASONS = {
   end: 'Locked, because the league has ended.',
 };
 
+export const LEAGUE_ENDED: Refusal = { code: 'leagueEnded', message: 'This league has ended.' };
+
 export const hasPlayStarted = ({ firstCountedMatchAt, now }: Progress) =>
   firstCountedMatchAt !== null && firstCountedMatchAt <= now;
 
@@ -44,10 +46,11 @@ export function lockReason(control: Control, progress: Progress): string | null 
   const { phase } = progress;
   const moment = LOCKS_AT[control];
   if (moment === 'never' || phase === 'setup') return null;
+  if (phase === 'ended') return REASONS.end;
   if (control === 'pickSeconds' && phase === 'drafting')
     return 'The draft is under way: pause it, and change its clocks in the draft room.';
   if (moment === 'draft' || (moment === 'firstMatch' && hasPlayStarted(progress))) return REASONS[moment];
-  return phase === 'ended' ? REASONS.end : null;
+  return null;
 }
 
 export function refuseLocked(controls: readonly Control[], progress: Progress): Refusal | null {

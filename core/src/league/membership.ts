@@ -1,6 +1,7 @@
 import type { LeaguePhase, LeagueRules } from '../protocol/leagueRules';
 import type { Refusal } from '../refusal';
 import { foldText } from '../text/search';
+import { LEAGUE_ENDED } from './locks';
 import { refuseFields } from './refuseFields';
 
 export const MAX_LEAGUES_PER_USER = 30;
@@ -26,6 +27,7 @@ export function refuseJoining(
   { phase, rules }: { phase: LeaguePhase; rules: LeagueRules },
   teamsJoined: number,
 ): Refusal | null {
+  if (phase === 'ended') return LEAGUE_ENDED;
   if (phase !== 'setup') {
     const state = phase === 'drafting' ? 'is already under way' : 'is over';
     return { code: 'draftUnderWay', message: `That league's draft ${state}, so nobody else can join.` };

@@ -4,6 +4,7 @@ import type { NewLeague } from '../protocol/leagues';
 import type { Refusal } from '../refusal';
 import { CATEGORY_IDS } from '../scoring/categories';
 import { HOUR } from '../time';
+import { hasMatchesAhead } from '../tournament/lifecycle';
 import { refuseFields } from './refuseFields';
 import { MIN_TEAMS, poolShortfall, poolSize, type Squads, suggestSizes } from './sizes';
 
@@ -54,7 +55,7 @@ export function refuseNewLeague(
   now: number,
 ): Refusal | null {
   return refuseFields({
-    tournamentId: tournament.status === 'ended' ? 'That tournament has ended.' : null,
+    tournamentId: hasMatchesAhead(tournament, now) ? null : 'That tournament has no match left to play.',
     teamCount: poolShortfall(rules, poolSize(realTeams)),
     draftAt: draftDateProblem(rules.draftAt, now),
   });

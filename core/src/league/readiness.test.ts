@@ -46,7 +46,7 @@ test.each([
     'members',
     { rules: { teamCount: 5 } },
   ],
-  ['No match is left to play, so nothing will score.', 'advice', 'schedule', { now: 8 * DAY }],
+  ['No match is left to play, so nothing would score.', 'blocker', 'schedule', { now: 8 * DAY }],
   ['One vote is enough to veto a trade.', 'advice', 'trades', { rules: { vetoThreshold: 0.5 } }],
   [
     '2 matches are in no period and will not score.',

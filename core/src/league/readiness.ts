@@ -7,6 +7,7 @@ import { vetoesNeeded } from '../trades/veto';
 import { describeUncovered, uncoveredMatches } from './followFixtures';
 import { usesLoyalty } from './loyalty';
 import { isCovered, matchesIn } from './periods';
+import { refuseScorelessLeague } from './refuseStart';
 import { MIN_TEAMS, poolShortfall, poolSize } from './sizes';
 
 export type SectionId =
@@ -38,6 +39,10 @@ function poolTooSmall({ rules }: League, { realTeams }: Cricket) {
   return poolShortfall(rules, poolSize(realTeams, rules.excludedRealTeamIds));
 }
 
+function nothingToScore({ periods, now }: League, { matches }: Cricket) {
+  return refuseScorelessLeague(periods, matches, now)?.message ?? null;
+}
+
 function emptyPlaces({ rules, teams }: League) {
   const empty = teams.length < MIN_TEAMS ? 0 : rules.teamCount - teams.length;
   return (
@@ -57,8 +62,6 @@ function loneVeto({ rules }: League) {
 
 function scheduleGaps({ schedulePlan: plan, periods, now }: League, { matches }: Cricket) {
   if (matches.length === 0) return 'No match is scheduled yet. Periods will follow when the fixtures arrive.';
-  if (matches.every((match) => match.startAt <= now))
-    return 'No match is left to play, so nothing will score.';
   return describeUncovered(uncoveredMatches({ plan, periods }, matches, now).length);
 }
 
@@ -72,6 +75,7 @@ function matchesMissed({ rules, periods, now }: League, { matches }: Cricket) {
 const CHECKS: [Finding['level'], SectionId, (league: League, cricket: Cricket) => string | false | null][] = [
   ['blocker', 'members', tooFewTeams],
   ['blocker', 'draft', poolTooSmall],
+  ['blocker', 'schedule', nothingToScore],
   ['advice', 'members', emptyPlaces],
   ['advice', 'rtm', missingLoyalties],
   ['advice', 'trades', loneVeto],

@@ -1,5 +1,10 @@
+import type { Match } from '../protocol/cricket';
 import type { LeaguePhase, LeagueRules } from '../protocol/leagueRules';
+import type { Span } from '../protocol/schedule';
 import type { Refusal } from '../refusal';
+import { isFinished } from '../tournament/lifecycle';
+import { LEAGUE_ENDED } from './locks';
+import { isCovered } from './periods';
 import { MIN_TEAMS, poolShortfall } from './sizes';
 
 /** What becomes of the places that nobody took. */
@@ -9,6 +14,7 @@ export function refuseStart(
   { phase, rules }: { phase: LeaguePhase; rules: Pick<LeagueRules, 'teamCount' | 'rosterSize'> },
   { teamsJoined, pool, emptySeats }: { teamsJoined: number; pool: number; emptySeats: EmptySeats },
 ): Refusal | null {
+  if (phase === 'ended') return LEAGUE_ENDED;
   if (phase !== 'setup') return { code: 'alreadyStarted', message: 'The draft has already started.' };
   const teamCount = emptySeats === 'shrink' ? teamsJoined : rules.teamCount;
   if (teamCount < MIN_TEAMS) {
@@ -19,4 +25,16 @@ export function refuseStart(
   }
   const shortfall = poolShortfall({ ...rules, teamCount }, pool);
   return shortfall ? { code: 'poolTooSmall', message: shortfall } : null;
+}
+
+/** Such a league would end as soon as it had drafted. One whose fixtures are not yet known may start. */
+export function refuseScorelessLeague(
+  periods: readonly Span[],
+  matches: readonly Match[],
+  now: number,
+): Refusal | null {
+  const ahead = matches.filter((match) => match.startAt > now && !isFinished(match));
+  if (matches.length === 0 || ahead.some((match) => isCovered(periods, match))) return null;
+  const cause = ahead.length > 0 ? 'The schedule holds no match still to come' : 'No match is left to play';
+  return { code: 'nothingToScore', message: `${cause}, so nothing would score.` };
 }

@@ -37,7 +37,11 @@ const leagueBasics = z.object({
   isCommissioner: z.boolean(),
 });
 
-const leagueSummarySchema = leagueBasics.extend({ myTeamName: z.string(), teamsJoined: z.int() });
+const leagueSummarySchema = leagueBasics.extend({
+  myTeamName: z.string(),
+  teamsJoined: z.int(),
+  winnerNames: z.array(z.string()).describe('The teams that hold the title; none until the league ends'),
+});
 export type LeagueSummary = z.infer<typeof leagueSummarySchema>;
 
 const leagueDetailSchema = leagueBasics.extend({
@@ -84,7 +88,8 @@ export const joinLeague = endpoint({
     code: z
       .string()
       .overwrite(tidyInviteCode)
-      .length(INVITE_CODE_LENGTH, `An invite code has ${INVITE_CODE_LENGTH} characters.`),
+      .length(INVITE_CODE_LENGTH, `An invite code has ${INVITE_CODE_LENGTH} characters.`)
+      .regex(/^[0-9A-Z]*$/, 'An invite code has only letters and digits.'),
     teamName: teamNameSchema,
   }),
   response: leagueParams,

@@ -1,3 +1,4 @@
+import { LEAGUE_ENDED } from '../league/locks';
 import type { LeaguePhase } from '../protocol/leagueRules';
 import type { Refusal } from '../refusal';
 import { countOf } from '../text/phrases';
@@ -44,7 +45,7 @@ export function checkLineupRights(
 ): Refusal | null {
   if ((team.userId ?? league.commissionerId) !== userId)
     return { code: 'notYourTeam', message: 'Only its manager can set this team’s lineup.' };
-  if (league.phase === 'ended') return { code: 'leagueEnded', message: 'This league has ended.' };
+  if (league.phase === 'ended') return LEAGUE_ENDED;
   if (league.phase !== 'season') return { code: 'notInSeason', message: 'Lineups open after the draft.' };
   return null;
 }

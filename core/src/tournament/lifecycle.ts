@@ -45,3 +45,7 @@ export function tournamentStatus(
   if (closesAt !== null && closesAt <= now) return 'ended';
   return startAt !== null && startAt <= now ? 'live' : 'upcoming';
 }
+
+/** Whether a league founded now could score: a match is still to start, or the fixtures are not yet known. */
+export const hasMatchesAhead = ({ status, endAt, format }: Tournament, now: number) =>
+  status !== 'ended' && (endAt === null || endAt - LONGEST_MATCH_MS[format] > now);

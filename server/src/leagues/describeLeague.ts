@@ -1,14 +1,21 @@
 import type { LeagueDetail, LeagueSummary } from '@fcl/core/protocol/leagues';
+import { winnerIdsOf } from '@fcl/core/scoring/leagueEnd';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { originForFriends } from '../lanAddresses';
-import { loadTournament, loadTournaments } from '../tournaments/tournament';
-import { parseLeague, schedulePlanOf } from './league';
+import { loadStandings } from '../scoring/standings';
+import { loadTournament } from '../tournaments/tournament';
+import { type League, loadTeams, parseLeague, schedulePlanOf } from './league';
 import type { Membership } from './membership';
 import { firstCountedMatchAt, loadPeriods } from './periods';
 
-export async function summarizeLeaguesOf(db: Db, userId: string): Promise<LeagueSummary[]> {
-  const tournaments = await loadTournaments(db);
+async function loadWinnerNames(db: Db, league: League, now: number): Promise<string[]> {
+  if (league.phase !== 'ended') return [];
+  const winnerIds = winnerIdsOf(await loadStandings(db, league, now));
+  return (await loadTeams(db, league.id)).filter(({ id }) => winnerIds.includes(id)).map(({ name }) => name);
+}
+
+export async function summarizeLeaguesOf(db: Db, userId: string, now: number): Promise<LeagueSummary[]> {
   const rows = await db
     .selectFrom('teams as mine')
     .innerJoin('leagues', 'leagues.id', 'mine.leagueId')
@@ -27,11 +34,18 @@ export async function summarizeLeaguesOf(db: Db, userId: string): Promise<League
     .where('mine.userId', '=', userId)
     .orderBy('mine.joinedAt', 'desc')
     .execute();
-  return rows.flatMap((row) => {
-    const tournament = tournaments.find(({ id }) => id === row.tournamentId);
-    if (!tournament) return [];
-    return { ...row, ...parseLeague(row), tournament, isCommissioner: row.commissionerId === userId };
-  });
+  const summaries: LeagueSummary[] = [];
+  for (const row of rows) {
+    const league = parseLeague(row);
+    summaries.push({
+      ...row,
+      ...league,
+      tournament: await loadTournament(db, league.tournamentId),
+      isCommissioner: league.commissionerId === userId,
+      winnerNames: await loadWinnerNames(db, league, now),
+    });
+  }
+  return summaries;
 }
 
 export async function describeLeague(

@@ -42,6 +42,7 @@ test('a bad code, a full league and a draft under way are each refused with thei
     await expect(join(late, code)).rejects.toMatchObject(refusal);
   };
   await expectRefusal('O0O0O0', { status: 400, code: 'badCode' });
+  await expectRefusal('AB\0CDE', { status: 400, code: 'invalid' });
   await expectRefusal(league.inviteCode, { status: 409, code: 'leagueFull' });
   await beginDrafting(server, league);
   await expectRefusal(league.inviteCode, { status: 409, code: 'draftUnderWay' });

@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { botTeams } from '@fcl/core/league/botTeams';
 import { resize } from '@fcl/core/league/newLeague';
-import { type EmptySeats, refuseStart } from '@fcl/core/league/refuseStart';
+import { type EmptySeats, refuseScorelessLeague, refuseStart } from '@fcl/core/league/refuseStart';
 import { differences } from '@fcl/core/league/settings';
 import { poolSize } from '@fcl/core/league/sizes';
 import type { CountedRealTeam } from '@fcl/core/protocol/tournaments';
 import type { Db } from '../db/database';
 import { enforce } from '../http/errors';
-import { loadRealTeams } from '../tournaments/tournament';
+import { loadMatches, loadRealTeams } from '../tournaments/tournament';
 import { rollOrder } from './draftOrder';
 import { type League, loadLeague, loadTeams, type Team, updateLeague } from './league';
 import { recordMemberActivity } from './memberActivity';
+import { loadPeriods } from './periods';
 import { recordRuleActivity } from './ruleActivity';
 import { secureRandom } from './secureRandom';
 
@@ -37,6 +38,8 @@ export async function readyLeagueForDraft(tx: Db, league: League, emptySeats: Em
   const realTeams = await loadRealTeams(tx, league.tournamentId);
   const pool = poolSize(realTeams, league.rules.excludedRealTeamIds);
   enforce(refuseStart(league, { teamsJoined: teams.length, pool, emptySeats }));
+  const matches = await loadMatches(tx, league.tournamentId);
+  enforce(refuseScorelessLeague(await loadPeriods(tx, league.id), matches, now));
 
   if (teams.length < league.rules.teamCount) {
     if (emptySeats === 'shrink') await shrink(tx, league, teams.length, now);

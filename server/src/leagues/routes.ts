@@ -17,7 +17,7 @@ export function leagueRoutes(app: FastifyInstance): void {
   const { context } = app;
   const { db, bus, clock } = context;
 
-  route(app, listLeagues, ({ userId }) => summarizeLeaguesOf(db, userId));
+  route(app, listLeagues, ({ userId }) => summarizeLeaguesOf(db, userId, clock.now()));
   route(app, createLeague, async ({ userId, body }) => ({
     leagueId: await foundLeague(context, userId, body),
   }));

@@ -21,7 +21,7 @@ test('a league is not created with more teams than the pool can fill, in the pas
   const body = { ...newLeagueForm(server, id), teamCount: 11, draftAt: TEST_START - DAY };
   await expect((await server.addUser()).call(createLeague, { body })).rejects.toMatchObject({
     fields: {
-      tournamentId: 'That tournament has ended.',
+      tournamentId: 'That tournament has no match left to play.',
       teamCount: '11 teams of 3 need 33 players, but the pool has 30.',
       draftAt: 'Choose a time that has not passed.',
     },

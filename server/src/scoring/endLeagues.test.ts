@@ -1,4 +1,4 @@
-import { getLeague } from '@fcl/core/protocol/leagues';
+import { getLeague, listLeagues } from '@fcl/core/protocol/leagues';
 import { putLineup } from '@fcl/core/protocol/rosters';
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
 import { expect } from 'vitest';
@@ -28,13 +28,17 @@ test('a league waits for its last result, then ends once and names its winner', 
   expect((await readActivity(season)).filter((message) => message.includes('title'))).toEqual([
     'Night Watchmen won the title.',
   ]);
+  expect(await season.commissioner.call(listLeagues)).toMatchObject([{ winnerNames: ['Night Watchmen'] }]);
 });
 
 test('the end of a league cancels its open claims and trades, and closes its lineups', async ({ server }) => {
-  const market = await setUpMarket(server, { periods: [{ startAt: TEST_START, endAt: TEST_START + HOUR }] });
+  const tournament = await addTournament(server, { matches: [{ startAt: TEST_START + MINUTE }] });
+  const periods = [{ startAt: TEST_START, endAt: TEST_START + HOUR }];
+  const market = await setUpMarket(server, { tournament, periods });
   const [me, rival] = market.managers;
   await market.bid(me, market.freeAgentIds[0], 5, me.playerIds[4]);
   const trade = await market.agree(me, rival);
+  await playMatch(server, tournament.matches[0].id, [], 'abandoned');
   await server.advance(HOUR);
 
   expect(await market.readTrade(trade)).toMatchObject({ state: 'cancelled' });

@@ -41,7 +41,7 @@ function describeTournament({ tournament, realTeams, matches }: TournamentDetail
   const ahead = matches.filter((match) => match.status === 'scheduled');
   const fixtures = ahead[0]
     ? `${countOf(ahead.length, 'match', 'matches')} from ${formatDay(ahead[0].startAt)}`
-    : 'no fixtures yet';
+    : 'no match scheduled';
   return `${KIND_NOTES[tournament.kind]}${countOf(poolSize(realTeams), 'player')}, ${fixtures}.`;
 }
 

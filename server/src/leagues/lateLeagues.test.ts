@@ -1,0 +1,54 @@
+import { createLeague, joinLeague } from '@fcl/core/protocol/leagues';
+import { DAY, HOUR } from '@fcl/core/time';
+import { expect } from 'vitest';
+import { setUpLobby } from '../testing/drafts';
+import { editSettings, newLeagueForm } from '../testing/leagues';
+import { test } from '../testing/serverTest';
+import { TEST_START } from '../testing/testServer';
+import { addTournament } from '../testing/tournaments';
+import { endTournament } from '../tournaments/manageTournaments';
+
+test('once the last match has started, no league is founded and no draft starts', async ({ server }) => {
+  const { id } = await addTournament(server, { matches: [{ startAt: TEST_START + HOUR }] });
+  await server.advance(HOUR - 1);
+  const draft = await setUpLobby(server, { tournamentId: id });
+  await server.advance(1);
+
+  await expect(draft.start()).rejects.toThrow('No match is left to play');
+  await expect(
+    draft.manager(1).call(createLeague, { body: newLeagueForm(server, id) }),
+  ).rejects.toMatchObject({
+    fields: { tournamentId: 'That tournament has no match left to play.' },
+  });
+});
+
+test('a draft waits until the schedule holds a match still to come', async ({ server }) => {
+  const { id } = await addTournament(server);
+  const past = { startAt: TEST_START, endAt: TEST_START + 2 * DAY };
+  const draft = await setUpLobby(server, { tournamentId: id, periods: [past] });
+  await server.advance(3 * DAY);
+  await expect(draft.start()).rejects.toThrow('The schedule holds no match still to come');
+
+  const coming = { startAt: TEST_START + 4 * DAY, endAt: TEST_START + 9 * DAY };
+  await editSettings(draft.league, { schedule: { plan: null, periods: [past, coming] } });
+  await draft.start();
+  expect(draft.state().status).toBe('live');
+});
+
+test('a league may draft before its fixtures are known', async ({ server }) => {
+  const draft = await setUpLobby(server, { tournamentId: (await addTournament(server, { matches: [] })).id });
+  await draft.start();
+  expect(draft.state().status).toBe('live');
+});
+
+test('a league that ended without a draft says so, not that its draft has started', async ({ server }) => {
+  const { id } = await addTournament(server);
+  const { league, start } = await setUpLobby(server, { tournamentId: id });
+  await endTournament(server.context, id);
+  await server.advance(1);
+
+  const invite = { body: { code: league.inviteCode, teamName: 'Late Cuts' } };
+  await expect((await server.addUser()).call(joinLeague, invite)).rejects.toThrow('league has ended');
+  await expect(start()).rejects.toThrow('league has ended');
+  await expect(editSettings(league, { rtmCards: 1 })).rejects.toThrow('league has ended');
+});
