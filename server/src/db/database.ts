@@ -42,7 +42,9 @@ function openPostgres(connectionString: string): Promise<Db> {
     connectionTimeoutMillis: 10_000,
     idle_in_transaction_session_timeout: 10_000,
   });
-  pool.on('error', (error) => console.error(`Lost a database connection: ${error.message}`));
+  pool.on('error', (error) => {
+    if (!pool.ending) console.error(`Lost a database connection: ${error.message}`);
+  });
   // A connection in use reports its loss through its next query; unheard, the event would end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
   return prepare(new Kysely({ dialect: new PostgresDialect({ pool }) }));
