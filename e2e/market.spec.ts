@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@fcl/core/time';
 import { setUpMarket } from '../server/src/testing/market';
 import { addTournament, playMatch, practiceCup } from '../server/src/testing/tournaments';
-import { runWaiversNow } from '../server/src/waivers/commands';
+import { runWaiversNow } from '../server/src/waivers/runNow';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
 

@@ -1,17 +1,53 @@
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
-import { addBackupCommands } from '../backup/commands';
-import { addLeagueCommands } from '../leagues/commands';
-import { addTournamentCommands } from '../tournaments/commands';
-import { addWaiverCommands } from '../waivers/commands';
-import { addServeCommand } from './serve';
+import { messageOf } from '../errorMessages';
+import { addCommand } from './addCommand';
+import { addBackupCommands } from './commands/backup';
+import { addFeedCommands } from './commands/feed';
+import { addListImports } from './commands/importLists';
+import { addResultImports } from './commands/importResults';
+import { addLeagueCommands } from './commands/league';
+import { addLinkCommand } from './commands/link';
+import { addMatchCommand } from './commands/match';
+import { addPlayCommands } from './commands/play';
+import { addPlayerCommand } from './commands/player';
+import { addScorecardCommand } from './commands/scorecard';
+import { addServeCommand } from './commands/serve';
+import { addTeamCommand } from './commands/team';
+import { addTournamentCommand } from './commands/tournament';
+import { addWaiverCommands } from './commands/waivers';
+
+const FIRST_STEPS = `
+Load a real tournament:
+  fcl tournament create IPL --season 2027
+  fcl import squads squads.xlsx
+  fcl import fixtures fixtures.csv --zone Asia/Kolkata
+  fcl watch ./scores
+
+Play a past season again:
+  fcl import matches ipl_json.zip --season 2025
+  fcl tournament shift
+  fcl replay
+
+These work while the server runs. Add --help to any command for its examples.`;
 
 const program = new Command('fcl')
   .description('Host Fantasy Cricket League and keep its tournaments')
   .version(manifest.version)
+  .addHelpText('after', FIRST_STEPS)
   .showHelpAfterError();
 addServeCommand(program);
-addTournamentCommands(program);
+addTournamentCommand(program);
+const imports = addCommand(program, 'import', 'load squads, fixtures, results and history from files');
+addListImports(imports);
+addResultImports(imports);
+addTeamCommand(program);
+addPlayerCommand(program);
+addMatchCommand(program);
+addLinkCommand(program);
+addScorecardCommand(program);
+addFeedCommands(program);
+addPlayCommands(program);
 addLeagueCommands(program);
 addWaiverCommands(program);
 addBackupCommands(program);
@@ -19,6 +55,6 @@ addBackupCommands(program);
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(`fcl: ${error instanceof Error ? error.message : String(error)}`);
+  console.error(`fcl: ${messageOf(error)}`);
   process.exitCode = 1;
 }

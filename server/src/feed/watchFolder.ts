@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { basename } from 'node:path';
 import type { Context } from '../context';
-import { messageOf, statOf } from '../imports/files';
+import { messageOf } from '../errorMessages';
+import { statOf } from '../imports/files';
 import { importMatches, importScorecardFile } from '../imports/importMatches';
 import { readMatchFiles } from '../imports/matchFiles';
 import { describeOutcome } from '../imports/outcomes';

@@ -1,18 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
+import { at } from '../errorMessages';
 
 export const MB = 1024 * 1024;
-
-export const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
-
-/** Runs `work`, naming the file or row in whatever it throws. */
-export function at<Result>(place: string, work: () => Result): Result {
-  try {
-    return work();
-  } catch (error) {
-    throw new Error(`${place}: ${messageOf(error)}`, { cause: error });
-  }
-}
 
 export async function statOf(path: string) {
   return stat(path).catch((error: NodeJS.ErrnoException) => {

@@ -1,8 +1,8 @@
 import { basename } from 'node:path';
 import { PLAYOFF_STAGE } from '@fcl/core/scorecard/cricsheet';
 import { lettersOf } from '@fcl/core/tournament/playerNames';
+import { at } from '../errorMessages';
 import { dateOrderOf, readDate } from './calendarDates';
-import { at } from './files';
 import { type Layout, readSheet, type Sheet } from './sheet';
 import { readStart, splitDateTime, ZONE_NAMES, zoneMentionedIn } from './startTimes';
 import { readSourceId, readTeam } from './values';

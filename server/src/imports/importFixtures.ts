@@ -1,10 +1,10 @@
 import { isDateOnly, isSameDay, type Listing, placeFixtures } from '@fcl/core/tournament/placeMatches';
 import type { Context } from '../context';
+import { at } from '../errorMessages';
 import { changeTournament } from '../tournaments/changeTournament';
 import { requireWithinLimit } from '../tournaments/limits';
 import { TeamDirectory } from '../tournaments/teamDirectory';
 import type { StoredMatch } from '../tournaments/tournament';
-import { at } from './files';
 import type { FixtureRow } from './fixtureFile';
 import { loadListedMatches, saveListings } from './fixtureList';
 

@@ -3,15 +3,9 @@ import { scorecardOf } from '@fcl/core/scorecard/countFigures';
 import { inningsTotals, sumTotals } from '@fcl/core/scoring/figures';
 import { candidateFinder } from '@fcl/core/tournament/linkNames';
 import type { Context } from '../context';
+import { linkWhoeverIsSure } from '../tournaments/automaticLinks';
 import { changePlayers } from '../tournaments/changePlayers';
-import {
-  linkWhoeverIsSure,
-  loadLinks,
-  loadPlayerRows,
-  type Mention,
-  mentionOf,
-  saveLinks,
-} from '../tournaments/links';
+import { loadLinks, loadPlayerRows, type Mention, mentionOf, saveLinks } from '../tournaments/links';
 import { TeamDirectory } from '../tournaments/teamDirectory';
 import type { MatchFile } from './matchFiles';
 

@@ -1,8 +1,8 @@
 import { dirname } from 'node:path';
 import type { Context } from '../context';
+import { messageOf } from '../errorMessages';
 import { changeTournament } from '../tournaments/changeTournament';
 import { copyPhoto } from '../tournaments/photos';
-import { messageOf } from './files';
 import type { OnProgress } from './matchFiles';
 
 export interface WantedPhoto {

@@ -3,7 +3,8 @@ import { basename, join } from 'node:path';
 import { type CricsheetMatch, readCricsheet } from '@fcl/core/scorecard/cricsheet';
 import { listOf } from '@fcl/core/text/phrases';
 import { unzipSync } from 'fflate';
-import { at, decodeText, MB, readBytes, requireSize, statOf, unpackedSize, zipEntries } from './files';
+import { at } from '../errorMessages';
+import { decodeText, MB, readBytes, requireSize, statOf, unpackedSize, zipEntries } from './files';
 
 export interface MatchFile extends CricsheetMatch {
   /** The file's name without its ending. */

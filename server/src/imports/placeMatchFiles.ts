@@ -4,12 +4,18 @@ import { LONGEST_MATCH_MS } from '@fcl/core/tournament/formats';
 import { isSameDay, type Listing, placeResults } from '@fcl/core/tournament/placeMatches';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { changeTournament, letOthersWrite, lockTournament } from '../tournaments/changeTournament';
+import { at } from '../errorMessages';
+import { noteAppearances } from '../tournaments/automaticLinks';
+import {
+  changeTournament,
+  letOthersWrite,
+  lockTournament,
+  updateTournament,
+} from '../tournaments/changeTournament';
 import { requireWithinLimit } from '../tournaments/limits';
-import { mentionOf, noteAppearances } from '../tournaments/links';
+import { mentionOf } from '../tournaments/links';
 import { TeamDirectory } from '../tournaments/teamDirectory';
 import { loadMatches, type StoredMatch } from '../tournaments/tournament';
-import { at } from './files';
 import { loadListedMatches, saveListings } from './fixtureList';
 import type { MatchFile } from './matchFiles';
 
@@ -67,7 +73,7 @@ function saveMatches(context: Context, tournamentId: string, files: MatchFile[])
       .map((file) => file.format)
       .sort((a, b) => LONGEST_MATCH_MS[b] - LONGEST_MATCH_MS[a]);
     if (LONGEST_MATCH_MS[format] >= LONGEST_MATCH_MS[tournament.format])
-      await tx.updateTable('tournaments').set({ format }).where('id', '=', tournamentId).execute();
+      await updateTournament(tx, tournamentId, { format });
     return (await saveListings(tx, tournament, listed, placements)).matchIds;
   });
 }

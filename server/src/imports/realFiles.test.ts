@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { describe, expect } from 'vitest';
+import { playerInnings } from '../cli/commands/scorecard';
 import { emptyCup } from '../testing/operatorFiles';
 import { test } from '../testing/serverTest';
 import { hasSharedData, sharedData } from '../testing/sharedData';
-import { playerInnings } from '../tournaments/commands/scorecard';
 import { listDoubtfulLinks } from '../tournaments/manualLinks';
 import { readFixtureFile } from './fixtureFile';
 import { readMatchFiles } from './matchFiles';

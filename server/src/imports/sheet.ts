@@ -1,6 +1,6 @@
 import { listOf } from '@fcl/core/text/phrases';
 import { lettersOf } from '@fcl/core/tournament/playerNames';
-import { at } from './files';
+import { at } from '../errorMessages';
 import { type Grid, MAX_ROWS, readGrids } from './grids';
 
 const MAX_TITLE_ROWS = 30;

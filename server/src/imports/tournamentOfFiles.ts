@@ -2,13 +2,9 @@ import type { MatchFormat } from '@fcl/core/protocol/cricket';
 import { DAY } from '@fcl/core/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { chooseTournament, onlyOne, OWN_TOURNAMENT } from '../tournaments/chooseTournament';
 import { requireWithinLimit } from '../tournaments/limits';
-import {
-  chooseTournament,
-  createTournament,
-  onlyOne,
-  OWN_TOURNAMENT,
-} from '../tournaments/manageTournaments';
+import { createTournament } from '../tournaments/manageTournaments';
 import type { TournamentRow } from '../tournaments/tables';
 import { TeamDirectory } from '../tournaments/teamDirectory';
 import { loadTournaments } from '../tournaments/tournament';

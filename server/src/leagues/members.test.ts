@@ -10,7 +10,7 @@ import { expect } from 'vitest';
 import { editSettings, readActivity, readLeague, setUpLeague } from '../testing/leagues';
 import { setUpSeason } from '../testing/seasons';
 import { test } from '../testing/serverTest';
-import { listAllLeagues, replaceCommissioner } from './operator';
+import { listAllLeagues, replaceCommissioner } from './operatorActions';
 import { releaseTeamsOf } from './releaseTeams';
 
 const join = (user, code) => user.call(joinLeague, { body: { code, teamName: user.teamName } });

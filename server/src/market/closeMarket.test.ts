@@ -9,7 +9,7 @@ import { test } from '../testing/serverTest';
 import { everyRow } from '../testing/storage';
 import { TEST_START } from '../testing/testServer';
 import { addTournament, playMatch } from '../testing/tournaments';
-import { runWaiversNow } from '../waivers/commands';
+import { runWaiversNow } from '../waivers/runNow';
 
 const veto = (manager, trade) => manager.call(voteOnTrade, { params: trade, body: { veto: true } });
 

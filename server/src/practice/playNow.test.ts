@@ -7,9 +7,10 @@ import { pointsBySlot, setUpSeason } from '../testing/seasons';
 import { test } from '../testing/serverTest';
 import { TEST_START } from '../testing/testServer';
 import { addTournament, describeTournament, playMatch, practiceCup } from '../testing/tournaments';
+import { chooseToShift } from '../tournaments/chooseTournament';
 import { loadMatches } from '../tournaments/tournament';
 import { playNow } from './playNow';
-import { chooseToShift, shiftTournament } from './shiftTournament';
+import { shiftTournament } from './shiftTournament';
 
 const NEXT_WEEK = TEST_START + 7 * DAY;
 const readLeague = ({ commissioner, params }) => commissioner.call(getLeague, { params });

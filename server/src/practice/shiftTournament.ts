@@ -1,23 +1,12 @@
 import { DAY } from '@fcl/core/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { chooseTournament } from '../tournaments/manageTournaments';
+import { updateTournament } from '../tournaments/changeTournament';
 import { clearResults } from '../tournaments/matchEdits';
 import { changeCalendar, moveTime } from '../tournaments/moveTime';
-import type { TournamentRow } from '../tournaments/tables';
 import { loadMatches, type StoredMatch } from '../tournaments/tournament';
 
 const dayOf = (instant: number) => Math.floor(instant / DAY);
-
-/** Never a real tournament with matches still to come, and a replay only by name. */
-export function chooseToShift({ db, clock }: Context, reference?: string): Promise<TournamentRow> {
-  return chooseTournament(db, reference, {
-    fits: ({ kind, endAt }) =>
-      kind === 'real' ? endAt !== null && endAt <= clock.now() : kind === 'replay' && Boolean(reference),
-    otherwise:
-      'This needs a tournament whose matches are all in the past, or the name of a replay. See "fcl tournament list".',
-  });
-}
 
 /** Makes a tournament a replay that opens on a given UTC date. Matches keep their time of day. */
 export function shiftTournament(context: Context, tournamentId: string, opensOn: number): Promise<void> {
@@ -34,11 +23,7 @@ export function shiftTournament(context: Context, tournamentId: string, opensOn:
     await holdResults(tx, tournamentId);
     await clearResults(tx, replayed);
     await moveTime(tx, tournamentId, { after: 0, byMs });
-    await tx
-      .updateTable('tournaments')
-      .set({ kind: 'replay', isEndedByOperator: 0 })
-      .where('id', '=', tournamentId)
-      .execute();
+    await updateTournament(tx, tournamentId, { kind: 'replay', isEndedByOperator: 0 });
   });
 }
 

@@ -1,9 +1,9 @@
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { rewriteStaleLines } from '../feed/lines';
+import { linkWhoeverIsSure } from './automaticLinks';
 import { changeTournament, letOthersWrite } from './changeTournament';
 import { inferRoles } from './inferRoles';
-import { linkWhoeverIsSure } from './links';
 
 /** Changes players or links, then brings up to date what follows from them: links, figures and roles. */
 export async function changePlayers<Result>(

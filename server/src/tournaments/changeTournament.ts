@@ -20,6 +20,14 @@ export function lockTournament(tx: Db, tournamentId: string, ...raised: Version[
     .executeTakeFirstOrThrow();
 }
 
+export async function updateTournament(
+  tx: Db,
+  tournamentId: string,
+  columns: Partial<TournamentRow>,
+): Promise<void> {
+  await tx.updateTable('tournaments').set(columns).where('id', '=', tournamentId).execute();
+}
+
 /** Brings a tournament's dates and status into line with its matches. */
 export async function refreshStatus(tx: Db, tournamentId: string, now: number): Promise<void> {
   const { format, isEndedByOperator } = await lockTournament(tx, tournamentId);
@@ -29,11 +37,10 @@ export async function refreshStatus(tx: Db, tournamentId: string, now: number): 
     .where('tournamentId', '=', tournamentId)
     .execute();
   const dates = tournamentDates(matches, format);
-  await tx
-    .updateTable('tournaments')
-    .set({ ...dates, status: isEndedByOperator ? 'ended' : tournamentStatus(dates, now) })
-    .where('id', '=', tournamentId)
-    .execute();
+  await updateTournament(tx, tournamentId, {
+    ...dates,
+    status: isEndedByOperator ? 'ended' : tournamentStatus(dates, now),
+  });
 }
 
 /** Runs `change` alone on the tournament, then tells every server. Inside it, query only through `tx`. */

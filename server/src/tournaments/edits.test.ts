@@ -5,13 +5,8 @@ import { batted, pointsBySlot, setUpSeason } from '../testing/seasons';
 import { test } from '../testing/serverTest';
 import { TEST_START } from '../testing/testServer';
 import { addTournament, describeTournament, playMatch } from '../testing/tournaments';
-import {
-  ANY_TOURNAMENT,
-  chooseToEnd,
-  chooseTournament,
-  endTournament,
-  OWN_TOURNAMENT,
-} from './manageTournaments';
+import { ANY_TOURNAMENT, chooseToEnd, chooseTournament, OWN_TOURNAMENT } from './chooseTournament';
+import { endTournament } from './manageTournaments';
 import { moveMatch, voidMatch } from './matchEdits';
 import { editPlayer, findPlayer, removePlayer } from './playerEdits';
 import { findMatch, loadTournament } from './tournament';

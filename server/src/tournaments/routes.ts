@@ -4,9 +4,9 @@ import { feedRoutes } from '../feed/routes';
 import { route } from '../http/route';
 import { ensurePracticeCup } from '../practice/practiceCup';
 import { selfPlayChore } from '../practice/selfPlay';
+import { advanceTournaments } from './advanceTournaments';
 import { photoRoute } from './photos';
 import { loadPlayers } from './pool';
-import { advanceTournaments } from './statusChore';
 import { loadMatches, loadRealTeams, loadTournament, loadTournaments } from './tournament';
 
 export async function tournamentRoutes(app: FastifyInstance): Promise<void> {

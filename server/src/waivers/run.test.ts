@@ -5,7 +5,7 @@ import { setUpMarket } from '../testing/market';
 import { test } from '../testing/serverTest';
 import { TEST_START } from '../testing/testServer';
 import { addTournament, playMatch } from '../testing/tournaments';
-import { runWaiversNow } from './commands';
+import { runWaiversNow } from './runNow';
 
 const TO_MIDNIGHT = 12 * HOUR;
 

@@ -3,19 +3,21 @@ import { DAY } from '@fcl/core/time';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
 import { titleOf } from '@fcl/core/tournament/title';
 import { type Command, Option } from 'commander';
-import { printTable, utcText } from '../../cli/output';
-import { withContext } from '../../cli/withContext';
 import type { Context } from '../../context';
 import { readStart } from '../../imports/startTimes';
 import { readName, readSeason } from '../../imports/values';
 import { ensurePracticeCup } from '../../practice/practiceCup';
-import { chooseToShift, shiftTournament } from '../../practice/shiftTournament';
-import { changeTournament } from '../changeTournament';
-import { chooseToEnd, createTournament, endTournament } from '../manageTournaments';
-import { advanceTournaments } from '../statusChore';
-import { loadMatches, loadRealTeams, loadTournament, loadTournaments } from '../tournament';
-import { printAdvice } from './advice';
-import { addCommand, tournamentOption, type TournamentOptions, withTournament } from './shared';
+import { shiftTournament } from '../../practice/shiftTournament';
+import { advanceTournaments } from '../../tournaments/advanceTournaments';
+import { changeTournament, updateTournament } from '../../tournaments/changeTournament';
+import { chooseToEnd, chooseToShift } from '../../tournaments/chooseTournament';
+import { createTournament, endTournament } from '../../tournaments/manageTournaments';
+import { loadMatches, loadRealTeams, loadTournament, loadTournaments } from '../../tournaments/tournament';
+import { addCommand } from '../addCommand';
+import { printTable, utcText } from '../output';
+import { printAdvice } from '../printAdvice';
+import { withContext } from '../withContext';
+import { tournamentOption, type TournamentOptions, withTournament } from '../withTournament';
 
 const formatOption = () => new Option('--format <format>', 'the kind of match').choices(formatSchema.options);
 
@@ -101,7 +103,7 @@ function edit(
   return withTournament(options, async (context, tournament) => {
     const { name, season, format } = { ...tournament, ...options };
     await changeTournament(context, tournament.id, (tx) =>
-      tx.updateTable('tournaments').set({ name, season, format }).where('id', '=', tournament.id).execute(),
+      updateTournament(tx, tournament.id, { name, season, format }),
     );
     console.log(`${tournament.slug} is now ${titleOf({ name, season })} (${format}).`);
   });

@@ -1,18 +1,19 @@
 import { countOf } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
 import type { Command } from 'commander';
-import { progress } from '../../cli/output';
-import { withContext } from '../../cli/withContext';
 import { importHistory } from '../../imports/importHistory';
 import { importMatches, importScorecardFile } from '../../imports/importMatches';
 import { readMatchFiles } from '../../imports/matchFiles';
 import { describeOutcome } from '../../imports/outcomes';
 import { readScorecardFile } from '../../imports/scorecardFile';
 import { tournamentOfFiles } from '../../imports/tournamentOfFiles';
-import { TeamDirectory } from '../teamDirectory';
-import { printAdvice } from './advice';
-import { printDryRun, type SheetOptions, withSheetOptions } from './importLists';
-import { addCommand, tournamentOption, type TournamentOptions, withOwnTournament } from './shared';
+import { TeamDirectory } from '../../tournaments/teamDirectory';
+import { addCommand } from '../addCommand';
+import { printDryRun, type SheetOptions, withSheetOptions } from '../dryRun';
+import { progress } from '../output';
+import { printAdvice } from '../printAdvice';
+import { withContext } from '../withContext';
+import { tournamentOption, type TournamentOptions, withOwnTournament } from '../withTournament';
 
 type SeasonOptions = TournamentOptions & { season?: string[] };
 

@@ -1,8 +1,8 @@
 import { scorecardOf } from '@fcl/core/scorecard/countFigures';
 import type { Command } from 'commander';
-import { printJson, printTable, progress } from '../../cli/output';
 import { type MatchFile, readMatchFiles } from '../../imports/matchFiles';
-import { addCommand } from './shared';
+import { addCommand } from '../addCommand';
+import { printJson, printTable, progress } from '../output';
 
 export function addScorecardCommand(program: Command): void {
   addCommand(

@@ -1,15 +1,15 @@
 import { titleOf } from '@fcl/core/tournament/title';
 import type { Command } from 'commander';
-import { remark } from '../../cli/output';
 import { issueFeedToken, revokeFeedToken } from '../../feed/tokens';
 import { watchFolder } from '../../feed/watchFolder';
+import { addCommand } from '../addCommand';
+import { remark } from '../output';
 import {
-  addCommand,
   tournamentOption,
   type TournamentOptions,
   withOwnTournament,
   withTournament,
-} from './shared';
+} from '../withTournament';
 
 export function addFeedCommands(program: Command): void {
   addCommand(

@@ -1,17 +1,17 @@
 import type { Command } from 'commander';
-import { withContext } from '../cli/withContext';
-import { listAllLeagues, replaceCommissioner } from './operator';
+import { listAllLeagues, replaceCommissioner } from '../../leagues/operatorActions';
+import { withContext } from '../withContext';
 
 export function addLeagueCommands(program: Command): void {
-  const league = program.command('league').description("Look after the server's leagues");
+  const league = program.command('league').description("look after the server's leagues");
   league
     .command('list')
-    .description('List every league with its id, phase and commissioner')
+    .description('list every league with its id, phase and commissioner')
     .argument('[search]', "part of a league's, tournament's or commissioner's name")
     .action((search?: string) => withContext((context) => listAllLeagues(context, search)));
   league
     .command('commissioner')
-    .description('Give a league a new commissioner, when its own cannot hand over')
+    .description('give a league a new commissioner, when its own cannot hand over')
     .argument('<league>', 'its name, or its id from "fcl league list"')
     .argument('<manager>', "a member's display name or email")
     .action((name: string, manager: string) =>

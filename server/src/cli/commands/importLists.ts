@@ -1,17 +1,17 @@
 import { countOf, listOf } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
-import { type Command, Option } from 'commander';
-import { printJson, printTable, progress, remark } from '../../cli/output';
+import type { Command } from 'commander';
 import { readFixtureFile } from '../../imports/fixtureFile';
 import { importFixtures } from '../../imports/importFixtures';
 import { importPhotos } from '../../imports/importPhotos';
 import { importSquads } from '../../imports/importSquads';
 import { readSquadFile } from '../../imports/squadFile';
 import { readZone } from '../../imports/startTimes';
-import { printAdvice } from './advice';
-import { addCommand, tournamentOption, type TournamentOptions, withOwnTournament } from './shared';
-
-export type SheetOptions = TournamentOptions & { dryRun?: boolean; json?: boolean };
+import { addCommand } from '../addCommand';
+import { type SheetOptions, withSheetOptions, printDryRun } from '../dryRun';
+import { progress, remark } from '../output';
+import { printAdvice } from '../printAdvice';
+import { withOwnTournament } from '../withTournament';
 
 export function addListImports(group: Command): void {
   const squads = addCommand(
@@ -31,16 +31,6 @@ export function addListImports(group: Command): void {
   ).option('--zone <zone>', "the time zone of the file's times, needed unless the file names it", readZone);
   withSheetOptions(fixtures).action(loadFixtures);
 }
-
-export function withSheetOptions(command: Command): Command {
-  return command
-    .option('--dry-run', 'show what was read and change nothing; needs no tournament')
-    .addOption(new Option('--json', 'a dry run, as JSON').implies({ dryRun: true }))
-    .addOption(tournamentOption());
-}
-
-export const printDryRun = ({ json }: SheetOptions, rows: Record<string, string | number | null>[]) =>
-  json ? printJson(rows) : printTable(rows);
 
 async function loadSquads(listPath: string, options: SheetOptions): Promise<void> {
   const { rows, notes } = await readSquadFile(listPath);

@@ -1,27 +1,11 @@
 import { countOf } from '@fcl/core/text/phrases';
 import { winnersOf } from '@fcl/core/waivers/decideClaims';
-import type { Command } from 'commander';
-import { withContext } from '../cli/withContext';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { changeLeague } from '../leagues/league';
-import { findLeague } from '../leagues/operator';
+import { findLeague } from '../leagues/operatorActions';
 import { forEachLeague } from '../market/forEachLeague';
 import { runWaivers } from './run';
-
-export function addWaiverCommands(program: Command): void {
-  program
-    .command('waivers')
-    .description('Decide waiver bids')
-    .command('run')
-    .description('Decide the pending bids now; the scheduled run still follows')
-    .argument('[league]', 'its name, or its id from "fcl league list"')
-    .option('--all', 'every league that has a pending bid')
-    .action((league: string | undefined, { all = false }: { all?: boolean }) => {
-      if (all === (league !== undefined)) throw new Error('Name one league, or give --all.');
-      return withContext((context) => runWaiversNow(context, league));
-    });
-}
 
 async function leaguesWithBids(db: Db): Promise<string[]> {
   const rows = await db

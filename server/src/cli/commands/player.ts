@@ -1,16 +1,23 @@
 import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
 import { matchesSearch } from '@fcl/core/text/search';
 import type { Command } from 'commander';
-import { printTable } from '../../cli/output';
 import type { Context } from '../../context';
-import { messageOf } from '../../imports/files';
+import { messageOf } from '../../errorMessages';
 import { readGivenRole, readName, readRank, readSourceId } from '../../imports/values';
-import { loadPlayerRows } from '../links';
-import { copyPhoto } from '../photos';
-import { addPlayer, editPlayer, findPlayer, type PlayerChanges, removePlayer } from '../playerEdits';
-import { loadPool } from '../pool';
-import { TeamDirectory } from '../teamDirectory';
-import { addCommand, tournamentOption, type TournamentOptions, withTournament } from './shared';
+import { loadPlayerRows } from '../../tournaments/links';
+import { copyPhoto } from '../../tournaments/photos';
+import {
+  addPlayer,
+  editPlayer,
+  findPlayer,
+  type PlayerChanges,
+  removePlayer,
+} from '../../tournaments/playerEdits';
+import { loadPool } from '../../tournaments/pool';
+import { TeamDirectory } from '../../tournaments/teamDirectory';
+import { addCommand } from '../addCommand';
+import { printTable } from '../output';
+import { tournamentOption, type TournamentOptions, withTournament } from '../withTournament';
 
 type PlayerOptions = TournamentOptions & Omit<PlayerChanges, 'photoUrl'> & { photo?: string };
 

@@ -1,13 +1,14 @@
 import { lettersOf } from '@fcl/core/tournament/playerNames';
 import type { Command } from 'commander';
-import { printJson, printTable } from '../../cli/output';
 import type { Context } from '../../context';
-import { type Link, loadLinks, loadPlayerIds, loadPlayerRows } from '../links';
-import { linkByHand, listDoubtfulLinks } from '../manualLinks';
-import { findPlayer } from '../playerEdits';
-import type { PlayerRow } from '../tables';
-import { TeamDirectory } from '../teamDirectory';
-import { addCommand, tournamentOption, type TournamentOptions, withTournament } from './shared';
+import { type Link, loadLinks, loadPlayerIds, loadPlayerRows } from '../../tournaments/links';
+import { linkByHand, listDoubtfulLinks } from '../../tournaments/manualLinks';
+import { findPlayer } from '../../tournaments/playerEdits';
+import type { PlayerRow } from '../../tournaments/tables';
+import { TeamDirectory } from '../../tournaments/teamDirectory';
+import { addCommand } from '../addCommand';
+import { printJson, printTable } from '../output';
+import { tournamentOption, type TournamentOptions, withTournament } from '../withTournament';
 
 type LinkOptions = TournamentOptions & { accept?: string[]; all?: boolean; json?: boolean };
 

@@ -8,7 +8,7 @@ import { FIXTURES_CSV, matchFile, scratchFile, scratchFolder, SQUADS_CSV } from 
 import { newStorage, serverWith } from '../testing/storage';
 import { apiCaller } from '../testing/testServer';
 
-const FCL = fileURLToPath(new URL('../cli/fcl.ts', import.meta.url));
+const FCL = fileURLToPath(new URL('./fcl.ts', import.meta.url));
 /** Every command starts Node and compiles the sources. */
 const SLOW = { timeout: 240_000 };
 

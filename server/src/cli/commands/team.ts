@@ -1,11 +1,12 @@
 import type { Command } from 'commander';
-import { printTable } from '../../cli/output';
 import { readTeam, readTeamCode } from '../../imports/values';
-import { changeTournament } from '../changeTournament';
-import type { RealTeamRow } from '../tables';
-import { TeamDirectory } from '../teamDirectory';
-import { loadRealTeams } from '../tournament';
-import { addCommand, tournamentOption, type TournamentOptions, withTournament } from './shared';
+import { changeTournament } from '../../tournaments/changeTournament';
+import type { RealTeamRow } from '../../tournaments/tables';
+import { TeamDirectory } from '../../tournaments/teamDirectory';
+import { loadRealTeams } from '../../tournaments/tournament';
+import { addCommand } from '../addCommand';
+import { printTable } from '../output';
+import { tournamentOption, type TournamentOptions, withTournament } from '../withTournament';
 
 type TeamOptions = TournamentOptions & { name?: string; code?: string };
 

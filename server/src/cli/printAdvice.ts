@@ -1,9 +1,9 @@
 import { countOf } from '@fcl/core/text/phrases';
-import type { Context } from '../../context';
-import { loadPlayerRows } from '../links';
-import { OWN_TOURNAMENT } from '../manageTournaments';
-import { listDoubtfulLinks } from '../manualLinks';
-import { loadTournament, loadTournaments } from '../tournament';
+import type { Context } from '../context';
+import { OWN_TOURNAMENT } from '../tournaments/chooseTournament';
+import { loadPlayerRows } from '../tournaments/links';
+import { listDoubtfulLinks } from '../tournaments/manualLinks';
+import { loadTournament, loadTournaments } from '../tournaments/tournament';
 
 /** Says what a tournament still lacks, and the command that supplies it. */
 export async function printAdvice({ db, clock }: Context, tournamentId: string): Promise<void> {

@@ -1,12 +1,13 @@
 import { isOverdue } from '@fcl/core/tournament/lifecycle';
 import type { Command } from 'commander';
-import { printTable, utcText } from '../../cli/output';
 import type { Context } from '../../context';
 import { readStart, readZone, splitDateTime } from '../../imports/startTimes';
-import { abandonMatch, moveMatch, nameMatchTeams, voidMatch } from '../matchEdits';
-import { TeamDirectory } from '../teamDirectory';
-import { findMatch, loadMatches, type StoredMatch } from '../tournament';
-import { addCommand, tournamentOption, type TournamentOptions, withTournament } from './shared';
+import { abandonMatch, moveMatch, nameMatchTeams, voidMatch } from '../../tournaments/matchEdits';
+import { TeamDirectory } from '../../tournaments/teamDirectory';
+import { findMatch, loadMatches, type StoredMatch } from '../../tournaments/tournament';
+import { addCommand } from '../addCommand';
+import { printTable, utcText } from '../output';
+import { tournamentOption, type TournamentOptions, withTournament } from '../withTournament';
 
 export function addMatchCommand(program: Command): void {
   const group = addCommand(program, 'match', "list, move, abandon and void a tournament's matches");
