@@ -3,9 +3,9 @@ import { setUpLeague } from '../server/src/testing/leagues';
 import { capture } from './support/capture';
 import { LAN_HOST } from './support/chromium';
 import { expect, test } from './support/journey';
+import { backLink, button, tap } from './support/page';
 import { askForCode, chooseName, enterCode, signIn } from './support/signIn';
 
-const button = (page, name) => page.getByRole('button', { name });
 const storedText = (page) =>
   page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
 
@@ -17,7 +17,7 @@ test('acceptance check 1: a new user signs in, sets a name and sees "No leagues 
   const page = await open(null);
   await expect(button(page, 'Sign in')).toBeVisible();
   await capture(page, 'sign-in');
-  await button(page, 'Sign in').click();
+  await tap(page, 'Sign in');
   await expect(page.getByLabel('Email')).toBeFocused();
   await capture(page, 'sign-in-email');
 
@@ -54,7 +54,7 @@ test('on a plain-http home network, an invite link outlasts a first sign-in', as
   await expect(page.getByText(league.name)).toBeVisible();
   await page.getByLabel('Team name').fill('Marina Kings');
   await capture(page, 'join-team');
-  await button(page, /^Join$/).click();
+  await tap(page, /^Join$/);
   await expect(page).toHaveURL(`${origin}/league/${league.leagueId}`);
   await expect(page.getByRole('heading', { name: league.name })).toBeVisible();
   await capture(page, 'league-home');
@@ -63,7 +63,7 @@ test('on a plain-http home network, an invite link outlasts a first sign-in', as
 test('a cancelled sign-in shows a banner, and Retry starts again', async ({ server, open }) => {
   const { email } = await server.addUser('Meera');
   const page = await open(null);
-  await button(page, 'Sign in').click();
+  await tap(page, 'Sign in');
   await page.getByRole('link', { name: 'Cancel' }).click();
   await expect(page.getByRole('alert')).toContainText('Sign-in was not completed.');
   await expect(button(page, 'Retry')).toBeVisible();
@@ -80,7 +80,7 @@ test('Home notes a later sign-in by console code, and can end it', async ({ serv
   await expect(page.getByText('Someone signed in as you')).toBeVisible();
   await capture(page, 'home-note');
 
-  await button(page, 'Sign out my other devices').click();
+  await tap(page, 'Sign out my other devices');
   await expect(page.getByText('Someone signed in as you')).toBeHidden();
   await capture(page, 'home');
   await expect(button(await open(intruder), 'Sign in')).toBeVisible();
@@ -93,20 +93,20 @@ test('Settings renames, asks before losing an edit, and signs out leaving nothin
   const { commissioner: user, name: leagueName } = await setUpLeague(server, { managers: 1 });
   const page = await open(user);
   await expect.poll(() => storedText(page)).toContain(leagueName);
-  await button(page, 'Settings').click();
+  await tap(page, 'Settings');
   await expect(page.getByText('Cricsheet')).toBeVisible();
   await capture(page, 'settings');
 
   await page.getByLabel('Display name').fill('कप्तान साहब');
-  await page.getByRole('link', { name: /back/i }).click();
-  await button(page, 'Keep editing').click();
-  await button(page, 'Save name').click();
+  await backLink(page).click();
+  await tap(page, 'Keep editing');
+  await tap(page, 'Save name');
   await expect(page.getByText('Name saved.')).toBeVisible();
-  await page.getByRole('link', { name: /back/i }).click();
+  await backLink(page).click();
   await expect(page.getByRole('heading', { name: 'कप्तान साहब' })).toBeVisible();
 
-  await button(page, 'Settings').click();
-  await button(page, 'Sign out').click();
+  await tap(page, 'Settings');
+  await tap(page, 'Sign out');
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect(page).toHaveURL('/');
   expect(await storedText(page)).not.toMatch(new RegExp([leagueName, user.email, user.token].join('|')));
@@ -129,9 +129,9 @@ test('a 401 returns to Sign in, and signing in again returns to the same screen'
 
 test('deleting the account is confirmed first', async ({ server, open }) => {
   const page = await open(await server.addUser(), '/settings');
-  await button(page, 'Delete account').click();
+  await tap(page, 'Delete account');
   await capture(page, 'delete-account');
-  await button(page, 'Delete for good').click();
+  await tap(page, 'Delete for good');
   await expect(button(page, 'Sign in')).toBeVisible();
   expect(await server.db.selectFrom('users').selectAll().execute()).toEqual([]);
 });

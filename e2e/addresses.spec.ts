@@ -5,6 +5,7 @@ import { endTournament } from '../server/src/tournaments/manageTournaments';
 import { loadTournaments } from '../server/src/tournaments/tournament';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
+import { backLink } from './support/page';
 
 test('every screen opens from its own address, and stays there', async ({ server, open }) => {
   const { commissioner, leagueId, draftId, tournament } = await setUpSeason(server);
@@ -17,7 +18,7 @@ test('every screen opens from its own address, and stays there', async ({ server
   ].map((path) => `/league/${leagueId}${path}`);
   const outside = ['/settings', '/create', '/join', '/mock', `/draft/${draftId}`, `/draft/${draftId}/recap`];
   const page = await open(commissioner);
-  const back = page.getByRole('link', { name: /back/i });
+  const back = backLink(page);
 
   for (const path of [...outside, ...inLeague]) {
     await page.goto(path);

@@ -1,6 +1,7 @@
 import { beginDrafting, setUpLeague } from '../server/src/testing/leagues';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
+import { box, tap } from './support/page';
 import { chooseName, signIn } from './support/signIn';
 
 async function enterInviteCode(page, code) {
@@ -16,9 +17,9 @@ test('acceptance check 2: a second user enters the code, and Standings shows the
   await signIn(founder, server, 'asha@example.com');
   await chooseName(founder, 'Asha');
   await founder.getByRole('button', { name: 'Create League' }).click();
-  await founder.getByRole('textbox', { name: 'League name' }).fill('Gully Legends');
-  await founder.getByRole('textbox', { name: "Your team's name" }).fill('Cover Drives');
-  await founder.getByRole('button', { name: 'Create league', exact: true }).click();
+  await box(founder, 'League name').fill('Gully Legends');
+  await box(founder, "Your team's name").fill('Cover Drives');
+  await tap(founder, 'Create league');
   await founder.getByRole('button', { name: 'Go to the league' }).click();
   const code = await founder
     .getByText(/^[A-Z2-9]{6}$/)
@@ -30,7 +31,7 @@ test('acceptance check 2: a second user enters the code, and Standings shows the
   await friend.getByRole('button', { name: 'Join League' }).click();
   await enterInviteCode(friend, `${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase());
   await friend.getByLabel('Team name').fill('Marina Kings');
-  await friend.getByRole('button', { name: 'Join', exact: true }).click();
+  await tap(friend, 'Join');
 
   for (const page of [friend, founder]) {
     await expect(page.getByText('Marina Kings').filter({ visible: true }).first()).toBeVisible();

@@ -4,20 +4,10 @@ import { addTournament, playMatch, practiceCup } from '../server/src/testing/tou
 import { runWaiversNow } from '../server/src/waivers/runNow';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
+import { box, button, choose, openTab, sees, select, sheet, shown, tap } from './support/page';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const tap = (page, name) => button(page, name).click();
-const confirm = (page, name) => tap(page.getByRole('dialog'), name);
+const confirm = (page, name) => tap(sheet(page), name);
 const tick = (page, name) => page.getByRole('checkbox', { name, exact: true }).click();
-const vote = (page, name) => page.getByRole('radio', { name }).click();
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
-const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
-const sees = (page, words) => expect(text(page, words)).toBeVisible();
-
-async function choose(page, field, name) {
-  await tap(page, new RegExp(`^${field}.*:`));
-  await page.getByRole('dialog').getByText(name, { exact: true }).click();
-}
 
 // 06:00 UTC is far from midnight in the zones used here, so no run comes by surprise.
 test.beforeEach(({ server }) => server.clock.advance(DAY + 6 * HOUR - (server.clock.now() % DAY)));
@@ -43,8 +33,8 @@ test('acceptance check 8 and fault 13: of blind bids of 12, 9 and 0, only 12 sig
 
   async function placeBid(page, manager, name, amount) {
     await choose(page, 'Add', name);
-    await choose(page, 'Drop', nameOf(manager.playerIds[4]));
-    await page.getByRole('textbox', { name: 'Bid' }).fill(String(amount));
+    await choose(page, 'Drop, if you win', nameOf(manager.playerIds[4]));
+    await box(page, 'Bid').fill(String(amount));
     await tap(page, 'Place bid');
   }
 
@@ -55,7 +45,7 @@ test('acceptance check 8 and fault 13: of blind bids of 12, 9 and 0, only 12 sig
     if (index === 0) await capture(page, 'trades-empty');
     await tap(page, /^Waivers/);
     await placeBid(page, managers[index], wanted, amount);
-    await expect(text(page, /^Bid \d+\sDrop/)).toHaveText([new RegExp(`^Bid ${amount}\\s`)]);
+    await expect(shown(page, /^Bid \d+\sDrop/)).toHaveText([new RegExp(`^Bid ${amount}\\s`)]);
     pages.push(page);
   }
   const [winner, ...losers] = pages;
@@ -78,11 +68,11 @@ test('acceptance check 8 and fault 13: of blind bids of 12, 9 and 0, only 12 sig
     await sees(loser, 'Outbid: the winning bid was 12. You paid nothing.');
     await sees(loser, '100 left');
   }
-  await text(losers[0], /^Outbid/).scrollIntoViewIfNeeded();
+  await shown(losers[0], /^Outbid/).scrollIntoViewIfNeeded();
   await capture(losers[0], 'waiver-lost');
 
   const onlooker = await visit(managers[3], '/activity');
-  await expect(text(onlooker, new RegExp(wanted))).toHaveText([
+  await expect(shown(onlooker, new RegExp(wanted))).toHaveText([
     `Cover Drives signed ${wanted} for 12 and dropped ${nameOf(managers[0].playerIds[4])}.`,
   ]);
 });
@@ -123,11 +113,11 @@ test('acceptance check 9: 2 of 4 vetoes stop a trade, until the commissioner ove
   await tap(first, 'Vote');
   await sees(first, 'It takes 2 of 4 votes to stop it.');
   await sees(first, /^(24 h|23 h \d+ min) left$/);
-  await vote(first, 'Veto');
+  await select(first, 'Veto');
   await sees(first, '1 veto');
   await capture(first, 'trade-vote');
   const second = await visit(secondVoter, '/trades');
-  await vote(second, 'Veto');
+  await select(second, 'Veto');
   await confirm(second, 'Veto the trade');
 
   await sees(proposer, 'Vetoed');
@@ -137,9 +127,7 @@ test('acceptance check 9: 2 of 4 vetoes stop a trade, until the commissioner ove
 
   const referee = await visit(commissioner, '/trades');
   await tap(referee, 'Override the vote');
-  await referee
-    .getByRole('textbox', { name: 'Reason' })
-    .fill('A fair swap, vetoed by its two nearest rivals');
+  await box(referee, 'Reason').fill('A fair swap, vetoed by its two nearest rivals');
   await capture(referee, 'trade-override');
   await confirm(referee, 'Approve the trade');
   await sees(referee, 'Done');

@@ -2,6 +2,7 @@ import { listLeagues } from '@fcl/core/protocol/leagues';
 import { setUpMarket } from '../server/src/testing/market';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
+import { box, button } from './support/page';
 
 const offlineNotice = (page) => page.getByRole('alert').filter({ hasText: 'Offline' });
 
@@ -56,11 +57,11 @@ test('an answer that never comes ends in a retry notice, and the retry does not 
 }) => {
   const user = await server.addUser();
   const page = await open(user, '/create');
-  await page.getByRole('textbox', { name: 'League name' }).fill('Only Once');
-  await page.getByRole('textbox', { name: "Your team's name" }).fill('Cover Drives');
+  await box(page, 'League name').fill('Only Once');
+  await box(page, "Your team's name").fill('Cover Drives');
   await page.route('**/leagues', (route) => route.fetch(), { times: 1 });
 
-  const create = page.getByRole('button', { name: 'Create league', exact: true });
+  const create = button(page, 'Create league');
   await create.click();
   await expect(create).toHaveAttribute('aria-busy', 'true');
   await expect(page.getByText('taking too long')).toBeVisible({ timeout: 60_000 });

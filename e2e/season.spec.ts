@@ -4,11 +4,10 @@ import { batted, setUpSeason } from '../server/src/testing/seasons';
 import { addTournament, playMatch, practiceCup } from '../server/src/testing/tournaments';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
+import { addManagers } from './support/managers';
+import { button, openTab, select, sheet, shown, tap } from './support/page';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true }).first();
-const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
-const addManagers = (server, ...names) => Promise.all(names.map((name) => server.addUser(name)));
+const firstShown = (page, text) => shown(page, text).first();
 
 test('a league drafts, plays its matches and sees the table move without a reload', async ({
   server,
@@ -23,7 +22,7 @@ test('a league drafts, plays its matches and sees the table move without a reloa
   const ranked = (rank) => tournament.players[rank - 1].id;
   const [start, boundary] = [day(0), day(2)];
   const draft = await setUpLobby(server, {
-    managers: await addManagers(server, 'Asha', 'Ben', 'Chitra', 'Dev'),
+    managers: await addManagers(server),
     tournamentId: tournament.id,
     rules: { rosterSize: 3, starters: 2, enabledCategories: ['runs', 'economy'] },
     periods: [
@@ -37,19 +36,19 @@ test('a league drafts, plays its matches and sees the table move without a reloa
     await expect(button(page, 'Cover Drives, Asha, 0 points')).toBeVisible();
     await capture(page, 'standings-before-draft');
     await openTab(page, 'My Team');
-    await expect(text(page, 'No players yet')).toBeVisible();
+    await expect(firstShown(page, 'No players yet')).toBeVisible();
     await draft.start();
     await draft.pickBest(12);
-    await button(page, 'Start Player 9').click();
+    await tap(page, 'Start Player 9');
     await capture(page, 'my-team-swap');
-    await page.getByRole('radio', { name: /Player 8/ }).click();
+    await select(page, /Player 8/);
     await expect(button(page, 'Start Player 8')).toBeEnabled();
   });
 
   await test.step('a live match locks its players and moves Standings', async () => {
     await server.advance(DAY + MINUTE);
     await playMatch(server, first, [batted(ranked(2), 30), batted(ranked(8), 70)], 'live');
-    await expect(text(page, 'Locked')).toBeVisible();
+    await expect(firstShown(page, 'Locked')).toBeVisible();
     await expect(button(page, 'Start Player 8')).toBeHidden();
     await openTab(page, 'Standings');
     await expect(button(page, '2nd, Cover Drives, Asha, 4.5 points')).toBeVisible();
@@ -61,7 +60,7 @@ test('a league drafts, plays its matches and sees the table move without a reloa
       bowled,
     ]);
     await expect(button(page, '1st, Cover Drives, Asha, 6 points')).toBeVisible();
-    await expect(text(page, 'Provisional')).toBeVisible();
+    await expect(firstShown(page, 'Provisional')).toBeVisible();
   });
 
   await test.step('acceptance check 10: two teams tied for first in Runs both get 3.5 points', async () => {
@@ -70,10 +69,10 @@ test('a league drafts, plays its matches and sees the table move without a reloa
       ['Night Watchmen', /Player 2/],
       ['Cover Drives', /Player 9/],
     ]) {
-      await button(page, `${team}, Runs: 30, =1st`).click();
-      await expect(page.getByRole('dialog')).toContainText('3.5Points');
-      await expect(page.getByRole('dialog').getByRole('button', { name: /Player/ })).toHaveText([scorer]);
-      await button(page, 'Close').click();
+      await tap(page, `${team}, Runs: 30, =1st`);
+      await expect(sheet(page)).toContainText('3.5Points');
+      await expect(sheet(page).getByRole('button', { name: /Player/ })).toHaveText([scorer]);
+      await tap(page, 'Close');
     }
   });
 
@@ -94,27 +93,26 @@ test('a league drafts, plays its matches and sees the table move without a reloa
     await server.advance(2 * DAY);
     await playMatch(server, second, [batted(ranked(1), 12)]);
     await server.advance(DAY);
-    await expect(text(page, 'Cover Drives won the title.')).toBeVisible();
+    await expect(firstShown(page, 'Cover Drives won the title.')).toBeVisible();
     await capture(page, 'standings-ended');
   });
 });
 
 test('a Practice Cup league follows simulated matches, players and squads', async ({ server, open }) => {
   const tournament = await practiceCup(server);
-  const managers = await addManagers(
-    server,
+  const managers = await addManagers(server, [
     'Asha',
     'முத்துக்குமார்',
     'प्रियंका शर्मा',
     'Bartholomew Fothergi',
     'Dev',
-  );
+  ]);
   const rules = { teamCount: 8, rosterSize: 14, starters: 11 };
   const season = await setUpSeason(server, { tournament, managers, rules });
   await server.advance(tournament.matches[12].startAt + 2 * HOUR - server.clock.now());
   const page = await open(season.commissioner, `/league/${season.id}`);
 
-  await expect(text(page, 'By period')).toBeVisible();
+  await expect(firstShown(page, 'By period')).toBeVisible();
   await capture(page, 'standings');
   await button(page, /Unmanaged/)
     .first()
@@ -122,25 +120,25 @@ test('a Practice Cup league follows simulated matches, players and squads', asyn
   await button(page, /^Bench /)
     .first()
     .click();
-  await expect(text(page, '10 of 11')).toBeVisible();
+  await expect(firstShown(page, '10 of 11')).toBeVisible();
   await capture(page, 'squad');
   await page.goBack();
 
   await openTab(page, 'My Team');
-  await expect(text(page, '11 of 11')).toBeVisible();
+  await expect(firstShown(page, '11 of 11')).toBeVisible();
   await capture(page, 'my-team');
 
   await openTab(page, 'Matchups');
-  await expect(text(page, 'Your categories')).toBeVisible();
+  await expect(firstShown(page, 'Your categories')).toBeVisible();
   await capture(page, 'matchups');
-  await button(page, /^Cover Drives, Strike Rate/).click();
-  await expect(text(page, /off \d+ balls/)).toBeVisible();
+  await tap(page, /^Cover Drives, Strike Rate/);
+  await expect(firstShown(page, /off \d+ balls/)).toBeVisible();
   await capture(page, 'matchups-lines');
-  await button(page, 'Close').click();
+  await tap(page, 'Close');
   await capture(page, 'matchups-table');
-  await button(page, /Simulated.*Live/i).click();
-  await page.getByRole('tab', { name: '1st innings' }).click();
-  await expect(text(page, 'Bowling')).toBeVisible();
+  await tap(page, /Simulated.*Live/i);
+  await openTab(page, '1st innings');
+  await expect(firstShown(page, 'Bowling')).toBeVisible();
   await capture(page, 'scorecard');
   await page.goBack();
 
@@ -152,15 +150,15 @@ test('a Practice Cup league follows simulated matches, players and squads', asyn
   await expect(button(page, `Drop ${best.name}`)).toBeVisible();
   await capture(page, 'players');
   await button(page, new RegExp(`^${best.name}`)).click();
-  await expect(text(page, /^Drafted/)).toBeVisible();
+  await expect(firstShown(page, /^Drafted/)).toBeVisible();
   await capture(page, 'player-detail');
-  await text(page, 'Match by match').scrollIntoViewIfNeeded();
+  await firstShown(page, 'Match by match').scrollIntoViewIfNeeded();
   await capture(page, 'player-history');
   await page.goBack();
   await openTab(page, 'Free agents');
-  await button(page, 'Role: Any role').click();
-  await page.getByRole('radio', { name: 'Keeper' }).click();
+  await tap(page, 'Role: Any role');
+  await select(page, 'Keeper');
   await expect(button(page, /^Bid for/).first()).toHaveAccessibleName(`Bid for ${freeKeeper.name}`);
-  await button(page, `Bid for ${freeKeeper.name}`).click();
+  await tap(page, `Bid for ${freeKeeper.name}`);
   await expect(page).toHaveURL(new RegExp(`waivers\\?addPlayerId=${freeKeeper.id}`));
 });

@@ -3,7 +3,9 @@ import { practiceCup } from '../../server/src/testing/tournaments';
 import { dock, findPlayer, hero, openPlayer, roomPath, startFromLobby, test } from '../draft/room';
 import { capture } from '../support/capture';
 import { expect } from '../support/journey';
-import { box, choose, openSection, save, sectionPath, shown, tap } from './pages';
+import { addManagers } from '../support/managers';
+import { box, choose, sees, select, shown, tap } from '../support/page';
+import { openSection, save, sectionPath } from './sections';
 
 test('the order, Right to Match and exclusions set on screen take effect in an auction', async ({
   server,
@@ -15,7 +17,7 @@ test('the order, Right to Match and exclusions set on screen take effect in an a
   const [excluded, backed] = [outcast, star].map(({ realTeamId }) =>
     realTeams.find(({ id }) => id === realTeamId),
   );
-  const managers = await Promise.all(['Asha', 'Ben', 'Chitra', 'Dev'].map(server.addUser));
+  const managers = await addManagers(server);
   const league = await setUpLeague(server, {
     managers,
     rules: { draftType: 'auction' },
@@ -35,24 +37,24 @@ test('the order, Right to Match and exclusions set on screen take effect in an a
       ),
     ).toBeVisible();
     await save(asha, 'settings-exclusions');
-    await expect(shown(ben, `None, since ${excluded.name} was excluded`)).toBeVisible();
+    await sees(ben, `None, since ${excluded.name} was excluded`);
     await capture(ben, 'pre-draft-manager');
     await tap(ben, /^Your loyal franchise/);
     await expect(ben.getByRole('radio', { name: backed.name })).toContainText(star.name);
     await expect(ben.getByRole('radio', { name: excluded.name })).toHaveCount(0);
     await capture(ben, 'loyalty');
-    await ben.getByRole('radio', { name: backed.name }).click();
+    await select(ben, backed.name);
   });
 
   await test.step('the order is rolled, then arranged by hand', async () => {
     await openSection(asha, 'Draft order');
     await tap(asha, 'Randomize now');
     await tap(asha, 'Roll');
-    await expect(shown(asha, /^Rolled by the server/)).toBeVisible();
+    await sees(asha, /^Rolled by the server/);
     await expect(asha.getByRole('button', { name: 'Randomize now' })).toBeEnabled();
-    await asha.getByRole('radio', { name: 'Random at the start' }).click();
+    await select(asha, 'Random at the start');
     await save(asha, 'settings-order-random');
-    await asha.getByRole('radio', { name: 'Set it now' }).click();
+    await select(asha, 'Set it now');
     // Each is raised to the top in turn, which leaves Night Watchmen last.
     for (const name of ['Silly Points', 'Cover Drives', 'Googly Eyes']) {
       const up = asha.getByRole('button', { name: `Move ${name} up` });
@@ -64,7 +66,7 @@ test('the order, Right to Match and exclusions set on screen take effect in an a
   await test.step('teams that share a franchise are asked by that order', async () => {
     await openSection(asha, 'Right to Match');
     await box(asha, 'RTM cards per team').fill('1');
-    await asha.getByRole('radio', { name: 'Final raise' }).click();
+    await select(asha, 'Final raise');
     await save(asha, 'settings-rtm');
     await choose(asha, 'Silly Points', backed.name);
     await shown(asha, 'Night Watchmen, then Silly Points').scrollIntoViewIfNeeded();
@@ -72,7 +74,7 @@ test('the order, Right to Match and exclusions set on screen take effect in an a
   });
 
   await asha.goto(home);
-  await expect(shown(asha, 'Ready')).toBeVisible();
+  await sees(asha, 'Ready');
   await capture(asha, 'pre-draft-commissioner');
   await Promise.all([asha, ben].map((page) => tap(page, 'Enter draft room')));
   const [chitra, dev] = await Promise.all(

@@ -5,7 +5,9 @@ import { setUpSeason } from '../../server/src/testing/seasons';
 import { addTournament } from '../../server/src/testing/tournaments';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/journey';
-import { box, choose, openSection, save, sectionPath, shown, tap } from './pages';
+import { addManagers } from '../support/managers';
+import { backLink, box, choose, sees, select, shown, tap } from '../support/page';
+import { openSection, save, sectionPath } from './sections';
 
 test('a commissioner creates a league and sets its draft, scoring and trade rules', async ({
   server,
@@ -13,17 +15,17 @@ test('a commissioner creates a league and sets its draft, scoring and trade rule
 }) => {
   const asha = await server.addUser('Asha');
   const page = await open(asha, '/create');
-  await expect(shown(page, /229 players/)).toBeVisible();
+  await sees(page, /229 players/);
   await capture(page, 'create-league');
   await tap(page, 'Create league');
-  await expect(shown(page, 'Use 3 to 40 characters.')).toBeVisible();
+  await sees(page, 'Use 3 to 40 characters.');
   await box(page, 'League name').fill('Gully Legends');
   await box(page, "Your team's name").fill('Cover Drives');
-  await page.getByRole('radio', { name: 'Auction' }).click();
+  await select(page, 'Auction');
   await choose(page, 'League time zone', 'Asia/Kolkata');
   await capture(page, 'create-league-filled');
   await tap(page, 'Create league');
-  await expect(shown(page, /^Auction · 6 teams of 15/)).toBeVisible();
+  await sees(page, /^Auction · 6 teams of 15/);
   await capture(page, 'league-settings');
   const params = { leagueId: new URL(page.url()).pathname.split('/')[2] };
 
@@ -33,7 +35,7 @@ test('a commissioner creates a league and sets its draft, scoring and trade rule
   await box(page, 'Pick timer').fill('5');
   await tap(page, 'Save');
   await expect(shown(page, '12 teams of 20 need 240 players, but the pool has 229.')).toHaveCount(2);
-  await expect(shown(page, 'Enter a whole number from 30 to 300.')).toBeVisible();
+  await sees(page, 'Enter a whole number from 30 to 300.');
   await capture(page, 'settings-draft-errors');
   await box(page, 'Pick timer').fill('45');
   await tap(page, 'Use the suggested sizes');
@@ -53,7 +55,7 @@ test('a commissioner creates a league and sets its draft, scoring and trade rule
   await box(page, 'Trade review').fill('12');
   await choose(page, 'Veto threshold', '7 of 10 votes');
   await page.getByRole('switch', { name: 'Trade deadline' }).click();
-  await page.getByRole('radio', { name: 'Before each match' }).click();
+  await select(page, 'Before each match');
   await box(page, 'Waiver budget (FAAB)').fill('200');
   await save(page, 'settings-trades');
 
@@ -77,7 +79,7 @@ test('a commissioner creates a league and sets its draft, scoring and trade rule
     faabBudget: 200,
   });
   await page.goto(`/league/${league.id}/activity`);
-  await expect(shown(page, /Veto threshold: 7 of 10 votes \(was 5 of 10 votes\)/)).toBeVisible();
+  await sees(page, /Veto threshold: 7 of 10 votes \(was 5 of 10 votes\)/);
   await capture(page, 'activity-rules');
 });
 
@@ -101,25 +103,25 @@ test('periods are generated, moved, split and merged, and an overlap is refused'
 
   await expectMatches(7, 7, 8);
   await capture(page, 'settings-schedule-top');
-  await page.getByRole('radio', { name: 'By matches' }).click();
-  await page.getByRole('radio', { name: 'Included' }).click();
+  await select(page, 'By matches');
+  await select(page, 'Included');
   await expectMatches(10, 10, 2);
-  await page.getByRole('radio', { name: 'Left out' }).click();
+  await select(page, 'Left out');
   await expectMatches(10, 10);
 
   await tap(page, 'Split period 1');
-  await page.getByRole('radio', { name: '4 matches, then 6' }).click();
+  await select(page, '4 matches, then 6');
   await expectMatches(4, 6, 10);
   await tap(page, 'Dates of period 1');
   await page.getByLabel('Ends').fill(dayAt(12));
-  await expect(shown(page, 'Period 1 would overlap period 2.')).toBeVisible();
+  await sees(page, 'Period 1 would overlap period 2.');
   await expect(page.getByRole('button', { name: 'Apply' })).toBeDisabled();
   await page.getByLabel('Ends').fill(dayAt(7));
   await capture(page, 'settings-period-dates');
   await tap(page, 'Apply');
   await tap(page, 'Merge period 2 with the next');
   await expectMatches(7, 13);
-  await expect(shown(page, /^2 matches are in no period/)).toBeVisible();
+  await sees(page, /^2 matches are in no period/);
   await save(page, 'settings-schedule');
 
   const { periods } = await league.commissioner.call(getLeague, { params: league.params });
@@ -144,10 +146,10 @@ test('two devices never overwrite each other unasked, and nothing typed is lost'
 
   await box(laptop, 'Pick timer').fill('90');
   await save(laptop);
-  await expect(shown(phone, /changed elsewhere while you were editing. Pick timer: 90 s./)).toBeVisible();
+  await sees(phone, /changed elsewhere while you were editing. Pick timer: 90 s./);
   await capture(phone, 'settings-conflict');
   await tap(phone, 'Keep mine');
-  await phone.getByRole('link', { name: /back/i }).click();
+  await backLink(phone).click();
   await tap(phone, 'Keep editing');
   await save(phone);
   await expect(box(laptop, 'Pick timer')).toHaveValue('120');
@@ -157,25 +159,25 @@ test('two devices never overwrite each other unasked, and nothing typed is lost'
 test('managers read the rules, and a locked control says why', async ({ server, open }) => {
   const league = await setUpSeason(server);
   const manager = await open(league.managers[1], sectionPath(league, 'trades'));
-  await expect(shown(manager, 'Only the commissioner can change these rules.')).toBeVisible();
-  await expect(shown(manager, '2 of 2 votes')).toBeVisible();
+  await sees(manager, 'Only the commissioner can change these rules.');
+  await sees(manager, '2 of 2 votes');
   await expect(manager.getByRole('textbox')).toHaveCount(0);
   await capture(manager, 'settings-read-only');
 
   await server.advance(2 * DAY);
   const page = await open(league.commissioner, sectionPath(league, 'scoring'));
-  await expect(shown(page, /Locked since the draft started/)).toBeVisible();
+  await sees(page, /Locked since the draft started/);
   await expect(page.getByRole('switch')).toHaveCount(0);
   await capture(page, 'settings-locked');
   await openSection(page, 'Trades and waivers');
-  await expect(shown(page, /Locked since the league's first counted match/)).toBeVisible();
+  await sees(page, /Locked since the league's first counted match/);
   await openSection(page, 'Schedule');
   await expect(shown(page, 'Locked, because it has begun.')).toHaveCount(1);
   await tap(page, 'Split period 2');
-  await page.getByRole('radio', { name: '3 matches, then 4' }).click();
+  await select(page, '3 matches, then 4');
   await save(page, 'settings-schedule-in-season');
-  await page.getByRole('link', { name: /back/i }).click();
-  await expect(shown(page, '3 periods, set by hand')).toBeVisible();
+  await backLink(page).click();
+  await sees(page, '3 periods, set by hand');
   await expect(shown(page, 'Right to Match')).toHaveCount(0);
   await capture(page, 'league-settings-in-season');
 });
@@ -184,7 +186,7 @@ test('members are invited, removed and leave; the role is handed over; the leagu
   server,
   open,
 }) => {
-  const managers = await Promise.all(['Asha', 'Ben', 'Chitra', 'Dev'].map(server.addUser));
+  const managers = await addManagers(server);
   const league = await setUpLeague(server, { managers });
   const members = sectionPath(league, 'members');
   const asha = await open(managers[0], members, { permissions: ['clipboard-read', 'clipboard-write'] });
@@ -193,7 +195,7 @@ test('members are invited, removed and leave; the role is handed over; the leagu
   await capture(asha, 'settings-member-menu');
   await tap(asha, 'Remove from league');
   await tap(asha, 'Remove');
-  await expect(shown(asha, '3 of 4 teams')).toBeVisible();
+  await sees(asha, '3 of 4 teams');
   await tap(asha, 'Replace the code');
   await tap(asha, 'Replace');
   await expect(shown(asha, league.inviteCode)).toHaveCount(0);
@@ -206,7 +208,7 @@ test('members are invited, removed and leave; the role is handed over; the leagu
   const chitra = await open(managers[2], members);
   await tap(chitra, 'Leave league');
   await tap(chitra, 'Leave');
-  await expect(shown(chitra, 'No leagues yet')).toBeVisible();
+  await sees(chitra, 'No leagues yet');
 
   await tap(asha, /Night Watchmen/);
   await tap(asha, 'Make commissioner');
@@ -222,5 +224,5 @@ test('members are invited, removed and leave; the role is handed over; the leagu
   const ben = await open(managers[1], sectionPath(league, 'league'));
   await tap(ben, 'Delete league');
   await tap(ben, 'Delete');
-  await expect(shown(ben, 'No leagues yet')).toBeVisible();
+  await sees(ben, 'No leagues yet');
 });

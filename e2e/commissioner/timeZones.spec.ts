@@ -1,6 +1,6 @@
 import { setUpLeague } from '../../server/src/testing/leagues';
-import { expect, test } from '../support/journey';
-import { shown } from './pages';
+import { test } from '../support/journey';
+import { sees } from '../support/page';
 
 test('fault 12: a draft at 20:30 in India is shown rightly in London and New York as their clocks change', async ({
   server,
@@ -18,7 +18,7 @@ test('fault 12: a draft at 20:30 in India is shown rightly in London and New Yor
     const league = await setUpLeague(server, { managers: [manager], rules });
     for (const [index, page] of [london, newYork].entries()) {
       await page.goto(`/league/${league.id}`);
-      await expect(shown(page, `${day}, ${times[index]} (20:30 league time)`)).toBeVisible();
+      await sees(page, `${day}, ${times[index]} (20:30 league time)`);
     }
   }
 });

@@ -6,15 +6,15 @@ import { setUpLeague } from '../../server/src/testing/leagues';
 import { practiceCup } from '../../server/src/testing/tournaments';
 import { capture } from '../support/capture';
 import { expect } from '../support/journey';
+import { addManagers } from '../support/managers';
+import { button, sheet, tap } from '../support/page';
 import {
-  button,
   dock,
   hero,
   openLotAsHolder,
   openPlayer,
   passAll,
   roomPath,
-  sheet,
   showPanel,
   startFromLobby,
   test,
@@ -26,7 +26,7 @@ test('acceptance check 7: four browsers finish an auction, with a Right to Match
   open,
 }) => {
   const star = (await practiceCup(server)).players[2];
-  const managers = await Promise.all(['Asha', 'Ben', 'Chitra', 'Dev'].map((name) => server.addUser(name)));
+  const managers = await addManagers(server);
   const league = await setUpLeague(server, {
     managers,
     rules: { draftType: 'auction', rosterSize: 3, starters: 2, rtmCards: 1 },
@@ -35,13 +35,13 @@ test('acceptance check 7: four browsers finish an auction, with a Right to Match
   const pages = await Promise.all(managers.map((manager) => open(manager, roomPath(league))));
   const [first, bidder, holder, fourth] = pages;
   const passAllBut = (leader) =>
-    Promise.all(pages.filter((page) => page !== leader).map((page) => button(page, 'Pass').click()));
+    Promise.all(pages.filter((page) => page !== leader).map((page) => tap(page, 'Pass')));
   await startFromLobby(first);
 
   await test.step('the loyal manager matches a winning bid of 120', async () => {
     await capture(first, 'auction-nominate');
     await button(await openPlayer(first, star), /^Nominate at 1/).click();
-    await button(fourth, 'Bid 6 (+5)').click();
+    await tap(fourth, 'Bid 6 (+5)');
     await expect(hero(bidder)).toContainText('6Googly Eyes');
     await typeBid(bidder, 120);
     await expect(hero(fourth)).toContainText('120Night Watchmen');
@@ -53,7 +53,7 @@ test('acceptance check 7: four browsers finish an auction, with a Right to Match
     await expect(dock(bidder)).toContainText('Silly Points may match 120');
     await expect(button(fourth, 'Bid 121')).toBeDisabled();
     await capture(holder, 'auction-rtm');
-    await button(holder, 'Match 120').click();
+    await tap(holder, 'Match 120');
     await capture(bidder, 'auction-sold');
     await expect(bidder.getByRole('log')).toContainText(
       `${star.name} to Silly Points for 120, by Right to Match.`,
@@ -69,7 +69,7 @@ test('acceptance check 7: four browsers finish an auction, with a Right to Match
       await expect(pages[seat].getByText(`Lot ${index + 2} of 12`)).toBeVisible();
       await button(pages[seat], /^Nominate at 1/).click();
       const rivals = pages.filter((_, other) => other !== seat && openSpots[other] > 0);
-      await Promise.all(rivals.map((page) => button(page, 'Pass').click()));
+      await Promise.all(rivals.map((page) => tap(page, 'Pass')));
       openSpots[seat]--;
     }
     for (const page of pages) await expect(hero(page)).toContainText('Draft complete');
@@ -88,7 +88,7 @@ test('acceptance check 6: with 50 left and 10 spots to fill, a bid of 45 is reje
   await draft.act(1, { type: 'nominate', playerId: draft.bestAvailable().id, amount: 1 });
   await typeBid(page, 949);
   await expect(sheet(page)).toContainText('That is a large jump');
-  await button(page, 'Yes, 949').click();
+  await tap(page, 'Yes, 949');
   await expect(hero(page)).toContainText('949You');
   await passAll(draft, [1, 2, 4]);
 
@@ -125,11 +125,11 @@ test('in the final raise style, the winner raises once and the holder matches ag
   await capture(holder, 'auction-rtm-waiting');
   await draft.act(4, { type: 'decline' });
 
-  await button(holder, 'Match 100').click();
+  await tap(holder, 'Match 100');
   await expect(dock(winner)).toContainText('Silly Points matched 100');
   await capture(winner, 'auction-final-raise');
-  await button(winner, 'Raise to 120 (+20)').click();
-  await button(holder, 'Match 120').click();
+  await tap(winner, 'Raise to 120 (+20)');
+  await tap(holder, 'Match 120');
   await expect(holder.getByLabel('Budget: 879')).toBeVisible();
 });
 
@@ -155,12 +155,12 @@ test('a ceiling bids by itself, keys bid on a desktop, and no bid moves a button
 
   await hero(page).getByRole('button').click();
   await sheet(page).getByRole('textbox', { name: 'Bid up to' }).fill('150');
-  await button(page, 'Set: Bid up to').click();
+  await tap(page, 'Set: Bid up to');
   await expect
     .poll(() => draft.manager(2).call(getInstructions, { params: draft.params }))
     .toMatchObject({ ceilings: [{ amount: 150 }] });
   await capture(page, 'auction-limits');
-  await button(page, 'Close').click();
+  await tap(page, 'Close');
   await draft.act(3, { type: 'bid', amount: 130 });
   await server.advance(3 * SECOND);
   await expect(hero(page)).toContainText('131You');

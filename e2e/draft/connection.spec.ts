@@ -2,7 +2,8 @@ import { MINUTE, SECOND } from '@fcl/core/time';
 import { setUpDraft } from '../../server/src/testing/drafts';
 import { capture } from '../support/capture';
 import { expect, test as testOnRunningClock } from '../support/journey';
-import { button, dock, hero, openLotAsHolder, passAll, roomPath, test } from './room';
+import { button, tap } from '../support/page';
+import { dock, hero, openLotAsHolder, passAll, roomPath, test } from './room';
 
 /** Reads the server's clock before and after the screen's, so that a slow reading counts against nobody. */
 async function secondsOff(page, server, draft) {
@@ -81,7 +82,7 @@ test('fault 5: a holder whose phone sleeps for 4 s at the hammer returns to abou
   await page.context().setOffline(false);
 
   await expect(page.getByRole('timer')).toHaveText(/0:0[56]to answer/);
-  await button(page, 'Match 120').click();
+  await tap(page, 'Match 120');
   await expect(page.getByLabel('Budget: 879')).toBeVisible();
 });
 

@@ -3,6 +3,7 @@ import { TestClock } from '../../server/src/testing/testClock';
 import { startTestServer } from '../../server/src/testing/testServer';
 import { practiceCup } from '../../server/src/testing/tournaments';
 import { expect, test as journey } from '../support/journey';
+import { openTab, sheet, tap } from '../support/page';
 
 /** Journeys on a server whose clock moves only when told, so that a slow machine misses no turn. */
 export const test = journey.extend({
@@ -14,13 +15,11 @@ export const test = journey.extend({
 });
 
 export const roomPath = ({ draftId }) => `/draft/${draftId}`;
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 export const hero = (page) => page.getByRole('region', { name: 'Now' });
 export const dock = (page) => page.getByRole('region', { name: 'Your move' });
-export const sheet = (page) => page.getByRole('dialog');
 
 export async function showPanel(page, name) {
-  await page.getByRole('tab', { name }).click();
+  await openTab(page, name);
   return page.getByRole('tabpanel', { name });
 }
 
@@ -37,12 +36,12 @@ export async function openPlayer(page, player) {
 
 export async function typeBid(page, amount) {
   await page.getByLabel('Your bid').fill(String(amount));
-  await button(page, `Bid ${amount}`).click();
+  await tap(page, `Bid ${amount}`);
 }
 
 export async function startFromLobby(page) {
-  await button(page, 'Start draft').click();
-  await button(page, 'Start now').click();
+  await tap(page, 'Start draft');
+  await tap(page, 'Start now');
   await expect(sheet(page)).toBeHidden();
 }
 

@@ -6,27 +6,18 @@ import { practiceCup } from '../../server/src/testing/tournaments';
 import { capture } from '../support/capture';
 import { LAN_HOST } from '../support/chromium';
 import { expect } from '../support/journey';
-import {
-  button,
-  dock,
-  findPlayer,
-  hero,
-  openPlayer,
-  roomPath,
-  sheet,
-  showPanel,
-  startFromLobby,
-  test,
-} from './room';
+import { addManagers } from '../support/managers';
+import { button, select, sheet, tap } from '../support/page';
+import { dock, findPlayer, hero, openPlayer, roomPath, showPanel, startFromLobby, test } from './room';
 
-const draftBest = (page) => button(dock(page), /^Draft /).click();
+const draftBest = (page) => tap(dock(page), /^Draft /);
 
 test('acceptance check 3, acceptance check 4, acceptance check 5: four browsers finish a snake draft over plain http', async ({
   server,
   open,
 }) => {
   const { players } = await practiceCup(server);
-  const managers = await Promise.all(['Asha', 'Ben', 'Chitra', 'Dev'].map((name) => server.addUser(name)));
+  const managers = await addManagers(server);
   const league = await setUpLeague(server, { managers, rules: { teamCount: 6, rosterSize: 3, starters: 2 } });
   const origin = server.url.replace('127.0.0.1', LAN_HOST);
   const pages = await Promise.all(managers.map((manager) => open(manager, roomPath(league), { origin })));
@@ -42,10 +33,10 @@ test('acceptance check 3, acceptance check 4, acceptance check 5: four browsers 
     await capture(first, 'draft-lobby');
     for (const player of [players[41], queued]) {
       await findPlayer(third, player);
-      await button(third, `Queue ${player.name}`).click();
+      await tap(third, `Queue ${player.name}`);
     }
     await showPanel(third, 'Queue');
-    await button(third, `Move ${queued.name} up`).click();
+    await tap(third, `Move ${queued.name} up`);
     await capture(third, 'draft-queue');
     await startFromLobby(first);
   });
@@ -58,7 +49,7 @@ test('acceptance check 3, acceptance check 4, acceptance check 5: four browsers 
     await capture(fourth, 'draft-my-pick');
     const details = await openPlayer(fourth, wanted);
     await capture(fourth, 'draft-player');
-    await button(details, `Draft ${wanted.name}`).click();
+    await tap(details, `Draft ${wanted.name}`);
 
     const history = await showPanel(second, 'History');
     await expect(history).toContainText('Pick 4 · Googly Eyes');
@@ -75,16 +66,16 @@ test('acceptance check 3, acceptance check 4, acceptance check 5: four browsers 
 
   await test.step('a revert returns the player and the turn', async () => {
     await expect(await findPlayer(third, players[41])).toBeHidden();
-    await button(first, 'Pause').click();
-    await button(first, 'Revert Last Pick').click();
+    await tap(first, 'Pause');
+    await tap(first, 'Revert Last Pick');
     await expect(sheet(first)).toContainText(`Gives up ${players[41].name}`);
-    await button(first, 'Revert 1 pick').click();
+    await tap(first, 'Revert 1 pick');
     await expect(second.getByRole('log')).toContainText('The commissioner went back to pick 6');
     await capture(first, 'draft-paused');
     await expect(await findPlayer(third, players[41])).toBeVisible();
     await expect(hero(third)).toContainText('Your pick');
     await expect(third.getByRole('timer')).toHaveText('1:00Paused');
-    await button(first, 'Resume').click();
+    await tap(first, 'Resume');
   });
 
   await test.step('the rest is played to the recap', async () => {
@@ -96,9 +87,9 @@ test('acceptance check 3, acceptance check 4, acceptance check 5: four browsers 
     for (const page of pages) await expect(hero(page)).toContainText('Draft complete');
     await expect(first.getByRole('tabpanel').getByRole('group')).toHaveCount(12);
     await capture(first, 'draft-done');
-    await button(first, 'See the recap').click();
+    await tap(first, 'See the recap');
     await expect(first).toHaveURL(/recap$/);
-    await button(fourth, 'My Team').click();
+    await tap(fourth, 'My Team');
     await expect(fourth).toHaveURL(/team$/);
   });
 });
@@ -131,23 +122,23 @@ test('the pool is scrolled, filtered and sorted, and auto mode is left with one 
   await page.mouse.wheel(0, 20_000);
   await expect(page.getByText(draft.pool.players.at(-1).name)).toBeInViewport();
 
-  await button(page, 'Filter and sort').click();
-  await page.getByRole('radio', { name: 'All-rounder' }).click();
-  await button(page, 'Sort by: Rank').click();
-  await page.getByRole('radio', { name: 'Wickets' }).click();
+  await tap(page, 'Filter and sort');
+  await select(page, 'All-rounder');
+  await tap(page, 'Sort by: Rank');
+  await select(page, 'Wickets');
   await capture(page, 'draft-filters');
-  await button(page, 'Show players').click();
+  await tap(page, 'Show players');
   await expect(page.getByRole('tabpanel').getByRole('button', { name: 'Wkts' }).first()).toContainText(
     best.name,
   );
   await capture(page, 'draft-waiting');
 
-  await button(page, 'Room menu').click();
+  await tap(page, 'Room menu');
   await page.getByRole('switch', { name: 'Auto mode' }).click();
   await expect.poll(() => draft.state().autoTeamIds).toEqual([draft.teamId(2)]);
   await capture(page, 'draft-menu');
-  await button(page, 'Close').click();
+  await tap(page, 'Close');
   await capture(page, 'draft-auto');
-  await button(page, 'Leave auto mode').click();
+  await tap(page, 'Leave auto mode');
   await expect.poll(() => draft.state().autoTeamIds).toEqual([]);
 });
