@@ -3,9 +3,9 @@ import { countRoles } from '../draft/advice/projectSquads';
 import { squadOf } from '../draft/availablePlayers';
 import { rankPlayers } from '../draft/rankPlayers';
 import { indexPool } from '../draft/room';
-import { meanOf } from '../draft/statistics';
 import { player, rankedPool } from '../draft/testing/pools';
 import { auction, openLot, snake } from '../draft/testing/table';
+import { meanOf } from '../statistics';
 import { temperamentOf } from './temperament';
 import { weighNeeds } from './weighNeeds';
 

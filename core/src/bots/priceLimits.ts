@@ -1,6 +1,6 @@
 import { priceScale, spareMoney } from '../draft/advice/suggestedPrices';
-import { sumOf } from '../draft/statistics';
 import { maximumBid, totalOpenSpots } from '../draft/teams';
+import { sumOf } from '../statistics';
 import { appraise } from './appraise';
 import { oncePerBotAndPick } from './bot';
 

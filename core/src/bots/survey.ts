@@ -1,8 +1,8 @@
 import { oncePerPick } from '../draft/advice/oncePerPick';
 import { spareMoney } from '../draft/advice/suggestedPrices';
-import { sumOf } from '../draft/statistics';
 import { totalOpenSpots } from '../draft/teams';
 import type { DraftTeam } from '../protocol/draftState';
+import { sumOf } from '../statistics';
 import { scout, type Report } from './scout';
 
 export interface Outlook {

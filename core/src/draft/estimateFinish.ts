@@ -1,6 +1,6 @@
 import type { DraftRules, DraftState } from '../protocol/draftState';
+import { meanOf } from '../statistics';
 import { SECOND } from '../time';
-import { meanOf } from './statistics';
 import { isPlayedByServer, totalOpenSpots } from './teams';
 
 // Assumed until a room has shown its own pace.

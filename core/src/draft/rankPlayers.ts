@@ -1,7 +1,7 @@
 import type { Player, PlayingRecord, PoolPlayer, Role } from '../protocol/cricket';
 import type { CategoryId } from '../scoring/categories';
+import { sumOf } from '../statistics';
 import { contributions } from './contributions';
-import { sumOf } from './statistics';
 
 interface UnrankedPlayer extends Player {
   past: PlayingRecord | null;

@@ -1,10 +1,10 @@
 import type { PoolPlayer } from '../protocol/cricket';
 import type { DraftPick, DraftState } from '../protocol/draftState';
+import { sumOf } from '../statistics';
 import { projectSquads, type SquadProjection } from './advice/projectSquads';
 import { suggestedPrices } from './advice/suggestedPrices';
 import { withSetup } from './lobby';
 import type { DraftPool } from './room';
-import { sumOf } from './statistics';
 
 const HIGHLIGHTS = 5;
 

@@ -1,5 +1,5 @@
 import type { DraftState } from '../protocol/draftState';
-import type { Refusal } from '../refusal';
+import { COMMISSIONER_ONLY, type Refusal } from '../refusal';
 import { LAG_MS } from './constants';
 import type { Actor } from './room';
 import { teamOnClock } from './teams';
@@ -27,7 +27,7 @@ export const outOfTurnRefusal = (state: DraftState, teamId: string): Refusal | n
   teamOnClock(state) === teamId ? null : { code: 'notYourTurn', message: 'It is not your turn.' };
 
 export const commissionerOnlyRefusal = ({ role }: Actor): Refusal | null =>
-  role === 'manager' ? { code: 'commissionerOnly', message: 'Only the commissioner can do that.' } : null;
+  role === 'manager' ? COMMISSIONER_ONLY : null;
 
 export const NO_SUCH_TEAM: Refusal = { code: 'noSuchTeam', message: 'That team is not in this draft.' };
 export const BIDDING_CLOSED: Refusal = { code: 'biddingClosed', message: 'No player is open for bids.' };

@@ -1,10 +1,10 @@
 import type { EventOf } from '../protocol/draftEvents';
 import type { DraftPick, DraftState } from '../protocol/draftState';
 import type { Refusal } from '../refusal';
+import { sumOf } from '../statistics';
 import { pauseOnFullClock } from './clock';
 import { statusRefusal } from './refusals';
 import type { Decision } from './room';
-import { sumOf } from './statistics';
 
 /** What one team gives up and gets back. */
 interface Refund {

@@ -8,7 +8,7 @@ export function longestStanding<Team extends { userId: string | null; joinedAt: 
   return teams.filter((team) => team.userId !== null).sort((a, b) => a.joinedAt - b.joinedAt)[0];
 }
 
-const wordsOf = (text: string) =>
+const spacedWords = (text: string) =>
   ` ${foldText(text)
     .replace(/[\p{P}\s]+/gu, ' ')
     .trim()} `;
@@ -22,7 +22,7 @@ const identifiersOf = ({ displayName, email }: Person) => [displayName ?? email,
 
 /** Matches whole words, so that Ben does not take everyone's "Bengal Tigers" with him. */
 export const mentions = (text: string, person: Person) =>
-  identifiersOf(person).some((identifier) => wordsOf(text).includes(wordsOf(identifier)));
+  identifiersOf(person).some((identifier) => spacedWords(text).includes(spacedWords(identifier)));
 
 /** People name teams and leagues after themselves; such a name goes with the account, and any other stays. */
 export function anonymousNames(

@@ -1,6 +1,5 @@
 import type { LeagueRules } from '../protocol/leagueRules';
-import type { Refusal } from '../refusal';
-import { refuseFields } from './refuseFields';
+import { refuseFields, type Refusal } from '../refusal';
 import { includedFranchises } from './sizes';
 
 type Rules = Pick<LeagueRules, 'draftType' | 'rtmCards' | 'excludedRealTeamIds'>;

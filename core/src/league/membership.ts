@@ -1,8 +1,7 @@
 import type { LeaguePhase, LeagueRules } from '../protocol/leagueRules';
-import type { Refusal } from '../refusal';
+import { refuseFields, type Refusal } from '../refusal';
 import { foldText } from '../text/search';
 import { LEAGUE_ENDED } from './locks';
-import { refuseFields } from './refuseFields';
 
 export const MAX_LEAGUES_PER_USER = 30;
 

@@ -1,11 +1,10 @@
 import type { Tournament } from '../protocol/cricket';
 import type { LeagueRules } from '../protocol/leagueRules';
 import type { NewLeague } from '../protocol/leagues';
-import type { Refusal } from '../refusal';
+import { refuseFields, type Refusal } from '../refusal';
 import { CATEGORY_IDS } from '../scoring/categories';
 import { HOUR } from '../time';
 import { hasMatchesAhead } from '../tournament/lifecycle';
-import { refuseFields } from './refuseFields';
 import { MIN_TEAMS, poolShortfall, poolSize, type Squads, suggestSizes } from './sizes';
 
 export const DEFAULT_PICK_SECONDS = 60;

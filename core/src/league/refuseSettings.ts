@@ -1,10 +1,9 @@
 import type { LeagueSettings, SettingName } from '../protocol/leagueSettings';
-import type { Refusal } from '../refusal';
+import { refuseFields, type Refusal } from '../refusal';
 import { describeSetting, settingLabel, type SettingNames } from './describeSettings';
 import { periodsProblem } from './editPeriods';
 import { type Progress, refuseLocked } from './locks';
 import { draftDateProblem } from './newLeague';
-import { refuseFields } from './refuseFields';
 import { differences, isSame, namesIn } from './settings';
 import { poolShortfall, poolSize, type Squads } from './sizes';
 

@@ -1,4 +1,5 @@
 import type { LeagueRules } from '../protocol/leagueRules';
+import { sumOf } from '../statistics';
 
 export const MIN_TEAMS = 4;
 const MAX_TEAMS = 12;
@@ -14,10 +15,7 @@ export const includedFranchises = <Franchise extends { id: string }>(
 ) => realTeams.filter(({ id }) => !excludedRealTeamIds.includes(id));
 
 export const poolSize = (realTeams: Squads, excludedRealTeamIds: readonly string[] = []) =>
-  includedFranchises(realTeams, excludedRealTeamIds).reduce(
-    (total, { playerCount }) => total + playerCount,
-    0,
-  );
+  sumOf(includedFranchises(realTeams, excludedRealTeamIds).map(({ playerCount }) => playerCount));
 
 export const mostTeams = (pool: number) => Math.min(MAX_TEAMS, Math.floor(pool / MIN_ROSTER));
 

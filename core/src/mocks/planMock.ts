@@ -1,11 +1,10 @@
 import { botTeams } from '../league/botTeams';
 import { defaultRules } from '../league/newLeague';
-import { refuseFields } from '../league/refuseFields';
 import { poolShortfall, poolSize, type Squads } from '../league/sizes';
 import type { LeagueRules } from '../protocol/leagueRules';
 import { MOCK_TEAMS, type NewMock } from '../protocol/mocks';
 import type { Random } from '../random';
-import type { Refusal } from '../refusal';
+import { refuseFields, type Refusal } from '../refusal';
 
 const MY_TEAM_NAME = 'My Team';
 

@@ -9,8 +9,6 @@ const transferSchema = z.object({
   fromTeamId: id.nullable().describe('Null for a free agent'),
   toTeamId: id.nullable().describe('Null for a drop'),
 });
-export type Transfer = z.infer<typeof transferSchema>;
-
 const dealSchema = z.object({ id, kind: z.enum(['waiver', 'trade']), transfers: z.array(transferSchema) });
 /** A won claim or an accepted trade whose players have yet to move. */
 export type Deal = z.infer<typeof dealSchema>;

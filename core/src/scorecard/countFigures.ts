@@ -1,5 +1,6 @@
 import type { Scorecard, ScorecardLine } from '../protocol/feed';
 import { FIGURE_NAMES, type Figures, zeroFigures } from '../scoring/figures';
+import { sumOf } from '../statistics';
 import type { Ball, Innings, Recording } from './recording';
 
 const BOWLERS_WICKETS = new Set(['bowled', 'caught', 'caught and bowled', 'lbw', 'stumped', 'hit wicket']);
@@ -42,7 +43,7 @@ export function scorecardOf(recording: Recording): Scorecard {
 
 export function totalOf({ balls, penaltyRuns }: Innings) {
   return {
-    runs: balls.reduce((sum, ball) => sum + runsFrom(ball), penaltyRuns),
+    runs: penaltyRuns + sumOf(balls.map(runsFrom)),
     wickets: balls.flatMap(({ wickets = [] }) => wickets).filter(({ kind }) => !NOT_OUT.has(kind)).length,
     balls: balls.filter(isLegal).length,
   };

@@ -1,5 +1,6 @@
 import type { Scorecard, Verdict } from '../protocol/feed';
 import { FIGURE_NAMES, type Figures } from '../scoring/figures';
+import { sumOf } from '../statistics';
 
 export type ReportSource = 'feed' | 'cricsheet' | 'sheet' | 'playback';
 
@@ -51,7 +52,6 @@ function isBehind(live: Report, stored: Report, isNewer: boolean): boolean {
 }
 
 function gain(incoming: Report, stored: Report, names: readonly (keyof Figures)[]): number {
-  const total = ({ lines }: Report) =>
-    lines.reduce((sum, line) => names.reduce((lineSum, name) => lineSum + line[name], sum), 0);
+  const total = ({ lines }: Report) => sumOf(lines.flatMap((line) => names.map((name) => line[name])));
   return total(incoming) - total(stored);
 }

@@ -1,5 +1,6 @@
 import type { MatchFormat } from '../protocol/cricket';
 import type { Scorecard } from '../protocol/feed';
+import { sumOf } from '../statistics';
 import { SECOND } from '../time';
 
 /** An index into a recording's `teams`. */
@@ -54,8 +55,7 @@ const BALL_MS: Record<MatchFormat, number> = {
 export const ballsPlayedIn = (elapsedMs: number, format: MatchFormat) =>
   Math.floor(elapsedMs / BALL_MS[format]);
 
-export const ballCount = ({ innings }: Recording) =>
-  innings.reduce((sum, { balls }) => sum + balls.length, 0);
+export const ballCount = ({ innings }: Recording) => sumOf(innings.map(({ balls }) => balls.length));
 
 /** The match as it stood, still live, after its first `count` deliveries. */
 export function recordingAfter(recording: Recording, count: number): Recording {

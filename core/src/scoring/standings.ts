@@ -1,5 +1,6 @@
 import type { Period } from '../protocol/schedule';
 import type { PeriodTable, Standings } from '../protocol/scoring';
+import { sumOf } from '../statistics';
 import { type Moment, periodMatches, periodStatus } from './periods';
 import { placeOf } from './rankPoints';
 import { scorePeriod } from './scorePeriod';
@@ -34,7 +35,7 @@ export function standingsOf(
   });
   const rows = season.teams.map((team, index) => {
     const periodPoints = scored.map(({ points }) => points[index] ?? 0);
-    return { teamId: team.id, points: periodPoints.reduce((sum, points) => sum + points, 0), periodPoints };
+    return { teamId: team.id, points: sumOf(periodPoints), periodPoints };
   });
   return { periods: scored.map(({ period }) => period), rows: inPlaces(rows) };
 }

@@ -1,4 +1,5 @@
 import { foldText } from '../text/search';
+import { lettersOf, wordsOf } from '../text/words';
 
 interface ParsedName {
   /** "ms" for MS Dhoni. */
@@ -15,11 +16,6 @@ type Likeness = (typeof LIKENESSES)[number];
 
 /** Shorter surnames that sound alike, such as Patel and Patil, are different families'. */
 const LONG_SURNAME = 8;
-
-export const wordsOf = (text: string): string[] =>
-  text.replace(/['’]/g, '').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-/** Text without case, accents, spaces or punctuation. */
-export const lettersOf = (text: string) => wordsOf(foldText(text)).join('');
 
 export function parseName(name: string): ParsedName {
   const hasMixedCase = name !== name.toUpperCase();

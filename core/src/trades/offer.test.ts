@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { testMarket, testOffer } from '../market/testMarket';
+import { testMarket, testOffer } from '../market/testing/examples';
 import { checkAcceptance, checkOffer, checkOpenOffers, MOST_OPEN_OFFERS } from './offer';
 import { tradeDeal } from './terms';
 

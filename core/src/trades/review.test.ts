@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { testMarket, testOffer } from '../market/testMarket';
+import { testMarket, testOffer } from '../market/testing/examples';
 import { HOUR } from '../time';
 import { advanceTrade, afterOverride, checkOverride, checkVote, isVotedDown, openReview } from './review';
 import { tradeDeal } from './terms';

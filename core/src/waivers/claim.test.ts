@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { testMarket, testOffer } from '../market/testMarket';
+import { testMarket, testOffer } from '../market/testing/examples';
 import { tradeDeal } from '../trades/terms';
 import { checkClaim, claimDeal, MOST_PENDING_CLAIMS } from './claim';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { testMarket, testOffer } from '../market/testMarket';
+import { testMarket, testOffer } from '../market/testing/examples';
 import { tradeDeal } from '../trades/terms';
 import { decideClaims, turnedOnTie, winnersOf } from './decideClaims';
 

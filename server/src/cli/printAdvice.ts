@@ -1,8 +1,8 @@
 import { countOf } from '@fcl/core/text/phrases';
 import type { Context } from '../context';
 import { OWN_TOURNAMENT } from '../tournaments/chooseTournament';
-import { loadPlayerRows } from '../tournaments/links';
 import { listDoubtfulLinks } from '../tournaments/manualLinks';
+import { loadPlayerRows } from '../tournaments/players';
 import { loadTournament, loadTournaments } from '../tournaments/tournament';
 
 /** Says what a tournament still lacks, and the command that supplies it. */

@@ -1,4 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
+import { sumOf } from '@fcl/core/statistics';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { at } from '../errorMessages';
 
@@ -36,5 +37,4 @@ export function zipEntries(zip: Uint8Array): UnzipFileInfo[] {
   return entries;
 }
 
-export const unpackedSize = (entries: UnzipFileInfo[]) =>
-  entries.reduce((sum, entry) => sum + entry.originalSize, 0);
+export const unpackedSize = (entries: UnzipFileInfo[]) => sumOf(entries.map((entry) => entry.originalSize));

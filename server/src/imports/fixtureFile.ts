@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 import { PLAYOFF_STAGE } from '@fcl/core/scorecard/cricsheet';
-import { lettersOf } from '@fcl/core/tournament/playerNames';
+import { lettersOf } from '@fcl/core/text/words';
 import { at } from '../errorMessages';
 import { dateOrderOf, readDate } from './calendarDates';
 import { type Layout, readSheet, type Sheet } from './sheet';

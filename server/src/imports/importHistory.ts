@@ -5,7 +5,8 @@ import { candidateFinder } from '@fcl/core/tournament/linkNames';
 import type { Context } from '../context';
 import { linkWhoeverIsSure } from '../tournaments/automaticLinks';
 import { changePlayers } from '../tournaments/changePlayers';
-import { loadLinks, loadPlayerRows, type Mention, mentionOf, saveLinks } from '../tournaments/links';
+import { loadLinks, type Mention, mentionOf, saveLinks } from '../tournaments/links';
+import { loadPlayerRows } from '../tournaments/players';
 import { TeamDirectory } from '../tournaments/teamDirectory';
 import type { MatchFile } from './matchFiles';
 

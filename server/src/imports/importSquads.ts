@@ -1,11 +1,11 @@
+import { lettersOf } from '@fcl/core/text/words';
 import { linkNames } from '@fcl/core/tournament/linkNames';
-import { lettersOf } from '@fcl/core/tournament/playerNames';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { at } from '../errorMessages';
 import { changePlayers } from '../tournaments/changePlayers';
 import { requireWithinLimit } from '../tournaments/limits';
-import { loadPlayerRows, newPlayer } from '../tournaments/links';
+import { loadPlayerRows, newPlayer } from '../tournaments/players';
 import { saveRows } from '../tournaments/saveRows';
 import type { PlayerRow } from '../tournaments/tables';
 import { TeamDirectory } from '../tournaments/teamDirectory';

@@ -1,5 +1,5 @@
 import { listOf } from '@fcl/core/text/phrases';
-import { lettersOf } from '@fcl/core/tournament/playerNames';
+import { lettersOf } from '@fcl/core/text/words';
 import { at } from '../errorMessages';
 import { type Grid, MAX_ROWS, readGrids } from './grids';
 

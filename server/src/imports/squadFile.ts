@@ -1,6 +1,7 @@
+import { groupBy } from '@fcl/core/groupBy';
 import type { Role } from '@fcl/core/protocol/cricket';
 import { listOf } from '@fcl/core/text/phrases';
-import { lettersOf } from '@fcl/core/tournament/playerNames';
+import { lettersOf } from '@fcl/core/text/words';
 import { readRole } from '@fcl/core/tournament/roles';
 import { type Layout, readSheet } from './sheet';
 import { readName, readRank, readSourceId, readTeam, readTeamCode } from './values';
@@ -79,10 +80,8 @@ export async function readSquadFile(path: string): Promise<{ rows: SquadRow[]; n
 }
 
 function namesakeNotes(rows: SquadRow[]): string[] {
-  const byName = new Map<string, SquadRow[]>();
-  for (const row of rows.filter(({ sourceId }) => !sourceId))
-    byName.set(row.name, [...(byName.get(row.name) ?? []), row]);
-  return [...byName]
+  const withoutIds = rows.filter(({ sourceId }) => !sourceId);
+  return [...groupBy(withoutIds, ({ name }) => name)]
     .filter(([, listed]) => listed.length > 1)
     .map(
       ([name, listed]) =>

@@ -9,8 +9,9 @@ import { changeSettings, rerollOrder } from './changeSettings';
 import { renewInviteCode } from './invites';
 import { changeLeague, type League, loadTeam } from './league';
 import { clearLoyaltiesTo } from './loyalties';
-import { appointCommissioner, unseatTeam } from './members';
+import { appointCommissioner } from './members';
 import { requireCommissioner } from './membership';
+import { unseatTeam } from './seats';
 
 export function commissionerRoutes(app: FastifyInstance): void {
   const { context } = app;

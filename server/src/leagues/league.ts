@@ -4,6 +4,7 @@ import type { Selectable, Updateable } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { notFound } from '../http/errors';
+import { findById } from '../http/findById';
 import type { LeagueTables } from './tables';
 
 type LeagueRow = Selectable<LeagueTables['leagues']>;
@@ -26,9 +27,7 @@ export function loadTeams(db: Db, leagueId: string): Promise<Team[]> {
 }
 
 export async function loadTeam(db: Db, leagueId: string, teamId: string): Promise<Team> {
-  const team = (await loadTeams(db, leagueId)).find(({ id }) => id === teamId);
-  if (!team) throw notFound('team');
-  return team;
+  return findById(await loadTeams(db, leagueId), teamId, 'team');
 }
 
 export const schedulePlanOf = ({ schedulePlan }: League) =>

@@ -1,3 +1,4 @@
+import { COMMISSIONER_ONLY } from '@fcl/core/refusal';
 import type { Db } from '../db/database';
 import { notFound, Refused } from '../http/errors';
 import { type League, loadLeague, type Team } from './league';
@@ -20,6 +21,5 @@ export async function requireMembership(db: Db, leagueId: string, userId: string
 }
 
 export function requireCommissioner(league: League, userId: string): void {
-  if (league.commissionerId !== userId)
-    throw new Refused(403, { code: 'commissionerOnly', message: 'Only the commissioner can do that.' });
+  if (league.commissionerId !== userId) throw new Refused(403, COMMISSIONER_ONLY);
 }

@@ -2,7 +2,7 @@ import { foldText, matchesSearch } from '@fcl/core/text/search';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { changeLeague } from './league';
-import { appointCommissioner } from './members';
+import { appointCommissioner, selectMembers } from './members';
 
 const loadAllLeagues = (db: Db) =>
   db
@@ -42,14 +42,7 @@ export async function replaceCommissioner(
 ): Promise<void> {
   const { id, name } = await findLeague(context.db, nameOrId);
   const heir = await changeLeague(context, id, async (tx, league) => {
-    const members = await tx
-      .selectFrom('teams')
-      .innerJoin('users', 'users.id', 'teams.userId')
-      .selectAll('teams')
-      .select(['displayName', 'email'])
-      .where('leagueId', '=', id)
-      .orderBy('joinedAt')
-      .execute();
+    const members = await selectMembers(tx).where('leagueId', '=', id).orderBy('joinedAt').execute();
     const wanted = manager.normalize('NFC').toLowerCase();
     const team = members.find(({ displayName, email }) =>
       [displayName?.toLowerCase(), email].includes(wanted),

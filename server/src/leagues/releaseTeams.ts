@@ -4,7 +4,7 @@ import { closeMarket } from '../market/closeMarket';
 import { redactRulings } from '../trades/redactRulings';
 import { loadTeams, lockLeague, type Team, updateLeague, updateTeam } from './league';
 import { recordMemberActivity } from './memberActivity';
-import { appointCommissioner } from './members';
+import { appointCommissioner, selectMembers } from './members';
 
 type Leaver = Team & { displayName: string | null; email: string };
 
@@ -31,11 +31,7 @@ async function releaseTeam(tx: Db, team: Leaver, now: number): Promise<void> {
 
 /** Leaves a user's teams unmanaged, ahead of deleting the account. Gives the ids of the leagues that changed. */
 export async function releaseTeamsOf(tx: Db, userId: string, now: number): Promise<string[]> {
-  const teams = await tx
-    .selectFrom('teams')
-    .innerJoin('users', 'users.id', 'teams.userId')
-    .selectAll('teams')
-    .select(['displayName', 'email'])
+  const teams = await selectMembers(tx)
     .where('userId', '=', userId)
     // Two deletions that lock their leagues in the same order cannot deadlock.
     .orderBy('leagueId')

@@ -1,3 +1,4 @@
+import { DONE } from '@fcl/core/protocol/fields';
 import { createLeague, getLeague, joinLeague, listLeagues, previewInvite } from '@fcl/core/protocol/leagues';
 import { listActivity } from '@fcl/core/protocol/activity';
 import { leaveLeague, renameTeam, setLoyalty } from '@fcl/core/protocol/members';
@@ -11,7 +12,8 @@ import { foundLeague } from './foundLeague';
 import { acceptInvite, describeInvite } from './invites';
 import { changeLeague } from './league';
 import { chooseLoyalty } from './loyalties';
-import { changeTeamName, unseatTeam } from './members';
+import { changeTeamName } from './members';
+import { unseatTeam } from './seats';
 
 export function leagueRoutes(app: FastifyInstance): void {
   const { context } = app;
@@ -32,14 +34,14 @@ export function leagueRoutes(app: FastifyInstance): void {
     await changeLeague(context, leagueId, (tx, league) =>
       chooseLoyalty(tx, league, { ...body, userId, teamId }, clock.now()),
     );
-    return { ok: true as const };
+    return DONE;
   });
 
   route(app, renameTeam, async ({ team, body }) => {
     await changeLeague(context, team.leagueId, (tx, league) =>
       changeTeamName(tx, league, team.id, body.teamName, clock.now()),
     );
-    return { ok: true as const };
+    return DONE;
   });
 
   route(app, leaveLeague, async ({ team, userId }) => {
@@ -47,7 +49,7 @@ export function leagueRoutes(app: FastifyInstance): void {
       unseatTeam(tx, league, team.id, 'left', clock.now()),
     );
     bus.publish('accessRevoked', { userId });
-    return { ok: true as const };
+    return DONE;
   });
 
   commissionerRoutes(app);

@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { refuseAnotherLeague } from '@fcl/core/league/membership';
+import { refuseAnotherLeague, refuseRemoval } from '@fcl/core/league/membership';
+import { lockUser } from '../accounts/lockUser';
 import type { Db } from '../db/database';
 import { enforce } from '../http/errors';
-import type { Team } from './league';
+import { assignSlots } from './draftOrder';
+import { loadTeam, loadTeams, type League, type Team } from './league';
+import { recordMemberActivity } from './memberActivity';
 
 type Seat = Pick<Team, 'leagueId' | 'name' | 'draftSlot' | 'joinedAt'> & { userId: string };
 
 /** Gives a user a team, unless they are in too many leagues. */
 export async function seatManager(tx: Db, seat: Seat): Promise<string> {
-  // Touching the user's row makes their requests take turns, so that none slips past the limit.
-  await tx
-    .updateTable('users')
-    .set((eb) => ({ createdAt: eb.ref('createdAt') }))
-    .where('id', '=', seat.userId)
-    .execute();
+  await lockUser(tx, seat.userId);
   const running = await tx
     .selectFrom('teams')
     .innerJoin('leagues', 'leagues.id', 'teams.leagueId')
@@ -28,4 +26,26 @@ export async function seatManager(tx: Db, seat: Seat): Promise<string> {
     .values({ id, ...seat })
     .execute();
   return id;
+}
+
+/** Takes a team out before the draft, and closes up the order behind it. */
+export async function unseatTeam(
+  tx: Db,
+  league: League,
+  teamId: string,
+  kind: 'left' | 'removed',
+  now: number,
+): Promise<Team> {
+  const team = await loadTeam(tx, league.id, teamId);
+  const { leagueId, userId, name } = team;
+  enforce(refuseRemoval(league.phase, { isCommissioner: userId === league.commissionerId }));
+  const barredCode = kind === 'removed' ? league.inviteCode : null;
+  await tx.insertInto('formerTeams').values({ id: teamId, leagueId, userId, name, barredCode }).execute();
+  await tx.deleteFrom('teams').where('id', '=', teamId).execute();
+  await assignSlots(
+    tx,
+    (await loadTeams(tx, leagueId)).map(({ id }) => id),
+  );
+  await recordMemberActivity(tx, leagueId, now, { kind, teamId });
+  return team;
 }

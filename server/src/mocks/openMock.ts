@@ -3,7 +3,7 @@ import { mockToReplace, refuseAnotherMock } from '@fcl/core/mocks/mockLimit';
 import type { MockPlan } from '@fcl/core/mocks/planMock';
 import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
 import type { FastifyInstance } from 'fastify';
-import type { Db } from '../db/database';
+import { lockUser } from '../accounts/lockUser';
 import { changeInstructions } from '../drafts/instructions';
 import { createMockDraft, deleteMockDraft } from '../drafts/mockDrafts';
 import { beginDraft } from '../drafts/start';
@@ -17,14 +17,6 @@ interface Opening extends MockPlan {
   tournamentId: string;
   rehearsal?: { leagueId: string; instructions: StoredInstructions };
 }
-
-/** Makes a user's requests take turns, so that several at once cannot pass the limit together. */
-const lockUser = (tx: Db, userId: string) =>
-  tx
-    .updateTable('users')
-    .set(({ ref }) => ({ createdAt: ref('createdAt') }))
-    .where('id', '=', userId)
-    .execute();
 
 /** Stores a mock and starts it. */
 export async function openMock(app: FastifyInstance, { userId, teams, rehearsal, ...draft }: Opening) {

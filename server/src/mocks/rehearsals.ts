@@ -1,8 +1,8 @@
 import { reviseInstructions } from '@fcl/core/draft/instructions';
-import { refuseFields } from '@fcl/core/league/refuseFields';
 import { poolShortfall, poolSize } from '@fcl/core/league/sizes';
 import { planRehearsal } from '@fcl/core/mocks/planMock';
 import { NO_INSTRUCTIONS } from '@fcl/core/protocol/draftInstructions';
+import { refuseFields } from '@fcl/core/refusal';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import type { Db } from '../db/database';

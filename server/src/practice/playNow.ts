@@ -1,7 +1,7 @@
 import { isFinished } from '@fcl/core/tournament/lifecycle';
 import type { Context } from '../context';
 import { letOthersWrite } from '../tournaments/changeTournament';
-import { skipAhead, startEarly } from '../tournaments/moveTime';
+import { skipTheWait, startEarly } from '../tournaments/moveTime';
 import type { TournamentRow } from '../tournaments/tables';
 import { loadMatches, type StoredMatch } from '../tournaments/tournament';
 import { Playback } from './playback';
@@ -39,7 +39,7 @@ export async function playNow(
   if (!match) return;
   await letOthersWrite();
   const movesSeason = tournament.kind !== 'real' && match.startAt === waiting[0]?.startAt;
-  await (movesSeason ? skipAhead(context, tournament.id) : startEarly(context, match));
+  await (movesSeason ? skipTheWait(context, tournament.id) : startEarly(context, match));
 
   const playback = await Playback.open(context, match);
   const startedAt = clock.now();
@@ -48,5 +48,5 @@ export async function playNow(
     await onTick?.();
     await new Promise<void>((resolve) => clock.after(TICK_MS, resolve));
   }
-  if (movesSeason && waiting.length === 1) await skipAhead(context, tournament.id);
+  if (movesSeason && waiting.length === 1) await skipTheWait(context, tournament.id);
 }

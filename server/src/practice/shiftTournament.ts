@@ -1,3 +1,4 @@
+import { isCounted } from '@fcl/core/scoring/season';
 import { DAY } from '@fcl/core/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -28,7 +29,7 @@ export function shiftTournament(context: Context, tournamentId: string, opensOn:
 }
 
 async function refuseIfScored(tx: Db, tournamentId: string, matches: StoredMatch[]): Promise<void> {
-  const lastPlayed = matches.findLast(({ status }) => status === 'done' || status === 'live');
+  const lastPlayed = matches.findLast(isCounted);
   const league = await tx
     .selectFrom('leagues')
     .select('name')

@@ -4,7 +4,7 @@ import type { Recording } from '@fcl/core/scorecard/recording';
 import { simulateMatch } from '@fcl/core/scorecard/simulateMatch';
 import { playoffPairing } from '@fcl/core/tournament/practiceFixtures';
 import type { Db } from '../db/database';
-import { loadPlayers } from '../tournaments/pool';
+import { loadPlayers } from '../tournaments/players';
 import type { TournamentRow } from '../tournaments/tables';
 import { TeamDirectory } from '../tournaments/teamDirectory';
 import { loadMatches } from '../tournaments/tournament';

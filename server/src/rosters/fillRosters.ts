@@ -1,3 +1,4 @@
+import { groupBy } from '@fcl/core/groupBy';
 import { defaultLineup } from '@fcl/core/rosters/lineup';
 import type { Db } from '../db/database';
 import { type League, updateLeague } from '../leagues/league';
@@ -24,10 +25,9 @@ export async function fillRosters(
     playerId,
     fromAt: now,
   });
-  const lineupSpots = [...new Set(picks.map(({ teamId }) => teamId))].flatMap((teamId) => {
-    const squad = picks.filter((pick) => pick.teamId === teamId);
-    return defaultLineup(squad, league.rules.starters).map((playerId) => spotOf(teamId, playerId));
-  });
+  const lineupSpots = [...groupBy(picks, ({ teamId }) => teamId)].flatMap(([teamId, squad]) =>
+    defaultLineup(squad, league.rules.starters).map((playerId) => spotOf(teamId, playerId)),
+  );
   await tx
     .insertInto('rosterSpots')
     .values(

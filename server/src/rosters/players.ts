@@ -6,7 +6,7 @@ import { ghostScores } from '@fcl/core/scoring/ghostScores';
 import { playerRecord } from '@fcl/core/scoring/playerRecord';
 import type { Db } from '../db/database';
 import { findById } from '../http/findById';
-import { type League, loadTeams } from '../leagues/league';
+import { loadTeam, type League } from '../leagues/league';
 import { loadResults } from '../scoring/results';
 import { loadLeaguePool } from './leaguePool';
 import { selectLineupSpots } from './lineups';
@@ -52,7 +52,7 @@ export async function loadSquad(
   userId: string,
   now: number,
 ): Promise<Squad> {
-  const team = findById(await loadTeams(db, league.id), teamId, 'team');
+  const team = await loadTeam(db, league.id, teamId);
   const { pool, owners, describe } = await surveyPool(db, league, now);
   return {
     players: pool.filter(({ id }) => owners.get(id) === teamId).map(describe),

@@ -1,3 +1,4 @@
+import { DONE } from '@fcl/core/protocol/fields';
 import { getLeaguePlayers, getPlayerDetail, getSquad, putLineup } from '@fcl/core/protocol/rosters';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
@@ -15,6 +16,6 @@ export function rosterRoutes(app: FastifyInstance): void {
   );
   route(app, putLineup, async ({ params, body, userId }) => {
     await setLineup(app.context, { ...params, ...body, userId });
-    return { ok: true as const };
+    return DONE;
   });
 }

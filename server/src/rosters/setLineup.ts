@@ -3,8 +3,7 @@ import { DAY } from '@fcl/core/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { enforce } from '../http/errors';
-import { findById } from '../http/findById';
-import { changeLeague, loadTeams } from '../leagues/league';
+import { changeLeague, loadTeam } from '../leagues/league';
 import { writeLineup } from './lineups';
 import { loadSquad } from './players';
 
@@ -21,7 +20,7 @@ export function setLineup(
 ): Promise<void> {
   return changeLeague(context, leagueId, async (tx, league) => {
     const now = context.clock.now();
-    enforce(checkLineupRights(league, findById(await loadTeams(tx, leagueId), teamId, 'team'), userId));
+    enforce(checkLineupRights(league, await loadTeam(tx, leagueId, teamId), userId));
     const { players } = await loadSquad(tx, league, teamId, userId, now);
     enforce(checkLineup(players, starterIds, league.rules.starters));
     enforce(checkLineupPace(await countPromotionsSince(tx, teamId, now - DAY)));

@@ -9,9 +9,8 @@ import { importMatches } from '../imports/importMatches';
 import { importSquads } from '../imports/importSquads';
 import { readMatchFiles } from '../imports/matchFiles';
 import { readSquadFile } from '../imports/squadFile';
-import { loadPlayerRows } from '../tournaments/links';
 import { createTournament } from '../tournaments/manageTournaments';
-import { findPlayer } from '../tournaments/playerEdits';
+import { findPlayer, loadPlayerRows } from '../tournaments/players';
 import { loadMatches, loadTournament } from '../tournaments/tournament';
 import type { TestServer } from './testServer';
 

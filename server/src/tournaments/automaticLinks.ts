@@ -1,15 +1,8 @@
 import { linkNames, resemblesAny } from '@fcl/core/tournament/linkNames';
 import type { Db } from '../db/database';
 import { lockTournament } from './changeTournament';
-import {
-  type Link,
-  type Mention,
-  newPlayer,
-  loadPlayerRows,
-  loadLinks,
-  saveLinks,
-  loadPlayerIds,
-} from './links';
+import { type Link, type Mention, loadLinks, saveLinks, loadPlayerIds } from './links';
+import { loadPlayerRows, newPlayer } from './players';
 import { saveRows } from './saveRows';
 import type { PlayerRow } from './tables';
 import { TeamDirectory } from './teamDirectory';

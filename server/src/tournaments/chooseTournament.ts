@@ -1,5 +1,5 @@
 import { countOf } from '@fcl/core/text/phrases';
-import { lettersOf } from '@fcl/core/tournament/playerNames';
+import { lettersOf } from '@fcl/core/text/words';
 import { titleOf } from '@fcl/core/tournament/title';
 import type { Context } from '../context';
 import type { Db } from '../db/database';

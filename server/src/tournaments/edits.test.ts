@@ -8,7 +8,8 @@ import { addTournament, describeTournament, playMatch } from '../testing/tournam
 import { ANY_TOURNAMENT, chooseToEnd, chooseTournament, OWN_TOURNAMENT } from './chooseTournament';
 import { endTournament } from './manageTournaments';
 import { moveMatch, voidMatch } from './matchEdits';
-import { editPlayer, findPlayer, removePlayer } from './playerEdits';
+import { editPlayer, removePlayer } from './playerEdits';
+import { findPlayer } from './players';
 import { findMatch, loadTournament } from './tournament';
 
 test('a tournament goes live at its first match, and ends a week after its last result', async ({

@@ -1,7 +1,8 @@
+import { groupBy } from '@fcl/core/groupBy';
 import { inferRole } from '@fcl/core/tournament/roles';
 import type { Context } from '../context';
 import { changeTournament } from './changeTournament';
-import { parsePast } from './pool';
+import { parsePast } from './players';
 import { loadTournament } from './tournament';
 
 /** Gives a role, from their figures so far, to each player who was listed without one. */
@@ -37,8 +38,8 @@ export async function inferRoles(context: Context, tournamentId: string): Promis
   });
   if (changes.length === 0) return;
   await changeTournament(context, tournamentId, async (tx) => {
-    for (const role of new Set(changes.map((change) => change.role))) {
-      const ids = changes.filter((change) => change.role === role).map(({ id }) => id);
+    for (const [role, changed] of groupBy(changes, (change) => change.role)) {
+      const ids = changed.map(({ id }) => id);
       await tx.updateTable('players').set({ role, isRoleInferred: 1 }).where('id', 'in', ids).execute();
     }
   });

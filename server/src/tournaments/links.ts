@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { ScorecardLine } from '@fcl/core/protocol/feed';
-import { lettersOf } from '@fcl/core/tournament/playerNames';
+import { lettersOf } from '@fcl/core/text/words';
 import type { Db } from '../db/database';
 import { saveRows } from './saveRows';
-import type { PlayerRow, TournamentTables } from './tables';
+import type { TournamentTables } from './tables';
 
 export type Link = Omit<TournamentTables['playerLinks'], 'realTeamIds'> & { realTeamIds: string[] };
 /** Someone as a scorecard or a history names them. */
@@ -17,26 +16,6 @@ export function mentionOf(
 ): Mention {
   const key = sourceId ?? `name:${lettersOf(name)}:${realTeamIds.toSorted().join()}`;
   return { key, sourceId: sourceId ?? null, name, realTeamIds };
-}
-
-export const newPlayer = (given: Pick<PlayerRow, 'tournamentId' | 'realTeamId' | 'name'>): PlayerRow => ({
-  id: randomUUID(),
-  role: null,
-  isRoleInferred: 0,
-  photoUrl: null,
-  sourceId: null,
-  operatorRank: null,
-  past: null,
-  ...given,
-});
-
-export function loadPlayerRows(db: Db, tournamentId: string): Promise<PlayerRow[]> {
-  return db
-    .selectFrom('players')
-    .selectAll()
-    .where('tournamentId', '=', tournamentId)
-    .orderBy('name')
-    .execute();
 }
 
 export async function loadLinks(db: Db, tournamentId: string): Promise<Link[]> {

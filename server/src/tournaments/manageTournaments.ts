@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Tournament } from '@fcl/core/protocol/cricket';
 import { foldText } from '@fcl/core/text/search';
-import { wordsOf } from '@fcl/core/tournament/playerNames';
+import { wordsOf } from '@fcl/core/text/words';
 import { titleOf } from '@fcl/core/tournament/title';
 import type { Context } from '../context';
 import { changeTournament, updateTournament } from './changeTournament';

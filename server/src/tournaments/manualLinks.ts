@@ -2,7 +2,8 @@ import { candidateFinder, resemblesAny } from '@fcl/core/tournament/linkNames';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { changePlayers } from './changePlayers';
-import { type Link, loadLinks, loadPlayerIds, loadPlayerRows } from './links';
+import { type Link, loadLinks, loadPlayerIds } from './links';
+import { loadPlayerRows } from './players';
 import type { PlayerRow } from './tables';
 
 type DoubtfulLink = Link & { candidates: PlayerRow[] };

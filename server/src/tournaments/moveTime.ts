@@ -1,9 +1,11 @@
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
+import { isCounted } from '@fcl/core/scoring/season';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { markFixturesFollowed } from '../leagues/fixtureChore';
+import { updateLeague } from '../leagues/league';
 import { changeTournament } from './changeTournament';
 import { updateMatch } from './matchEdits';
 import { loadMatches, type StoredMatch } from './tournament';
@@ -82,23 +84,16 @@ export async function moveTime(tx: Db, tournamentId: string, move: TimeMove): Pr
     const rules = JSON.parse(league.rules) as LeagueRules;
     const tradeDeadlineAt = rules.tradeDeadlineAt && moved(rules.tradeDeadlineAt, move);
     if (tradeDeadlineAt === rules.tradeDeadlineAt) continue;
-    await tx
-      .updateTable('leagues')
-      .set({ rules: JSON.stringify({ ...rules, tradeDeadlineAt }) })
-      .where('id', '=', league.id)
-      .execute();
+    await updateLeague(tx, league.id, { rules: JSON.stringify({ ...rules, tradeDeadlineAt }) });
   }
 }
 
 /** Just after now and after every match begun, so that all done so far counts as before it. */
 const nextInstant = (matches: StoredMatch[], now: number) =>
-  Math.max(
-    now,
-    ...matches.filter(({ status }) => status === 'done' || status === 'live').map(({ startAt }) => startAt),
-  ) + 1;
+  Math.max(now, ...matches.filter(isCounted).map(({ startAt }) => startAt)) + 1;
 
 /** Skips the wait for the next match or, when none is left, for the end of the leagues' last periods. */
-export function skipAhead(context: Context, tournamentId: string): Promise<void> {
+export function skipTheWait(context: Context, tournamentId: string): Promise<void> {
   return changeCalendar(context, tournamentId, async (tx) => {
     const matches = await loadMatches(tx, tournamentId);
     const after = nextInstant(matches, context.clock.now());

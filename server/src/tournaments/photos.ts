@@ -5,9 +5,10 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Db } from '../db/database';
 import { notFound } from '../http/errors';
+import { MB } from '../imports/files';
 import { saveRows } from './saveRows';
 
-const MAX_PHOTO_BYTES = 1024 * 1024;
+const MAX_PHOTO_BYTES = MB;
 const DOWNLOAD_TIMEOUT_MS = 15_000;
 /** By their first bytes. SVG is left out because it can hold scripts. */
 const PHOTO_TYPES = {

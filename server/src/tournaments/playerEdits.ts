@@ -1,14 +1,13 @@
 import type { Role } from '@fcl/core/protocol/cricket';
-import { matchesSearch } from '@fcl/core/text/search';
-import { lettersOf } from '@fcl/core/tournament/playerNames';
+import { lettersOf } from '@fcl/core/text/words';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { selectWaitingWins } from '../waivers/store';
 import { changePlayers } from './changePlayers';
 import { changeTournament } from './changeTournament';
 import { requireWithinLimit } from './limits';
-import { loadPlayerRows, newPlayer } from './links';
 import { giveSourceId } from './manualLinks';
+import { loadPlayerRows, newPlayer } from './players';
 import type { PlayerRow } from './tables';
 import { TeamDirectory } from './teamDirectory';
 
@@ -19,26 +18,6 @@ export interface PlayerChanges {
   rank?: number;
   sourceId?: string;
   photoUrl?: string;
-}
-
-/** The one player with this id, source id or name, or with these words in their name. */
-export async function findPlayer(db: Db, tournamentId: string, reference: string): Promise<PlayerRow> {
-  const players = await loadPlayerRows(db, tournamentId);
-  const exact = players.filter(
-    ({ id, sourceId, name }) =>
-      reference === id || reference === sourceId || lettersOf(reference) === lettersOf(name),
-  );
-  const [player, ...others] =
-    exact.length > 0 ? exact : players.filter(({ name }) => matchesSearch(name, reference));
-  if (!player) throw new Error(`No player is called "${reference}". See "fcl player list".`);
-  if (others.length === 0) return player;
-  const teams = await TeamDirectory.load(db, tournamentId);
-  const choices = [player, ...others].map(
-    ({ id, name, realTeamId }) => `\n  ${id}  ${name} (${teams.codeOf(realTeamId)})`,
-  );
-  throw new Error(
-    `"${reference}" could be several players. Give the whole name, or the id:${choices.join('')}`,
-  );
 }
 
 export function addPlayer(

@@ -5,7 +5,8 @@ import { setUpMarket } from '../testing/market';
 import { test } from '../testing/serverTest';
 import { addTournament } from '../testing/tournaments';
 import { runWaiversNow } from '../waivers/commands';
-import { editPlayer, findPlayer, removePlayer } from './playerEdits';
+import { editPlayer, removePlayer } from './playerEdits';
+import { findPlayer } from './players';
 
 const remove = async ({ context, db }, { tournamentId }, playerId) =>
   removePlayer(context, await findPlayer(db, tournamentId, playerId));

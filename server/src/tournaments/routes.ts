@@ -6,7 +6,7 @@ import { ensurePracticeCup } from '../practice/practiceCup';
 import { selfPlayChore } from '../practice/selfPlay';
 import { advanceTournaments } from './advanceTournaments';
 import { photoRoute } from './photos';
-import { loadPlayers } from './pool';
+import { loadPlayers } from './players';
 import { loadMatches, loadRealTeams, loadTournament, loadTournaments } from './tournament';
 
 export async function tournamentRoutes(app: FastifyInstance): Promise<void> {

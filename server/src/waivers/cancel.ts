@@ -1,7 +1,7 @@
 import type { Db } from '../db/database';
 import { recordWaiverActivity } from './activity';
-import { chargeBudget } from './budget';
 import { unbookIdleRun } from './schedule';
+import { chargeBudget } from './store';
 import type { WaiverTables } from './tables';
 
 /** Cancels a league's or one team's pending claims, and refunds any win whose player has yet to move. */

@@ -1,3 +1,4 @@
+import { DONE } from '@fcl/core/protocol/fields';
 import * as api from '@fcl/core/protocol/waivers';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
@@ -18,7 +19,7 @@ export function waiverRoutes(app: FastifyInstance): void {
 
   route(app, api.cancelClaim, async ({ params, userId }) => {
     await cancelClaim(context, params.id, userId);
-    return { ok: true as const };
+    return DONE;
   });
 
   app.chores.add('run waivers', () => runDueWaivers(context));

@@ -10,10 +10,9 @@ import { lockedPlayerIds } from '../rosters/locks';
 import { loadStandings } from '../scoring/standings';
 import { loadPool } from '../tournaments/pool';
 import { recordWaiverActivity } from './activity';
-import { chargeBudget } from './budget';
 import { findDueRuns, isRunDue, recordRun } from './schedule';
 import { completeSignings } from './signings';
-import { selectPendingClaims } from './store';
+import { chargeBudget, selectPendingClaims } from './store';
 
 export async function runDueWaivers(context: Context): Promise<void> {
   const { db, clock } = context;

@@ -1,4 +1,4 @@
-import { testMarket, testOffer } from '@fcl/core/market/testMarket';
+import { testMarket, testOffer } from '@fcl/core/market/testing/examples';
 import { acceptTrade, voteOnTrade } from '@fcl/core/protocol/trades';
 import { placeClaim } from '@fcl/core/protocol/waivers';
 import { openReview } from '@fcl/core/trades/review';

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { sumOf } from '../../statistics';
 import { HOUR, MINUTE } from '../../time';
 import { estimateFinish, likelyDraftMs } from '../estimateFinish';
 import { rankPlayers } from '../rankPlayers';
 import { indexPool } from '../room';
-import { sumOf } from '../statistics';
 import { player } from '../testing/pools';
 import { auction, snake } from '../testing/table';
 import { isLargeJump } from './isLargeJump';

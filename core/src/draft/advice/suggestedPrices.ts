@@ -1,6 +1,6 @@
 import type { DraftTeam } from '../../protocol/draftState';
+import { sumOf } from '../../statistics';
 import { availablePlayers } from '../availablePlayers';
-import { sumOf } from '../statistics';
 import { maximumBid, totalOpenSpots } from '../teams';
 import { oncePerPick } from './oncePerPick';
 

@@ -1,9 +1,9 @@
-import { lettersOf } from '@fcl/core/tournament/playerNames';
+import { lettersOf } from '@fcl/core/text/words';
 import type { Command } from 'commander';
 import type { Context } from '../../context';
-import { type Link, loadLinks, loadPlayerIds, loadPlayerRows } from '../../tournaments/links';
+import { type Link, loadLinks, loadPlayerIds } from '../../tournaments/links';
 import { linkByHand, listDoubtfulLinks } from '../../tournaments/manualLinks';
-import { findPlayer } from '../../tournaments/playerEdits';
+import { findPlayer, loadPlayerRows } from '../../tournaments/players';
 import type { PlayerRow } from '../../tournaments/tables';
 import { TeamDirectory } from '../../tournaments/teamDirectory';
 import { addCommand } from '../addCommand';

@@ -4,15 +4,9 @@ import type { Command } from 'commander';
 import type { Context } from '../../context';
 import { messageOf } from '../../errorMessages';
 import { readGivenRole, readName, readRank, readSourceId } from '../../imports/values';
-import { loadPlayerRows } from '../../tournaments/links';
 import { copyPhoto } from '../../tournaments/photos';
-import {
-  addPlayer,
-  editPlayer,
-  findPlayer,
-  type PlayerChanges,
-  removePlayer,
-} from '../../tournaments/playerEdits';
+import { addPlayer, editPlayer, type PlayerChanges, removePlayer } from '../../tournaments/playerEdits';
+import { findPlayer, loadPlayerRows } from '../../tournaments/players';
 import { loadPool } from '../../tournaments/pool';
 import { TeamDirectory } from '../../tournaments/teamDirectory';
 import { addCommand } from '../addCommand';

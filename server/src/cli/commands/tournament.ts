@@ -1,3 +1,4 @@
+import { poolSize } from '@fcl/core/league/sizes';
 import { formatSchema, type MatchFormat } from '@fcl/core/protocol/cricket';
 import { DAY } from '@fcl/core/time';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
@@ -90,7 +91,7 @@ async function list(context: Context): Promise<void> {
       Status: tournament.status,
       'First match': tournament.startAt && utcText(tournament.startAt),
       Teams: teams.length,
-      Players: teams.reduce((sum, team) => sum + team.playerCount, 0),
+      Players: poolSize(teams),
       Played: `${matches.filter(isFinished).length} of ${matches.length}`,
     };
   });

@@ -1,5 +1,5 @@
-import type { Market } from '../protocol/market';
-import type { Trade } from '../protocol/trades';
+import type { Market } from '../../protocol/market';
+import type { Trade } from '../../protocol/trades';
 
 /** Six teams in season, A to F in draft order. Team A owns a1, a2 and a3, which fills its roster. */
 export function testMarket(rules: Partial<Market['rules']> = {}): Market {
