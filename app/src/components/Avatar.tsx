@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { serverUrl } from '../api/serverUrl';
 import { styleFor } from '../theme/styleFor';
-import { colors, roleColors } from '../theme/tokens';
+import { colors, roleColor } from '../theme/tokens';
 import { Text } from './Text';
 
 interface Props {
@@ -22,7 +22,7 @@ function initialsOf(name: string): string {
 /** A player's photo over their initials, which show if there is none or it fails to load. */
 export function Avatar({ player: { name, role, photoUrl }, size = 40 }: Props) {
   return (
-    <View aria-hidden style={[styles.disc, discOf(size), fillOf(role ? roleColors[role] : colors.lilac)]}>
+    <View aria-hidden style={[styles.disc, discOf(size), fillOf(roleColor(role))]}>
       <Text variant="label" color={colors.plum} allowFontScaling={false} style={lettersOf(size)}>
         {initialsOf(name)}
       </Text>

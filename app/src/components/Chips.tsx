@@ -1,15 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { Choice } from '../format/choices';
 import { usePalette } from '../theme/surface';
 import { colors, TOUCH_TARGET } from '../theme/tokens';
 import { Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-
-export interface Choice<Value> {
-  value: Value;
-  label: string;
-  detail?: string;
-}
 
 export interface ChoiceProps<Value> {
   /** Names the group for screen readers. */
@@ -20,18 +15,11 @@ export interface ChoiceProps<Value> {
   disabled?: boolean;
 }
 
-/** One choice among a few. They wrap, or with `scroll` stay on one line. */
-export function Chips<Value>({
-  label,
-  choices,
-  value,
-  onChange,
-  disabled,
-  scroll,
-}: ChoiceProps<Value> & { scroll?: boolean }) {
+/** One choice among a few. */
+export function Chips<Value>({ label, choices, value, onChange, disabled }: ChoiceProps<Value>) {
   const palette = usePalette();
-  const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={!scroll}>
+  return (
+    <Row role="radiogroup" aria-label={label} wrap>
       {choices.map((choice) => {
         const isChosen = choice.value === value;
         return (
@@ -55,17 +43,6 @@ export function Chips<Value>({
       })}
     </Row>
   );
-  if (!scroll) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.line}
-    >
-      {chips}
-    </ScrollView>
-  );
 }
 
 const styles = StyleSheet.create({
@@ -76,5 +53,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.inputBorder,
   },
-  line: { flexGrow: 0, flexShrink: 0 },
 });

@@ -5,7 +5,7 @@ import { type CSSProperties, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { deviceTimeZone } from '../format/time';
 import type { DateTimeFieldProps } from './DateTimeField';
-import { Field, inputStyles } from './Field';
+import { Field, inputLook } from './Field';
 
 export function DateTimeField({
   value,
@@ -16,12 +16,6 @@ export function DateTimeField({
   // The browser reports a half-typed date as empty, and writing the old value back would undo the typing.
   const [typed, setTyped] = useState<string>();
   const zone = { in: tz(timeZone) };
-  const look = [
-    inputStyles.box,
-    inputStyles.text,
-    !!field.error && inputStyles.invalid,
-    field.disabled && inputStyles.disabled,
-  ];
 
   const type = (text: string) => {
     setTyped(text);
@@ -38,7 +32,7 @@ export function DateTimeField({
         value={typed ?? format(value, "yyyy-MM-dd'T'HH:mm", zone)}
         onChange={(event) => type(event.target.value)}
         onBlur={() => setTyped(undefined)}
-        style={{ ...(StyleSheet.flatten(look) as CSSProperties), boxSizing: 'border-box' }}
+        style={{ ...(StyleSheet.flatten(inputLook(field)) as CSSProperties), boxSizing: 'border-box' }}
       />
     </Field>
   );

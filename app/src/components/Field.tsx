@@ -27,6 +27,13 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
   );
 }
 
+export const inputLook = ({ error, disabled }: Omit<FieldProps, 'label'>) => [
+  inputStyles.box,
+  inputStyles.text,
+  !!error && inputStyles.invalid,
+  disabled && inputStyles.disabled,
+];
+
 export const inputStyles = StyleSheet.create({
   box: {
     minHeight: 48,

@@ -1,10 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import type { Loading } from '../api/queries';
 import { Notice } from './Notice';
 import { Spinner } from './Spinner';
 
 interface Props<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & { refetch: () => unknown };
+  query: Loading<Data>;
   children: (data: Data) => ReactNode;
 }
 

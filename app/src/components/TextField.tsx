@@ -1,6 +1,6 @@
 import { TextInput, type TextInputProps } from 'react-native';
 import { colors } from '../theme/tokens';
-import { Field, type FieldProps, inputStyles } from './Field';
+import { Field, type FieldProps, inputLook } from './Field';
 
 type Props = FieldProps & TextInputProps;
 
@@ -19,13 +19,7 @@ export function TextBox({ label, error, disabled, style, ...input }: Omit<Props,
       aria-label={label}
       readOnly={disabled}
       placeholderTextColor={colors.slate}
-      style={[
-        inputStyles.box,
-        inputStyles.text,
-        !!error && inputStyles.invalid,
-        disabled && inputStyles.disabled,
-        style,
-      ]}
+      style={[inputLook({ error, disabled }), style]}
       {...input}
     />
   );

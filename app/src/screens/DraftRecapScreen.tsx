@@ -1,3 +1,4 @@
+import { together } from '../api/queries';
 import { EmptyState } from '../components/EmptyState';
 import { Loaded } from '../components/Loaded';
 import { Recap } from '../components/recap/Recap';
@@ -8,14 +9,16 @@ import { draftPoolQuery, draftRoomQuery, draftStateQuery } from '../services/dra
 
 export function DraftRecapScreen({ route }: ScreenProps<'DraftRecap'>) {
   const { draftId } = route.params;
-  const roomQuery = useServerData(draftRoomQuery(draftId));
-  const stateQuery = useServerData(draftStateQuery(draftId));
-  const poolQuery = useServerData(draftPoolQuery(draftId));
+  const query = together({
+    draft: useServerData(draftStateQuery(draftId)),
+    room: useServerData(draftRoomQuery(draftId)),
+    players: useServerData(draftPoolQuery(draftId)),
+  });
 
   return (
     <Screen surface="dark">
-      <Loaded query={stateQuery}>
-        {({ state }) =>
+      <Loaded query={query}>
+        {({ draft: { state }, room, players }) =>
           state.picks.length === 0 ? (
             <EmptyState
               icon="hourglass-outline"
@@ -23,13 +26,7 @@ export function DraftRecapScreen({ route }: ScreenProps<'DraftRecap'>) {
               hint="Come back once the draft is under way."
             />
           ) : (
-            <Loaded query={roomQuery}>
-              {(room) => (
-                <Loaded query={poolQuery}>
-                  {(players) => <Recap room={room} state={state} players={players} />}
-                </Loaded>
-              )}
-            </Loaded>
+            <Recap room={room} state={state} players={players} />
           )
         }
       </Loaded>

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { together } from '../api/queries';
 import { Room } from '../components/draft/Room';
 import { useRoomConnection } from '../components/draft/useRoomConnection';
 import { EmptyState } from '../components/EmptyState';
@@ -32,7 +33,7 @@ export function DraftRoomScreen({ route, navigation }: ScreenProps<'DraftRoom'>)
       {shutOutReason ? (
         <Notice message={shutOutReason} />
       ) : (
-        <Loaded query={room}>{() => <Loaded query={pool}>{() => <Joining />}</Loaded>}</Loaded>
+        <Loaded query={together({ room, pool })}>{() => <Joining />}</Loaded>
       )}
     </Screen>
   );

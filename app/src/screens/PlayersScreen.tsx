@@ -30,7 +30,7 @@ export function PlayersScreen({ leagueId }: LeagueTabProps) {
           <FlatList
             data={findPlayers(players, filter)}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <PoolRow player={item} sortBy={filter.sortBy} />}
+            renderItem={({ item }) => <FoundPlayer player={item} sortBy={filter.sortBy} />}
             keyboardShouldPersistTaps="handled"
             windowSize={5}
             refreshing={isRefreshing}
@@ -60,7 +60,7 @@ export function PlayersScreen({ leagueId }: LeagueTabProps) {
   );
 }
 
-function PoolRow({ player, sortBy }: { player: LeaguePlayer } & Pick<PlayerFilter, 'sortBy'>) {
+function FoundPlayer({ player, sortBy }: { player: LeaguePlayer } & Pick<PlayerFilter, 'sortBy'>) {
   const { league, teamName } = useLeagueView();
   return (
     <LeaguePlayerRow

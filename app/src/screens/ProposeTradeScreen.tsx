@@ -15,6 +15,7 @@ import { Screen } from '../components/Screen';
 import { SelectField } from '../components/SelectField';
 import { Text } from '../components/Text';
 import { UnsavedChanges } from '../components/UnsavedChanges';
+import { namedChoice } from '../format/choices';
 import { useForm } from '../hooks/useForm';
 import { useServerData } from '../hooks/useServerData';
 import type { ScreenProps } from '../navigation/routes';
@@ -80,7 +81,7 @@ function OfferForm({ market, navigation, route }: Props & { market: MarketView }
         label="Trade with"
         placeholder="Choose a team"
         hint={market.deals.length > 0 ? 'Players whose move is already agreed are not listed.' : undefined}
-        choices={partners.map(({ id, name }) => ({ value: id, label: name }))}
+        choices={partners.map(namedChoice)}
         value={toTeamId}
         onChange={(chosen) => changeSwap({ toTeamId: chosen, get: [] })}
       />

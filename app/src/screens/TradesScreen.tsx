@@ -3,6 +3,7 @@ import type { Trade, TradeView } from '@fcl/core/protocol/trades';
 import { MINUTE } from '@fcl/core/time';
 import { checkCanPropose } from '@fcl/core/trades/offer';
 import { useNavigation } from '@react-navigation/native';
+import { together } from '../api/queries';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Loaded } from '../components/Loaded';
@@ -27,15 +28,13 @@ const SECTIONS: { title: string; states: Trade['state'][] }[] = [
 ];
 
 export function TradesScreen({ leagueId }: LeagueTabProps) {
-  const marketData = useServerData(marketQuery(leagueId));
-  const tradesData = useServerData(tradesQuery(leagueId));
+  const query = together({
+    market: useServerData(marketQuery(leagueId)),
+    trades: useServerData(tradesQuery(leagueId)),
+  });
   return (
     <Screen surface="light">
-      <Loaded query={marketData}>
-        {(market) => (
-          <Loaded query={tradesData}>{(trades) => <Trades market={market} trades={trades} />}</Loaded>
-        )}
-      </Loaded>
+      <Loaded query={query}>{(data) => <Trades {...data} />}</Loaded>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { checkMarketOpen } from '@fcl/core/market/market';
 import type { MarketView } from '@fcl/core/protocol/market';
 import type { Claim } from '@fcl/core/protocol/waivers';
+import { together } from '../api/queries';
 import { Loaded } from '../components/Loaded';
 import { ClaimCard } from '../components/market/ClaimCard';
 import { ClaimForm } from '../components/market/ClaimForm';
@@ -25,25 +26,23 @@ const RUN_ORDER =
 
 export function WaiverBidScreen({ route }: ScreenProps<'WaiverBid'>) {
   const { leagueId, ...chosenPlayers } = route.params;
-  const marketData = useServerData(marketQuery(leagueId));
-  const claims = useServerData(claimsQuery(leagueId));
+  const query = together({
+    market: useServerData(marketQuery(leagueId)),
+    claims: useServerData(claimsQuery(leagueId)),
+  });
 
   return (
     <Screen surface="light">
-      <Loaded query={marketData}>
-        {(market) => (
-          <Loaded query={claims}>
-            {({ pending, results }) => (
-              <>
-                <WhileOpen closed={checkMarketOpen(market)}>
-                  <WaiverSummary market={market} />
-                  <ClaimForm market={market} pending={pending} {...chosenPlayers} />
-                </WhileOpen>
-                <Claims title="Pending bids" hint={RUN_ORDER} claims={pending} market={market} />
-                <Claims title="Results" claims={results} market={market} />
-              </>
-            )}
-          </Loaded>
+      <Loaded query={query}>
+        {({ market, claims: { pending, results } }) => (
+          <>
+            <WhileOpen closed={checkMarketOpen(market)}>
+              <WaiverSummary market={market} />
+              <ClaimForm market={market} pending={pending} {...chosenPlayers} />
+            </WhileOpen>
+            <Claims title="Pending bids" hint={RUN_ORDER} claims={pending} market={market} />
+            <Claims title="Results" claims={results} market={market} />
+          </>
         )}
       </Loaded>
     </Screen>

@@ -1,9 +1,11 @@
 import type { EmptySeats } from '@fcl/core/league/refuseStart';
 import type { Instructions } from '@fcl/core/protocol/draftInstructions';
+import { getDraftResults } from '@fcl/core/protocol/draftResults';
 import * as drafts from '@fcl/core/protocol/draftRoom';
 import { MINUTE } from '@fcl/core/time';
 import { call } from '../api/client';
 import { serverQuery } from '../api/queries';
+import { saveCsv } from '../api/saveCsv';
 
 export const draftRoomQuery = (draftId: string) => serverQuery(drafts.getDraftRoom, { params: { draftId } });
 
@@ -24,3 +26,6 @@ export const saveInstructions = (draftId: string, body: Instructions) =>
 
 export const startDraft = (draftId: string, emptySeats: EmptySeats) =>
   call(drafts.startDraft, { params: { draftId }, body: { emptySeats } });
+
+export const exportResults = async (draftId: string) =>
+  saveCsv(await call(getDraftResults, { params: { draftId } }));

@@ -31,13 +31,15 @@ export const colors = {
   clear: 'transparent',
 } as const;
 
-/** Fills for plum text. */
-export const roleColors: Record<Role, string> = {
+const ROLE_COLORS: Record<Role, string> = {
   bat: '#BFDBFE',
   bowl: '#FBCFE8',
   ar: '#BBF7D0',
   wk: '#FDE68A',
 };
+
+/** A fill for plum text. */
+export const roleColor = (role: Role | null) => (role ? ROLE_COLORS[role] : colors.lilac);
 
 export const fonts = {
   regular: 'Inter_400Regular',

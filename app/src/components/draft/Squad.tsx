@@ -3,7 +3,7 @@ import { roleSchema } from '@fcl/core/protocol/cricket';
 import { countOf, ordinal } from '@fcl/core/text/phrases';
 import { ROLE_LABELS } from '../../format/cricket';
 import { useDraft } from '../../stores/draft';
-import { roleColors } from '../../theme/tokens';
+import { roleColor } from '../../theme/tokens';
 import { Badge } from '../Badge';
 import { EmptyState } from '../EmptyState';
 import { Column, Row } from '../Layout';
@@ -45,7 +45,7 @@ function Outlook({ teamId }: { teamId: string }) {
       <CategoryTiles figureFor={(_, index) => ordinal(Math.floor(results[index]?.rank ?? 0))} />
       <Row wrap gap="xs">
         {roleSchema.options.map((role) => (
-          <Badge key={role} label={countOf(roles[role], ROLE_LABELS[role])} fill={roleColors[role]} />
+          <Badge key={role} label={countOf(roles[role], ROLE_LABELS[role])} fill={roleColor(role)} />
         ))}
       </Row>
     </Column>

@@ -24,14 +24,6 @@ function roleShownBy({ runs, wickets }: PlayingRecord, role: Role | null): Role 
 
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
-/** "0:09" for a turn; "2d 5h" or "3h 20m" for the wait until the draft. */
-export function formatCountdown(seconds: number): string {
-  const [minutes, hours] = [Math.floor(seconds / 60), Math.floor(seconds / 3600)];
-  if (hours >= 24) return `${Math.floor(hours / 24)}d ${hours % 24}h`;
-  if (hours >= 1) return `${hours}h ${minutes % 60}m`;
-  return `${minutes}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
 /** A player's past in one category, or else in the two that say most about his role. */
 export function describePast({ role, past }: PoolPlayer, category: CategoryId | null): string {
   if (!past) return 'No past figures';

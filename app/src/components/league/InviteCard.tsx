@@ -4,14 +4,12 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { Share, StyleSheet } from 'react-native';
 import { serverUrl } from '../../api/serverUrl';
-import { useAction } from '../../hooks/useAction';
 import { replaceInviteCode } from '../../services/members';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { ConfirmButton } from '../ConfirmDialog';
+import { ConfirmedAction } from '../ConfirmedAction';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
-import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { canShare } from './canShare';
 
@@ -20,7 +18,6 @@ const OWN_COMPUTER = /^https?:\/\/(localhost|127\.0\.0\.1)(:|$)/;
 /** The invite code and link, for the commissioner, while teams can still join. */
 export function InviteCard({ league, replaceable }: { league: LeagueDetail; replaceable?: boolean }) {
   const [copied, setCopied] = useState<string>();
-  const replace = useAction(() => replaceInviteCode(league.id));
   const { inviteCode, inviteOrigin, phase, rules, teams } = league;
   if (!inviteCode || phase !== 'setup') return null;
 
@@ -59,14 +56,12 @@ export function InviteCard({ league, replaceable }: { league: LeagueDetail; repl
         {copyButton('link', link)}
       </Row>
       {replaceable && (
-        <ConfirmButton
-          online
+        <ConfirmedAction
           compact
           kind="quiet"
           icon="refresh-outline"
           label="Replace the code"
-          busy={replace.isBusy}
-          onPress={replace.run}
+          send={() => replaceInviteCode(league.id)}
           question={{
             title: 'Replace the invite code?',
             message: `${inviteCode} and its link will stop working. Teams that have joined stay.`,
@@ -74,7 +69,6 @@ export function InviteCard({ league, replaceable }: { league: LeagueDetail; repl
           }}
         />
       )}
-      <Notice message={replace.error?.message} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import type { LeagueDetail } from '@fcl/core/protocol/leagues';
 import type { TournamentDetail } from '@fcl/core/protocol/tournaments';
+import { together } from '../../api/queries';
 import { formatWithLeagueTime } from '../../format/time';
 import { useServerData } from '../../hooks/useServerData';
 import { leagueQuery } from '../../services/leagues';
@@ -18,12 +19,7 @@ export function useLeagueSetup(leagueId: string) {
     ...tournamentQuery(tournamentId ?? ''),
     enabled: tournamentId !== undefined,
   });
-  const { error, isFetching, refetch } = league.error || !league.data ? league : cricket;
-  const data: LeagueSetup | undefined =
-    league.data && cricket.data && error?.kind !== 'refused'
-      ? { league: league.data, cricket: cricket.data }
-      : undefined;
-  return { data, error, isFetching, refetch };
+  return together<LeagueSetup>({ league, cricket });
 }
 
 export function wordingFor({ league: { teams, rules }, cricket }: LeagueSetup) {

@@ -5,12 +5,13 @@ import { MINUTE } from '@fcl/core/time';
 import { openVerdicts } from '@fcl/core/trades/review';
 import { formatDateTime } from '../../format/time';
 import { useServerNow } from '../../hooks/useServerNow';
+import { cancelTrade } from '../../services/trades';
 import { Badge, type Mood } from '../Badge';
+import { ConfirmedAction } from '../ConfirmedAction';
 import { ListCard } from '../ListCard';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { AnswerOffer } from './AnswerOffer';
-import { CancelOffer } from './CancelOffer';
 import { OverrideButton } from './OverrideButton';
 import { TradeSides } from './TradeSides';
 import { TradeVoting } from './TradeVoting';
@@ -30,7 +31,7 @@ const BADGES: Record<Trade['state'], { label: string; mood: Mood }> = {
   cancelled: { label: 'Cancelled', mood: 'neutral' },
 };
 
-function titleOf({ trade: { fromTeamId, toTeamId }, market }: Props): string {
+function describeParties({ trade: { fromTeamId, toTeamId }, market }: Props): string {
   const [from, to] = [teamOf(market, fromTeamId).name, teamOf(market, toTeamId).name];
   if (market.myTeamId === fromTeamId) return `To ${to}`;
   return market.myTeamId === toTeamId ? `From ${from}` : `${from} and ${to}`;
@@ -48,7 +49,7 @@ export function TradeCard(props: Props) {
 
   return (
     <ListCard
-      title={titleOf(props)}
+      title={describeParties(props)}
       subline={formatDateTime(trade.updatedAt)}
       trailing={<Badge {...BADGES[state]} />}
       highlighted={awaitsMyAnswer}
@@ -70,5 +71,23 @@ export function TradeCard(props: Props) {
         (awaitsMyAnswer ? <AnswerOffer {...props} now={now} /> : <CancelOffer trade={trade} />)}
       {verdicts.length > 0 && <OverrideButton {...props} verdicts={verdicts} />}
     </ListCard>
+  );
+}
+
+function CancelOffer({ trade }: { trade: Trade }) {
+  return (
+    <ConfirmedAction
+      compact
+      kind="secondary"
+      label="Cancel offer"
+      send={() => cancelTrade(trade.id)}
+      question={{
+        title: 'Cancel this offer?',
+        message: 'The other team will no longer be able to accept it.',
+        confirmLabel: 'Cancel offer',
+        cancelLabel: 'Keep it',
+        destructive: true,
+      }}
+    />
   );
 }

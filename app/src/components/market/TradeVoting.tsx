@@ -4,6 +4,7 @@ import { countOf } from '@fcl/core/text/phrases';
 import { checkVote, isVotedDown } from '@fcl/core/trades/review';
 import { describeVetoes } from '@fcl/core/trades/veto';
 import { useState } from 'react';
+import { formatTimeLeft } from '../../format/duration';
 import { useAction } from '../../hooks/useAction';
 import { voteOnTrade } from '../../services/trades';
 import { useIsOnline } from '../../stores/connection';
@@ -12,7 +13,6 @@ import { ConfirmDialog } from '../ConfirmDialog';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
-import { describeTimeLeft } from './wording';
 
 interface Props {
   trade: TradeView;
@@ -52,7 +52,7 @@ export function TradeVoting({ trade, market, now }: Props) {
           </Text>
           {msLeft > 0 && (
             <Text variant="label" tone="accent" figures>
-              {describeTimeLeft(msLeft)}
+              {formatTimeLeft(msLeft)}
             </Text>
           )}
         </Row>

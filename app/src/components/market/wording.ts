@@ -1,6 +1,5 @@
 import type { Market } from '@fcl/core/protocol/market';
 import { countOf } from '@fcl/core/text/phrases';
-import { HOUR, MINUTE } from '@fcl/core/time';
 import { dropsNeeded, type Side } from '@fcl/core/trades/terms';
 import { describeThreshold } from '@fcl/core/trades/veto';
 
@@ -14,10 +13,4 @@ export function describeMissingChoice(market: Market, side: Side): string | null
     return 'Choose at least one player from each team.';
   const needed = dropsNeeded(market, side);
   return side.drops.length === needed ? null : `Choose ${countOf(needed, 'player')} to drop to make room.`;
-}
-
-export function describeTimeLeft(ms: number): string {
-  const roundedUp = Math.ceil(ms / MINUTE) * MINUTE;
-  const [hours, minutes] = [Math.floor(roundedUp / HOUR), (roundedUp % HOUR) / MINUTE];
-  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`, 'left'].filter(Boolean).join(' ');
 }

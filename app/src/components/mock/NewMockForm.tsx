@@ -7,6 +7,7 @@ import { MOCK_TEAMS, newMockSchema, type NewMock } from '@fcl/core/protocol/mock
 import { ordinal } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
 import { useNavigation } from '@react-navigation/native';
+import { choicesOf, namedChoice, orNone } from '../../format/choices';
 import { useForm } from '../../hooks/useForm';
 import { useServerData } from '../../hooks/useServerData';
 import { startMock } from '../../services/mocks';
@@ -19,10 +20,7 @@ import { ListCard } from '../ListCard';
 import { Notice } from '../Notice';
 import { SelectField } from '../SelectField';
 
-const DRAFT_TYPES = newMockSchema.shape.draftType.options.map((value) => ({
-  value,
-  label: DRAFT_TYPE_LABELS[value],
-}));
+const DRAFT_TYPES = choicesOf(DRAFT_TYPE_LABELS);
 const SLOTS = [
   { value: null, label: 'Random' },
   ...Array.from({ length: MOCK_TEAMS }, (_, index) => ({ value: index + 1, label: ordinal(index + 1) })),
@@ -69,10 +67,7 @@ export function NewMockForm({ tournaments }: { tournaments: [Tournament, ...Tour
           <SelectField
             label="Loyal franchise"
             hint="You may match a rival’s winning bid for its players."
-            choices={[
-              { value: null, label: 'None' },
-              ...(realTeams ?? []).map(({ id, name }) => ({ value: id, label: name })),
-            ]}
+            choices={orNone('None', realTeams?.map(namedChoice) ?? [])}
             {...form.field('loyalRealTeamId')}
           />
         )}

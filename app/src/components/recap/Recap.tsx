@@ -5,7 +5,7 @@ import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { useMemo, useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { exportResults } from '../../services/draftResults';
+import { exportResults } from '../../services/drafts';
 import { Button } from '../Button';
 import { namesIn } from '../draft/roomContext';
 import { Notice } from '../Notice';

@@ -1,6 +1,6 @@
-import { roleSchema } from '@fcl/core/protocol/cricket';
+import { includedFranchises } from '@fcl/core/league/sizes';
 import type { PlayerFilter } from '@fcl/core/rosters/findPlayers';
-import { CATEGORIES } from '@fcl/core/scoring/categories';
+import { categoryChoice, choicesOf, orNone } from '../../format/choices';
 import { ROLE_LABELS } from '../../format/cricket';
 import { Column, Row } from '../Layout';
 import { SearchBox } from '../SearchBox';
@@ -12,10 +12,7 @@ const OWNERSHIP = [
   { value: false, label: 'All players' },
   { value: true, label: 'Free agents' },
 ];
-const ROLES = [
-  { value: null, label: 'Any role' },
-  ...roleSchema.options.map((role) => ({ value: role, label: ROLE_LABELS[role] })),
-];
+const ROLES = orNone('Any role', choicesOf(ROLE_LABELS));
 
 interface Props {
   filter: PlayerFilter;
@@ -25,13 +22,12 @@ interface Props {
 export function PlayerFilters({ filter, onChange }: Props) {
   const { league, realTeams } = useLeagueView();
   const { excludedRealTeamIds, enabledCategories } = league.rules;
-  const franchises = realTeams
-    .filter(({ id }) => !excludedRealTeamIds.includes(id))
-    .map(({ id, shortCode, name }) => ({ value: id, label: shortCode, detail: name }));
-  const categories = enabledCategories.map((category) => ({
-    value: category,
-    label: CATEGORIES[category].label,
+  const franchises = includedFranchises(realTeams, excludedRealTeamIds).map(({ id, shortCode, name }) => ({
+    value: id,
+    label: shortCode,
+    detail: name,
   }));
+  const categories = enabledCategories.map(categoryChoice);
 
   return (
     <Column>
@@ -51,7 +47,7 @@ export function PlayerFilters({ filter, onChange }: Props) {
         />
         <FilterMenu
           label="Team"
-          choices={[{ value: null, label: 'Any team' }, ...franchises]}
+          choices={orNone('Any team', franchises)}
           value={filter.realTeamId}
           onChange={(realTeamId) => onChange({ realTeamId })}
         />

@@ -2,7 +2,7 @@ import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
 import { StyleSheet } from 'react-native';
 import { roleLabel } from '../../format/cricket';
 import { Surface } from '../../theme/surface';
-import { colors, radius, roleColors, space } from '../../theme/tokens';
+import { colors, radius, roleColor, space } from '../../theme/tokens';
 import { Avatar } from '../Avatar';
 import { Badge } from '../Badge';
 import { Column, Row } from '../Layout';
@@ -25,7 +25,7 @@ export function ProfileBand({ player }: { player: LeaguePlayer }) {
           </Text>
         </Column>
         <Row>
-          <Badge label={roleLabel(role)} fill={role ? roleColors[role] : undefined} />
+          <Badge label={roleLabel(role)} fill={roleColor(role)} />
           <Badge label={`Rank ${rank}`} />
         </Row>
         <Text variant="label" tone="accent" center>

@@ -1,8 +1,5 @@
-import type { LeagueDetail } from '@fcl/core/protocol/leagues';
-import type { ComponentProps, ReactNode } from 'react';
-import { useServerData } from '../../hooks/useServerData';
-import { leagueQuery } from '../../services/leagues';
-import { tournamentQuery } from '../../services/tournaments';
+import type { ComponentProps } from 'react';
+import { useLeagueSetup } from '../league/useLeagueSetup';
 import { Loaded } from '../Loaded';
 import { Screen } from '../Screen';
 import { LeagueViewContext, viewLeague } from './leagueView';
@@ -13,21 +10,12 @@ export function SeasonScreen({
   children,
   ...screen
 }: ComponentProps<typeof Screen> & { leagueId: string }) {
-  const query = useServerData(leagueQuery(leagueId));
+  const query = useLeagueSetup(leagueId);
   return (
     <Screen {...screen}>
-      <Loaded query={query}>{(league) => <WithTournament league={league}>{children}</WithTournament>}</Loaded>
+      <Loaded query={query}>
+        {(setup) => <LeagueViewContext value={viewLeague(setup)}>{children}</LeagueViewContext>}
+      </Loaded>
     </Screen>
-  );
-}
-
-function WithTournament({ league, children }: { league: LeagueDetail; children: ReactNode }) {
-  const query = useServerData(tournamentQuery(league.tournament.id));
-  return (
-    <Loaded query={query}>
-      {(tournament) => (
-        <LeagueViewContext value={viewLeague(league, tournament)}>{children}</LeagueViewContext>
-      )}
-    </Loaded>
   );
 }

@@ -1,10 +1,9 @@
 import type { Match, Player } from '@fcl/core/protocol/cricket';
-import type { LeagueDetail } from '@fcl/core/protocol/leagues';
-import type { TournamentDetail } from '@fcl/core/protocol/tournaments';
 import { createContext, use } from 'react';
+import type { LeagueSetup } from '../league/useLeagueSetup';
 
 /** A league with the names of its teams, franchises and matches. */
-export function viewLeague(league: LeagueDetail, { realTeams }: TournamentDetail) {
+export function viewLeague({ league, cricket: { realTeams } }: LeagueSetup) {
   const team = (teamId: string) => league.teams.find(({ id }) => id === teamId);
   const franchise = (realTeamId: string | null) => realTeams.find(({ id }) => id === realTeamId);
   const franchiseCode = (realTeamId: string | null) => franchise(realTeamId)?.shortCode ?? 'TBC';

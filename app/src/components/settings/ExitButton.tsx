@@ -1,7 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useAction } from '../../hooks/useAction';
-import { ConfirmButton } from '../ConfirmDialog';
-import { Notice } from '../Notice';
+import { ConfirmedAction } from '../ConfirmedAction';
 
 interface Props {
   label: string;
@@ -14,21 +12,16 @@ interface Props {
 /** Leaves or deletes a league. It goes Home before the screens reload, or they would report the league missing. */
 export function ExitButton({ label, exit, ...question }: Props) {
   const navigation = useNavigation();
-  const action = useAction(async () => {
+  const exitToHome = async () => {
     await exit();
     navigation.dispatch(StackActions.popToTop());
-  });
+  };
   return (
-    <>
-      <ConfirmButton
-        online
-        kind="danger"
-        label={label}
-        busy={action.isBusy}
-        onPress={action.run}
-        question={{ ...question, destructive: true }}
-      />
-      <Notice message={action.error?.message} />
-    </>
+    <ConfirmedAction
+      kind="danger"
+      label={label}
+      send={exitToHome}
+      question={{ ...question, destructive: true }}
+    />
   );
 }

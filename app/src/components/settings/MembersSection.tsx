@@ -15,7 +15,7 @@ import { ExitButton } from './ExitButton';
 import { MemberRow } from './MemberRow';
 import { RowGroup } from './RowGroup';
 
-function TeamNameForm({ league }: Pick<LeagueSetup, 'league'>) {
+function RenameTeamForm({ league }: Pick<LeagueSetup, 'league'>) {
   const others = league.teams.filter((team) => team.id !== league.myTeamId);
   const form = useForm({
     initial: { teamName: league.teams.find((team) => team.id === league.myTeamId)?.name ?? '' },
@@ -46,7 +46,7 @@ export function MembersSection({ league }: LeagueSetup) {
         </RowGroup>
       </Section>
       <Section title="Your team">
-        <TeamNameForm league={league} />
+        <RenameTeamForm league={league} />
       </Section>
       {cannotLeave ? (
         <Text variant="detail">{cannotLeave.message}</Text>

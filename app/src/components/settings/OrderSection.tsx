@@ -1,13 +1,11 @@
 import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
 import { ordinal } from '@fcl/core/text/phrases';
 import { StyleSheet } from 'react-native';
-import { useAction } from '../../hooks/useAction';
 import { rollDraftOrder } from '../../services/leagueSettings';
-import { ConfirmButton } from '../ConfirmDialog';
+import { ConfirmedAction } from '../ConfirmedAction';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
 import { type LeagueSetup, wordingFor } from '../league/useLeagueSetup';
-import { Notice } from '../Notice';
 import { Section } from '../Section';
 import { Text } from '../Text';
 import { GroupRow, RowGroup } from './RowGroup';
@@ -26,7 +24,6 @@ export function OrderSection(setup: LeagueSetup) {
   const { league } = setup;
   const { teamCount, rosterSize, draftType } = league.rules;
   const form = useSettingsForm(setup);
-  const roll = useAction(() => rollDraftOrder(league.id, form.saved.order), form.reset);
   const canEdit = form.canEdit('order');
 
   const { order } = form.values;
@@ -59,14 +56,13 @@ export function OrderSection(setup: LeagueSetup) {
               form.set({ order: timing === 'now' ? league.teams.map(({ id }) => id) : null })
             }
           />
-          <ConfirmButton
-            online
+          <ConfirmedAction
             kind="secondary"
             icon="shuffle-outline"
             label="Randomize now"
             disabled={league.teams.length < 2}
-            busy={roll.isBusy}
-            onPress={roll.run}
+            send={() => rollDraftOrder(league.id, form.saved.order)}
+            onDone={form.reset}
             question={{
               title: 'Randomize the order?',
               message:
@@ -74,7 +70,6 @@ export function OrderSection(setup: LeagueSetup) {
               confirmLabel: 'Roll',
             }}
           />
-          <Notice message={roll.error?.message} />
         </>
       )}
       <Section title={order ? 'The order' : 'What each slot gets'} hint={source}>

@@ -1,6 +1,7 @@
 import { leagueRulesSchema } from '@fcl/core/protocol/leagueRules';
 import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
 import type { ComponentProps, ReactNode } from 'react';
+import { choicesOf } from '../../format/choices';
 import { Badge } from '../Badge';
 import { Chips } from '../Chips';
 import { Field, type FieldProps } from '../Field';
@@ -70,12 +71,11 @@ export function ChipsField<Value extends string>({
   value: Value | undefined;
   onChange: (value: Value) => void;
 }) {
-  const choices = (Object.keys(labels) as Value[]).map((key) => ({ value: key, label: labels[key] }));
   return (
     <Field {...field}>
       <Chips<Value | undefined>
         label={field.label}
-        choices={choices}
+        choices={choicesOf(labels)}
         value={value}
         onChange={(chosen) => chosen && onChange(chosen)}
       />

@@ -2,7 +2,7 @@ import { isContending } from '@fcl/core/draft/hammer';
 import type { Lot } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
 import { useDraft } from '../../../stores/draft';
-import { describeRtmWindow } from '../feel/describeEvent';
+import { describeRtmWindow } from '../feedback/describeEvent';
 import { useRoom } from '../roomContext';
 import { useRefusalOf, useSuggestedPrices, useTurn } from '../selectors';
 import { useInstructions } from '../useInstructions';

@@ -1,9 +1,9 @@
+import { formatCountdown } from '../../../format/duration';
 import { useDraft } from '../../../stores/draft';
 import { Row } from '../../Layout';
 import { useSecondsUntil } from '../hero/Clock';
 import { useRoom } from '../roomContext';
 import { usePicks } from '../selectors';
-import { formatCountdown } from '../wording';
 import { CommandButton, DockButton } from './DockButton';
 import { Hint } from './Hint';
 import { QueueButton } from './QueueButton';

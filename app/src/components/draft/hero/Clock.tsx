@@ -2,11 +2,11 @@ import { fullClockMs } from '@fcl/core/draft/clock';
 import { SECOND } from '@fcl/core/time';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCountdown } from '../../../format/duration';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { useDraft } from '../../../stores/draft';
 import { colors, space } from '../../../theme/tokens';
 import { Line } from '../Line';
-import { formatCountdown } from '../wording';
 import { BigFigure } from './HeroRows';
 
 const GOING_ONCE_SECONDS = 6;

@@ -1,12 +1,13 @@
 import { maximumBid } from '@fcl/core/draft/teams';
 import { StyleSheet } from 'react-native';
+import { formatCountdown } from '../../../format/duration';
 import { useDraft } from '../../../stores/draft';
 import { colors, space } from '../../../theme/tokens';
 import { Row } from '../../Layout';
 import { Line } from '../Line';
 import { useRoom } from '../roomContext';
 import { useIsMyTurn, useMyTeam } from '../selectors';
-import { dotted, formatCountdown } from '../wording';
+import { dotted } from '../wording';
 import { useSecondsLeft } from './Clock';
 
 /** The hero in one line, for when a sheet or the keyboard leaves no room for it. */

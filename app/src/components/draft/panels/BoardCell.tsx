@@ -2,7 +2,7 @@ import type { DraftPick } from '@fcl/core/protocol/draftState';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { roleLabel } from '../../../format/cricket';
-import { colors, fonts, roleColors, space } from '../../../theme/tokens';
+import { colors, fonts, roleColor, space } from '../../../theme/tokens';
 import { Tappable } from '../../Tappable';
 import { Line } from '../Line';
 import { useRoom } from '../roomContext';
@@ -58,12 +58,7 @@ export const BoardCell = memo(function BoardCell({ pick, pickNo, isAwaited }: Pr
       accessible
       role="group"
       aria-label={`${name}, ${roleLabel(role)}, ${teamName(teamId)}, ${cost}`}
-      style={[
-        styles.box,
-        styles.cell,
-        styles.filled,
-        { backgroundColor: role ? roleColors[role] : colors.lilac },
-      ]}
+      style={[styles.box, styles.cell, styles.filled, { backgroundColor: roleColor(role) }]}
     >
       <View>
         <Line variant="caption" color={colors.plum} style={styles.small}>

@@ -1,9 +1,8 @@
-import { roleSchema } from '@fcl/core/protocol/cricket';
-import { CATEGORIES } from '@fcl/core/scoring/categories';
+import { categoryChoice, choicesOf, namedChoice, orNone } from '../../../format/choices';
 import { ROLE_LABELS } from '../../../format/cricket';
 import { NO_FILTER } from '../../../stores/draftView';
 import { Button } from '../../Button';
-import { Chips, type Choice } from '../../Chips';
+import { Chips } from '../../Chips';
 import { Field } from '../../Field';
 import { Row } from '../../Layout';
 import { SelectField } from '../../SelectField';
@@ -26,36 +25,23 @@ export function FilterSheet() {
       <Field label="Role">
         <Chips
           label="Role"
-          choices={orElse(
-            'All',
-            roleSchema.options.map((role) => ({ value: role, label: ROLE_LABELS[role] })),
-          )}
+          choices={orNone('All', choicesOf(ROLE_LABELS))}
           value={filter.role}
           onChange={(role) => filterPool({ role })}
         />
       </Field>
       <SelectField
         label="Franchise"
-        choices={orElse(
-          'All',
-          realTeams.map(({ id, name }) => ({ value: id, label: name })),
-        )}
+        choices={orNone('All', realTeams.map(namedChoice))}
         value={filter.realTeamId}
         onChange={(realTeamId) => filterPool({ realTeamId })}
       />
       <SelectField
         label="Sort by"
-        choices={orElse(
-          'Rank',
-          enabledCategories.map((id) => ({ value: id, label: CATEGORIES[id].label })),
-        )}
+        choices={orNone('Rank', enabledCategories.map(categoryChoice))}
         value={filter.sortBy}
         onChange={(sortBy) => filterPool({ sortBy })}
       />
     </RoomSheet>
   );
-}
-
-function orElse<Value>(label: string, choices: Choice<Value>[]): Choice<Value | null>[] {
-  return [{ value: null, label }, ...choices];
 }

@@ -1,0 +1,20 @@
+import type { ComponentProps } from 'react';
+import { useAction } from '../hooks/useAction';
+import { ConfirmButton } from './ConfirmDialog';
+import { Notice } from './Notice';
+
+interface Props extends Omit<ComponentProps<typeof ConfirmButton>, 'onPress' | 'busy' | 'online'> {
+  send: () => Promise<unknown>;
+  onDone?: () => void;
+}
+
+/** A button that asks, makes a change on the server, and shows beneath it why if that fails. */
+export function ConfirmedAction({ send, onDone, ...button }: Props) {
+  const action = useAction(send, onDone);
+  return (
+    <>
+      <ConfirmButton {...button} online busy={action.isBusy} onPress={action.run} />
+      <Notice message={action.error?.message} />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
+
+export const choicesOf = <Value extends string>(labels: Record<Value, string>): Choice<Value>[] =>
+  (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+
+export const namedChoice = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
+
+export const categoryChoice = (category: CategoryId) => ({
+  value: category,
+  label: CATEGORIES[category].label,
+});
+
+/** Puts first a choice of none of them. */
+export const orNone = <Value>(label: string, choices: Choice<Value>[]): Choice<Value | null>[] => [
+  { value: null, label },
+  ...choices,
+];
