@@ -6,19 +6,26 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import { sql } from 'kysely';
 import manifest from '../../package.json' with { type: 'json' };
 import { accountRoutes } from './accounts/routes';
+import { addChores } from './addChores';
 import { Chores } from './chores';
 import type { Context } from './context';
 import { draftRoutes } from './drafts/routes';
+import { feedRoutes } from './feed/routes';
 import { answerError } from './http/answerError';
 import { guardRequests, guardOptions } from './http/guards';
 import { route, SECURITY_SCHEMES } from './http/route';
 import { serveWebApp } from './http/webApp';
+import { commissionerRoutes } from './leagues/commissionerRoutes';
 import { leagueRoutes } from './leagues/routes';
 import { marketRoutes } from './market/routes';
 import { mockRoutes } from './mocks/routes';
+import { ensurePracticeCup } from './practice/practiceCup';
 import { recapRoutes } from './recap/routes';
+import { rosterRoutes } from './rosters/routes';
+import { pushScores } from './scoring/pushScores';
 import { scoringRoutes } from './scoring/routes';
 import { socketRoutes } from './socket/routes';
+import { photoRoute } from './tournaments/photos';
 import { tournamentRoutes } from './tournaments/routes';
 import { tradeRoutes } from './trades/routes';
 import { waiverRoutes } from './waivers/routes';
@@ -37,18 +44,24 @@ const FEATURES: Feature[] = [
   socketRoutes,
   accountRoutes,
   tournamentRoutes,
+  photoRoute,
+  feedRoutes,
   leagueRoutes,
+  commissionerRoutes,
   draftRoutes,
   mockRoutes,
   recapRoutes,
   waiverRoutes,
   tradeRoutes,
   marketRoutes,
+  rosterRoutes,
   scoringRoutes,
+  pushScores,
+  addChores,
   serveWebApp,
 ];
 
-export const getHealth = endpoint({
+const getHealth = endpoint({
   method: 'GET',
   path: '/health',
   summary: 'Whether the server and its database answer',
@@ -81,5 +94,6 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
     await sql`select 1`.execute(context.db);
     return DONE;
   });
+  await ensurePracticeCup(context);
   return app;
 }

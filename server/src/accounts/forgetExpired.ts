@@ -11,7 +11,7 @@ const EXPIRING_TABLES = [
 ] as const;
 
 /** A chore that, once a minute, deletes whatever has outlived its use. */
-export function forgetExpired({ db, clock }: Context): () => Promise<void> {
+export function forgetExpiredChore({ db, clock }: Context): () => Promise<void> {
   let dueAt = 0;
   return async () => {
     const now = clock.now();

@@ -12,7 +12,6 @@ import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
 import { markSignInsSeen } from './consoleSignIns';
 import { deleteAccount } from './deleteAccount';
-import { forgetExpired } from './forgetExpired';
 import { loadMe, rename } from './profile';
 import { closeSessions } from './sessions';
 import { exchangeGrant } from './signIn/oauth';
@@ -22,7 +21,6 @@ export async function accountRoutes(app: FastifyInstance): Promise<void> {
   const { context } = app;
   const { db, clock } = context;
 
-  app.chores.add('forget expired sign-ins', forgetExpired(context));
   await app.register(signInPages);
 
   route(app, createSession, async ({ request, body }) => ({

@@ -5,9 +5,7 @@ import { leaveLeague, renameTeam, setLoyalty } from '@fcl/core/protocol/members'
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
 import { loadActivityPage } from './activityFeed';
-import { commissionerRoutes } from './commissionerRoutes';
 import { describeLeague, summarizeLeaguesOf } from './describeLeague';
-import { fixtureChore } from './fixtureChore';
 import { foundLeague } from './foundLeague';
 import { acceptInvite, describeInvite } from './invites';
 import { changeLeague } from './league';
@@ -51,7 +49,4 @@ export function leagueRoutes(app: FastifyInstance): void {
     bus.publish('accessRevoked', { userId });
     return DONE;
   });
-
-  commissionerRoutes(app);
-  app.chores.add('follow fixtures', fixtureChore(context));
 }

@@ -4,7 +4,7 @@ import { SECOND } from '@fcl/core/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { activityRecorder } from '../leagues/activity';
-import { catchUpWithFixtures } from '../leagues/fixtureChore';
+import { catchUpWithFixtures } from '../leagues/followFixtures';
 import { changeLeague, type League, loadLeague, updateLeague } from '../leagues/league';
 import { closeMarket } from '../market/closeMarket';
 import { loadResults } from './results';

@@ -4,7 +4,7 @@ import { isFinished } from '@fcl/core/tournament/lifecycle';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { markFixturesFollowed } from '../leagues/fixtureChore';
+import { markFixturesFollowed } from '../leagues/followFixtures';
 import { updateLeague } from '../leagues/league';
 import { changeTournament } from './changeTournament';
 import { updateMatch } from './matchEdits';

@@ -1,17 +1,11 @@
 import { getTournament, listTournamentPlayers, listTournaments } from '@fcl/core/protocol/tournaments';
 import type { FastifyInstance } from 'fastify';
-import { feedRoutes } from '../feed/routes';
 import { route } from '../http/route';
-import { ensurePracticeCup } from '../practice/practiceCup';
-import { selfPlayChore } from '../practice/selfPlay';
-import { advanceTournaments } from './advanceTournaments';
-import { photoRoute } from './photos';
 import { loadPlayers } from './players';
 import { loadMatches, loadRealTeams, loadTournament, loadTournaments } from './tournament';
 
-export async function tournamentRoutes(app: FastifyInstance): Promise<void> {
-  const { context } = app;
-  const { db } = context;
+export function tournamentRoutes(app: FastifyInstance): void {
+  const { db } = app.context;
 
   route(app, listTournaments, () => loadTournaments(db));
   route(app, getTournament, async ({ params: { tournamentId } }) => ({
@@ -23,12 +17,4 @@ export async function tournamentRoutes(app: FastifyInstance): Promise<void> {
     const tournament = await loadTournament(db, params.tournamentId);
     return loadPlayers(db, tournament.id);
   });
-
-  photoRoute(app);
-  feedRoutes(app);
-
-  await ensurePracticeCup(context);
-  app.chores.add('play practice and replayed matches', selfPlayChore(context));
-  app.chores.add('advance tournaments', () => advanceTournaments(context));
-  app.chores.add('start the next Practice Cup', () => ensurePracticeCup(context));
 }

@@ -6,7 +6,6 @@ import { requireCommissioner } from '../leagues/membership';
 import { actOnTrade, atDesk } from './desk';
 import { accept, propose, reject, withdraw } from './offers';
 import { override, vote } from './review';
-import { settleDueTrades } from './settle';
 import { listTrades, viewOf } from './views';
 
 export function tradeRoutes(app: FastifyInstance): void {
@@ -37,6 +36,4 @@ export function tradeRoutes(app: FastifyInstance): void {
       return override(desk, trade, team, call.body);
     }),
   );
-
-  app.chores.add('settle trades', () => settleDueTrades(context));
 }

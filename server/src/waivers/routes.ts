@@ -3,8 +3,6 @@ import * as api from '@fcl/core/protocol/waivers';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
 import { cancelClaim, placeClaim } from './claims';
-import { runDueWaivers } from './run';
-import { completeFreedSignings } from './signings';
 import { loadClaimResults, loadPendingClaims } from './store';
 
 export function waiverRoutes(app: FastifyInstance): void {
@@ -21,7 +19,4 @@ export function waiverRoutes(app: FastifyInstance): void {
     await cancelClaim(context, params.id, userId);
     return DONE;
   });
-
-  app.chores.add('run waivers', () => runDueWaivers(context));
-  app.chores.add('complete signings', () => completeFreedSignings(context));
 }

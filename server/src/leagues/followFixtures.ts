@@ -50,7 +50,7 @@ async function catchUpLeaguesOn(context: Context, tournamentId: string): Promise
   }
 }
 
-export function fixtureChore(context: Context): () => Promise<void> {
+export function followFixturesChore(context: Context): () => Promise<void> {
   const checkedVersions = new Map<string, number>();
   return async () => {
     const tournaments = await context.db

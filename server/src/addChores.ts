@@ -1,0 +1,23 @@
+import type { FastifyInstance } from 'fastify';
+import { forgetExpiredChore } from './accounts/forgetExpired';
+import { followFixturesChore } from './leagues/followFixtures';
+import { ensurePracticeCup } from './practice/practiceCup';
+import { selfPlayChore } from './practice/selfPlay';
+import { endLeaguesChore } from './scoring/endLeagues';
+import { advanceTournaments } from './tournaments/advanceTournaments';
+import { settleDueTrades } from './trades/settle';
+import { runDueWaivers } from './waivers/run';
+import { completeFreedSignings } from './waivers/signings';
+
+/** What the passing of time brings about: first in the cricket, then in the leagues that follow it. */
+export function addChores({ chores, context }: FastifyInstance): void {
+  chores.add('forget expired sign-ins', forgetExpiredChore(context));
+  chores.add('play practice and replayed matches', selfPlayChore(context));
+  chores.add('advance tournaments', () => advanceTournaments(context));
+  chores.add('start the next Practice Cup', () => ensurePracticeCup(context));
+  chores.add('follow fixtures', followFixturesChore(context));
+  chores.add('run waivers', () => runDueWaivers(context));
+  chores.add('complete signings', () => completeFreedSignings(context));
+  chores.add('settle trades', () => settleDueTrades(context));
+  chores.add('end leagues', endLeaguesChore(context));
+}
