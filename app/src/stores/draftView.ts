@@ -1,5 +1,4 @@
-import type { Role } from '@fcl/core/protocol/cricket';
-import type { CategoryId } from '@fcl/core/scoring/categories';
+import { NO_FILTER, type PoolFilter } from '@fcl/core/tournament/poolFilter';
 import { createStore } from 'zustand';
 
 export type PanelName = 'Pool' | 'Board' | 'Teams' | 'Queue' | 'History' | 'Squad';
@@ -9,16 +8,6 @@ export type OpenSheet =
   | { name: 'team'; teamId: string }
   | { name: 'rewind'; pickNo: number }
   | { name: 'menu' | 'filters' | 'start' | 'tools' | 'clocks' };
-
-export interface PoolFilter {
-  search: string;
-  role: Role | null;
-  realTeamId: string | null;
-  /** By rank if null. */
-  sortBy: CategoryId | null;
-}
-
-export const NO_FILTER: PoolFilter = { search: '', role: null, realTeamId: null, sortBy: null };
 
 export interface DraftView {
   /** Latest first. A wide screen has several groups of panels, and each shows its latest. */

@@ -1,34 +1,17 @@
-import type { Role } from '../protocol/cricket';
 import type { LeaguePlayer } from '../protocol/rosters';
-import type { CategoryId } from '../scoring/categories';
 import { bestFirst } from '../scoring/rankPoints';
-import { matchesSearch } from '../text/search';
+import { NO_FILTER, passesFilter, type PoolFilter } from '../tournament/poolFilter';
 
-export interface PlayerFilter {
-  search: string;
+export interface PlayerFilter extends PoolFilter {
   freeAgentsOnly: boolean;
-  role: Role | null;
-  realTeamId: string | null;
-  /** A category of this season's figures; otherwise the order given is kept. */
-  sortBy: CategoryId | null;
 }
 
-export const EVERY_PLAYER: PlayerFilter = {
-  search: '',
-  freeAgentsOnly: false,
-  role: null,
-  realTeamId: null,
-  sortBy: null,
-};
+export const EVERY_PLAYER: PlayerFilter = { ...NO_FILTER, freeAgentsOnly: false };
 
 export function findPlayers(players: readonly LeaguePlayer[], filter: PlayerFilter): LeaguePlayer[] {
-  const { search, freeAgentsOnly, role, realTeamId, sortBy } = filter;
+  const { freeAgentsOnly, sortBy } = filter;
   const found = players.filter(
-    (player) =>
-      (!freeAgentsOnly || player.teamId === null) &&
-      (!role || player.role === role) &&
-      (!realTeamId || player.realTeamId === realTeamId) &&
-      matchesSearch(player.name, search),
+    (player) => (!freeAgentsOnly || player.teamId === null) && passesFilter(player, filter),
   );
   return sortBy ? found.sort((a, b) => bestFirst(sortBy, a.season, b.season)) : found;
 }

@@ -15,8 +15,8 @@ interface Fraction {
 }
 
 /** Null below the minimum. The count is negated where lower is better, so that more always wins. */
-function fractionOf(category: CategoryId, totals: Totals): Fraction | null {
-  if (!meetsMinimum(category, totals)) return null;
+function fractionOf(category: CategoryId, totals: Totals | null): Fraction | null {
+  if (!totals || !meetsMinimum(category, totals)) return null;
   const { count, rate, lowerIsBetter } = CATEGORIES[category];
   return { count: lowerIsBetter ? -count(totals) : count(totals), balls: rate?.balls(totals) ?? 1 };
 }
@@ -26,7 +26,8 @@ function compareFractions(a: Fraction | null, b: Fraction | null): number {
   return a && b ? a.count * b.balls - b.count * a.balls : Number(a !== null) - Number(b !== null);
 }
 
-export const bestFirst = (category: CategoryId, a: Totals, b: Totals) =>
+/** A rate below its minimum goes last, level with having no figures. */
+export const bestFirst = (category: CategoryId, a: Totals | null, b: Totals | null) =>
   compareFractions(fractionOf(category, b), fractionOf(category, a));
 
 /** Each team's result in one category, in the order of the teams given. */

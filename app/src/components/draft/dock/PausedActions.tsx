@@ -1,7 +1,7 @@
 import { formatCountdown } from '../../../format/duration';
 import { useDraft } from '../../../stores/draft';
 import { Row } from '../../Layout';
-import { useSecondsUntil } from '../hero/Clock';
+import { useSecondsUntil } from '../hero/useSecondsLeft';
 import { useRoom } from '../roomContext';
 import { usePicks } from '../selectors';
 import { CommandButton, DockButton } from './DockButton';

@@ -1,15 +1,13 @@
 import { availablePlayers } from '@fcl/core/draft/availablePlayers';
-import { turnCommand } from '@fcl/core/draft/expire';
 import { useMemo } from 'react';
-import { useDraft } from '../../../stores/draft';
 import { Row } from '../../Layout';
 import { useRoom } from '../roomContext';
-import { refusalOf, useIsAuction, useIsMyTurn, useMyTeam, usePicks, useTurn } from '../selectors';
+import { useIsMyTurn, useMyTeam, usePicks } from '../selectors';
 import { toggleQueued, useChangeInstructions, useInstructions } from '../useInstructions';
-import { AmountControls } from './AmountControls';
-import { CommandButton, DockButton } from './DockButton';
+import { DockButton } from './DockButton';
 import { Hint } from './Hint';
 import { PastFigures } from './PastFigures';
+import { TakePlayer } from './TakePlayer';
 
 /** On this user's turn, offers the first player in their queue or else the best left. Until then, grows the queue. */
 export function TurnActions() {
@@ -48,48 +46,6 @@ export function TurnActions() {
             />
           </Row>
         </>
-      )}
-    </>
-  );
-}
-
-interface Props {
-  playerId: string;
-  hint?: string;
-  onAccepted?: () => void;
-}
-
-/** Drafts a player or, in an auction, nominates him. */
-export function TakePlayer({ playerId, hint, onAccepted }: Props) {
-  const room = useRoom();
-  const turn = useTurn();
-  const isAuction = useIsAuction();
-  const refusal = useDraft((draft) => refusalOf(draft, room, turnCommand(draft.state, playerId)));
-  const name = room.playerName(playerId);
-  return (
-    <>
-      <Hint text={refusal ?? hint} />
-      {isAuction ? (
-        <AmountControls
-          key={turn}
-          playerId={playerId}
-          price={0}
-          fieldLabel="Opening bid"
-          labelFor={(amount) => `Nominate at ${amount}`}
-          caption={name}
-          commandFor={(amount) => ({ type: 'nominate', turn, playerId, amount })}
-          hotkey="N"
-          onAccepted={onAccepted}
-        />
-      ) : (
-        <Row>
-          <CommandButton
-            main
-            label={`Draft ${name}`}
-            command={{ type: 'pick', turn, playerId }}
-            onAccepted={onAccepted}
-          />
-        </Row>
       )}
     </>
   );

@@ -3,27 +3,14 @@ import { SECOND } from '@fcl/core/time';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCountdown } from '../../../format/duration';
-import { useServerNow } from '../../../hooks/useServerNow';
 import { useDraft } from '../../../stores/draft';
 import { colors, space } from '../../../theme/tokens';
 import { Line } from '../Line';
 import { BigFigure } from './HeroRows';
+import { useSecondsLeft } from './useSecondsLeft';
 
 const GOING_ONCE_SECONDS = 6;
 const GOING_TWICE_SECONDS = 3;
-
-/** Redraws its caller each second, so keep that small. */
-export const useSecondsUntil = (instant: number) =>
-  Math.max(0, (instant - useServerNow(SECOND, instant)) / SECOND);
-
-/** On the draft's clock, running or frozen; null if there is none. */
-export function useSecondsLeft(): number | null {
-  const deadlineAt = useDraft(({ state }) => state.clock?.deadlineAt);
-  const frozenMs = useDraft(({ state }) => state.pause?.remainingMs);
-  const running = useSecondsUntil(deadlineAt ?? 0);
-  if (frozenMs !== undefined) return Math.ceil(frozenMs / SECOND);
-  return deadlineAt === undefined ? null : running;
-}
 
 export const Clock = memo(function Clock() {
   const seconds = useSecondsLeft();

@@ -9,9 +9,10 @@ import { Line } from '../Line';
 import { useRoom } from '../roomContext';
 import { useRules } from '../selectors';
 import { describeAttendance } from '../wording';
-import { ClockFace, useSecondsUntil } from './Clock';
+import { ClockFace } from './Clock';
 import { Headline, HeroRow, Strip } from './HeroRows';
 import { useLeagueUpdates } from '../../../hooks/useLeagueUpdates';
+import { useSecondsUntil } from './useSecondsLeft';
 
 export function LobbySummary() {
   const { draftAt, teamCount, teams, leagueId } = useRoom();

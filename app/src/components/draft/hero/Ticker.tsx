@@ -8,7 +8,7 @@ import { Line } from '../Line';
 import { useRoom } from '../roomContext';
 import { useIsMyTurn, useMyTeam } from '../selectors';
 import { dotted } from '../wording';
-import { useSecondsLeft } from './Clock';
+import { useSecondsLeft } from './useSecondsLeft';
 
 /** The hero in one line, for when a sheet or the keyboard leaves no room for it. */
 export function Ticker() {

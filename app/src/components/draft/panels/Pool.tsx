@@ -1,9 +1,10 @@
 import { availablePlayers } from '@fcl/core/draft/availablePlayers';
+import { narrowPool } from '@fcl/core/draft/narrowPool';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { CATEGORIES } from '@fcl/core/scoring/categories';
+import { NO_FILTER } from '@fcl/core/tournament/poolFilter';
 import { type ReactNode, useMemo } from 'react';
 import { ROLE_LABELS } from '../../../format/cricket';
-import { NO_FILTER } from '../../../stores/draftView';
 import { Button } from '../../Button';
 import { EmptyState } from '../../EmptyState';
 import { IconButton } from '../../IconButton';
@@ -15,7 +16,6 @@ import { usePicks, useSuggestedPrices } from '../selectors';
 import { useChangeInstructions, useInstructions } from '../useInstructions';
 import { dotted } from '../wording';
 import { EvenList } from './EvenList';
-import { narrowPool } from './narrowPool';
 import { POOL_ROW_HEIGHT, PoolRow } from './PoolRow';
 
 export function Pool() {

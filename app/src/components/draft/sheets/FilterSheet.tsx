@@ -1,6 +1,6 @@
+import { NO_FILTER } from '@fcl/core/tournament/poolFilter';
 import { categoryChoice, choicesOf, namedChoice, orNone } from '../../../format/choices';
 import { ROLE_LABELS } from '../../../format/cricket';
-import { NO_FILTER } from '../../../stores/draftView';
 import { Button } from '../../Button';
 import { Chips } from '../../Chips';
 import { Field } from '../../Field';

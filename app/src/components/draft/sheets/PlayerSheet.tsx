@@ -7,7 +7,7 @@ import { Button } from '../../Button';
 import { Column, Row } from '../../Layout';
 import { Text } from '../../Text';
 import { CategoryTiles } from '../CategoryTiles';
-import { TakePlayer } from '../dock/TurnActions';
+import { TakePlayer } from '../dock/TakePlayer';
 import { useRoom } from '../roomContext';
 import { useIsMyTurn, useMyTeam, usePicks, useSuggestedPrices } from '../selectors';
 import { toggleQueued, useChangeInstructions, useInstructions } from '../useInstructions';

@@ -1,12 +1,10 @@
-import type { GhostScore, PlayerDetail } from '@fcl/core/protocol/rosters';
-import { countOf } from '@fcl/core/text/phrases';
+import type { PlayerDetail } from '@fcl/core/protocol/rosters';
 import { formatDay } from '../../format/time';
 import { Badge } from '../Badge';
 import { ListCard } from '../ListCard';
 import { Section } from '../Section';
 import { Text } from '../Text';
 import { useLeagueView } from './leagueView';
-import { RecordTiles } from './RecordTiles';
 
 const ARRIVALS = { draft: 'Drafted', waiver: 'Signed on waivers', trade: 'Joined by trade' };
 const DEPARTURES = { drop: 'dropped', trade: 'traded' };
@@ -28,19 +26,5 @@ export function RosterHistory({ history }: Pick<PlayerDetail, 'history'>) {
         );
       })}
     </Section>
-  );
-}
-
-export function GhostScoreTiles({ ghost: { teamId, fromAt, toAt, record } }: { ghost: GhostScore }) {
-  const { teamName } = useLeagueView();
-  const figures = `${countOf(record.runs, 'run')} and ${countOf(record.wickets, 'wicket')}`;
-  const drop = `the drop on ${formatDay(fromAt)}`;
-  const absence = toAt === null ? `since ${drop}` : `between ${drop} and the return on ${formatDay(toAt)}`;
-  return (
-    <RecordTiles
-      title="Ghost score"
-      hint={`Would have contributed ${figures} to ${teamName(teamId)} ${absence}.`}
-      record={record}
-    />
   );
 }

@@ -1,5 +1,6 @@
-import { sumTotals } from '@fcl/core/scoring/figures';
-import { NO_FILTER } from '../../../stores/draftView';
+import { expect, test } from 'vitest';
+import { sumTotals } from '../scoring/figures';
+import { NO_FILTER } from '../tournament/poolFilter';
 import { narrowPool } from './narrowPool';
 
 const bowled = (ballsBowled, runsConceded) => ({ ...sumTotals([]), matches: 1, ballsBowled, runsConceded });

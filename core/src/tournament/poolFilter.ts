@@ -1,0 +1,21 @@
+import type { Player, Role } from '../protocol/cricket';
+import type { CategoryId } from '../scoring/categories';
+import { matchesSearch } from '../text/search';
+
+export interface PoolFilter {
+  search: string;
+  role: Role | null;
+  realTeamId: string | null;
+  /** Without a category, the order given is kept. */
+  sortBy: CategoryId | null;
+}
+
+export const NO_FILTER: PoolFilter = { search: '', role: null, realTeamId: null, sortBy: null };
+
+export const passesFilter = (
+  player: Pick<Player, 'name' | 'role' | 'realTeamId'>,
+  { search, role, realTeamId }: PoolFilter,
+) =>
+  (!role || player.role === role) &&
+  (!realTeamId || player.realTeamId === realTeamId) &&
+  (!search || matchesSearch(player.name, search));
