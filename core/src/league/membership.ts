@@ -46,3 +46,8 @@ export function refuseRemoval(phase: LeaguePhase, team: { isCommissioner: boolea
   if (!team.isCommissioner) return null;
   return { code: 'isCommissioner', message: 'Make another manager the commissioner before you leave.' };
 }
+
+export const refuseHandOver = (heir: { name: string; userId: string | null }): Refusal | null =>
+  heir.userId === null
+    ? { code: 'unmanaged', message: `${heir.name} has no manager to take the role.` }
+    : null;

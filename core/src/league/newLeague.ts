@@ -13,7 +13,13 @@ export const DEFAULT_PICK_SECONDS = 60;
 const defaultVetoThreshold = (teamCount: number) => (teamCount === MIN_TEAMS ? 1 : 0.5);
 
 export function defaultRules(
-  { teamCount, draftType, draftAt, pickSeconds, timeZone }: NewLeague,
+  {
+    teamCount,
+    draftType,
+    draftAt,
+    pickSeconds,
+    timeZone,
+  }: Omit<NewLeague, 'tournamentId' | 'name' | 'teamName'>,
   realTeams: Squads,
 ): LeagueRules {
   return {

@@ -1,5 +1,5 @@
 import { botTeams } from '../league/botTeams';
-import { defaultRules } from '../league/newLeague';
+import { DEFAULT_PICK_SECONDS, defaultRules } from '../league/newLeague';
 import { poolShortfall, poolSize, type Squads } from '../league/sizes';
 import type { LeagueRules } from '../protocol/leagueRules';
 import { MOCK_TEAMS, type NewMock } from '../protocol/mocks';
@@ -22,18 +22,9 @@ export interface MockPlan {
 }
 
 /** Those of a new ten-team league. */
-export const mockRules = ({ draftType, tournamentId }: NewMock, realTeams: Squads): LeagueRules =>
+export const mockRules = ({ draftType }: NewMock, realTeams: Squads): LeagueRules =>
   defaultRules(
-    {
-      tournamentId,
-      draftType,
-      teamCount: MOCK_TEAMS,
-      pickSeconds: 60,
-      draftAt: 0,
-      timeZone: 'UTC',
-      name: '',
-      teamName: '',
-    },
+    { draftType, teamCount: MOCK_TEAMS, pickSeconds: DEFAULT_PICK_SECONDS, draftAt: 0, timeZone: 'UTC' },
     realTeams,
   );
 
@@ -45,6 +36,9 @@ export function refuseMock(form: NewMock, realTeams: Squads): Refusal | null {
     loyalRealTeamId: isKnownFranchise ? null : 'Choose a franchise from this tournament.',
   });
 }
+
+export const refuseRehearsal = (rules: LeagueRules, realTeams: Squads): Refusal | null =>
+  refuseFields({ rosterSize: poolShortfall(rules, poolSize(realTeams, rules.excludedRealTeamIds)) });
 
 export function planMock(form: NewMock, realTeams: Squads, random: Random): MockPlan {
   const rules = mockRules(form, realTeams);

@@ -3,8 +3,8 @@ import { DAY, HOUR } from '../time';
 
 /** A match as a file describes it. */
 export type Listing = Omit<Match, 'id' | 'status'> & { sourceId: string | null };
-type Known = Listing & Pick<Match, 'status'>;
-type Fit = (listing: Listing, match: Known) => boolean;
+export type KnownMatch = Listing & Pick<Match, 'status'>;
+type Fit = (listing: Listing, match: KnownMatch) => boolean;
 
 /** Play on one date starts within this long of noon UTC, wherever the ground is. */
 const SAME_DAY_MS = 17 * HOUR;
@@ -27,7 +27,7 @@ const all =
     fits.every((fit) => fit(listing, match));
 
 /** Finds the fixture that each played match was, even if it was put off or its teams were not yet known. */
-export function placeResults<Result extends Listing, Fixture extends Known>(
+export function placeResults<Result extends Listing, Fixture extends KnownMatch>(
   results: readonly Result[],
   matches: readonly Fixture[],
 ): Map<Result, Fixture> {
@@ -48,7 +48,7 @@ export function placeResults<Result extends Listing, Fixture extends Known>(
 }
 
 /** Finds the stored match that each row of a fixture list is, so that a list can be imported again. */
-export function placeFixtures<Row extends Listing, Fixture extends Known>(
+export function placeFixtures<Row extends Listing, Fixture extends KnownMatch>(
   rows: readonly Row[],
   matches: readonly Fixture[],
 ): Map<Row, Fixture> {
@@ -73,7 +73,7 @@ export function placeFixtures<Row extends Listing, Fixture extends Known>(
 }
 
 /** Tries each fit in turn on whatever is still unpaired, taking the match nearest in time. */
-function pairUp<Wanted extends Listing, Fixture extends Known>(
+function pairUp<Wanted extends Listing, Fixture extends KnownMatch>(
   listings: readonly Wanted[],
   matches: readonly Fixture[],
   fits: Fit[],
@@ -84,7 +84,7 @@ function pairUp<Wanted extends Listing, Fixture extends Known>(
   for (const fit of fits) {
     for (const listing of inOrder.filter((one) => !pairs.has(one))) {
       // Play-offs that have moved keep their order.
-      const distance = (match: Known) =>
+      const distance = (match: KnownMatch) =>
         listing.isPlayoff && !isSameDay(listing, match) ? match.startAt : gap(listing, match);
       const [nearest] = [...free]
         .filter((match) => fit(listing, match))

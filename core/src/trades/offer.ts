@@ -34,6 +34,17 @@ export const termsOfOffer = (fromTeamId: string, { toTeamId, give, get, drops }:
   toDrops: [],
 });
 
+export const newOffer = (id: string, terms: Terms, now: number): Trade => ({
+  ...terms,
+  id,
+  state: 'proposed',
+  reviewEndsAt: null,
+  vetoesNeeded: 0,
+  ruling: null,
+  cancelReason: null,
+  updatedAt: now,
+});
+
 export function checkOffer(market: Market, terms: Terms, now: number): Refusal | null {
   const closed = checkCanPropose(market, terms.fromTeamId, now);
   if (closed) return closed;

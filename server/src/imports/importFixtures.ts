@@ -1,10 +1,10 @@
-import { isDateOnly, isSameDay, type Listing, placeFixtures } from '@fcl/core/tournament/placeMatches';
+import { type Listing, placeFixtures } from '@fcl/core/tournament/placeMatches';
+import { asRelisted } from '@fcl/core/tournament/reviseMatch';
 import type { Context } from '../context';
 import { at } from '../errorMessages';
 import { changeTournament } from '../tournaments/changeTournament';
 import { requireWithinLimit } from '../tournaments/limits';
 import { TeamDirectory } from '../tournaments/teamDirectory';
-import type { StoredMatch } from '../tournaments/tournament';
 import type { FixtureRow } from './fixtureFile';
 import { loadListedMatches, saveListings } from './fixtureList';
 
@@ -18,7 +18,7 @@ export function importFixtures(context: Context, tournamentId: string, rows: Fix
     const known = placeFixtures(listings, listed);
     const placements = listings.map((listing) => {
       const match = known.get(listing);
-      return { match, listing: match ? revise(match, listing) : listing };
+      return { match, listing: match ? asRelisted(match, listing) : listing };
     });
     await teams.save(tx);
     const { matchIds, added, changed } = await saveListings(tx, tournament, listed, placements);
@@ -31,17 +31,4 @@ function toListing({ home, away, startAt, isPlayoff, sourceId }: FixtureRow, tea
   const [homeId = null, awayId = null] = [home, away].map((label) => label && teams.findSide(label).id);
   if (homeId && homeId === awayId) throw new Error(`"${home}" and "${away}" are the same team.`);
   return { homeId, awayId, startAt, isPlayoff, sourceId };
-}
-
-/** A list never takes away what we know: a time of day, a play-off's teams, or the day on which a match was played. */
-function revise(match: StoredMatch, row: Listing): Listing {
-  const keepsStart = isSameDay(match, row) ? isDateOnly(row.startAt) : match.status !== 'scheduled';
-  const { homeId, awayId } = match.homeId && match.awayId && !(row.homeId && row.awayId) ? match : row;
-  return {
-    homeId,
-    awayId,
-    startAt: keepsStart ? match.startAt : row.startAt,
-    isPlayoff: match.isPlayoff || row.isPlayoff,
-    sourceId: row.sourceId ?? match.sourceId,
-  };
 }

@@ -1,7 +1,7 @@
 import type { Recording } from '@fcl/core/scorecard/recording';
-import { DAY } from '@fcl/core/time';
 import { LONGEST_MATCH_MS } from '@fcl/core/tournament/formats';
-import { isSameDay, type Listing, placeResults } from '@fcl/core/tournament/placeMatches';
+import { type Listing, placeResults } from '@fcl/core/tournament/placeMatches';
+import { asPlayed } from '@fcl/core/tournament/reviseMatch';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { at } from '../errorMessages';
@@ -93,16 +93,4 @@ async function plan(db: Db, tournamentId: string, files: MatchFile[]) {
     return { match, listing: match ? asPlayed(match, result) : result };
   });
   return { teams, listed, placements };
-}
-
-/** The fixture keeps its home side and its time of day, which match files do not give. */
-function asPlayed(match: StoredMatch, result: Listing): Listing {
-  const { homeId, awayId } = match.homeId && match.awayId ? match : result;
-  return {
-    homeId,
-    awayId,
-    startAt: isSameDay(match, result) ? match.startAt : result.startAt + (match.startAt % DAY),
-    isPlayoff: match.isPlayoff || result.isPlayoff,
-    sourceId: result.sourceId ?? match.sourceId,
-  };
 }

@@ -5,7 +5,7 @@ import type { Db } from '../db/database';
 import { originForFriends } from '../lanAddresses';
 import { loadStandings } from '../scoring/standings';
 import { loadTournament } from '../tournaments/tournament';
-import { type League, loadTeams, parseLeague, schedulePlanOf } from './league';
+import { loadDraftId, loadTeams, parseLeague, schedulePlanOf, type League } from './league';
 import type { Membership } from './membership';
 import { firstCountedMatchAt, loadPeriods } from './periods';
 
@@ -61,15 +61,10 @@ export async function describeLeague(
     .where('leagueId', '=', league.id)
     .orderBy('draftSlot')
     .execute();
-  const draft = await db
-    .selectFrom('drafts')
-    .select('id')
-    .where('leagueId', '=', league.id)
-    .executeTakeFirstOrThrow();
   return {
     ...league,
     tournament: await loadTournament(db, league.tournamentId),
-    draftId: draft.id,
+    draftId: await loadDraftId(db, league.id),
     myTeamId: team.id,
     isCommissioner,
     inviteCode: isCommissioner ? league.inviteCode : null,

@@ -30,6 +30,15 @@ export async function loadTeam(db: Db, leagueId: string, teamId: string): Promis
   return findById(await loadTeams(db, leagueId), teamId, 'team');
 }
 
+export async function loadDraftId(db: Db, leagueId: string): Promise<string> {
+  const draft = await db
+    .selectFrom('drafts')
+    .select('id')
+    .where('leagueId', '=', leagueId)
+    .executeTakeFirstOrThrow(() => notFound('league'));
+  return draft.id;
+}
+
 export const schedulePlanOf = ({ schedulePlan }: League) =>
   schedulePlan === null ? null : (JSON.parse(schedulePlan) as SchedulePlan);
 

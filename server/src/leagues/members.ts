@@ -1,6 +1,6 @@
-import { refuseTeamName } from '@fcl/core/league/membership';
+import { refuseHandOver, refuseTeamName } from '@fcl/core/league/membership';
 import type { Db } from '../db/database';
-import { enforce, Refused } from '../http/errors';
+import { enforce } from '../http/errors';
 import { type League, loadTeam, loadTeams, type Team, updateLeague, updateTeam } from './league';
 import { recordMemberActivity, type Succession } from './memberActivity';
 
@@ -21,9 +21,8 @@ export async function changeTeamName(tx: Db, league: League, teamId: string, nam
 }
 
 export async function appointCommissioner(tx: Db, league: League, team: Team, by: Succession, now: number) {
-  if (team.userId === null)
-    throw new Refused(409, { code: 'unmanaged', message: `${team.name} has no manager to take the role.` });
-  if (team.userId === league.commissionerId) return;
+  enforce(refuseHandOver(team));
+  if (!team.userId || team.userId === league.commissionerId) return;
   await updateLeague(tx, league.id, { commissionerId: team.userId });
   await recordMemberActivity(tx, league.id, now, { kind: 'commissionerChanged', teamId: team.id, by });
 }

@@ -1,8 +1,6 @@
 import { reviseInstructions } from '@fcl/core/draft/instructions';
-import { poolShortfall, poolSize } from '@fcl/core/league/sizes';
-import { planRehearsal } from '@fcl/core/mocks/planMock';
+import { planRehearsal, refuseRehearsal } from '@fcl/core/mocks/planMock';
 import { NO_INSTRUCTIONS } from '@fcl/core/protocol/draftInstructions';
-import { refuseFields } from '@fcl/core/refusal';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -10,7 +8,7 @@ import { changeInstructions, loadInstructions } from '../drafts/instructions';
 import { loadDraftPool } from '../drafts/pools';
 import { loadSeating, requireSeat } from '../drafts/seating';
 import { enforce, notFound } from '../http/errors';
-import { type League, loadTeams } from '../leagues/league';
+import { loadDraftId, loadTeams, type League } from '../leagues/league';
 import { loadRealTeams } from '../tournaments/tournament';
 import { requireMock } from './loadMocks';
 import { openMock } from './openMock';
@@ -23,19 +21,13 @@ async function loadSeat(db: Db, draftId: string, userId: string) {
 }
 
 async function loadLeagueSeat(db: Db, leagueId: string, userId: string) {
-  const draft = await db
-    .selectFrom('drafts')
-    .select('id')
-    .where('leagueId', '=', leagueId)
-    .executeTakeFirst();
-  if (!draft) throw notFound('league');
-  return loadSeat(db, draft.id, userId);
+  return loadSeat(db, await loadDraftId(db, leagueId), userId);
 }
 
 export async function rehearse(app: FastifyInstance, { id, tournamentId, rules }: League, userId: string) {
   const { db } = app.context;
   const realTeams = await loadRealTeams(db, tournamentId);
-  enforce(refuseFields({ rosterSize: poolShortfall(rules, poolSize(realTeams, rules.excludedRealTeamIds)) }));
+  enforce(refuseRehearsal(rules, realTeams));
   const teams = (await loadTeams(db, id)).map((team) => ({ ...team, isMine: team.userId === userId }));
   const { instructions } = await loadLeagueSeat(db, id, userId);
   return openMock(app, {

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Trade } from '@fcl/core/protocol/trades';
-import { checkAcceptance, checkOffer, checkOpenOffers, checkUnanswered } from '@fcl/core/trades/offer';
+import {
+  checkAcceptance,
+  checkOffer,
+  checkOpenOffers,
+  checkUnanswered,
+  newOffer,
+} from '@fcl/core/trades/offer';
 import { openReview } from '@fcl/core/trades/review';
 import type { Terms } from '@fcl/core/trades/terms';
 import { enforce, Refused } from '../http/errors';
@@ -15,16 +21,7 @@ export async function propose({ tx, league, now, save }: Desk, terms: Terms): Pr
   const offers = await loadTrades(tx, league.id, ['proposed']);
   const ownOffers = offers.filter(({ fromTeamId }) => fromTeamId === terms.fromTeamId);
   enforce(checkOpenOffers(ownOffers, terms));
-  const offer: Trade = {
-    ...terms,
-    id: randomUUID(),
-    state: 'proposed',
-    reviewEndsAt: null,
-    vetoesNeeded: 0,
-    ruling: null,
-    cancelReason: null,
-    updatedAt: now,
-  };
+  const offer = newOffer(randomUUID(), terms, now);
   await save(offer, 'proposed');
   return offer;
 }

@@ -1,5 +1,6 @@
 import type { Market } from '../../protocol/market';
 import type { Trade } from '../../protocol/trades';
+import { newOffer, termsOfOffer } from '../../trades/offer';
 
 /** Six teams in season, A to F in draft order. Team A owns a1, a2 and a3, which fills its roster. */
 export function testMarket(rules: Partial<Market['rules']> = {}): Market {
@@ -28,20 +29,6 @@ export function testMarket(rules: Partial<Market['rules']> = {}): Market {
 
 /** A offers a1 for B's b1. */
 export function testOffer(changes: Partial<Trade> = {}): Trade {
-  return {
-    id: 'offer',
-    fromTeamId: 'A',
-    toTeamId: 'B',
-    give: ['a1'],
-    get: ['b1'],
-    fromDrops: [],
-    toDrops: [],
-    state: 'proposed',
-    reviewEndsAt: null,
-    vetoesNeeded: 0,
-    ruling: null,
-    cancelReason: null,
-    updatedAt: 0,
-    ...changes,
-  };
+  const terms = termsOfOffer('A', { toTeamId: 'B', give: ['a1'], get: ['b1'], drops: [] });
+  return { ...newOffer('offer', terms, 0), ...changes };
 }

@@ -1,0 +1,39 @@
+import type { Attention } from '../protocol/attention';
+import type { LeaguePhase, LeagueRules } from '../protocol/leagueRules';
+import type { Trade } from '../protocol/trades';
+import { HOUR } from '../time';
+import { checkTradingOpen } from '../trades/offer';
+import { checkVote } from '../trades/review';
+
+const DRAFT_NOTICE_MS = HOUR;
+
+interface Seat {
+  leagueId: string;
+  leagueName: string;
+  phase: LeaguePhase;
+  rules: LeagueRules;
+  draftId: string;
+  teamId: string;
+}
+
+/** What awaits a manager in one league, given the trades that their team has not voted on. */
+export function attentionOf(
+  { teamId, draftId, phase, rules, ...league }: Seat,
+  trades: readonly Trade[],
+  now: number,
+): Attention[] {
+  if (phase === 'drafting') return [{ ...league, kind: 'draft', draftId, startsAt: null }];
+  if (phase === 'setup')
+    return rules.draftAt - now <= DRAFT_NOTICE_MS
+      ? [{ ...league, kind: 'draft', draftId, startsAt: rules.draftAt }]
+      : [];
+
+  const offers = checkTradingOpen({ phase, rules }, now)
+    ? []
+    : trades.filter(({ state, toTeamId }) => state === 'proposed' && toTeamId === teamId);
+  const votes = trades.filter((trade) => !checkVote(trade, teamId, now));
+  return [
+    { ...league, kind: 'offer' as const, count: offers.length },
+    { ...league, kind: 'vote' as const, count: votes.length },
+  ].filter(({ count }) => count > 0);
+}
