@@ -13,7 +13,7 @@ const spacedWords = (text: string) =>
     .replace(/[\p{P}\s]+/gu, ' ')
     .trim()} `;
 
-interface Person {
+export interface Person {
   displayName: string | null;
   email: string;
 }
@@ -25,18 +25,14 @@ export const mentions = (text: string, person: Person) =>
   identifiersOf(person).some((identifier) => spacedWords(text).includes(spacedWords(identifier)));
 
 /** People name teams and leagues after themselves; such a name goes with the account, and any other stays. */
-export function anonymousNames(
-  person: Person,
-  { teamName, leagueName }: { teamName: string; leagueName: string },
-  otherTeams: readonly { name: string }[],
-) {
+export function anonymousTeamName(person: Person, teamName: string, otherTeams: readonly { name: string }[]) {
   const isNamesake = identifiersOf(person).some((identifier) =>
     foldText(teamName).includes(foldText(identifier)),
   );
   let number = 1;
   while (refuseTeamName(`Team ${number}`, otherTeams)) number += 1;
-  return {
-    teamName: isNamesake ? `Team ${number}` : teamName,
-    leagueName: mentions(leagueName, person) ? 'Our League' : leagueName,
-  };
+  return isNamesake ? `Team ${number}` : teamName;
 }
+
+export const anonymousLeagueName = (person: Person, name: string) =>
+  mentions(name, person) ? 'Our League' : name;

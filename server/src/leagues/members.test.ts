@@ -1,3 +1,4 @@
+import { deleteMe } from '@fcl/core/protocol/accounts';
 import { deleteLeague, getLeague, joinLeague, listLeagues } from '@fcl/core/protocol/leagues';
 import {
   handOverLeague,
@@ -121,4 +122,18 @@ test('the operator lists leagues and gives one a new commissioner', async ({ ser
   await expect(replaceCommissioner(context, 'Sunday League', managers[1].email)).rejects.toThrow(
     '2 leagues are called',
   );
+});
+
+test('a league loses the name of a founder who left it and then deleted their account', async ({
+  server,
+}) => {
+  const { managers, params } = await setUpLeague(server, {
+    managers: [await server.addUser('Zubin'), await server.addUser()],
+    name: "Zubin's League",
+  });
+  const [founder, heir] = managers;
+  await founder.call(handOverLeague, { params, body: { teamId: heir.teamId } });
+  await founder.call(leaveLeague, { params });
+  await founder.call(deleteMe);
+  expect((await heir.call(getLeague, { params })).name).toBe('Our League');
 });

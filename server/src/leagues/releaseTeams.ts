@@ -1,4 +1,10 @@
-import { anonymousNames, longestStanding, mentions } from '@fcl/core/league/departure';
+import {
+  anonymousLeagueName,
+  anonymousTeamName,
+  longestStanding,
+  mentions,
+  type Person,
+} from '@fcl/core/league/departure';
 import type { Db } from '../db/database';
 import { closeMarket } from '../market/closeMarket';
 import { redactRulings } from '../trades/redactRulings';
@@ -6,9 +12,7 @@ import { loadTeams, lockLeague, type Team, updateLeague, updateTeam } from './le
 import { recordMemberActivity } from './memberActivity';
 import { appointCommissioner, selectMembers } from './members';
 
-type Leaver = Team & { displayName: string | null; email: string };
-
-async function releaseTeam(tx: Db, team: Leaver, now: number): Promise<void> {
+async function releaseTeam(tx: Db, team: Team & Person, now: number): Promise<void> {
   const league = await lockLeague(tx, team.leagueId);
   const others = (await loadTeams(tx, league.id)).filter(({ id }) => id !== team.id);
   const heir = longestStanding(others);
@@ -16,17 +20,27 @@ async function releaseTeam(tx: Db, team: Leaver, now: number): Promise<void> {
     await tx.deleteFrom('leagues').where('id', '=', league.id).execute();
     return;
   }
-  const { teamName, leagueName } = anonymousNames(
-    team,
-    { teamName: team.name, leagueName: league.name },
-    others,
-  );
-  await updateTeam(tx, team.id, { userId: null, name: teamName });
-  await updateLeague(tx, league.id, { name: leagueName });
+  await updateTeam(tx, team.id, { userId: null, name: anonymousTeamName(team, team.name, others) });
+  await updateLeague(tx, league.id, { name: anonymousLeagueName(team, league.name) });
   await redactRulings(tx, league.id, (text) => mentions(text, team));
   await closeMarket(tx, league.id, now, team.id);
   await recordMemberActivity(tx, league.id, now, { kind: 'unmanaged', teamId: team.id });
   if (league.commissionerId === team.userId) await appointCommissioner(tx, league, heir, 'deletion', now);
+}
+
+/** A league may bear the name of a founder who handed it over and left. */
+async function renameFormerLeagues(tx: Db, userId: string): Promise<string[]> {
+  const leagues = await tx
+    .selectFrom('formerTeams')
+    .innerJoin('users', 'users.id', 'formerTeams.userId')
+    .innerJoin('leagues', 'leagues.id', 'formerTeams.leagueId')
+    .select(['leagues.id', 'leagues.name', 'displayName', 'email'])
+    .where('users.id', '=', userId)
+    .execute();
+  const namesakes = leagues.filter(({ name, ...person }) => mentions(name, person));
+  for (const { id, name, ...person } of namesakes)
+    await updateLeague(tx, id, { name: anonymousLeagueName(person, name) });
+  return namesakes.map(({ id }) => id);
 }
 
 /** Leaves a user's teams unmanaged, ahead of deleting the account. Gives the ids of the leagues that changed. */
@@ -37,5 +51,5 @@ export async function releaseTeamsOf(tx: Db, userId: string, now: number): Promi
     .orderBy('leagueId')
     .execute();
   for (const team of teams) await releaseTeam(tx, team, now);
-  return teams.map((team) => team.leagueId);
+  return [...teams.map((team) => team.leagueId), ...(await renameFormerLeagues(tx, userId))];
 }
