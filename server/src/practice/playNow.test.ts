@@ -2,6 +2,7 @@ import { holds } from '@fcl/core/league/periods';
 import { getLeague } from '@fcl/core/protocol/leagues';
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
 import { expect } from 'vitest';
+import { setUpMarket } from '../testing/market';
 import { emptyCup, matchFile } from '../testing/operatorFiles';
 import { pointsBySlot, setUpSeason } from '../testing/seasons';
 import { test } from '../testing/serverTest';
@@ -139,4 +140,15 @@ test('a league scores a replay of fed results, past a washout, and then it canno
   await expect(shiftTournament(server.context, past.id, NEXT_WEEK)).rejects.toThrow(
     'would erase its standings',
   );
+});
+
+test('waivers that were to run before a match still do when it is played early', async ({ server }) => {
+  const cup = await practiceCup(server);
+  const league = await setUpMarket(server, { tournament: cup, rules: { waiverMode: 'preMatch' } });
+  await league.bid(league.commissioner, league.freeAgentIds[0], 3);
+  await playNow(server.context, cup, cup.matches[0].id);
+
+  const [played] = await loadMatches(server.db, cup.id);
+  const { results } = await league.claimsOf(league.commissioner);
+  expect(results[0].movedAt).toBeLessThan(played.startAt);
 });

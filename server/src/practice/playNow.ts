@@ -4,6 +4,7 @@ import { letOthersWrite } from '../tournaments/changeTournament';
 import { skipTheWait, startEarly } from '../tournaments/moveTime';
 import type { TournamentRow } from '../tournaments/tables';
 import { loadMatches, type StoredMatch } from '../tournaments/tournament';
+import { runWaiversAheadOf } from '../waivers/run';
 import { Playback } from './playback';
 
 const TICK_MS = 200;
@@ -37,6 +38,7 @@ export async function playNow(
   const waiting = await matchesToPlay(context, tournament.id);
   const match = waiting.find(({ id }) => id === matchId);
   if (!match) return;
+  await runWaiversAheadOf(context, match);
   await letOthersWrite();
   const movesSeason = tournament.kind !== 'real' && match.startAt === waiting[0]?.startAt;
   await (movesSeason ? skipTheWait(context, tournament.id) : startEarly(context, match));

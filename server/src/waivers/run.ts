@@ -24,6 +24,25 @@ export async function runDueWaivers(context: Context): Promise<void> {
   );
 }
 
+/** A match that is about to be played ahead of its time brings forward the runs that were to come before it. */
+export async function runWaiversAheadOf(
+  context: Context,
+  match: { tournamentId: string; startAt: number },
+): Promise<void> {
+  const awaiting = await context.db
+    .selectFrom('waiverSchedules')
+    .innerJoin('leagues', 'leagues.id', 'waiverSchedules.leagueId')
+    .select('leagues.id')
+    .where('tournamentId', '=', match.tournamentId)
+    .where('awaits', '=', 'preMatch')
+    .where('lastMatchStart', '<', match.startAt)
+    .execute();
+  const leagueIds = awaiting.map(({ id }) => id);
+  await forEachLeague(leagueIds, (leagueId) =>
+    changeLeague(context, leagueId, (tx, league) => runWaivers(tx, league, context.clock.now())),
+  );
+}
+
 /** Decides every pending claim, charges the winners, and moves the players who are not in a live match. */
 export async function runWaivers(tx: Db, league: League, now: number): Promise<Decision[]> {
   const decisions = await decidePendingClaims(tx, league, now);
