@@ -1,6 +1,6 @@
 import type { MarketView } from '@fcl/core/protocol/market';
 import { type Offer, offerSchema } from '@fcl/core/protocol/trades';
-import { checkCanPropose, checkOffer, termsOfOffer, tradePartners } from '@fcl/core/trades/offer';
+import { offerRefusal, proposerRefusal, termsOfOffer, tradePartners } from '@fcl/core/trades/offer';
 import { sidesOf } from '@fcl/core/trades/terms';
 import { serverNow } from '../api/serverClock';
 import { Button } from '../components/Button';
@@ -24,7 +24,7 @@ import { proposeTrade } from '../services/trades';
 
 type Props = ScreenProps<'ProposeTrade'>;
 
-const whyClosed = (market: MarketView) => checkCanPropose(market, market.myTeamId, serverNow());
+const whyClosed = (market: MarketView) => proposerRefusal(market, market.myTeamId, serverNow());
 
 export function ProposeTradeScreen(props: Props) {
   const query = useServerData(marketQuery(props.route.params.leagueId));
@@ -47,7 +47,7 @@ function OfferForm({ market, navigation, route }: Props & { market: MarketView }
   const form = useForm({
     initial,
     schema: offerSchema,
-    check: (offer) => checkOffer(market, termsOfOffer(myTeamId, offer), serverNow()),
+    check: (offer) => offerRefusal(market, termsOfOffer(myTeamId, offer), serverNow()),
     send: (offer) => proposeTrade(leagueId, offer),
     onDone: () => navigation.popTo('LeagueHome', { leagueId, screen: 'Trades' }),
   });

@@ -1,7 +1,7 @@
 import type { MarketView } from '@fcl/core/protocol/market';
 import type { Trade, TradeView } from '@fcl/core/protocol/trades';
 import { MINUTE } from '@fcl/core/time';
-import { checkCanPropose } from '@fcl/core/trades/offer';
+import { proposerRefusal } from '@fcl/core/trades/offer';
 import { useNavigation } from '@react-navigation/native';
 import { together } from '../api/queries';
 import { Button } from '../components/Button';
@@ -53,7 +53,7 @@ function Trades({ market, trades }: { market: MarketView; trades: TradeView[] })
       {market.phase === 'season' && (
         <WaiverSummary market={market} onPress={() => navigation.navigate('WaiverBid', { leagueId })} />
       )}
-      <WhileOpen closed={checkCanPropose(market, myTeamId, now)}>
+      <WhileOpen closed={proposerRefusal(market, myTeamId, now)}>
         <Button
           kind={hasOfferToAnswer ? 'secondary' : 'primary'}
           icon="swap-horizontal-outline"

@@ -1,4 +1,4 @@
-import { checkMarketOpen } from '@fcl/core/market/market';
+import { marketClosedRefusal } from '@fcl/core/market/market';
 import type { MarketView } from '@fcl/core/protocol/market';
 import type { Claim } from '@fcl/core/protocol/waivers';
 import { together } from '../api/queries';
@@ -36,7 +36,7 @@ export function WaiverBidScreen({ route }: ScreenProps<'WaiverBid'>) {
       <Loaded query={query}>
         {({ market, claims: { pending, results } }) => (
           <>
-            <WhileOpen closed={checkMarketOpen(market)}>
+            <WhileOpen closed={marketClosedRefusal(market)}>
               <WaiverSummary market={market} />
               <ClaimForm market={market} pending={pending} {...chosenPlayers} />
             </WhileOpen>

@@ -2,8 +2,8 @@ import type { Attention } from '../protocol/attention';
 import type { LeaguePhase, LeagueRules } from '../protocol/leagueRules';
 import type { Trade } from '../protocol/trades';
 import { HOUR } from '../time';
-import { checkTradingOpen } from '../trades/offer';
-import { checkVote } from '../trades/review';
+import { tradingClosedRefusal } from '../trades/offer';
+import { voteRefusal } from '../trades/review';
 
 const DRAFT_NOTICE_MS = HOUR;
 
@@ -28,10 +28,10 @@ export function attentionOf(
       ? [{ ...league, kind: 'draft', draftId, startsAt: rules.draftAt }]
       : [];
 
-  const offers = checkTradingOpen({ phase, rules }, now)
+  const offers = tradingClosedRefusal({ phase, rules }, now)
     ? []
     : trades.filter(({ state, toTeamId }) => state === 'proposed' && toTeamId === teamId);
-  const votes = trades.filter((trade) => !checkVote(trade, teamId, now));
+  const votes = trades.filter((trade) => !voteRefusal(trade, teamId, now));
   return [
     { ...league, kind: 'offer' as const, count: offers.length },
     { ...league, kind: 'vote' as const, count: votes.length },

@@ -53,7 +53,7 @@ export function lockReason(control: Control, progress: Progress): string | null 
   return null;
 }
 
-export function refuseLocked(controls: readonly Control[], progress: Progress): Refusal | null {
+export function lockedRefusal(controls: readonly Control[], progress: Progress): Refusal | null {
   const [message] = controls.flatMap((control) => lockReason(control, progress) ?? []);
   return message ? { code: 'locked', message } : null;
 }

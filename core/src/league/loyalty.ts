@@ -1,5 +1,5 @@
 import type { LeagueRules } from '../protocol/leagueRules';
-import { refuseFields, type Refusal } from '../refusal';
+import { fieldsRefusal, type Refusal } from '../refusal';
 import { includedFranchises } from './sizes';
 
 type Rules = Pick<LeagueRules, 'draftType' | 'rtmCards' | 'excludedRealTeamIds'>;
@@ -7,7 +7,7 @@ type Rules = Pick<LeagueRules, 'draftType' | 'rtmCards' | 'excludedRealTeamIds'>
 /** Loyalty does nothing but open Right to Match. */
 export const usesLoyalty = (rules: Rules) => rules.draftType === 'auction' && rules.rtmCards > 0;
 
-export function refuseLoyalty(
+export function loyaltyRefusal(
   rules: Rules,
   team: { loyalRealTeamId: string | null },
   { realTeamId, seen }: Record<'realTeamId' | 'seen', string | null>,
@@ -21,5 +21,5 @@ export function refuseLoyalty(
   const isOffered =
     realTeamId === null ||
     includedFranchises(realTeams, rules.excludedRealTeamIds).some(({ id }) => id === realTeamId);
-  return refuseFields({ realTeamId: isOffered ? null : 'That franchise is not part of this league.' });
+  return fieldsRefusal({ realTeamId: isOffered ? null : 'That franchise is not part of this league.' });
 }

@@ -1,5 +1,5 @@
 import type { LeaguePhase, LeagueRules } from '../protocol/leagueRules';
-import { refuseFields, type Refusal } from '../refusal';
+import { fieldsRefusal, type Refusal } from '../refusal';
 import { foldText } from '../text/search';
 import { LEAGUE_ENDED } from './locks';
 
@@ -14,7 +14,7 @@ export const REMOVED: Refusal = {
   message: 'The commissioner removed you from this league. Ask them for a new invite code.',
 };
 
-export function refuseAnotherLeague(runningLeagues: number): Refusal | null {
+export function anotherLeagueRefusal(runningLeagues: number): Refusal | null {
   if (runningLeagues < MAX_LEAGUES_PER_USER) return null;
   return {
     code: 'tooManyLeagues',
@@ -22,7 +22,7 @@ export function refuseAnotherLeague(runningLeagues: number): Refusal | null {
   };
 }
 
-export function refuseJoining(
+export function joiningRefusal(
   { phase, rules }: { phase: LeaguePhase; rules: LeagueRules },
   teamsJoined: number,
 ): Refusal | null {
@@ -37,17 +37,17 @@ export function refuseJoining(
 
 export function refuseTeamName(name: string, otherTeams: readonly { name: string }[]): Refusal | null {
   const isTaken = otherTeams.some((team) => foldText(team.name) === foldText(name));
-  return refuseFields({ teamName: isTaken ? 'Another team in this league has that name.' : null });
+  return fieldsRefusal({ teamName: isTaken ? 'Another team in this league has that name.' : null });
 }
 
-export function refuseRemoval(phase: LeaguePhase, team: { isCommissioner: boolean }): Refusal | null {
+export function removalRefusal(phase: LeaguePhase, team: { isCommissioner: boolean }): Refusal | null {
   if (phase !== 'setup')
     return { code: 'locked', message: 'Teams cannot leave or be removed once the draft has started.' };
   if (!team.isCommissioner) return null;
   return { code: 'isCommissioner', message: 'Make another manager the commissioner before you leave.' };
 }
 
-export const refuseHandOver = (heir: { name: string; userId: string | null }): Refusal | null =>
+export const handOverRefusal = (heir: { name: string; userId: string | null }): Refusal | null =>
   heir.userId === null
     ? { code: 'unmanaged', message: `${heir.name} has no manager to take the role.` }
     : null;

@@ -1,7 +1,7 @@
 import type { Tournament } from '../protocol/cricket';
 import type { LeagueRules } from '../protocol/leagueRules';
 import type { NewLeague } from '../protocol/leagues';
-import { refuseFields, type Refusal } from '../refusal';
+import { fieldsRefusal, type Refusal } from '../refusal';
 import { CATEGORY_IDS } from '../scoring/categories';
 import { HOUR } from '../time';
 import { hasMatchesAhead } from '../tournament/lifecycle';
@@ -54,12 +54,12 @@ export function resize(
 export const draftDateProblem = (draftAt: number, now: number) =>
   draftAt < now - HOUR ? 'Choose a time that has not passed.' : null;
 
-export function refuseNewLeague(
+export function newLeagueRefusal(
   rules: LeagueRules,
   { tournament, realTeams }: { tournament: Tournament; realTeams: Squads },
   now: number,
 ): Refusal | null {
-  return refuseFields({
+  return fieldsRefusal({
     tournamentId: hasMatchesAhead(tournament, now) ? null : 'That tournament has no match left to play.',
     teamCount: poolShortfall(rules, poolSize(realTeams)),
     draftAt: draftDateProblem(rules.draftAt, now),

@@ -7,7 +7,7 @@ import { vetoesNeeded } from '../trades/veto';
 import { describeUncovered, uncoveredMatches } from './followFixtures';
 import { usesLoyalty } from './loyalty';
 import { isCovered, matchesIn } from './periods';
-import { refuseScorelessLeague } from './refuseStart';
+import { scorelessLeagueRefusal } from './refuseStart';
 import { MIN_TEAMS, poolShortfall, poolSize } from './sizes';
 
 export type SectionId =
@@ -40,7 +40,7 @@ function poolTooSmall({ rules }: League, { realTeams }: Cricket) {
 }
 
 function nothingToScore({ periods, now }: League, { matches }: Cricket) {
-  return refuseScorelessLeague(periods, matches, now)?.message ?? null;
+  return scorelessLeagueRefusal(periods, matches, now)?.message ?? null;
 }
 
 function emptyPlaces({ rules, teams }: League) {

@@ -28,7 +28,7 @@ export function refuseStart(
 }
 
 /** Such a league would end as soon as it had drafted. One whose fixtures are not yet known may start. */
-export function refuseScorelessLeague(
+export function scorelessLeagueRefusal(
   periods: readonly Span[],
   matches: readonly Match[],
   now: number,

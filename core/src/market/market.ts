@@ -1,7 +1,7 @@
 import type { Deal, Market, MarketTeam } from '../protocol/market';
 import type { Refusal } from '../refusal';
 
-export function checkMarketOpen({ phase }: Pick<Market, 'phase'>): Refusal | null {
+export function marketClosedRefusal({ phase }: Pick<Market, 'phase'>): Refusal | null {
   if (phase === 'season') return null;
   return {
     code: 'marketClosed',
@@ -18,7 +18,7 @@ export function teamOf({ teams }: Market, teamId: string): MarketTeam {
   return team;
 }
 
-export const checkManaged = (market: Market, teamId: string): Refusal | null =>
+export const unmanagedRefusal = (market: Market, teamId: string): Refusal | null =>
   teamOf(market, teamId).isManaged
     ? null
     : { code: 'unmanaged', message: 'A team without a manager makes no moves.' };

@@ -11,7 +11,7 @@ export function mockToReplace(newestFirst: readonly Mock[]): Mock | undefined {
   return newestFirst.filter((mock) => isFinished(mock) && !mock.isKept).at(-1);
 }
 
-export const refuseAnotherMock = (mockCount: number): Refusal | null =>
+export const anotherMockRefusal = (mockCount: number): Refusal | null =>
   mockCount >= MAX_MOCKS
     ? {
         code: 'tooManyMocks',

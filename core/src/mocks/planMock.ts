@@ -4,7 +4,7 @@ import { poolShortfall, poolSize, type Squads } from '../league/sizes';
 import type { LeagueRules } from '../protocol/leagueRules';
 import { MOCK_TEAMS, type NewMock } from '../protocol/mocks';
 import type { Random } from '../random';
-import { refuseFields, type Refusal } from '../refusal';
+import { fieldsRefusal, type Refusal } from '../refusal';
 
 const MY_TEAM_NAME = 'My Team';
 
@@ -28,17 +28,17 @@ export const mockRules = ({ draftType }: NewMock, realTeams: Squads): LeagueRule
     realTeams,
   );
 
-export function refuseMock(form: NewMock, realTeams: Squads): Refusal | null {
+export function mockRefusal(form: NewMock, realTeams: Squads): Refusal | null {
   const isKnownFranchise =
     form.loyalRealTeamId === null || realTeams.some(({ id }) => id === form.loyalRealTeamId);
-  return refuseFields({
+  return fieldsRefusal({
     tournamentId: poolShortfall(mockRules(form, realTeams), poolSize(realTeams)),
     loyalRealTeamId: isKnownFranchise ? null : 'Choose a franchise from this tournament.',
   });
 }
 
-export const refuseRehearsal = (rules: LeagueRules, realTeams: Squads): Refusal | null =>
-  refuseFields({ rosterSize: poolShortfall(rules, poolSize(realTeams, rules.excludedRealTeamIds)) });
+export const rehearsalRefusal = (rules: LeagueRules, realTeams: Squads): Refusal | null =>
+  fieldsRefusal({ rosterSize: poolShortfall(rules, poolSize(realTeams, rules.excludedRealTeamIds)) });
 
 export function planMock(form: NewMock, realTeams: Squads, random: Random): MockPlan {
   const rules = mockRules(form, realTeams);

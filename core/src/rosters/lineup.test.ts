@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { checkLineup, checkLineupRights, defaultLineup, lineupAfterMove } from './lineup';
+import { defaultLineup, lineupAfterMove, lineupRefusal, lineupRightsRefusal } from './lineup';
 
 test('the best-ranked players start after the draft, whenever they were picked', () => {
   const squad = Object.entries({ a: 30, b: 2, c: 11 }).map(([playerId, rank]) => ({ playerId, rank }));
@@ -34,7 +34,7 @@ describe('a lineup of at most two', () => {
     ['cannot start a locked reserve', 'ac', 'playerLocked'],
     ['cannot hold someone from outside the roster', 'ax', 'notOnRoster'],
   ])('%s', (_, starterIds, code) => {
-    expect(checkLineup(roster, [...starterIds], 2)?.code).toBe(code);
+    expect(lineupRefusal(roster, [...starterIds], 2)?.code).toBe(code);
   });
 });
 
@@ -47,6 +47,6 @@ test.each([
   ['ended', 'manager', 'manager', 'leagueEnded'],
 ])('in phase %s, the lineup of %s set by %s is refused as %s', (phase, ownerId, userId, code) => {
   expect(
-    checkLineupRights({ phase, commissionerId: 'commissioner' }, { userId: ownerId }, userId)?.code,
+    lineupRightsRefusal({ phase, commissionerId: 'commissioner' }, { userId: ownerId }, userId)?.code,
   ).toBe(code);
 });

@@ -38,7 +38,7 @@ export function lineupAfterMove(
 }
 
 /** A lineup is its manager's to set, or the commissioner's if the team is unmanaged. */
-export function checkLineupRights(
+export function lineupRightsRefusal(
   league: { phase: LeaguePhase; commissionerId: string },
   team: { userId: string | null },
   userId: string,
@@ -50,7 +50,7 @@ export function checkLineupRights(
   return null;
 }
 
-export function checkLineup(
+export function lineupRefusal(
   roster: readonly RosterMember[],
   starterIds: readonly string[],
   starters: number,
@@ -65,7 +65,7 @@ export function checkLineup(
   return null;
 }
 
-export function checkLineupPace(promotionsInLastDay: number): Refusal | null {
+export function lineupPaceRefusal(promotionsInLastDay: number): Refusal | null {
   if (promotionsInLastDay < MOST_PROMOTIONS_A_DAY) return null;
   return {
     code: 'tooManyLineups',

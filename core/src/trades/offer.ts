@@ -1,16 +1,16 @@
-import { checkManaged, checkMarketOpen } from '../market/market';
+import { marketClosedRefusal, unmanagedRefusal } from '../market/market';
 import type { Market } from '../protocol/market';
 import type { Offer, Trade } from '../protocol/trades';
 import type { Refusal } from '../refusal';
-import { checkPlayers, checkSide, dropsNeeded, type Side, sidesOf, type Terms } from './terms';
+import { dropsNeeded, playersRefusal, type Side, sideRefusal, sidesOf, type Terms } from './terms';
 
 export const MOST_OPEN_OFFERS = 20;
 
 /** The deadline stops offers being made or accepted. A trade already in review carries on. */
-export function checkTradingOpen(league: Pick<Market, 'phase' | 'rules'>, now: number): Refusal | null {
+export function tradingClosedRefusal(league: Pick<Market, 'phase' | 'rules'>, now: number): Refusal | null {
   const isLate = now >= (league.rules.tradeDeadlineAt ?? Infinity);
   return (
-    checkMarketOpen(league) ??
+    marketClosedRefusal(league) ??
     (isLate ? { code: 'deadlinePassed', message: 'The trade deadline has passed.' } : null)
   );
 }
@@ -18,8 +18,8 @@ export function checkTradingOpen(league: Pick<Market, 'phase' | 'rules'>, now: n
 export const tradePartners = ({ teams }: Market, teamId: string) =>
   teams.filter(({ id, isManaged }) => isManaged && id !== teamId);
 
-export function checkCanPropose(market: Market, teamId: string, now: number): Refusal | null {
-  const closed = checkTradingOpen(market, now) ?? checkManaged(market, teamId);
+export function proposerRefusal(market: Market, teamId: string, now: number): Refusal | null {
+  const closed = tradingClosedRefusal(market, now) ?? unmanagedRefusal(market, teamId);
   if (closed || tradePartners(market, teamId).length > 0) return closed;
   return { code: 'noPartners', message: 'No other team has a manager to trade with.' };
 }
@@ -45,19 +45,19 @@ export const newOffer = (id: string, terms: Terms, now: number): Trade => ({
   updatedAt: now,
 });
 
-export function checkOffer(market: Market, terms: Terms, now: number): Refusal | null {
-  const closed = checkCanPropose(market, terms.fromTeamId, now);
+export function offerRefusal(market: Market, terms: Terms, now: number): Refusal | null {
+  const closed = proposerRefusal(market, terms.fromTeamId, now);
   if (closed) return closed;
   if (!tradePartners(market, terms.fromTeamId).some(({ id }) => id === terms.toTeamId))
     return { code: 'notPartner', message: 'Choose another team in this league that has a manager.' };
   if (terms.give.length === 0 || terms.get.length === 0)
     return { code: 'oneSided', message: 'Choose at least one player from each team.' };
   const [proposer, receiver] = sidesOf(terms);
-  return checkOwnSide(market, proposer) ?? checkPlayers(market, receiver);
+  return ownSideRefusal(market, proposer) ?? playersRefusal(market, receiver);
 }
 
 /** Whether an offer may join the ones that its team already has open. */
-export function checkOpenOffers(open: readonly Terms[], terms: Terms): Refusal | null {
+export function anotherOfferRefusal(open: readonly Terms[], terms: Terms): Refusal | null {
   const swapOf = ({ give, get }: Terms) => [...give, ...get].sort().join();
   if (open.some((offer) => swapOf(offer) === swapOf(terms)))
     return { code: 'alreadyOffered', message: 'You have already made this offer.' };
@@ -69,32 +69,32 @@ export function checkOpenOffers(open: readonly Terms[], terms: Terms): Refusal |
   return null;
 }
 
-export const checkUnanswered = ({ state }: Trade): Refusal | null =>
+export const offerClosedRefusal = ({ state }: Trade): Refusal | null =>
   state === 'proposed' ? null : { code: 'offerClosed', message: 'That offer is no longer open.' };
 
 /** Whether the offer can be accepted, once its receiver has chosen any drops. */
-export function checkAcceptable(market: Market, offer: Trade, now: number): Refusal | null {
+export function lapsedOfferRefusal(market: Market, offer: Trade, now: number): Refusal | null {
   const [proposer, receiver] = sidesOf(offer);
   return (
-    checkUnanswered(offer) ??
-    checkTradingOpen(market, now) ??
-    checkSide(market, proposer) ??
-    checkPlayers(market, receiver)
+    offerClosedRefusal(offer) ??
+    tradingClosedRefusal(market, now) ??
+    sideRefusal(market, proposer) ??
+    playersRefusal(market, receiver)
   );
 }
 
-export function checkAcceptance(
+export function acceptanceRefusal(
   market: Market,
   offer: Trade,
   toDrops: string[],
   now: number,
 ): Refusal | null {
   const [, receiver] = sidesOf({ ...offer, toDrops });
-  return checkAcceptable(market, offer, now) ?? checkOwnSide(market, receiver);
+  return lapsedOfferRefusal(market, offer, now) ?? ownSideRefusal(market, receiver);
 }
 
 /** A team names exactly the drops that it needs, so nobody loses a player for nothing. */
-function checkOwnSide(market: Market, side: Side): Refusal | null {
-  if (side.drops.length <= dropsNeeded(market, side)) return checkSide(market, side);
+function ownSideRefusal(market: Market, side: Side): Refusal | null {
+  if (side.drops.length <= dropsNeeded(market, side)) return sideRefusal(market, side);
   return { code: 'needlessDrop', message: 'Drop only as many players as it takes to make room.' };
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { testMarket, testOffer } from '../market/testing/examples';
 import { HOUR } from '../time';
-import { advanceTrade, afterOverride, checkOverride, checkVote, isVotedDown, openReview } from './review';
+import { advanceTrade, afterOverride, isVotedDown, openReview, overrideRefusal, voteRefusal } from './review';
 import { tradeDeal } from './terms';
 
 const market = testMarket();
@@ -28,11 +28,11 @@ test.each([1, 24, 72])('silence is consent once a review of %d hours has run', (
 });
 
 test('other teams vote, and only while the trade is in review', () => {
-  expect(checkVote(trade, 'C', END - 1)).toBeNull();
-  expect(checkVote(trade, 'A', 0).code).toBe('ownTrade');
-  expect(checkVote(trade, 'B', 0).code).toBe('ownTrade');
-  expect(checkVote(trade, 'C', END).code).toBe('votingClosed');
-  expect(checkVote(vetoed, 'C', 0).code).toBe('votingClosed');
+  expect(voteRefusal(trade, 'C', END - 1)).toBeNull();
+  expect(voteRefusal(trade, 'A', 0).code).toBe('ownTrade');
+  expect(voteRefusal(trade, 'B', 0).code).toBe('ownTrade');
+  expect(voteRefusal(trade, 'C', END).code).toBe('votingClosed');
+  expect(voteRefusal(vetoed, 'C', 0).code).toBe('votingClosed');
 });
 
 test('a trade in review outlives the deadline', () => {
@@ -73,10 +73,10 @@ test('an approval stands against the votes', () => {
 });
 
 test("a veto can be overridden until the review's end, if the players are still there", () => {
-  expect(checkOverride(market, vetoed, 'approve', END - 1)).toBeNull();
-  expect(checkOverride(market, vetoed, 'approve', END).code).toBe('reviewOver');
-  expect(checkOverride(market, vetoed, 'veto', 0).code).toBe('alreadyRuled');
-  expect(checkOverride(market, testOffer(), 'approve', 0).code).toBe('reviewOver');
+  expect(overrideRefusal(market, vetoed, 'approve', END - 1)).toBeNull();
+  expect(overrideRefusal(market, vetoed, 'approve', END).code).toBe('reviewOver');
+  expect(overrideRefusal(market, vetoed, 'veto', 0).code).toBe('alreadyRuled');
+  expect(overrideRefusal(market, testOffer(), 'approve', 0).code).toBe('reviewOver');
   const deals = [tradeDeal(testOffer({ id: 'later', toTeamId: 'C', get: ['c1'] }))];
-  expect(checkOverride({ ...market, deals }, vetoed, 'approve', 0).code).toBe('playerCommitted');
+  expect(overrideRefusal({ ...market, deals }, vetoed, 'approve', 0).code).toBe('playerCommitted');
 });

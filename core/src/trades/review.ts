@@ -3,7 +3,7 @@ import type { Market } from '../protocol/market';
 import type { Ruling, Trade } from '../protocol/trades';
 import type { Refusal } from '../refusal';
 import { HOUR } from '../time';
-import { checkTerms, isParty, tradeDeal } from './terms';
+import { isParty, termsRefusal, tradeDeal } from './terms';
 import { vetoesNeeded } from './veto';
 
 /** A review keeps the hours and the threshold that it opened with, whatever becomes of the rules. */
@@ -19,7 +19,7 @@ export function openReview({ rules }: Market, offer: Trade, toDrops: string[], n
 
 export const isWithinWindow = ({ reviewEndsAt }: Trade, now: number) => now < (reviewEndsAt ?? 0);
 
-export function checkVote(trade: Trade, teamId: string, now: number): Refusal | null {
+export function voteRefusal(trade: Trade, teamId: string, now: number): Refusal | null {
   if (isParty(trade, teamId)) return { code: 'ownTrade', message: 'You cannot vote on your own trade.' };
   if (trade.state !== 'inReview' || !isWithinWindow(trade, now))
     return { code: 'votingClosed', message: 'Voting on that trade has closed.' };
@@ -38,7 +38,7 @@ export function openVerdicts(trade: Trade, now: number): Ruling['verdict'][] {
   return (['approve', 'veto'] as const).filter((verdict) => verdict !== trade.ruling?.verdict);
 }
 
-export function checkOverride(
+export function overrideRefusal(
   market: Market,
   trade: Trade,
   verdict: Ruling['verdict'],
@@ -49,7 +49,7 @@ export function checkOverride(
   if (!verdicts.includes(verdict))
     return { code: 'alreadyRuled', message: 'That is already the outcome of this trade.' };
   // A veto frees the players, who may since have gone elsewhere.
-  return verdict === 'approve' ? checkTerms(market, trade) : null;
+  return verdict === 'approve' ? termsRefusal(market, trade) : null;
 }
 
 /** A ruling acts at once, except on the commissioner's own trade, where it waits for the window to run out. */
@@ -69,7 +69,7 @@ export function advanceTrade(
   const hasPassed = trade.state === 'accepted';
   if (!hasPassed && (trade.state !== 'inReview' || isWithinWindow(trade, now))) return trade;
   if (trade.ruling?.verdict === 'veto') return { ...trade, state: 'vetoed' };
-  if (checkTerms(market, trade))
+  if (termsRefusal(market, trade))
     return { ...trade, state: 'cancelled', cancelReason: 'The rosters no longer allow it.' };
   if (!involvesAny(tradeDeal(trade), lockedPlayerIds)) return { ...trade, state: 'done' };
   return hasPassed ? trade : { ...trade, state: 'accepted' };

@@ -38,7 +38,7 @@ export const dropsNeeded = (market: Market, { teamId, sends, receives }: Side) =
   Math.max(0, receives.length - sends.length - openSpots(market, teamId));
 
 /** Whether a team can deliver the players that it sends and drops. */
-export function checkPlayers(market: Market, side: Side): Refusal | null {
+export function playersRefusal(market: Market, side: Side): Refusal | null {
   const { name, playerIds } = teamOf(market, side.teamId);
   const leaving = [...side.sends, ...side.drops];
   if (new Set(leaving).size < leaving.length)
@@ -53,19 +53,19 @@ export function checkPlayers(market: Market, side: Side): Refusal | null {
   return null;
 }
 
-function checkRoom(market: Market, side: Side): Refusal | null {
+function rosterRoomRefusal(market: Market, side: Side): Refusal | null {
   const needed = dropsNeeded(market, side);
   if (side.drops.length >= needed) return null;
   const { name } = teamOf(market, side.teamId);
   return { code: 'dropsNeeded', message: `${name} must drop ${countOf(needed, 'player')} to make room.` };
 }
 
-export const checkSide = (market: Market, side: Side) =>
-  checkPlayers(market, side) ?? checkRoom(market, side);
+export const sideRefusal = (market: Market, side: Side) =>
+  playersRefusal(market, side) ?? rosterRoomRefusal(market, side);
 
 /** Whether the trade could be carried out now, its own hold on its players aside. */
-export function checkTerms(market: Market, trade: Terms & { id: string }): Refusal | null {
+export function termsRefusal(market: Market, trade: Terms & { id: string }): Refusal | null {
   const others = { ...market, deals: market.deals.filter(({ id }) => id !== trade.id) };
   const [proposer, receiver] = sidesOf(trade);
-  return checkSide(others, proposer) ?? checkSide(others, receiver);
+  return sideRefusal(others, proposer) ?? sideRefusal(others, receiver);
 }

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { testMarket, testOffer } from '../market/testing/examples';
 import { tradeDeal } from '../trades/terms';
-import { checkClaim, claimDeal, MOST_PENDING_CLAIMS } from './claim';
+import { claimDeal, claimRefusal, MOST_PENDING_CLAIMS } from './claim';
 
 const terms = { addPlayerId: 'x', dropPlayerId: 'a1', bid: 5 };
 const codeFor = (changes, market = testMarket(), pending = []) =>
-  checkClaim(market, 'A', { ...terms, ...changes }, pending)?.code;
+  claimRefusal(market, 'A', { ...terms, ...changes }, pending)?.code;
 
 test.each([
   [{ bid: 0 }, undefined],

@@ -1,4 +1,11 @@
-import { checkManaged, checkMarketOpen, dealFor, isFreeAgent, openSpots, teamOf } from '../market/market';
+import {
+  dealFor,
+  isFreeAgent,
+  marketClosedRefusal,
+  openSpots,
+  teamOf,
+  unmanagedRefusal,
+} from '../market/market';
 import type { Deal, Market } from '../protocol/market';
 import type { ClaimTerms } from '../protocol/waivers';
 import type { Refusal } from '../refusal';
@@ -30,13 +37,13 @@ export const isSameSwap = (a: ClaimTerms, b: ClaimTerms) =>
   a.addPlayerId === b.addPlayerId && a.dropPlayerId === b.dropPlayerId;
 
 /** Whether a team may place this claim beside its pending ones. Together they may exceed its budget. */
-export function checkClaim(
+export function claimRefusal(
   market: Market,
   teamId: string,
   claim: ClaimTerms,
   pending: readonly ClaimTerms[],
 ): Refusal | null {
-  const closed = checkMarketOpen(market) ?? checkManaged(market, teamId);
+  const closed = marketClosedRefusal(market) ?? unmanagedRefusal(market, teamId);
   if (closed) return closed;
   if (!isFreeAgent(market, claim.addPlayerId))
     return refuse('addPlayerId', 'notFreeAgent', 'That player is not a free agent.');
@@ -45,22 +52,22 @@ export function checkClaim(
       code: 'tooManyClaims',
       message: `You can have ${MOST_PENDING_CLAIMS} pending bids at most. Cancel one first.`,
     };
-  return checkMeans(market, teamId, claim);
+  return meansRefusal(market, teamId, claim);
 }
 
 /** Whether the team has the room and the budget. Asked when a claim is placed, and again at its turn in the run. */
-export function checkMeans(market: Market, teamId: string, claim: ClaimTerms): Refusal | null {
+export function meansRefusal(market: Market, teamId: string, claim: ClaimTerms): Refusal | null {
   const { faabLeft } = teamOf(market, teamId);
   const isAffordable = Number.isInteger(claim.bid) && claim.bid >= 0 && claim.bid <= faabLeft;
   return (
-    checkDrop(market, teamId, claim.dropPlayerId) ??
+    dropRefusal(market, teamId, claim.dropPlayerId) ??
     (isAffordable
       ? null
       : refuse('bid', 'overBudget', `A bid must be from 0 to ${faabLeft}, the budget left.`))
   );
 }
 
-function checkDrop(market: Market, teamId: string, playerId: string | null): Refusal | null {
+function dropRefusal(market: Market, teamId: string, playerId: string | null): Refusal | null {
   if (!playerId)
     return openSpots(market, teamId) > 0
       ? null

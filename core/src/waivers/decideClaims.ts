@@ -1,6 +1,6 @@
 import { isFreeAgent, teamOf } from '../market/market';
 import type { Market } from '../protocol/market';
-import { checkMeans, claimDeal, type TeamClaim } from './claim';
+import { claimDeal, meansRefusal, type TeamClaim } from './claim';
 
 export interface Decision<Claim = TeamClaim> {
   claim: Claim;
@@ -33,7 +33,7 @@ export function decideClaims<Claim extends TeamClaim>(
   function decide(claim: Claim): Decision<Claim> {
     if (!isInPool(claim.addPlayerId))
       return { claim, state: 'invalid', reason: 'That player is no longer in this league’s pool.' };
-    const obstacle = checkMeans(market, claim.teamId, claim);
+    const obstacle = meansRefusal(market, claim.teamId, claim);
     if (obstacle) return { claim, state: 'invalid', reason: obstacle.message };
     const winner = winners.get(claim.addPlayerId);
     if (winner && winner.teamId !== claim.teamId)

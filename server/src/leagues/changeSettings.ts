@@ -1,5 +1,4 @@
-import { type Control, refuseLocked } from '@fcl/core/league/locks';
-import { refuseOverwrite, refuseSettings } from '@fcl/core/league/refuseSettings';
+import { type Control, lockedRefusal } from '@fcl/core/league/locks';
 import {
   applyChanges,
   differences,
@@ -8,6 +7,7 @@ import {
   settingsOf,
   tidySettings,
 } from '@fcl/core/league/settings';
+import { overwriteRefusal, settingsRefusal } from '@fcl/core/league/settingsRefusal';
 import type { LeagueSettings } from '@fcl/core/protocol/leagueSettings';
 import type { Db } from '../db/database';
 import { enforce } from '../http/errors';
@@ -26,7 +26,7 @@ async function loadProgress(tx: Db, league: League, now: number) {
 }
 
 export async function requireUnlocked(tx: Db, league: League, control: Control, now: number): Promise<void> {
-  enforce(refuseLocked([control], await loadProgress(tx, league, now)));
+  enforce(lockedRefusal([control], await loadProgress(tx, league, now)));
 }
 
 async function loadSettings(tx: Db, league: League) {
@@ -39,13 +39,13 @@ export async function changeSettings(tx: Db, league: League, edit: Edit, now: nu
   const { current, teams } = await loadSettings(tx, league);
   const replacing = namesIn(differences(current, tidySettings(edit.changes)).to);
   const seen = fitOrder(tidySettings(edit.seen), teams);
-  enforce(refuseOverwrite(current, { replacing, seen }, await loadNames(tx, league)));
+  enforce(overwriteRefusal(current, { replacing, seen }, await loadNames(tx, league)));
   const next = applyChanges(current, edit.changes, {
     matches: await loadMatches(tx, league.tournamentId),
     now,
   });
   const realTeams = await loadRealTeams(tx, league.tournamentId);
-  enforce(refuseSettings(current, next, { ...(await loadProgress(tx, league, now)), teams, realTeams }));
+  enforce(settingsRefusal(current, next, { ...(await loadProgress(tx, league, now)), teams, realTeams }));
 
   const { name, order, schedule, ...rules } = next;
   // The name is typed text and may hold a person's own, so it stays out of the log.
@@ -71,6 +71,6 @@ export async function rerollOrder(tx: Db, league: League, order: LeagueSettings[
   await requireUnlocked(tx, league, 'order', now);
   const { current, teams } = await loadSettings(tx, league);
   const seen = fitOrder({ order }, teams);
-  enforce(refuseOverwrite(current, { replacing: ['order'], seen }, await loadNames(tx, league)));
+  enforce(overwriteRefusal(current, { replacing: ['order'], seen }, await loadNames(tx, league)));
   await rollOrder(tx, league.id, now);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { defaultRules, refuseNewLeague } from '@fcl/core/league/newLeague';
+import { defaultRules, newLeagueRefusal } from '@fcl/core/league/newLeague';
 import { DEFAULT_PLAN, planPeriods } from '@fcl/core/league/planPeriods';
 import type { NewLeague } from '@fcl/core/protocol/leagues';
 import type { Context } from '../context';
@@ -17,7 +17,7 @@ export async function foundLeague({ db, clock }: Context, userId: string, form: 
   const realTeams = await loadRealTeams(db, tournamentId);
   const matches = await loadMatches(db, tournamentId);
   const rules = defaultRules(form, realTeams);
-  enforce(refuseNewLeague(rules, { tournament, realTeams }, now));
+  enforce(newLeagueRefusal(rules, { tournament, realTeams }, now));
 
   const leagueId = randomUUID();
   await db.transaction().execute(async (tx) => {

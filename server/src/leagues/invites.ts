@@ -1,5 +1,5 @@
 import { drawInviteCode } from '@fcl/core/league/inviteCode';
-import { BAD_CODE, refuseJoining, refuseTeamName, REMOVED } from '@fcl/core/league/membership';
+import { BAD_CODE, joiningRefusal, refuseTeamName, REMOVED } from '@fcl/core/league/membership';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { enforce, Refused } from '../http/errors';
@@ -31,7 +31,7 @@ async function requireWelcome(db: Db, league: League, teams: Team[], userId: str
     .select('id')
     .where((eb) => eb.and({ leagueId: league.id, userId, barredCode: league.inviteCode }))
     .executeTakeFirst();
-  enforce(removal ? REMOVED : refuseJoining(league, teams.length));
+  enforce(removal ? REMOVED : joiningRefusal(league, teams.length));
 }
 
 export async function describeInvite(context: Context, userId: string, code: string) {

@@ -1,4 +1,4 @@
-import { refuseLoyalty } from '@fcl/core/league/loyalty';
+import { loyaltyRefusal } from '@fcl/core/league/loyalty';
 import type { Db } from '../db/database';
 import { enforce } from '../http/errors';
 import { loadRealTeams } from '../tournaments/tournament';
@@ -21,7 +21,7 @@ export async function chooseLoyalty(tx: Db, league: League, choice: Choice, now:
   if (byCommissioner) requireCommissioner(league, userId);
   await requireUnlocked(tx, league, 'loyalty', now);
   if (realTeamId === team.loyalRealTeamId) return;
-  enforce(refuseLoyalty(league.rules, team, choice, await loadRealTeams(tx, league.tournamentId)));
+  enforce(loyaltyRefusal(league.rules, team, choice, await loadRealTeams(tx, league.tournamentId)));
   await updateTeam(tx, teamId, { loyalRealTeamId: realTeamId, lostLoyaltyId: null });
   await recordMemberActivity(tx, league.id, now, {
     kind: 'loyaltyChosen',

@@ -1,4 +1,4 @@
-import { refuseHandOver, refuseTeamName } from '@fcl/core/league/membership';
+import { handOverRefusal, refuseTeamName } from '@fcl/core/league/membership';
 import type { Db } from '../db/database';
 import { enforce } from '../http/errors';
 import { type League, loadTeam, loadTeams, type Team, updateLeague, updateTeam } from './league';
@@ -21,7 +21,7 @@ export async function changeTeamName(tx: Db, league: League, teamId: string, nam
 }
 
 export async function appointCommissioner(tx: Db, league: League, team: Team, by: Succession, now: number) {
-  enforce(refuseHandOver(team));
+  enforce(handOverRefusal(team));
   if (!team.userId || team.userId === league.commissionerId) return;
   await updateLeague(tx, league.id, { commissionerId: team.userId });
   await recordMemberActivity(tx, league.id, now, { kind: 'commissionerChanged', teamId: team.id, by });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { botTeams } from '@fcl/core/league/botTeams';
 import { resize } from '@fcl/core/league/newLeague';
-import { type EmptySeats, refuseScorelessLeague, refuseStart } from '@fcl/core/league/refuseStart';
+import { type EmptySeats, refuseStart, scorelessLeagueRefusal } from '@fcl/core/league/refuseStart';
 import { differences } from '@fcl/core/league/settings';
 import { poolSize } from '@fcl/core/league/sizes';
 import type { CountedRealTeam } from '@fcl/core/protocol/tournaments';
@@ -39,7 +39,7 @@ export async function readyLeagueForDraft(tx: Db, league: League, emptySeats: Em
   const pool = poolSize(realTeams, league.rules.excludedRealTeamIds);
   enforce(refuseStart(league, { teamsJoined: teams.length, pool, emptySeats }));
   const matches = await loadMatches(tx, league.tournamentId);
-  enforce(refuseScorelessLeague(await loadPeriods(tx, league.id), matches, now));
+  enforce(scorelessLeagueRefusal(await loadPeriods(tx, league.id), matches, now));
 
   if (teams.length < league.rules.teamCount) {
     if (emptySeats === 'shrink') await shrink(tx, league, teams.length, now);

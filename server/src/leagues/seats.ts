@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { refuseAnotherLeague, refuseRemoval } from '@fcl/core/league/membership';
+import { anotherLeagueRefusal, removalRefusal } from '@fcl/core/league/membership';
 import { lockUser } from '../accounts/lockUser';
 import type { Db } from '../db/database';
 import { enforce } from '../http/errors';
@@ -19,7 +19,7 @@ export async function seatManager(tx: Db, seat: Seat): Promise<string> {
     .where('teams.userId', '=', seat.userId)
     .where('leagues.phase', '!=', 'ended')
     .execute();
-  enforce(refuseAnotherLeague(running.length));
+  enforce(anotherLeagueRefusal(running.length));
   const id = randomUUID();
   await tx
     .insertInto('teams')
@@ -38,7 +38,7 @@ export async function unseatTeam(
 ): Promise<Team> {
   const team = await loadTeam(tx, league.id, teamId);
   const { leagueId, userId, name } = team;
-  enforce(refuseRemoval(league.phase, { isCommissioner: userId === league.commissionerId }));
+  enforce(removalRefusal(league.phase, { isCommissioner: userId === league.commissionerId }));
   const barredCode = kind === 'removed' ? league.inviteCode : null;
   await tx.insertInto('formerTeams').values({ id: teamId, leagueId, userId, name, barredCode }).execute();
   await tx.deleteFrom('teams').where('id', '=', teamId).execute();

@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { mockToReplace, refuseAnotherMock } from '@fcl/core/mocks/mockLimit';
+import { anotherMockRefusal, mockToReplace } from '@fcl/core/mocks/mockLimit';
 import type { MockPlan } from '@fcl/core/mocks/planMock';
 import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
 import type { FastifyInstance } from 'fastify';
@@ -34,7 +34,7 @@ export async function openMock(app: FastifyInstance, { userId, teams, rehearsal,
   }));
   const draftId = await db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
-    enforce(refuseAnotherMock(await countMocks(tx, userId)));
+    enforce(anotherMockRefusal(await countMocks(tx, userId)));
     const seed = randomInt(2 ** 31);
     const id = await createMockDraft(tx, {
       ...draft,

@@ -1,5 +1,5 @@
 import { reviseInstructions } from '@fcl/core/draft/instructions';
-import { planRehearsal, refuseRehearsal } from '@fcl/core/mocks/planMock';
+import { planRehearsal, rehearsalRefusal } from '@fcl/core/mocks/planMock';
 import { NO_INSTRUCTIONS } from '@fcl/core/protocol/draftInstructions';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
@@ -27,7 +27,7 @@ async function loadLeagueSeat(db: Db, leagueId: string, userId: string) {
 export async function rehearse(app: FastifyInstance, { id, tournamentId, rules }: League, userId: string) {
   const { db } = app.context;
   const realTeams = await loadRealTeams(db, tournamentId);
-  enforce(refuseRehearsal(rules, realTeams));
+  enforce(rehearsalRefusal(rules, realTeams));
   const teams = (await loadTeams(db, id)).map((team) => ({ ...team, isMine: team.userId === userId }));
   const { instructions } = await loadLeagueSeat(db, id, userId);
   return openMock(app, {

@@ -1,4 +1,4 @@
-import { planMock, refuseMock } from '@fcl/core/mocks/planMock';
+import { mockRefusal, planMock } from '@fcl/core/mocks/planMock';
 import { DONE } from '@fcl/core/protocol/fields';
 import {
   copyInstructionsBack,
@@ -27,7 +27,7 @@ export function mockRoutes(app: FastifyInstance): void {
   route(app, startMock, async ({ body, userId }) => {
     const { id: tournamentId } = await loadTournament(db, body.tournamentId);
     const realTeams = await loadRealTeams(db, tournamentId);
-    enforce(refuseMock(body, realTeams));
+    enforce(mockRefusal(body, realTeams));
     return openMock(app, { ...planMock(body, realTeams, Math.random), userId, tournamentId });
   });
 

@@ -1,6 +1,6 @@
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import type { LeaguePlayer, PlayerDetail, RosterPlayer, Squad } from '@fcl/core/protocol/rosters';
-import { checkLineupRights } from '@fcl/core/rosters/lineup';
+import { lineupRightsRefusal } from '@fcl/core/rosters/lineup';
 import { lockedRealTeamIds, nextMatchOf } from '@fcl/core/rosters/locks';
 import { ghostScores } from '@fcl/core/scoring/ghostScores';
 import { playerRecord } from '@fcl/core/scoring/playerRecord';
@@ -56,7 +56,7 @@ export async function loadSquad(
   const { pool, owners, describe } = await surveyPool(db, league, now);
   return {
     players: pool.filter(({ id }) => owners.get(id) === teamId).map(describe),
-    canSetLineup: checkLineupRights(league, team, userId) === null,
+    canSetLineup: lineupRightsRefusal(league, team, userId) === null,
   };
 }
 

@@ -1,4 +1,4 @@
-import { checkLineup, checkLineupPace, checkLineupRights } from '@fcl/core/rosters/lineup';
+import { lineupPaceRefusal, lineupRefusal, lineupRightsRefusal } from '@fcl/core/rosters/lineup';
 import { DAY } from '@fcl/core/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -20,10 +20,10 @@ export function setLineup(
 ): Promise<void> {
   return changeLeague(context, leagueId, async (tx, league) => {
     const now = context.clock.now();
-    enforce(checkLineupRights(league, await loadTeam(tx, leagueId, teamId), userId));
+    enforce(lineupRightsRefusal(league, await loadTeam(tx, leagueId, teamId), userId));
     const { players } = await loadSquad(tx, league, teamId, userId, now);
-    enforce(checkLineup(players, starterIds, league.rules.starters));
-    enforce(checkLineupPace(await countPromotionsSince(tx, teamId, now - DAY)));
+    enforce(lineupRefusal(players, starterIds, league.rules.starters));
+    enforce(lineupPaceRefusal(await countPromotionsSince(tx, teamId, now - DAY)));
     await writeLineup(tx, teamId, starterIds, now);
   });
 }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Trade } from '@fcl/core/protocol/trades';
 import {
-  checkAcceptance,
-  checkOffer,
-  checkOpenOffers,
-  checkUnanswered,
+  acceptanceRefusal,
+  anotherOfferRefusal,
   newOffer,
+  offerClosedRefusal,
+  offerRefusal,
 } from '@fcl/core/trades/offer';
 import { openReview } from '@fcl/core/trades/review';
 import type { Terms } from '@fcl/core/trades/terms';
@@ -17,10 +17,10 @@ import type { Desk } from './desk';
 import { loadTrades } from './store';
 
 export async function propose({ tx, league, now, save }: Desk, terms: Terms): Promise<Trade> {
-  enforce(checkOffer(await loadMarket(tx, league), terms, now));
+  enforce(offerRefusal(await loadMarket(tx, league), terms, now));
   const offers = await loadTrades(tx, league.id, ['proposed']);
   const ownOffers = offers.filter(({ fromTeamId }) => fromTeamId === terms.fromTeamId);
-  enforce(checkOpenOffers(ownOffers, terms));
+  enforce(anotherOfferRefusal(ownOffers, terms));
   const offer = newOffer(randomUUID(), terms, now);
   await save(offer, 'proposed');
   return offer;
@@ -34,7 +34,7 @@ export async function accept(
 ): Promise<void> {
   requireReceiver(offer, team);
   const market = await loadMarket(tx, league);
-  enforce(checkAcceptance(market, offer, drops, now));
+  enforce(acceptanceRefusal(market, offer, drops, now));
   const trade = openReview(market, offer, drops, now);
   await save(trade, 'accepted');
   await recordTradeActivity(tx, league.id, now, { kind: 'accepted', trade });
@@ -42,7 +42,7 @@ export async function accept(
 
 export async function reject({ save }: Desk, offer: Trade, team: Team): Promise<void> {
   requireReceiver(offer, team);
-  enforce(checkUnanswered(offer));
+  enforce(offerClosedRefusal(offer));
   await save({ ...offer, state: 'rejected' }, 'rejected');
 }
 
@@ -52,7 +52,7 @@ export async function withdraw({ save }: Desk, offer: Trade, team: Team): Promis
       code: 'proposerOnly',
       message: 'Only the team that made an offer can cancel it.',
     });
-  enforce(checkUnanswered(offer));
+  enforce(offerClosedRefusal(offer));
   await save({ ...offer, state: 'cancelled', cancelReason: 'The offer was withdrawn.' }, 'withdrawn');
 }
 

@@ -1,5 +1,5 @@
 import type { Ruling, Trade } from '@fcl/core/protocol/trades';
-import { afterOverride, checkOverride, checkVote, isVotedDown } from '@fcl/core/trades/review';
+import { afterOverride, isVotedDown, overrideRefusal, voteRefusal } from '@fcl/core/trades/review';
 import { isParty } from '@fcl/core/trades/terms';
 import { describeVetoes } from '@fcl/core/trades/veto';
 import { flag } from '../db/columns';
@@ -17,7 +17,7 @@ export async function vote(
   team: Team,
   veto: boolean,
 ): Promise<void> {
-  enforce(checkVote(trade, team.id, now));
+  enforce(voteRefusal(trade, team.id, now));
   await tx
     .insertInto('tradeVotes')
     .values({ tradeId: trade.id, teamId: team.id, veto: flag(veto) })
@@ -37,7 +37,7 @@ export async function override(
   decision: Omit<Ruling, 'isOwnTrade'>,
 ): Promise<void> {
   const { tx, league, now, save } = desk;
-  enforce(checkOverride(await loadMarket(tx, league), trade, decision.verdict, now));
+  enforce(overrideRefusal(await loadMarket(tx, league), trade, decision.verdict, now));
   const ruling = { ...decision, isOwnTrade: isParty(trade, commissionersTeam.id) };
   const ruled = afterOverride(trade, ruling, now);
   await save(ruled, 'ruled');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Claim, ClaimTerms } from '@fcl/core/protocol/waivers';
-import { checkClaim, isSameSwap } from '@fcl/core/waivers/claim';
+import { claimRefusal, isSameSwap } from '@fcl/core/waivers/claim';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { enforce, notFound, Refused } from '../http/errors';
@@ -29,7 +29,7 @@ function changeInSecret<Result>(
 export function placeClaim({ db, clock }: Context, team: Team, terms: ClaimTerms): Promise<Claim> {
   return changeInSecret(db, team.leagueId, async (tx, league) => {
     const pending = await loadPendingClaims(tx, league.id, team.id);
-    enforce(checkClaim(await loadMarket(tx, league), team.id, terms, pending));
+    enforce(claimRefusal(await loadMarket(tx, league), team.id, terms, pending));
     const pool = await loadPool(tx, league.tournamentId, league.rules);
     if (!pool.some(({ id }) => id === terms.addPlayerId)) throw notFound('player');
 

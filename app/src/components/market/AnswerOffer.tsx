@@ -1,6 +1,6 @@
 import type { MarketView } from '@fcl/core/protocol/market';
 import { acceptanceSchema, type Trade } from '@fcl/core/protocol/trades';
-import { checkAcceptable, checkAcceptance } from '@fcl/core/trades/offer';
+import { acceptanceRefusal, lapsedOfferRefusal } from '@fcl/core/trades/offer';
 import { sidesOf } from '@fcl/core/trades/terms';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
@@ -26,7 +26,7 @@ export function AnswerOffer(props: Props) {
   const { trade, market, now } = props;
   const [isAccepting, setIsAccepting] = useState(false);
   const reject = useAction(() => rejectTrade(trade.id));
-  const obstacle = checkAcceptable(market, trade, now);
+  const obstacle = lapsedOfferRefusal(market, trade, now);
 
   return (
     <>
@@ -66,7 +66,7 @@ function AcceptSheet({ trade, market, now, onClose }: Props & { onClose: () => v
   const form = useForm({
     initial: { drops: trade.toDrops },
     schema: acceptanceSchema,
-    check: ({ drops }) => checkAcceptance(market, trade, drops, now),
+    check: ({ drops }) => acceptanceRefusal(market, trade, drops, now),
     send: ({ drops }) => acceptTrade(trade.id, drops),
   });
   const [, mySide] = sidesOf({ ...trade, toDrops: form.values.drops });

@@ -1,7 +1,7 @@
 import { isFreeAgent, openSpots, teamOf } from '@fcl/core/market/market';
 import type { MarketView } from '@fcl/core/protocol/market';
 import { type Claim, type ClaimTerms, claimTermsSchema } from '@fcl/core/protocol/waivers';
-import { checkClaim, isSameSwap } from '@fcl/core/waivers/claim';
+import { claimRefusal, isSameSwap } from '@fcl/core/waivers/claim';
 import { useState } from 'react';
 import { z } from 'zod';
 import { useForm } from '../../hooks/useForm';
@@ -31,7 +31,7 @@ export function ClaimForm({ market, pending, addPlayerId = '', dropPlayerId }: P
   const form = useForm({
     initial: placedId ? BLANK : { ...BLANK, addPlayerId, dropPlayerId: dropPlayerId ?? null },
     schema,
-    check: (terms) => checkClaim(market, myTeamId, terms, pending),
+    check: (terms) => claimRefusal(market, myTeamId, terms, pending),
     send: (terms) => placeClaim(leagueId, terms),
     onDone: (claim) => setPlacedId(claim.id),
   });

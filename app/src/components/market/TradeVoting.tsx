@@ -1,7 +1,7 @@
 import type { MarketView } from '@fcl/core/protocol/market';
 import type { TradeView } from '@fcl/core/protocol/trades';
 import { countOf } from '@fcl/core/text/phrases';
-import { checkVote, isVotedDown } from '@fcl/core/trades/review';
+import { isVotedDown, voteRefusal } from '@fcl/core/trades/review';
 import { describeVetoes } from '@fcl/core/trades/veto';
 import { useState } from 'react';
 import { formatTimeLeft } from '../../format/duration';
@@ -62,7 +62,7 @@ export function TradeVoting({ trade, market, now }: Props) {
             : `It takes ${describeVetoes(trade.vetoesNeeded, market.rules.teamCount)} to stop it.`}
         </Text>
       </Column>
-      {!checkVote(trade, market.myTeamId, now) && (
+      {!voteRefusal(trade, market.myTeamId, now) && (
         <Row>
           <Text variant="label" grow>
             Your vote

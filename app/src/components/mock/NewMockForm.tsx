@@ -1,6 +1,6 @@
 import { AUCTION_BUDGET } from '@fcl/core/draft/constants';
 import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
-import { mockRules, refuseMock } from '@fcl/core/mocks/planMock';
+import { mockRefusal, mockRules } from '@fcl/core/mocks/planMock';
 import type { Tournament } from '@fcl/core/protocol/cricket';
 import type { DraftRules } from '@fcl/core/protocol/draftState';
 import { MOCK_TEAMS, newMockSchema, type NewMock } from '@fcl/core/protocol/mocks';
@@ -46,7 +46,7 @@ export function NewMockForm({ tournaments }: { tournaments: [Tournament, ...Tour
     onDone: (mock) => navigation.navigate('DraftRoom', mock),
   });
   const realTeams = useServerData(tournamentQuery(form.values.tournamentId)).data?.realTeams;
-  const refusal = realTeams && refuseMock(form.values, realTeams);
+  const refusal = realTeams && mockRefusal(form.values, realTeams);
 
   return (
     <ListCard hero title="Practise your draft" subline="You against nine bots">

@@ -1,5 +1,5 @@
 import type { RosterPlayer, Squad } from '@fcl/core/protocol/rosters';
-import { checkLineup, starterIdsOf } from '@fcl/core/rosters/lineup';
+import { lineupRefusal, starterIdsOf } from '@fcl/core/rosters/lineup';
 import { countOf } from '@fcl/core/text/phrases';
 import { useState } from 'react';
 import { roleLabel } from '../../format/cricket';
@@ -35,7 +35,7 @@ export function Lineup({ teamId, squad: { players, canSetLineup } }: { teamId: s
   const starting = players.filter((player) => player.isStarting);
   const bench = players.filter((player) => !player.isStarting);
   const openPlaces = starters - starting.length;
-  const isAllowed = (starterIds: string[]) => checkLineup(players, starterIds, starters) === null;
+  const isAllowed = (starterIds: string[]) => lineupRefusal(players, starterIds, starters) === null;
   const toggled = (...playerIds: string[]) =>
     starterIdsOf(
       players.map((player) => ({

@@ -1,5 +1,5 @@
 import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
-import { checkTradingOpen } from '@fcl/core/trades/offer';
+import { tradingClosedRefusal } from '@fcl/core/trades/offer';
 import { useNavigation } from '@react-navigation/native';
 import type { ButtonProps } from '../Button';
 import { useLeagueView } from './leagueView';
@@ -30,7 +30,7 @@ export function useMarketMove({ id: playerId, name, teamId }: LeaguePlayer): Mar
     };
   }
   const isManaged = league.teams.some((team) => team.id === teamId && team.isManaged);
-  if (!isManaged || checkTradingOpen(league, league.now)) return null;
+  if (!isManaged || tradingClosedRefusal(league, league.now)) return null;
   return {
     label: 'Trade',
     spoken: `Trade for ${name}`,

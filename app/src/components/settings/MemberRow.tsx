@@ -1,4 +1,4 @@
-import { refuseRemoval } from '@fcl/core/league/membership';
+import { removalRefusal } from '@fcl/core/league/membership';
 import type { LeagueDetail, LeagueTeam } from '@fcl/core/protocol/leagues';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
@@ -14,7 +14,7 @@ import { GroupRow } from './RowGroup';
 export function MemberRow({ league, team }: { league: LeagueDetail; team: LeagueTeam }) {
   const [step, setStep] = useState<'menu' | 'handOver' | 'remove' | null>(null);
   const action = useAction((act: typeof removeTeam) => act(league.id, team.id));
-  const cannotRemove = refuseRemoval(league.phase, team);
+  const cannotRemove = removalRefusal(league.phase, team);
 
   const close = () => setStep(null);
   const confirm = (act: typeof removeTeam) => () => {

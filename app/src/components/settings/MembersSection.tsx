@@ -1,4 +1,4 @@
-import { refuseRemoval, refuseTeamName } from '@fcl/core/league/membership';
+import { refuseTeamName, removalRefusal } from '@fcl/core/league/membership';
 import * as api from '@fcl/core/protocol/members';
 import { useForm } from '../../hooks/useForm';
 import { leaveLeague, renameTeam } from '../../services/members';
@@ -34,7 +34,7 @@ function RenameTeamForm({ league }: Pick<LeagueSetup, 'league'>) {
 }
 
 export function MembersSection({ league }: LeagueSetup) {
-  const cannotLeave = refuseRemoval(league.phase, league);
+  const cannotLeave = removalRefusal(league.phase, league);
   return (
     <Screen surface="light">
       <InviteCard league={league} replaceable />

@@ -1,6 +1,5 @@
 import { describeSetting, settingLabel } from '@fcl/core/league/describeSettings';
 import { type Control, lockReason } from '@fcl/core/league/locks';
-import { refuseOverwrite, refuseSettings } from '@fcl/core/league/refuseSettings';
 import {
   applyChanges,
   differences,
@@ -10,6 +9,7 @@ import {
   settingsOf,
   tidySettings,
 } from '@fcl/core/league/settings';
+import { overwriteRefusal, settingsRefusal } from '@fcl/core/league/settingsRefusal';
 import * as api from '@fcl/core/protocol/leagueSettings';
 import { useForm } from '../../hooks/useForm';
 import { saveSettings } from '../../services/leagueSettings';
@@ -31,7 +31,7 @@ export function useSettingsForm(setup: LeagueSetup) {
   const form = useForm({
     initial: UNTOUCHED,
     schema: api.saveSettings.body,
-    check: (edit) => refuseSettings(saved, applyChanges(saved, changesIn(edit), facts), facts),
+    check: (edit) => settingsRefusal(saved, applyChanges(saved, changesIn(edit), facts), facts),
     send: (edit) => saveSettings(league.id, changesIn(edit), edit.seen),
   });
 
@@ -47,7 +47,7 @@ export function useSettingsForm(setup: LeagueSetup) {
       namesIn(changes).filter((name) => !isWellFormed(name)),
     ),
   };
-  const errors = { ...refuseSettings(saved, preview, facts)?.fields, ...form.errors };
+  const errors = { ...settingsRefusal(saved, preview, facts)?.fields, ...form.errors };
   const replacing = namesIn(differences(saved, changes).to);
   const seen = fitOrder(form.values.seen, league.teams);
 
@@ -73,7 +73,7 @@ export function useSettingsForm(setup: LeagueSetup) {
       .map(settingLabel),
     /** A failure that belongs to no field. */
     message: form.serverError?.code === 'changedElsewhere' ? undefined : form.message,
-    conflict: form.isBusy ? null : refuseOverwrite(saved, { replacing, seen }, wordingFor(setup)),
+    conflict: form.isBusy ? null : overwriteRefusal(saved, { replacing, seen }, wordingFor(setup)),
     isDirty: namesIn(differences(saved, values).to).length > 0,
     isBusy: form.isBusy,
     isSaved: form.isSaved,

@@ -1,8 +1,8 @@
 import type { LeagueSettings, SettingName } from '../protocol/leagueSettings';
-import { refuseFields, type Refusal } from '../refusal';
+import { fieldsRefusal, type Refusal } from '../refusal';
 import { describeSetting, settingLabel, type SettingNames } from './describeSettings';
 import { periodsProblem } from './editPeriods';
-import { type Progress, refuseLocked } from './locks';
+import { lockedRefusal, type Progress } from './locks';
 import { draftDateProblem } from './newLeague';
 import { differences, isSame, namesIn } from './settings';
 import { poolShortfall, poolSize, type Squads } from './sizes';
@@ -45,15 +45,15 @@ const CHECKS: Partial<Record<SettingName, Check>> = {
   },
 };
 
-export function refuseSettings(
+export function settingsRefusal(
   current: LeagueSettings,
   next: LeagueSettings,
   facts: SettingFacts,
 ): Refusal | null {
   const changed = namesIn(differences(current, next).to);
   return (
-    refuseLocked(changed, facts) ??
-    refuseFields({
+    lockedRefusal(changed, facts) ??
+    fieldsRefusal({
       ...Object.fromEntries(changed.map((name) => [name, CHECKS[name]?.(next, facts, current) ?? null])),
       starters:
         next.starters > next.rosterSize
@@ -64,7 +64,7 @@ export function refuseSettings(
 }
 
 /** Refuses to replace a setting that someone else changed after the sender had `seen` it. */
-export function refuseOverwrite(
+export function overwriteRefusal(
   current: LeagueSettings,
   { replacing, seen }: { replacing: readonly SettingName[]; seen: Partial<LeagueSettings> },
   names: SettingNames,
