@@ -4,11 +4,20 @@ import { mergeWithNext } from './editPeriods';
 import { type Fixture, hasBegun, isCovered, matchesIn } from './periods';
 import { type Calendar, planPeriods } from './planPeriods';
 
+const isLeftOut = (plan: SchedulePlan | null, match: Fixture) =>
+  match.isPlayoff && plan?.playoffs === 'leftOut';
+
+/** A match may be put off past the last period and reported only once played, so plan from before it started. */
+function planningTime(plan: SchedulePlan, last: Span | undefined, { matches, now }: Calendar): number {
+  const beyond = matches.filter((match) => last && match.startAt >= last.endAt && !isLeftOut(plan, match));
+  return Math.min(now, ...beyond.map(({ startAt }) => startAt - 1));
+}
+
 /** Lays the periods out again. Matches that the plan gives no period of their own lengthen the last one begun. */
 export function followFixtures(plan: SchedulePlan, current: readonly Span[], calendar: Calendar): Span[] {
-  const planned = planPeriods(plan, current, calendar);
-  const [added, ...more] = planned.slice(current.length);
   const last = current.at(-1);
+  const planned = planPeriods(plan, current, { ...calendar, now: planningTime(plan, last, calendar) });
+  const [added, ...more] = planned.slice(current.length);
   if (!added || more.length > 0 || !last || !hasBegun(last, calendar.now)) return planned;
   const leftOut = matchesIn({ startAt: last.endAt, endAt: added.startAt }, calendar.matches);
   const arePlayoffs = matchesIn(added, calendar.matches).every((match) => match.isPlayoff);
@@ -22,8 +31,9 @@ export function uncoveredMatches<M extends Fixture>(
   matches: readonly M[],
   now: number,
 ): M[] {
-  const isLeftOut = (match: M) => match.isPlayoff && plan?.playoffs === 'leftOut';
-  return matches.filter((match) => match.startAt > now && !isLeftOut(match) && !isCovered(periods, match));
+  return matches.filter(
+    (match) => match.startAt > now && !isLeftOut(plan, match) && !isCovered(periods, match),
+  );
 }
 
 export const describeUncovered = (count: number) =>

@@ -9,6 +9,7 @@ import { seedSeasons } from '../testing/seedSeasons';
 import { test } from '../testing/serverTest';
 import { TEST_START } from '../testing/testServer';
 import { addTournament, playMatch } from '../testing/tournaments';
+import { moveMatch } from '../tournaments/matchEdits';
 import { endLeaguesChore } from './endLeagues';
 
 const FIRST_MATCH_ONLY = [{ startAt: TEST_START, endAt: TEST_START + DAY + HOUR }];
@@ -29,6 +30,23 @@ test('a league waits for its last result, then ends once and names its winner', 
     'Night Watchmen won the title.',
   ]);
   expect(await season.commissioner.call(listLeagues)).toMatchObject([{ winnerNames: ['Night Watchmen'] }]);
+});
+
+test('a final played on its reserve day counts, though the move is reported only afterwards', async ({
+  server,
+}) => {
+  const matches = [{ startAt: TEST_START + HOUR }, { startAt: TEST_START + DAY, isPlayoff: true }];
+  const tournament = await addTournament(server, { matches });
+  const [opener, final] = tournament.matches;
+  const season = await setUpSeason(server, { tournament });
+  await server.advance(5 * HOUR);
+  await playMatch(server, opener.id, [batted(season.managers[0].playerIds[0], 10)]);
+  await server.advance(2 * DAY);
+
+  await moveMatch(server.context, final, final.startAt + DAY);
+  await playMatch(server, final.id, [batted(season.managers[1].playerIds[0], 90)]);
+  await server.advance(DAY);
+  expect(await readActivity(season)).toContain('Night Watchmen won the title.');
 });
 
 test('the end of a league cancels its open claims and trades, and closes its lineups', async ({ server }) => {
