@@ -5,16 +5,16 @@ import { listOf } from '../text/phrases';
 import { type Moment, periodMatches, periodStatus } from './periods';
 import type { Season } from './season';
 
-/** A league ends when its last period is settled or, if it never drafted, with its tournament. */
+/** A league ends when its last period is settled or, if it never finished a draft, with its tournament. */
 export function shouldEndLeague(
   phase: LeaguePhase,
   season: Season,
   matches: readonly Match[],
   moment: Moment,
 ): boolean {
-  if (phase === 'drafting' || phase === 'ended') return false;
+  if (phase === 'ended') return false;
   const last = season.periods.at(-1);
-  if (phase === 'setup' || !last) return moment.isOver;
+  if (phase !== 'season' || !last) return moment.isOver;
   return periodStatus(last, periodMatches(season, last, matches), moment) === 'settled';
 }
 

@@ -17,6 +17,10 @@ export const recordDraftActivity = activityRecorder('draft', {
   resumed: plain('Draft resumed', 'The commissioner resumed the draft.'),
   reset: plain('Draft reset', 'The commissioner reset the draft. Every pick was undone.'),
   finished: plain('Draft finished', 'The draft is over and the rosters are filled.'),
+  reopened: plain(
+    'Draft reopened',
+    'The draft was reopened. Lineups will start afresh, and any open waiver bids and trades are cancelled.',
+  ),
   reverted: {
     title: 'Pick reverted',
     sentence: (
@@ -70,15 +74,13 @@ export function commissionerActivity(event: DraftEvent, isAuction: boolean): Dra
     case 'reset':
       return [{ kind: 'reset' }];
     case 'revert':
-      return event.undone
-        .slice(0, 1)
-        .map(({ teamId, playerId }) => ({
-          kind: 'reverted',
-          pickNo: event.pickNo,
-          later: event.undone.length - 1,
-          teamId,
-          playerId,
-        }));
+      return event.undone.slice(0, 1).map(({ teamId, playerId }) => ({
+        kind: 'reverted',
+        pickNo: event.pickNo,
+        later: event.undone.length - 1,
+        teamId,
+        playerId,
+      }));
     case 'bidVoided':
       return [{ kind: 'bidVoided', teamId: event.teamId, playerId: event.playerId, amount: event.amount }];
     case 'clocksChanged':

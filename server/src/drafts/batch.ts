@@ -1,6 +1,7 @@
 import { decide } from '@fcl/core/draft/decide';
 import { evolve } from '@fcl/core/draft/evolve';
 import type { Move, RoomFacts } from '@fcl/core/draft/room';
+import { LEAGUE_ENDED } from '@fcl/core/league/locks';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
@@ -53,6 +54,7 @@ export class Batch {
     const actor = actorOf(this.seating, userId);
     if (!actor) return this.answer(NOT_SEATED);
     if (this.isRepeat(actor.teamId, commandId)) return this.answer(null);
+    if (this.seating.hasLeagueEnded) return this.answer(LEAGUE_ENDED);
     // Judged as of its arrival, so that a queue in the server makes nobody late.
     const at = Math.max(receivedAt, this.state.clock?.startedAt ?? 0);
     const move = { actor, command };

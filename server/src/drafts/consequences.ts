@@ -16,6 +16,7 @@ import { hasRosterChanged } from '../rosters/rosters';
 import { commissionerActivity, type DraftActivity, recordDraftActivity } from './activity';
 import { changeInstructions } from './instructions';
 import { appendOrThrow, type LogRow, Overtaken } from './log';
+import { withdrawRemovedPlayers } from './pools';
 import type { Seating } from './seating';
 
 interface Step {
@@ -53,6 +54,7 @@ function activityOf({ move, events, before, after }: Step): DraftActivity[] {
   const actedForTeamId = move.command.type === 'actFor' && teamOnClock(before);
   if (actedForTeamId) activity.push({ kind: 'actedFor', teamId: actedForTeamId });
   if (after.status === 'done' && before.status !== 'done') activity.push({ kind: 'finished' });
+  if (before.status === 'done' && after.status !== 'done') activity.push({ kind: 'reopened' });
   return activity;
 }
 
@@ -68,7 +70,8 @@ export async function storeWithConsequences(
   async function store(tx: Db, league?: League) {
     const hasLostTheRole =
       league && move.actor.role === 'commissioner' && league.commissionerId !== seating.commissionerId;
-    if (hasLostTheRole) throw new Overtaken();
+    const hasJustEnded = league?.phase === 'ended' && !seating.hasLeagueEnded;
+    if (hasLostTheRole || hasJustEnded) throw new Overtaken();
     await appendOrThrow(tx, row);
     for (const teamId of teamsLosingInstructions)
       await changeInstructions(tx, { draftId, teamId }, (stored) =>
@@ -92,6 +95,7 @@ async function followInLeague(
   if (before.status === 'done') {
     enforce(await reopenRefusal(tx, league, now));
     await clearRosters(tx, league.id, now);
+    await withdrawRemovedPlayers(tx, league, pool, now);
   }
   if (after.status === 'done') {
     const ranked = after.picks.map((pick) => ({

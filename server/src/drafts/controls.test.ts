@@ -121,6 +121,7 @@ test('reverting the last pick of a finished draft empties the rosters until it e
   expect(await draft.season()).toEqual(['season', 12]);
   await draft.act(1, { type: 'revert' });
   expect(await draft.season()).toEqual(['drafting', 0]);
+  expect((await readActivity(draft.league))[0]).toContain('Lineups will start afresh');
   await draft.act(1, { type: 'resume' });
   await draft.pickBest();
   expect(await draft.season()).toEqual(['season', 12]);

@@ -20,13 +20,19 @@ export class Planner {
 
   next({ state, facts, seating }: Situation): TimedMove | null {
     if (state !== this.state || facts !== this.facts) {
-      this.move = seatBotMove(state, seating) ?? nextMove(state, facts);
+      this.move = seating.hasLeagueEnded
+        ? stopMove(state)
+        : (seatBotMove(state, seating) ?? nextMove(state, facts));
       this.state = state;
       this.facts = facts;
     }
     return this.move;
   }
 }
+
+/** A draft whose league ended under it stays paused for good. */
+const stopMove = ({ status }: DraftState): TimedMove | null =>
+  status === 'live' ? { at: 0, actor: SERVER, command: { type: 'pause' } } : null;
 
 /** Tells the draft of a team whose manager has gone since the start. */
 function seatBotMove(state: DraftState, { teams }: Seating): TimedMove | undefined {

@@ -4,6 +4,8 @@ import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { MINUTE } from '@fcl/core/time';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/database';
+import type { League } from '../leagues/league';
+import { loadPlayers } from '../tournaments/players';
 import { loadPool } from '../tournaments/pool';
 import type { Seating } from './seating';
 
@@ -33,6 +35,19 @@ export async function freezePool(tx: Db, pool: readonly PoolPlayer[], now: numbe
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return id;
+}
+
+/** Once a draft is over the operator may remove those left undrafted, whom a reopened draft must not offer. */
+export async function withdrawRemovedPlayers(
+  tx: Db,
+  league: League,
+  frozen: DraftPool,
+  now: number,
+): Promise<void> {
+  const remainingIds = new Set((await loadPlayers(tx, league.tournamentId)).map(({ id }) => id));
+  const remaining = frozen.players.filter(({ id }) => remainingIds.has(id));
+  const poolId = await freezePool(tx, remaining, now);
+  await tx.updateTable('drafts').set({ poolId }).where('leagueId', '=', league.id).execute();
 }
 
 export async function loadDraftPool(db: Db, { poolId, tournamentId, rules }: Seating): Promise<DraftPool> {

@@ -20,6 +20,7 @@ export interface Seating extends MockSeating {
   draftId: string;
   leagueId: string | null;
   commissionerId: string;
+  hasLeagueEnded?: boolean;
   poolId: string | null;
   seed: number;
   createdAt: number;
@@ -36,12 +37,13 @@ export async function loadSeating(db: Db, draftId: string): Promise<Seating> {
 }
 
 async function loadLeagueSeats(db: Db, leagueId: string) {
-  const { name, tournamentId, commissionerId, rules } = await loadLeague(db, leagueId);
+  const { name, tournamentId, commissionerId, phase, rules } = await loadLeague(db, leagueId);
   const teams = await loadTeams(db, leagueId);
   return {
     name,
     tournamentId,
     commissionerId,
+    hasLeagueEnded: phase === 'ended',
     rules,
     teams: teams.map(({ id, name, userId, loyalRealTeamId }) => ({ id, name, userId, loyalRealTeamId })),
   };

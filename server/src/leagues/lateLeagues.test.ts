@@ -1,8 +1,9 @@
+import { listAttention } from '@fcl/core/protocol/attention';
 import { createLeague, joinLeague } from '@fcl/core/protocol/leagues';
 import { DAY, HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { setUpLobby } from '../testing/drafts';
-import { editSettings, newLeagueForm } from '../testing/leagues';
+import { setUpDraft, setUpLobby } from '../testing/drafts';
+import { editSettings, newLeagueForm, readLeague } from '../testing/leagues';
 import { test } from '../testing/serverTest';
 import { TEST_START } from '../testing/testServer';
 import { addTournament } from '../testing/tournaments';
@@ -51,4 +52,18 @@ test('a league that ended without a draft says so, not that its draft has starte
   await expect((await server.addUser()).call(joinLeague, invite)).rejects.toThrow('league has ended');
   await expect(start()).rejects.toThrow('league has ended');
   await expect(editSettings(league, { rtmCards: 1 })).rejects.toThrow('league has ended');
+});
+
+test('a draft stops for good when its tournament ends, and no longer awaits anyone', async ({ server }) => {
+  const { id } = await addTournament(server);
+  const draft = await setUpDraft(server, { tournamentId: id });
+  await draft.pickBest();
+  await endTournament(server.context, id);
+  await server.advance(1);
+
+  expect(await draft.manager(2).call(listAttention)).toEqual([]);
+  await draft.socket(1).until(({ state }) => state.status === 'paused');
+  for (const type of ['resume', 'revert', 'reset'])
+    await expect(draft.act(1, { type })).rejects.toMatchObject({ code: 'leagueEnded' });
+  expect((await readLeague(draft.league)).phase).toBe('ended');
 });

@@ -1,10 +1,13 @@
+import { getDraftPool } from '@fcl/core/protocol/draftRoom';
 import { getMarket } from '@fcl/core/protocol/market';
 import { DAY, HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
+import { setUpDraft } from '../testing/drafts';
+import { readLeague } from '../testing/leagues';
 import { setUpMarket } from '../testing/market';
 import { test } from '../testing/serverTest';
 import { addTournament } from '../testing/tournaments';
-import { runWaiversNow } from '../waivers/commands';
+import { runWaiversNow } from '../waivers/runNow';
 import { editPlayer, removePlayer } from './playerEdits';
 import { findPlayer } from './players';
 
@@ -18,6 +21,22 @@ async function leagueWithoutTeamD(server) {
   const tournament = await addTournament(server);
   return setUpMarket(server, { tournament, rules: { excludedRealTeamIds: [tournament.realTeams[3].id] } });
 }
+
+test('a player removed after a draft is not on offer when it is reopened', async ({ server }) => {
+  const { id: tournamentId, players } = await addTournament(server);
+  const draft = await setUpDraft(server, { tournamentId, rules: { rosterSize: 3, starters: 2 } });
+  const [passedOver, taken] = players.slice(11);
+  await draft.pickBest(11);
+  await draft.act(4, { type: 'pick', playerId: taken.id });
+  await remove(server, draft.league, passedOver.id);
+
+  await draft.act(1, { type: 'revert' });
+  expect(await draft.manager(1).call(getDraftPool, { params: draft.params })).toHaveLength(79);
+  await draft.act(1, { type: 'resume' });
+  await draft.expire();
+  expect(draft.state().picks.at(-1).playerId).toBe(taken.id);
+  expect((await readLeague(draft.league)).phase).toBe('season');
+});
 
 test('a player who is paid for, and waits for a match to end, cannot be removed', async ({ server }) => {
   const league = await setUpMarket(server);

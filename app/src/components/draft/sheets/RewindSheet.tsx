@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useDraft } from '../../../stores/draft';
 import { Button } from '../../Button';
 import { ListCard } from '../../ListCard';
+import { Notice } from '../../Notice';
 import { NumberField } from '../../NumberField';
 import { Text } from '../../Text';
 import { Hint } from '../dock/Hint';
@@ -54,17 +55,21 @@ export function RewindSheet({ firstPickNo }: { firstPickNo: number }) {
 }
 
 function Preview({ pickNo }: { pickNo: number }) {
-  const { teamName, playerName } = useRoom();
-  const { refunds, cancelledLotPlayerId, turnTeamId } = previewRevert(
-    useDraft(({ state }) => state),
-    pickNo,
-  );
+  const { leagueId, teamName, playerName } = useRoom();
+  const state = useDraft((draft) => draft.state);
+  const { refunds, cancelledLotPlayerId, turnTeamId } = previewRevert(state, pickNo);
   return (
     <>
       <Text variant="detail">
         {cancelledLotPlayerId && `Bidding for ${playerName(cancelledLotPlayerId)} is cancelled. `}
         {`${teamName(turnTeamId)} goes on a full clock, and the draft waits until you resume.`}
       </Text>
+      {leagueId && state.status === 'done' && (
+        <Notice
+          mood="attention"
+          message="Lineups will start afresh, and open waiver bids and trades are cancelled."
+        />
+      )}
       {refunds.map(({ teamId, playerIds, money, rtmCards }) => (
         <ListCard
           key={teamId}
