@@ -1,9 +1,8 @@
 import { listAttention } from '@fcl/core/protocol/attention';
-import { voteOnTrade } from '@fcl/core/protocol/trades';
 import { HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
 import { beginDrafting, setUpLeague } from '../testing/leagues';
-import { setUpMarket } from '../testing/market';
+import { setUpMarket, vote } from '../testing/market';
 import { test } from '../testing/serverTest';
 
 const kindsFor = async (manager) => (await manager.call(listAttention)).map(({ kind }) => kind);
@@ -32,6 +31,6 @@ test('an offer is flagged for its receiver until the deadline', async ({ server 
 test('a trade in review is flagged for each other team until it votes', async ({ server }) => {
   const { managers, agree } = await setUpMarket(server);
   const trade = await agree(managers[0], managers[1]);
-  await managers[2].call(voteOnTrade, { params: trade, body: { veto: false } });
+  await vote(managers[2], trade, false);
   expect(await Promise.all(managers.map(kindsFor))).toEqual([[], [], [], ['vote']]);
 });

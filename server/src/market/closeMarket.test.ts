@@ -1,17 +1,14 @@
 import { deleteMe } from '@fcl/core/protocol/accounts';
-import { overrideTrade, voteOnTrade } from '@fcl/core/protocol/trades';
 import { HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
 import { changeLeague } from '../leagues/league';
 import { clearRosters } from '../rosters/fillRosters';
-import { setUpMarket } from '../testing/market';
+import { override, setUpMarket, vote } from '../testing/market';
 import { test } from '../testing/serverTest';
 import { everyRow } from '../testing/storage';
 import { TEST_START } from '../testing/testServer';
 import { addTournament, playMatch } from '../testing/tournaments';
 import { runWaiversNow } from '../waivers/runNow';
-
-const veto = (manager, trade) => manager.call(voteOnTrade, { params: trade, body: { veto: true } });
 
 test("a league's end cancels its open claims and trades, and takes no more", async ({ server }) => {
   const tournament = await addTournament(server, { matches: [{ startAt: TEST_START + HOUR }] });
@@ -53,7 +50,7 @@ test("a deleted account's team loses its claims, trades and votes, and the rest 
   const league = await setUpMarket(server, { managers: 6 });
   const [commissioner, leaver, c, d] = league.managers;
   const [own, others] = [await league.agree(leaver, commissioner), await league.agree(c, d)];
-  await veto(leaver, others);
+  await vote(leaver, others);
   await league.bid(leaver, league.freeAgentIds[0], 50, leaver.playerIds[1]);
   await league.bid(c, league.freeAgentIds[0], 1, c.playerIds[1]);
   await leaver.call(deleteMe);
@@ -71,11 +68,11 @@ test('no override revives a vetoed trade with a team that has lost its manager',
     agree,
   } = await setUpMarket(server);
   const params = await agree(commissioner, leaver);
-  for (const voter of voters) await veto(voter, params);
+  for (const voter of voters) await vote(voter, params);
   await leaver.call(deleteMe);
-  await expect(
-    commissioner.call(overrideTrade, { params, body: { verdict: 'approve', reason: 'Nobody minds' } }),
-  ).rejects.toMatchObject({ code: 'reviewOver' });
+  await expect(override(commissioner, params, 'approve', 'Nobody minds')).rejects.toMatchObject({
+    code: 'reviewOver',
+  });
 });
 
 test("a commissioner's reason that names a manager goes with their account", async ({ server }) => {
@@ -85,8 +82,7 @@ test("a commissioner's reason that names a manager goes with their account", asy
     readTrade,
   } = await setUpMarket(server);
   const [named, unnamed] = [await agree(leaver, c), await agree(commissioner, d)];
-  const rule = (params, reason) =>
-    commissioner.call(overrideTrade, { params, body: { verdict: 'approve', reason } });
+  const rule = (params, reason) => override(commissioner, params, 'approve', reason);
   await rule(named, `${leaver.displayName} asked nicely`);
   await rule(unnamed, 'A fair swap');
   await leaver.call(deleteMe);

@@ -1,15 +1,12 @@
-import { acceptTrade, cancelTrade, voteOnTrade } from '@fcl/core/protocol/trades';
+import { cancelTrade } from '@fcl/core/protocol/trades';
 import { cancelClaim } from '@fcl/core/protocol/waivers';
 import { HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
 import { readActivity } from '../testing/leagues';
-import { setUpMarket } from '../testing/market';
+import { accept, setUpMarket, TO_MIDNIGHT, vote } from '../testing/market';
 import { test } from '../testing/serverTest';
 import { newStorage, serverWith } from '../testing/storage';
 
-const TO_MIDNIGHT = 12 * HOUR;
-
-const accept = (manager, offer) => manager.call(acceptTrade, { params: offer, body: {} });
 const successes = async (requests) =>
   (await Promise.allSettled(requests)).filter(({ status }) => status === 'fulfilled');
 const entriesWith = async (league, word) =>
@@ -71,9 +68,7 @@ test('vetoes cast together stop a trade once, at the threshold', async ({ server
   const league = await setUpMarket(server, { managers: 6 });
   const [from, to, ...voters] = league.managers;
   const params = await league.agree(from, to);
-  expect(
-    await successes(voters.map((voter) => voter.call(voteOnTrade, { params, body: { veto: true } }))),
-  ).toHaveLength(2);
+  expect(await successes(voters.map((voter) => vote(voter, params)))).toHaveLength(2);
   expect(await entriesWith(league, 'vetoed')).toHaveLength(1);
 });
 

@@ -1,13 +1,13 @@
 import { isFreeAgent, teamOf } from '@fcl/core/market/market';
 import { getMarket } from '@fcl/core/protocol/market';
 import { getMatchups } from '@fcl/core/protocol/scoring';
-import { acceptTrade, listTrades, overrideTrade, voteOnTrade } from '@fcl/core/protocol/trades';
+import { acceptTrade, listTrades } from '@fcl/core/protocol/trades';
 import { seededRandom, shuffled } from '@fcl/core/random';
 import { DAY, HOUR } from '@fcl/core/time';
 import { dropsNeeded, isParty } from '@fcl/core/trades/terms';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { setUpMarket } from '../testing/market';
+import { override, setUpMarket, vote } from '../testing/market';
 import { test } from '../testing/serverTest';
 import { addTournament, playMatch } from '../testing/tournaments';
 
@@ -37,12 +37,11 @@ const MOVES = {
     const params = (await me.call(listTrades, league)).find(
       (trade) => trade.state === 'inReview' && !isParty(trade, me.teamId),
     );
-    if (params) await me.call(voteOnTrade, { params, body: { veto: true } });
+    if (params) await vote(me, params);
   },
   async approve({ league }) {
     const [params] = await league.commissioner.call(listTrades, league);
-    if (params)
-      await league.commissioner.call(overrideTrade, { params, body: { verdict: 'approve', reason: 'Fair' } });
+    if (params) await override(league.commissioner, params, 'approve', 'Fair');
   },
 };
 

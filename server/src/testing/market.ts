@@ -1,8 +1,20 @@
 import { teamOf } from '@fcl/core/market/market';
 import { getMarket } from '@fcl/core/protocol/market';
-import { acceptTrade, listTrades, type Offer, proposeTrade } from '@fcl/core/protocol/trades';
+import {
+  acceptTrade,
+  listTrades,
+  overrideTrade,
+  proposeTrade,
+  voteOnTrade,
+  type Offer,
+  type Ruling,
+} from '@fcl/core/protocol/trades';
 import { listClaims, placeClaim } from '@fcl/core/protocol/waivers';
+import { HOUR } from '@fcl/core/time';
 import { setUpSeason, type TestSeason } from './seasons';
+
+/** From the start of a test, in a league that keeps UTC. */
+export const TO_MIDNIGHT = 12 * HOUR;
 
 type Manager = TestSeason['managers'][number];
 
@@ -26,8 +38,7 @@ export async function setUpMarket(...setUp: Parameters<typeof setUpSeason>) {
     ...season,
     offer,
     async agree(from: Manager, to: Manager, terms?: Partial<Offer>, drops: string[] = []) {
-      const { id } = await offer(from, to, terms);
-      return to.call(acceptTrade, { params: { id }, body: { drops } });
+      return accept(to, await offer(from, to, terms), drops);
     },
     bid: (manager: Manager, addPlayerId: string, bid: number, dropPlayerId = manager.playerIds[0] ?? null) =>
       manager.call(placeClaim, { body: { leagueId, addPlayerId, dropPlayerId, bid } }),
@@ -37,3 +48,16 @@ export async function setUpMarket(...setUp: Parameters<typeof setUpSeason>) {
       (await reader.call(listTrades, { params })).find(({ id }) => id === trade.id),
   };
 }
+
+export const accept = (manager: Manager, params: { id: string }, drops: string[] = []) =>
+  manager.call(acceptTrade, { params, body: { drops } });
+
+export const vote = (manager: Manager, params: { id: string }, veto = true) =>
+  manager.call(voteOnTrade, { params, body: { veto } });
+
+export const override = (
+  manager: Manager,
+  params: { id: string },
+  verdict: Ruling['verdict'],
+  reason = 'Both asked me',
+) => manager.call(overrideTrade, { params, body: { verdict, reason } });

@@ -1,17 +1,16 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { sql } from 'kysely';
 import { onTestFinished } from 'vitest';
 import type { Db } from '../db/database';
+import { scratchFolder } from './operatorFiles';
 import { createPostgresDatabase } from './postgres';
 import { startTestServer } from './testServer';
 
 /** Settings for an empty database that several servers can share: by default, of this test project's kind. */
 export async function newStorage(postgresUrl = process.env.TEST_POSTGRES_URL ?? null) {
-  const FCL_DATA_DIR = mkdtempSync(join(tmpdir(), 'fcl-test-'));
-  onTestFinished(() => rmSync(FCL_DATA_DIR, { recursive: true, force: true }));
-  return { FCL_DATA_DIR, DATABASE_URL: postgresUrl ? await createPostgresDatabase(postgresUrl) : undefined };
+  return {
+    FCL_DATA_DIR: scratchFolder(),
+    DATABASE_URL: postgresUrl ? await createPostgresDatabase(postgresUrl) : undefined,
+  };
 }
 
 /** A server with settings of its own, closed when the test ends. */

@@ -1,11 +1,9 @@
-import { acceptTrade, cancelTrade, rejectTrade, voteOnTrade } from '@fcl/core/protocol/trades';
+import { cancelTrade, rejectTrade } from '@fcl/core/protocol/trades';
 import { HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
 import { readActivity } from '../testing/leagues';
-import { setUpMarket } from '../testing/market';
+import { accept, setUpMarket, vote } from '../testing/market';
 import { test } from '../testing/serverTest';
-
-const accept = (manager, offer, drops = []) => manager.call(acceptTrade, { params: offer, body: { drops } });
 
 test('nobody but its two teams sees an offer, open or rejected', async ({ server }) => {
   const league = await setUpMarket(server);
@@ -14,9 +12,7 @@ test('nobody but its two teams sees an offer, open or rejected', async ({ server
   const offer = await league.offer(from, to);
   expect(await league.readTrade(offer, to)).toMatchObject({ state: 'proposed' });
   expect(await league.readTrade(offer, commissioner)).toBeUndefined();
-  await expect(commissioner.call(voteOnTrade, { params: offer, body: { veto: true } })).rejects.toMatchObject(
-    { status: 404 },
-  );
+  await expect(vote(commissioner, offer)).rejects.toMatchObject({ status: 404 });
 
   await to.call(rejectTrade, { params: offer });
   expect(await league.readTrade(offer, from)).toMatchObject({ state: 'rejected' });

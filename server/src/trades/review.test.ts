@@ -1,16 +1,11 @@
 import { saveSettings } from '@fcl/core/protocol/leagueSettings';
-import { overrideTrade, voteOnTrade } from '@fcl/core/protocol/trades';
 import { HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
 import { readActivity } from '../testing/leagues';
-import { setUpMarket } from '../testing/market';
+import { override, setUpMarket, vote } from '../testing/market';
 import { test } from '../testing/serverTest';
 
 const SIX_TEAMS = { managers: 6, rules: { vetoThreshold: 0.5, tradeReviewHours: 3 } };
-
-const vote = (manager, trade, veto = true) => manager.call(voteOnTrade, { params: trade, body: { veto } });
-const override = (manager, trade, verdict, reason = 'Both asked me') =>
-  manager.call(overrideTrade, { params: trade, body: { verdict, reason } });
 
 test('acceptance check 9: 2 of the 4 other teams veto, and the rosters stay as they were', async ({
   server,

@@ -1,13 +1,11 @@
 import { HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
 import { readActivity } from '../testing/leagues';
-import { setUpMarket } from '../testing/market';
+import { setUpMarket, TO_MIDNIGHT } from '../testing/market';
 import { test } from '../testing/serverTest';
 import { TEST_START } from '../testing/testServer';
 import { addTournament, playMatch } from '../testing/tournaments';
 import { runWaiversNow } from './runNow';
-
-const TO_MIDNIGHT = 12 * HOUR;
 
 /** Its first match, between franchises 0 and 1, starts this many hours after noon. */
 const tournamentStartingIn = (server, hours) =>
