@@ -1,7 +1,9 @@
 import type { MatchFormat, MatchSummary } from '@fcl/core/protocol/cricket';
+import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
 import type { Figures } from '@fcl/core/scoring/figures';
 import { placeOf } from '@fcl/core/scoring/rankPoints';
 import { countOf, ordinal } from '@fcl/core/text/phrases';
+import { dotted } from './dotted';
 
 /** "2nd", or "=2nd" when the place is shared. */
 export function formatPlace(points: number, field: readonly { points: number }[]): string {
@@ -9,6 +11,15 @@ export function formatPlace(points: number, field: readonly { points: number }[]
   const isShared = allPoints.indexOf(points) !== allPoints.lastIndexOf(points);
   return `${isShared ? '=' : ''}${ordinal(placeOf(points, allPoints))}`;
 }
+
+export const formatStanding = (points: number, field: readonly { points: number }[]) =>
+  dotted(formatPlace(points, field), countOf(points, 'pt'));
+
+export const categoryColumn = (category: CategoryId, width: number) => ({
+  label: CATEGORIES[category].shortLabel,
+  spoken: CATEGORIES[category].label,
+  width,
+});
 
 export const formatOvers = (balls: number) => `${Math.floor(balls / 6)}${balls % 6 ? `.${balls % 6}` : ''}`;
 

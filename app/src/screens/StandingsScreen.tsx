@@ -13,6 +13,7 @@ import { useLeagueView } from '../components/season/leagueView';
 import { PointsByPeriod } from '../components/season/PointsByPeriod';
 import { SeasonScreen } from '../components/season/SeasonScreen';
 import { Section } from '../components/Section';
+import { dotted } from '../format/dotted';
 import { formatDay } from '../format/time';
 import { useServerData } from '../hooks/useServerData';
 import type { LeagueTabProps } from '../navigation/routes';
@@ -39,7 +40,7 @@ function LeagueTable({ standings }: { standings: Standings }) {
     season: isProvisional && <Badge label="Provisional" mood="attention" />,
     ended: <Badge label="Final" mood="good" />,
   }[phase];
-  const hint = [titleOf(tournament), phase === 'season' && describeProgress(standings)];
+  const hint = dotted(titleOf(tournament), phase === 'season' && describeProgress(standings));
 
   return (
     <>
@@ -52,7 +53,7 @@ function LeagueTable({ standings }: { standings: Standings }) {
           subline="The league has ended"
         />
       )}
-      <Section title="Standings" trailing={badge} hint={hint.filter(Boolean).join(' · ')}>
+      <Section title="Standings" trailing={badge} hint={hint}>
         <Leaderboard standings={standings} />
       </Section>
       <PointsByPeriod standings={standings} />

@@ -2,6 +2,7 @@ import { estimateFinish } from '@fcl/core/draft/estimateFinish';
 import { MINUTE } from '@fcl/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { dotted } from '../../format/dotted';
 import { formatTime } from '../../format/time';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -13,7 +14,7 @@ import { Column, Row } from '../Layout';
 import { Line } from './Line';
 import { useRoom } from './roomContext';
 import { useCanSend, useIsAuction, usePicks, useSend, useStatus } from './selectors';
-import { describeAttendance, dotted } from './wording';
+import { describeAttendance } from './wording';
 
 export function TopBar() {
   const navigation = useNavigation();

@@ -3,6 +3,7 @@ import type { PlayingRecord, PoolPlayer, Role } from '@fcl/core/protocol/cricket
 import type { Instructions } from '@fcl/core/protocol/draftInstructions';
 import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
 import { formatCategory } from '@fcl/core/scoring/categoryValue';
+import { dotted } from '../../format/dotted';
 import type { LiveDraft } from '../../stores/draft';
 
 const TELLING_CATEGORIES: Record<Role, CategoryId[]> = {
@@ -21,8 +22,6 @@ function roleShownBy({ runs, wickets }: PlayingRecord, role: Role | null): Role 
   if (wickets <= FEW_WICKETS) return 'bat';
   return runs <= FEW_RUNS ? 'bowl' : 'ar';
 }
-
-export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
 /** A player's past in one category, or else in the two that say most about his role. */
 export function describePast({ role, past }: PoolPlayer, category: CategoryId | null): string {

@@ -2,6 +2,7 @@ import { dealFor, teamOf } from '@fcl/core/market/market';
 import type { MarketPlayer, MarketView } from '@fcl/core/protocol/market';
 import { listOf } from '@fcl/core/text/phrases';
 import { roleLabel } from '../../format/cricket';
+import { dotted } from '../../format/dotted';
 
 /** Best-ranked first. */
 export const playersOf = ({ players }: MarketView, playerIds: readonly (string | null)[]) =>
@@ -17,5 +18,5 @@ export const movablePlayers = (market: MarketView, teamId: string) =>
 export const playerChoice = ({ id, name, role, franchise, rank }: MarketPlayer) => ({
   value: id,
   label: name,
-  detail: `${roleLabel(role)} · ${franchise} · Rank ${rank}`,
+  detail: dotted(roleLabel(role), franchise, `Rank ${rank}`),
 });

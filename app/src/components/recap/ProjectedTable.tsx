@@ -1,9 +1,7 @@
 import type { RecapSquad } from '@fcl/core/draft/recap';
 import type { DraftRules } from '@fcl/core/protocol/draftState';
-import { CATEGORIES } from '@fcl/core/scoring/categories';
 import { formatCategoryValue } from '@fcl/core/scoring/categoryValue';
-import { countOf } from '@fcl/core/text/phrases';
-import { formatPlace } from '../../format/scoring';
+import { categoryColumn, formatPlace, formatStanding } from '../../format/scoring';
 import type { RoomNames } from '../draft/roomContext';
 import { Section } from '../Section';
 import { Table } from '../Table';
@@ -23,17 +21,13 @@ export function ProjectedTable({ squads, rules: { enabledCategories }, names, my
     <Section title="Projected standings" hint="If the players repeat their past form.">
       <Table
         nameLabel="Team"
-        columns={enabledCategories.map((id) => ({
-          label: CATEGORIES[id].shortLabel,
-          spoken: CATEGORIES[id].label,
-          width: COLUMN_WIDTH,
-        }))}
+        columns={enabledCategories.map((id) => categoryColumn(id, COLUMN_WIDTH))}
         rows={squads.map(({ teamId, points, results }) => ({
           key: teamId,
           highlighted: teamId === myTeamId,
           name: {
             text: names.teamName(teamId),
-            note: `${formatPlace(points, squads)} · ${countOf(points, 'pt')}`,
+            note: formatStanding(points, squads),
           },
           cells: enabledCategories.map((category, index) => ({
             text: formatPlace(

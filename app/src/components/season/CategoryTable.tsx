@@ -1,9 +1,8 @@
 import type { PeriodTable } from '@fcl/core/protocol/scoring';
-import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
-import { countOf } from '@fcl/core/text/phrases';
+import type { CategoryId } from '@fcl/core/scoring/categories';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { formatPlace } from '../../format/scoring';
+import { categoryColumn, formatStanding } from '../../format/scoring';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Section } from '../Section';
 import { Table } from '../Table';
@@ -31,16 +30,12 @@ export function CategoryTable({ table }: { table: PeriodTable }) {
       <Section title="All teams" hint="Tap a figure for its points and players.">
         <Table
           nameLabel="Team"
-          columns={table.categories.map((category) => ({
-            label: CATEGORIES[category].shortLabel,
-            spoken: CATEGORIES[category].label,
-            width: isWide ? 64 : 50,
-          }))}
+          columns={table.categories.map((category) => categoryColumn(category, isWide ? 64 : 50))}
           rows={table.rows.map(({ teamId, points }) => ({
             key: teamId,
             name: {
               text: teamName(teamId),
-              note: `${formatPlace(points, table.rows)} · ${countOf(points, 'pt')}`,
+              note: formatStanding(points, table.rows),
               onPress: () => navigation.navigate('Squad', { leagueId, teamId }),
             },
             cells: figuresFor(teamId).map((figure) => ({

@@ -4,7 +4,7 @@ import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
 import { formatCategory } from '@fcl/core/scoring/categoryValue';
 import { type Figures, inningsTotals } from '@fcl/core/scoring/figures';
 import { useNavigation } from '@react-navigation/native';
-import { formatOvers, hasBatted, hasBowled } from '../../format/scoring';
+import { categoryColumn, formatOvers, hasBatted, hasBowled } from '../../format/scoring';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Table, type TableColumn } from '../Table';
 import { useLeagueView } from './leagueView';
@@ -19,9 +19,7 @@ const figure = (name: keyof Figures, label: string, spoken: string, width: numbe
 });
 
 const rate = (category: CategoryId): FigureColumn => ({
-  label: CATEGORIES[category].shortLabel,
-  spoken: CATEGORIES[category].label,
-  width: 52,
+  ...categoryColumn(category, 52),
   read: (figures) => formatCategory(category, inningsTotals(figures)),
 });
 

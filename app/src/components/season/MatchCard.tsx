@@ -1,6 +1,7 @@
 import type { Match, Tournament } from '@fcl/core/protocol/cricket';
 import type { MatchScore } from '@fcl/core/protocol/scoring';
 import { MINUTE } from '@fcl/core/time';
+import { dotted } from '../../format/dotted';
 import { formatInningsTotal } from '../../format/scoring';
 import { formatDateTime } from '../../format/time';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -25,9 +26,7 @@ export function MatchCard({ match, ...card }: Props) {
   return (
     <ListCard
       title={matchName(match)}
-      subline={[formatDateTime(match.startAt), ORIGINS[kind], match.isPlayoff && 'Play-off']
-        .filter(Boolean)
-        .join(' · ')}
+      subline={dotted(formatDateTime(match.startAt), ORIGINS[kind], match.isPlayoff && 'Play-off')}
       trailing={<StatusBadge match={match} />}
       {...card}
     >

@@ -1,6 +1,6 @@
-import { countOf } from '@fcl/core/text/phrases';
 import { useNavigation } from '@react-navigation/native';
-import { formatPlace } from '../../format/scoring';
+import { dotted } from '../../format/dotted';
+import { formatStanding } from '../../format/scoring';
 import { useServerData } from '../../hooks/useServerData';
 import { squadQuery } from '../../services/rosters';
 import { standingsQuery } from '../../services/scoring';
@@ -21,7 +21,7 @@ export function TeamSquad({ teamId: chosenId }: { teamId?: string }) {
 
   const isMine = teamId === league.myTeamId;
   const points = table.find((row) => row.teamId === teamId)?.points;
-  const standing = points ? [formatPlace(points, table), countOf(points, 'pt')] : [];
+  const standing = points ? formatStanding(points, table) : null;
 
   return (
     <Loaded query={query}>
@@ -29,7 +29,7 @@ export function TeamSquad({ teamId: chosenId }: { teamId?: string }) {
         <>
           <ListCard
             title={teamName(teamId)}
-            subline={[managerName(teamId), ...standing].join(' · ')}
+            subline={dotted(managerName(teamId), standing)}
             trailing={
               isMine &&
               league.phase === 'season' && (

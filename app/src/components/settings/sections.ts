@@ -6,6 +6,7 @@ import { settingsOf } from '@fcl/core/league/settings';
 import { poolSize } from '@fcl/core/league/sizes';
 import type { SettingName } from '@fcl/core/protocol/leagueSettings';
 import { countOf, listOf } from '@fcl/core/text/phrases';
+import { dotted } from '../../format/dotted';
 import { formatDay } from '../../format/time';
 import type { IconName } from '../Icon';
 import { type LeagueSetup, wordingFor } from '../league/useLeagueSetup';
@@ -111,5 +112,5 @@ export const sectionsOf = ({ league }: LeagueSetup) =>
 
 export function summarize(id: SectionId, setup: LeagueSetup): string {
   const say = (name: SettingName) => describeSetting(name, settingsOf(setup.league), wordingFor(setup));
-  return SECTIONS[id].summary(setup, say).filter(Boolean).join(' · ');
+  return dotted(...SECTIONS[id].summary(setup, say));
 }

@@ -1,12 +1,13 @@
 import { isContending } from '@fcl/core/draft/hammer';
 import type { Lot } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
+import { dotted } from '../../../format/dotted';
 import { useDraft } from '../../../stores/draft';
 import { describeRtmWindow } from '../feedback/describeEvent';
 import { useRoom } from '../roomContext';
-import { useRefusalOf, useSuggestedPrices, useTurn } from '../selectors';
+import { useIsLive, useLot, useRefusalOf, useSuggestedPrices, useTurn } from '../selectors';
 import { useInstructions } from '../useInstructions';
-import { describeLimits, dotted } from '../wording';
+import { describeLimits } from '../wording';
 import { AmountControls } from './AmountControls';
 import { CommandButton } from './DockButton';
 import { Hint } from './Hint';
@@ -17,7 +18,7 @@ const RAISES = [20, 5];
 export function BidActions() {
   const { myTeamId } = useRoom();
   const turn = useTurn();
-  const lot = useDraft(({ state }) => state.lot);
+  const lot = useLot();
   if (!lot) return null;
   return (
     <>
@@ -46,7 +47,7 @@ export function BidActions() {
 
 function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
   const room = useRoom();
-  const isLive = useDraft(({ state }) => state.status === 'live');
+  const isLive = useIsLive();
   const rivals = useDraft(({ state }) => state.teams.filter((team) => isContending(team, lot)).length);
   const refusal = useRefusalOf({ type: 'bid', turn, amount: lot.highBid.amount + 1 });
   const suggested = useSuggestedPrices()?.get(lot.playerId);

@@ -1,12 +1,11 @@
 import { countOf } from '@fcl/core/text/phrases';
 import { StyleSheet } from 'react-native';
-import { useDraft } from '../../../stores/draft';
 import { space } from '../../../theme/tokens';
 import { AttentionCard } from '../../AttentionCard';
 import { Row } from '../../Layout';
 import { Text } from '../../Text';
 import { useRoom } from '../roomContext';
-import { useMyTeam, useRules, useTurn } from '../selectors';
+import { useLot, useMyTeam, useRules, useTurn } from '../selectors';
 import { AmountControls } from './AmountControls';
 import { CommandButton } from './DockButton';
 import { Hint } from './Hint';
@@ -16,7 +15,7 @@ export function RtmPrompt() {
   const { playerName, teamName } = useRoom();
   const { rtmStyle } = useRules();
   const turn = useTurn();
-  const lot = useDraft(({ state }) => state.lot);
+  const lot = useLot();
   const cards = countOf(useMyTeam()?.rtmLeft ?? 0, 'card');
   if (!lot?.rtm) return null;
 

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { roleLabel } from '../../../format/cricket';
+import { dotted } from '../../../format/dotted';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useDraft } from '../../../stores/draft';
 import { space } from '../../../theme/tokens';
@@ -8,7 +9,7 @@ import { Column, Row } from '../../Layout';
 import { Tappable } from '../../Tappable';
 import { Line } from '../Line';
 import { useRoom } from '../roomContext';
-import { dotted } from '../wording';
+import { useLot } from '../selectors';
 import { Clock } from './Clock';
 import { BigFigure, Headline, HeroRow } from './HeroRows';
 import { Purse } from './Purse';
@@ -43,7 +44,7 @@ export function LotSummary({ playerId }: { playerId: string }) {
 
 function Price() {
   const { myTeamId, teamOrYou } = useRoom();
-  const lot = useDraft(({ state }) => state.lot);
+  const lot = useLot();
   if (!lot) return null;
   const { highBid, rtm } = lot;
   const isMine = highBid.teamId === myTeamId;

@@ -1,5 +1,6 @@
 import { maximumBid } from '@fcl/core/draft/teams';
 import { StyleSheet } from 'react-native';
+import { dotted } from '../../../format/dotted';
 import { formatCountdown } from '../../../format/duration';
 import { useDraft } from '../../../stores/draft';
 import { colors, space } from '../../../theme/tokens';
@@ -7,7 +8,6 @@ import { Row } from '../../Layout';
 import { Line } from '../Line';
 import { useRoom } from '../roomContext';
 import { useIsMyTurn, useMyTeam } from '../selectors';
-import { dotted } from '../wording';
 import { useSecondsLeft } from './useSecondsLeft';
 
 /** The hero in one line, for when a sheet or the keyboard leaves no room for it. */

@@ -5,6 +5,7 @@ import { CATEGORIES } from '@fcl/core/scoring/categories';
 import { NO_FILTER } from '@fcl/core/tournament/poolFilter';
 import { type ReactNode, useMemo } from 'react';
 import { ROLE_LABELS } from '../../../format/cricket';
+import { dotted } from '../../../format/dotted';
 import { Button } from '../../Button';
 import { EmptyState } from '../../EmptyState';
 import { IconButton } from '../../IconButton';
@@ -14,7 +15,6 @@ import { Text } from '../../Text';
 import { useRoom, useView } from '../roomContext';
 import { usePicks, useSuggestedPrices } from '../selectors';
 import { useChangeInstructions, useInstructions } from '../useInstructions';
-import { dotted } from '../wording';
 import { EvenList } from './EvenList';
 import { POOL_ROW_HEIGHT, PoolRow } from './PoolRow';
 

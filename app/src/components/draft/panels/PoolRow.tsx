@@ -3,6 +3,7 @@ import type { CategoryId } from '@fcl/core/scoring/categories';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { roleLabel } from '../../../format/cricket';
+import { dotted } from '../../../format/dotted';
 import { colors, fonts, space } from '../../../theme/tokens';
 import { Avatar } from '../../Avatar';
 import { Icon } from '../../Icon';
@@ -10,7 +11,7 @@ import { Tappable } from '../../Tappable';
 import { Line } from '../Line';
 import { useRoom } from '../roomContext';
 import { type InstructionsChange, toggleQueued } from '../useInstructions';
-import { describePast, dotted } from '../wording';
+import { describePast } from '../wording';
 
 export const POOL_ROW_HEIGHT = 52;
 

@@ -2,6 +2,7 @@ import { maximumBid, teamOnClock } from '@fcl/core/draft/teams';
 import type { RoomTeam } from '@fcl/core/protocol/draftRoom';
 import { countOf } from '@fcl/core/text/phrases';
 import { ScrollView, StyleSheet } from 'react-native';
+import { dotted } from '../../../format/dotted';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useDraft } from '../../../stores/draft';
 import { radius, space } from '../../../theme/tokens';
@@ -13,7 +14,6 @@ import { Line } from '../Line';
 import { PresenceBadge } from '../PresenceBadge';
 import { useRoom } from '../roomContext';
 import { useIsAuction, usePicks, useTeam } from '../selectors';
-import { dotted } from '../wording';
 
 export function Teams() {
   const { teams, teamCount, myTeamId, openSheet } = useRoom();

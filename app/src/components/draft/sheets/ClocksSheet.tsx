@@ -3,20 +3,16 @@ import { useState } from 'react';
 import { Button } from '../../Button';
 import { NumberField } from '../../NumberField';
 import { Hint } from '../dock/Hint';
-import { useRoom } from '../roomContext';
-import { useIsAuction, useRules, useSend } from '../selectors';
-import { RoomSheet } from './RoomSheet';
+import { useIsAuction, useRules } from '../selectors';
+import { RoomSheet, useSendAndClose } from './RoomSheet';
 
 export function ClocksSheet() {
-  const { closeSheet } = useRoom();
-  const send = useSend();
+  const sendAndClose = useSendAndClose();
   const isAuction = useIsAuction();
   const [values, setValues] = useState<DraftClocks>(useRules());
   const { data: clocks, error } = draftClocksSchema.safeParse(values);
 
-  const save = async () => {
-    if (clocks && (await send({ type: 'setClocks', clocks }))) closeSheet();
-  };
+  const save = () => clocks && sendAndClose({ type: 'setClocks', clocks });
   const field = (name: keyof DraftClocks, label: string) => (
     <NumberField
       label={label}

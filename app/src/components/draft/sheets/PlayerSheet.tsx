@@ -1,7 +1,7 @@
 import { formatCategory } from '@fcl/core/scoring/categoryValue';
 import { countOf } from '@fcl/core/text/phrases';
 import { roleLabel } from '../../../format/cricket';
-import { useDraft } from '../../../stores/draft';
+import { dotted } from '../../../format/dotted';
 import { Avatar } from '../../Avatar';
 import { Button } from '../../Button';
 import { Column, Row } from '../../Layout';
@@ -9,9 +9,8 @@ import { Text } from '../../Text';
 import { CategoryTiles } from '../CategoryTiles';
 import { TakePlayer } from '../dock/TakePlayer';
 import { useRoom } from '../roomContext';
-import { useIsMyTurn, useMyTeam, usePicks, useSuggestedPrices } from '../selectors';
+import { useHasLot, useIsMyTurn, useMyTeam, usePicks, useSuggestedPrices } from '../selectors';
 import { toggleQueued, useChangeInstructions, useInstructions } from '../useInstructions';
-import { dotted } from '../wording';
 import { LimitField } from './LimitField';
 import { RoomSheet } from './RoomSheet';
 
@@ -20,7 +19,7 @@ export function PlayerSheet({ playerId }: { playerId: string }) {
   const myTeam = useMyTeam();
   const pick = usePicks().find((made) => made.playerId === playerId);
   const suggested = useSuggestedPrices()?.get(playerId);
-  const hasLot = useDraft(({ state }) => state.lot !== null);
+  const hasLot = useHasLot();
   const canTake = useIsMyTurn() && !hasLot && !pick;
   const isQueued = useInstructions().queue.includes(playerId);
   const change = useChangeInstructions();

@@ -2,6 +2,7 @@ import { previewRevert } from '@fcl/core/draft/revert';
 import { wholeNumber } from '@fcl/core/protocol/fields';
 import { countOf, listOf } from '@fcl/core/text/phrases';
 import { useState } from 'react';
+import { dotted } from '../../../format/dotted';
 import { useDraft } from '../../../stores/draft';
 import { Button } from '../../Button';
 import { ListCard } from '../../ListCard';
@@ -10,21 +11,17 @@ import { NumberField } from '../../NumberField';
 import { Text } from '../../Text';
 import { Hint } from '../dock/Hint';
 import { useRoom } from '../roomContext';
-import { usePicks, useSend, useTurn } from '../selectors';
-import { dotted } from '../wording';
-import { RoomSheet } from './RoomSheet';
+import { usePicks, useTurn } from '../selectors';
+import { RoomSheet, useSendAndClose } from './RoomSheet';
 
 export function RewindSheet({ firstPickNo }: { firstPickNo: number }) {
-  const { closeSheet } = useRoom();
-  const send = useSend();
+  const sendAndClose = useSendAndClose();
   const turn = useTurn();
   const lastPickNo = usePicks().length;
   const [pickNo, setPickNo] = useState(firstPickNo);
   const error = wholeNumber(1, lastPickNo).safeParse(pickNo).error?.issues[0]?.message;
 
-  const rewind = async () => {
-    if (await send({ type: 'revert', turn, pickNo })) closeSheet();
-  };
+  const rewind = () => sendAndClose({ type: 'revert', turn, pickNo });
   const footer = (
     <>
       <Hint />

@@ -1,11 +1,11 @@
+import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { ReactNode } from 'react';
-import { useDraft } from '../../../stores/draft';
 import { Sheet } from '../../Sheet';
 import { Hint } from '../dock/Hint';
 import { RtmPrompt } from '../dock/RtmPrompt';
 import { Ticker } from '../hero/Ticker';
 import { useRoom } from '../roomContext';
-import { useIsMyTurn } from '../selectors';
+import { useHasLot, useIsLive, useIsMyTurn, useSend } from '../selectors';
 
 interface Props {
   title: string;
@@ -17,8 +17,8 @@ interface Props {
 /** A sheet covers the room, so it carries the running clock, and a Right to Match can be answered in it. */
 export function RoomSheet({ title, children, footer }: Props) {
   const { closeSheet } = useRoom();
-  const isLive = useDraft(({ state }) => state.status === 'live');
-  const hasLot = useDraft(({ state }) => state.lot !== null);
+  const isLive = useIsLive();
+  const hasLot = useHasLot();
   const isMyRtm = useIsMyTurn() && isLive && hasLot;
   return (
     <Sheet
@@ -30,4 +30,13 @@ export function RoomSheet({ title, children, footer }: Props) {
       {children}
     </Sheet>
   );
+}
+
+/** Sends a command, and closes the sheet once it is accepted. */
+export function useSendAndClose(): (command: DraftCommand) => Promise<void> {
+  const { closeSheet } = useRoom();
+  const send = useSend();
+  return async (command) => {
+    if (await send(command)) closeSheet();
+  };
 }

@@ -10,8 +10,8 @@ import { ConfirmButton } from '../../ConfirmDialog';
 import { Column, Row } from '../../Layout';
 import { Text } from '../../Text';
 import { useRoom } from '../roomContext';
-import { useRefusalOf, useSend } from '../selectors';
-import { RoomSheet } from './RoomSheet';
+import { useRefusalOf } from '../selectors';
+import { RoomSheet, useSendAndClose } from './RoomSheet';
 
 const EXTRA_SECONDS = 30;
 
@@ -116,17 +116,13 @@ interface ToolProps {
 
 /** A tool that the rules would refuse is disabled, and says why in place of its effect. */
 function Tool({ title, effect, verb, command, destructive, onPress }: ToolProps) {
-  const { closeSheet } = useRoom();
-  const send = useSend();
+  const sendAndClose = useSendAndClose();
   const refusal = useRefusalOf(command);
-  const act = async () => {
-    if (await send(command)) closeSheet();
-  };
   const button = {
     label: verb,
     spoken: title,
     disabled: refusal !== null,
-    onPress: onPress ?? act,
+    onPress: onPress ?? (() => sendAndClose(command)),
     style: styles.button,
   };
 
