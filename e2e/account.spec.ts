@@ -54,7 +54,7 @@ test('on a plain-http home network, an invite link outlasts a first sign-in', as
   await expect(page.getByText(league.name)).toBeVisible();
   await page.getByLabel('Team name').fill('Marina Kings');
   await capture(page, 'join-team');
-  await tap(page, /^Join$/);
+  await tap(page, 'Join');
   await expect(page).toHaveURL(`${origin}/league/${league.leagueId}`);
   await expect(page.getByRole('heading', { name: league.name })).toBeVisible();
   await capture(page, 'league-home');

@@ -1,7 +1,7 @@
 import { beginDrafting, setUpLeague } from '../server/src/testing/leagues';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
-import { box, tap } from './support/page';
+import { box, shown, tap } from './support/page';
 import { chooseName, signIn } from './support/signIn';
 
 async function enterInviteCode(page, code) {
@@ -21,10 +21,7 @@ test('acceptance check 2: a second user enters the code, and Standings shows the
   await box(founder, "Your team's name").fill('Cover Drives');
   await tap(founder, 'Create league');
   await founder.getByRole('button', { name: 'Go to the league' }).click();
-  const code = await founder
-    .getByText(/^[A-Z2-9]{6}$/)
-    .filter({ visible: true })
-    .innerText();
+  const code = await shown(founder, /^[A-Z2-9]{6}$/).innerText();
 
   await signIn(friend, server, 'dev@example.com');
   await chooseName(friend, 'Dev');
@@ -35,7 +32,7 @@ test('acceptance check 2: a second user enters the code, and Standings shows the
 
   for (const page of [friend, founder]) {
     await expect(page.getByText('Marina Kings').filter({ visible: true }).first()).toBeVisible();
-    await expect(page.getByText(/^2 of \d+ teams$/).filter({ visible: true })).toBeVisible();
+    await expect(shown(page, /^2 of \d+ teams$/)).toBeVisible();
   }
   await friend.goto(`/join/${code}`);
   await expect(friend).toHaveURL(/\/league\//);

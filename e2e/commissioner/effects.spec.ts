@@ -88,7 +88,7 @@ test('the order, Right to Match and exclusions set on screen take effect in an a
   await Promise.all([asha, ben, chitra].map((page) => tap(page, 'Pass')));
   await expect(dock(chitra)).toContainText('Night Watchmen may match');
   await tap(ben, 'Match 1');
-  await tap(dev, 'Raise to 21');
+  await tap(dev, 'Raise to 21 (+20)');
   await tap(ben, 'Match 21');
   await expect(ben.getByLabel('Budget: 978')).toBeVisible();
   await expect(hero(ben)).toContainText('0 RTM cards');

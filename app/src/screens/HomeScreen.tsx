@@ -1,3 +1,4 @@
+import { isActive } from '@fcl/core/tournament/lifecycle';
 import { AttentionCards } from '../components/AttentionCards';
 import { EmptyState } from '../components/EmptyState';
 import { ConsoleSignInNote } from '../components/home/ConsoleSignInNote';
@@ -19,7 +20,7 @@ export function HomeScreen() {
   const { data: me } = useServerData(meQuery());
   const leagues = useServerData(leaguesQuery());
   const tournaments = useServerData(tournamentsQuery());
-  const [featured, ...others] = tournaments.data?.filter(({ status }) => status !== 'ended') ?? [];
+  const [featured, ...others] = tournaments.data?.filter(isActive) ?? [];
 
   if (tournaments.data && !featured) return <OffSeasonScreen name={me?.displayName} leagues={leagues.data} />;
   return (

@@ -1,4 +1,5 @@
 import { MAX_MOCKS } from '@fcl/core/mocks/mockLimit';
+import { isActive } from '@fcl/core/tournament/lifecycle';
 import { EmptyState } from '../components/EmptyState';
 import { Loaded } from '../components/Loaded';
 import { MockCard } from '../components/mock/MockCard';
@@ -42,7 +43,7 @@ function NewMock() {
   return (
     <Loaded query={useServerData(tournamentsQuery())}>
       {(tournaments) => {
-        const [first, ...others] = tournaments.filter(({ status }) => status !== 'ended');
+        const [first, ...others] = tournaments.filter(isActive);
         if (first) return <NewMockForm tournaments={[first, ...others]} />;
         return (
           <EmptyState

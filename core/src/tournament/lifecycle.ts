@@ -49,3 +49,6 @@ export function tournamentStatus(
 /** Whether a league founded now could score: a match is still to start, or the fixtures are not yet known. */
 export const hasMatchesAhead = ({ status, endAt, format }: Tournament, now: number) =>
   status !== 'ended' && (endAt === null || endAt - LONGEST_MATCH_MS[format] > now);
+
+/** Upcoming or live: leagues and mock drafts can be made on it. */
+export const isActive = ({ status }: Pick<Tournament, 'status'>) => status !== 'ended';

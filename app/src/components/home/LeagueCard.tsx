@@ -1,8 +1,7 @@
-import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
 import type { LeagueSummary } from '@fcl/core/protocol/leagues';
 import { titleOf } from '@fcl/core/tournament/title';
 import { useNavigation } from '@react-navigation/native';
-import { formatDateTime } from '../../format/time';
+import { describeGathering } from '../../format/league';
 import { Badge, type Mood } from '../Badge';
 import { ListCard } from '../ListCard';
 import { Text } from '../Text';
@@ -13,18 +12,6 @@ const PHASES: Record<LeagueSummary['phase'], { label: string; mood: Mood }> = {
   season: { label: 'In season', mood: 'good' },
   ended: { label: 'Ended', mood: 'neutral' },
 };
-
-interface Gathering {
-  teamsJoined: number;
-  rules: Pick<LeagueSummary['rules'], 'teamCount' | 'draftType' | 'draftAt'>;
-}
-
-export function describeGathering({
-  teamsJoined,
-  rules: { teamCount, draftType, draftAt },
-}: Gathering): string {
-  return `${teamsJoined} of ${teamCount} teams · ${DRAFT_TYPE_LABELS[draftType]} · ${formatDateTime(draftAt)}`;
-}
 
 export function LeagueCard({ league }: { league: LeagueSummary }) {
   const navigation = useNavigation();

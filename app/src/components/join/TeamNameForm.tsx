@@ -1,9 +1,9 @@
 import * as api from '@fcl/core/protocol/leagues';
 import { titleOf } from '@fcl/core/tournament/title';
+import { describeGathering } from '../../format/league';
 import { useForm } from '../../hooks/useForm';
 import { joinLeague } from '../../services/leagues';
 import { Button } from '../Button';
-import { describeGathering } from '../home/LeagueCard';
 import { ListCard } from '../ListCard';
 import { Notice } from '../Notice';
 import { Text } from '../Text';

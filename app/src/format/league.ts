@@ -1,0 +1,15 @@
+import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
+import type { LeagueSummary } from '@fcl/core/protocol/leagues';
+import { formatDateTime } from './time';
+
+interface Gathering {
+  teamsJoined: number;
+  rules: Pick<LeagueSummary['rules'], 'teamCount' | 'draftType' | 'draftAt'>;
+}
+
+export function describeGathering({
+  teamsJoined,
+  rules: { teamCount, draftType, draftAt },
+}: Gathering): string {
+  return `${teamsJoined} of ${teamCount} teams · ${DRAFT_TYPE_LABELS[draftType]} · ${formatDateTime(draftAt)}`;
+}
