@@ -1,4 +1,4 @@
-import type { EmptySeats } from '@fcl/core/league/refuseStart';
+import type { EmptySeats } from '@fcl/core/league/startRefusal';
 import type { Instructions } from '@fcl/core/protocol/draftInstructions';
 import { getDraftResults } from '@fcl/core/protocol/draftResults';
 import * as drafts from '@fcl/core/protocol/draftRoom';

@@ -1,6 +1,6 @@
 import type { LeagueRules } from '../protocol/leagueRules';
 import { type Random, shuffled } from '../random';
-import { refuseTeamName } from './membership';
+import { teamNameRefusal } from './membership';
 import type { Squads } from './sizes';
 
 const BOT_NAMES = 'Yorker Googly Bouncer Doosra Slog Gully Scoop Flipper Maiden Cutter Sweep Seam'
@@ -17,7 +17,7 @@ export function botTeams(
   const taken = [...rules.excludedRealTeamIds, ...teams.map((team) => team.loyalRealTeamId)];
   const unbacked = realTeams.filter(({ id, playerCount }) => playerCount > 0 && !taken.includes(id));
   const franchises = rules.draftType === 'auction' ? shuffled(unbacked, random) : [];
-  return BOT_NAMES.filter((name) => !refuseTeamName(name, teams))
+  return BOT_NAMES.filter((name) => !teamNameRefusal(name, teams))
     .slice(0, rules.teamCount - teams.length)
     .map((name, index) => ({
       name,

@@ -1,5 +1,5 @@
 import { foldText } from '../text/search';
-import { refuseTeamName } from './membership';
+import { teamNameRefusal } from './membership';
 
 /** The managed team that joined first, whose manager succeeds a commissioner. */
 export function longestStanding<Team extends { userId: string | null; joinedAt: number }>(
@@ -30,7 +30,7 @@ export function anonymousTeamName(person: Person, teamName: string, otherTeams: 
     foldText(teamName).includes(foldText(identifier)),
   );
   let number = 1;
-  while (refuseTeamName(`Team ${number}`, otherTeams)) number += 1;
+  while (teamNameRefusal(`Team ${number}`, otherTeams)) number += 1;
   return isNamesake ? `Team ${number}` : teamName;
 }
 

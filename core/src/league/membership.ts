@@ -35,7 +35,7 @@ export function joiningRefusal(
   return { code: 'leagueFull', message: `That league is full: all ${rules.teamCount} places are taken.` };
 }
 
-export function refuseTeamName(name: string, otherTeams: readonly { name: string }[]): Refusal | null {
+export function teamNameRefusal(name: string, otherTeams: readonly { name: string }[]): Refusal | null {
   const isTaken = otherTeams.some((team) => foldText(team.name) === foldText(name));
   return fieldsRefusal({ teamName: isTaken ? 'Another team in this league has that name.' : null });
 }

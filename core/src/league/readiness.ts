@@ -7,8 +7,8 @@ import { vetoesNeeded } from '../trades/veto';
 import { describeUncovered, uncoveredMatches } from './followFixtures';
 import { usesLoyalty } from './loyalty';
 import { isCovered, matchesIn } from './periods';
-import { scorelessLeagueRefusal } from './refuseStart';
 import { MIN_TEAMS, poolShortfall, poolSize } from './sizes';
+import { scorelessLeagueRefusal } from './startRefusal';
 
 export type SectionId =
   'draft' | 'order' | 'schedule' | 'scoring' | 'rtm' | 'trades' | 'exclusions' | 'members' | 'league';

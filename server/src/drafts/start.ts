@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { decide } from '@fcl/core/draft/decide';
-import type { EmptySeats } from '@fcl/core/league/refuseStart';
+import type { EmptySeats } from '@fcl/core/league/startRefusal';
 import type { FastifyInstance } from 'fastify';
 import type { Db } from '../db/database';
 import { enforce } from '../http/errors';

@@ -1,5 +1,5 @@
 import { drawInviteCode } from '@fcl/core/league/inviteCode';
-import { BAD_CODE, joiningRefusal, refuseTeamName, REMOVED } from '@fcl/core/league/membership';
+import { BAD_CODE, joiningRefusal, REMOVED, teamNameRefusal } from '@fcl/core/league/membership';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { enforce, Refused } from '../http/errors';
@@ -57,7 +57,7 @@ export async function acceptInvite(context: Context, userId: string, code: strin
     const teams = await loadTeams(tx, leagueId);
     if (teams.some((team) => team.userId === userId)) return;
     await requireWelcome(tx, league, teams, userId);
-    enforce(refuseTeamName(name, teams));
+    enforce(teamNameRefusal(name, teams));
     // Seniority decides who succeeds a commissioner, so no two teams share a joining time.
     const joinedAt = Math.max(now, ...teams.map((team) => team.joinedAt + 1));
     const teamId = await seatManager(tx, { leagueId, userId, name, draftSlot: teams.length + 1, joinedAt });

@@ -1,4 +1,4 @@
-import { handOverRefusal, refuseTeamName } from '@fcl/core/league/membership';
+import { handOverRefusal, teamNameRefusal } from '@fcl/core/league/membership';
 import type { Db } from '../db/database';
 import { enforce } from '../http/errors';
 import { type League, loadTeam, loadTeams, type Team, updateLeague, updateTeam } from './league';
@@ -15,7 +15,7 @@ export const selectMembers = (db: Db) =>
 export async function changeTeamName(tx: Db, league: League, teamId: string, name: string, now: number) {
   if ((await loadTeam(tx, league.id, teamId)).name === name) return;
   const others = (await loadTeams(tx, league.id)).filter((team) => team.id !== teamId);
-  enforce(refuseTeamName(name, others));
+  enforce(teamNameRefusal(name, others));
   await updateTeam(tx, teamId, { name });
   await recordMemberActivity(tx, league.id, now, { kind: 'renamed', teamId });
 }

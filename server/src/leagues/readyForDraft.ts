@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { botTeams } from '@fcl/core/league/botTeams';
 import { resize } from '@fcl/core/league/newLeague';
-import { type EmptySeats, refuseStart, scorelessLeagueRefusal } from '@fcl/core/league/refuseStart';
 import { differences } from '@fcl/core/league/settings';
 import { poolSize } from '@fcl/core/league/sizes';
+import { type EmptySeats, scorelessLeagueRefusal, startRefusal } from '@fcl/core/league/startRefusal';
 import type { CountedRealTeam } from '@fcl/core/protocol/tournaments';
 import type { Db } from '../db/database';
 import { enforce } from '../http/errors';
@@ -37,7 +37,7 @@ export async function readyLeagueForDraft(tx: Db, league: League, emptySeats: Em
   const teams = await loadTeams(tx, league.id);
   const realTeams = await loadRealTeams(tx, league.tournamentId);
   const pool = poolSize(realTeams, league.rules.excludedRealTeamIds);
-  enforce(refuseStart(league, { teamsJoined: teams.length, pool, emptySeats }));
+  enforce(startRefusal(league, { teamsJoined: teams.length, pool, emptySeats }));
   const matches = await loadMatches(tx, league.tournamentId);
   enforce(scorelessLeagueRefusal(await loadPeriods(tx, league.id), matches, now));
 

@@ -1,5 +1,5 @@
-import type { EmptySeats } from '@fcl/core/league/refuseStart';
 import { namesIn, pickSettings, settingsOf } from '@fcl/core/league/settings';
+import type { EmptySeats } from '@fcl/core/league/startRefusal';
 import { listActivity } from '@fcl/core/protocol/activity';
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
 import { createLeague, getLeague, joinLeague, type NewLeague } from '@fcl/core/protocol/leagues';

@@ -1,4 +1,4 @@
-import { refuseTeamName, removalRefusal } from '@fcl/core/league/membership';
+import { removalRefusal, teamNameRefusal } from '@fcl/core/league/membership';
 import * as api from '@fcl/core/protocol/members';
 import { useForm } from '../../hooks/useForm';
 import { leaveLeague, renameTeam } from '../../services/members';
@@ -20,7 +20,7 @@ function RenameTeamForm({ league }: Pick<LeagueSetup, 'league'>) {
   const form = useForm({
     initial: { teamName: league.teams.find((team) => team.id === league.myTeamId)?.name ?? '' },
     schema: api.renameTeam.body,
-    check: ({ teamName }) => refuseTeamName(teamName, others),
+    check: ({ teamName }) => teamNameRefusal(teamName, others),
     send: ({ teamName }) => renameTeam(league.id, teamName),
   });
   return (

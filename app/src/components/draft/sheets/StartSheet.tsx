@@ -1,5 +1,5 @@
-import { type EmptySeats, refuseStart } from '@fcl/core/league/refuseStart';
 import { MIN_TEAMS } from '@fcl/core/league/sizes';
+import { type EmptySeats, startRefusal } from '@fcl/core/league/startRefusal';
 import { countOf, listOf } from '@fcl/core/text/phrases';
 import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
@@ -23,7 +23,7 @@ export function StartSheet() {
 
   const vacancies = teamCount - teams.length;
   const absent = teams.filter((team) => !team.isBot && !presentTeamIds.has(team.id)).map(({ name }) => name);
-  const blocker = refuseStart(
+  const blocker = startRefusal(
     { phase: 'setup', rules: { teamCount, rosterSize } },
     { teamsJoined: teams.length, pool: pool.players.length, emptySeats },
   );

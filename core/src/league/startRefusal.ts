@@ -10,7 +10,7 @@ import { MIN_TEAMS, poolShortfall } from './sizes';
 /** What becomes of the places that nobody took. */
 export type EmptySeats = 'shrink' | 'bots';
 
-export function refuseStart(
+export function startRefusal(
   { phase, rules }: { phase: LeaguePhase; rules: Pick<LeagueRules, 'teamCount' | 'rosterSize'> },
   { teamsJoined, pool, emptySeats }: { teamsJoined: number; pool: number; emptySeats: EmptySeats },
 ): Refusal | null {
