@@ -24,7 +24,7 @@ import { recapRoutes } from './recap/routes';
 import { rosterRoutes } from './rosters/routes';
 import { pushScores } from './scoring/pushScores';
 import { scoringRoutes } from './scoring/routes';
-import { socketRoutes } from './socket/routes';
+import { serveSocket } from './socket/serveSocket';
 import { photoRoute } from './tournaments/photos';
 import { tournamentRoutes } from './tournaments/routes';
 import { tradeRoutes } from './trades/routes';
@@ -41,7 +41,7 @@ type Feature = (app: FastifyInstance) => void | Promise<void>;
 
 const FEATURES: Feature[] = [
   guardRequests,
-  socketRoutes,
+  serveSocket,
   accountRoutes,
   tournamentRoutes,
   photoRoute,

@@ -2,8 +2,9 @@ import type { LeagueRules } from '../protocol/leagueRules';
 import { sumOf } from '../statistics';
 
 export const MIN_TEAMS = 4;
-const MAX_TEAMS = 12;
-const MIN_ROSTER = 3;
+export const MAX_TEAMS = 12;
+export const MIN_ROSTER = 3;
+export const MAX_ROSTER = 25;
 const USUAL_ROSTER = 15;
 const PLAYING_ELEVEN = 11;
 

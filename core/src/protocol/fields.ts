@@ -11,6 +11,7 @@ export const instant = z
   .max(YEAR_2100, 'Choose a date before 2100.')
   .describe('Milliseconds since 1970, UTC');
 export const leagueParams = z.object({ leagueId: id });
+export const teamParams = leagueParams.extend({ teamId: id });
 export const done = z.object({ ok: z.literal(true) });
 export const DONE = { ok: true } as const;
 export const refusalSchema = z.object({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_ROSTER, MAX_TEAMS, MIN_ROSTER, MIN_TEAMS } from '../league/sizes';
 import { CATEGORY_IDS } from '../scoring/categories';
 import { id, instant, wholeNumber } from './fields';
 
@@ -17,12 +18,12 @@ export const timeZoneSchema = z
   .refine(isTimeZone, 'Choose a time zone such as Asia/Kolkata.');
 
 export const leagueRulesSchema = z.object({
-  teamCount: wholeNumber(4, 12),
+  teamCount: wholeNumber(MIN_TEAMS, MAX_TEAMS),
   draftType: z.enum(['snake', 'auction']),
   draftAt: instant,
   pickSeconds: wholeNumber(30, 300),
-  rosterSize: wholeNumber(3, 25),
-  starters: wholeNumber(1, 25),
+  rosterSize: wholeNumber(MIN_ROSTER, MAX_ROSTER),
+  starters: wholeNumber(1, MAX_ROSTER),
   rtmCards: wholeNumber(0, 6),
   rtmStyle: z.enum(['match', 'finalRaise']),
   excludedRealTeamIds: z.array(id).max(64),

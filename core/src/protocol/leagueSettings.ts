@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_TEAMS } from '../league/sizes';
 import { endpoint } from './endpoint';
 import { done, id, leagueParams } from './fields';
 import { leagueRulesSchema } from './leagueRules';
@@ -7,7 +8,7 @@ import { scheduleSchema } from './schedule';
 
 const orderSchema = z
   .array(id)
-  .max(12)
+  .max(MAX_TEAMS)
   .nullable()
   .describe('Team ids from the first slot; null while the order is left to be rolled at the start');
 

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { done, id, leagueParams } from './fields';
+import { done, id, leagueParams, teamParams } from './fields';
 import { teamNameSchema } from './leagues';
-
-const teamParams = leagueParams.extend({ teamId: id });
 
 export const setLoyalty = endpoint({
   method: 'PUT',

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { MAX_ROSTER } from '../league/sizes';
 import { matchSchema, playerSchema, recordSchema, totalsSchema } from './cricket';
 import { endpoint } from './endpoint';
-import { done, id, instant, leagueParams } from './fields';
+import { done, id, instant, leagueParams, teamParams } from './fields';
 
-const teamParams = leagueParams.extend({ teamId: id });
 const teamSpan = z.object({ teamId: id, fromAt: instant, toAt: instant.nullable() });
 
 const leaguePlayerSchema = playerSchema.extend({
@@ -73,6 +73,6 @@ export const putLineup = endpoint({
   summary: 'Set the starters of my team or, as commissioner, of an unmanaged one',
   access: 'manager',
   params: teamParams,
-  body: z.object({ starterIds: z.array(id).max(25) }),
+  body: z.object({ starterIds: z.array(id).max(MAX_ROSTER) }),
   response: done,
 });

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { MAX_ROSTER } from '../league/sizes';
 import { endpoint } from './endpoint';
 import { id, instant, leagueParams, typedText } from './fields';
 
-const playerIds = z.array(id).max(25);
+const playerIds = z.array(id).max(MAX_ROSTER);
 const tradeParams = z.object({ id });
 
 const drops = playerIds.default([]).describe('Whom I drop if the trade would overfill my roster');

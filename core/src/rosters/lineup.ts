@@ -6,7 +6,7 @@ import { countOf } from '../text/phrases';
 /** Every change is kept for the season, so their number has a limit. */
 const MOST_PROMOTIONS_A_DAY = 100;
 
-export interface RosterMember {
+interface RosterMember {
   id: string;
   name: string;
   isStarting: boolean;

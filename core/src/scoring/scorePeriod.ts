@@ -3,7 +3,7 @@ import { sumTotals, type Totals } from './figures';
 import { rankTeams, type TeamResult } from './rankPoints';
 import { isCounted, type ScoredMatch, type Season, type SeasonTeam } from './season';
 
-export interface Contribution {
+interface Contribution {
   playerId: string;
   matchId: string;
   totals: Totals;

@@ -1,3 +1,4 @@
+import { includedFranchises } from '@fcl/core/league/sizes';
 import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
 import type { Context } from '../context';
 import { loadLeague } from '../leagues/league';
@@ -36,7 +37,7 @@ export async function describeRoom(
       managerName: managers.find(({ id }) => id === team.userId)?.displayName ?? null,
       isBot: team.userId === null,
     })),
-    realTeams: realTeams.filter(({ id }) => !rules.excludedRealTeamIds?.includes(id)),
+    realTeams: includedFranchises(realTeams, rules.excludedRealTeamIds ?? []),
     myTeamId: me.teamId,
     commissionerTeamId: requireSeat(seating, commissionerId).teamId,
     canControl: me.role === 'commissioner',

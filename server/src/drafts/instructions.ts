@@ -1,5 +1,13 @@
-import { NO_INSTRUCTIONS, type StoredInstructions } from '@fcl/core/protocol/draftInstructions';
+import { reviseInstructions } from '@fcl/core/draft/instructions';
+import {
+  NO_INSTRUCTIONS,
+  type Instructions,
+  type StoredInstructions,
+} from '@fcl/core/protocol/draftInstructions';
+import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { loadDraftPool } from './pools';
+import type { OwnSeat } from './seating';
 
 const parse = (instructions: string) => JSON.parse(instructions) as StoredInstructions;
 
@@ -7,6 +15,22 @@ const parse = (instructions: string) => JSON.parse(instructions) as StoredInstru
 export async function loadInstructions(db: Db, draftId: string): Promise<Map<string, StoredInstructions>> {
   const rows = await db.selectFrom('draftInstructions').selectAll().where('draftId', '=', draftId).execute();
   return new Map(rows.map(({ teamId, instructions }) => [teamId, parse(instructions)]));
+}
+
+export async function loadOwnInstructions(db: Db, { draftId, teamId }: OwnSeat): Promise<StoredInstructions> {
+  return (await loadInstructions(db, draftId)).get(teamId) ?? NO_INSTRUCTIONS;
+}
+
+export async function saveOwnInstructions(
+  { db, bus, clock }: Context,
+  { seating, ...seat }: OwnSeat,
+  wanted: Instructions,
+): Promise<StoredInstructions> {
+  const pool = await loadDraftPool(db, seating);
+  const revise = (stored: StoredInstructions) => reviseInstructions(stored, wanted, pool, clock.now());
+  const saved = await db.transaction().execute((tx) => changeInstructions(tx, seat, revise));
+  bus.publish('instructionsChanged', seat);
+  return saved;
 }
 
 /** Publish `instructionsChanged` after the commit. */

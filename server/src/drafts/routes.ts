@@ -1,5 +1,3 @@
-import { reviseInstructions } from '@fcl/core/draft/instructions';
-import { NO_INSTRUCTIONS } from '@fcl/core/protocol/draftInstructions';
 import {
   getDraftPool,
   getDraftRoom,
@@ -8,21 +6,20 @@ import {
   putInstructions,
   startDraft,
 } from '@fcl/core/protocol/draftRoom';
+import { DONE } from '@fcl/core/protocol/fields';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
 import { describeRoom } from './describeRoom';
-import { changeInstructions, loadInstructions } from './instructions';
+import { loadOwnInstructions, saveOwnInstructions } from './instructions';
 import { loadDraftPool } from './pools';
-import { loadSeating, requireSeat } from './seating';
+import { loadOwnSeat, loadSeating } from './seating';
 import { beginDraft } from './start';
 
 export function draftRoutes(app: FastifyInstance): void {
-  const { db, bus, clock } = app.context;
+  const { db } = app.context;
 
-  async function findSeat({ params, userId }: { params: { draftId: string }; userId: string }) {
-    const seating = await loadSeating(db, params.draftId);
-    return { seating, draftId: params.draftId, teamId: requireSeat(seating, userId).teamId };
-  }
+  const findSeat = (call: { params: { draftId: string }; userId: string }) =>
+    loadOwnSeat(db, call.params.draftId, call.userId);
 
   route(app, getDraftRoom, async ({ params, userId }) =>
     describeRoom(app.context, await loadSeating(db, params.draftId), userId),
@@ -39,23 +36,12 @@ export function draftRoutes(app: FastifyInstance): void {
 
   route(app, startDraft, async ({ params, userId, body }) => {
     await beginDraft(app, { ...params, ...body, userId });
-    return { ok: true as const };
+    return DONE;
   });
 
-  route(app, getInstructions, async (call) => {
-    const { draftId, teamId } = await findSeat(call);
-    return (await loadInstructions(db, draftId)).get(teamId) ?? NO_INSTRUCTIONS;
-  });
+  route(app, getInstructions, async (call) => loadOwnInstructions(db, await findSeat(call)));
 
-  route(app, putInstructions, async (call) => {
-    const { seating, ...seat } = await findSeat(call);
-    const pool = await loadDraftPool(db, seating);
-    const saved = await db
-      .transaction()
-      .execute((tx) =>
-        changeInstructions(tx, seat, (stored) => reviseInstructions(stored, call.body, pool, clock.now())),
-      );
-    bus.publish('instructionsChanged', seat);
-    return saved;
-  });
+  route(app, putInstructions, async (call) =>
+    saveOwnInstructions(app.context, await findSeat(call), call.body),
+  );
 }

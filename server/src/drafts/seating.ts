@@ -71,3 +71,10 @@ export function requireSeat(seating: Seating, userId: string) {
   if (!actor) throw notFound('draft');
   return actor;
 }
+
+export type OwnSeat = Awaited<ReturnType<typeof loadOwnSeat>>;
+
+export async function loadOwnSeat(db: Db, draftId: string, userId: string) {
+  const seating = await loadSeating(db, draftId);
+  return { seating, draftId, teamId: requireSeat(seating, userId).teamId };
+}

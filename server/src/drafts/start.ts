@@ -14,6 +14,8 @@ import { appendToLogs, readLog } from './log';
 import { freezePool, loadDraftPool } from './pools';
 import { loadSeating, requireSeat, setupOf } from './seating';
 
+export const newBotSeed = () => randomInt(2 ** 31);
+
 /** Starts a league's draft or a mock. The room stays in memory meanwhile, so that it sees its clock start. */
 export function beginDraft(
   { context, rooms }: Pick<FastifyInstance, 'context' | 'rooms'>,
@@ -39,7 +41,7 @@ async function settleLeague(tx: Db, unsettled: League, emptySeats: EmptySeats, n
   const poolId = await freezePool(tx, await loadPool(tx, league.tournamentId, league.rules), now);
   await tx
     .updateTable('drafts')
-    .set({ poolId, seed: randomInt(2 ** 31) })
+    .set({ poolId, seed: newBotSeed() })
     .where('leagueId', '=', league.id)
     .execute();
   await recordDraftActivity(tx, league.id, now, { kind: 'started' });

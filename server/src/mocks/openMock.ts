@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { anotherMockRefusal, mockToReplace } from '@fcl/core/mocks/mockLimit';
 import type { MockPlan } from '@fcl/core/mocks/planMock';
 import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
@@ -6,7 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import { lockUser } from '../accounts/lockUser';
 import { changeInstructions } from '../drafts/instructions';
 import { createMockDraft, deleteMockDraft } from '../drafts/mockDrafts';
-import { beginDraft } from '../drafts/start';
+import { beginDraft, newBotSeed } from '../drafts/start';
 import { enforce } from '../http/errors';
 import { loadPool } from '../tournaments/pool';
 import { loadTournament } from '../tournaments/tournament';
@@ -35,14 +35,13 @@ export async function openMock(app: FastifyInstance, { userId, teams, rehearsal,
   const draftId = await db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
     enforce(anotherMockRefusal(await countMocks(tx, userId)));
-    const seed = randomInt(2 ** 31);
     const id = await createMockDraft(tx, {
       ...draft,
       name: `${tournament.name} ${rehearsal ? 'rehearsal' : 'mock'}`,
       teams: seats,
       ownerId: userId,
       pool,
-      seed,
+      seed: newBotSeed(),
       now: clock.now(),
     });
     await tx

@@ -1,7 +1,7 @@
 import { holds } from '@fcl/core/league/periods';
-import { getLeague } from '@fcl/core/protocol/leagues';
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
 import { expect } from 'vitest';
+import { readLeague } from '../testing/leagues';
 import { setUpMarket } from '../testing/market';
 import { emptyCup, matchFile } from '../testing/operatorFiles';
 import { pointsBySlot, setUpSeason } from '../testing/seasons';
@@ -14,7 +14,6 @@ import { playNow } from './playNow';
 import { shiftTournament } from './shiftTournament';
 
 const NEXT_WEEK = TEST_START + 7 * DAY;
-const readLeague = ({ commissioner, params }) => commissioner.call(getLeague, { params });
 
 async function matchNumbersByPeriod(server, season) {
   const matches = await loadMatches(server.db, season.tournament.id);

@@ -18,7 +18,7 @@ export function shiftTournament(context: Context, tournamentId: string, opensOn:
     const byMs = (dayOf(opensOn) - dayOf(first.startAt)) * DAY;
     if (first.startAt + byMs <= context.clock.now())
       throw new Error('The first match would already have begun. Choose a later --start.');
-    await refuseIfScored(tx, tournamentId, matches);
+    await requireUnscored(tx, tournamentId, matches);
 
     const replayed = matches.filter((match) => !match.isAbandonedByOperator).map(({ id }) => id);
     await holdResults(tx, tournamentId);
@@ -28,7 +28,7 @@ export function shiftTournament(context: Context, tournamentId: string, opensOn:
   });
 }
 
-async function refuseIfScored(tx: Db, tournamentId: string, matches: StoredMatch[]): Promise<void> {
+async function requireUnscored(tx: Db, tournamentId: string, matches: StoredMatch[]): Promise<void> {
   const lastPlayed = matches.findLast(isCounted);
   const league = await tx
     .selectFrom('leagues')

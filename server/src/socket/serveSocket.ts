@@ -19,11 +19,11 @@ declare module 'fastify' {
   }
 }
 
-export async function socketRoutes(app: FastifyInstance): Promise<void> {
+export async function serveSocket(app: FastifyInstance): Promise<void> {
   const connections = new Connections(app.context);
   const silenceCheck = setInterval(() => connections.dropSilent(), SECOND);
   app.decorate('rooms', new Rooms(app.context)).decorate('watchers', new Watchers(app.context));
-  app.chores.add('Release idle rooms', async () => app.rooms.releaseIdle());
+  app.chores.add('release idle rooms', async () => app.rooms.releaseIdle());
 
   await app.register(websocket, {
     options: {
