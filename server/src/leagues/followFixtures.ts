@@ -1,10 +1,10 @@
-import { setImmediate as yieldTurn } from 'node:timers/promises';
 import { followFixtures, uncoveredMatches } from '@fcl/core/league/followFixtures';
 import { type Fixture, spanOf } from '@fcl/core/league/periods';
 import { isSame } from '@fcl/core/league/settings';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { loadMatches } from '../tournaments/tournament';
+import { forEachLeague } from './forEachLeague';
 import { changeLeague, type League, schedulePlanOf, updateLeague } from './league';
 import { fixturesKeyOf, loadPeriods, savePeriods } from './periods';
 import { recordRuleActivity } from './ruleActivity';
@@ -42,12 +42,12 @@ async function catchUpLeaguesOn(context: Context, tournamentId: string): Promise
     .where('fixturesKey', '!=', fixturesKeyOf(await loadMatches(db, tournamentId)))
     .where('phase', '!=', 'ended')
     .execute();
-  for (const { id } of behind) {
-    await changeLeague(context, id, async (tx, league) =>
+  const leagueIds = behind.map(({ id }) => id);
+  await forEachLeague(leagueIds, (leagueId) =>
+    changeLeague(context, leagueId, async (tx, league) =>
       catchUpWithFixtures(tx, league, await loadMatches(tx, tournamentId), clock.now()),
-    );
-    await yieldTurn();
-  }
+    ),
+  );
 }
 
 export function followFixturesChore(context: Context): () => Promise<void> {

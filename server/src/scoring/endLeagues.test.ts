@@ -2,6 +2,7 @@ import { getLeague, listLeagues } from '@fcl/core/protocol/leagues';
 import { putLineup } from '@fcl/core/protocol/rosters';
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
 import { expect } from 'vitest';
+import { updateLeague } from '../leagues/league';
 import { readActivity, setUpLeague } from '../testing/leagues';
 import { setUpMarket } from '../testing/market';
 import { batted, setUpSeason } from '../testing/seasons';
@@ -89,4 +90,16 @@ test('a sweep reaches every league, past its first page', async ({ server }) => 
   expect(await server.db.selectFrom('leagues').select('phase').distinct().execute()).toEqual([
     { phase: 'ended' },
   ]);
+});
+
+test('a league that cannot be read keeps no other from ending', async ({ server }) => {
+  const setUp = () => setUpSeason(server, { periods: FIRST_MATCH_ONLY });
+  const [damaged, sound] = [await setUp(), await setUp()].sort((a, b) => a.id.localeCompare(b.id));
+  await updateLeague(server.db, damaged.id, { rules: 'not JSON' });
+  server.clock.advance(DAY);
+  await playMatch(server, sound.tournament.matches[0].id, []);
+
+  await expect(server.advance(HOUR)).rejects.toThrow('1 league failed');
+
+  expect(await phaseOf(sound)).toBe('ended');
 });

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { activityRecorder } from '../leagues/activity';
 import { catchUpWithFixtures } from '../leagues/followFixtures';
+import { forEachLeague } from '../leagues/forEachLeague';
 import { changeLeague, type League, loadLeague, updateLeague } from '../leagues/league';
 import { closeMarket } from '../market/closeMarket';
 import { loadResults } from './results';
@@ -30,21 +31,22 @@ export function endLeaguesChore(context: Context): () => Promise<void> {
     const now = context.clock.now();
     if (now < nextSweepAt) return;
     nextSweepAt = now + SWEEP_EVERY_MS;
-    for await (const leagueId of leaguesOutOfTime(context.db, now)) {
+    await forEachLeague(await leaguesOutOfTime(context.db, now), async (leagueId) => {
       if (await isDueToEnd(context.db, await loadLeague(context.db, leagueId), now))
         await endLeague(context, leagueId);
-      await setImmediate();
-    }
+    });
   };
 }
 
-async function* leaguesOutOfTime(db: Db, now: number): AsyncGenerator<string> {
+async function leaguesOutOfTime(db: Db, now: number): Promise<string[]> {
+  const leagueIds: string[] = [];
   for (let afterId: string | undefined = ''; afterId !== undefined; await setImmediate()) {
     const page = await loadOpenLeagues(db, afterId);
     for (const { id, status, lastEndAt } of page)
-      if (status === 'ended' || (lastEndAt ?? Infinity) <= now) yield id;
+      if (status === 'ended' || (lastEndAt ?? Infinity) <= now) leagueIds.push(id);
     afterId = page[LEAGUES_PER_PAGE - 1]?.id;
   }
+  return leagueIds;
 }
 
 function loadOpenLeagues(db: Db, afterId: string) {

@@ -2,9 +2,9 @@ import { countOf } from '@fcl/core/text/phrases';
 import { winnersOf } from '@fcl/core/waivers/decideClaims';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { forEachLeague } from '../leagues/forEachLeague';
 import { changeLeague } from '../leagues/league';
 import { findLeague } from '../leagues/operatorActions';
-import { forEachLeague } from '../market/forEachLeague';
 import { runWaivers } from './run';
 
 async function leaguesWithBids(db: Db): Promise<string[]> {

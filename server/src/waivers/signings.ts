@@ -2,9 +2,9 @@ import { involvesAny } from '@fcl/core/market/market';
 import { claimDeal } from '@fcl/core/waivers/claim';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { forEachLeague } from '../leagues/forEachLeague';
 import { changeLeague, type League } from '../leagues/league';
 import { carryOut } from '../market/carryOut';
-import { forEachLeague } from '../market/forEachLeague';
 import { lockedPlayerIds } from '../rosters/locks';
 import { selectWaitingWins } from './store';
 
