@@ -92,9 +92,9 @@ describe('a revert', () => {
     const table = snake();
     const done = table.playOut();
     const untouched = { hasCountedMatchStarted: false, hasRosterChanged: false };
-    expect(undoCutoffRefusal(done, untouched)).toBeNull();
-    expect(undoCutoffRefusal(done, { ...untouched, hasCountedMatchStarted: true }).code).toBe('draftIsFinal');
-    expect(undoCutoffRefusal(done, { ...untouched, hasRosterChanged: true }).code).toBe('draftIsFinal');
+    expect(undoCutoffRefusal(untouched)).toBeNull();
+    expect(undoCutoffRefusal({ ...untouched, hasCountedMatchStarted: true }).code).toBe('draftIsFinal');
+    expect(undoCutoffRefusal({ ...untouched, hasRosterChanged: true }).code).toBe('draftIsFinal');
     table.send('A', 'revert');
     expect(table.state).toMatchObject({ status: 'paused', turnTeamId: 'D', finishedAt: null });
   });

@@ -36,11 +36,11 @@ export function previewRevert({ teams, picks, lot }: DraftState, pickNo: number)
 }
 
 /** A finished draft can be reverted or reset only until the season has built on it. */
-export function undoCutoffRefusal(
-  { status }: Pick<DraftState, 'status'>,
-  season: { hasCountedMatchStarted: boolean; hasRosterChanged: boolean },
-): Refusal | null {
-  if (status !== 'done' || !(season.hasCountedMatchStarted || season.hasRosterChanged)) return null;
+export function undoCutoffRefusal(season: {
+  hasCountedMatchStarted: boolean;
+  hasRosterChanged: boolean;
+}): Refusal | null {
+  if (!season.hasCountedMatchStarted && !season.hasRosterChanged) return null;
   const reason = season.hasCountedMatchStarted
     ? 'a match that counts has started'
     : 'a roster has changed since';

@@ -2,6 +2,7 @@ import { instructionsAfter } from '@fcl/core/draft/instructions';
 import { undoCutoffRefusal } from '@fcl/core/draft/revert';
 import type { Move, RoomFacts } from '@fcl/core/draft/room';
 import { teamOnClock } from '@fcl/core/draft/teams';
+import { hasPlayStarted } from '@fcl/core/league/locks';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
 import type { DraftState } from '@fcl/core/protocol/draftState';
@@ -10,7 +11,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { enforce } from '../http/errors';
 import { changeLeague, type League, updateLeague } from '../leagues/league';
-import { firstCountedMatchAt } from '../leagues/periods';
+import { loadProgress } from '../leagues/locks';
 import { clearRosters, fillRosters } from '../rosters/fillRosters';
 import { hasRosterChanged } from '../rosters/rosters';
 import { commissionerActivity, type DraftActivity, recordDraftActivity } from './activity';
@@ -113,12 +114,8 @@ async function followInLeague(
 
 /** Why a league's finished draft can no longer be reverted or reset. */
 export async function reopenRefusal(db: Db, league: League, now: number): Promise<Refusal | null> {
-  return undoCutoffRefusal(
-    { status: 'done' },
-    {
-      hasCountedMatchStarted:
-        league.phase === 'ended' || ((await firstCountedMatchAt(db, league)) ?? Infinity) <= now,
-      hasRosterChanged: await hasRosterChanged(db, league.id),
-    },
-  );
+  return undoCutoffRefusal({
+    hasCountedMatchStarted: league.phase === 'ended' || hasPlayStarted(await loadProgress(db, league, now)),
+    hasRosterChanged: await hasRosterChanged(db, league.id),
+  });
 }

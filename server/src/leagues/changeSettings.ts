@@ -1,4 +1,3 @@
-import { type Control, lockedRefusal } from '@fcl/core/league/locks';
 import {
   applyChanges,
   differences,
@@ -16,18 +15,11 @@ import { bookWaiverRun } from '../waivers/schedule';
 import { loadNames } from './activityFeed';
 import { assignSlots, rollOrder } from './draftOrder';
 import { type League, loadTeams, schedulePlanOf, updateLeague } from './league';
-import { firstCountedMatchAt, loadPeriods, savePeriods } from './periods';
+import { loadProgress, requireUnlocked } from './locks';
+import { loadPeriods, savePeriods } from './periods';
 import { recordRuleActivity } from './ruleActivity';
 
 type Edit = Record<'changes' | 'seen', Partial<LeagueSettings>>;
-
-async function loadProgress(tx: Db, league: League, now: number) {
-  return { phase: league.phase, firstCountedMatchAt: await firstCountedMatchAt(tx, league), now };
-}
-
-export async function requireUnlocked(tx: Db, league: League, control: Control, now: number): Promise<void> {
-  enforce(lockedRefusal([control], await loadProgress(tx, league, now)));
-}
 
 async function loadSettings(tx: Db, league: League) {
   const teams = await loadTeams(tx, league.id);

@@ -2,8 +2,8 @@ import { loyaltyRefusal } from '@fcl/core/league/loyalty';
 import type { Db } from '../db/database';
 import { enforce } from '../http/errors';
 import { loadRealTeams } from '../tournaments/tournament';
-import { requireUnlocked } from './changeSettings';
 import { type League, loadTeam, updateTeam } from './league';
+import { requireUnlocked } from './locks';
 import { recordMemberActivity } from './memberActivity';
 import { requireCommissioner } from './membership';
 

@@ -1,0 +1,13 @@
+import { lockedRefusal, type Control } from '@fcl/core/league/locks';
+import type { Db } from '../db/database';
+import { enforce } from '../http/errors';
+import type { League } from './league';
+import { firstCountedMatchAt } from './periods';
+
+export async function loadProgress(tx: Db, league: League, now: number) {
+  return { phase: league.phase, firstCountedMatchAt: await firstCountedMatchAt(tx, league), now };
+}
+
+export async function requireUnlocked(tx: Db, league: League, control: Control, now: number): Promise<void> {
+  enforce(lockedRefusal([control], await loadProgress(tx, league, now)));
+}
