@@ -3,10 +3,9 @@ import type { WebSocket } from '@fastify/websocket';
 import type { ServerMessage } from '@fcl/core/protocol/socket';
 import type { Session } from '../accounts/sessions';
 import { SOCKET_LIMITS } from './limits';
+import { textFrame } from './textFrame';
 
-const AS_TEXT = { binary: false };
-
-const encode = (message: ServerMessage) => Buffer.from(JSON.stringify(message));
+const encode = (message: ServerMessage) => textFrame(JSON.stringify(message));
 
 /** A signed-in user's socket. */
 export class Connection {
@@ -35,10 +34,11 @@ export class Connection {
     this.sendEncoded(encode(message));
   }
 
+  /** Safe beside ws's own pings and closes only while compression is off, when it never holds a frame back. */
   sendEncoded(bytes: Buffer): void {
     if (!this.isOpen) return;
     if (this.isTooFarBehind) this.socket.terminate();
-    else this.socket.send(bytes, AS_TEXT);
+    else this.stream.write(bytes);
   }
 
   cork(): void {
