@@ -1,6 +1,6 @@
 import { tz } from '@date-fns/tz';
+import { instantOfWallTime } from '@fcl/core/league/leagueTime';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { type CSSProperties, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { deviceTimeZone } from '../format/time';
@@ -15,12 +15,11 @@ export function DateTimeField({
 }: DateTimeFieldProps) {
   // The browser reports a half-typed date as empty, and writing the old value back would undo the typing.
   const [typed, setTyped] = useState<string>();
-  const zone = { in: tz(timeZone) };
 
   const type = (text: string) => {
     setTyped(text);
-    const instant = parseISO(text, zone).getTime();
-    if (instant > 0) onChange(instant);
+    const wallTime = Date.parse(`${text}Z`);
+    if (wallTime > 0) onChange(instantOfWallTime(wallTime, timeZone));
   };
 
   return (
@@ -29,7 +28,7 @@ export function DateTimeField({
         type="datetime-local"
         aria-label={field.label}
         disabled={field.disabled}
-        value={typed ?? format(value, "yyyy-MM-dd'T'HH:mm", zone)}
+        value={typed ?? format(value, "yyyy-MM-dd'T'HH:mm", { in: tz(timeZone) })}
         onChange={(event) => type(event.target.value)}
         onBlur={() => setTyped(undefined)}
         style={{ ...(StyleSheet.flatten(inputLook(field)) as CSSProperties), boxSizing: 'border-box' }}
