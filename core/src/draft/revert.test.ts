@@ -90,7 +90,7 @@ describe('a revert', () => {
 
   test('reopens a finished draft, until a counted match starts or a roster changes', () => {
     const table = snake();
-    const done = table.playOut();
+    table.playOut();
     const untouched = { hasCountedMatchStarted: false, hasRosterChanged: false };
     expect(undoCutoffRefusal(untouched)).toBeNull();
     expect(undoCutoffRefusal({ ...untouched, hasCountedMatchStarted: true }).code).toBe('draftIsFinal');
