@@ -11,6 +11,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/cache';
 import { CrashGuard } from './components/CrashGuard';
 import { GestureRoot } from './components/GestureRoot';
+import { useSpaceKey } from './hooks/useSpaceKey';
 import { useStartUp } from './hooks/useStartUp';
 import { SessionGate } from './navigation/SessionGate';
 
@@ -23,6 +24,7 @@ export function App() {
   const { isDone, signInError } = useStartUp();
   const isReady = isDone && (areFontsLoaded || fontError !== null);
 
+  useSpaceKey();
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

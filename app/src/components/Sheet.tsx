@@ -25,7 +25,6 @@ export function Sheet({ title, onClose, children, header, footer }: Props) {
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <Surface value="light">
         <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centered]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View style={[styles.sheet, isWide && styles.dialog, { paddingBottom: bottom + space.lg }]}>
             <Row style={styles.titleRow}>
               <Text variant="section" role="heading" aria-level={2} grow>
@@ -41,8 +40,10 @@ export function Sheet({ title, onClose, children, header, footer }: Props) {
             >
               {children}
             </ScrollView>
-            {footer ? <Column style={styles.content}>{footer}</Column> : null}
+            {footer ? <Column style={[styles.content, styles.footer]}>{footer}</Column> : null}
           </View>
+          {/* Last, since a browser's focus starts on whatever comes first. */}
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         </KeyboardAvoidingView>
       </Surface>
     </Modal>
@@ -53,6 +54,7 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
   centered: { justifyContent: 'center' },
   sheet: {
+    zIndex: 1,
     width: '100%',
     maxWidth: 560,
     maxHeight: '88%',
@@ -63,5 +65,6 @@ const styles = StyleSheet.create({
   },
   dialog: { borderRadius: radius.pill },
   titleRow: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
+  footer: { paddingTop: space.xs },
   content: { gap: space.md, paddingHorizontal: space.lg },
 });

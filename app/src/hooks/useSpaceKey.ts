@@ -1,0 +1,2 @@
+/** A phone presses any focused control on Space by itself. */
+export function useSpaceKey(): void {}
