@@ -30,6 +30,11 @@
       #root:empty {
         background: url('/icon-192.png') center / 128px no-repeat;
       }
+      /* One scrollbar that suits dark and light pages; the browser's own has a white track. */
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #8f7fa0 transparent;
+      }
       noscript {
         color: white;
       }

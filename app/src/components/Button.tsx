@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    paddingVertical: space.xs,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
     borderWidth: 1,

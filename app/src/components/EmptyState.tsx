@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { space } from '../theme/tokens';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,7 +20,7 @@ export function EmptyState({ icon, title, hint, children }: Props) {
       <Text variant="cardTitle" center>
         {title}
       </Text>
-      <Text variant="detail" center>
+      <Text variant="detail" center style={styles.hint}>
         {hint}
       </Text>
       {children}
@@ -27,4 +28,7 @@ export function EmptyState({ icon, title, hint, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ card: { alignItems: 'center', paddingVertical: 28 } });
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingVertical: 28 },
+  hint: { maxWidth: 420, marginBottom: space.xs },
+});

@@ -15,12 +15,14 @@ interface Props {
   franchise?: string;
   /** Follows the role and franchise. */
   note?: string;
+  /** A line of its own, below them. */
+  footnote?: string;
   /** Figures or buttons, outside the row's own tap area. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function PlayerRow({ player, franchise, note, trailing, onPress }: Props) {
+export function PlayerRow({ player, franchise, note, footnote, trailing, onPress }: Props) {
   const { border } = usePalette();
   const Identity = onPress ? Tappable : View;
   return (
@@ -34,6 +36,7 @@ export function PlayerRow({ player, franchise, note, trailing, onPress }: Props)
           <Text variant="detail" numberOfLines={2}>
             {[roleLabel(player.role), franchise, note].filter(Boolean).join(' · ')}
           </Text>
+          {footnote ? <Text variant="detail">{footnote}</Text> : null}
         </Column>
       </Identity>
       {trailing}

@@ -14,13 +14,15 @@ interface Props {
 export function Section({ title, hint, trailing, children }: Props) {
   return (
     <Column style={styles.section}>
-      <Row>
-        <Text variant="section" role="heading" aria-level={2} grow>
-          {title}
-        </Text>
-        {trailing}
-      </Row>
-      {hint ? <Text variant="detail">{hint}</Text> : null}
+      <Column gap={0}>
+        <Row>
+          <Text variant="section" role="heading" aria-level={2} grow>
+            {title}
+          </Text>
+          {trailing}
+        </Row>
+        {hint ? <Text variant="detail">{hint}</Text> : null}
+      </Column>
       {children}
     </Column>
   );

@@ -1,7 +1,6 @@
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { colors, radius, space } from '../theme/tokens';
 import { Card } from './Card';
-import { Column } from './Layout';
 import { Text } from './Text';
 
 interface Props {
@@ -18,10 +17,17 @@ const THUMB = { thumbColor: colors.white, activeThumbColor: colors.gold };
 export function SwitchRow({ label, hint, value, onChange, disabled }: Props) {
   return (
     <Card style={styles.row}>
-      <Column gap={0} grow>
+      {/* The words widen the switch's target; the switch alone is spoken and focused. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.words}
+      >
         <Text variant="label">{label}</Text>
         {hint ? <Text variant="detail">{hint}</Text> : null}
-      </Column>
+      </Pressable>
       <Switch
         aria-label={label}
         value={value}
@@ -36,6 +42,13 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', padding: space.md, borderRadius: radius.control },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 0,
+    paddingRight: space.md,
+    borderRadius: radius.control,
+  },
+  words: { flex: 1, padding: space.md, paddingRight: 0 },
   switch: { height: 30 },
 });

@@ -25,7 +25,7 @@ export function LeagueSettingsScreen({ navigation, route }: ScreenProps<'LeagueS
         {(setup) => {
           const { league } = setup;
           const role = league.isCommissioner
-            ? 'You are the commissioner. Every change that you make is posted in Activity.'
+            ? 'Your changes are posted in Activity.'
             : 'Only the commissioner can change the rules. Every change is posted in Activity.';
           return (
             <>

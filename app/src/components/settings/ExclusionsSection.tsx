@@ -29,6 +29,14 @@ export function ExclusionsSection(setup: LeagueSetup) {
     backersOf(excluded) && `${backersOf(excluded)} must choose another franchise.`,
   ];
 
+  const describe = (id: string, playerCount: number) =>
+    [
+      `${countOf(playerCount, 'player')} ${excluded.includes(id) ? 'excluded' : 'in the pool'}`,
+      backersOf([id]),
+    ]
+      .filter(Boolean)
+      .join(' · backed by ');
+
   const toggle = (id: string, isIn: boolean) =>
     form.set({ excludedRealTeamIds: isIn ? excluded.filter((other) => other !== id) : [...excluded, id] });
   const shrink = { label: `Rosters of ${suggested.rosterSize}`, onPress: () => form.set(suggested) };
@@ -51,13 +59,13 @@ export function ExclusionsSection(setup: LeagueSetup) {
         ]}
       />
       <Column>
-        <Text variant="detail">The players of a franchise that is off appear nowhere in this league.</Text>
+        <Text variant="detail">Switch a franchise off to keep its players out of this league.</Text>
         {cricket.realTeams.map(({ id, name, playerCount }) => (
           <SettingSwitch
             key={id}
             canEdit={form.canEdit('excludedRealTeamIds')}
             label={name}
-            hint={[countOf(playerCount, 'player'), backersOf([id])].filter(Boolean).join(' · backed by ')}
+            hint={describe(id, playerCount)}
             value={!excluded.includes(id)}
             onChange={(isIn) => toggle(id, isIn)}
           />

@@ -21,10 +21,10 @@ interface Props {
   children: ReactNode;
 }
 
-const OPEN_UNTIL = {
-  draft: 'Open until the draft starts.',
-  firstMatch: "Open until the league's first counted match.",
-  end: 'Each period is open until it begins.',
+const LOCK_NOTES = {
+  draft: 'These rules lock when the draft starts.',
+  firstMatch: "These rules lock at the league's first counted match.",
+  end: 'Each period locks when it begins.',
   never: '',
 };
 
@@ -75,7 +75,7 @@ export function SectionPage({ form, control, children, ...bar }: Props) {
       <Column gap={canEdit ? 'lg' : 'md'}>{children}</Column>
       {!lock && (
         <Text variant="detail" center>
-          {OPEN_UNTIL[LOCKS_AT[control]]}
+          {LOCK_NOTES[LOCKS_AT[control]]}
         </Text>
       )}
     </Screen>
