@@ -46,3 +46,9 @@ test('a refusal names the place at fault', () => {
     'innings.0.overs.0.deliveries.0.runs.batter',
   );
 });
+
+test('a dismissal is read in any letter case, and an unknown one is refused', () => {
+  const read = (out) => readCricsheet(cricsheetJson({ innings: [[{ out }]] }));
+  expect(read('LBW ').innings[0].balls[0].wickets).toEqual([{ kind: 'lbw', fielders: [] }]);
+  expect(() => read('bowld')).toThrow('deliveries.0.wickets.0.kind');
+});

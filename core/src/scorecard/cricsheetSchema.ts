@@ -4,6 +4,23 @@ import { id, typedText } from '../protocol/fields';
 const runs = z.int().min(0).max(100);
 const label = typedText(1, 80);
 const personName = z.string().regex(/^\P{Cc}{1,80}$/u, 'Use 1 to 80 printable characters');
+/** Closed, since a misspelt kind would quietly cost the bowler a wicket. */
+const dismissal = z.enum([
+  'bowled',
+  'caught',
+  'caught and bowled',
+  'lbw',
+  'stumped',
+  'hit wicket',
+  'run out',
+  'retired hurt',
+  'retired not out',
+  'retired out',
+  'obstructing the field',
+  'handled the ball',
+  'hit the ball twice',
+  'timed out',
+]);
 
 const deliverySchema = z.object({
   batter: personName,
@@ -15,7 +32,10 @@ const deliverySchema = z.object({
     .nullish(),
   wickets: z
     .array(
-      z.object({ kind: z.string(), fielders: z.array(z.object({ name: personName.nullish() })).nullish() }),
+      z.object({
+        kind: z.string().trim().toLowerCase().pipe(dismissal),
+        fielders: z.array(z.object({ name: personName.nullish() })).nullish(),
+      }),
     )
     .nullish(),
 });
