@@ -30,6 +30,7 @@ export async function importMatches(
   files: MatchFile[],
   onProgress?: OnProgress,
 ): Promise<Outcome[]> {
+  if (tournament.kind === 'practice') throw new Error('The Practice Cup takes no Cricsheet files.');
   const outcomes: Outcome[] = [];
   for (const placed of await placeMatchFiles(context, tournament.id, files)) {
     const { match, recording } = placed;

@@ -4,12 +4,7 @@ import { issueFeedToken, revokeFeedToken } from '../../feed/tokens';
 import { watchFolder } from '../../feed/watchFolder';
 import { addCommand } from '../addCommand';
 import { remark } from '../output';
-import {
-  tournamentOption,
-  type TournamentOptions,
-  withOwnTournament,
-  withTournament,
-} from '../withTournament';
+import { tournamentOption, type TournamentOptions, withTournament } from '../withTournament';
 
 export function addFeedCommands(program: Command): void {
   addCommand(
@@ -42,7 +37,7 @@ A typed scorecard, such as match-12.csv (the number is from "fcl match list"):
   1,Meg Stone,,,,,3.4,22,2,11,1,,,`;
 
 function watch(folder: string, options: TournamentOptions): Promise<void> {
-  return withOwnTournament(options, async (context, tournament) => {
+  return withTournament(options, async (context, tournament) => {
     const stop = await watchFolder(context, tournament.id, folder);
     console.log(`Watching ${folder} for ${titleOf(tournament)}. Press Ctrl+C to stop.`);
     await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));

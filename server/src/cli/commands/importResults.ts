@@ -13,7 +13,12 @@ import { printDryRun, type SheetOptions, withSheetOptions } from '../dryRun';
 import { progress } from '../output';
 import { printAdvice } from '../printAdvice';
 import { withContext } from '../withContext';
-import { tournamentOption, type TournamentOptions, withOwnTournament } from '../withTournament';
+import {
+  tournamentOption,
+  type TournamentOptions,
+  withOwnTournament,
+  withTournament,
+} from '../withTournament';
 
 type SeasonOptions = TournamentOptions & { season?: string[] };
 
@@ -95,7 +100,7 @@ async function loadScorecard(path: string, options: SheetOptions): Promise<void>
     );
     return printDryRun(options, rows);
   }
-  return withOwnTournament(options, async (context, { id }) => {
+  return withTournament(options, async (context, { id }) => {
     const teams = await TeamDirectory.load(context.db, id);
     for (const outcome of await importScorecardFile(context, id, path))
       console.log(describeOutcome(outcome, teams));
