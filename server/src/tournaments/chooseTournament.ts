@@ -33,8 +33,8 @@ export async function chooseTournament(
 ): Promise<TournamentRow> {
   const all = await loadTournaments(db);
   const named = reference === undefined ? all : tournamentsCalled(reference, all);
-  if (reference !== undefined && named.length === 0)
-    throw new Error(`No tournament is called "${reference}". See "fcl tournament list".`);
+  if (named.length === 0 && all.length > 0)
+    throw new Error(`No tournament is called "${reference}". Give one of these:${choicesOf(all)}`);
   const fitting = named.filter(need.fits);
   const own = prefer(fitting, ({ kind }) => kind !== 'practice');
   const chosen = onlyOne(prefer(own, ({ status }) => status !== 'ended'));
@@ -44,9 +44,11 @@ export async function chooseTournament(
 
 export function onlyOne(tournaments: TournamentRow[]): TournamentRow | undefined {
   if (tournaments.length <= 1) return tournaments[0];
-  const choices = tournaments.map(({ slug }) => `\n  --tournament ${slug}`);
-  throw new Error(`Say which tournament, by adding one of these:${choices.join('')}`);
+  throw new Error(`Say which tournament, by adding one of these:${choicesOf(tournaments)}`);
 }
+
+const choicesOf = (tournaments: TournamentRow[]) =>
+  tournaments.map(({ slug }) => `\n  --tournament ${slug}`).join('');
 
 function tournamentsCalled(reference: string, all: TournamentRow[]): TournamentRow[] {
   const isExact = ({ id, slug }: TournamentRow) => reference === id || reference === slug;
