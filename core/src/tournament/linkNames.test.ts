@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { candidateFinder, linkNames } from './linkNames';
+import { candidateFinder, likelyMoves, linkNames } from './linkNames';
 
 const person = (name) => ({ name, realTeamIds: ['hawks'] });
 const player = (name, realTeamId = 'hawks') => ({ name, realTeamId });
@@ -76,4 +76,14 @@ test('candidates are a like name in any team, then a faint one in the same team'
     'Bina Rao',
     'Anu Kaur',
   ]);
+});
+
+test('a move is suggested only where a person and a player of another team fit nobody else', () => {
+  const people = ['AK Rao', 'M Stone', 'D Naidoo', 'DK Naidoo', 'B Patel', 'EN Clarke'].map(person);
+  const elsewhere = ['Asha Rao', 'Meg Stone', 'Mia Stone', 'Devi Naidoo', 'Ela Novak'];
+  const moves = likelyMoves(people, [
+    ...elsewhere.map((name) => player(name, 'stars')),
+    player('Bina Patel'),
+  ]);
+  expect([...moves]).toEqual([[person('AK Rao'), player('Asha Rao', 'stars')]]);
 });

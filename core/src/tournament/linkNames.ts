@@ -41,6 +41,22 @@ export function linkNames<Person extends NamedPerson, Player extends NamedPlayer
   return links;
 }
 
+/**
+ * Pairs people with players of other teams, as surely as names allow.
+ * These are only for the operator to confirm: a retired namesake fits just as well.
+ */
+export function likelyMoves<Person extends NamedPerson, Player extends NamedPlayer>(
+  people: readonly Person[],
+  players: readonly Player[],
+): Map<Person, Player> {
+  const realTeamIds = [...new Set(players.map(({ realTeamId }) => realTeamId))];
+  const ofAnyTeam = people.map((person) => ({ person, name: person.name, realTeamIds }));
+  const moves = new Map<Person, Player>();
+  for (const [{ person }, player] of linkNames(ofAnyTeam, players))
+    if (!person.realTeamIds.includes(player.realTeamId)) moves.set(person, player);
+  return moves;
+}
+
 /** The pairs that are likelier than any other pair of the same person or player. */
 function surePairs<Pair extends { person: object; player: object; doubt: number }>(pairs: Pair[]): Pair[] {
   const pairsOf = indexBy(pairs, ({ person, player }) => [person, player]);

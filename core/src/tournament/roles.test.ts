@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { inferRole, readRole } from './roles';
+import { inferRole, readRole, rolesClash } from './roles';
 
 test.each([
   ['bat', ['Batter', 'BATSMAN', 'Top-order batter', 'Opener']],
@@ -19,4 +19,14 @@ test.each([
   [15, 300, 0, 'bowl'],
 ])('%i balls faced, %i bowled and %i stumpings suggest %s', (ballsFaced, ballsBowled, stumpings, role) => {
   expect(inferRole({ ballsFaced, ballsBowled, stumpings })).toBe(role);
+});
+
+test.each([
+  ['bowl', 'wk', true],
+  ['bat', 'bowl', true],
+  ['bat', 'wk', false],
+  ['bowl', 'ar', false],
+  ['bowl', null, false],
+])('whether %s clashes with %s is %s', (a, b, clashes) => {
+  expect(rolesClash(a, b)).toBe(clashes);
 });

@@ -26,3 +26,9 @@ export function inferRole({
   if (bowlingShare < 0.2) return 'bat';
   return bowlingShare < 0.8 ? 'ar' : 'bowl';
 }
+
+/** A bowler is never a batter or a keeper. An all-rounder, or someone with no role, may be anything. */
+export function rolesClash(a: Role | null, b: Role | null): boolean {
+  const roles = [a, b];
+  return roles.includes('bowl') && (roles.includes('bat') || roles.includes('wk'));
+}

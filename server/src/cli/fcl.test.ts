@@ -4,7 +4,14 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { listFeedMatches } from '@fcl/core/protocol/feed';
 import { expect, test } from 'vitest';
-import { FIXTURES_CSV, matchFile, scratchFile, scratchFolder, SQUADS_CSV } from '../testing/operatorFiles';
+import {
+  FIXTURES_CSV,
+  harbourCup,
+  matchFile,
+  scratchFile,
+  scratchFolder,
+  SQUADS_CSV,
+} from '../testing/operatorFiles';
 import { newStorage, serverWith } from '../testing/storage';
 import { apiCaller } from '../testing/testServer';
 
@@ -68,4 +75,24 @@ test('an operator goes from files to a finished replay while the server runs', S
 
   const feed = apiCaller(server.url, (await fcl('feed', 'token')).trim());
   expect(await feed(listFeedMatches)).toMatchObject([{ status: 'done' }, { status: 'abandoned' }]);
+});
+
+test('changes of team are confirmed together, and a replay asks for its results', SLOW, async () => {
+  const storage = await newStorage();
+  const cup = await harbourCup(await serverWith(storage));
+  const fcl = commandLine(storage);
+  const history = matchFile({ teams: ['Western Kings', 'Southern Stars'] });
+
+  expect(await fcl('import', 'history', history)).toContain('Confirm 2 changes of team');
+  await expect(fcl('link', '--moved', '--except', 'B Patil')).rejects.toThrow('"B Patil" is not listed');
+  await fcl('link', '--moved', '--except', 'B Patel');
+  expect((await cup.players()).filter(({ past }) => !past)).toMatchObject([{ name: 'Bina Patel' }]);
+  expect(await fcl('tournament', 'shift')).toMatch(/no results to play yet.*fcl import matches PATH/s);
+});
+
+test('a scorecard can be typed for the Practice Cup', SLOW, async () => {
+  const storage = await newStorage();
+  await serverWith(storage);
+  const scorecard = scratchFile('match-1.csv', 'Player,Runs,Balls\nAsha Rao,4,1\n');
+  expect(await commandLine(storage)('import', 'scorecard', scorecard)).toMatch(/^Match 1, .*: recorded/);
 });

@@ -1,7 +1,9 @@
 import { Option } from 'commander';
 import type { Context } from '../context';
+import type { Db } from '../db/database';
 import { ANY_TOURNAMENT, chooseTournament, type Need, OWN_TOURNAMENT } from '../tournaments/chooseTournament';
 import type { TournamentRow } from '../tournaments/tables';
+import { loadTournaments } from '../tournaments/tournament';
 import { withContext } from './withContext';
 
 export interface TournamentOptions {
@@ -11,6 +13,12 @@ export interface TournamentOptions {
 export const tournamentOption = () =>
   new Option('-t, --tournament <name>', 'which tournament, when more than one is possible');
 
+/** What a suggested command must end with to reach this tournament. */
+export async function tournamentFlag(db: Db, { slug }: Pick<TournamentRow, 'slug'>): Promise<string> {
+  const own = (await loadTournaments(db)).filter(OWN_TOURNAMENT.fits);
+  return own.some((other) => other.slug !== slug) ? ` -t ${slug}` : '';
+}
+
 const withChosen =
   (need: Need) =>
   (options: TournamentOptions, work: (context: Context, tournament: TournamentRow) => Promise<void>) =>
@@ -19,5 +27,5 @@ const withChosen =
     );
 
 export const withTournament = withChosen(ANY_TOURNAMENT);
-/** Imports never go into the Practice Cup. */
+/** Squads, fixtures and Cricsheet files never go into the Practice Cup. */
 export const withOwnTournament = withChosen(OWN_TOURNAMENT);

@@ -7,6 +7,7 @@ import { test } from '../testing/serverTest';
 import { hasSharedData, sharedData } from '../testing/sharedData';
 import { listDoubtfulLinks } from '../tournaments/manualLinks';
 import { readFixtureFile } from './fixtureFile';
+import { importHistory } from './importHistory';
 import { readMatchFiles } from './matchFiles';
 import { readSquadFile } from './squadFile';
 
@@ -94,6 +95,18 @@ describe.skipIf(!hasSharedData)('real files', () => {
     expect(links.map(({ sourceId }) => linked.get(sourceId) ?? suggested.get(sourceId))).toEqual(
       links.map(({ squadName }) => squadName),
     );
+  });
+
+  test('every change of team suggested from IPL 2025 agrees with who played in 2026', async ({ server }) => {
+    const cup = await emptyCup(server);
+    await cup.importSquads(published('ipl-2026-squads.csv'));
+    await importHistory(server.context, cup.id, await readMatchFiles([archive('ipl-2025')]));
+    const moved = (await listDoubtfulLinks(server.db, cup.id)).filter(({ hasMoved }) => hasMoved);
+    const suggested = new Map(moved.map(({ sourceId, candidates }) => [candidates[0].name, sourceId]));
+    const links = expected('ipl-2026-player-links').filter(({ squadName }) => suggested.has(squadName));
+
+    expect(links.length).toBeGreaterThanOrEqual(15);
+    expect(links.filter(({ squadName, sourceId }) => suggested.get(squadName) !== sourceId)).toEqual([]);
   });
 
   test("IPL 2025's results find the fixtures from before it was rescheduled", async ({ server }) => {

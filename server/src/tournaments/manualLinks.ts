@@ -1,28 +1,44 @@
-import { candidateFinder, resemblesAny } from '@fcl/core/tournament/linkNames';
+import { candidateFinder, likelyMoves, resemblesAny } from '@fcl/core/tournament/linkNames';
+import { inferRole, rolesClash } from '@fcl/core/tournament/roles';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { changePlayers } from './changePlayers';
 import { type Link, loadLinks, loadPlayerIds } from './links';
-import { loadPlayerRows } from './players';
+import { loadPlayerRows, parsePast } from './players';
 import type { PlayerRow } from './tables';
 
-type DoubtfulLink = Link & { candidates: PlayerRow[] };
+interface DoubtfulLink extends Link {
+  candidates: PlayerRow[];
+  /** Their name fits only their one candidate, who now plays for another team. */
+  hasMoved: boolean;
+}
 
 /** Everyone who has played and is not linked, and everyone in the history who might be one of our players. */
 export async function listDoubtfulLinks(db: Db, tournamentId: string): Promise<DoubtfulLink[]> {
   const players = await loadPlayerRows(db, tournamentId);
   const playerIds = await loadPlayerIds(db, tournamentId);
   const amongAll = candidateFinder(players);
-  const amongFree = candidateFinder(players.filter((player) => !player.sourceId));
+  const free = players.filter((player) => !player.sourceId);
+  const amongFree = candidateFinder(free);
   const unlinked = (await loadLinks(db, tournamentId)).filter((link) => !playerIds.has(link.key));
-  return unlinked.flatMap((link) => {
+  const onlyInHistory = unlinked.filter((link) => !link.hasPlayed);
+  const moves = likelyMoves(onlyInHistory, free);
+  return unlinked.flatMap((link): DoubtfulLink | [] => {
+    const moved = moves.get(link);
+    if (moved && !isNamesake(link, moved)) return { ...link, candidates: [moved], hasMoved: true };
     // Someone who has played may also be a player who was linked wrongly before.
     const linkedAlike = link.hasPlayed
       ? amongAll(link).filter((player) => resemblesAny(link.name, [player]))
       : [];
     const candidates = link.sourceId ? [...new Set([...amongFree(link), ...linkedAlike])] : amongAll(link);
-    return link.hasPlayed || candidates.length > 0 ? { ...link, candidates } : [];
+    return link.hasPlayed || candidates.length > 0 ? { ...link, candidates, hasMoved: false } : [];
   });
+}
+
+/** A spinner's history is not that of a keeper who has his initial and surname. */
+function isNamesake(link: Link, player: PlayerRow): boolean {
+  const past = parsePast(link.past);
+  return rolesClash(past && inferRole(past), player.role);
 }
 
 /** Makes a person this player, in place of any earlier link of theirs, and moves their figures. */

@@ -4,13 +4,19 @@ import type { Context } from '../../context';
 import { type Link, loadLinks, loadPlayerIds } from '../../tournaments/links';
 import { linkByHand, listDoubtfulLinks } from '../../tournaments/manualLinks';
 import { findPlayer, loadPlayerRows } from '../../tournaments/players';
-import type { PlayerRow } from '../../tournaments/tables';
+import type { PlayerRow, TournamentRow } from '../../tournaments/tables';
 import { TeamDirectory } from '../../tournaments/teamDirectory';
 import { addCommand } from '../addCommand';
 import { printJson, printTable } from '../output';
-import { tournamentOption, type TournamentOptions, withTournament } from '../withTournament';
+import { tournamentFlag, tournamentOption, type TournamentOptions, withTournament } from '../withTournament';
 
-type LinkOptions = TournamentOptions & { accept?: string[]; all?: boolean; json?: boolean };
+interface LinkOptions extends TournamentOptions {
+  accept?: string[];
+  moved?: boolean;
+  except?: string[];
+  all?: boolean;
+  json?: boolean;
+}
 
 export function addLinkCommand(program: Command): void {
   addCommand(
@@ -19,16 +25,21 @@ export function addLinkCommand(program: Command): void {
     'list doubtful names in match files, or say which player one is',
     'fcl link',
     'fcl link "AK Rao" "Asha Rao"',
+    'fcl link --moved --except "M Stone"',
     'fcl link --accept 1a2b3c4d 5e6f7a8b',
   )
+    .option('--moved', 'link everyone who is listed as having changed team')
+    .option('--except <people...>', 'with --moved: leave out these names or source ids')
     .option('--accept <people...>', 'link each of these names or source ids to its first candidate')
     .option('--all', 'list everyone, with the player whom each is linked to')
     .option('--json', 'list as JSON')
     .addOption(tournamentOption())
     .action((person: string | undefined, player: string | undefined, options: LinkOptions) =>
-      withTournament(options, async (context, { id }) => {
+      withTournament(options, async (context, tournament) => {
+        const { id } = tournament;
+        if (options.moved) return acceptMoves(context, id, options.except);
         if (options.accept) return accept(context, id, options.accept);
-        if (!person) return list(context, id, options);
+        if (!person) return list(context, tournament, options);
         if (!player) throw new Error(`Name the player too: fcl link "${person}" "Name in the squad list"`);
         return link(
           context,
@@ -67,7 +78,18 @@ async function accept(context: Context, tournamentId: string, references: string
   }
 }
 
-async function list({ db }: Context, tournamentId: string, options: LinkOptions): Promise<void> {
+async function acceptMoves(context: Context, tournamentId: string, exceptions: string[] = []): Promise<void> {
+  const moved = (await listDoubtfulLinks(context.db, tournamentId)).filter(({ hasMoved }) => hasMoved);
+  const stranger = exceptions.find((reference) => !moved.some(isCalled(reference)));
+  if (stranger) throw new Error(`"${stranger}" is not listed as having changed team. See "fcl link".`);
+  const accepted = moved.filter((person) => !exceptions.some((reference) => isCalled(reference)(person)));
+  if (accepted.length === 0) console.log('There is no change of team to link.');
+  for (const person of accepted)
+    for (const player of person.candidates) await link(context, [person], person.name, player);
+}
+
+async function list({ db }: Context, tournament: TournamentRow, options: LinkOptions): Promise<void> {
+  const tournamentId = tournament.id;
   const teams = await TeamDirectory.load(db, tournamentId);
   const players = new Map((await loadPlayerRows(db, tournamentId)).map((player) => [player.id, player]));
   const playerIds = await loadPlayerIds(db, tournamentId);
@@ -78,24 +100,37 @@ async function list({ db }: Context, tournamentId: string, options: LinkOptions)
     team: person.realTeamIds.map((realTeamId) => teams.codeOf(realTeamId)).join('/'),
     seenIn: person.hasPlayed ? 'matches' : 'history',
     player: players.get(playerIds.get(person.key) ?? '')?.name ?? null,
+    hasMoved: doubtful.get(person.key)?.hasMoved ?? false,
     candidates: (doubtful.get(person.key)?.candidates ?? []).map(
       ({ name, realTeamId }) => `${name} (${teams.codeOf(realTeamId)})`,
     ),
   }));
   if (options.json) return printJson(people);
-  const rows = people.map((person) => ({
+  const toRow = (person: (typeof people)[number]) => ({
     Person: person.name,
     'Source id': person.sourceId,
     Team: person.team,
     'Seen in': person.seenIn,
     ...(options.all && { 'Linked to': person.player }),
     Candidates: person.candidates.join(', '),
-  }));
-  printTable(rows, 'No name is in doubt.');
-  if (doubtful.size === 0) return;
+  });
+  const moved = people.filter(({ hasMoved }) => hasMoved).map(toRow);
+  const others = people.filter(({ hasMoved }) => !hasMoved).map(toRow);
+  const which = await tournamentFlag(db, tournament);
+
+  if (moved.length > 0) {
+    console.log('These seem to have changed team:\n');
+    printTable(moved);
+    console.log(
+      `\nIf so, link them all: fcl link --moved${which}\nAdd --except PERSON... for any who is someone else.\n`,
+    );
+  }
+  printTable(others, moved.length > 0 ? 'No other name is in doubt.' : 'No name is in doubt.');
+  if (doubtful.size === moved.length) return;
   console.log(`
-Their figures are kept, and count once they are linked:
-  fcl link PERSON PLAYER       to say who someone is
-  fcl link --accept PERSON...  where the first candidate is right
-  fcl player add NAME --team TEAM --source-id ID  for someone who is in no squad`);
+Their figures are kept, and count once they are linked.
+  To say who someone is: fcl link PERSON PLAYER${which}
+  Where the first candidate is right: fcl link --accept PERSON...${which}
+  For someone missing from the squads: fcl player add NAME --team TEAM --source-id ID${which}
+Anyone in the history who is not playing this time can stay unlinked.`);
 }

@@ -7,6 +7,7 @@ import { type Command, Option } from 'commander';
 import type { Context } from '../../context';
 import { readStart } from '../../imports/startTimes';
 import { readName, readSeason } from '../../imports/values';
+import { hasRecordings } from '../../practice/playNow';
 import { ensurePracticeCup } from '../../practice/practiceCup';
 import { shiftTournament } from '../../practice/shiftTournament';
 import { advanceTournaments } from '../../tournaments/advanceTournaments';
@@ -127,8 +128,15 @@ function shift(
     const { id, slug } = await chooseToShift(context, reference ?? options.tournament);
     await shiftTournament(context, id, opensOn);
     const replay = await loadTournament(context.db, id);
-    console.log(`${titleOf(replay)} is now a replay. Its first match is at ${utcText(replay.startAt ?? opensOn)}.
-Create a league on it and draft. Each match then plays itself at its new time.
-To play one without waiting: fcl replay -t ${slug}`);
+    console.log(
+      `${titleOf(replay)} is now a replay. Its first match is at ${utcText(replay.startAt ?? opensOn)}.`,
+    );
+    console.log(
+      (await hasRecordings(context, id))
+        ? `Create a league on it and draft. Each match then plays itself at its new time.
+To play one without waiting: fcl replay -t ${slug}`
+        : 'It has no results to play yet, and a match that finds none ends as a no-result.',
+    );
+    await printAdvice(context, id);
   });
 }
