@@ -7,14 +7,25 @@ import { type Calendar, planPeriods } from './planPeriods';
 const isLeftOut = (plan: SchedulePlan | null, match: Fixture) =>
   match.isPlayoff && plan?.playoffs === 'leftOut';
 
-/** A match may be put off past the last period and reported only once played, so plan from before it started. */
-function planningTime(plan: SchedulePlan, last: Span | undefined, { matches, now }: Calendar): number {
-  const beyond = matches.filter((match) => last && match.startAt >= last.endAt && !isLeftOut(plan, match));
+type LeagueCalendar = Calendar & { draftEndedAt: number | null };
+
+/** A first fixture list, or a match put off past the last period, may come late: plan from before play began. */
+function planningTime(
+  plan: SchedulePlan,
+  last: Span | undefined,
+  { matches, now, draftEndedAt }: LeagueCalendar,
+): number {
+  if (!last) return draftEndedAt ?? now;
+  const beyond = matches.filter((match) => match.startAt >= last.endAt && !isLeftOut(plan, match));
   return Math.min(now, ...beyond.map(({ startAt }) => startAt - 1));
 }
 
 /** Lays the periods out again. Matches that the plan gives no period of their own lengthen the last one begun. */
-export function followFixtures(plan: SchedulePlan, current: readonly Span[], calendar: Calendar): Span[] {
+export function followFixtures(
+  plan: SchedulePlan,
+  current: readonly Span[],
+  calendar: LeagueCalendar,
+): Span[] {
   const last = current.at(-1);
   const planned = planPeriods(plan, current, { ...calendar, now: planningTime(plan, last, calendar) });
   const [added, ...more] = planned.slice(current.length);

@@ -78,9 +78,24 @@ function saveMatches(context: Context, tournamentId: string, files: MatchFile[])
   });
 }
 
+/** A league's periods come from the fixtures. With results alone, its season would end after the first. */
+async function requireNoLeagueAwaitsFixtures(db: Db, tournamentId: string, files: MatchFile[]) {
+  const league = await db
+    .selectFrom('leagues')
+    .select('id')
+    .where('tournamentId', '=', tournamentId)
+    .where('draftEndedAt', '<', Math.max(...files.map(({ startAt }) => startAt)))
+    .executeTakeFirst();
+  if (league)
+    throw new Error(
+      'A league has drafted and needs the whole fixture list. Run `fcl import fixtures` first.',
+    );
+}
+
 async function plan(db: Db, tournamentId: string, files: MatchFile[]) {
   const teams = await TeamDirectory.load(db, tournamentId);
   const listed = await loadListedMatches(db, tournamentId);
+  if (listed.length === 0) await requireNoLeagueAwaitsFixtures(db, tournamentId, files);
   const results = files.map(({ name, teams: sides, startAt, isPlayoff, sourceId }): Listing => {
     const [homeId = null, awayId = null] = at(`${name}.json`, () =>
       sides.map((side) => teams.findSide(side).id),

@@ -21,7 +21,8 @@ export async function catchUpWithFixtures(tx: Db, league: League, matches: reado
     if (count > 0) await recordRuleActivity(tx, league.id, now, { kind: 'matchesUncovered', count });
     return;
   }
-  const fitted = followFixtures(plan, periods, { matches, timeZone: league.rules.timeZone, now });
+  const { rules, draftEndedAt } = league;
+  const fitted = followFixtures(plan, periods, { matches, timeZone: rules.timeZone, now, draftEndedAt });
   if (isSame(fitted, periods)) return;
   await savePeriods(tx, league.id, fitted);
   await recordRuleActivity(tx, league.id, now, { kind: 'scheduleFollowed', count: fitted.length });

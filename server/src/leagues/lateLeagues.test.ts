@@ -2,8 +2,13 @@ import { listAttention } from '@fcl/core/protocol/attention';
 import { createLeague, joinLeague } from '@fcl/core/protocol/leagues';
 import { DAY, HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
+import { readFixtureFile } from '../imports/fixtureFile';
+import { importFixtures } from '../imports/importFixtures';
+import { importMatches } from '../imports/importMatches';
+import { readMatchFiles } from '../imports/matchFiles';
 import { setUpDraft, setUpLobby } from '../testing/drafts';
 import { editSettings, newLeagueForm, readLeague } from '../testing/leagues';
+import { matchFile, scratchFile } from '../testing/operatorFiles';
 import { test } from '../testing/serverTest';
 import { TEST_START } from '../testing/testServer';
 import { addTournament } from '../testing/tournaments';
@@ -40,6 +45,28 @@ test('a league may draft before its fixtures are known', async ({ server }) => {
   const draft = await setUpLobby(server, { tournamentId: (await addTournament(server, { matches: [] })).id });
   await draft.start();
   expect(draft.state().status).toBe('live');
+});
+
+test('results wait for the fixture list, which counts from the draft however late it comes', async ({
+  server,
+}) => {
+  const tournament = await addTournament(server, { matches: [] });
+  const draft = await setUpDraft(server, {
+    tournamentId: tournament.id,
+    rules: { rosterSize: 3, starters: 3 },
+  });
+  await draft.pickBest(12);
+  await server.advance(3 * DAY);
+
+  const files = await readMatchFiles([matchFile({ info: { dates: ['2027-03-02'] } })]);
+  await expect(importMatches(server.context, tournament, files)).rejects.toThrow('fcl import fixtures');
+
+  const list = scratchFile('fixtures.csv', 'Date,Home,Away\n2027-03-02,TA,TB\n2027-03-06,TC,TD');
+  await importFixtures(server.context, tournament.id, (await readFixtureFile(list)).rows);
+  await server.advance(0);
+  expect((await readLeague(draft.league)).periods).toMatchObject([
+    { startAt: Date.parse('2027-03-02'), endAt: Date.parse('2027-03-07') },
+  ]);
 });
 
 test('a league that ended without a draft says so, not that its draft has started', async ({ server }) => {
