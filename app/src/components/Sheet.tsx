@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../hooks/useIsWide';
 import { Surface } from '../theme/surface';
 import { colors, radius, space } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { SheetWindow } from './SheetWindow';
 import { Text } from './Text';
 
 interface Props {
@@ -22,7 +23,7 @@ export function Sheet({ title, onClose, children, header, footer }: Props) {
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <SheetWindow title={title} onClose={onClose}>
       <Surface value="light">
         <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centered]}>
           <View style={[styles.sheet, isWide && styles.dialog, { paddingBottom: bottom + space.lg }]}>
@@ -46,7 +47,7 @@ export function Sheet({ title, onClose, children, header, footer }: Props) {
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         </KeyboardAvoidingView>
       </Surface>
-    </Modal>
+    </SheetWindow>
   );
 }
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
-import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { ApiError } from '../api/ApiError';
 import { Text } from '../components/Text';
 import { setReachable } from '../stores/connection';
@@ -209,4 +209,17 @@ describe('feel', () => {
     expect(mockPlay).not.toHaveBeenCalled();
     fireEvent.press(button('Turn sound on'));
   });
+});
+
+test('on iOS a sheet takes over the window of the one that it replaces, and a choice opens above it', async () => {
+  await renderRoom();
+  fireEvent.press(button('Room menu'));
+  const windowOf = () => screen.UNSAFE_getByType(Modal).instance;
+  const menuWindow = windowOf();
+  fireEvent.press(screen.getByText('My squad'));
+  expect(screen.getByText('No players yet')).toBeOnTheScreen();
+  expect(windowOf() === menuWindow).toBe(Platform.OS === 'ios');
+
+  for (const name of ['Close', 'Filter and sort', 'Sort by: Rank']) fireEvent.press(button(name));
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(2);
 });

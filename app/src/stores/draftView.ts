@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 
 export type PanelName = 'Pool' | 'Board' | 'Teams' | 'Queue' | 'History' | 'Squad';
 
-export type OpenSheet =
+export type SheetChoice =
   | { name: 'player'; playerId: string }
   | { name: 'team'; teamId: string }
   | { name: 'rewind'; pickNo: number }
@@ -12,7 +12,7 @@ export type OpenSheet =
 export interface DraftView {
   /** Latest first. A wide screen has several groups of panels, and each shows its latest. */
   chosenPanels: PanelName[];
-  sheet: OpenSheet | null;
+  sheet: SheetChoice | null;
   filter: PoolFilter;
 }
 
@@ -21,7 +21,7 @@ export function createDraftView() {
   const view = createStore<DraftView>(() => ({ chosenPanels: [], sheet: null, filter: NO_FILTER }));
   return {
     view,
-    openSheet: (sheet: OpenSheet) => view.setState({ sheet }),
+    openSheet: (sheet: SheetChoice) => view.setState({ sheet }),
     closeSheet: () => view.setState({ sheet: null }),
     filterPool: (change: Partial<PoolFilter>) =>
       view.setState(({ filter }) => ({ filter: { ...filter, ...change } })),

@@ -8,6 +8,7 @@ import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
+import { SheetSequence } from '../SheetWindow';
 import { Text } from '../Text';
 import { GroupRow } from './RowGroup';
 
@@ -31,48 +32,52 @@ export function MemberRow({ league, team }: { league: LeagueDetail; team: League
         onPress={league.isCommissioner && !team.isCommissioner ? () => setStep('menu') : undefined}
       />
       <Notice message={action.error?.message} />
-      {step === 'menu' && (
-        <Sheet title={team.name} onClose={close}>
-          {team.isManaged && (
-            <Button
-              online
-              kind="secondary"
-              icon="key-outline"
-              label="Make commissioner"
-              onPress={() => setStep('handOver')}
+      {step && (
+        <SheetSequence onClose={close}>
+          {step === 'menu' && (
+            <Sheet title={team.name} onClose={close}>
+              {team.isManaged && (
+                <Button
+                  online
+                  kind="secondary"
+                  icon="key-outline"
+                  label="Make commissioner"
+                  onPress={() => setStep('handOver')}
+                />
+              )}
+              {cannotRemove ? (
+                <Text variant="detail">{cannotRemove.message}</Text>
+              ) : (
+                <Button
+                  online
+                  kind="danger"
+                  icon="person-remove-outline"
+                  label="Remove from league"
+                  onPress={() => setStep('remove')}
+                />
+              )}
+            </Sheet>
+          )}
+          {step === 'handOver' && (
+            <ConfirmDialog
+              title={`Make ${team.managerName} the commissioner?`}
+              message="They get every control, and you stay on as a manager. Only they can hand the role back."
+              confirmLabel="Hand over"
+              onConfirm={confirm(handOverLeague)}
+              onCancel={close}
             />
           )}
-          {cannotRemove ? (
-            <Text variant="detail">{cannotRemove.message}</Text>
-          ) : (
-            <Button
-              online
-              kind="danger"
-              icon="person-remove-outline"
-              label="Remove from league"
-              onPress={() => setStep('remove')}
+          {step === 'remove' && (
+            <ConfirmDialog
+              destructive
+              title={`Remove ${team.name}?`}
+              message={`Its place opens up.${team.isManaged ? ' Its manager can come back only with a new invite code.' : ''}`}
+              confirmLabel="Remove"
+              onConfirm={confirm(removeTeam)}
+              onCancel={close}
             />
           )}
-        </Sheet>
-      )}
-      {step === 'handOver' && (
-        <ConfirmDialog
-          title={`Make ${team.managerName} the commissioner?`}
-          message="They get every control, and you stay on as a manager. Only they can hand the role back."
-          confirmLabel="Hand over"
-          onConfirm={confirm(handOverLeague)}
-          onCancel={close}
-        />
-      )}
-      {step === 'remove' && (
-        <ConfirmDialog
-          destructive
-          title={`Remove ${team.name}?`}
-          message={`Its place opens up.${team.isManaged ? ' Its manager can come back only with a new invite code.' : ''}`}
-          confirmLabel="Remove"
-          onConfirm={confirm(removeTeam)}
-          onCancel={close}
-        />
+        </SheetSequence>
       )}
     </>
   );

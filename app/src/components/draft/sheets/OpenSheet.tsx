@@ -1,3 +1,5 @@
+import type { SheetChoice } from '../../../stores/draftView';
+import { SheetSequence } from '../../SheetWindow';
 import { useRoom, useView } from '../roomContext';
 import { Squad } from '../Squad';
 import { ClocksSheet } from './ClocksSheet';
@@ -18,9 +20,18 @@ const PLAIN_SHEETS = {
 };
 
 export function OpenSheet() {
-  const { teamName } = useRoom();
+  const { closeSheet } = useRoom();
   const sheet = useView((view) => view.sheet);
   if (!sheet) return null;
+  return (
+    <SheetSequence onClose={closeSheet}>
+      <ChosenSheet sheet={sheet} />
+    </SheetSequence>
+  );
+}
+
+function ChosenSheet({ sheet }: { sheet: SheetChoice }) {
+  const { teamName } = useRoom();
   if (sheet.name === 'player') return <PlayerSheet key={sheet.playerId} playerId={sheet.playerId} />;
   if (sheet.name === 'team')
     return (
