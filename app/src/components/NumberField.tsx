@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import type { z } from 'zod';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -15,6 +16,12 @@ interface Props extends FieldProps {
   step?: number;
   unit?: string;
 }
+
+/** A field's limits, read from the schema that enforces them. */
+export const rangeOf = ({ minValue, maxValue }: z.ZodNumber) => ({
+  min: minValue ?? 0,
+  max: maxValue ?? Infinity,
+});
 
 const toNumber = (text: string) => (text.trim() === '' ? NaN : Number(text));
 

@@ -2,6 +2,7 @@ import type { Player } from '@fcl/core/protocol/cricket';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { roleLabel } from '../format/cricket';
+import { dotted } from '../format/dotted';
 import { usePalette } from '../theme/surface';
 import { space } from '../theme/tokens';
 import { Avatar } from './Avatar';
@@ -34,7 +35,7 @@ export function PlayerRow({ player, franchise, note, footnote, trailing, onPress
             {player.name}
           </Text>
           <Text variant="detail" numberOfLines={2}>
-            {[roleLabel(player.role), franchise, note].filter(Boolean).join(' · ')}
+            {dotted(roleLabel(player.role), franchise, note)}
           </Text>
           {footnote ? <Text variant="detail">{footnote}</Text> : null}
         </Column>

@@ -12,14 +12,14 @@ export interface TableColumn {
   width?: number;
 }
 
-export interface TableCell {
+interface TableCell {
   text: string | number;
   /** A smaller second line. */
   note?: string;
   onPress?: () => void;
 }
 
-export interface TableRow {
+interface TableRow {
   key: string;
   name: TableCell;
   cells: TableCell[];

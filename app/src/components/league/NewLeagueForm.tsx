@@ -14,13 +14,13 @@ import { useServerData } from '../../hooks/useServerData';
 import { createLeague } from '../../services/leagues';
 import { tournamentQuery } from '../../services/tournaments';
 import { Button } from '../Button';
+import { ChipsField } from '../ChipsField';
 import { DateTimeField } from '../DateTimeField';
 import { Column } from '../Layout';
 import { Notice } from '../Notice';
-import { NumberField } from '../NumberField';
+import { NumberField, rangeOf } from '../NumberField';
 import { Screen } from '../Screen';
 import { SelectField } from '../SelectField';
-import { ChipsField, rangeOf } from '../settings/Setting';
 import { TextField } from '../TextField';
 import { UnsavedChanges } from '../UnsavedChanges';
 import { DRAFT_TYPE_HINTS, PICK_TIMER_HINTS, yourTimeHint } from './draftHints';
@@ -110,7 +110,7 @@ export function NewLeagueForm({ tournaments, onCreated }: Props) {
         <ChipsField {...setting('draftType')} labels={DRAFT_TYPE_LABELS} hint={DRAFT_TYPE_HINTS[draftType]} />
         <NumberField
           {...setting('pickSeconds')}
-          {...rangeOf('pickSeconds')}
+          {...rangeOf(newLeagueSchema.shape.pickSeconds)}
           step={15}
           unit="seconds"
           hint={PICK_TIMER_HINTS[draftType]}

@@ -7,20 +7,18 @@ import { MOCK_TEAMS, newMockSchema, type NewMock } from '@fcl/core/protocol/mock
 import { ordinal } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
 import { useNavigation } from '@react-navigation/native';
-import { choicesOf, namedChoice, orNone } from '../../format/choices';
+import { namedChoice, orNone } from '../../format/choices';
 import { useForm } from '../../hooks/useForm';
 import { useServerData } from '../../hooks/useServerData';
 import { startMock } from '../../services/mocks';
 import { tournamentQuery } from '../../services/tournaments';
 import { Button } from '../Button';
-import { Chips } from '../Chips';
-import { Field } from '../Field';
+import { ChipsField } from '../ChipsField';
 import { Column } from '../Layout';
 import { ListCard } from '../ListCard';
 import { Notice } from '../Notice';
 import { SelectField } from '../SelectField';
 
-const DRAFT_TYPES = choicesOf(DRAFT_TYPE_LABELS);
 const SLOTS = [
   { value: null, label: 'Random' },
   ...Array.from({ length: MOCK_TEAMS }, (_, index) => ({ value: index + 1, label: ordinal(index + 1) })),
@@ -59,9 +57,12 @@ export function NewMockForm({ tournaments }: { tournaments: [Tournament, ...Tour
             onChange={(tournamentId) => form.set({ tournamentId, loyalRealTeamId: null })}
           />
         )}
-        <Field label="Draft type" hint={realTeams && describeDraft(mockRules(form.values, realTeams))}>
-          <Chips label="Draft type" choices={DRAFT_TYPES} {...form.field('draftType')} />
-        </Field>
+        <ChipsField
+          label="Draft type"
+          labels={DRAFT_TYPE_LABELS}
+          hint={realTeams && describeDraft(mockRules(form.values, realTeams))}
+          {...form.field('draftType')}
+        />
         <SelectField label="Your slot" choices={SLOTS} {...form.field('slot')} />
         {form.values.draftType === 'auction' && (
           <SelectField

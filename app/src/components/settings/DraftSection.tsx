@@ -3,13 +3,14 @@ import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
 import { lockReason } from '@fcl/core/league/locks';
 import { roughLength } from '@fcl/core/league/readiness';
 import { poolSize, suggestSizes } from '@fcl/core/league/sizes';
+import { ChipsField } from '../ChipsField';
 import { DateTimeField } from '../DateTimeField';
 import { DRAFT_TYPE_HINTS, PICK_TIMER_HINTS, yourTimeHint } from '../league/draftHints';
 import type { LeagueSetup } from '../league/useLeagueSetup';
 import { Notice } from '../Notice';
 import { StatTiles } from '../StatTiles';
 import { SectionPage } from './SectionPage';
-import { ChipsField, NumberSetting, Setting } from './Setting';
+import { NumberSetting, Setting } from './Setting';
 import { useSettingsForm } from './useSettingsForm';
 
 export function DraftSection(setup: LeagueSetup) {

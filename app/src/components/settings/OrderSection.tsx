@@ -2,6 +2,7 @@ import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
 import { ordinal } from '@fcl/core/text/phrases';
 import { StyleSheet } from 'react-native';
 import { rollDraftOrder } from '../../services/leagueSettings';
+import { ChipsField } from '../ChipsField';
 import { ConfirmedAction } from '../ConfirmedAction';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
@@ -10,7 +11,6 @@ import { Section } from '../Section';
 import { Text } from '../Text';
 import { GroupRow, RowGroup } from './RowGroup';
 import { SectionPage } from './SectionPage';
-import { ChipsField } from './Setting';
 import { useSettingsForm } from './useSettingsForm';
 
 const TIMINGS = { atStart: 'Random at the start', now: 'Set it now' };

@@ -2,12 +2,13 @@ import { RTM_SECONDS } from '@fcl/core/draft/constants';
 import { rtmAskingOrder } from '@fcl/core/draft/hammer';
 import { RTM_STYLE_LABELS } from '@fcl/core/league/describeSettings';
 import { countOf, listOf } from '@fcl/core/text/phrases';
+import { ChipsField } from '../ChipsField';
 import { LoyaltyRow } from '../league/LoyaltyRow';
 import type { LeagueSetup } from '../league/useLeagueSetup';
 import { Section } from '../Section';
 import { GroupRow, RowGroup } from './RowGroup';
 import { SectionPage } from './SectionPage';
-import { ChipsField, NumberSetting, Setting } from './Setting';
+import { NumberSetting, Setting } from './Setting';
 import { useSettingsForm } from './useSettingsForm';
 
 const STYLE_HINTS = {

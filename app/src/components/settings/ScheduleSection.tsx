@@ -5,6 +5,7 @@ import { matchesIn } from '@fcl/core/league/periods';
 import { DEFAULT_PLAN } from '@fcl/core/league/planPeriods';
 import { MAX_MATCHES_PER_PERIOD, type SchedulePlan, type Span } from '@fcl/core/protocol/schedule';
 import { formatDay } from '../../format/time';
+import { ChipsField } from '../ChipsField';
 import { EmptyState } from '../EmptyState';
 import { TimeZoneField } from '../league/TimeZoneField';
 import type { LeagueSetup } from '../league/useLeagueSetup';
@@ -13,7 +14,7 @@ import { NumberField } from '../NumberField';
 import { Section } from '../Section';
 import { PeriodCard } from './PeriodCard';
 import { SectionPage } from './SectionPage';
-import { ChipsField, Setting } from './Setting';
+import { Setting } from './Setting';
 import { type SettingsForm, useSettingsForm } from './useSettingsForm';
 
 const CADENCES = { weekly: 'Weekly', matches: 'By matches', whole: 'Just one' };

@@ -1,13 +1,11 @@
 import { leagueRulesSchema } from '@fcl/core/protocol/leagueRules';
 import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
 import type { ComponentProps, ReactNode } from 'react';
-import { choicesOf } from '../../format/choices';
 import { Badge } from '../Badge';
-import { Chips } from '../Chips';
-import { Field, type FieldProps } from '../Field';
+import type { FieldProps } from '../Field';
 import { Card } from '../Card';
 import { Column } from '../Layout';
-import { NumberField } from '../NumberField';
+import { NumberField, rangeOf } from '../NumberField';
 import { SwitchRow } from '../SwitchRow';
 import { Text } from '../Text';
 import { GroupRow, RowGroup } from './RowGroup';
@@ -44,11 +42,6 @@ export function Setting<Name extends SettingName>({
   );
 }
 
-export function rangeOf(name: NumberName) {
-  const { minValue, maxValue } = leagueRulesSchema.shape[name];
-  return { min: minValue ?? 0, max: maxValue ?? Infinity };
-}
-
 export function NumberSetting({
   unit,
   step,
@@ -56,30 +49,15 @@ export function NumberSetting({
 }: Props<NumberName> & { unit: string; step?: number }) {
   return (
     <Setting {...setting}>
-      {(control) => <NumberField {...control} {...rangeOf(setting.name)} unit={unit} step={step} />}
+      {(control) => (
+        <NumberField
+          {...control}
+          {...rangeOf(leagueRulesSchema.shape[setting.name])}
+          unit={unit}
+          step={step}
+        />
+      )}
     </Setting>
-  );
-}
-
-export function ChipsField<Value extends string>({
-  labels,
-  value,
-  onChange,
-  ...field
-}: FieldProps & {
-  labels: Record<Value, string>;
-  value: Value | undefined;
-  onChange: (value: Value) => void;
-}) {
-  return (
-    <Field {...field}>
-      <Chips<Value | undefined>
-        label={field.label}
-        choices={choicesOf(labels)}
-        value={value}
-        onChange={(chosen) => chosen && onChange(chosen)}
-      />
-    </Field>
   );
 }
 

@@ -6,12 +6,13 @@ import { MINUTE } from '@fcl/core/time';
 import { describeThreshold, vetoesNeeded, voterCount } from '@fcl/core/trades/veto';
 import { RUN_BEFORE_MATCH_MS } from '@fcl/core/waivers/runTimes';
 import { formatTime } from '../../format/time';
+import { ChipsField } from '../ChipsField';
 import { DateTimeField } from '../DateTimeField';
 import type { LeagueSetup } from '../league/useLeagueSetup';
 import { SelectField } from '../SelectField';
 import { SwitchRow } from '../SwitchRow';
 import { SectionPage } from './SectionPage';
-import { ChipsField, NumberSetting, Setting } from './Setting';
+import { NumberSetting, Setting } from './Setting';
 import { type SettingsForm, useSettingsForm } from './useSettingsForm';
 
 function VetoSetting({ form }: { form: SettingsForm }) {

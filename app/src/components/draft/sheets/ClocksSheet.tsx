@@ -1,7 +1,7 @@
 import { type DraftClocks, draftClocksSchema } from '@fcl/core/protocol/draftState';
 import { useState } from 'react';
 import { Button } from '../../Button';
-import { NumberField } from '../../NumberField';
+import { NumberField, rangeOf } from '../../NumberField';
 import { Hint } from '../dock/Hint';
 import { useIsAuction, useRules } from '../selectors';
 import { RoomSheet, useSendAndClose } from './RoomSheet';
@@ -18,8 +18,7 @@ export function ClocksSheet() {
       label={label}
       unit="seconds"
       step={5}
-      min={draftClocksSchema.shape[name].minValue ?? 0}
-      max={draftClocksSchema.shape[name].maxValue ?? 0}
+      {...rangeOf(draftClocksSchema.shape[name])}
       value={values[name]}
       onChange={(seconds) => setValues({ ...values, [name]: seconds })}
       error={error?.issues.find(({ path }) => path[0] === name)?.message}
