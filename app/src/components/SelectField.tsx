@@ -6,6 +6,7 @@ import type { ChoiceProps } from './Chips';
 import { Field, type FieldProps, inputStyles } from './Field';
 import { Icon } from './Icon';
 import { Column } from './Layout';
+import { RowText } from './RowText';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
@@ -67,10 +68,7 @@ export function ChoiceSheet<Value>({
             onPress={() => choose(choice.value)}
             style={[styles.row, styles.choice]}
           >
-            <Column gap={0} grow>
-              <Text variant="label">{choice.label}</Text>
-              {choice.detail ? <Text variant="detail">{choice.detail}</Text> : null}
-            </Column>
+            <RowText label={choice.label} detail={choice.detail} />
             {choice.value === value && <Icon name="checkmark-outline" />}
           </Tappable>
         ))}

@@ -6,9 +6,9 @@ import { InviteCard } from '../components/league/InviteCard';
 import { ReadinessCard } from '../components/league/ReadinessCard';
 import { useLeagueSetup } from '../components/league/useLeagueSetup';
 import { Loaded } from '../components/Loaded';
+import { GroupRow, RowGroup } from '../components/RowGroup';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
-import { GroupRow, RowGroup } from '../components/settings/RowGroup';
 import { SECTIONS, sectionsOf, summarize } from '../components/settings/sections';
 import type { ScreenProps } from '../navigation/routes';
 

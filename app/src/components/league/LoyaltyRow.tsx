@@ -11,8 +11,8 @@ import { tournamentPlayersQuery } from '../../services/tournaments';
 import { useIsOnline } from '../../stores/connection';
 import { Badge } from '../Badge';
 import { Notice } from '../Notice';
+import { GroupRow } from '../RowGroup';
 import { ChoiceSheet } from '../SelectField';
-import { GroupRow } from '../settings/RowGroup';
 import { type LeagueSetup, wordingFor } from './useLeagueSetup';
 
 interface Props {

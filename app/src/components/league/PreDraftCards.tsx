@@ -11,7 +11,7 @@ import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Row } from '../Layout';
 import { ListCard } from '../ListCard';
-import { RowGroup } from '../settings/RowGroup';
+import { RowGroup } from '../RowGroup';
 import { InviteCard } from './InviteCard';
 import { LoyaltyRow } from './LoyaltyRow';
 import { ReadinessCard } from './ReadinessCard';

@@ -7,10 +7,10 @@ import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { Notice } from '../Notice';
+import { GroupRow } from '../RowGroup';
 import { Sheet } from '../Sheet';
 import { SheetSequence } from '../SheetWindow';
 import { Text } from '../Text';
-import { GroupRow } from './RowGroup';
 
 export function MemberRow({ league, team }: { league: LeagueDetail; team: LeagueTeam }) {
   const [step, setStep] = useState<'menu' | 'handOver' | 'remove' | null>(null);

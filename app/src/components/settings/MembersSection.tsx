@@ -6,6 +6,7 @@ import { Button } from '../Button';
 import { InviteCard } from '../league/InviteCard';
 import type { LeagueSetup } from '../league/useLeagueSetup';
 import { Notice } from '../Notice';
+import { RowGroup } from '../RowGroup';
 import { Screen } from '../Screen';
 import { Section } from '../Section';
 import { Text } from '../Text';
@@ -13,7 +14,6 @@ import { TextField } from '../TextField';
 import { UnsavedChanges } from '../UnsavedChanges';
 import { ExitButton } from './ExitButton';
 import { MemberRow } from './MemberRow';
-import { RowGroup } from './RowGroup';
 
 function RenameTeamForm({ league }: Pick<LeagueSetup, 'league'>) {
   const others = league.teams.filter((team) => team.id !== league.myTeamId);

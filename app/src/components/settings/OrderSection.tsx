@@ -7,9 +7,9 @@ import { ConfirmedAction } from '../ConfirmedAction';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
 import { type LeagueSetup, wordingFor } from '../league/useLeagueSetup';
+import { GroupRow, RowGroup } from '../RowGroup';
 import { Section } from '../Section';
 import { Text } from '../Text';
-import { GroupRow, RowGroup } from './RowGroup';
 import { SectionPage } from './SectionPage';
 import { useSettingsForm } from './useSettingsForm';
 

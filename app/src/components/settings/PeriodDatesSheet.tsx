@@ -9,8 +9,8 @@ import { formatPeriod } from '../../format/period';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { DateTimeField } from '../DateTimeField';
+import { GroupRow, RowGroup } from '../RowGroup';
 import { Sheet } from '../Sheet';
-import { GroupRow, RowGroup } from './RowGroup';
 
 /** One period, with the schedule and calendar around it. */
 export interface PeriodPlace extends Calendar {

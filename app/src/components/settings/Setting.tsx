@@ -2,13 +2,13 @@ import { leagueRulesSchema } from '@fcl/core/protocol/leagueRules';
 import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
 import type { ComponentProps, ReactNode } from 'react';
 import { Badge } from '../Badge';
-import type { FieldProps } from '../Field';
 import { Card } from '../Card';
+import type { FieldProps } from '../Field';
 import { Column } from '../Layout';
 import { NumberField, rangeOf } from '../NumberField';
+import { GroupRow, RowGroup } from '../RowGroup';
 import { SwitchRow } from '../SwitchRow';
 import { Text } from '../Text';
-import { GroupRow, RowGroup } from './RowGroup';
 import type { SettingsForm } from './useSettingsForm';
 
 type Control<Value> = FieldProps & { value: Value; onChange: (value: Value) => void };

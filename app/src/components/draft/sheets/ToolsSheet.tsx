@@ -7,7 +7,8 @@ import { StyleSheet } from 'react-native';
 import { useDraft } from '../../../stores/draft';
 import { Button } from '../../Button';
 import { ConfirmButton } from '../../ConfirmDialog';
-import { Column, Row } from '../../Layout';
+import { Row } from '../../Layout';
+import { RowText } from '../../RowText';
 import { Text } from '../../Text';
 import { useRoom } from '../roomContext';
 import { useRefusalOf } from '../selectors';
@@ -128,10 +129,7 @@ function Tool({ title, effect, verb, command, destructive, onPress }: ToolProps)
 
   return (
     <Row>
-      <Column gap={0} grow>
-        <Text variant="label">{title}</Text>
-        <Text variant="detail">{refusal ?? effect}</Text>
-      </Column>
+      <RowText label={title} detail={refusal ?? effect} />
       {destructive ? (
         <ConfirmButton
           compact

@@ -1,12 +1,11 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../theme/surface';
-import { space } from '../../theme/tokens';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { Column } from '../Layout';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { usePalette } from '../theme/surface';
+import { space } from '../theme/tokens';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { RowText } from './RowText';
+import { Tappable } from './Tappable';
 
 interface RowProps {
   title: string;
@@ -36,10 +35,7 @@ export function GroupRow({ title, detail, leading, trailing, onPress }: RowProps
   return (
     <Box onPress={onPress} style={styles.row}>
       {leading}
-      <Column gap={0} grow>
-        <Text variant="label">{title}</Text>
-        {detail ? <Text variant="detail">{detail}</Text> : null}
-      </Column>
+      <RowText label={title} detail={detail} />
       {trailing}
       {onPress && <Icon name="chevron-forward-outline" tone="muted" size={18} />}
     </Box>
