@@ -63,14 +63,16 @@ test('an operator goes from files to a finished replay while the server runs', S
     '2 fixtures; 2 new',
   );
   expect(await fcl('import', 'matches', result)).toContain('Settle 1 doubtful name');
-  expect(await fcl('link', '--accept', 'KA Rao')).toContain('KA Rao is Asha Rao');
   expect(await fcl('match', 'overdue')).toMatch(/^Match.*\n2 .* TBA v TBA \(play-off\) +scheduled\n\n/);
   await expect(fcl('replay')).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringContaining('fcl tournament shift'),
   });
   expect(await fcl('tournament', 'shift')).toContain('Harbour Cup 2026 is now a replay.');
-  expect(await fcl('replay', '--all', '--speed', '500')).toContain('Replayed match 1: NH 10/0, SS 1/1.');
+  expect(await fcl('replay', '--all', '--speed', '500')).toMatch(
+    /^Replayed match 1: NH 10\/0, SS 1\/1\..*1 doubtful name/s,
+  );
+  expect(await fcl('link', '--accept', 'KA Rao')).toContain('KA Rao is Asha Rao');
   expect(await fcl('practice', 'next')).toMatch(/^Simulated match 1: .*\n.* has 47 matches left/);
 
   const feed = apiCaller(server.url, (await fcl('feed', 'token')).trim());

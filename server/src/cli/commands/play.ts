@@ -12,13 +12,14 @@ import { hasRecordings, matchesToPlay, playNow } from '../../practice/playNow';
 import { ensurePracticeCup } from '../../practice/practiceCup';
 import { letOthersWrite } from '../../tournaments/changeTournament';
 import { chooseTournament, type Need } from '../../tournaments/chooseTournament';
+import { listDoubtfulLinks } from '../../tournaments/manualLinks';
 import type { TournamentRow } from '../../tournaments/tables';
 import { TeamDirectory } from '../../tournaments/teamDirectory';
 import { findMatch, loadTournaments, type StoredMatch } from '../../tournaments/tournament';
 import { addCommand } from '../addCommand';
 import { progress, remark, statusLine, utcText } from '../output';
 import { withContext } from '../withContext';
-import { tournamentOption, type TournamentOptions } from '../withTournament';
+import { tournamentFlag, tournamentOption, type TournamentOptions } from '../withTournament';
 
 type PlayOptions = TournamentOptions & { speed: string; count?: number; all?: boolean };
 
@@ -126,6 +127,16 @@ async function play(
   const left = await matchesToPlay(context, tournament.id);
   const next = left[0] ? `, the next at ${utcText(left[0].startAt)}` : '';
   console.log(`${titleOf(tournament)} has ${countOf(left.length, 'match', 'matches')} left${next}.`);
+  await warnOfUnlinked(context, tournament);
+}
+
+async function warnOfUnlinked({ db }: Context, tournament: TournamentRow): Promise<void> {
+  const { length } = (await listDoubtfulLinks(db, tournament.id)).filter(({ hasPlayed }) => hasPlayed);
+  if (length === 0) return;
+  const which = await tournamentFlag(db, tournament);
+  console.log(
+    `The figures of ${countOf(length, 'doubtful name')} count for nobody until you run: fcl link${which}`,
+  );
 }
 
 function describeScore(match: StoredMatch, teams: TeamDirectory): string {
