@@ -1,4 +1,4 @@
-import { hasMatchesAhead, isActive } from '@fcl/core/tournament/lifecycle';
+import { activeTournaments } from '@fcl/core/tournament/lifecycle';
 import { serverNow } from '../api/serverClock';
 import { EmptyState } from '../components/EmptyState';
 import { NewLeagueForm } from '../components/league/NewLeagueForm';
@@ -10,9 +10,7 @@ import { tournamentsQuery } from '../services/tournaments';
 
 export function CreateLeagueScreen({ navigation }: ScreenProps<'CreateLeague'>) {
   const query = useServerData(tournamentsQuery());
-  const active = query.data?.filter(isActive) ?? [];
-  // One that has played its last match stays active for a week, but must not be the default.
-  active.sort((a, b) => Number(hasMatchesAhead(b, serverNow())) - Number(hasMatchesAhead(a, serverNow())));
+  const active = activeTournaments(query.data ?? [], serverNow());
 
   // Going back from the settings should lead to the new league, not to this form.
   const openSettings = (params: { leagueId: string }) =>

@@ -1,4 +1,5 @@
-import { isActive } from '@fcl/core/tournament/lifecycle';
+import { activeTournaments } from '@fcl/core/tournament/lifecycle';
+import { serverNow } from '../api/serverClock';
 import { AttentionCards } from '../components/AttentionCards';
 import { EmptyState } from '../components/EmptyState';
 import { ConsoleSignInNote } from '../components/home/ConsoleSignInNote';
@@ -20,7 +21,7 @@ export function HomeScreen() {
   const { data: me } = useServerData(meQuery());
   const leagues = useServerData(leaguesQuery());
   const tournaments = useServerData(tournamentsQuery());
-  const [featured, ...others] = tournaments.data?.filter(isActive) ?? [];
+  const [featured, ...others] = activeTournaments(tournaments.data ?? [], serverNow());
 
   if (tournaments.data && !featured) return <OffSeasonScreen name={me?.displayName} leagues={leagues.data} />;
   return (

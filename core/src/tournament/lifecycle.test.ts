@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY, HOUR } from '../time';
-import { isOverdue, tournamentDates, tournamentStatus } from './lifecycle';
+import { activeTournaments, isOverdue, tournamentDates, tournamentStatus } from './lifecycle';
 
 const scheduled = (startAt) => ({ startAt, status: 'scheduled', resultAt: null });
 const played = (startAt, resultAt = startAt + 3 * HOUR) => ({ startAt, status: 'done', resultAt });
@@ -37,4 +37,11 @@ test('a match is overdue once it has run its longest without a result', () => {
     false,
   ]);
   expect(isOverdue(played(0), 't20', DAY)).toBe(false);
+});
+
+test('a tournament with no match left goes after the others, and an ended one is left out', () => {
+  const played = { status: 'live', format: 't20', endAt: DAY };
+  const playing = { ...played, endAt: 9 * DAY };
+  const ended = { ...played, status: 'ended' };
+  expect(activeTournaments([ended, played, playing], 2 * DAY)).toEqual([playing, played]);
 });

@@ -52,3 +52,9 @@ export const hasMatchesAhead = ({ status, endAt, format }: Tournament, now: numb
 
 /** Upcoming or live: leagues and mock drafts can be made on it. */
 export const isActive = ({ status }: Pick<Tournament, 'status'>) => status !== 'ended';
+
+/** One that has played its last match stays active for a week, but goes after those still to be played. */
+export const activeTournaments = (tournaments: readonly Tournament[], now: number) =>
+  tournaments
+    .filter(isActive)
+    .sort((a, b) => Number(hasMatchesAhead(b, now)) - Number(hasMatchesAhead(a, now)));

@@ -10,9 +10,14 @@ const NOT_REAL = {
   replay: { label: 'Replay', note: 'A past tournament, played again on new dates.' },
 };
 
+function formatSpan(startAt: number, endAt: number): string {
+  const [first, last] = [formatDay(startAt), formatDay(endAt)];
+  return first === last ? first : `${first} to ${last}`;
+}
+
 export function TournamentCard({ tournament, hero }: { tournament: Tournament; hero?: boolean }) {
   const { kind, status, startAt, endAt } = tournament;
-  const dates = startAt && endAt ? `${formatDay(startAt)} to ${formatDay(endAt)}` : 'Dates to come';
+  const dates = startAt && endAt ? formatSpan(startAt, endAt) : 'Dates to come';
   const { label, note } =
     kind === 'real' ? { label: status === 'live' ? 'Live' : 'Upcoming', note: null } : NOT_REAL[kind];
   return (
