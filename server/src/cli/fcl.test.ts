@@ -4,14 +4,8 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { listFeedMatches } from '@fcl/core/protocol/feed';
 import { expect, test } from 'vitest';
-import {
-  FIXTURES_CSV,
-  harbourCup,
-  matchFile,
-  scratchFile,
-  scratchFolder,
-  SQUADS_CSV,
-} from '../testing/operatorFiles';
+import { FIXTURES_CSV, harbourCup, matchFile, SQUADS_CSV } from '../testing/operatorFiles';
+import { scratchFile, scratchFolder } from '../testing/scratchFiles';
 import { newStorage, serverWith } from '../testing/storage';
 import { apiCaller } from '../testing/testServer';
 

@@ -1,6 +1,7 @@
 import { cricsheetJson } from '@fcl/core/scorecard/testing/cricsheetJson';
 import { expect } from 'vitest';
-import { harbourCup, scratchFile, scratchFolder } from '../testing/operatorFiles';
+import { harbourCup } from '../testing/operatorFiles';
+import { scratchFile, scratchFolder } from '../testing/scratchFiles';
 import { test } from '../testing/serverTest';
 import { watchFolder } from './watchFolder';
 

@@ -1,15 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, onTestFinished } from 'vitest';
-import {
-  emptyCup,
-  FIXTURES_CSV,
-  harbourCup,
-  matchFile,
-  scratchFile,
-  scratchFolder,
-  SQUADS_CSV,
-} from '../testing/operatorFiles';
+import { emptyCup, FIXTURES_CSV, harbourCup, matchFile, SQUADS_CSV } from '../testing/operatorFiles';
+import { scratchFile, scratchFolder } from '../testing/scratchFiles';
 import { test } from '../testing/serverTest';
 import { everyRow } from '../testing/storage';
 import { importPhotos } from './importPhotos';

@@ -2,7 +2,8 @@ import { dirname } from 'node:path';
 import { cricsheetJson } from '@fcl/core/scorecard/testing/cricsheetJson';
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { matchFile, scratchFile } from '../testing/operatorFiles';
+import { matchFile } from '../testing/operatorFiles';
+import { scratchFile } from '../testing/scratchFiles';
 import { readMatchFiles } from './matchFiles';
 
 const zipOf = (entries) => scratchFile('matches.zip', zipSync(entries));

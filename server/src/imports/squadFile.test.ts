@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { scratchFile } from '../testing/operatorFiles';
+import { scratchFile } from '../testing/scratchFiles';
 import { workbook } from '../testing/workbook';
 import { readSquadFile } from './squadFile';
 

@@ -1,8 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { cricsheetJson } from '@fcl/core/scorecard/testing/cricsheetJson';
-import { onTestFinished } from 'vitest';
 import { readFixtureFile } from '../imports/fixtureFile';
 import { importFixtures } from '../imports/importFixtures';
 import { importMatches } from '../imports/importMatches';
@@ -12,6 +8,7 @@ import { readSquadFile } from '../imports/squadFile';
 import { createTournament } from '../tournaments/manageTournaments';
 import { findPlayer, loadPlayerRows } from '../tournaments/players';
 import { loadMatches, loadTournament } from '../tournaments/tournament';
+import { scratchFile } from './scratchFiles';
 import type { TestServer } from './testServer';
 
 export const SQUADS_CSV = `Name,Team,Role
@@ -24,17 +21,6 @@ export const FIXTURES_CSV = `Date (UTC),Home,Away
 2026-06-01 14:00,Southern Stars,Northern Hawks
 2026-06-20 14:00,TBA,TBA
 `;
-
-export function scratchFolder(): string {
-  const folder = mkdtempSync(join(tmpdir(), 'fcl-test-'));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
-
-export function scratchFile(name: string, content: string | Uint8Array, folder = scratchFolder()): string {
-  writeFileSync(join(folder, name), content);
-  return join(folder, name);
-}
 
 export const matchFile = (options?: Parameters<typeof cricsheetJson>[0], name = '100001.json') =>
   scratchFile(name, JSON.stringify(cricsheetJson(options)));

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { onTestFinished } from 'vitest';
 import type { Db } from '../db/database';
-import { scratchFolder } from './operatorFiles';
 import { createPostgresDatabase } from './postgres';
+import { scratchFolder } from './scratchFiles';
 import { startTestServer } from './testServer';
 
 /** Settings for an empty database that several servers can share: by default, of this test project's kind. */
