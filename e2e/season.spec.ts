@@ -51,7 +51,7 @@ test('a league drafts, plays its matches and sees the table move without a reloa
     await expect(firstShown(page, 'Locked')).toBeVisible();
     await expect(button(page, 'Start Player 8')).toBeHidden();
     await openTab(page, 'Standings');
-    await expect(button(page, '2nd, Cover Drives, Asha, 4.5 points')).toBeVisible();
+    await expect(button(page, 'Place 2, Cover Drives, Asha, 4.5 points')).toBeVisible();
     const bowled = { playerId: ranked(1), ballsBowled: 23, runsConceded: 10 };
     await playMatch(server, first, [
       batted(ranked(2), 30),
@@ -59,7 +59,7 @@ test('a league drafts, plays its matches and sees the table move without a reloa
       batted(ranked(9), 30),
       bowled,
     ]);
-    await expect(button(page, '1st, Cover Drives, Asha, 6 points')).toBeVisible();
+    await expect(button(page, 'Place 1, Cover Drives, Asha, 6 points')).toBeVisible();
     await expect(firstShown(page, 'Provisional')).toBeVisible();
   });
 

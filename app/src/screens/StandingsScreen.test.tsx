@@ -13,7 +13,7 @@ function renderStandings(phase) {
 
 test('a running period is shown as provisional', async () => {
   renderStandings('season');
-  expect(await screen.findByLabelText('3rd, Team A, A, 2 points')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Place 3, Team A, A, 2 points')).toBeOnTheScreen();
   expect(screen.getByText('Provisional')).toBeOnTheScreen();
 });
 

@@ -12,4 +12,4 @@ export function Figure({ label, value }: { label: string; value: string | number
   );
 }
 
-const styles = StyleSheet.create({ figure: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ figure: { minWidth: 40, alignItems: 'flex-end' } });

@@ -12,6 +12,9 @@ import { ContributionSheet } from './ContributionSheet';
 import { useLeagueView } from './leagueView';
 import { rankedFigures } from './rankedFigures';
 
+/** With its share of the gap between columns. */
+const DIGIT_WIDTH = 11;
+
 export function CategoryTable({ table }: { table: PeriodTable }) {
   const { league, leagueId, teamName } = useLeagueView();
   const navigation = useNavigation();
@@ -21,6 +24,13 @@ export function CategoryTable({ table }: { table: PeriodTable }) {
   const figures = rankedFigures(table);
   const figuresFor = (teamId?: string) => figures.filter((figure) => figure.teamId === teamId);
   const openedFigure = figuresFor(opened?.teamId).find(({ category }) => category === opened?.category);
+  const widthOf = (category: CategoryId) =>
+    Math.max(
+      isWide ? 64 : 50,
+      ...figures
+        .filter((figure) => figure.category === category)
+        .map(({ text }) => text.length * DIGIT_WIDTH),
+    );
 
   return (
     <>
@@ -30,7 +40,7 @@ export function CategoryTable({ table }: { table: PeriodTable }) {
       <Section title="All teams" hint="Tap a figure for its points and players.">
         <Table
           nameLabel="Team"
-          columns={table.categories.map((category) => categoryColumn(category, isWide ? 64 : 50))}
+          columns={table.categories.map((category) => categoryColumn(category, widthOf(category)))}
           rows={table.rows.map(({ teamId, points }) => ({
             key: teamId,
             name: {

@@ -1,5 +1,5 @@
 import type { Standings } from '@fcl/core/protocol/scoring';
-import { countOf, ordinal } from '@fcl/core/text/phrases';
+import { countOf } from '@fcl/core/text/phrases';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../../theme/surface';
@@ -18,11 +18,13 @@ export function Leaderboard({ standings: { rows, periods } }: { standings: Stand
     const provisional = periodPoints
       .filter((_, index) => periods[index]?.status === 'provisional')
       .reduce((sum, part) => sum + part, 0);
+    const inPlay = provisional > 0 && provisional < points && `${provisional} in play`;
+    // Voice control needs the words as they are shown, unbroken.
     const spoken = [
-      points > 0 && ordinal(place),
+      points > 0 && `Place ${place}`,
       teamName(teamId),
       managerName(teamId),
-      countOf(points, 'point'),
+      inPlay ? `${points}, ${inPlay}` : countOf(points, 'point'),
     ];
     return (
       <Tappable
@@ -51,9 +53,9 @@ export function Leaderboard({ standings: { rows, periods } }: { standings: Stand
           <Text variant="section" figures>
             {points}
           </Text>
-          {provisional > 0 && provisional < points && (
+          {inPlay && (
             <Text variant="caption" tone="accent" figures>
-              {provisional} in play
+              {inPlay}
             </Text>
           )}
         </Column>

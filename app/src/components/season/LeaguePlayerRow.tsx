@@ -14,13 +14,14 @@ import { useMarketMove } from './useMarketMove';
 interface Props {
   player: LeaguePlayer;
   note?: string;
+  footnote?: string;
   /** In a list where only some rows have the button, keeps its place in the others. */
   keepsButtonSpace?: boolean;
   /** Stands before the button that signs, drops or trades for the player. */
   children: ReactNode;
 }
 
-export function LeaguePlayerRow({ player, note, keepsButtonSpace, children }: Props) {
+export function LeaguePlayerRow({ player, keepsButtonSpace, children, ...notes }: Props) {
   const { leagueId, franchiseCode } = useLeagueView();
   const navigation = useNavigation();
   const move = useMarketMove(player);
@@ -28,7 +29,7 @@ export function LeaguePlayerRow({ player, note, keepsButtonSpace, children }: Pr
     <PlayerRow
       player={player}
       franchise={franchiseCode(player.realTeamId)}
-      note={note}
+      {...notes}
       onPress={() => navigation.navigate('PlayerDetail', { leagueId, playerId: player.id })}
       trailing={
         <Row gap="xs" style={!move && keepsButtonSpace && styles.withoutMove}>

@@ -58,7 +58,7 @@ export function Lineup({ teamId, squad: { players, canSetLineup } }: { teamId: s
     const verb = player.isStarting ? 'Bench' : 'Start';
     return (
       <Column key={player.id} gap="xs">
-        <LeaguePlayerRow player={player} note={describeNextMatch(player, view)}>
+        <LeaguePlayerRow player={player} footnote={describeNextMatch(player, view)}>
           {canSetLineup && player.isLocked && <Badge label="Locked" />}
           {canSetLineup && !player.isLocked && (
             <Button

@@ -71,7 +71,7 @@ export function AmountControls(props: Props) {
       {children}
       <AmountField
         label={fieldLabel}
-        placeholder={price === 0 ? 'Price' : 'Type…'}
+        placeholder={price === 0 ? 'Price' : 'Other'}
         value={typed}
         onChange={setTyped}
         onSubmit={() => offer(amount)}

@@ -57,4 +57,6 @@ export function RtmPrompt() {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.xs, padding: space.sm, borderWidth: 2 } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: space.xs, padding: space.sm, borderWidth: 2 },
+});

@@ -29,7 +29,7 @@ export function LobbySummary() {
           <Line variant="cardTitle">{attendance}</Line>
           <Line variant="caption">{`${teams.length} of ${teamCount} seats taken`}</Line>
         </Column>
-        <Figure label="Roster" value={rosterSize} />
+        <Figure label="Players" value={`${rosterSize} each`} />
         <Figure label="Timer" value={`${pickSeconds} s`} />
       </HeroRow>
       {leagueId && <OrderNote leagueId={leagueId} />}

@@ -31,7 +31,7 @@ export function RtmLineUp() {
           <TeamPill
             key={teamId}
             name={`${index + 1}. ${teamOrYou(teamId)}`}
-            note={`${limits.size > 1 ? 'to' : 'up to'} ${upTo}`}
+            note={`${limits.size > 1 ? 'max' : 'up to'} ${upTo}`}
             isMarked={teamId === (askedId ?? myTeamId)}
             isCrowded={limits.size > 1}
           />

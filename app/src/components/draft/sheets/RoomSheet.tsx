@@ -1,5 +1,6 @@
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { useDraftStore } from '../../../stores/draft';
 import { Sheet } from '../../Sheet';
 import { Hint } from '../dock/Hint';
 import { RtmPrompt } from '../dock/RtmPrompt';
@@ -20,6 +21,9 @@ export function RoomSheet({ title, children, footer }: Props) {
   const isLive = useIsLive();
   const hasLot = useHasLot();
   const isMyRtm = useIsMyTurn() && isLive && hasLot;
+  const store = useDraftStore();
+  // An earlier refusal would read as if it were about this sheet.
+  useLayoutEffect(() => store.setState({ refusal: null }), [store]);
   return (
     <Sheet
       title={title}
