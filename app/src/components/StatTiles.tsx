@@ -6,14 +6,23 @@ import { Text } from './Text';
 
 const LONG_VALUE = 7;
 
-export function StatTiles({ stats }: { stats: { label: string; value: string | number }[] }) {
+interface Stat {
+  label: string;
+  value: string | number;
+  /** Smaller, after the value. */
+  note?: string;
+  onPress?: () => void;
+}
+
+export function StatTiles({ stats }: { stats: Stat[] }) {
   const hasLongValue = stats.some(({ value }) => String(value).length > LONG_VALUE);
   return (
     <Row wrap style={styles.grid}>
-      {stats.map(({ label, value }) => (
-        <Card key={label} style={styles.tile}>
+      {stats.map(({ label, value, note, onPress }) => (
+        <Card key={label} onPress={onPress} style={styles.tile}>
           <Text variant={hasLongValue ? 'cardTitle' : 'section'} center figures>
             {value}
+            {note ? <Text variant="caption" tone="accent">{` ${note}`}</Text> : null}
           </Text>
           <Text variant="caption" center>
             {label}

@@ -1,13 +1,13 @@
 import type { PeriodTable } from '@fcl/core/protocol/scoring';
-import type { CategoryId } from '@fcl/core/scoring/categories';
+import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { categoryColumn, formatStanding } from '../../format/scoring';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Section } from '../Section';
+import { StatTiles } from '../StatTiles';
 import { Table } from '../Table';
 import { Text } from '../Text';
-import { CategoryTiles } from './CategoryTiles';
 import { ContributionSheet } from './ContributionSheet';
 import { useLeagueView } from './leagueView';
 import { rankedFigures } from './rankedFigures';
@@ -35,7 +35,14 @@ export function CategoryTable({ table }: { table: PeriodTable }) {
   return (
     <>
       <Section title="Your categories">
-        <CategoryTiles figures={figuresFor(league.myTeamId)} onOpen={setOpened} />
+        <StatTiles
+          stats={figuresFor(league.myTeamId).map((figure) => ({
+            label: CATEGORIES[figure.category].label,
+            value: figure.text,
+            note: figure.place,
+            onPress: () => setOpened(figure),
+          }))}
+        />
       </Section>
       <Section title="All teams" hint="Tap a figure for its points and players.">
         <Table

@@ -6,8 +6,8 @@ import { skipMock } from '../../services/mocks';
 import { useDraft } from '../../stores/draft';
 import { Button } from '../Button';
 import { ConfirmButton } from '../ConfirmDialog';
-import { useRoom } from '../draft/roomContext';
 import { Row } from '../Layout';
+import { useRoom } from './roomContext';
 
 /** Draws nothing unless the room is a mock that is under way. */
 export function MockControls() {
