@@ -63,7 +63,8 @@ test("the room late in an auction, with Right to Match and the commissioner's to
     'auction-rewind': ['Commissioner tools', 'Rewind to any pick', 'Rewind the draft'],
     'rtm-waiting': [move(1, { type: 'resume' }), draft.expire, 'Pool', 'may match 40'],
     'rtm-mine': [draft.expire, draft.expire, /^Match 40/],
-    'rtm-raise': ['Match 40', /raise/],
+    'rtm-matched': ['Match 40', 'You matched 40'],
+    'auction-wide': [() => page.setViewportSize({ width: 1280, height: 800 }), 'Squad', /projected/],
     'auction-offline': [() => page.context().setOffline(true), 'Offline'],
   });
 });

@@ -4,7 +4,7 @@ import { setUpMarket } from '../../server/src/testing/market';
 import { printedCode } from '../../server/src/testing/signIn';
 import { practiceCup } from '../../server/src/testing/tournaments';
 import { test } from '../draft/room';
-import { backLink } from '../support/page';
+import { backLink, shown } from '../support/page';
 import { askForCode, chooseName, enterCode } from '../support/signIn';
 import { largestLeague, lengthenTeamNames } from './cast';
 import { inspect, tour } from './tour';
@@ -62,7 +62,9 @@ test('a league before its draft, and every section of its settings', async ({ se
     'section-rtm': [back, /^Right to Match/, 'Save'],
     'section-trades': [back, /^Trades and waivers/, 'Save'],
     'section-exclusions': [back, /^Exclusions/, 'Mumbai Indians'],
-    'section-members': [back, /^Members/, 'Asha'],
+    'section-edited': [() => shown(page, 'Mumbai Indians').click(), /players excluded$/],
+    'section-unsaved': [back, /^Discard/],
+    'section-members': ['Undo', back, /^Members/, 'Asha'],
     'section-member': [/^Thiruvananthapuram/, 'Make commissioner'],
     'section-league': [back, /^League Rename/, 'Delete league'],
   });

@@ -104,6 +104,7 @@ test('acceptance check 6: with 50 left and 10 spots to fill, a bid of 45 is reje
   await capture(page, 'auction-teams');
   await page.getByRole('button', { name: '3. Silly Points' }).click();
   await expect(sheet(page)).toContainText('Your squad is projected');
+  await expect(sheet(page)).not.toContainText('Your maximum bid');
   await capture(page, 'auction-squad');
 });
 

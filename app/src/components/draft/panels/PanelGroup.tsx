@@ -40,7 +40,7 @@ export function PanelGroup({ panels, isBare }: { panels: [PanelName, ...PanelNam
 function MySquad() {
   const { myTeamId } = useRoom();
   return (
-    <ScrollView>
+    <ScrollView tabIndex={0}>
       <Squad teamId={myTeamId} />
     </ScrollView>
   );
