@@ -33,14 +33,4 @@ export class Audience {
   sendToTeam(teamId: string, message: ServerMessage): void {
     for (const [connection, itsTeamId] of this.teamIds) if (itsTeamId === teamId) connection.send(message);
   }
-
-  /** Whatever `sendAll` sends reaches each socket in one write. */
-  inOneWrite(sendAll: () => void): void {
-    for (const connection of this.teamIds.keys()) connection.cork();
-    try {
-      sendAll();
-    } finally {
-      for (const connection of this.teamIds.keys()) connection.uncork();
-    }
-  }
 }

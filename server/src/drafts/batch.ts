@@ -5,6 +5,7 @@ import { LEAGUE_ENDED } from '@fcl/core/league/locks';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
+import type { Connection } from '../socket/connection';
 import { type Consequences, consequencesOf } from './consequences';
 import type { History } from './history';
 import { tooManyCommandsRefusal } from './limits';
@@ -13,6 +14,7 @@ import { actorOf, NOT_SEATED, type Seating } from './seating';
 
 export interface Submission {
   userId: string;
+  connection?: Connection;
   commandId: string;
   command: DraftCommand;
   receivedAt: number;

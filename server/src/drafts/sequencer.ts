@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import type { TimedMove } from '@fcl/core/draft/nextMove';
 import { Refused } from '../http/errors';
+import { inOneWrite } from '../socket/connection';
 import { UNAVAILABLE } from '../socket/refusals';
 import { reportFailure } from '../socket/reportFailure';
 import { Alarm } from './alarm';
@@ -165,7 +166,7 @@ export class Sequencer {
       if (room.audience.elsewhere.size > 0) peers.tellAppended(row);
     }
     const events = room.history.add(entries, state);
-    room.audience.inOneWrite(() => {
+    inOneWrite(this.submissions[0]?.connection, () => {
       room.announce(events);
       for (const answer of answers) this.submissions.shift()?.answer(answer);
     });

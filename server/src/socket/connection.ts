@@ -16,7 +16,7 @@ export class Connection {
   constructor(
     { userId, sessionId }: Session,
     readonly socket: WebSocket,
-    private readonly stream: Writable,
+    readonly stream: Writable,
   ) {
     this.userId = userId;
     this.sessionId = sessionId;
@@ -40,18 +40,20 @@ export class Connection {
     if (this.isTooFarBehind) this.socket.terminate();
     else this.stream.write(bytes);
   }
-
-  cork(): void {
-    this.stream.cork();
-  }
-
-  uncork(): void {
-    this.stream.uncork();
-  }
 }
 
 /** Encodes the message once, however many it goes to. */
 export function broadcast(connections: Iterable<Connection>, message: ServerMessage): void {
   const bytes = encode(message);
   for (const connection of connections) connection.sendEncoded(bytes);
+}
+
+/** Whatever `sendAll` sends to this connection reaches it in one write. */
+export function inOneWrite(connection: Connection | undefined, sendAll: () => void): void {
+  connection?.stream.cork();
+  try {
+    sendAll();
+  } finally {
+    connection?.stream.uncork();
+  }
 }

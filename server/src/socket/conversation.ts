@@ -105,6 +105,7 @@ export class Conversation {
       return connection.send(refusalOf(command, NOT_JOINED));
     room.sequencer.submit({
       userId: connection.userId,
+      connection,
       commandId: command.id,
       command,
       receivedAt,
