@@ -1,8 +1,9 @@
 import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useDraft } from '../../../stores/draft';
+import { useRoom } from '../roomContext';
 import { usePicks, useRules } from '../selectors';
 import { BoardCell, BoardHeading, CELL_HEIGHT } from './BoardCell';
 import { EvenList } from './EvenList';
@@ -13,6 +14,8 @@ const COLUMN_WIDTH = 98;
 
 /** A column a team, a row a round. In an auction, a column fills in the order that its team buys. */
 export function Board() {
+  const { myTeamId } = useRoom();
+  const scroller = useRef<ScrollView>(null);
   const { rosterSize, draftType } = useRules();
   const picks = usePicks();
   const teamIds = useDraft(useShallow(({ state }) => state.teams.map(({ id }) => id)));
@@ -21,6 +24,8 @@ export function Board() {
   const [firstRound] = useState(isSnake ? Math.max(0, Math.floor(picks.length / teamIds.length) - 2) : 0);
 
   const width = teamIds.length > COLUMNS_THAT_FIT ? teamIds.length * COLUMN_WIDTH : '100%';
+  const showMyColumn = () =>
+    scroller.current?.scrollTo({ x: (teamIds.indexOf(myTeamId) - 1) * COLUMN_WIDTH, animated: false });
 
   const rounds = useMemo(() => {
     const columns = teamIds.map((teamId, index) => ({
@@ -33,7 +38,12 @@ export function Board() {
   }, [teamIds, picks, isSnake, rosterSize]);
 
   return (
-    <ScrollView horizontal contentContainerStyle={[styles.board, { width }]}>
+    <ScrollView
+      horizontal
+      ref={scroller}
+      onLayout={showMyColumn}
+      contentContainerStyle={[styles.board, { width }]}
+    >
       <View style={styles.fill}>
         <View style={styles.row}>
           {teamIds.map((teamId) => (
