@@ -64,7 +64,8 @@ function Progress() {
   return (
     <Title
       title={dotted(isWide && name, `${noun} ${pickNo} of ${total}`)}
-      subline={dotted(`Ends ~${formatTime(finishMinute * MINUTE)}`, leagueId ? attendance : 'Mock')}
+      // Skipping ahead leaves a mock with no pace to go by.
+      subline={leagueId ? dotted(`Ends ~${formatTime(finishMinute * MINUTE)}`, attendance) : 'Mock draft'}
     />
   );
 }

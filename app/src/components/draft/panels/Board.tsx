@@ -16,6 +16,7 @@ const COLUMN_WIDTH = 98;
 export function Board() {
   const { myTeamId } = useRoom();
   const scroller = useRef<ScrollView>(null);
+  const hasOpened = useRef(false);
   const { rosterSize, draftType } = useRules();
   const picks = usePicks();
   const teamIds = useDraft(useShallow(({ state }) => state.teams.map(({ id }) => id)));
@@ -24,8 +25,11 @@ export function Board() {
   const [firstRound] = useState(isSnake ? Math.max(0, Math.floor(picks.length / teamIds.length) - 2) : 0);
 
   const width = teamIds.length > COLUMNS_THAT_FIT ? teamIds.length * COLUMN_WIDTH : '100%';
-  const showMyColumn = () =>
+  const showMyColumn = () => {
+    if (hasOpened.current) return;
+    hasOpened.current = true;
     scroller.current?.scrollTo({ x: (teamIds.indexOf(myTeamId) - 1) * COLUMN_WIDTH, animated: false });
+  };
 
   const rounds = useMemo(() => {
     const columns = teamIds.map((teamId, index) => ({
