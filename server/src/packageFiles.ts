@@ -4,5 +4,4 @@ import { fileURLToPath } from 'node:url';
 const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
 export const STARTER_POOL_FILE = fromRoot('server/assets/starter-pool.csv');
-export const SQLITE_THREAD_FILE = fromRoot('server/assets/sqliteThread.mjs');
 export const WEB_BUILD_DIR = fromRoot('app/dist');

@@ -1,13 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { BULK_ROWS } from '../db/sqliteThread';
 import { newStorage, serverWith } from '../testing/storage';
 import { Committer } from './committer';
 import { Overtaken, readLog } from './log';
 
 test('busy rooms share commits, and a room that was overtaken fails alone', async () => {
   const { db } = await serverWith(await newStorage());
-  const draftIds = Array.from({ length: 4 * BULK_ROWS }, (_, index) => `draft${index}`);
+  const draftIds = Array.from({ length: 64 }, (_, index) => `draft${index}`);
   await db
     .insertInto('drafts')
     .values(draftIds.map((id) => ({ id, createdAt: 0 })))

@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Db } from '../db/database';
-import { BULK_ROWS } from '../db/sqliteThread';
 import { appendToLogs, type LogRow, Overtaken } from './log';
 
 /** Keeps a statement within both databases' limits on parameters. */
@@ -12,7 +11,6 @@ export class Committer {
   private roomsWaiting = 0;
   private rows: LogRow[] = [];
   private commit = Promise.resolve(new Set<string>());
-  private outcome = this.commit;
 
   constructor(private readonly db: Db) {}
 
@@ -24,11 +22,8 @@ export class Committer {
   }
 
   async append(row: LogRow): Promise<void> {
-    if (this.rows.push(row) === 1) {
-      this.commit = this.commitGathered();
-      this.outcome = this.commit.finally(() => this.letNextCommitLeave());
-    }
-    if (!(await this.outcome).has(row.draftId)) throw new Overtaken();
+    if (this.rows.push(row) === 1) this.commit = this.commitGathered();
+    if (!(await this.commit).has(row.draftId)) throw new Overtaken();
   }
 
   private async open(): Promise<void> {
@@ -36,11 +31,6 @@ export class Committer {
     await setImmediate();
     this.opening = undefined;
     this.roomsWaiting = 0;
-  }
-
-  /** Under load, the database stores the next commit while this process broadcasts the last. */
-  private async letNextCommitLeave(): Promise<void> {
-    if (this.roomsWaiting >= BULK_ROWS) await this.opening?.then(() => setImmediate());
   }
 
   private async commitGathered(): Promise<Set<string>> {
