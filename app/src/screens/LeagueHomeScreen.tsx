@@ -3,6 +3,7 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
+import { useLeaguePreload } from '../hooks/useLeaguePreload';
 import { useLeagueUpdates } from '../hooks/useLeagueUpdates';
 import { useServerData } from '../hooks/useServerData';
 import { LeagueTabs } from '../navigation/LeagueTabs';
@@ -13,6 +14,7 @@ export function LeagueHomeScreen({ navigation, route }: ScreenProps<'LeagueHome'
   const { leagueId } = route.params;
   const { data: league, error } = useServerData(leagueQuery(leagueId));
   useLeagueUpdates(leagueId);
+  useLeaguePreload(league);
   const isGone = error?.kind === 'refused';
   const title = league?.name ?? 'League';
 

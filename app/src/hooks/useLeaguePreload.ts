@@ -1,0 +1,23 @@
+import type { LeagueDetail } from '@fcl/core/protocol/leagues';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { leaguePlayersQuery, squadQuery } from '../services/rosters';
+import { matchupsQuery } from '../services/scoring';
+
+/** Leaves the first tab to load alone. */
+const DELAY_MS = 200;
+
+/** Loads a season's other tabs ahead, so that they open at once, and offline too. */
+export function useLeaguePreload(league: LeagueDetail | undefined): void {
+  const queryClient = useQueryClient();
+  const { id, myTeamId, phase } = league ?? {};
+  useEffect(() => {
+    if (!id || !myTeamId || phase !== 'season') return;
+    const timer = setTimeout(() => {
+      void queryClient.prefetchQuery(squadQuery(id, myTeamId));
+      void queryClient.prefetchQuery(matchupsQuery(id));
+      void queryClient.prefetchQuery(leaguePlayersQuery(id));
+    }, DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [queryClient, id, myTeamId, phase]);
+}
