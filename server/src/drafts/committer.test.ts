@@ -1,11 +1,40 @@
 import { setImmediate } from 'node:timers/promises';
-import { expect, test } from 'vitest';
-import { newStorage, serverWith } from '../testing/storage';
+import { expect } from 'vitest';
+import { test } from '../testing/serverTest';
 import { Committer } from './committer';
 import { Overtaken, readLog } from './log';
 
-test('busy rooms share commits, and a room that was overtaken fails alone', async () => {
-  const { db } = await serverWith(await newStorage());
+test("thousands of rooms share a few commits, and a place already taken fails only that room's row", async ({
+  server,
+}) => {
+  const draftIds = Array.from({ length: 3000 }, (_, index) => `draft-${index}`);
+  await server.db
+    .insertInto('drafts')
+    .values(draftIds.map((id) => ({ id, createdAt: 0 })))
+    .execute();
+  await server.db.insertInto('draftLog').values({ draftId: 'draft-7', seq: 1, entries: '[]' }).execute();
+  let statements = 0;
+  const committer = new Committer(
+    server.db.withPlugin({
+      transformQuery: ({ node }) => node,
+      async transformResult({ result }) {
+        statements += 1;
+        return result;
+      },
+    }),
+  );
+
+  const outcomes = await Promise.allSettled(
+    draftIds.map((draftId) =>
+      committer.waitForTurn().then(() => committer.append({ draftId, seq: 1, entries: '[]' })),
+    ),
+  );
+  expect(statements).toBe(2);
+  expect(outcomes.filter(({ status }) => status === 'fulfilled')).toHaveLength(2999);
+  expect(outcomes[7].reason).toBeInstanceOf(Overtaken);
+});
+
+test('rooms that arrive during a commit keep their rows in order', async ({ server: { db } }) => {
   const draftIds = Array.from({ length: 64 }, (_, index) => `draft${index}`);
   await db
     .insertInto('drafts')
