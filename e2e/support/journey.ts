@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { TestClock } from '../../server/src/testing/testClock';
 import { startTestServer } from '../../server/src/testing/testServer';
+import { signedInStorage } from './signedInStorage';
 
 export { expect };
 
@@ -18,11 +19,7 @@ export const test = base.extend({
     const devices = [];
     const faults = [];
     await provide(async (user, path = '/', { origin = server.url, ...options } = {}) => {
-      const session = {
-        name: 'session',
-        value: JSON.stringify({ state: { token: user?.token }, version: 0 }),
-      };
-      const storageState = { cookies: [], origins: user ? [{ origin, localStorage: [session] }] : [] };
+      const storageState = user ? signedInStorage(origin, user.token) : undefined;
       const device = await browser.newContext({ baseURL: origin, storageState, ...options });
       devices.push(device);
       device.on('weberror', (thrown) => faults.push(thrown.error().stack));
