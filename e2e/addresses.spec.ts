@@ -1,8 +1,8 @@
 import { listLeagues } from '@fcl/core/protocol/leagues';
-import { batted, setUpSeason } from '../server/src/testing/seasons';
-import { playMatch } from '../server/src/testing/tournaments';
-import { endTournament } from '../server/src/tournaments/manageTournaments';
-import { loadTournaments } from '../server/src/tournaments/tournament';
+import { batted, setUpSeason } from '@fcl/server/testing/seasons';
+import { playMatch } from '@fcl/server/testing/tournaments';
+import { endTournament } from '@fcl/server/tournaments/manageTournaments';
+import { loadTournaments } from '@fcl/server/tournaments/tournament';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
 import { backLink } from './support/page';

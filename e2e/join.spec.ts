@@ -1,4 +1,4 @@
-import { beginDrafting, setUpLeague } from '../server/src/testing/leagues';
+import { beginDrafting, setUpLeague } from '@fcl/server/testing/leagues';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
 import { box, shown, tap } from './support/page';

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@fcl/core/time';
-import { setUpMarket } from '../server/src/testing/market';
-import { addTournament, playMatch, practiceCup } from '../server/src/testing/tournaments';
-import { runWaiversNow } from '../server/src/waivers/runNow';
+import { setUpMarket } from '@fcl/server/testing/market';
+import { addTournament, playMatch, practiceCup } from '@fcl/server/testing/tournaments';
+import { runWaiversNow } from '@fcl/server/waivers/runNow';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
 import { box, button, choose, openTab, sees, select, sheet, shown, tap } from './support/page';

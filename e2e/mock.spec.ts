@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { getDraftPool, getInstructions } from '@fcl/core/protocol/draftRoom';
-import { setUpLeague } from '../server/src/testing/leagues';
+import { setUpLeague } from '@fcl/server/testing/leagues';
 import { dock, hero, openPlayer, test } from './draft/room';
 import { capture } from './support/capture';
 import { expect } from './support/journey';

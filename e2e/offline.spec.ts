@@ -1,5 +1,5 @@
 import { listLeagues } from '@fcl/core/protocol/leagues';
-import { setUpMarket } from '../server/src/testing/market';
+import { setUpMarket } from '@fcl/server/testing/market';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
 import { box, button } from './support/page';

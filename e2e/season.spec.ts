@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
-import { setUpLobby } from '../server/src/testing/drafts';
-import { batted, setUpSeason } from '../server/src/testing/seasons';
-import { addTournament, playMatch, practiceCup } from '../server/src/testing/tournaments';
+import { setUpLobby } from '@fcl/server/testing/drafts';
+import { batted, setUpSeason } from '@fcl/server/testing/seasons';
+import { addTournament, playMatch, practiceCup } from '@fcl/server/testing/tournaments';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
 import { addManagers } from './support/managers';

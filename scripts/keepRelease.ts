@@ -10,10 +10,10 @@ import { acceptTrade, proposeTrade, voteOnTrade } from '@fcl/core/protocol/trade
 import { placeClaim } from '@fcl/core/protocol/waivers';
 import { DAY, HOUR } from '@fcl/core/time';
 import manifest from '../package.json' with { type: 'json' };
-import { setUpLot } from '../server/src/testing/drafts';
-import { readAnswers, releaseFiles } from '../server/src/testing/releases';
-import { startTestServer } from '../server/src/testing/testServer';
-import { describeTournament, playMatch } from '../server/src/testing/tournaments';
+import { setUpLot } from '@fcl/server/testing/drafts';
+import { readAnswers, releaseFiles } from '@fcl/server/testing/releases';
+import { startTestServer } from '@fcl/server/testing/testServer';
+import { describeTournament, playMatch } from '@fcl/server/testing/tournaments';
 
 const dataDir = mkdtempSync(join(tmpdir(), 'fcl-release-'));
 const server = await startTestServer({ env: { FCL_DATA_DIR: dataDir } });

@@ -3,7 +3,7 @@ import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findChromium } from '../e2e/support/chromium';
-import { findPostgres } from '../server/src/testing/postgres';
+import { findPostgres } from '@fcl/server/testing/postgres';
 
 interface Report {
   numPassedTests?: number;

@@ -1,4 +1,4 @@
-import { updateTeam } from '../../server/src/leagues/league';
+import { updateTeam } from '@fcl/server/leagues/league';
 
 /** Managers and their teams. The first names are as long as the rules allow. */
 const NAMES = [

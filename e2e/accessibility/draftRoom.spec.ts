@@ -1,6 +1,6 @@
 import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
-import { setUpLobby } from '../../server/src/testing/drafts';
-import { practiceCup } from '../../server/src/testing/tournaments';
+import { setUpLobby } from '@fcl/server/testing/drafts';
+import { practiceCup } from '@fcl/server/testing/tournaments';
 import { roomPath, test, typeBid } from '../draft/room';
 import { largestLeague, lengthenTeamNames } from './cast';
 import { tour } from './tour';

@@ -1,8 +1,8 @@
 import { DAY, HOUR } from '@fcl/core/time';
-import { setUpLeague } from '../../server/src/testing/leagues';
-import { setUpMarket } from '../../server/src/testing/market';
-import { printedCode } from '../../server/src/testing/signIn';
-import { practiceCup } from '../../server/src/testing/tournaments';
+import { setUpLeague } from '@fcl/server/testing/leagues';
+import { setUpMarket } from '@fcl/server/testing/market';
+import { printedCode } from '@fcl/server/testing/signIn';
+import { practiceCup } from '@fcl/server/testing/tournaments';
 import { test } from '../draft/room';
 import { backLink, shown } from '../support/page';
 import { askForCode, chooseName, enterCode } from '../support/signIn';

@@ -1,5 +1,5 @@
-import { setUpLeague } from '../../server/src/testing/leagues';
-import { practiceCup } from '../../server/src/testing/tournaments';
+import { setUpLeague } from '@fcl/server/testing/leagues';
+import { practiceCup } from '@fcl/server/testing/tournaments';
 import { dock, findPlayer, hero, openPlayer, roomPath, startFromLobby, test } from '../draft/room';
 import { capture } from '../support/capture';
 import { expect } from '../support/journey';

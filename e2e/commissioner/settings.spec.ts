@@ -1,8 +1,8 @@
 import { getLeague, joinLeague } from '@fcl/core/protocol/leagues';
 import { DAY } from '@fcl/core/time';
-import { readActivity, setUpLeague } from '../../server/src/testing/leagues';
-import { setUpSeason } from '../../server/src/testing/seasons';
-import { addTournament } from '../../server/src/testing/tournaments';
+import { readActivity, setUpLeague } from '@fcl/server/testing/leagues';
+import { setUpSeason } from '@fcl/server/testing/seasons';
+import { addTournament } from '@fcl/server/testing/tournaments';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/journey';
 import { addManagers } from '../support/managers';

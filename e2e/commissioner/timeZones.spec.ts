@@ -1,4 +1,4 @@
-import { setUpLeague } from '../../server/src/testing/leagues';
+import { setUpLeague } from '@fcl/server/testing/leagues';
 import { test } from '../support/journey';
 import { sees } from '../support/page';
 

@@ -1,9 +1,9 @@
 import { LAG_MS } from '@fcl/core/draft/constants';
 import { getInstructions } from '@fcl/core/protocol/draftRoom';
 import { SECOND } from '@fcl/core/time';
-import { setUpDraft } from '../../server/src/testing/drafts';
-import { setUpLeague } from '../../server/src/testing/leagues';
-import { practiceCup } from '../../server/src/testing/tournaments';
+import { setUpDraft } from '@fcl/server/testing/drafts';
+import { setUpLeague } from '@fcl/server/testing/leagues';
+import { practiceCup } from '@fcl/server/testing/tournaments';
 import { capture } from '../support/capture';
 import { expect } from '../support/journey';
 import { addManagers } from '../support/managers';

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@fcl/core/time';
-import { setUpDraft } from '../../server/src/testing/drafts';
+import { setUpDraft } from '@fcl/server/testing/drafts';
 import { capture } from '../support/capture';
 import { expect, test as testOnRunningClock } from '../support/journey';
 import { button, tap } from '../support/page';

@@ -1,7 +1,7 @@
-import { setUpDraft } from '../../server/src/testing/drafts';
-import { TestClock } from '../../server/src/testing/testClock';
-import { startTestServer } from '../../server/src/testing/testServer';
-import { practiceCup } from '../../server/src/testing/tournaments';
+import { setUpDraft } from '@fcl/server/testing/drafts';
+import { TestClock } from '@fcl/server/testing/testClock';
+import { startTestServer } from '@fcl/server/testing/testServer';
+import { practiceCup } from '@fcl/server/testing/tournaments';
 import { expect, test as journey } from '../support/journey';
 import { openTab, sheet, tap } from '../support/page';
 

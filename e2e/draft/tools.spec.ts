@@ -1,4 +1,4 @@
-import { setUpDraft, setUpLobby } from '../../server/src/testing/drafts';
+import { setUpDraft, setUpLobby } from '@fcl/server/testing/drafts';
 import { capture } from '../support/capture';
 import { expect } from '../support/journey';
 import { box, button, select, sheet, tap } from '../support/page';

@@ -1,4 +1,4 @@
-import { printedCode } from '../../server/src/testing/signIn';
+import { printedCode } from '@fcl/server/testing/signIn';
 
 /** Goes from the app's Sign in screen through the server's pages, with the code from its console. */
 export async function signIn(page, server, email) {

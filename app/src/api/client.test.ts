@@ -1,13 +1,13 @@
 import { getMe, putMe } from '@fcl/core/protocol/accounts';
 import { STILL_WORKING } from '@fcl/core/protocol/endpoint';
 import NetInfo from '@react-native-community/netinfo';
-import { isOnline, useConnection } from '../stores/connection';
-import { beginSession, useSession } from '../stores/session';
-import { fakeHttp } from '../testing/fakeHttp';
+import { isOnline, useConnection } from '@/stores/connection';
+import { beginSession, useSession } from '@/stores/session';
+import { fakeHttp } from '@/testing/fakeHttp';
 import { call } from './client';
 import { watchConnection } from './reachability';
 
-jest.mock('axios', () => jest.requireActual('../testing/fakeHttp').axiosOnFakeHttp());
+jest.mock('axios', () => jest.requireActual('@/testing/fakeHttp').axiosOnFakeHttp());
 jest.useFakeTimers();
 
 const OK = { data: { ok: true } };

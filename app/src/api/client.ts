@@ -2,7 +2,7 @@ import { type Endpoint, fillPath, type RequestOf, type ResponseOf } from '@fcl/c
 import { refusalSchema } from '@fcl/core/protocol/fields';
 import { SECOND } from '@fcl/core/time';
 import { type AxiosError, create } from 'axios';
-import { endSession, useSession } from '../stores/session';
+import { endSession, useSession } from '@/stores/session';
 import { ApiError, UNREACHABLE } from './ApiError';
 import { probeServer, reportServer } from './reachability';
 import { withRetryKey } from './retryKeys';

@@ -1,4 +1,4 @@
-import { useSession } from '../stores/session';
+import { useSession } from '@/stores/session';
 
 const BUILT_IN_URL = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/$/, '');
 

@@ -1,4 +1,4 @@
-import { choicesOf } from '../format/choices';
+import { choicesOf } from '@/format/choices';
 import { Chips } from './Chips';
 import { Field, type FieldProps } from './Field';
 

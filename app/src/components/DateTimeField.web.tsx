@@ -3,7 +3,7 @@ import { instantOfWallTime } from '@fcl/core/league/leagueTime';
 import { format } from 'date-fns/format';
 import { type CSSProperties, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { deviceTimeZone } from '../format/time';
+import { deviceTimeZone } from '@/format/time';
 import type { DateTimeFieldProps } from './DateTimeField';
 import { Field, inputLook } from './Field';
 

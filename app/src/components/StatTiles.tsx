@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius, space } from '../theme/tokens';
+import { radius, space } from '@/theme/tokens';
 import { Card } from './Card';
 import { Row } from './Layout';
 import { Text } from './Text';

@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/Icon';
-import { ActivityScreen } from '../screens/ActivityScreen';
-import { MatchupsScreen } from '../screens/MatchupsScreen';
-import { MyTeamScreen } from '../screens/MyTeamScreen';
-import { PlayersScreen } from '../screens/PlayersScreen';
-import { StandingsScreen } from '../screens/StandingsScreen';
-import { TradesScreen } from '../screens/TradesScreen';
-import { colors, fonts } from '../theme/tokens';
+import { Icon, type IconName } from '@/components/Icon';
+import { ActivityScreen } from '@/screens/ActivityScreen';
+import { MatchupsScreen } from '@/screens/MatchupsScreen';
+import { MyTeamScreen } from '@/screens/MyTeamScreen';
+import { PlayersScreen } from '@/screens/PlayersScreen';
+import { StandingsScreen } from '@/screens/StandingsScreen';
+import { TradesScreen } from '@/screens/TradesScreen';
+import { colors, fonts } from '@/theme/tokens';
 import type { LeagueTab, LeagueTabProps } from './routes';
 
 const BAR_HEIGHT = 56;

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { call } from '../api/client';
-import { renderScreen } from '../testing/renderScreen';
+import { call } from '@/api/client';
+import { renderScreen } from '@/testing/renderScreen';
 import { ActivityScreen } from './ActivityScreen';
 
-jest.mock('../api/client');
+jest.mock('@/api/client');
 
 const pageOf = (message, next) => ({
   items: [{ id: message, at: 0, topic: 'trade', title: 'Trade', message }],

@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { FeedRow } from '../components/activity/FeedRow';
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
-import { Column } from '../components/Layout';
-import { Loaded } from '../components/Loaded';
-import { Notice } from '../components/Notice';
-import { Screen } from '../components/Screen';
-import type { LeagueTabProps } from '../navigation/routes';
-import { activityQuery } from '../services/activity';
+import { FeedRow } from '@/components/activity/FeedRow';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Column } from '@/components/Layout';
+import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import type { LeagueTabProps } from '@/navigation/routes';
+import { activityQuery } from '@/services/activity';
 
 export function ActivityScreen({ leagueId }: LeagueTabProps) {
   const feed = useInfiniteQuery({

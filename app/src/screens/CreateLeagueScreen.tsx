@@ -1,12 +1,12 @@
 import { activeTournaments } from '@fcl/core/tournament/lifecycle';
-import { serverNow } from '../api/serverClock';
-import { EmptyState } from '../components/EmptyState';
-import { NewLeagueForm } from '../components/league/NewLeagueForm';
-import { Loaded } from '../components/Loaded';
-import { Screen } from '../components/Screen';
-import { useServerData } from '../hooks/useServerData';
-import type { ScreenProps } from '../navigation/routes';
-import { tournamentsQuery } from '../services/tournaments';
+import { serverNow } from '@/api/serverClock';
+import { EmptyState } from '@/components/EmptyState';
+import { NewLeagueForm } from '@/components/league/NewLeagueForm';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { useServerData } from '@/hooks/useServerData';
+import type { ScreenProps } from '@/navigation/routes';
+import { tournamentsQuery } from '@/services/tournaments';
 
 export function CreateLeagueScreen({ navigation }: ScreenProps<'CreateLeague'>) {
   const query = useServerData(tournamentsQuery());

@@ -1,6 +1,6 @@
-import { NameForm } from '../components/account/NameForm';
-import { SignOutButton } from '../components/account/SignOutButton';
-import { Welcome } from '../components/account/Welcome';
+import { NameForm } from '@/components/account/NameForm';
+import { SignOutButton } from '@/components/account/SignOutButton';
+import { Welcome } from '@/components/account/Welcome';
 
 export function DisplayNameScreen() {
   return (

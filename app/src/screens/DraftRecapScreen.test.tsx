@@ -1,15 +1,15 @@
 import { snake } from '@fcl/core/draft/testing/table';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
-import { call } from '../api/client';
-import { renderScreen } from '../testing/renderScreen';
+import { call } from '@/api/client';
+import { renderScreen } from '@/testing/renderScreen';
 import { DraftRecapScreen } from './DraftRecapScreen';
 
 // The pool's cache entry sets a minute's timer, which would keep Jest open.
 jest.useFakeTimers();
 
 const mockWrite = jest.fn();
-jest.mock('../api/client');
+jest.mock('@/api/client');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },

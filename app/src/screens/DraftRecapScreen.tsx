@@ -1,11 +1,11 @@
-import { together } from '../api/queries';
-import { EmptyState } from '../components/EmptyState';
-import { Loaded } from '../components/Loaded';
-import { Recap } from '../components/recap/Recap';
-import { Screen } from '../components/Screen';
-import { useServerData } from '../hooks/useServerData';
-import type { ScreenProps } from '../navigation/routes';
-import { draftPoolQuery, draftRoomQuery, draftStateQuery } from '../services/drafts';
+import { together } from '@/api/queries';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { Recap } from '@/components/recap/Recap';
+import { Screen } from '@/components/Screen';
+import { useServerData } from '@/hooks/useServerData';
+import type { ScreenProps } from '@/navigation/routes';
+import { draftPoolQuery, draftRoomQuery, draftStateQuery } from '@/services/drafts';
 
 export function DraftRecapScreen({ route }: ScreenProps<'DraftRecap'>) {
   const { draftId } = route.params;

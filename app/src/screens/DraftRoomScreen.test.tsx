@@ -2,11 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform } from 'react-native';
-import { ApiError } from '../api/ApiError';
-import { Text } from '../components/Text';
-import { setReachable } from '../stores/connection';
-import { FakeSocket } from '../testing/fakeSocket';
-import { elapse, renderRoom } from '../testing/renderRoom';
+import { ApiError } from '@/api/ApiError';
+import { Text } from '@/components/Text';
+import { setReachable } from '@/stores/connection';
+import { FakeSocket } from '@/testing/fakeSocket';
+import { elapse, renderRoom } from '@/testing/renderRoom';
 
 const mockPlay = jest.fn();
 jest.mock('expo-audio', () => ({
@@ -18,7 +18,7 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
   deactivateKeepAwake: async () => undefined,
 }));
-jest.mock('../components/Text', () => ({ Text: jest.fn(jest.requireActual('../components/Text').Text) }));
+jest.mock('@/components/Text', () => ({ Text: jest.fn(jest.requireActual('@/components/Text').Text) }));
 
 const button = (name) => screen.getByRole('button', { name });
 const amountsBid = () => FakeSocket.latest.sentOf('bid').map(({ amount }) => amount);

@@ -1,18 +1,18 @@
 import { useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { together } from '../api/queries';
-import { Room } from '../components/draft/Room';
-import { useRoomConnection } from '../components/draft/useRoomConnection';
-import { EmptyState } from '../components/EmptyState';
-import { Loaded } from '../components/Loaded';
-import { Notice } from '../components/Notice';
-import { Screen } from '../components/Screen';
-import { Spinner } from '../components/Spinner';
-import { useServerData } from '../hooks/useServerData';
-import type { ScreenProps } from '../navigation/routes';
-import { draftPoolQuery, draftRoomQuery } from '../services/drafts';
-import { useIsOnline } from '../stores/connection';
-import { createDraftStore } from '../stores/draft';
+import { together } from '@/api/queries';
+import { Room } from '@/components/draft/Room';
+import { useRoomConnection } from '@/components/draft/useRoomConnection';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Spinner } from '@/components/Spinner';
+import { useServerData } from '@/hooks/useServerData';
+import type { ScreenProps } from '@/navigation/routes';
+import { draftPoolQuery, draftRoomQuery } from '@/services/drafts';
+import { useIsOnline } from '@/stores/connection';
+import { createDraftStore } from '@/stores/draft';
 
 export function DraftRoomScreen({ route, navigation }: ScreenProps<'DraftRoom'>) {
   const { draftId } = route.params;

@@ -1,20 +1,20 @@
 import { activeTournaments } from '@fcl/core/tournament/lifecycle';
-import { serverNow } from '../api/serverClock';
-import { AttentionCards } from '../components/AttentionCards';
-import { EmptyState } from '../components/EmptyState';
-import { ConsoleSignInNote } from '../components/home/ConsoleSignInNote';
-import { HomeHeader } from '../components/home/HomeHeader';
-import { LeagueCard } from '../components/home/LeagueCard';
-import { QuickActions } from '../components/home/QuickActions';
-import { TournamentCard } from '../components/home/TournamentCard';
-import { Loaded } from '../components/Loaded';
-import { Screen } from '../components/Screen';
-import { Section } from '../components/Section';
-import { Spinner } from '../components/Spinner';
-import { useServerData } from '../hooks/useServerData';
-import { meQuery } from '../services/accounts';
-import { leaguesQuery } from '../services/leagues';
-import { tournamentsQuery } from '../services/tournaments';
+import { serverNow } from '@/api/serverClock';
+import { AttentionCards } from '@/components/AttentionCards';
+import { EmptyState } from '@/components/EmptyState';
+import { ConsoleSignInNote } from '@/components/home/ConsoleSignInNote';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { LeagueCard } from '@/components/home/LeagueCard';
+import { QuickActions } from '@/components/home/QuickActions';
+import { TournamentCard } from '@/components/home/TournamentCard';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Spinner } from '@/components/Spinner';
+import { useServerData } from '@/hooks/useServerData';
+import { meQuery } from '@/services/accounts';
+import { leaguesQuery } from '@/services/leagues';
+import { tournamentsQuery } from '@/services/tournaments';
 import { OffSeasonScreen } from './OffSeasonScreen';
 
 export function HomeScreen() {

@@ -1,14 +1,14 @@
 import { useLayoutEffect } from 'react';
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
-import { IconButton } from '../components/IconButton';
-import { Screen } from '../components/Screen';
-import { useLeaguePreload } from '../hooks/useLeaguePreload';
-import { useLeagueUpdates } from '../hooks/useLeagueUpdates';
-import { useServerData } from '../hooks/useServerData';
-import { LeagueTabs } from '../navigation/LeagueTabs';
-import type { ScreenProps } from '../navigation/routes';
-import { leagueQuery } from '../services/leagues';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { useLeaguePreload } from '@/hooks/useLeaguePreload';
+import { useLeagueUpdates } from '@/hooks/useLeagueUpdates';
+import { useServerData } from '@/hooks/useServerData';
+import { LeagueTabs } from '@/navigation/LeagueTabs';
+import type { ScreenProps } from '@/navigation/routes';
+import { leagueQuery } from '@/services/leagues';
 
 export function LeagueHomeScreen({ navigation, route }: ScreenProps<'LeagueHome'>) {
   const { leagueId } = route.params;

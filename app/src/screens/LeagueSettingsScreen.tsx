@@ -1,16 +1,16 @@
 import { lockReason } from '@fcl/core/league/locks';
-import { Badge } from '../components/Badge';
-import { Button } from '../components/Button';
-import { Icon } from '../components/Icon';
-import { InviteCard } from '../components/league/InviteCard';
-import { ReadinessCard } from '../components/league/ReadinessCard';
-import { useLeagueSetup } from '../components/league/useLeagueSetup';
-import { Loaded } from '../components/Loaded';
-import { GroupRow, RowGroup } from '../components/RowGroup';
-import { Screen } from '../components/Screen';
-import { Section } from '../components/Section';
-import { SECTIONS, sectionsOf, summarize } from '../components/settings/sections';
-import type { ScreenProps } from '../navigation/routes';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { InviteCard } from '@/components/league/InviteCard';
+import { ReadinessCard } from '@/components/league/ReadinessCard';
+import { useLeagueSetup } from '@/components/league/useLeagueSetup';
+import { Loaded } from '@/components/Loaded';
+import { GroupRow, RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { SECTIONS, sectionsOf, summarize } from '@/components/settings/sections';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function LeagueSettingsScreen({ navigation, route }: ScreenProps<'LeagueSettings'>) {
   const { leagueId } = route.params;

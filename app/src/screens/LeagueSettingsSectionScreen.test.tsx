@@ -2,12 +2,12 @@ import { defaultRules } from '@fcl/core/league/newLeague';
 import { getLeague } from '@fcl/core/protocol/leagues';
 import { saveSettings } from '@fcl/core/protocol/leagueSettings';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ApiError } from '../api/ApiError';
-import { call } from '../api/client';
-import { renderScreen } from '../testing/renderScreen';
+import { ApiError } from '@/api/ApiError';
+import { call } from '@/api/client';
+import { renderScreen } from '@/testing/renderScreen';
 import { LeagueSettingsSectionScreen } from './LeagueSettingsSectionScreen';
 
-jest.mock('../api/client');
+jest.mock('@/api/client');
 
 const realTeams = ['India', 'England'].map((name) => ({ id: name, name, shortCode: name, playerCount: 15 }));
 const LEAGUE = {

@@ -1,21 +1,21 @@
 import type { SectionId } from '@fcl/core/league/readiness';
 import { type ComponentType, useLayoutEffect } from 'react';
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
-import { type LeagueSetup, useLeagueSetup } from '../components/league/useLeagueSetup';
-import { Loaded } from '../components/Loaded';
-import { Screen } from '../components/Screen';
-import { DraftSection } from '../components/settings/DraftSection';
-import { ExclusionsSection } from '../components/settings/ExclusionsSection';
-import { LeagueSection } from '../components/settings/LeagueSection';
-import { MembersSection } from '../components/settings/MembersSection';
-import { OrderSection } from '../components/settings/OrderSection';
-import { RtmSection } from '../components/settings/RtmSection';
-import { ScheduleSection } from '../components/settings/ScheduleSection';
-import { ScoringSection } from '../components/settings/ScoringSection';
-import { SECTIONS, sectionsOf } from '../components/settings/sections';
-import { TradesSection } from '../components/settings/TradesSection';
-import type { ScreenProps } from '../navigation/routes';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { type LeagueSetup, useLeagueSetup } from '@/components/league/useLeagueSetup';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { DraftSection } from '@/components/settings/DraftSection';
+import { ExclusionsSection } from '@/components/settings/ExclusionsSection';
+import { LeagueSection } from '@/components/settings/LeagueSection';
+import { MembersSection } from '@/components/settings/MembersSection';
+import { OrderSection } from '@/components/settings/OrderSection';
+import { RtmSection } from '@/components/settings/RtmSection';
+import { ScheduleSection } from '@/components/settings/ScheduleSection';
+import { ScoringSection } from '@/components/settings/ScoringSection';
+import { SECTIONS, sectionsOf } from '@/components/settings/sections';
+import { TradesSection } from '@/components/settings/TradesSection';
+import type { ScreenProps } from '@/navigation/routes';
 
 const PAGES: Record<SectionId, ComponentType<LeagueSetup>> = {
   draft: DraftSection,

@@ -1,17 +1,17 @@
 import type { MatchScore, PeriodTable } from '@fcl/core/protocol/scoring';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { EmptyState } from '../components/EmptyState';
-import { Loaded } from '../components/Loaded';
-import { CategoryTable } from '../components/season/CategoryTable';
-import { useLeagueView } from '../components/season/leagueView';
-import { MatchCard } from '../components/season/MatchCard';
-import { PeriodStepper } from '../components/season/PeriodStepper';
-import { SeasonScreen } from '../components/season/SeasonScreen';
-import { Section } from '../components/Section';
-import { useServerData } from '../hooks/useServerData';
-import type { LeagueTabProps } from '../navigation/routes';
-import { matchupsQuery, standingsQuery } from '../services/scoring';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { CategoryTable } from '@/components/season/CategoryTable';
+import { useLeagueView } from '@/components/season/leagueView';
+import { MatchCard } from '@/components/season/MatchCard';
+import { PeriodStepper } from '@/components/season/PeriodStepper';
+import { SeasonScreen } from '@/components/season/SeasonScreen';
+import { Section } from '@/components/Section';
+import { useServerData } from '@/hooks/useServerData';
+import type { LeagueTabProps } from '@/navigation/routes';
+import { matchupsQuery, standingsQuery } from '@/services/scoring';
 
 export function MatchupsScreen({ leagueId }: LeagueTabProps) {
   const [chosenId, setChosenId] = useState<string>();

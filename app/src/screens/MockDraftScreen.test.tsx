@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fakeHttp } from '../testing/fakeHttp';
-import { renderScreen } from '../testing/renderScreen';
+import { fakeHttp } from '@/testing/fakeHttp';
+import { renderScreen } from '@/testing/renderScreen';
 import { MockDraftScreen } from './MockDraftScreen';
 
-jest.mock('axios', () => jest.requireActual('../testing/fakeHttp').axiosOnFakeHttp());
-jest.mock('../api/serverUrl', () => ({ serverUrl: () => 'http://localhost' }));
+jest.mock('axios', () => jest.requireActual('@/testing/fakeHttp').axiosOnFakeHttp());
+jest.mock('@/api/serverUrl', () => ({ serverUrl: () => 'http://localhost' }));
 
 function openWithPoolOf(playerCount) {
   const tournament = { id: 'cup', name: 'Cup', season: '2027', status: 'upcoming' };

@@ -1,16 +1,16 @@
 import { MAX_MOCKS } from '@fcl/core/mocks/mockLimit';
 import { isActive } from '@fcl/core/tournament/lifecycle';
-import { EmptyState } from '../components/EmptyState';
-import { Loaded } from '../components/Loaded';
-import { MockCard } from '../components/mock/MockCard';
-import { NewMockForm } from '../components/mock/NewMockForm';
-import { RehearsalCard } from '../components/mock/RehearsalCard';
-import { Screen } from '../components/Screen';
-import { Section } from '../components/Section';
-import { useServerData } from '../hooks/useServerData';
-import type { ScreenProps } from '../navigation/routes';
-import { mocksQuery } from '../services/mocks';
-import { tournamentsQuery } from '../services/tournaments';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { MockCard } from '@/components/mock/MockCard';
+import { NewMockForm } from '@/components/mock/NewMockForm';
+import { RehearsalCard } from '@/components/mock/RehearsalCard';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { useServerData } from '@/hooks/useServerData';
+import type { ScreenProps } from '@/navigation/routes';
+import { mocksQuery } from '@/services/mocks';
+import { tournamentsQuery } from '@/services/tournaments';
 
 export function MockDraftScreen({ route }: ScreenProps<'MockDraft'>) {
   const leagueId = route.params?.leagueId;

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fakeHttp } from '../testing/fakeHttp';
-import { renderScreen } from '../testing/renderScreen';
-import { leaguePlayer, answerForSeason } from '../testing/seasonExamples';
+import { fakeHttp } from '@/testing/fakeHttp';
+import { renderScreen } from '@/testing/renderScreen';
+import { leaguePlayer, answerForSeason } from '@/testing/seasonExamples';
 import { MyTeamScreen } from './MyTeamScreen';
 
-jest.mock('axios', () => jest.requireActual('../testing/fakeHttp').axiosOnFakeHttp());
+jest.mock('axios', () => jest.requireActual('@/testing/fakeHttp').axiosOnFakeHttp());
 
 function answerSquad(...starterIds) {
   const member = (name) =>

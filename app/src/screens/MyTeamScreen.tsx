@@ -1,6 +1,6 @@
-import { SeasonScreen } from '../components/season/SeasonScreen';
-import { TeamSquad } from '../components/season/TeamSquad';
-import type { LeagueTabProps } from '../navigation/routes';
+import { SeasonScreen } from '@/components/season/SeasonScreen';
+import { TeamSquad } from '@/components/season/TeamSquad';
+import type { LeagueTabProps } from '@/navigation/routes';
 
 export function MyTeamScreen({ leagueId }: LeagueTabProps) {
   return (

@@ -1,11 +1,11 @@
 import { matchOn, totals } from '@fcl/core/scoring/testing/examples';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fakeHttp } from '../testing/fakeHttp';
-import { renderScreen } from '../testing/renderScreen';
-import { leaguePlayer, answerForSeason } from '../testing/seasonExamples';
+import { fakeHttp } from '@/testing/fakeHttp';
+import { renderScreen } from '@/testing/renderScreen';
+import { leaguePlayer, answerForSeason } from '@/testing/seasonExamples';
 import { ScorecardScreen } from './ScorecardScreen';
 
-jest.mock('axios', () => jest.requireActual('../testing/fakeHttp').axiosOnFakeHttp());
+jest.mock('axios', () => jest.requireActual('@/testing/fakeHttp').axiosOnFakeHttp());
 
 function renderScorecard(status, lines) {
   answerForSeason();

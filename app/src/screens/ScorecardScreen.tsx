@@ -2,17 +2,17 @@ import type { Match } from '@fcl/core/protocol/cricket';
 import type { LeagueScorecard } from '@fcl/core/protocol/scoring';
 import { listOf, ordinal } from '@fcl/core/text/phrases';
 import { useState } from 'react';
-import { EmptyState } from '../components/EmptyState';
-import { Loaded } from '../components/Loaded';
-import { Notice } from '../components/Notice';
-import { InningsTables } from '../components/season/InningsTables';
-import { useLeagueView } from '../components/season/leagueView';
-import { MatchCard } from '../components/season/MatchCard';
-import { SeasonScreen } from '../components/season/SeasonScreen';
-import { Segments } from '../components/Segments';
-import { useServerData } from '../hooks/useServerData';
-import type { ScreenProps } from '../navigation/routes';
-import { scorecardQuery } from '../services/scoring';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { InningsTables } from '@/components/season/InningsTables';
+import { useLeagueView } from '@/components/season/leagueView';
+import { MatchCard } from '@/components/season/MatchCard';
+import { SeasonScreen } from '@/components/season/SeasonScreen';
+import { Segments } from '@/components/Segments';
+import { useServerData } from '@/hooks/useServerData';
+import type { ScreenProps } from '@/navigation/routes';
+import { scorecardQuery } from '@/services/scoring';
 
 export function ScorecardScreen({ route: { params } }: ScreenProps<'Scorecard'>) {
   const query = useServerData(scorecardQuery(params.leagueId, params.matchId));

@@ -1,17 +1,17 @@
 import Constants from 'expo-constants';
-import { leaveAccount } from '../components/account/leaveAccount';
-import { NameForm } from '../components/account/NameForm';
-import { SignOutButton } from '../components/account/SignOutButton';
-import { Card } from '../components/Card';
-import { ConfirmButton } from '../components/ConfirmDialog';
-import { Loaded } from '../components/Loaded';
-import { Notice } from '../components/Notice';
-import { Screen } from '../components/Screen';
-import { Section } from '../components/Section';
-import { Text } from '../components/Text';
-import { useAction } from '../hooks/useAction';
-import { useServerData } from '../hooks/useServerData';
-import { deleteAccount, meQuery } from '../services/accounts';
+import { leaveAccount } from '@/components/account/leaveAccount';
+import { NameForm } from '@/components/account/NameForm';
+import { SignOutButton } from '@/components/account/SignOutButton';
+import { Card } from '@/components/Card';
+import { ConfirmButton } from '@/components/ConfirmDialog';
+import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useAction } from '@/hooks/useAction';
+import { useServerData } from '@/hooks/useServerData';
+import { deleteAccount, meQuery } from '@/services/accounts';
 
 const DELETE_QUESTION = {
   title: 'Delete your account?',

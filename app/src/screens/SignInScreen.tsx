@@ -1,14 +1,14 @@
 import { z } from 'zod';
-import { isServerFixed, serverUrl } from '../api/serverUrl';
-import { serverAddressSchema } from '../api/signIn/serverAddress';
-import { signIn } from '../api/signIn/signIn';
-import { Welcome } from '../components/account/Welcome';
-import { Button } from '../components/Button';
-import { Notice } from '../components/Notice';
-import { Text } from '../components/Text';
-import { TextField } from '../components/TextField';
-import { useForm } from '../hooks/useForm';
-import { useSession } from '../stores/session';
+import { isServerFixed, serverUrl } from '@/api/serverUrl';
+import { serverAddressSchema } from '@/api/signIn/serverAddress';
+import { signIn } from '@/api/signIn/signIn';
+import { Welcome } from '@/components/account/Welcome';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { useForm } from '@/hooks/useForm';
+import { useSession } from '@/stores/session';
 
 interface Props {
   /** Why the sign-in that this page load returned from has failed. */

@@ -1,6 +1,6 @@
-import { SeasonScreen } from '../components/season/SeasonScreen';
-import { TeamSquad } from '../components/season/TeamSquad';
-import type { ScreenProps } from '../navigation/routes';
+import { SeasonScreen } from '@/components/season/SeasonScreen';
+import { TeamSquad } from '@/components/season/TeamSquad';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function SquadScreen({ route: { params } }: ScreenProps<'Squad'>) {
   return (

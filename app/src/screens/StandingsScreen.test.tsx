@@ -1,10 +1,10 @@
 import { matchOn, runsBy } from '@fcl/core/scoring/testing/examples';
 import { screen } from '@testing-library/react-native';
-import { renderScreen } from '../testing/renderScreen';
-import { answerForSeason } from '../testing/seasonExamples';
+import { renderScreen } from '@/testing/renderScreen';
+import { answerForSeason } from '@/testing/seasonExamples';
 import { StandingsScreen } from './StandingsScreen';
 
-jest.mock('axios', () => jest.requireActual('../testing/fakeHttp').axiosOnFakeHttp());
+jest.mock('axios', () => jest.requireActual('@/testing/fakeHttp').axiosOnFakeHttp());
 
 function renderStandings(phase) {
   answerForSeason({ phase }, [matchOn(1, runsBy({ b: 40, d: 40, a: 9 }))]);

@@ -1,18 +1,18 @@
 import { marketClosedRefusal } from '@fcl/core/market/market';
 import type { MarketView } from '@fcl/core/protocol/market';
 import type { Claim } from '@fcl/core/protocol/waivers';
-import { together } from '../api/queries';
-import { Loaded } from '../components/Loaded';
-import { ClaimCard } from '../components/market/ClaimCard';
-import { ClaimForm } from '../components/market/ClaimForm';
-import { WaiverSummary } from '../components/market/WaiverSummary';
-import { WhileOpen } from '../components/market/WhileOpen';
-import { Screen } from '../components/Screen';
-import { Section } from '../components/Section';
-import { useServerData } from '../hooks/useServerData';
-import type { ScreenProps } from '../navigation/routes';
-import { marketQuery } from '../services/market';
-import { claimsQuery } from '../services/waivers';
+import { together } from '@/api/queries';
+import { Loaded } from '@/components/Loaded';
+import { ClaimCard } from '@/components/market/ClaimCard';
+import { ClaimForm } from '@/components/market/ClaimForm';
+import { WaiverSummary } from '@/components/market/WaiverSummary';
+import { WhileOpen } from '@/components/market/WhileOpen';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { useServerData } from '@/hooks/useServerData';
+import type { ScreenProps } from '@/navigation/routes';
+import { marketQuery } from '@/services/market';
+import { claimsQuery } from '@/services/waivers';
 
 interface ClaimsProps {
   title: string;

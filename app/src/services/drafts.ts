@@ -3,9 +3,9 @@ import type { Instructions } from '@fcl/core/protocol/draftInstructions';
 import { getDraftResults } from '@fcl/core/protocol/draftResults';
 import * as drafts from '@fcl/core/protocol/draftRoom';
 import { MINUTE } from '@fcl/core/time';
-import { call } from '../api/client';
-import { serverQuery } from '../api/queries';
-import { saveCsv } from '../api/saveCsv';
+import { call } from '@/api/client';
+import { serverQuery } from '@/api/queries';
+import { saveCsv } from '@/api/saveCsv';
 
 export const draftRoomQuery = (draftId: string) => serverQuery(drafts.getDraftRoom, { params: { draftId } });
 

@@ -1,5 +1,5 @@
 import * as api from '@fcl/core/protocol/leagueSettings';
-import { call } from '../api/client';
+import { call } from '@/api/client';
 
 type Settings = Partial<api.LeagueSettings>;
 

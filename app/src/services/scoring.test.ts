@@ -1,4 +1,4 @@
-import { queryClient } from '../api/cache';
+import { queryClient } from '@/api/cache';
 import { leagueQuery } from './leagues';
 import { applyScore, matchupsQuery, scorecardQuery, standingsQuery } from './scoring';
 

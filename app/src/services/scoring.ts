@@ -7,8 +7,8 @@ import {
   type ScoreMessage,
 } from '@fcl/core/protocol/scoring';
 import { matchQuery, type Query } from '@tanstack/react-query';
-import { queryClient } from '../api/cache';
-import { serverQuery } from '../api/queries';
+import { queryClient } from '@/api/cache';
+import { serverQuery } from '@/api/queries';
 
 export const standingsQuery = (leagueId: string) => serverQuery(getStandings, { params: { leagueId } });
 

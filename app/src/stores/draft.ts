@@ -7,8 +7,8 @@ import { type EventMessage, isEventMessage, type ServerMessage } from '@fcl/core
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
-import { serverNow } from '../api/serverClock';
-import { resync, sendCommand } from '../api/socket';
+import { serverNow } from '@/api/serverClock';
+import { resync, sendCommand } from '@/api/socket';
 
 /** A refusal outlasts the events of this long, so that it can be read in a fast auction. */
 const READING_MS = 3000;

@@ -1,5 +1,5 @@
-import { countRoles } from '../draft/advice/projectSquads';
-import type { PoolPlayer } from '../protocol/cricket';
+import { countRoles } from '@fcl/core/draft/advice/projectSquads';
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { oncePerBotAndPick } from './bot';
 import { survey } from './survey';
 import { weighNeeds } from './weighNeeds';

@@ -1,6 +1,6 @@
-import { oncePerPick } from '../draft/advice/oncePerPick';
-import type { DraftPool } from '../draft/room';
-import type { DraftState, DraftTeam } from '../protocol/draftState';
+import { oncePerPick } from '@fcl/core/draft/advice/oncePerPick';
+import type { DraftPool } from '@fcl/core/draft/room';
+import type { DraftState, DraftTeam } from '@fcl/core/protocol/draftState';
 import type { Temperament } from './temperament';
 
 /** All that a bot knows: its own mind, and what any manager sees on the screen. */

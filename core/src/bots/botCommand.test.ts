@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
-import { countRoles } from '../draft/advice/projectSquads';
-import { squadOf } from '../draft/availablePlayers';
-import { rankPlayers } from '../draft/rankPlayers';
-import { indexPool } from '../draft/room';
-import { player, rankedPool } from '../draft/testing/pools';
-import { auction, openLot, snake } from '../draft/testing/table';
-import { meanOf } from '../statistics';
+import { countRoles } from '@fcl/core/draft/advice/projectSquads';
+import { squadOf } from '@fcl/core/draft/availablePlayers';
+import { rankPlayers } from '@fcl/core/draft/rankPlayers';
+import { indexPool } from '@fcl/core/draft/room';
+import { player, rankedPool } from '@fcl/core/draft/testing/pools';
+import { auction, openLot, snake } from '@fcl/core/draft/testing/table';
+import { meanOf } from '@fcl/core/statistics';
 import { temperamentOf } from './temperament';
 import { weighNeeds } from './weighNeeds';
 

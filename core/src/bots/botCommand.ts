@@ -1,8 +1,8 @@
-import { suggestedPrices } from '../draft/advice/suggestedPrices';
-import { turnCommand } from '../draft/expire';
-import { rtmHolders } from '../draft/hammer';
-import type { DraftCommand } from '../protocol/draftCommands';
-import type { Lot, RtmWindow } from '../protocol/draftState';
+import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
+import { turnCommand } from '@fcl/core/draft/expire';
+import { rtmHolders } from '@fcl/core/draft/hammer';
+import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import type { Lot, RtmWindow } from '@fcl/core/protocol/draftState';
 import { appraise } from './appraise';
 import type { Bot } from './bot';
 import { priceLimits } from './priceLimits';

@@ -1,6 +1,6 @@
-import { priceScale, spareMoney } from '../draft/advice/suggestedPrices';
-import { maximumBid, totalOpenSpots } from '../draft/teams';
-import { sumOf } from '../statistics';
+import { priceScale, spareMoney } from '@fcl/core/draft/advice/suggestedPrices';
+import { maximumBid, totalOpenSpots } from '@fcl/core/draft/teams';
+import { sumOf } from '@fcl/core/statistics';
 import { appraise } from './appraise';
 import { oncePerBotAndPick } from './bot';
 

@@ -1,8 +1,8 @@
-import { oncePerPick } from '../draft/advice/oncePerPick';
-import { spareMoney } from '../draft/advice/suggestedPrices';
-import { totalOpenSpots } from '../draft/teams';
-import type { DraftTeam } from '../protocol/draftState';
-import { sumOf } from '../statistics';
+import { oncePerPick } from '@fcl/core/draft/advice/oncePerPick';
+import { spareMoney } from '@fcl/core/draft/advice/suggestedPrices';
+import { totalOpenSpots } from '@fcl/core/draft/teams';
+import type { DraftTeam } from '@fcl/core/protocol/draftState';
+import { sumOf } from '@fcl/core/statistics';
 import { scout, type Report } from './scout';
 
 export interface Outlook {

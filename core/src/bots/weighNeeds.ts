@@ -1,4 +1,4 @@
-import { meanOf, sumOf } from '../statistics';
+import { meanOf, sumOf } from '@fcl/core/statistics';
 import type { Outlook } from './survey';
 
 // How uncertain one roster spot is, as a variance in units of strength: a player may not repeat

@@ -1,6 +1,6 @@
-import type { CommandOf } from '../protocol/draftCommands';
-import type { DraftEvent } from '../protocol/draftEvents';
-import type { DraftState, DraftTeam, Lot, RtmWindow } from '../protocol/draftState';
+import type { CommandOf } from '@fcl/core/protocol/draftCommands';
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import type { DraftState, DraftTeam, Lot, RtmWindow } from '@fcl/core/protocol/draftState';
 import { overMaximumRefusal, tooLowRefusal } from './bid';
 import { hammer, sellToWinner } from './hammer';
 import { outOfTurnRefusal } from './refusals';

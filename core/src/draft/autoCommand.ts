@@ -1,7 +1,7 @@
-import { botCommand } from '../bots/botCommand';
-import { temperamentOf } from '../bots/temperament';
-import type { DraftCommand } from '../protocol/draftCommands';
-import type { DraftState, DraftTeam } from '../protocol/draftState';
+import { botCommand } from '@fcl/core/bots/botCommand';
+import { temperamentOf } from '@fcl/core/bots/temperament';
+import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import type { DraftState, DraftTeam } from '@fcl/core/protocol/draftState';
 import { turnCommand } from './expire';
 import { firstQueuedPlayerId, limitOn } from './instructions';
 import type { RoomFacts } from './room';

@@ -1,5 +1,5 @@
-import type { PoolPlayer } from '../protocol/cricket';
-import type { DraftState } from '../protocol/draftState';
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { DraftPool } from './room';
 
 /** Players whom nobody has drafted, best rank first. The player under the hammer is still among them. */

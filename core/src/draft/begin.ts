@@ -1,5 +1,5 @@
-import type { EventOf } from '../protocol/draftEvents';
-import { draftSetupSchema, type DraftSetup, type DraftState } from '../protocol/draftState';
+import type { EventOf } from '@fcl/core/protocol/draftEvents';
+import { draftSetupSchema, type DraftSetup, type DraftState } from '@fcl/core/protocol/draftState';
 import { startClock } from './clock';
 import { withSetup } from './lobby';
 import type { Decision, DraftPool } from './room';

@@ -1,6 +1,6 @@
-import type { Bid, DraftState, DraftTeam, Lot } from '../protocol/draftState';
-import type { Refusal } from '../refusal';
-import { countOf } from '../text/phrases';
+import type { Bid, DraftState, DraftTeam, Lot } from '@fcl/core/protocol/draftState';
+import type { Refusal } from '@fcl/core/refusal';
+import { countOf } from '@fcl/core/text/phrases';
 import { hammerIfUncontested } from './hammer';
 import { BIDDING_CLOSED } from './refusals';
 import type { Decision } from './room';

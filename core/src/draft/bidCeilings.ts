@@ -1,4 +1,4 @@
-import type { Bid, DraftState, Lot } from '../protocol/draftState';
+import type { Bid, DraftState, Lot } from '@fcl/core/protocol/draftState';
 import { lotAfterBid } from './bid';
 import { hammerIfUncontested } from './hammer';
 import { limitOn } from './instructions';

@@ -1,5 +1,5 @@
-import type { DraftClocks, DraftState } from '../protocol/draftState';
-import { MINUTE, SECOND } from '../time';
+import type { DraftClocks, DraftState } from '@fcl/core/protocol/draftState';
+import { MINUTE, SECOND } from '@fcl/core/time';
 import { fullClockMs } from './clock';
 import { changePause } from './pause';
 import { statusRefusal } from './refusals';

@@ -1,5 +1,5 @@
-import type { DraftState } from '../protocol/draftState';
-import { SECOND } from '../time';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import { SECOND } from '@fcl/core/time';
 
 /** The whole length of the clock that the draft is on: pick or nomination, bid, or Right to Match. */
 export function fullClockMs({ lot, rules }: Pick<DraftState, 'lot' | 'rules'>): number {

@@ -1,4 +1,4 @@
-import { SECOND } from '../time';
+import { SECOND } from '@fcl/core/time';
 
 export const AUCTION_BUDGET = 999;
 export const BID_SECONDS = 15;

@@ -1,7 +1,7 @@
-import type { PlayingRecord } from '../protocol/cricket';
-import { CATEGORIES, type Category, type CategoryId } from '../scoring/categories';
-import { sumTotals, type Totals } from '../scoring/figures';
-import { spreadOf } from '../statistics';
+import type { PlayingRecord } from '@fcl/core/protocol/cricket';
+import { CATEGORIES, type Category, type CategoryId } from '@fcl/core/scoring/categories';
+import { sumTotals, type Totals } from '@fcl/core/scoring/figures';
+import { spreadOf } from '@fcl/core/statistics';
 
 /** Blank matches added to every record, so that one great game does not outrank a good season. */
 const SHRINKAGE_MATCHES = 6;

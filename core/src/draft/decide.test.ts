@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { draftEventSchema } from '../protocol/draftEvents';
-import { draftStateSchema } from '../protocol/draftState';
-import { sumOf } from '../statistics';
+import { draftEventSchema } from '@fcl/core/protocol/draftEvents';
+import { draftStateSchema } from '@fcl/core/protocol/draftState';
+import { sumOf } from '@fcl/core/statistics';
 import { evolve } from './evolve';
 import { NEW_DRAFT } from './lobby';
 import { nextMove } from './nextMove';

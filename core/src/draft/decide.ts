@@ -1,5 +1,5 @@
-import type { AnyCommand, CommandOf } from '../protocol/draftCommands';
-import type { DraftState } from '../protocol/draftState';
+import type { AnyCommand, CommandOf } from '@fcl/core/protocol/draftCommands';
+import type { DraftState } from '@fcl/core/protocol/draftState';
 import { answerRtm } from './answerRtm';
 import { begin } from './begin';
 import { bid } from './bid';

@@ -1,6 +1,6 @@
-import type { DraftRules, DraftState } from '../protocol/draftState';
-import { meanOf } from '../statistics';
-import { SECOND } from '../time';
+import type { DraftRules, DraftState } from '@fcl/core/protocol/draftState';
+import { meanOf } from '@fcl/core/statistics';
+import { SECOND } from '@fcl/core/time';
 import { isPlayedByServer, totalOpenSpots } from './teams';
 
 // Assumed until a room has shown its own pace.

@@ -1,5 +1,5 @@
-import type { DraftEvent } from '../protocol/draftEvents';
-import type { DraftState } from '../protocol/draftState';
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import type { DraftState } from '@fcl/core/protocol/draftState';
 import { afterStart } from './begin';
 import { lotAfterBid } from './bid';
 import { afterClocksChanged, afterTimeAdded } from './changeClocks';

@@ -1,7 +1,7 @@
-import type { CommandOf } from '../protocol/draftCommands';
-import type { MadeBy } from '../protocol/draftEvents';
-import type { DraftState, Lot } from '../protocol/draftState';
-import type { Refusal } from '../refusal';
+import type { CommandOf } from '@fcl/core/protocol/draftCommands';
+import type { MadeBy } from '@fcl/core/protocol/draftEvents';
+import type { DraftState, Lot } from '@fcl/core/protocol/draftState';
+import type { Refusal } from '@fcl/core/refusal';
 import { answerRtm } from './answerRtm';
 import { availablePlayers } from './availablePlayers';
 import { LAG_MS } from './constants';

@@ -1,5 +1,5 @@
-import type { DraftEvent } from '../protocol/draftEvents';
-import type { DraftState, DraftTeam, Lot } from '../protocol/draftState';
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import type { DraftState, DraftTeam, Lot } from '@fcl/core/protocol/draftState';
 import { maximumBid } from './teams';
 
 /** Whether a team could still outbid the leader and has not passed. */

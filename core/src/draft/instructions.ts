@@ -1,6 +1,6 @@
-import type { DraftEvent } from '../protocol/draftEvents';
-import type { Instructions, Limit, StoredInstructions } from '../protocol/draftInstructions';
-import type { DraftState } from '../protocol/draftState';
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import type { Instructions, Limit, StoredInstructions } from '@fcl/core/protocol/draftInstructions';
+import type { DraftState } from '@fcl/core/protocol/draftState';
 import { isDrafted } from './availablePlayers';
 import type { DraftPool, RoomFacts } from './room';
 

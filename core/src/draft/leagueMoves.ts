@@ -1,4 +1,4 @@
-import type { DraftState } from '../protocol/draftState';
+import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { TimedMove } from './nextMove';
 import { SERVER } from './room';
 import { findTeam } from './teams';

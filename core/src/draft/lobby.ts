@@ -1,5 +1,5 @@
-import type { DraftSetup, DraftState } from '../protocol/draftState';
-import { CATEGORY_IDS } from '../scoring/categories';
+import type { DraftSetup, DraftState } from '@fcl/core/protocol/draftState';
+import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
 import { AUCTION_BUDGET, BID_SECONDS, RTM_SECONDS } from './constants';
 
 /** The state before any event. Its rules mean nothing until `withSetup` or the start replaces them. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { sumTotals } from '../scoring/figures';
-import { NO_FILTER } from '../tournament/poolFilter';
+import { sumTotals } from '@fcl/core/scoring/figures';
+import { NO_FILTER } from '@fcl/core/tournament/poolFilter';
 import { narrowPool } from './narrowPool';
 
 const bowled = (ballsBowled, runsConceded) => ({ ...sumTotals([]), matches: 1, ballsBowled, runsConceded });

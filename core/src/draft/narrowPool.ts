@@ -1,6 +1,6 @@
-import type { PoolPlayer } from '../protocol/cricket';
-import { bestFirst } from '../scoring/rankPoints';
-import { passesFilter, type PoolFilter } from '../tournament/poolFilter';
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import { bestFirst } from '@fcl/core/scoring/rankPoints';
+import { passesFilter, type PoolFilter } from '@fcl/core/tournament/poolFilter';
 
 export function narrowPool(players: readonly PoolPlayer[], filter: PoolFilter): PoolPlayer[] {
   const { sortBy } = filter;

@@ -1,5 +1,5 @@
-import type { DraftState, DraftTeam } from '../protocol/draftState';
-import { seededRandom, shuffled } from '../random';
+import type { DraftState, DraftTeam } from '@fcl/core/protocol/draftState';
+import { seededRandom, shuffled } from '@fcl/core/random';
 import { autoCommand } from './autoCommand';
 import { ceilingBids } from './bidCeilings';
 import { LAG_MS } from './constants';

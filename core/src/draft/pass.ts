@@ -1,4 +1,4 @@
-import type { DraftState, DraftTeam, Lot } from '../protocol/draftState';
+import type { DraftState, DraftTeam, Lot } from '@fcl/core/protocol/draftState';
 import { outOfBiddingRefusal } from './bid';
 import { hammerIfUncontested } from './hammer';
 import { BIDDING_CLOSED } from './refusals';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { HOUR } from '../time';
+import { HOUR } from '@fcl/core/time';
 import { auction, openLot, snake } from './testing/table';
 
 function rtmWindow() {

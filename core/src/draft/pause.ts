@@ -1,5 +1,5 @@
-import type { EventOf } from '../protocol/draftEvents';
-import type { DraftState } from '../protocol/draftState';
+import type { EventOf } from '@fcl/core/protocol/draftEvents';
+import type { DraftState } from '@fcl/core/protocol/draftState';
 import { fullClockMs, playedMsAt, startClock } from './clock';
 import { SELF_RESUME_MS } from './constants';
 import { statusRefusal } from './refusals';

@@ -1,6 +1,6 @@
-import type { Player, PlayingRecord, PoolPlayer, Role } from '../protocol/cricket';
-import type { CategoryId } from '../scoring/categories';
-import { sumOf } from '../statistics';
+import type { Player, PlayingRecord, PoolPlayer, Role } from '@fcl/core/protocol/cricket';
+import type { CategoryId } from '@fcl/core/scoring/categories';
+import { sumOf } from '@fcl/core/statistics';
 import { contributions } from './contributions';
 
 interface UnrankedPlayer extends Player {

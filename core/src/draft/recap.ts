@@ -1,6 +1,6 @@
-import type { PoolPlayer } from '../protocol/cricket';
-import type { DraftPick, DraftState } from '../protocol/draftState';
-import { sumOf } from '../statistics';
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import type { DraftPick, DraftState } from '@fcl/core/protocol/draftState';
+import { sumOf } from '@fcl/core/statistics';
 import { projectSquads, type SquadProjection } from './advice/projectSquads';
 import { suggestedPrices } from './advice/suggestedPrices';
 import { withSetup } from './lobby';

@@ -1,5 +1,5 @@
-import type { DraftState } from '../protocol/draftState';
-import { COMMISSIONER_ONLY, type Refusal } from '../refusal';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import { COMMISSIONER_ONLY, type Refusal } from '@fcl/core/refusal';
 import { LAG_MS } from './constants';
 import type { Actor } from './room';
 import { teamOnClock } from './teams';

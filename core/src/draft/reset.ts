@@ -1,4 +1,4 @@
-import type { DraftState } from '../protocol/draftState';
+import type { DraftState } from '@fcl/core/protocol/draftState';
 import { NEW_DRAFT, withSetup } from './lobby';
 import { statusRefusal } from './refusals';
 import type { Decision } from './room';

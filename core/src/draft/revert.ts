@@ -1,7 +1,7 @@
-import type { EventOf } from '../protocol/draftEvents';
-import type { DraftPick, DraftState } from '../protocol/draftState';
-import type { Refusal } from '../refusal';
-import { sumOf } from '../statistics';
+import type { EventOf } from '@fcl/core/protocol/draftEvents';
+import type { DraftPick, DraftState } from '@fcl/core/protocol/draftState';
+import type { Refusal } from '@fcl/core/refusal';
+import { sumOf } from '@fcl/core/statistics';
 import { pauseOnFullClock } from './clock';
 import { statusRefusal } from './refusals';
 import type { Decision } from './room';

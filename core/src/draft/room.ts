@@ -1,8 +1,8 @@
-import type { PoolPlayer } from '../protocol/cricket';
-import type { AnyCommand } from '../protocol/draftCommands';
-import type { DraftEvent } from '../protocol/draftEvents';
-import type { StoredInstructions } from '../protocol/draftInstructions';
-import type { Refusal } from '../refusal';
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import type { AnyCommand } from '@fcl/core/protocol/draftCommands';
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
+import type { Refusal } from '@fcl/core/refusal';
 
 /** The players on offer, frozen at the start. Advice is cached against it, so index a pool once. */
 export interface DraftPool {

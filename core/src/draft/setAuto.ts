@@ -1,6 +1,6 @@
-import type { CommandOf } from '../protocol/draftCommands';
-import type { EventOf } from '../protocol/draftEvents';
-import type { DraftState, DraftTeam } from '../protocol/draftState';
+import type { CommandOf } from '@fcl/core/protocol/draftCommands';
+import type { EventOf } from '@fcl/core/protocol/draftEvents';
+import type { DraftState, DraftTeam } from '@fcl/core/protocol/draftState';
 import { commissionerOnlyRefusal, MANAGER_PRESENT, NO_SUCH_TEAM, statusRefusal } from './refusals';
 import type { Decision, Move } from './room';
 import { changeTeam, findTeam } from './teams';

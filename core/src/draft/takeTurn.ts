@@ -1,6 +1,6 @@
-import type { CommandOf } from '../protocol/draftCommands';
-import type { EventOf, MadeBy } from '../protocol/draftEvents';
-import type { DraftState, DraftTeam, Lot } from '../protocol/draftState';
+import type { CommandOf } from '@fcl/core/protocol/draftCommands';
+import type { EventOf, MadeBy } from '@fcl/core/protocol/draftEvents';
+import type { DraftState, DraftTeam, Lot } from '@fcl/core/protocol/draftState';
 import { isDrafted } from './availablePlayers';
 import { overMaximumRefusal } from './bid';
 import { startClock } from './clock';

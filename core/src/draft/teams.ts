@@ -1,5 +1,5 @@
-import type { DraftState, DraftTeam } from '../protocol/draftState';
-import { sumOf } from '../statistics';
+import type { DraftState, DraftTeam } from '@fcl/core/protocol/draftState';
+import { sumOf } from '@fcl/core/statistics';
 
 export const findTeam = (state: DraftState, teamId: string | null) =>
   state.teams.find((team) => team.id === teamId);

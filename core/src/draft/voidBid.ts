@@ -1,5 +1,5 @@
-import type { Bid, DraftState, Lot } from '../protocol/draftState';
-import type { Refusal } from '../refusal';
+import type { Bid, DraftState, Lot } from '@fcl/core/protocol/draftState';
+import type { Refusal } from '@fcl/core/refusal';
 import { pauseOnFullClock } from './clock';
 import { statusRefusal } from './refusals';
 import type { Decision } from './room';

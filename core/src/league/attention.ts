@@ -1,9 +1,9 @@
-import type { Attention } from '../protocol/attention';
-import type { LeaguePhase, LeagueRules } from '../protocol/leagueRules';
-import type { Trade } from '../protocol/trades';
-import { HOUR } from '../time';
-import { tradingClosedRefusal } from '../trades/offer';
-import { voteRefusal } from '../trades/review';
+import type { Attention } from '@fcl/core/protocol/attention';
+import type { LeaguePhase, LeagueRules } from '@fcl/core/protocol/leagueRules';
+import type { Trade } from '@fcl/core/protocol/trades';
+import { HOUR } from '@fcl/core/time';
+import { tradingClosedRefusal } from '@fcl/core/trades/offer';
+import { voteRefusal } from '@fcl/core/trades/review';
 
 const DRAFT_NOTICE_MS = HOUR;
 

@@ -1,5 +1,5 @@
-import type { LeagueRules } from '../protocol/leagueRules';
-import { type Random, shuffled } from '../random';
+import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
+import { type Random, shuffled } from '@fcl/core/random';
 import { teamNameRefusal } from './membership';
 import type { Squads } from './sizes';
 

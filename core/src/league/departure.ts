@@ -1,4 +1,4 @@
-import { foldText } from '../text/search';
+import { foldText } from '@fcl/core/text/search';
 import { teamNameRefusal } from './membership';
 
 /** The managed team that joined first, whose manager succeeds a commissioner. */

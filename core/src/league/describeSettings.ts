@@ -1,8 +1,8 @@
-import type { LeagueSettings, SettingName } from '../protocol/leagueSettings';
-import type { Schedule, SchedulePlan } from '../protocol/schedule';
-import { CATEGORIES, CATEGORY_IDS, type CategoryId } from '../scoring/categories';
-import { countOf, listOf } from '../text/phrases';
-import { describeThreshold } from '../trades/veto';
+import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
+import type { Schedule, SchedulePlan } from '@fcl/core/protocol/schedule';
+import { CATEGORIES, CATEGORY_IDS, type CategoryId } from '@fcl/core/scoring/categories';
+import { countOf, listOf } from '@fcl/core/text/phrases';
+import { describeThreshold } from '@fcl/core/trades/veto';
 import { isSame, namesIn } from './settings';
 
 export interface SettingNames {

@@ -1,4 +1,4 @@
-import type { Span } from '../protocol/schedule';
+import type { Span } from '@fcl/core/protocol/schedule';
 import { byStart, type Fixture, hasBegun, matchesIn } from './periods';
 import { boundaryBefore } from './planPeriods';
 

@@ -1,5 +1,5 @@
-import type { Schedule, SchedulePlan, Span } from '../protocol/schedule';
-import { countOf } from '../text/phrases';
+import type { Schedule, SchedulePlan, Span } from '@fcl/core/protocol/schedule';
+import { countOf } from '@fcl/core/text/phrases';
 import { mergeWithNext } from './editPeriods';
 import { type Fixture, hasBegun, isCovered, matchesIn } from './periods';
 import { type Calendar, planPeriods } from './planPeriods';

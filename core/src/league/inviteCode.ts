@@ -1,4 +1,4 @@
-import type { Random } from '../random';
+import type { Random } from '@fcl/core/random';
 
 export const INVITE_CODE_LENGTH = 6;
 // No 0, O, 1 or I, which are mistaken for each other.

@@ -1,6 +1,6 @@
 import { tz, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
-import { DAY, MINUTE } from '../time';
+import { DAY, MINUTE } from '@fcl/core/time';
 
 // Only offsets are taken from the library. Its date arithmetic passes through this computer's own zone,
 // and goes wrong on a night when the clocks change in both.

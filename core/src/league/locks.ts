@@ -1,6 +1,6 @@
-import type { LeagueDetail } from '../protocol/leagues';
-import type { SettingName } from '../protocol/leagueSettings';
-import type { Refusal } from '../refusal';
+import type { LeagueDetail } from '@fcl/core/protocol/leagues';
+import type { SettingName } from '@fcl/core/protocol/leagueSettings';
+import type { Refusal } from '@fcl/core/refusal';
 
 export type Control = SettingName | 'loyalty';
 export type Progress = Pick<LeagueDetail, 'phase' | 'firstCountedMatchAt' | 'now'>;

@@ -1,5 +1,5 @@
-import type { LeagueRules } from '../protocol/leagueRules';
-import { fieldsRefusal, type Refusal } from '../refusal';
+import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
+import { fieldsRefusal, type Refusal } from '@fcl/core/refusal';
 import { includedFranchises } from './sizes';
 
 type Rules = Pick<LeagueRules, 'draftType' | 'rtmCards' | 'excludedRealTeamIds'>;

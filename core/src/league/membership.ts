@@ -1,6 +1,6 @@
-import type { LeaguePhase, LeagueRules } from '../protocol/leagueRules';
-import { fieldsRefusal, type Refusal } from '../refusal';
-import { foldText } from '../text/search';
+import type { LeaguePhase, LeagueRules } from '@fcl/core/protocol/leagueRules';
+import { fieldsRefusal, type Refusal } from '@fcl/core/refusal';
+import { foldText } from '@fcl/core/text/search';
 import { LEAGUE_ENDED } from './locks';
 
 export const MAX_LEAGUES_PER_USER = 30;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { leagueRulesSchema } from '../protocol/leagueRules';
-import { seededRandom } from '../random';
+import { leagueRulesSchema } from '@fcl/core/protocol/leagueRules';
+import { seededRandom } from '@fcl/core/random';
 import { botTeams } from './botTeams';
 import { drawInviteCode } from './inviteCode';
 import { formatLeagueTime } from './leagueTime';

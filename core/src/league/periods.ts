@@ -1,5 +1,5 @@
-import type { Match } from '../protocol/cricket';
-import type { Span } from '../protocol/schedule';
+import type { Match } from '@fcl/core/protocol/cricket';
+import type { Span } from '@fcl/core/protocol/schedule';
 
 export type Fixture = Pick<Match, 'startAt' | 'isPlayoff'>;
 

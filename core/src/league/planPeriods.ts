@@ -1,4 +1,4 @@
-import { MAX_PERIODS, type SchedulePlan, type Span } from '../protocol/schedule';
+import { MAX_PERIODS, type SchedulePlan, type Span } from '@fcl/core/protocol/schedule';
 import { leagueMidnight } from './leagueTime';
 import { byStart, type Fixture, hasBegun, spanOf } from './periods';
 

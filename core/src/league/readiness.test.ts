@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DAY } from '../time';
+import { DAY } from '@fcl/core/time';
 import { defaultRules } from './newLeague';
 import { checkReadiness } from './readiness';
 

@@ -1,9 +1,9 @@
-import { likelyDraftMs } from '../draft/estimateFinish';
-import type { LeagueDetail } from '../protocol/leagues';
-import type { TournamentDetail } from '../protocol/tournaments';
-import { countOf } from '../text/phrases';
-import { MINUTE } from '../time';
-import { vetoesNeeded } from '../trades/veto';
+import { likelyDraftMs } from '@fcl/core/draft/estimateFinish';
+import type { LeagueDetail } from '@fcl/core/protocol/leagues';
+import type { TournamentDetail } from '@fcl/core/protocol/tournaments';
+import { countOf } from '@fcl/core/text/phrases';
+import { MINUTE } from '@fcl/core/time';
+import { vetoesNeeded } from '@fcl/core/trades/veto';
 import { describeUncovered, uncoveredMatches } from './followFixtures';
 import { usesLoyalty } from './loyalty';
 import { isCovered, matchesIn } from './periods';

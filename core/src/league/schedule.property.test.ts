@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { HOUR } from '../time';
+import { HOUR } from '@fcl/core/time';
 import { mergeWithNext, moveBoundaries, periodsProblem, splitPeriod, splitPoints } from './editPeriods';
 import { followFixtures, uncoveredMatches } from './followFixtures';
 import { hasBegun, holds, matchesIn } from './periods';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { DAY, HOUR } from '../time';
+import { DAY, HOUR } from '@fcl/core/time';
 import { mergeWithNext, moveBoundaries, periodsProblem, splitPeriod, splitPoints } from './editPeriods';
 import { followFixtures, uncoveredMatches } from './followFixtures';
 import { matchesIn } from './periods';

@@ -1,6 +1,6 @@
-import type { LeagueDetail } from '../protocol/leagues';
-import type { LeagueSettings, SettingName } from '../protocol/leagueSettings';
-import { CATEGORY_IDS } from '../scoring/categories';
+import type { LeagueDetail } from '@fcl/core/protocol/leagues';
+import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
+import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
 import { resize } from './newLeague';
 import { byStart, spanOf } from './periods';
 import { type Calendar, planPeriods } from './planPeriods';

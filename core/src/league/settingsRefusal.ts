@@ -1,5 +1,5 @@
-import type { LeagueSettings, SettingName } from '../protocol/leagueSettings';
-import { fieldsRefusal, type Refusal } from '../refusal';
+import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
+import { fieldsRefusal, type Refusal } from '@fcl/core/refusal';
 import { describeSetting, settingLabel, type SettingNames } from './describeSettings';
 import { periodsProblem } from './editPeriods';
 import { lockedRefusal, type Progress } from './locks';

@@ -1,5 +1,5 @@
-import type { LeagueRules } from '../protocol/leagueRules';
-import { sumOf } from '../statistics';
+import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
+import { sumOf } from '@fcl/core/statistics';
 
 export const MIN_TEAMS = 4;
 export const MAX_TEAMS = 12;

@@ -1,8 +1,8 @@
-import type { Match } from '../protocol/cricket';
-import type { LeaguePhase, LeagueRules } from '../protocol/leagueRules';
-import type { Span } from '../protocol/schedule';
-import type { Refusal } from '../refusal';
-import { isFinished } from '../tournament/lifecycle';
+import type { Match } from '@fcl/core/protocol/cricket';
+import type { LeaguePhase, LeagueRules } from '@fcl/core/protocol/leagueRules';
+import type { Span } from '@fcl/core/protocol/schedule';
+import type { Refusal } from '@fcl/core/refusal';
+import { isFinished } from '@fcl/core/tournament/lifecycle';
 import { LEAGUE_ENDED } from './locks';
 import { isCovered } from './periods';
 import { MIN_TEAMS, poolShortfall } from './sizes';

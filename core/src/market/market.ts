@@ -1,5 +1,5 @@
-import type { Deal, Market, MarketTeam } from '../protocol/market';
-import type { Refusal } from '../refusal';
+import type { Deal, Market, MarketTeam } from '@fcl/core/protocol/market';
+import type { Refusal } from '@fcl/core/refusal';
 
 export function marketClosedRefusal({ phase }: Pick<Market, 'phase'>): Refusal | null {
   if (phase === 'season') return null;

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { HOUR } from '../time';
-import { evolve } from '../draft/evolve';
+import { HOUR } from '@fcl/core/time';
+import { evolve } from '@fcl/core/draft/evolve';
 import { fastForward } from './fastForward';
-import { teamOnClock } from '../draft/teams';
-import { auction, snake } from '../draft/testing/table';
+import { teamOnClock } from '@fcl/core/draft/teams';
+import { auction, snake } from '@fcl/core/draft/testing/table';
 
 const MOCK = { teams: 'BCDA', bots: 'BCD', isMock: true };
 

@@ -1,12 +1,12 @@
-import { decide } from '../draft/decide';
-import { evolve } from '../draft/evolve';
-import { limitOn } from '../draft/instructions';
-import { moveOnBehalf } from '../draft/nextMove';
-import type { Actor, Move, RoomFacts } from '../draft/room';
-import { teamOnClock } from '../draft/teams';
-import type { DraftEvent } from '../protocol/draftEvents';
-import type { DraftState } from '../protocol/draftState';
-import type { SkipTarget } from '../protocol/mocks';
+import { decide } from '@fcl/core/draft/decide';
+import { evolve } from '@fcl/core/draft/evolve';
+import { limitOn } from '@fcl/core/draft/instructions';
+import { moveOnBehalf } from '@fcl/core/draft/nextMove';
+import type { Actor, Move, RoomFacts } from '@fcl/core/draft/room';
+import { teamOnClock } from '@fcl/core/draft/teams';
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import type { SkipTarget } from '@fcl/core/protocol/mocks';
 
 export interface Skip {
   /** The mock's one manager. */

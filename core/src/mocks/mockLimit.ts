@@ -1,5 +1,5 @@
-import type { Mock } from '../protocol/mocks';
-import type { Refusal } from '../refusal';
+import type { Mock } from '@fcl/core/protocol/mocks';
+import type { Refusal } from '@fcl/core/refusal';
 
 export const MAX_MOCKS = 10;
 

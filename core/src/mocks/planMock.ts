@@ -1,10 +1,10 @@
-import { botTeams } from '../league/botTeams';
-import { DEFAULT_PICK_SECONDS, defaultRules } from '../league/newLeague';
-import { poolShortfall, poolSize, type Squads } from '../league/sizes';
-import type { LeagueRules } from '../protocol/leagueRules';
-import { MOCK_TEAMS, type NewMock } from '../protocol/mocks';
-import type { Random } from '../random';
-import { fieldsRefusal, type Refusal } from '../refusal';
+import { botTeams } from '@fcl/core/league/botTeams';
+import { DEFAULT_PICK_SECONDS, defaultRules } from '@fcl/core/league/newLeague';
+import { poolShortfall, poolSize, type Squads } from '@fcl/core/league/sizes';
+import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
+import { MOCK_TEAMS, type NewMock } from '@fcl/core/protocol/mocks';
+import type { Random } from '@fcl/core/random';
+import { fieldsRefusal, type Refusal } from '@fcl/core/refusal';
 
 const MY_TEAM_NAME = 'My Team';
 

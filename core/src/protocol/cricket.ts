@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FIGURE_NAMES, TOTAL_NAMES } from '../scoring/figures';
+import { FIGURE_NAMES, TOTAL_NAMES } from '@fcl/core/scoring/figures';
 import { id, instant } from './fields';
 
 export const roleSchema = z.enum(['bat', 'bowl', 'ar', 'wk']);

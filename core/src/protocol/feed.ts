@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FIGURE_NAMES, type Figures } from '../scoring/figures';
+import { FIGURE_NAMES, type Figures } from '@fcl/core/scoring/figures';
 import { matchSchema } from './cricket';
 import { endpoint } from './endpoint';
 import { id, typedText, wholeNumber } from './fields';

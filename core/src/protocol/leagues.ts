@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { INVITE_CODE_LENGTH, tidyInviteCode } from '../league/inviteCode';
+import { INVITE_CODE_LENGTH, tidyInviteCode } from '@fcl/core/league/inviteCode';
 import { tournamentSchema } from './cricket';
 import { endpoint } from './endpoint';
 import { done, id, instant, leagueParams, typedText } from './fields';

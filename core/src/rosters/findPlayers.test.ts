@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { totals } from '../scoring/testing/examples';
+import { totals } from '@fcl/core/scoring/testing/examples';
 import { EVERY_PLAYER, findPlayers } from './findPlayers';
 
 const PLAYERS = [

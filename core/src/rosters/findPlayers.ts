@@ -1,6 +1,6 @@
-import type { LeaguePlayer } from '../protocol/rosters';
-import { bestFirst } from '../scoring/rankPoints';
-import { NO_FILTER, passesFilter, type PoolFilter } from '../tournament/poolFilter';
+import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
+import { bestFirst } from '@fcl/core/scoring/rankPoints';
+import { NO_FILTER, passesFilter, type PoolFilter } from '@fcl/core/tournament/poolFilter';
 
 export interface PlayerFilter extends PoolFilter {
   freeAgentsOnly: boolean;

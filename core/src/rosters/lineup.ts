@@ -1,7 +1,7 @@
-import { LEAGUE_ENDED } from '../league/locks';
-import type { LeaguePhase } from '../protocol/leagueRules';
-import type { Refusal } from '../refusal';
-import { countOf } from '../text/phrases';
+import { LEAGUE_ENDED } from '@fcl/core/league/locks';
+import type { LeaguePhase } from '@fcl/core/protocol/leagueRules';
+import type { Refusal } from '@fcl/core/refusal';
+import { countOf } from '@fcl/core/text/phrases';
 
 /** Every change is kept for the season, so their number has a limit. */
 const MOST_PROMOTIONS_A_DAY = 100;

@@ -1,5 +1,5 @@
-import type { Match, MatchFormat } from '../protocol/cricket';
-import { isFinished, isOverdue } from '../tournament/lifecycle';
+import type { Match, MatchFormat } from '@fcl/core/protocol/cricket';
+import { isFinished, isOverdue } from '@fcl/core/tournament/lifecycle';
 
 const isOver = (match: Match, format: MatchFormat, now: number) =>
   isFinished(match) || isOverdue(match, format, now);

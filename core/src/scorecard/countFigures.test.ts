@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { FIGURE_NAMES } from '../scoring/figures';
+import { FIGURE_NAMES } from '@fcl/core/scoring/figures';
 import { oversToBalls, scorecardOf } from './countFigures';
 import { readCricsheet } from './cricsheet';
 import { cricsheetJson } from './testing/cricsheetJson';

@@ -1,6 +1,6 @@
-import type { Scorecard, ScorecardLine } from '../protocol/feed';
-import { FIGURE_NAMES, type Figures, zeroFigures } from '../scoring/figures';
-import { sumOf } from '../statistics';
+import type { Scorecard, ScorecardLine } from '@fcl/core/protocol/feed';
+import { FIGURE_NAMES, type Figures, zeroFigures } from '@fcl/core/scoring/figures';
+import { sumOf } from '@fcl/core/statistics';
 import type { Ball, Innings, Recording } from './recording';
 
 const BOWLERS_WICKETS = new Set(['bowled', 'caught', 'caught and bowled', 'lbw', 'stumped', 'hit wicket']);

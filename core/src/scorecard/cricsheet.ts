@@ -1,5 +1,5 @@
-import type { MatchFormat } from '../protocol/cricket';
-import { countOf } from '../text/phrases';
+import type { MatchFormat } from '@fcl/core/protocol/cricket';
+import { countOf } from '@fcl/core/text/phrases';
 import { type CricsheetFile, cricsheetSchema, type Delivery, type Outcome } from './cricsheetSchema';
 import { type Ball, otherSide, type Person, type Recording, type Side } from './recording';
 

@@ -1,6 +1,6 @@
-import type { Scorecard, Verdict } from '../protocol/feed';
-import { FIGURE_NAMES, type Figures } from '../scoring/figures';
-import { sumOf } from '../statistics';
+import type { Scorecard, Verdict } from '@fcl/core/protocol/feed';
+import { FIGURE_NAMES, type Figures } from '@fcl/core/scoring/figures';
+import { sumOf } from '@fcl/core/statistics';
 
 export type ReportSource = 'feed' | 'cricsheet' | 'sheet' | 'playback';
 

@@ -1,7 +1,7 @@
-import type { MatchFormat } from '../protocol/cricket';
-import type { Scorecard } from '../protocol/feed';
-import { sumOf } from '../statistics';
-import { SECOND } from '../time';
+import type { MatchFormat } from '@fcl/core/protocol/cricket';
+import type { Scorecard } from '@fcl/core/protocol/feed';
+import { sumOf } from '@fcl/core/statistics';
+import { SECOND } from '@fcl/core/time';
 
 /** An index into a recording's `teams`. */
 export type Side = 0 | 1;

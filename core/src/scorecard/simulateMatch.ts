@@ -1,5 +1,5 @@
-import type { PlayingRecord, Role } from '../protocol/cricket';
-import type { Random } from '../random';
+import type { PlayingRecord, Role } from '@fcl/core/protocol/cricket';
+import type { Random } from '@fcl/core/random';
 import { runsFrom, totalOf } from './countFigures';
 import { describeWin } from './cricsheet';
 import type { Ball, Innings, Recording, Side } from './recording';

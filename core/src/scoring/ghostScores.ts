@@ -1,5 +1,5 @@
-import type { GhostScore } from '../protocol/rosters';
-import { coversStart, type RosterSpot } from '../rosters/spots';
+import type { GhostScore } from '@fcl/core/protocol/rosters';
+import { coversStart, type RosterSpot } from '@fcl/core/rosters/spots';
 import { playerRecord } from './playerRecord';
 import type { ScoredMatch } from './season';
 

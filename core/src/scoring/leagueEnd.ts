@@ -1,7 +1,7 @@
-import type { Match } from '../protocol/cricket';
-import type { LeaguePhase } from '../protocol/leagueRules';
-import type { Standings } from '../protocol/scoring';
-import { listOf } from '../text/phrases';
+import type { Match } from '@fcl/core/protocol/cricket';
+import type { LeaguePhase } from '@fcl/core/protocol/leagueRules';
+import type { Standings } from '@fcl/core/protocol/scoring';
+import { listOf } from '@fcl/core/text/phrases';
 import { type Moment, periodMatches, periodStatus } from './periods';
 import type { Season } from './season';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DAY } from '../time';
+import { DAY } from '@fcl/core/time';
 import { currentPeriod, periodStatus } from './periods';
 import { matchOn, onDay, period, season } from './testing/examples';
 

@@ -1,4 +1,4 @@
-import type { PlayingRecord } from '../protocol/cricket';
+import type { PlayingRecord } from '@fcl/core/protocol/cricket';
 import { sumTotals } from './figures';
 import type { ScoredMatch } from './season';
 

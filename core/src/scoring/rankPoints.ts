@@ -1,4 +1,4 @@
-import type { CategoryResult } from '../protocol/scoring';
+import type { CategoryResult } from '@fcl/core/protocol/scoring';
 import { CATEGORIES, type CategoryId } from './categories';
 import { categoryValue, meetsMinimum } from './categoryValue';
 import type { Totals } from './figures';

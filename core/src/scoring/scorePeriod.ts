@@ -1,4 +1,4 @@
-import { coversStart } from '../rosters/spots';
+import { coversStart } from '@fcl/core/rosters/spots';
 import { sumTotals, type Totals } from './figures';
 import { rankTeams, type TeamResult } from './rankPoints';
 import { isCounted, type ScoredMatch, type Season, type SeasonTeam } from './season';

@@ -1,7 +1,7 @@
-import type { Match } from '../protocol/cricket';
-import type { Period } from '../protocol/schedule';
-import type { MatchScore } from '../protocol/scoring';
-import type { LineupSpot } from '../rosters/spots';
+import type { Match } from '@fcl/core/protocol/cricket';
+import type { Period } from '@fcl/core/protocol/schedule';
+import type { MatchScore } from '@fcl/core/protocol/scoring';
+import type { LineupSpot } from '@fcl/core/rosters/spots';
 import type { CategoryId } from './categories';
 import { type Figures, inningsTotals, sumTotals, type Totals } from './figures';
 

@@ -1,6 +1,6 @@
-import type { Period } from '../protocol/schedule';
-import type { PeriodTable, Standings } from '../protocol/scoring';
-import { sumOf } from '../statistics';
+import type { Period } from '@fcl/core/protocol/schedule';
+import type { PeriodTable, Standings } from '@fcl/core/protocol/scoring';
+import { sumOf } from '@fcl/core/statistics';
 import { type Moment, periodMatches, periodStatus } from './periods';
 import { placeOf } from './rankPoints';
 import { scorePeriod } from './scorePeriod';

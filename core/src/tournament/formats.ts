@@ -1,5 +1,5 @@
-import type { MatchFormat } from '../protocol/cricket';
-import { DAY, HOUR } from '../time';
+import type { MatchFormat } from '@fcl/core/protocol/cricket';
+import { DAY, HOUR } from '@fcl/core/time';
 
 /** The longest that a match is taken to last when no result comes. */
 export const LONGEST_MATCH_MS: Record<MatchFormat, number> = {

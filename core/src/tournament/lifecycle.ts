@@ -1,5 +1,5 @@
-import type { Match, MatchFormat, Tournament } from '../protocol/cricket';
-import { DAY } from '../time';
+import type { Match, MatchFormat, Tournament } from '@fcl/core/protocol/cricket';
+import { DAY } from '@fcl/core/time';
 import { LONGEST_MATCH_MS } from './formats';
 
 const WEEK = 7 * DAY;

@@ -1,5 +1,5 @@
-import type { Match } from '../protocol/cricket';
-import { DAY, HOUR } from '../time';
+import type { Match } from '@fcl/core/protocol/cricket';
+import { DAY, HOUR } from '@fcl/core/time';
 
 /** A match as a file describes it. */
 export type Listing = Omit<Match, 'id' | 'status'> & { sourceId: string | null };

@@ -1,5 +1,5 @@
-import { foldText } from '../text/search';
-import { lettersOf, wordsOf } from '../text/words';
+import { foldText } from '@fcl/core/text/search';
+import { lettersOf, wordsOf } from '@fcl/core/text/words';
 
 interface ParsedName {
   /** "ms" for MS Dhoni. */

@@ -1,6 +1,6 @@
-import type { Player, Role } from '../protocol/cricket';
-import type { CategoryId } from '../scoring/categories';
-import { matchesSearch } from '../text/search';
+import type { Player, Role } from '@fcl/core/protocol/cricket';
+import type { CategoryId } from '@fcl/core/scoring/categories';
+import { matchesSearch } from '@fcl/core/text/search';
 
 export interface PoolFilter {
   search: string;

@@ -1,5 +1,5 @@
-import type { Match, MatchSummary } from '../protocol/cricket';
-import { DAY, HOUR } from '../time';
+import type { Match, MatchSummary } from '@fcl/core/protocol/cricket';
+import { DAY, HOUR } from '@fcl/core/time';
 
 const PLAYOFF_COUNT = 3;
 const START_OF_PLAY = 14 * HOUR;

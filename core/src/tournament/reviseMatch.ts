@@ -1,4 +1,4 @@
-import { DAY } from '../time';
+import { DAY } from '@fcl/core/time';
 import { isDateOnly, isSameDay, type KnownMatch, type Listing } from './placeMatches';
 
 /** A list never takes away what we know: a time of day, a play-off's teams, or the day on which a match was played. */

@@ -1,6 +1,6 @@
-import type { Role } from '../protocol/cricket';
-import type { Figures } from '../scoring/figures';
-import { lettersOf } from '../text/words';
+import type { Role } from '@fcl/core/protocol/cricket';
+import type { Figures } from '@fcl/core/scoring/figures';
+import { lettersOf } from '@fcl/core/text/words';
 
 /** In this order, so that a "batting all-rounder" and a "wicketkeeper batter" are not batters. */
 const SPELLINGS: [Role, RegExp][] = [

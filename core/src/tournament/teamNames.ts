@@ -1,6 +1,6 @@
-import type { RealTeam } from '../protocol/cricket';
-import { foldText } from '../text/search';
-import { lettersOf, wordsOf } from '../text/words';
+import type { RealTeam } from '@fcl/core/protocol/cricket';
+import { foldText } from '@fcl/core/text/search';
+import { lettersOf, wordsOf } from '@fcl/core/text/words';
 
 const FILLERS = new Set(['of', 'and', 'the', 'men', 'mens', 'women', 'womens']);
 

@@ -1,4 +1,4 @@
-import type { Tournament } from '../protocol/cricket';
+import type { Tournament } from '@fcl/core/protocol/cricket';
 
 /** A tournament's name with its season, where that tells it from another. */
 export const titleOf = ({ name, season, kind }: Pick<Tournament, 'name' | 'season'> & Partial<Tournament>) =>

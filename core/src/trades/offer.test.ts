@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { testMarket, testOffer } from '../market/testing/examples';
+import { testMarket, testOffer } from '@fcl/core/market/testing/examples';
 import { acceptanceRefusal, anotherOfferRefusal, MOST_OPEN_OFFERS, offerRefusal } from './offer';
 import { tradeDeal } from './terms';
 

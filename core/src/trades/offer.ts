@@ -1,7 +1,7 @@
-import { marketClosedRefusal, unmanagedRefusal } from '../market/market';
-import type { Market } from '../protocol/market';
-import type { Offer, Trade } from '../protocol/trades';
-import type { Refusal } from '../refusal';
+import { marketClosedRefusal, unmanagedRefusal } from '@fcl/core/market/market';
+import type { Market } from '@fcl/core/protocol/market';
+import type { Offer, Trade } from '@fcl/core/protocol/trades';
+import type { Refusal } from '@fcl/core/refusal';
 import { dropsNeeded, playersRefusal, type Side, sideRefusal, sidesOf, type Terms } from './terms';
 
 export const MOST_OPEN_OFFERS = 20;

@@ -1,8 +1,8 @@
-import { involvesAny } from '../market/market';
-import type { Market } from '../protocol/market';
-import type { Ruling, Trade } from '../protocol/trades';
-import type { Refusal } from '../refusal';
-import { HOUR } from '../time';
+import { involvesAny } from '@fcl/core/market/market';
+import type { Market } from '@fcl/core/protocol/market';
+import type { Ruling, Trade } from '@fcl/core/protocol/trades';
+import type { Refusal } from '@fcl/core/refusal';
+import { HOUR } from '@fcl/core/time';
 import { isParty, termsRefusal, tradeDeal } from './terms';
 import { vetoesNeeded } from './veto';
 

@@ -1,8 +1,8 @@
-import { dealFor, openSpots, teamOf } from '../market/market';
-import type { Deal, Market } from '../protocol/market';
-import type { Trade } from '../protocol/trades';
-import type { Refusal } from '../refusal';
-import { countOf } from '../text/phrases';
+import { dealFor, openSpots, teamOf } from '@fcl/core/market/market';
+import type { Deal, Market } from '@fcl/core/protocol/market';
+import type { Trade } from '@fcl/core/protocol/trades';
+import type { Refusal } from '@fcl/core/refusal';
+import { countOf } from '@fcl/core/text/phrases';
 
 export type Terms = Pick<Trade, 'fromTeamId' | 'toTeamId' | 'give' | 'get' | 'fromDrops' | 'toDrops'>;
 

@@ -1,4 +1,4 @@
-import { countOf } from '../text/phrases';
+import { countOf } from '@fcl/core/text/phrases';
 
 /** Every team but the two that trade. An unmanaged team counts, and its silence is consent. */
 export const voterCount = (teamCount: number) => teamCount - 2;

@@ -5,10 +5,10 @@ import {
   openSpots,
   teamOf,
   unmanagedRefusal,
-} from '../market/market';
-import type { Deal, Market } from '../protocol/market';
-import type { ClaimTerms } from '../protocol/waivers';
-import type { Refusal } from '../refusal';
+} from '@fcl/core/market/market';
+import type { Deal, Market } from '@fcl/core/protocol/market';
+import type { ClaimTerms } from '@fcl/core/protocol/waivers';
+import type { Refusal } from '@fcl/core/refusal';
 
 export const MOST_PENDING_CLAIMS = 30;
 

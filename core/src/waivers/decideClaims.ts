@@ -1,5 +1,5 @@
-import { isFreeAgent, teamOf } from '../market/market';
-import type { Market } from '../protocol/market';
+import { isFreeAgent, teamOf } from '@fcl/core/market/market';
+import type { Market } from '@fcl/core/protocol/market';
 import { claimDeal, meansRefusal, type TeamClaim } from './claim';
 
 export interface Decision<Claim = TeamClaim> {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
 import { SEASON_MS, type Session } from './sessions';
 
 const MOST_NOTED = 20;

@@ -5,13 +5,13 @@ import { getLeague, listLeagues } from '@fcl/core/protocol/leagues';
 import { startMock, startRehearsal } from '@fcl/core/protocol/mocks';
 import { CLOSE_CODES } from '@fcl/core/protocol/socket';
 import { expect } from 'vitest';
-import { actOnce } from '../http/actOnce';
-import { setUpLobby } from '../testing/drafts';
-import { setUpLeague } from '../testing/leagues';
-import { test } from '../testing/serverTest';
-import { beginSignIn, signIn } from '../testing/signIn';
-import { openSocket } from '../testing/sockets';
-import { everyRow, newStorage, serverWith } from '../testing/storage';
+import { actOnce } from '@fcl/server/http/actOnce';
+import { setUpLobby } from '@fcl/server/testing/drafts';
+import { setUpLeague } from '@fcl/server/testing/leagues';
+import { test } from '@fcl/server/testing/serverTest';
+import { beginSignIn, signIn } from '@fcl/server/testing/signIn';
+import { openSocket } from '@fcl/server/testing/sockets';
+import { everyRow, newStorage, serverWith } from '@fcl/server/testing/storage';
 
 const NAME = 'Zephyrine';
 

@@ -1,5 +1,5 @@
 import { MINUTE } from '@fcl/core/time';
-import type { Context } from '../context';
+import type { Context } from '@fcl/server/context';
 
 const EXPIRING_TABLES = [
   'sessions',

@@ -7,8 +7,8 @@ import {
 } from '@fcl/core/protocol/accounts';
 import { DAY, MINUTE } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { test } from '../testing/serverTest';
-import { signIn } from '../testing/signIn';
+import { test } from '@fcl/server/testing/serverTest';
+import { signIn } from '@fcl/server/testing/signIn';
 
 const rename = (user, displayName) => user.call(putMe, { body: { displayName } });
 const noted = async (user) => (await user.call(getMe)).consoleSignIns;

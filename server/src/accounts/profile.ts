@@ -1,7 +1,7 @@
 import type { Me } from '@fcl/core/protocol/accounts';
 import { foldText } from '@fcl/core/text/search';
-import type { Db } from '../db/database';
-import { Refused } from '../http/errors';
+import type { Db } from '@fcl/server/db/database';
+import { Refused } from '@fcl/server/http/errors';
 import { unseenConsoleSignIns } from './consoleSignIns';
 import type { Session } from './sessions';
 

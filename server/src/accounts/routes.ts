@@ -9,7 +9,7 @@ import {
 } from '@fcl/core/protocol/accounts';
 import { DONE } from '@fcl/core/protocol/fields';
 import type { FastifyInstance } from 'fastify';
-import { route } from '../http/route';
+import { route } from '@fcl/server/http/route';
 import { markSignInsSeen } from './consoleSignIns';
 import { deleteAccount } from './deleteAccount';
 import { loadMe, rename } from './profile';

@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY } from '@fcl/core/time';
-import type { Context } from '../context';
-import { Refused } from '../http/errors';
+import type { Context } from '@fcl/server/context';
+import { Refused } from '@fcl/server/http/errors';
 
 export const SEASON_MS = 270 * DAY;
 

@@ -1,5 +1,5 @@
-import { openDatabase } from '../db/database';
-import type { Settings } from '../settings';
+import { openDatabase } from '@fcl/server/db/database';
+import type { Settings } from '@fcl/server/settings';
 import { type AnyDb, type Dialect, postgres, run, sqlite } from './dialects';
 
 export type Location = Pick<Settings, 'databaseUrl' | 'dataDir'>;

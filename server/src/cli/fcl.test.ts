@@ -4,10 +4,10 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { listFeedMatches } from '@fcl/core/protocol/feed';
 import { expect, test } from 'vitest';
-import { FIXTURES_CSV, harbourCup, matchFile, SQUADS_CSV } from '../testing/operatorFiles';
-import { scratchFile, scratchFolder } from '../testing/scratchFiles';
-import { newStorage, serverWith } from '../testing/storage';
-import { apiCaller } from '../testing/testServer';
+import { FIXTURES_CSV, harbourCup, matchFile, SQUADS_CSV } from '@fcl/server/testing/operatorFiles';
+import { scratchFile, scratchFolder } from '@fcl/server/testing/scratchFiles';
+import { newStorage, serverWith } from '@fcl/server/testing/storage';
+import { apiCaller } from '@fcl/server/testing/testServer';
 
 const FCL = fileURLToPath(new URL('./fcl.ts', import.meta.url));
 /** Every command starts Node and compiles the sources. */

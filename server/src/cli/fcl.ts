@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
-import { messageOf } from '../errorMessages';
+import { messageOf } from '@fcl/server/errorMessages';
 import { addCommand } from './addCommand';
 import { addBackupCommands } from './commands/backup';
 import { addFeedCommands } from './commands/feed';

@@ -1,10 +1,10 @@
 import { countOf } from '@fcl/core/text/phrases';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
-import type { Context } from '../context';
-import { hasRecordings } from '../practice/playNow';
-import { listDoubtfulLinks } from '../tournaments/manualLinks';
-import { loadPlayerRows } from '../tournaments/players';
-import { loadMatches, loadTournament } from '../tournaments/tournament';
+import type { Context } from '@fcl/server/context';
+import { hasRecordings } from '@fcl/server/practice/playNow';
+import { listDoubtfulLinks } from '@fcl/server/tournaments/manualLinks';
+import { loadPlayerRows } from '@fcl/server/tournaments/players';
+import { loadMatches, loadTournament } from '@fcl/server/tournaments/tournament';
 import { tournamentFlag } from './withTournament';
 
 /** Says what a tournament still lacks, and the command that supplies it. */

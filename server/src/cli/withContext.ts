@@ -1,5 +1,5 @@
-import { type Context, openContext } from '../context';
-import { readSettings } from '../settings';
+import { type Context, openContext } from '@fcl/server/context';
+import { readSettings } from '@fcl/server/settings';
 
 /** Opens the server's database for the length of one command. */
 export async function withContext<Result>(work: (context: Context) => Promise<Result>): Promise<Result> {

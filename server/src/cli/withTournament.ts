@@ -1,9 +1,9 @@
 import { Option } from 'commander';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { ANY_TOURNAMENT, chooseTournament, type Need, OWN_TOURNAMENT } from '../tournaments/chooseTournament';
-import type { TournamentRow } from '../tournaments/tables';
-import { loadTournaments } from '../tournaments/tournament';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { ANY_TOURNAMENT, chooseTournament, type Need, OWN_TOURNAMENT } from '@fcl/server/tournaments/chooseTournament';
+import type { TournamentRow } from '@fcl/server/tournaments/tables';
+import { loadTournaments } from '@fcl/server/tournaments/tournament';
 import { withContext } from './withContext';
 
 export interface TournamentOptions {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import type { Settings } from '../settings';
+import type { Settings } from '@fcl/server/settings';
 import { migrate, refuseNewerDatabase } from './migrate';
 import { SharedSqliteDialect } from './sqliteDialect';
 import type { Tables } from './tables';

@@ -2,13 +2,13 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
-import { backUp } from '../backup/backUp';
-import { restore } from '../backup/restore';
-import { readSettings } from '../settings';
-import { readAnswers, releaseFiles } from '../testing/releases';
-import { newStorage } from '../testing/storage';
-import { TestClock } from '../testing/testClock';
-import { startTestServer } from '../testing/testServer';
+import { backUp } from '@fcl/server/backup/backUp';
+import { restore } from '@fcl/server/backup/restore';
+import { readSettings } from '@fcl/server/settings';
+import { readAnswers, releaseFiles } from '@fcl/server/testing/releases';
+import { newStorage } from '@fcl/server/testing/storage';
+import { TestClock } from '@fcl/server/testing/testClock';
+import { startTestServer } from '@fcl/server/testing/testServer';
 
 const RELEASES = ['1.0.0'];
 

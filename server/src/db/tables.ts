@@ -1,12 +1,12 @@
-import type { AccountTables } from '../accounts/tables';
-import type { DraftTables } from '../drafts/tables';
-import type { LeagueTables } from '../leagues/tables';
-import type { MockTables } from '../mocks/tables';
-import type { RosterTables } from '../rosters/tables';
-import type { SignalTables } from '../signals/tables';
-import type { TournamentTables } from '../tournaments/tables';
-import type { TradeTables } from '../trades/tables';
-import type { WaiverTables } from '../waivers/tables';
+import type { AccountTables } from '@fcl/server/accounts/tables';
+import type { DraftTables } from '@fcl/server/drafts/tables';
+import type { LeagueTables } from '@fcl/server/leagues/tables';
+import type { MockTables } from '@fcl/server/mocks/tables';
+import type { RosterTables } from '@fcl/server/rosters/tables';
+import type { SignalTables } from '@fcl/server/signals/tables';
+import type { TournamentTables } from '@fcl/server/tournaments/tables';
+import type { TradeTables } from '@fcl/server/trades/tables';
+import type { WaiverTables } from '@fcl/server/waivers/tables';
 
 export interface Tables
   extends

@@ -1,7 +1,7 @@
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { Bid, DraftClocks } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
-import { activityRecorder } from '../leagues/activity';
+import { activityRecorder } from '@fcl/server/leagues/activity';
 
 interface TeamAndPlayer {
   teamId: string;

@@ -1,4 +1,4 @@
-import type { Clock } from '../clock';
+import type { Clock } from '@fcl/server/clock';
 
 /** Rings no later than it is set for. Setting it later, as every bid does, costs nothing: it just rings early. */
 export class Alarm {

@@ -5,7 +5,7 @@ import { LEAGUE_ENDED } from '@fcl/core/league/locks';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
-import type { Connection } from '../socket/connection';
+import type { Connection } from '@fcl/server/socket/connection';
 import { type Consequences, consequencesOf } from './consequences';
 import type { History } from './history';
 import { tooManyCommandsRefusal } from './limits';

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import { appendToLogs, type LogRow, Overtaken } from './log';
 
 /** Keeps a statement within both databases' limits on parameters. */

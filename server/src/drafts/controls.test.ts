@@ -3,14 +3,14 @@ import { getDraftRoom } from '@fcl/core/protocol/draftRoom';
 import { handOverLeague } from '@fcl/core/protocol/members';
 import { DAY, SECOND } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { changeLeague, loadLeague, updateLeague } from '../leagues/league';
-import { movePlayers } from '../rosters/movePlayers';
-import { loadOwners } from '../rosters/rosters';
-import { setUpDraft, setUpLot } from '../testing/drafts';
-import { readActivity } from '../testing/leagues';
-import { test } from '../testing/serverTest';
-import { joinRoom } from '../testing/sockets';
-import { addTournament } from '../testing/tournaments';
+import { changeLeague, loadLeague, updateLeague } from '@fcl/server/leagues/league';
+import { movePlayers } from '@fcl/server/rosters/movePlayers';
+import { loadOwners } from '@fcl/server/rosters/rosters';
+import { setUpDraft, setUpLot } from '@fcl/server/testing/drafts';
+import { readActivity } from '@fcl/server/testing/leagues';
+import { test } from '@fcl/server/testing/serverTest';
+import { joinRoom } from '@fcl/server/testing/sockets';
+import { addTournament } from '@fcl/server/testing/tournaments';
 
 async function finishDraft(server) {
   const { id: tournamentId } = await addTournament(server);

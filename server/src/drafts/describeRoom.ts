@@ -1,8 +1,8 @@
 import { includedFranchises } from '@fcl/core/league/sizes';
 import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
-import type { Context } from '../context';
-import { loadLeague } from '../leagues/league';
-import { loadRealTeams } from '../tournaments/tournament';
+import type { Context } from '@fcl/server/context';
+import { loadLeague } from '@fcl/server/leagues/league';
+import { loadRealTeams } from '@fcl/server/tournaments/tournament';
 import { reopenRefusal } from './consequences';
 import { requireSeat, type Seating } from './seating';
 

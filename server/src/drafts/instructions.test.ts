@@ -10,8 +10,8 @@ import {
 import { getLeague } from '@fcl/core/protocol/leagues';
 import { SECOND } from '@fcl/core/time';
 import { expect, onTestFinished } from 'vitest';
-import { setUpLot } from '../testing/drafts';
-import { test } from '../testing/serverTest';
+import { setUpLot } from '@fcl/server/testing/drafts';
+import { test } from '@fcl/server/testing/serverTest';
 
 const instruct = (draft, slot, body) =>
   draft.manager(slot).call(putInstructions, { params: draft.params, body: { ...NO_INSTRUCTIONS, ...body } });

@@ -4,8 +4,8 @@ import {
   type Instructions,
   type StoredInstructions,
 } from '@fcl/core/protocol/draftInstructions';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
 import { loadDraftPool } from './pools';
 import type { OwnSeat } from './seating';
 

@@ -2,13 +2,13 @@ import { getDraftPool, getDraftRoom, getDraftState, startDraft } from '@fcl/core
 import { deleteLeague, joinLeague } from '@fcl/core/protocol/leagues';
 import { HOUR, SECOND } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { loadLeague } from '../leagues/league';
-import { setUpDraft, setUpLobby } from '../testing/drafts';
-import { eventually } from '../testing/eventually';
-import { test } from '../testing/serverTest';
-import { joinRoom, openSocket } from '../testing/sockets';
-import { addTournament } from '../testing/tournaments';
-import { changeTournament } from '../tournaments/changeTournament';
+import { loadLeague } from '@fcl/server/leagues/league';
+import { setUpDraft, setUpLobby } from '@fcl/server/testing/drafts';
+import { eventually } from '@fcl/server/testing/eventually';
+import { test } from '@fcl/server/testing/serverTest';
+import { joinRoom, openSocket } from '@fcl/server/testing/sockets';
+import { addTournament } from '@fcl/server/testing/tournaments';
+import { changeTournament } from '@fcl/server/tournaments/changeTournament';
 
 test('the lobby shows who is here, counting a manager until their last device leaves', async ({ server }) => {
   const lobby = await setUpLobby(server);

@@ -1,5 +1,5 @@
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import type { DraftTables } from './tables';
 
 export type LogRow = DraftTables['draftLog'];

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
 import { freezePool } from './pools';
 import type { MockSeating } from './seating';
 

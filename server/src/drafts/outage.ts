@@ -1,7 +1,7 @@
 import { awaitedTeams } from '@fcl/core/draft/nextMove';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { SECOND } from '@fcl/core/time';
-import type { Clock } from '../clock';
+import type { Clock } from '@fcl/server/clock';
 import type { Audience } from './audience';
 import type { Peers } from './peers';
 import { LONGEST_NORMAL_GAP_MS } from './pulse';

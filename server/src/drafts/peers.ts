@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@fcl/core/time';
-import type { Context } from '../context';
+import type { Context } from '@fcl/server/context';
 import type { LogRow } from './log';
 import { BEAT_MS, LONGEST_NORMAL_GAP_MS } from './pulse';
 

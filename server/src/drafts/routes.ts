@@ -8,7 +8,7 @@ import {
 } from '@fcl/core/protocol/draftRoom';
 import { DONE } from '@fcl/core/protocol/fields';
 import type { FastifyInstance } from 'fastify';
-import { route } from '../http/route';
+import { route } from '@fcl/server/http/route';
 import { describeRoom } from './describeRoom';
 import { loadOwnInstructions, saveOwnInstructions } from './instructions';
 import { loadDraftPool } from './pools';

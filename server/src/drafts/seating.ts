@@ -1,9 +1,9 @@
 import type { Actor } from '@fcl/core/draft/room';
 import type { DraftRules, DraftSetup } from '@fcl/core/protocol/draftState';
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
-import type { Db } from '../db/database';
-import { notFound } from '../http/errors';
-import { loadLeague, loadTeams, type Team } from '../leagues/league';
+import type { Db } from '@fcl/server/db/database';
+import { notFound } from '@fcl/server/http/errors';
+import { loadLeague, loadTeams, type Team } from '@fcl/server/leagues/league';
 
 type Seat = Pick<Team, 'id' | 'name' | 'userId' | 'loyalRealTeamId'>;
 

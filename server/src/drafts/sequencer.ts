@@ -1,9 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
 import type { TimedMove } from '@fcl/core/draft/nextMove';
-import { Refused } from '../http/errors';
-import { inOneWrite } from '../socket/connection';
-import { UNAVAILABLE } from '../socket/refusals';
-import { reportFailure } from '../socket/reportFailure';
+import { Refused } from '@fcl/server/http/errors';
+import { inOneWrite } from '@fcl/server/socket/connection';
+import { UNAVAILABLE } from '@fcl/server/socket/refusals';
+import { reportFailure } from '@fcl/server/socket/reportFailure';
 import { Alarm } from './alarm';
 import { Batch, type Submission } from './batch';
 import { storeWithConsequences } from './consequences';

@@ -3,12 +3,12 @@ import { hasFigures } from '@fcl/core/scorecard/countFigures';
 import type { Report } from '@fcl/core/scorecard/judgeReport';
 import { FIGURE_NAMES } from '@fcl/core/scoring/figures';
 import type { Selectable } from 'kysely';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { letOthersWrite, lockTournament } from '../tournaments/changeTournament';
-import { loadPlayerIds } from '../tournaments/links';
-import { updateMatch } from '../tournaments/matchEdits';
-import type { TournamentTables } from '../tournaments/tables';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { letOthersWrite, lockTournament } from '@fcl/server/tournaments/changeTournament';
+import { loadPlayerIds } from '@fcl/server/tournaments/links';
+import { updateMatch } from '@fcl/server/tournaments/matchEdits';
+import type { TournamentTables } from '@fcl/server/tournaments/tables';
 import { parseReport } from './report';
 
 type Line = Selectable<TournamentTables['lines']>;

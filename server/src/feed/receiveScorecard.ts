@@ -1,9 +1,9 @@
 import type { Receipt, Scorecard } from '@fcl/core/protocol/feed';
 import { hasFigures } from '@fcl/core/scorecard/countFigures';
 import type { ReportSource } from '@fcl/core/scorecard/judgeReport';
-import type { Context } from '../context';
-import { startEarly } from '../tournaments/moveTime';
-import type { StoredMatch } from '../tournaments/tournament';
+import type { Context } from '@fcl/server/context';
+import { startEarly } from '@fcl/server/tournaments/moveTime';
+import type { StoredMatch } from '@fcl/server/tournaments/tournament';
 import { recordScorecard } from './recordScorecard';
 
 /** Records real input. Figures for a match still ahead start it now, or managers could pick after seeing them. */

@@ -1,14 +1,14 @@
 import type { Receipt, Scorecard } from '@fcl/core/protocol/feed';
 import { judgeReport, type ReportSource, revisionOrder } from '@fcl/core/scorecard/judgeReport';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { noteAppearances } from '../tournaments/automaticLinks';
-import { lockTournament, refreshStatus } from '../tournaments/changeTournament';
-import { loadPlayerIds } from '../tournaments/links';
-import { updateMatch } from '../tournaments/matchEdits';
-import { saveRows } from '../tournaments/saveRows';
-import type { MatchRow } from '../tournaments/tables';
-import { TeamDirectory } from '../tournaments/teamDirectory';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { noteAppearances } from '@fcl/server/tournaments/automaticLinks';
+import { lockTournament, refreshStatus } from '@fcl/server/tournaments/changeTournament';
+import { loadPlayerIds } from '@fcl/server/tournaments/links';
+import { updateMatch } from '@fcl/server/tournaments/matchEdits';
+import { saveRows } from '@fcl/server/tournaments/saveRows';
+import type { MatchRow } from '@fcl/server/tournaments/tables';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { replaceLines } from './lines';
 import { badScorecard, type MatchReport, parseReport, toReport } from './report';
 

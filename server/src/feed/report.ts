@@ -3,9 +3,9 @@ import type { Match, MatchSummary } from '@fcl/core/protocol/cricket';
 import type { Scorecard } from '@fcl/core/protocol/feed';
 import type { Report, ReportSource } from '@fcl/core/scorecard/judgeReport';
 import { FIGURE_NAMES } from '@fcl/core/scoring/figures';
-import { Refused } from '../http/errors';
-import { type Mention, mentionOf, playerKey } from '../tournaments/links';
-import type { TeamDirectory } from '../tournaments/teamDirectory';
+import { Refused } from '@fcl/server/http/errors';
+import { type Mention, mentionOf, playerKey } from '@fcl/server/tournaments/links';
+import type { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 
 /** A scorecard in our own terms: teams by id, and people by key. */
 export interface MatchReport extends Report {

@@ -2,13 +2,13 @@ import { listFeedMatches, putScorecard } from '@fcl/core/protocol/feed';
 import { listTournaments } from '@fcl/core/protocol/tournaments';
 import { SECOND } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { harbourCup } from '../testing/operatorFiles';
-import { batted, pointsBySlot, setUpSeason } from '../testing/seasons';
-import { test } from '../testing/serverTest';
-import { apiCaller } from '../testing/testServer';
-import { practiceCup } from '../testing/tournaments';
-import { linkByHand, listDoubtfulLinks } from '../tournaments/manualLinks';
-import { abandonMatch, voidMatch } from '../tournaments/matchEdits';
+import { harbourCup } from '@fcl/server/testing/operatorFiles';
+import { batted, pointsBySlot, setUpSeason } from '@fcl/server/testing/seasons';
+import { test } from '@fcl/server/testing/serverTest';
+import { apiCaller } from '@fcl/server/testing/testServer';
+import { practiceCup } from '@fcl/server/testing/tournaments';
+import { linkByHand, listDoubtfulLinks } from '@fcl/server/tournaments/manualLinks';
+import { abandonMatch, voidMatch } from '@fcl/server/tournaments/matchEdits';
 import { issueFeedToken, revokeFeedToken } from './tokens';
 
 async function feedFor(server, tournamentId) {

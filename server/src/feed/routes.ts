@@ -1,11 +1,11 @@
 import { listFeedMatches, putScorecard } from '@fcl/core/protocol/feed';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { bearerToken } from '../accounts/sessions';
-import { notFound } from '../http/errors';
-import { route } from '../http/route';
-import { inferRoles } from '../tournaments/inferRoles';
-import { TeamDirectory } from '../tournaments/teamDirectory';
-import { findMatch, loadMatches } from '../tournaments/tournament';
+import { bearerToken } from '@fcl/server/accounts/sessions';
+import { notFound } from '@fcl/server/http/errors';
+import { route } from '@fcl/server/http/route';
+import { inferRoles } from '@fcl/server/tournaments/inferRoles';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { findMatch, loadMatches } from '@fcl/server/tournaments/tournament';
 import { receiveScorecard } from './receiveScorecard';
 import { tournamentOfToken } from './tokens';
 

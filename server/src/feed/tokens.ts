@@ -1,6 +1,6 @@
-import { hashSecret, newSecret } from '../accounts/sessions';
-import type { Db } from '../db/database';
-import { saveRows } from '../tournaments/saveRows';
+import { hashSecret, newSecret } from '@fcl/server/accounts/sessions';
+import type { Db } from '@fcl/server/db/database';
+import { saveRows } from '@fcl/server/tournaments/saveRows';
 
 /** A tournament has one token, so issuing another withdraws the first. Only its hash is kept. */
 export async function issueFeedToken(db: Db, tournamentId: string): Promise<string> {

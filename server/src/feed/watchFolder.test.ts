@@ -1,8 +1,8 @@
 import { cricsheetJson } from '@fcl/core/scorecard/testing/cricsheetJson';
 import { expect } from 'vitest';
-import { harbourCup } from '../testing/operatorFiles';
-import { scratchFile, scratchFolder } from '../testing/scratchFiles';
-import { test } from '../testing/serverTest';
+import { harbourCup } from '@fcl/server/testing/operatorFiles';
+import { scratchFile, scratchFolder } from '@fcl/server/testing/scratchFiles';
+import { test } from '@fcl/server/testing/serverTest';
 import { watchFolder } from './watchFolder';
 
 test('a watched folder follows a typed scorecard, outlives a half-written file, and is settled by Cricsheet', async ({

@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import { basename } from 'node:path';
-import type { Context } from '../context';
-import { messageOf } from '../errorMessages';
-import { statOf } from '../imports/files';
-import { importMatches, importScorecardFile } from '../imports/importMatches';
-import { readMatchFiles } from '../imports/matchFiles';
-import { describeOutcome } from '../imports/outcomes';
-import { TeamDirectory } from '../tournaments/teamDirectory';
-import { loadTournament } from '../tournaments/tournament';
+import type { Context } from '@fcl/server/context';
+import { messageOf } from '@fcl/server/errorMessages';
+import { statOf } from '@fcl/server/imports/files';
+import { importMatches, importScorecardFile } from '@fcl/server/imports/importMatches';
+import { readMatchFiles } from '@fcl/server/imports/matchFiles';
+import { describeOutcome } from '@fcl/server/imports/outcomes';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { loadTournament } from '@fcl/server/tournaments/tournament';
 
 /** A file is read once it has stopped changing for this long. */
 const SETTLE_MS = 150;

@@ -2,8 +2,8 @@ import { hash } from 'node:crypto';
 import { STILL_WORKING } from '@fcl/core/protocol/endpoint';
 import { HOUR, MINUTE } from '@fcl/core/time';
 import type { FastifyRequest } from 'fastify';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
 import { Refused } from './errors';
 
 const REMEMBERED_MS = HOUR;

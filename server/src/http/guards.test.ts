@@ -1,10 +1,10 @@
 import { getMe } from '@fcl/core/protocol/accounts';
 import { HOUR } from '@fcl/core/time';
 import { describe, expect } from 'vitest';
-import { readSettings } from '../settings';
-import { test } from '../testing/serverTest';
-import { beginSignIn, postForm, signIn } from '../testing/signIn';
-import { newStorage, serverWith } from '../testing/storage';
+import { readSettings } from '@fcl/server/settings';
+import { test } from '@fcl/server/testing/serverTest';
+import { beginSignIn, postForm, signIn } from '@fcl/server/testing/signIn';
+import { newStorage, serverWith } from '@fcl/server/testing/storage';
 import { MAX_BODY_BYTES } from './guards';
 import { GUESS_LIMITS, limitGuesses } from './guesses';
 import { RATE_LIMITS } from './rateLimits';

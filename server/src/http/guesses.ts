@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@fcl/core/time';
-import { hashSecret } from '../accounts/sessions';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
+import { hashSecret } from '@fcl/server/accounts/sessions';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
 import { TooMany } from './errors';
 
 /** Counted in the database, so that more processes never mean more guesses. */

@@ -2,8 +2,8 @@ import type { Access, Endpoint, ParsedRequestOf, ResponseOf } from '@fcl/core/pr
 import { id, refusalSchema } from '@fcl/core/protocol/fields';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { authenticate, bearerToken, type Session } from '../accounts/sessions';
-import { type Membership, requireCommissioner, requireMembership } from '../leagues/membership';
+import { authenticate, bearerToken, type Session } from '@fcl/server/accounts/sessions';
+import { type Membership, requireCommissioner, requireMembership } from '@fcl/server/leagues/membership';
 import { actOnce } from './actOnce';
 import { Refused } from './errors';
 

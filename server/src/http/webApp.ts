@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { WEB_BUILD_DIR } from '../packageFiles';
+import { WEB_BUILD_DIR } from '@fcl/server/packageFiles';
 import { notFound } from './errors';
 
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;

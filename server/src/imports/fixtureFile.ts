@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 import { PLAYOFF_STAGE } from '@fcl/core/scorecard/cricsheet';
 import { lettersOf } from '@fcl/core/text/words';
-import { at } from '../errorMessages';
+import { at } from '@fcl/server/errorMessages';
 import { dateOrderOf, readDate } from './calendarDates';
 import { type Layout, readSheet, type Sheet } from './sheet';
 import { readStart, splitDateTime, ZONE_NAMES, zoneMentionedIn } from './startTimes';

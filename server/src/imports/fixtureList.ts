@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Listing } from '@fcl/core/tournament/placeMatches';
-import { flag } from '../db/columns';
-import type { Db } from '../db/database';
-import { requireWithinLimit } from '../tournaments/limits';
-import { saveRows } from '../tournaments/saveRows';
-import type { TournamentRow } from '../tournaments/tables';
-import { loadMatches, type StoredMatch } from '../tournaments/tournament';
+import { flag } from '@fcl/server/db/columns';
+import type { Db } from '@fcl/server/db/database';
+import { requireWithinLimit } from '@fcl/server/tournaments/limits';
+import { saveRows } from '@fcl/server/tournaments/saveRows';
+import type { TournamentRow } from '@fcl/server/tournaments/tables';
+import { loadMatches, type StoredMatch } from '@fcl/server/tournaments/tournament';
 
 /** A tournament's matches at the times that their files give, before any shift. */
 export async function loadListedMatches(db: Db, tournamentId: string): Promise<StoredMatch[]> {

@@ -1,10 +1,10 @@
 import { type Listing, placeFixtures } from '@fcl/core/tournament/placeMatches';
 import { asRelisted } from '@fcl/core/tournament/reviseMatch';
-import type { Context } from '../context';
-import { at } from '../errorMessages';
-import { changeTournament } from '../tournaments/changeTournament';
-import { requireWithinLimit } from '../tournaments/limits';
-import { TeamDirectory } from '../tournaments/teamDirectory';
+import type { Context } from '@fcl/server/context';
+import { at } from '@fcl/server/errorMessages';
+import { changeTournament } from '@fcl/server/tournaments/changeTournament';
+import { requireWithinLimit } from '@fcl/server/tournaments/limits';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import type { FixtureRow } from './fixtureFile';
 import { loadListedMatches, saveListings } from './fixtureList';
 

@@ -2,12 +2,12 @@ import type { PlayingRecord } from '@fcl/core/protocol/cricket';
 import { scorecardOf } from '@fcl/core/scorecard/countFigures';
 import { inningsTotals, sumTotals } from '@fcl/core/scoring/figures';
 import { candidateFinder } from '@fcl/core/tournament/linkNames';
-import type { Context } from '../context';
-import { linkWhoeverIsSure } from '../tournaments/automaticLinks';
-import { changePlayers } from '../tournaments/changePlayers';
-import { loadLinks, type Mention, mentionOf, saveLinks } from '../tournaments/links';
-import { loadPlayerRows } from '../tournaments/players';
-import { TeamDirectory } from '../tournaments/teamDirectory';
+import type { Context } from '@fcl/server/context';
+import { linkWhoeverIsSure } from '@fcl/server/tournaments/automaticLinks';
+import { changePlayers } from '@fcl/server/tournaments/changePlayers';
+import { loadLinks, type Mention, mentionOf, saveLinks } from '@fcl/server/tournaments/links';
+import { loadPlayerRows } from '@fcl/server/tournaments/players';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import type { MatchFile } from './matchFiles';
 
 /** Replaces the past totals that rank a pool with those of these matches. Gives how many players now have some. */

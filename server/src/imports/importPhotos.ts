@@ -1,8 +1,8 @@
 import { dirname } from 'node:path';
-import type { Context } from '../context';
-import { messageOf } from '../errorMessages';
-import { changeTournament } from '../tournaments/changeTournament';
-import { copyPhoto } from '../tournaments/photos';
+import type { Context } from '@fcl/server/context';
+import { messageOf } from '@fcl/server/errorMessages';
+import { changeTournament } from '@fcl/server/tournaments/changeTournament';
+import { copyPhoto } from '@fcl/server/tournaments/photos';
 import type { OnProgress } from './matchFiles';
 
 export interface WantedPhoto {

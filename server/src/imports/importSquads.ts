@@ -1,14 +1,14 @@
 import { lettersOf } from '@fcl/core/text/words';
 import { linkNames } from '@fcl/core/tournament/linkNames';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { at } from '../errorMessages';
-import { changePlayers } from '../tournaments/changePlayers';
-import { requireWithinLimit } from '../tournaments/limits';
-import { loadPlayerRows, newPlayer } from '../tournaments/players';
-import { saveRows } from '../tournaments/saveRows';
-import type { PlayerRow } from '../tournaments/tables';
-import { TeamDirectory } from '../tournaments/teamDirectory';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { at } from '@fcl/server/errorMessages';
+import { changePlayers } from '@fcl/server/tournaments/changePlayers';
+import { requireWithinLimit } from '@fcl/server/tournaments/limits';
+import { loadPlayerRows, newPlayer } from '@fcl/server/tournaments/players';
+import { saveRows } from '@fcl/server/tournaments/saveRows';
+import type { PlayerRow } from '@fcl/server/tournaments/tables';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import type { WantedPhoto } from './importPhotos';
 import type { SquadRow } from './squadFile';
 

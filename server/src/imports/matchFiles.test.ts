@@ -2,8 +2,8 @@ import { dirname } from 'node:path';
 import { cricsheetJson } from '@fcl/core/scorecard/testing/cricsheetJson';
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { matchFile } from '../testing/operatorFiles';
-import { scratchFile } from '../testing/scratchFiles';
+import { matchFile } from '@fcl/server/testing/operatorFiles';
+import { scratchFile } from '@fcl/server/testing/scratchFiles';
 import { readMatchFiles } from './matchFiles';
 
 const zipOf = (entries) => scratchFile('matches.zip', zipSync(entries));

@@ -3,7 +3,7 @@ import { basename, join } from 'node:path';
 import { type CricsheetMatch, readCricsheet } from '@fcl/core/scorecard/cricsheet';
 import { listOf } from '@fcl/core/text/phrases';
 import { unzipSync } from 'fflate';
-import { at } from '../errorMessages';
+import { at } from '@fcl/server/errorMessages';
 import { decodeText, MB, readBytes, requireSize, statOf, unpackedSize, zipEntries } from './files';
 
 export interface MatchFile extends CricsheetMatch {

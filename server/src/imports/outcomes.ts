@@ -1,4 +1,4 @@
-import type { TeamDirectory } from '../tournaments/teamDirectory';
+import type { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import type { Outcome } from './importMatches';
 
 const EXPLANATIONS: Record<Outcome['verdict'], string> = {

@@ -2,20 +2,20 @@ import type { Recording } from '@fcl/core/scorecard/recording';
 import { LONGEST_MATCH_MS } from '@fcl/core/tournament/formats';
 import { type Listing, placeResults } from '@fcl/core/tournament/placeMatches';
 import { asPlayed } from '@fcl/core/tournament/reviseMatch';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { at } from '../errorMessages';
-import { noteAppearances } from '../tournaments/automaticLinks';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { at } from '@fcl/server/errorMessages';
+import { noteAppearances } from '@fcl/server/tournaments/automaticLinks';
 import {
   changeTournament,
   letOthersWrite,
   lockTournament,
   updateTournament,
-} from '../tournaments/changeTournament';
-import { requireWithinLimit } from '../tournaments/limits';
-import { mentionOf } from '../tournaments/links';
-import { TeamDirectory } from '../tournaments/teamDirectory';
-import { loadMatches, type StoredMatch } from '../tournaments/tournament';
+} from '@fcl/server/tournaments/changeTournament';
+import { requireWithinLimit } from '@fcl/server/tournaments/limits';
+import { mentionOf } from '@fcl/server/tournaments/links';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { loadMatches, type StoredMatch } from '@fcl/server/tournaments/tournament';
 import { loadListedMatches, saveListings } from './fixtureList';
 import type { MatchFile } from './matchFiles';
 

@@ -1,6 +1,6 @@
 import { listOf } from '@fcl/core/text/phrases';
 import { lettersOf } from '@fcl/core/text/words';
-import { at } from '../errorMessages';
+import { at } from '@fcl/server/errorMessages';
 import { type Grid, MAX_ROWS, readGrids } from './grids';
 
 const MAX_TITLE_ROWS = 30;

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { ActivityTopic } from '@fcl/core/protocol/activity';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 
 /** Entries hold ids and are put into words when read, so a deleted account leaves no name behind. */
 export interface Names {

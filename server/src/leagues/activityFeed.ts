@@ -1,5 +1,5 @@
 import { formatLeagueTime } from '@fcl/core/league/leagueTime';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import { type Names, wordEntry } from './activity';
 import type { League } from './league';
 

@@ -8,10 +8,10 @@ import {
 } from '@fcl/core/league/settings';
 import { overwriteRefusal, settingsRefusal } from '@fcl/core/league/settingsRefusal';
 import type { LeagueSettings } from '@fcl/core/protocol/leagueSettings';
-import type { Db } from '../db/database';
-import { enforce } from '../http/errors';
-import { loadMatches, loadRealTeams } from '../tournaments/tournament';
-import { bookWaiverRun } from '../waivers/schedule';
+import type { Db } from '@fcl/server/db/database';
+import { enforce } from '@fcl/server/http/errors';
+import { loadMatches, loadRealTeams } from '@fcl/server/tournaments/tournament';
+import { bookWaiverRun } from '@fcl/server/waivers/schedule';
 import { loadNames } from './activityFeed';
 import { assignSlots, rollOrder } from './draftOrder';
 import { type League, loadTeams, schedulePlanOf, updateLeague } from './league';

@@ -1,10 +1,10 @@
 import type { LeagueDetail, LeagueSummary } from '@fcl/core/protocol/leagues';
 import { winnerIdsOf } from '@fcl/core/scoring/leagueEnd';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { originForFriends } from '../lanAddresses';
-import { loadStandings } from '../scoring/standings';
-import { loadTournament } from '../tournaments/tournament';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { originForFriends } from '@fcl/server/lanAddresses';
+import { loadStandings } from '@fcl/server/scoring/standings';
+import { loadTournament } from '@fcl/server/tournaments/tournament';
 import { loadDraftId, loadTeams, parseLeague, schedulePlanOf, type League } from './league';
 import type { Membership } from './membership';
 import { firstCountedMatchAt, loadPeriods } from './periods';

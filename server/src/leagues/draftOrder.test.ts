@@ -9,9 +9,9 @@ import {
   readActivity,
   readLeague,
   setUpLeague,
-} from '../testing/leagues';
-import { test } from '../testing/serverTest';
-import { practiceCup } from '../testing/tournaments';
+} from '@fcl/server/testing/leagues';
+import { test } from '@fcl/server/testing/serverTest';
+import { practiceCup } from '@fcl/server/testing/tournaments';
 
 const numbered = (teams) => teams.map(({ draftSlot, name }) => `${draftSlot}. ${name}`).join(', ');
 

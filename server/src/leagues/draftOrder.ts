@@ -1,5 +1,5 @@
 import { shuffled } from '@fcl/core/random';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import { loadTeams, updateLeague, updateTeam } from './league';
 import { recordRuleActivity } from './ruleActivity';
 import { secureRandom } from './secureRandom';

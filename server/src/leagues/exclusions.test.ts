@@ -1,10 +1,10 @@
 import { getDraftPool, putInstructions } from '@fcl/core/protocol/draftRoom';
 import { getLeaguePlayers } from '@fcl/core/protocol/rosters';
 import { expect } from 'vitest';
-import { setUpLobby } from '../testing/drafts';
-import { editSettings } from '../testing/leagues';
-import { test } from '../testing/serverTest';
-import { addTournament } from '../testing/tournaments';
+import { setUpLobby } from '@fcl/server/testing/drafts';
+import { editSettings } from '@fcl/server/testing/leagues';
+import { test } from '@fcl/server/testing/serverTest';
+import { addTournament } from '@fcl/server/testing/tournaments';
 
 test('a franchise excluded after its star was queued leaves the pool, and no auto-pick takes its players', async ({
   server,

@@ -1,9 +1,9 @@
 import { followFixtures, uncoveredMatches } from '@fcl/core/league/followFixtures';
 import { type Fixture, spanOf } from '@fcl/core/league/periods';
 import { isSame } from '@fcl/core/league/settings';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { loadMatches } from '../tournaments/tournament';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { loadMatches } from '@fcl/server/tournaments/tournament';
 import { forEachLeague } from './forEachLeague';
 import { changeLeague, type League, schedulePlanOf, updateLeague } from './league';
 import { fixturesKeyOf, loadPeriods, savePeriods } from './periods';

@@ -1,10 +1,10 @@
 import { drawInviteCode } from '@fcl/core/league/inviteCode';
 import { BAD_CODE, joiningRefusal, REMOVED, teamNameRefusal } from '@fcl/core/league/membership';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { enforce, Refused } from '../http/errors';
-import { limitGuesses } from '../http/guesses';
-import { loadTournament } from '../tournaments/tournament';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { enforce, Refused } from '@fcl/server/http/errors';
+import { limitGuesses } from '@fcl/server/http/guesses';
+import { loadTournament } from '@fcl/server/tournaments/tournament';
 import { changeLeague, type League, loadLeague, loadTeams, type Team, updateLeague } from './league';
 import { recordMemberActivity } from './memberActivity';
 import { recordRuleActivity } from './ruleActivity';

@@ -2,9 +2,9 @@ import { MAX_LEAGUES_PER_USER } from '@fcl/core/league/membership';
 import { createLeague, getLeague, joinLeague, listLeagues, previewInvite } from '@fcl/core/protocol/leagues';
 import { HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { GUESS_LIMITS } from '../http/guesses';
-import { beginDrafting, newLeagueForm, readActivity, setUpLeague } from '../testing/leagues';
-import { test } from '../testing/serverTest';
+import { GUESS_LIMITS } from '@fcl/server/http/guesses';
+import { beginDrafting, newLeagueForm, readActivity, setUpLeague } from '@fcl/server/testing/leagues';
+import { test } from '@fcl/server/testing/serverTest';
 
 const join = (user, code, teamName = 'Late Cuts') => user.call(joinLeague, { body: { code, teamName } });
 

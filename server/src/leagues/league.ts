@@ -1,10 +1,10 @@
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
 import type { SchedulePlan } from '@fcl/core/protocol/schedule';
 import type { Selectable, Updateable } from 'kysely';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { notFound } from '../http/errors';
-import { findById } from '../http/findById';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { notFound } from '@fcl/server/http/errors';
+import { findById } from '@fcl/server/http/findById';
 import type { LeagueTables } from './tables';
 
 type LeagueRow = Selectable<LeagueTables['leagues']>;

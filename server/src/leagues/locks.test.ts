@@ -11,11 +11,11 @@ import {
 } from '@fcl/core/protocol/members';
 import { DAY } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { beginDrafting, editSettings, readActivity, readLeague, setUpLeague } from '../testing/leagues';
-import { setUpSeason } from '../testing/seasons';
-import { test } from '../testing/serverTest';
-import { TEST_START } from '../testing/testServer';
-import { addTournament, playMatch } from '../testing/tournaments';
+import { beginDrafting, editSettings, readActivity, readLeague, setUpLeague } from '@fcl/server/testing/leagues';
+import { setUpSeason } from '@fcl/server/testing/seasons';
+import { test } from '@fcl/server/testing/serverTest';
+import { TEST_START } from '@fcl/server/testing/testServer';
+import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
 import { updateLeague } from './league';
 
 const AT_DRAFT_START = [

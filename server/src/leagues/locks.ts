@@ -1,6 +1,6 @@
 import { lockedRefusal, type Control } from '@fcl/core/league/locks';
-import type { Db } from '../db/database';
-import { enforce } from '../http/errors';
+import type { Db } from '@fcl/server/db/database';
+import { enforce } from '@fcl/server/http/errors';
 import type { League } from './league';
 import { firstCountedMatchAt } from './periods';
 

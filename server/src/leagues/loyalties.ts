@@ -1,7 +1,7 @@
 import { loyaltyRefusal } from '@fcl/core/league/loyalty';
-import type { Db } from '../db/database';
-import { enforce } from '../http/errors';
-import { loadRealTeams } from '../tournaments/tournament';
+import type { Db } from '@fcl/server/db/database';
+import { enforce } from '@fcl/server/http/errors';
+import { loadRealTeams } from '@fcl/server/tournaments/tournament';
 import { type League, loadTeam, updateTeam } from './league';
 import { requireUnlocked } from './locks';
 import { recordMemberActivity } from './memberActivity';

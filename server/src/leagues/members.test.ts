@@ -8,9 +8,9 @@ import {
   replaceInviteCode,
 } from '@fcl/core/protocol/members';
 import { expect } from 'vitest';
-import { editSettings, readActivity, readLeague, setUpLeague } from '../testing/leagues';
-import { setUpSeason } from '../testing/seasons';
-import { test } from '../testing/serverTest';
+import { editSettings, readActivity, readLeague, setUpLeague } from '@fcl/server/testing/leagues';
+import { setUpSeason } from '@fcl/server/testing/seasons';
+import { test } from '@fcl/server/testing/serverTest';
 import { listAllLeagues, replaceCommissioner } from './operatorActions';
 import { releaseTeamsOf } from './releaseTeams';
 

@@ -1,6 +1,6 @@
 import { COMMISSIONER_ONLY } from '@fcl/core/refusal';
-import type { Db } from '../db/database';
-import { notFound, Refused } from '../http/errors';
+import type { Db } from '@fcl/server/db/database';
+import { notFound, Refused } from '@fcl/server/http/errors';
 import { type League, loadLeague, type Team } from './league';
 
 export interface Membership {

@@ -1,6 +1,6 @@
 import { foldText, matchesSearch } from '@fcl/core/text/search';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
 import { changeLeague } from './league';
 import { appointCommissioner, selectMembers } from './members';
 

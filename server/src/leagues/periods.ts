@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { Fixture } from '@fcl/core/league/periods';
 import type { Period, Span } from '@fcl/core/protocol/schedule';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import type { League } from './league';
 
 export function loadPeriods(db: Db, leagueId: string): Promise<Period[]> {

@@ -5,9 +5,9 @@ import {
   mentions,
   type Person,
 } from '@fcl/core/league/departure';
-import type { Db } from '../db/database';
-import { closeMarket } from '../market/closeMarket';
-import { redactRulings } from '../trades/redactRulings';
+import type { Db } from '@fcl/server/db/database';
+import { closeMarket } from '@fcl/server/market/closeMarket';
+import { redactRulings } from '@fcl/server/trades/redactRulings';
 import { loadTeams, lockLeague, type Team, updateLeague, updateTeam } from './league';
 import { recordMemberActivity } from './memberActivity';
 import { appointCommissioner, selectMembers } from './members';

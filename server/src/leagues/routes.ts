@@ -3,7 +3,7 @@ import { createLeague, getLeague, joinLeague, listLeagues, previewInvite } from 
 import { listActivity } from '@fcl/core/protocol/activity';
 import { leaveLeague, renameTeam, setLoyalty } from '@fcl/core/protocol/members';
 import type { FastifyInstance } from 'fastify';
-import { route } from '../http/route';
+import { route } from '@fcl/server/http/route';
 import { loadActivityPage } from './activityFeed';
 import { describeLeague, summarizeLeaguesOf } from './describeLeague';
 import { foundLeague } from './foundLeague';

@@ -3,13 +3,13 @@ import { matchesIn } from '@fcl/core/league/periods';
 import { DEFAULT_PLAN } from '@fcl/core/league/planPeriods';
 import { DAY } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { editSettings, readActivity, readLeague, setUpLeague } from '../testing/leagues';
-import { setUpSeason } from '../testing/seasons';
-import { test } from '../testing/serverTest';
-import { TEST_START } from '../testing/testServer';
-import { addTournament } from '../testing/tournaments';
-import { changeTournament } from '../tournaments/changeTournament';
-import { loadMatches } from '../tournaments/tournament';
+import { editSettings, readActivity, readLeague, setUpLeague } from '@fcl/server/testing/leagues';
+import { setUpSeason } from '@fcl/server/testing/seasons';
+import { test } from '@fcl/server/testing/serverTest';
+import { TEST_START } from '@fcl/server/testing/testServer';
+import { addTournament } from '@fcl/server/testing/tournaments';
+import { changeTournament } from '@fcl/server/tournaments/changeTournament';
+import { loadMatches } from '@fcl/server/tournaments/tournament';
 
 const setByHand = (league, periods) => editSettings(league, { schedule: { plan: null, periods } });
 

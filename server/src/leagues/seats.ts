@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { anotherLeagueRefusal, removalRefusal } from '@fcl/core/league/membership';
-import { lockUser } from '../accounts/lockUser';
-import type { Db } from '../db/database';
-import { enforce } from '../http/errors';
+import { lockUser } from '@fcl/server/accounts/lockUser';
+import type { Db } from '@fcl/server/db/database';
+import { enforce } from '@fcl/server/http/errors';
 import { assignSlots } from './draftOrder';
 import { loadTeam, loadTeams, type League, type Team } from './league';
 import { recordMemberActivity } from './memberActivity';

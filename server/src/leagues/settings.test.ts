@@ -4,11 +4,11 @@ import { saveSettings } from '@fcl/core/protocol/leagueSettings';
 import { setLoyalty } from '@fcl/core/protocol/members';
 import { DAY } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { editSettings, newLeagueForm, readActivity, readLeague, setUpLeague } from '../testing/leagues';
-import { setUpSeason } from '../testing/seasons';
-import { test } from '../testing/serverTest';
-import { TEST_START } from '../testing/testServer';
-import { addTournament, practiceCup } from '../testing/tournaments';
+import { editSettings, newLeagueForm, readActivity, readLeague, setUpLeague } from '@fcl/server/testing/leagues';
+import { setUpSeason } from '@fcl/server/testing/seasons';
+import { test } from '@fcl/server/testing/serverTest';
+import { TEST_START } from '@fcl/server/testing/testServer';
+import { addTournament, practiceCup } from '@fcl/server/testing/tournaments';
 import { updateTeam } from './league';
 
 const send = ({ commissioner, params }, body) => commissioner.call(saveSettings, { params, body });

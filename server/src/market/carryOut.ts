@@ -1,11 +1,11 @@
 import { involvesAny } from '@fcl/core/market/market';
 import type { Deal } from '@fcl/core/protocol/market';
 import { tradeDeal } from '@fcl/core/trades/terms';
-import type { Db } from '../db/database';
-import type { League } from '../leagues/league';
-import { movePlayers } from '../rosters/movePlayers';
-import { callOff } from '../trades/cancel';
-import { loadTrades } from '../trades/store';
+import type { Db } from '@fcl/server/db/database';
+import type { League } from '@fcl/server/leagues/league';
+import { movePlayers } from '@fcl/server/rosters/movePlayers';
+import { callOff } from '@fcl/server/trades/cancel';
+import { loadTrades } from '@fcl/server/trades/store';
 
 /** Moves the deals' players, and calls off the offers that named any of them. */
 export async function carryOut(tx: Db, league: League, deals: readonly Deal[], now: number): Promise<void> {

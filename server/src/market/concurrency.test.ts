@@ -2,10 +2,10 @@ import { cancelTrade } from '@fcl/core/protocol/trades';
 import { cancelClaim } from '@fcl/core/protocol/waivers';
 import { HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { readActivity } from '../testing/leagues';
-import { accept, setUpMarket, TO_MIDNIGHT, vote } from '../testing/market';
-import { test } from '../testing/serverTest';
-import { newStorage, serverWith } from '../testing/storage';
+import { readActivity } from '@fcl/server/testing/leagues';
+import { accept, setUpMarket, TO_MIDNIGHT, vote } from '@fcl/server/testing/market';
+import { test } from '@fcl/server/testing/serverTest';
+import { newStorage, serverWith } from '@fcl/server/testing/storage';
 
 const successes = async (requests) =>
   (await Promise.allSettled(requests)).filter(({ status }) => status === 'fulfilled');

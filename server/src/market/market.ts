@@ -1,11 +1,11 @@
 import type { Market } from '@fcl/core/protocol/market';
 import { tradeDeal } from '@fcl/core/trades/terms';
 import { claimDeal } from '@fcl/core/waivers/claim';
-import type { Db } from '../db/database';
-import { type League, loadTeams } from '../leagues/league';
-import { loadRosters } from '../rosters/rosters';
-import { AGREED, loadTrades } from '../trades/store';
-import { selectWaitingWins } from '../waivers/store';
+import type { Db } from '@fcl/server/db/database';
+import { type League, loadTeams } from '@fcl/server/leagues/league';
+import { loadRosters } from '@fcl/server/rosters/rosters';
+import { AGREED, loadTrades } from '@fcl/server/trades/store';
+import { selectWaitingWins } from '@fcl/server/waivers/store';
 
 export async function loadMarket(db: Db, { id: leagueId, phase, rules }: League): Promise<Market> {
   const teams = await loadTeams(db, leagueId);

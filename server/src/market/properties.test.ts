@@ -7,9 +7,9 @@ import { DAY, HOUR } from '@fcl/core/time';
 import { dropsNeeded, isParty } from '@fcl/core/trades/terms';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { override, setUpMarket, vote } from '../testing/market';
-import { test } from '../testing/serverTest';
-import { addTournament, playMatch } from '../testing/tournaments';
+import { override, setUpMarket, vote } from '@fcl/server/testing/market';
+import { test } from '@fcl/server/testing/serverTest';
+import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
 
 const RULES = { rosterSize: 5, faabBudget: 40, tradeReviewHours: 8, vetoThreshold: 0.5 };
 

@@ -1,10 +1,10 @@
 import { listAttention } from '@fcl/core/protocol/attention';
 import { getMarket } from '@fcl/core/protocol/market';
 import type { FastifyInstance } from 'fastify';
-import { route } from '../http/route';
-import { loadLeaguePool } from '../rosters/leaguePool';
-import { loadRealTeams } from '../tournaments/tournament';
-import { loadNextRunAt } from '../waivers/schedule';
+import { route } from '@fcl/server/http/route';
+import { loadLeaguePool } from '@fcl/server/rosters/leaguePool';
+import { loadRealTeams } from '@fcl/server/tournaments/tournament';
+import { loadNextRunAt } from '@fcl/server/waivers/schedule';
 import { loadAttention } from './attention';
 import { loadMarket } from './market';
 

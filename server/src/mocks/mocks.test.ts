@@ -16,10 +16,10 @@ import {
   startRehearsal,
 } from '@fcl/core/protocol/mocks';
 import { describe, expect } from 'vitest';
-import { readActivity, setUpLeague } from '../testing/leagues';
-import { test } from '../testing/serverTest';
-import { joinRoom } from '../testing/sockets';
-import { addTournament } from '../testing/tournaments';
+import { readActivity, setUpLeague } from '@fcl/server/testing/leagues';
+import { test } from '@fcl/server/testing/serverTest';
+import { joinRoom } from '@fcl/server/testing/sockets';
+import { addTournament } from '@fcl/server/testing/tournaments';
 
 /** A pool of 40 makes mocks of ten teams of three. */
 async function practicer(server, playersPerTeam = 10) {

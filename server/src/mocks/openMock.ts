@@ -3,13 +3,13 @@ import { anotherMockRefusal, mockToReplace } from '@fcl/core/mocks/mockLimit';
 import type { MockPlan } from '@fcl/core/mocks/planMock';
 import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
 import type { FastifyInstance } from 'fastify';
-import { lockUser } from '../accounts/lockUser';
-import { changeInstructions } from '../drafts/instructions';
-import { createMockDraft, deleteMockDraft } from '../drafts/mockDrafts';
-import { beginDraft, newBotSeed } from '../drafts/start';
-import { enforce } from '../http/errors';
-import { loadPool } from '../tournaments/pool';
-import { loadTournament } from '../tournaments/tournament';
+import { lockUser } from '@fcl/server/accounts/lockUser';
+import { changeInstructions } from '@fcl/server/drafts/instructions';
+import { createMockDraft, deleteMockDraft } from '@fcl/server/drafts/mockDrafts';
+import { beginDraft, newBotSeed } from '@fcl/server/drafts/start';
+import { enforce } from '@fcl/server/http/errors';
+import { loadPool } from '@fcl/server/tournaments/pool';
+import { loadTournament } from '@fcl/server/tournaments/tournament';
 import { countMocks, loadMocks } from './loadMocks';
 
 interface Opening extends MockPlan {

@@ -1,12 +1,12 @@
 import { planRehearsal, rehearsalRefusal } from '@fcl/core/mocks/planMock';
 import type { FastifyInstance } from 'fastify';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { loadOwnInstructions, saveOwnInstructions } from '../drafts/instructions';
-import { loadOwnSeat } from '../drafts/seating';
-import { enforce, notFound } from '../http/errors';
-import { loadDraftId, loadTeams, type League } from '../leagues/league';
-import { loadRealTeams } from '../tournaments/tournament';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { loadOwnInstructions, saveOwnInstructions } from '@fcl/server/drafts/instructions';
+import { loadOwnSeat } from '@fcl/server/drafts/seating';
+import { enforce, notFound } from '@fcl/server/http/errors';
+import { loadDraftId, loadTeams, type League } from '@fcl/server/leagues/league';
+import { loadRealTeams } from '@fcl/server/tournaments/tournament';
 import { requireMock } from './loadMocks';
 import { openMock } from './openMock';
 

@@ -10,10 +10,10 @@ import {
   startRehearsal,
 } from '@fcl/core/protocol/mocks';
 import type { FastifyInstance } from 'fastify';
-import { deleteMockDraft } from '../drafts/mockDrafts';
-import { enforce } from '../http/errors';
-import { route } from '../http/route';
-import { loadRealTeams, loadTournament } from '../tournaments/tournament';
+import { deleteMockDraft } from '@fcl/server/drafts/mockDrafts';
+import { enforce } from '@fcl/server/http/errors';
+import { route } from '@fcl/server/http/route';
+import { loadRealTeams, loadTournament } from '@fcl/server/tournaments/tournament';
 import { loadMocks, requireMock } from './loadMocks';
 import { openMock } from './openMock';
 import { copyBack, rehearse } from './rehearsals';

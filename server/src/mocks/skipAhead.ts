@@ -4,7 +4,7 @@ import { fastForward } from '@fcl/core/mocks/fastForward';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { SkipTarget } from '@fcl/core/protocol/mocks';
 import type { FastifyInstance } from 'fastify';
-import { Refused } from '../http/errors';
+import { Refused } from '@fcl/server/http/errors';
 
 /** One at a time for each user, so that nobody can crowd out the live rooms. */
 const skippingUserIds = new Set<string>();

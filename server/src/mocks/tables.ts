@@ -1,4 +1,4 @@
-import type { Flag } from '../db/columns';
+import type { Flag } from '@fcl/server/db/columns';
 
 export interface MockTables {
   /** What a mock has beyond its row in `drafts`, which holds its owner and seats. */

@@ -1,15 +1,15 @@
 import { holds } from '@fcl/core/league/periods';
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { readLeague } from '../testing/leagues';
-import { setUpMarket } from '../testing/market';
-import { emptyCup, matchFile } from '../testing/operatorFiles';
-import { pointsBySlot, setUpSeason } from '../testing/seasons';
-import { test } from '../testing/serverTest';
-import { TEST_START } from '../testing/testServer';
-import { addTournament, describeTournament, playMatch, practiceCup } from '../testing/tournaments';
-import { chooseToShift } from '../tournaments/chooseTournament';
-import { loadMatches } from '../tournaments/tournament';
+import { readLeague } from '@fcl/server/testing/leagues';
+import { setUpMarket } from '@fcl/server/testing/market';
+import { emptyCup, matchFile } from '@fcl/server/testing/operatorFiles';
+import { pointsBySlot, setUpSeason } from '@fcl/server/testing/seasons';
+import { test } from '@fcl/server/testing/serverTest';
+import { TEST_START } from '@fcl/server/testing/testServer';
+import { addTournament, describeTournament, playMatch, practiceCup } from '@fcl/server/testing/tournaments';
+import { chooseToShift } from '@fcl/server/tournaments/chooseTournament';
+import { loadMatches } from '@fcl/server/tournaments/tournament';
 import { playNow } from './playNow';
 import { shiftTournament } from './shiftTournament';
 

@@ -1,10 +1,10 @@
 import { isFinished } from '@fcl/core/tournament/lifecycle';
-import type { Context } from '../context';
-import { letOthersWrite } from '../tournaments/changeTournament';
-import { skipTheWait, startEarly } from '../tournaments/moveTime';
-import type { TournamentRow } from '../tournaments/tables';
-import { loadMatches, type StoredMatch } from '../tournaments/tournament';
-import { runWaiversAheadOf } from '../waivers/run';
+import type { Context } from '@fcl/server/context';
+import { letOthersWrite } from '@fcl/server/tournaments/changeTournament';
+import { skipTheWait, startEarly } from '@fcl/server/tournaments/moveTime';
+import type { TournamentRow } from '@fcl/server/tournaments/tables';
+import { loadMatches, type StoredMatch } from '@fcl/server/tournaments/tournament';
+import { runWaiversAheadOf } from '@fcl/server/waivers/run';
 import { Playback } from './playback';
 
 const TICK_MS = 200;

@@ -1,11 +1,11 @@
 import { DAY, HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { emptyCup } from '../testing/operatorFiles';
-import { test } from '../testing/serverTest';
-import { TEST_START } from '../testing/testServer';
-import { addTournament, practiceCup } from '../testing/tournaments';
-import { endTournament } from '../tournaments/manageTournaments';
-import { loadMatches, loadTournaments } from '../tournaments/tournament';
+import { emptyCup } from '@fcl/server/testing/operatorFiles';
+import { test } from '@fcl/server/testing/serverTest';
+import { TEST_START } from '@fcl/server/testing/testServer';
+import { addTournament, practiceCup } from '@fcl/server/testing/tournaments';
+import { endTournament } from '@fcl/server/tournaments/manageTournaments';
+import { loadMatches, loadTournaments } from '@fcl/server/tournaments/tournament';
 import { ensurePracticeCup } from './practiceCup';
 
 const cupsOf = async ({ db }) =>

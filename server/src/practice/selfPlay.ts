@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Context } from '../context';
+import type { Context } from '@fcl/server/context';
 import { Playback } from './playback';
 
 /** A chore that plays practice and replayed matches at the pace of real ones. Real tournaments are never touched. */

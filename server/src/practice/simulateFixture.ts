@@ -3,11 +3,11 @@ import { seededRandom } from '@fcl/core/random';
 import type { Recording } from '@fcl/core/scorecard/recording';
 import { simulateMatch } from '@fcl/core/scorecard/simulateMatch';
 import { playoffPairing } from '@fcl/core/tournament/practiceFixtures';
-import type { Db } from '../db/database';
-import { loadPlayers } from '../tournaments/players';
-import type { TournamentRow } from '../tournaments/tables';
-import { TeamDirectory } from '../tournaments/teamDirectory';
-import { loadMatches } from '../tournaments/tournament';
+import type { Db } from '@fcl/server/db/database';
+import { loadPlayers } from '@fcl/server/tournaments/players';
+import type { TournamentRow } from '@fcl/server/tournaments/tables';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { loadMatches } from '@fcl/server/tournaments/tournament';
 
 /** Invents a Practice Cup match. Its seed is the cup and the match number, so every process invents the same one. */
 export async function simulateFixture(

@@ -5,7 +5,7 @@ import type { RealTeam } from '@fcl/core/protocol/cricket';
 import type { CsvFile } from '@fcl/core/protocol/draftResults';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import Papa from 'papaparse';
-import type { Seating } from '../drafts/seating';
+import type { Seating } from '@fcl/server/drafts/seating';
 
 /** A spreadsheet runs a cell that begins with one of these. Papa's own pattern misses cells with a line break. */
 const FORMULA = /^[=+\-@\t\r]/;

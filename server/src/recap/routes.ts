@@ -1,7 +1,7 @@
 import { getDraftResults } from '@fcl/core/protocol/draftResults';
 import type { FastifyInstance } from 'fastify';
-import { route } from '../http/route';
-import { loadRealTeams } from '../tournaments/tournament';
+import { route } from '@fcl/server/http/route';
+import { loadRealTeams } from '@fcl/server/tournaments/tournament';
 import { resultsCsv } from './resultsCsv';
 
 export function recapRoutes(app: FastifyInstance): void {

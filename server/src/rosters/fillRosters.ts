@@ -1,8 +1,8 @@
 import { groupBy } from '@fcl/core/groupBy';
 import { defaultLineup } from '@fcl/core/rosters/lineup';
-import type { Db } from '../db/database';
-import { type League, updateLeague } from '../leagues/league';
-import { closeMarket } from '../market/closeMarket';
+import type { Db } from '@fcl/server/db/database';
+import { type League, updateLeague } from '@fcl/server/leagues/league';
+import { closeMarket } from '@fcl/server/market/closeMarket';
 
 export interface DraftedPlayer {
   teamId: string;

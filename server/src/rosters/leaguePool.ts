@@ -1,7 +1,7 @@
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
-import type { Db } from '../db/database';
-import type { League } from '../leagues/league';
-import { loadPool } from '../tournaments/pool';
+import type { Db } from '@fcl/server/db/database';
+import type { League } from '@fcl/server/leagues/league';
+import { loadPool } from '@fcl/server/tournaments/pool';
 
 /** A league's pool, followed by those of its teams' players who have since moved to an excluded franchise. */
 export async function loadLeaguePool(

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 
 export async function loadStarterIds(db: Db, teamId: string): Promise<string[]> {
   const spots = await db

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { lineupAfterMove } from '@fcl/core/rosters/lineup';
-import type { Db } from '../db/database';
-import type { League } from '../leagues/league';
+import type { Db } from '@fcl/server/db/database';
+import type { League } from '@fcl/server/leagues/league';
 import { loadStarterIds, writeLineup } from './lineups';
 
 /** From nobody is a waiver signing, to nobody is a drop, and between teams is a trade. */

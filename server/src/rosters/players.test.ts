@@ -2,11 +2,11 @@ import { getLeaguePlayers, getPlayerDetail, getSquad } from '@fcl/core/protocol/
 import { getScorecard } from '@fcl/core/protocol/scoring';
 import { DAY, HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { batted, makeMoves, setUpSeason } from '../testing/seasons';
-import { test } from '../testing/serverTest';
-import { TEST_START } from '../testing/testServer';
-import { addTournament, playMatch } from '../testing/tournaments';
-import { changeTournament } from '../tournaments/changeTournament';
+import { batted, makeMoves, setUpSeason } from '@fcl/server/testing/seasons';
+import { test } from '@fcl/server/testing/serverTest';
+import { TEST_START } from '@fcl/server/testing/testServer';
+import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
+import { changeTournament } from '@fcl/server/tournaments/changeTournament';
 
 const detailOf = ({ commissioner, leagueId }, playerId) =>
   commissioner.call(getPlayerDetail, { params: { leagueId, playerId } });

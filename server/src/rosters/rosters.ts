@@ -1,4 +1,4 @@
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 
 /** Each team's player ids as they stand. Before the draft has ended there are no entries. */
 export async function loadRosters(db: Db, leagueId: string): Promise<Map<string, string[]>> {

@@ -1,7 +1,7 @@
 import { DONE } from '@fcl/core/protocol/fields';
 import { getLeaguePlayers, getPlayerDetail, getSquad, putLineup } from '@fcl/core/protocol/rosters';
 import type { FastifyInstance } from 'fastify';
-import { route } from '../http/route';
+import { route } from '@fcl/server/http/route';
 import { loadLeaguePlayers, loadPlayerDetail, loadSquad } from './players';
 import { setLineup } from './setLineup';
 

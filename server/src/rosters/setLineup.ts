@@ -1,9 +1,9 @@
 import { lineupPaceRefusal, lineupRefusal, lineupRightsRefusal } from '@fcl/core/rosters/lineup';
 import { DAY } from '@fcl/core/time';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { enforce } from '../http/errors';
-import { changeLeague, loadTeam } from '../leagues/league';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { enforce } from '@fcl/server/http/errors';
+import { changeLeague, loadTeam } from '@fcl/server/leagues/league';
 import { writeLineup } from './lineups';
 import { loadSquad } from './players';
 

@@ -3,10 +3,10 @@ import type { getContributions, PeriodTable } from '@fcl/core/protocol/scoring';
 import { currentPeriod, periodMatches } from '@fcl/core/scoring/periods';
 import { contributionsOf } from '@fcl/core/scoring/scorePeriod';
 import { periodTableOf } from '@fcl/core/scoring/standings';
-import type { Db } from '../db/database';
-import { findById } from '../http/findById';
-import type { League } from '../leagues/league';
-import { loadLeaguePool } from '../rosters/leaguePool';
+import type { Db } from '@fcl/server/db/database';
+import { findById } from '@fcl/server/http/findById';
+import type { League } from '@fcl/server/leagues/league';
+import { loadLeaguePool } from '@fcl/server/rosters/leaguePool';
 import { loadResults } from './results';
 import { loadSeason } from './season';
 

@@ -2,8 +2,8 @@ import type { MatchFormat } from '@fcl/core/protocol/cricket';
 import { matchScoreSchema } from '@fcl/core/protocol/scoring';
 import { isCounted, type PlayerLine, type ScoredMatch, scoreMatch } from '@fcl/core/scoring/season';
 import { LRUCache } from 'lru-cache';
-import type { Db } from '../db/database';
-import { loadMatches, loadTournament } from '../tournaments/tournament';
+import type { Db } from '@fcl/server/db/database';
+import { loadMatches, loadTournament } from '@fcl/server/tournaments/tournament';
 
 /** A tournament's figures so far, held once for all of its leagues. */
 export interface Results {

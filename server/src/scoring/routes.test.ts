@@ -2,12 +2,12 @@ import { putLineup } from '@fcl/core/protocol/rosters';
 import { getContributions, getMatchups, getScorecard, getStandings } from '@fcl/core/protocol/scoring';
 import { DAY, HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { changeLeague } from '../leagues/league';
-import { writeLineup } from '../rosters/lineups';
-import { setUpLeague } from '../testing/leagues';
-import { batted, pointsBySlot, setUpSeason } from '../testing/seasons';
-import { test } from '../testing/serverTest';
-import { addTournament, playMatch } from '../testing/tournaments';
+import { changeLeague } from '@fcl/server/leagues/league';
+import { writeLineup } from '@fcl/server/rosters/lineups';
+import { setUpLeague } from '@fcl/server/testing/leagues';
+import { batted, pointsBySlot, setUpSeason } from '@fcl/server/testing/seasons';
+import { test } from '@fcl/server/testing/serverTest';
+import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
 import { loadStandings } from './standings';
 
 /** A league scored on runs alone, an hour into its first match. */

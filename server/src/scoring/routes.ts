@@ -1,6 +1,6 @@
 import { getContributions, getMatchups, getScorecard, getStandings } from '@fcl/core/protocol/scoring';
 import type { FastifyInstance } from 'fastify';
-import { route } from '../http/route';
+import { route } from '@fcl/server/http/route';
 import { loadContributions, loadPeriodTable } from './matchups';
 import { loadScorecard } from './scorecard';
 import { loadStandings } from './standings';

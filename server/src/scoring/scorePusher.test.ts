@@ -2,11 +2,11 @@ import { putLineup } from '@fcl/core/protocol/rosters';
 import { getMatchups, getStandings } from '@fcl/core/protocol/scoring';
 import { DAY } from '@fcl/core/time';
 import { expect, vi } from 'vitest';
-import { ON_POSTGRES, test } from '../testing/cluster';
-import { batted, setUpSeason } from '../testing/seasons';
-import { openSocket } from '../testing/sockets';
-import { apiCaller } from '../testing/testServer';
-import { addTournament, playMatch } from '../testing/tournaments';
+import { ON_POSTGRES, test } from '@fcl/server/testing/cluster';
+import { batted, setUpSeason } from '@fcl/server/testing/seasons';
+import { openSocket } from '@fcl/server/testing/sockets';
+import { apiCaller } from '@fcl/server/testing/testServer';
+import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
 
 async function watchSeason(server, options) {
   const season = await setUpSeason(server, options);

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Context } from '../context';
-import { parseLeague } from '../leagues/league';
-import type { Watchers } from '../socket/watchers';
+import type { Context } from '@fcl/server/context';
+import { parseLeague } from '@fcl/server/leagues/league';
+import type { Watchers } from '@fcl/server/socket/watchers';
 import { loadResults } from './results';
 import { loadScoreMessage } from './standings';
 

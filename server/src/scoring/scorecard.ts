@@ -1,10 +1,10 @@
 import type { LeagueScorecard } from '@fcl/core/protocol/scoring';
 import { periodMatches } from '@fcl/core/scoring/periods';
 import { contributionsOf } from '@fcl/core/scoring/scorePeriod';
-import type { Db } from '../db/database';
-import { findById } from '../http/findById';
-import type { League } from '../leagues/league';
-import { loadLeaguePool } from '../rosters/leaguePool';
+import type { Db } from '@fcl/server/db/database';
+import { findById } from '@fcl/server/http/findById';
+import type { League } from '@fcl/server/leagues/league';
+import { loadLeaguePool } from '@fcl/server/rosters/leaguePool';
 import { loadLines, loadResults } from './results';
 import { loadSeason } from './season';
 

@@ -2,8 +2,8 @@ import type { ScoreMessage, Standings } from '@fcl/core/protocol/scoring';
 import { currentPeriod, type Moment } from '@fcl/core/scoring/periods';
 import type { ScoredMatch, Season } from '@fcl/core/scoring/season';
 import { type PeriodPoints, periodTableOf, pointsInPeriod, standingsOf } from '@fcl/core/scoring/standings';
-import type { Db } from '../db/database';
-import type { League } from '../leagues/league';
+import type { Db } from '@fcl/server/db/database';
+import type { League } from '@fcl/server/leagues/league';
 import { loadResults, type Results } from './results';
 import { loadSeason } from './season';
 

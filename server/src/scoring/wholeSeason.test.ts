@@ -2,16 +2,16 @@ import { putLineup } from '@fcl/core/protocol/rosters';
 import { seededRandom, shuffled } from '@fcl/core/random';
 import { DAY } from '@fcl/core/time';
 import { describe, expect } from 'vitest';
-import { importMatches } from '../imports/importMatches';
-import { readMatchFiles } from '../imports/matchFiles';
-import { tournamentOfFiles } from '../imports/tournamentOfFiles';
-import { loadLeague } from '../leagues/league';
-import { shiftTournament } from '../practice/shiftTournament';
-import { referenceStandings } from '../testing/referenceStandings';
-import { pointsBySlot, setUpSeason } from '../testing/seasons';
-import { test } from '../testing/serverTest';
-import { hasSharedData, sharedData } from '../testing/sharedData';
-import { describeTournament } from '../testing/tournaments';
+import { importMatches } from '@fcl/server/imports/importMatches';
+import { readMatchFiles } from '@fcl/server/imports/matchFiles';
+import { tournamentOfFiles } from '@fcl/server/imports/tournamentOfFiles';
+import { loadLeague } from '@fcl/server/leagues/league';
+import { shiftTournament } from '@fcl/server/practice/shiftTournament';
+import { referenceStandings } from '@fcl/server/testing/referenceStandings';
+import { pointsBySlot, setUpSeason } from '@fcl/server/testing/seasons';
+import { test } from '@fcl/server/testing/serverTest';
+import { hasSharedData, sharedData } from '@fcl/server/testing/sharedData';
+import { describeTournament } from '@fcl/server/testing/tournaments';
 
 async function replayOf(server, archive) {
   const files = await readMatchFiles([sharedData(`cricsheet/${archive}.zip`)]);

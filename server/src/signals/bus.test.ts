@@ -1,7 +1,7 @@
 import { expect, vi } from 'vitest';
-import { openContext } from '../context';
-import { ON_POSTGRES, test } from '../testing/cluster';
-import { eventually } from '../testing/eventually';
+import { openContext } from '@fcl/server/context';
+import { ON_POSTGRES, test } from '@fcl/server/testing/cluster';
+import { eventually } from '@fcl/server/testing/eventually';
 import { Outbox } from './outbox';
 
 function listen({ context }, topic) {

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import { Outbox } from './outbox';
 import { openPostgresRelay } from './postgresRelay';
 import { openSqliteRelay } from './sqliteRelay';

@@ -1,4 +1,4 @@
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import type { Receive, Relay } from './relay';
 
 const POLL_MS = 100;

@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream';
 import type { WebSocket } from '@fastify/websocket';
 import type { ServerMessage } from '@fcl/core/protocol/socket';
-import type { Session } from '../accounts/sessions';
+import type { Session } from '@fcl/server/accounts/sessions';
 import { SOCKET_LIMITS } from './limits';
 import { textFrame } from './textFrame';
 

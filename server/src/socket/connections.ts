@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { CLOSE_CODES } from '@fcl/core/protocol/socket';
 import { SECOND } from '@fcl/core/time';
-import type { Context } from '../context';
+import type { Context } from '@fcl/server/context';
 import { Allowance } from './allowance';
 import type { Connection } from './connection';
 import { SOCKET_LIMITS } from './limits';

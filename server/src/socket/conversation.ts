@@ -1,7 +1,7 @@
 import { CLOSE_CODES, type ClientMessage, type CommandMessage } from '@fcl/core/protocol/socket';
 import type { FastifyInstance } from 'fastify';
-import type { Room } from '../drafts/room';
-import { requireMembership } from '../leagues/membership';
+import type { Room } from '@fcl/server/drafts/room';
+import { requireMembership } from '@fcl/server/leagues/membership';
 import type { Allowance } from './allowance';
 import type { Connection } from './connection';
 import { SOCKET_LIMITS } from './limits';

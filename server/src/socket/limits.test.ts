@@ -1,12 +1,12 @@
 import { CLOSE_CODES } from '@fcl/core/protocol/socket';
 import { SECOND } from '@fcl/core/time';
 import { expect, onTestFinished, vi } from 'vitest';
-import { MOST_COMMANDS_FROM_A_TEAM } from '../drafts/limits';
-import { appendToLogs } from '../drafts/log';
-import { test } from '../testing/cluster';
-import { setUpLot } from '../testing/drafts';
-import { eventually } from '../testing/eventually';
-import { openSocket } from '../testing/sockets';
+import { MOST_COMMANDS_FROM_A_TEAM } from '@fcl/server/drafts/limits';
+import { appendToLogs } from '@fcl/server/drafts/log';
+import { test } from '@fcl/server/testing/cluster';
+import { setUpLot } from '@fcl/server/testing/drafts';
+import { eventually } from '@fcl/server/testing/eventually';
+import { openSocket } from '@fcl/server/testing/sockets';
 import { SOCKET_LIMITS } from './limits';
 
 test('an oversized message closes its socket, and the room goes on', async ({ server }) => {

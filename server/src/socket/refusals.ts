@@ -1,5 +1,5 @@
 import type { Refusal } from '@fcl/core/refusal';
-import { Refused } from '../http/errors';
+import { Refused } from '@fcl/server/http/errors';
 import { SOCKET_LIMITS } from './limits';
 import { reportFailure } from './reportFailure';
 

@@ -5,11 +5,11 @@ import { removeTeam, renameTeam } from '@fcl/core/protocol/members';
 import { BEARER_PROTOCOL, CLOSE_CODES } from '@fcl/core/protocol/socket';
 import { expect } from 'vitest';
 import { WebSocket } from 'ws';
-import { openSession } from '../accounts/sessions';
-import { setUpLobby, setUpLot } from '../testing/drafts';
-import { setUpLeague } from '../testing/leagues';
-import { test } from '../testing/serverTest';
-import { openSocket, socketUrl, TestSocket } from '../testing/sockets';
+import { openSession } from '@fcl/server/accounts/sessions';
+import { setUpLobby, setUpLot } from '@fcl/server/testing/drafts';
+import { setUpLeague } from '@fcl/server/testing/leagues';
+import { test } from '@fcl/server/testing/serverTest';
+import { openSocket, socketUrl, TestSocket } from '@fcl/server/testing/sockets';
 
 test("a browser signs in by subprotocol, and a ping gives the server's time", async ({ server }) => {
   const { token } = await server.addUser();

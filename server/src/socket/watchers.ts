@@ -1,6 +1,6 @@
 import { CLOSE_CODES, type ServerMessage } from '@fcl/core/protocol/socket';
-import type { Context } from '../context';
-import type { League } from '../leagues/league';
+import type { Context } from '@fcl/server/context';
+import type { League } from '@fcl/server/leagues/league';
 import { broadcast, type Connection } from './connection';
 
 /** The sockets on this process that follow a league. */

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Context } from '../context';
+import type { Context } from '@fcl/server/context';
 
 type Host = Pick<Context, 'db' | 'settings'>;
 

@@ -6,9 +6,9 @@ import { createLeague, getLeague, joinLeague, type NewLeague } from '@fcl/core/p
 import { type LeagueSettings, saveSettings } from '@fcl/core/protocol/leagueSettings';
 import type { Span } from '@fcl/core/protocol/schedule';
 import { HOUR } from '@fcl/core/time';
-import { changeLeague, loadLeague, loadTeams, updateLeague, updateTeam } from '../leagues/league';
-import { savePeriods } from '../leagues/periods';
-import { readyLeagueForDraft } from '../leagues/readyForDraft';
+import { changeLeague, loadLeague, loadTeams, updateLeague, updateTeam } from '@fcl/server/leagues/league';
+import { savePeriods } from '@fcl/server/leagues/periods';
+import { readyLeagueForDraft } from '@fcl/server/leagues/readyForDraft';
 import type { TestServer, TestUser } from './testServer';
 import { practiceCup } from './tournaments';
 

@@ -1,13 +1,13 @@
 import { cricsheetJson } from '@fcl/core/scorecard/testing/cricsheetJson';
-import { readFixtureFile } from '../imports/fixtureFile';
-import { importFixtures } from '../imports/importFixtures';
-import { importMatches } from '../imports/importMatches';
-import { importSquads } from '../imports/importSquads';
-import { readMatchFiles } from '../imports/matchFiles';
-import { readSquadFile } from '../imports/squadFile';
-import { createTournament } from '../tournaments/manageTournaments';
-import { findPlayer, loadPlayerRows } from '../tournaments/players';
-import { loadMatches, loadTournament } from '../tournaments/tournament';
+import { readFixtureFile } from '@fcl/server/imports/fixtureFile';
+import { importFixtures } from '@fcl/server/imports/importFixtures';
+import { importMatches } from '@fcl/server/imports/importMatches';
+import { importSquads } from '@fcl/server/imports/importSquads';
+import { readMatchFiles } from '@fcl/server/imports/matchFiles';
+import { readSquadFile } from '@fcl/server/imports/squadFile';
+import { createTournament } from '@fcl/server/tournaments/manageTournaments';
+import { findPlayer, loadPlayerRows } from '@fcl/server/tournaments/players';
+import { loadMatches, loadTournament } from '@fcl/server/tournaments/tournament';
 import { scratchFile } from './scratchFiles';
 import type { TestServer } from './testServer';
 

@@ -1,11 +1,11 @@
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { getLeague } from '@fcl/core/protocol/leagues';
 import { getStandings } from '@fcl/core/protocol/scoring';
-import type { Db } from '../db/database';
-import { changeLeague, type League, loadTeams } from '../leagues/league';
-import { type DraftedPlayer, fillRosters } from '../rosters/fillRosters';
-import { movePlayers, type PlayerMove } from '../rosters/movePlayers';
-import { loadPool } from '../tournaments/pool';
+import type { Db } from '@fcl/server/db/database';
+import { changeLeague, type League, loadTeams } from '@fcl/server/leagues/league';
+import { type DraftedPlayer, fillRosters } from '@fcl/server/rosters/fillRosters';
+import { movePlayers, type PlayerMove } from '@fcl/server/rosters/movePlayers';
+import { loadPool } from '@fcl/server/tournaments/pool';
 import { beginDrafting, setUpLeague, type TestLeague } from './leagues';
 import type { TestServer } from './testServer';
 import { addTournament, type TestTournament } from './tournaments';

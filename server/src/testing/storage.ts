@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { onTestFinished } from 'vitest';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import { createPostgresDatabase } from './postgres';
 import { scratchFolder } from './scratchFiles';
 import { startTestServer } from './testServer';

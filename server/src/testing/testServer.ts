@@ -4,11 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { type Endpoint, fillPath, type RequestOf, type ResponseOf } from '@fcl/core/protocol/endpoint';
 import type { Refusal } from '@fcl/core/refusal';
-import { openSession } from '../accounts/sessions';
-import { type Context, openContext } from '../context';
-import { openSqlite } from '../db/database';
-import { buildServer } from '../server';
-import { readSettings } from '../settings';
+import { openSession } from '@fcl/server/accounts/sessions';
+import { type Context, openContext } from '@fcl/server/context';
+import { openSqlite } from '@fcl/server/db/database';
+import { buildServer } from '@fcl/server/server';
+import { readSettings } from '@fcl/server/settings';
 import { createPostgresDatabase, dropPostgresDatabase } from './postgres';
 import { TestClock } from './testClock';
 

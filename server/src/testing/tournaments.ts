@@ -4,12 +4,12 @@ import type { Scorecard } from '@fcl/core/protocol/feed';
 import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
 import { type Figures, zeroFigures } from '@fcl/core/scoring/figures';
 import { DAY } from '@fcl/core/time';
-import type { Context } from '../context';
-import { flag } from '../db/columns';
-import { recordScorecard } from '../feed/recordScorecard';
-import { changeTournament } from '../tournaments/changeTournament';
-import { loadPool } from '../tournaments/pool';
-import { loadMatches, loadRealTeams, loadTournament } from '../tournaments/tournament';
+import type { Context } from '@fcl/server/context';
+import { flag } from '@fcl/server/db/columns';
+import { recordScorecard } from '@fcl/server/feed/recordScorecard';
+import { changeTournament } from '@fcl/server/tournaments/changeTournament';
+import { loadPool } from '@fcl/server/tournaments/pool';
+import { loadMatches, loadRealTeams, loadTournament } from '@fcl/server/tournaments/tournament';
 
 interface Host {
   context: Context;

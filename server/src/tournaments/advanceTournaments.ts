@@ -1,5 +1,5 @@
 import { tournamentStatus } from '@fcl/core/tournament/lifecycle';
-import type { Context } from '../context';
+import type { Context } from '@fcl/server/context';
 import { refreshStatus } from './changeTournament';
 
 /** Takes tournaments live at their first match, and ends them a week after their last result. */

@@ -1,5 +1,5 @@
 import { linkNames, resemblesAny } from '@fcl/core/tournament/linkNames';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import { lockTournament } from './changeTournament';
 import { type Link, type Mention, loadLinks, saveLinks, loadPlayerIds } from './links';
 import { loadPlayerRows, newPlayer } from './players';

@@ -1,6 +1,6 @@
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { rewriteStaleLines } from '../feed/lines';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { rewriteStaleLines } from '@fcl/server/feed/lines';
 import { linkWhoeverIsSure } from './automaticLinks';
 import { changeTournament, letOthersWrite } from './changeTournament';
 import { inferRoles } from './inferRoles';

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { tournamentDates, tournamentStatus } from '@fcl/core/tournament/lifecycle';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
 import type { TournamentRow } from './tables';
 
 type Version = 'poolVersion' | 'matchesVersion';

@@ -1,8 +1,8 @@
 import { countOf } from '@fcl/core/text/phrases';
 import { lettersOf } from '@fcl/core/text/words';
 import { titleOf } from '@fcl/core/tournament/title';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
 import { openLeagueIds } from './moveTime';
 import type { TournamentRow } from './tables';
 import { loadTournaments } from './tournament';

@@ -1,10 +1,10 @@
 import { DAY, HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { harbourCup } from '../testing/operatorFiles';
-import { batted, pointsBySlot, setUpSeason } from '../testing/seasons';
-import { test } from '../testing/serverTest';
-import { TEST_START } from '../testing/testServer';
-import { addTournament, describeTournament, playMatch } from '../testing/tournaments';
+import { harbourCup } from '@fcl/server/testing/operatorFiles';
+import { batted, pointsBySlot, setUpSeason } from '@fcl/server/testing/seasons';
+import { test } from '@fcl/server/testing/serverTest';
+import { TEST_START } from '@fcl/server/testing/testServer';
+import { addTournament, describeTournament, playMatch } from '@fcl/server/testing/tournaments';
 import { ANY_TOURNAMENT, chooseToEnd, chooseTournament, OWN_TOURNAMENT } from './chooseTournament';
 import { endTournament } from './manageTournaments';
 import { moveMatch, voidMatch } from './matchEdits';

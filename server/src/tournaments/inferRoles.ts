@@ -1,6 +1,6 @@
 import { groupBy } from '@fcl/core/groupBy';
 import { inferRole } from '@fcl/core/tournament/roles';
-import type { Context } from '../context';
+import type { Context } from '@fcl/server/context';
 import { changeTournament } from './changeTournament';
 import { parsePast } from './players';
 import { loadTournament } from './tournament';

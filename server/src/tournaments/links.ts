@@ -1,6 +1,6 @@
 import type { ScorecardLine } from '@fcl/core/protocol/feed';
 import { lettersOf } from '@fcl/core/text/words';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import { saveRows } from './saveRows';
 import type { TournamentTables } from './tables';
 

@@ -3,7 +3,7 @@ import type { Tournament } from '@fcl/core/protocol/cricket';
 import { foldText } from '@fcl/core/text/search';
 import { wordsOf } from '@fcl/core/text/words';
 import { titleOf } from '@fcl/core/tournament/title';
-import type { Context } from '../context';
+import type { Context } from '@fcl/server/context';
 import { changeTournament, updateTournament } from './changeTournament';
 import type { TournamentRow } from './tables';
 

@@ -1,7 +1,7 @@
 import { candidateFinder, likelyMoves, resemblesAny } from '@fcl/core/tournament/linkNames';
 import { inferRole, rolesClash } from '@fcl/core/tournament/roles';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
 import { changePlayers } from './changePlayers';
 import { type Link, loadLinks, loadPlayerIds } from './links';
 import { loadPlayerRows, parsePast } from './players';

@@ -1,6 +1,6 @@
 import type { Updateable } from 'kysely';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
 import { changeTournament } from './changeTournament';
 import type { TournamentTables } from './tables';
 import { TeamDirectory } from './teamDirectory';

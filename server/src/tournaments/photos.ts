@@ -3,9 +3,9 @@ import { createReadStream } from 'node:fs';
 import { resolve } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import type { Db } from '../db/database';
-import { notFound } from '../http/errors';
-import { MB } from '../imports/files';
+import type { Db } from '@fcl/server/db/database';
+import { notFound } from '@fcl/server/http/errors';
+import { MB } from '@fcl/server/imports/files';
 import { saveRows } from './saveRows';
 
 const MAX_PHOTO_BYTES = MB;

@@ -1,8 +1,8 @@
 import type { Role } from '@fcl/core/protocol/cricket';
 import { lettersOf } from '@fcl/core/text/words';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { selectWaitingWins } from '../waivers/store';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { selectWaitingWins } from '@fcl/server/waivers/store';
 import { changePlayers } from './changePlayers';
 import { changeTournament } from './changeTournament';
 import { requireWithinLimit } from './limits';

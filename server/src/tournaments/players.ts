@@ -3,7 +3,7 @@ import type { PlayingRecord } from '@fcl/core/protocol/cricket';
 import type { SquadPlayer } from '@fcl/core/protocol/tournaments';
 import { matchesSearch } from '@fcl/core/text/search';
 import { lettersOf } from '@fcl/core/text/words';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import type { PlayerRow } from './tables';
 import { TeamDirectory } from './teamDirectory';
 

@@ -2,12 +2,12 @@ import { getDraftPool } from '@fcl/core/protocol/draftRoom';
 import { getMarket } from '@fcl/core/protocol/market';
 import { DAY, HOUR } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { setUpDraft } from '../testing/drafts';
-import { readLeague } from '../testing/leagues';
-import { setUpMarket } from '../testing/market';
-import { test } from '../testing/serverTest';
-import { addTournament } from '../testing/tournaments';
-import { runWaiversNow } from '../waivers/runNow';
+import { setUpDraft } from '@fcl/server/testing/drafts';
+import { readLeague } from '@fcl/server/testing/leagues';
+import { setUpMarket } from '@fcl/server/testing/market';
+import { test } from '@fcl/server/testing/serverTest';
+import { addTournament } from '@fcl/server/testing/tournaments';
+import { runWaiversNow } from '@fcl/server/waivers/runNow';
 import { editPlayer, removePlayer } from './playerEdits';
 import { findPlayer } from './players';
 

@@ -2,7 +2,7 @@ import { rankPlayers } from '@fcl/core/draft/rankPlayers';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import type { CategoryId } from '@fcl/core/scoring/categories';
 import { LRUCache } from 'lru-cache';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import { loadPlayers } from './players';
 import { loadTournament } from './tournament';
 

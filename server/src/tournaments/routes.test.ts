@@ -1,7 +1,7 @@
 import { getTournament, listTournamentPlayers, listTournaments } from '@fcl/core/protocol/tournaments';
 import { expect } from 'vitest';
-import { test } from '../testing/serverTest';
-import { addTournament, playMatch } from '../testing/tournaments';
+import { test } from '@fcl/server/testing/serverTest';
+import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
 import { loadPool } from './pool';
 
 test('real tournaments are listed before practice', async ({ server }) => {

@@ -1,6 +1,6 @@
 import { getTournament, listTournamentPlayers, listTournaments } from '@fcl/core/protocol/tournaments';
 import type { FastifyInstance } from 'fastify';
-import { route } from '../http/route';
+import { route } from '@fcl/server/http/route';
 import { loadPlayers } from './players';
 import { loadMatches, loadRealTeams, loadTournament, loadTournaments } from './tournament';
 

@@ -1,5 +1,5 @@
 import { type Insertable, sql } from 'kysely';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import type { TournamentTables } from './tables';
 
 const KEYS = {

@@ -2,7 +2,7 @@ import type { Match, Role, Tournament } from '@fcl/core/protocol/cricket';
 import type { ReportSource } from '@fcl/core/scorecard/judgeReport';
 import type { Figures } from '@fcl/core/scoring/figures';
 import type { Generated, Selectable } from 'kysely';
-import type { Flag } from '../db/columns';
+import type { Flag } from '@fcl/server/db/columns';
 
 export interface TournamentTables {
   tournaments: Tournament & {

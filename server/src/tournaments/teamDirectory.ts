@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listOf } from '@fcl/core/text/phrases';
 import { findTeam, learnLabel, makeShortCode } from '@fcl/core/tournament/teamNames';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import { requireWithinLimit } from './limits';
 import { saveRows } from './saveRows';
 import type { MatchRow, RealTeamRow } from './tables';

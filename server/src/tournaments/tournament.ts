@@ -1,7 +1,7 @@
 import type { Match, MatchSummary } from '@fcl/core/protocol/cricket';
 import type { CountedRealTeam } from '@fcl/core/protocol/tournaments';
-import type { Db } from '../db/database';
-import { notFound, Refused } from '../http/errors';
+import type { Db } from '@fcl/server/db/database';
+import { notFound, Refused } from '@fcl/server/http/errors';
 import type { MatchRow, TournamentRow } from './tables';
 
 export type StoredMatch = Omit<MatchRow, 'isPlayoff' | 'summary'> & Match & { summary: MatchSummary | null };

@@ -1,7 +1,7 @@
 import type { Ruling, Trade } from '@fcl/core/protocol/trades';
 import { listOf } from '@fcl/core/text/phrases';
 import { sidesOf, type Terms } from '@fcl/core/trades/terms';
-import { activityRecorder, type Names } from '../leagues/activity';
+import { activityRecorder, type Names } from '@fcl/server/leagues/activity';
 
 interface About {
   trade: Trade;

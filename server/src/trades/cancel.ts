@@ -1,7 +1,7 @@
 import type { Trade } from '@fcl/core/protocol/trades';
 import { isWithinWindow } from '@fcl/core/trades/review';
 import { isParty } from '@fcl/core/trades/terms';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import { recordTradeActivity } from './activity';
 import { loadTrades, OPEN, saveTrade } from './store';
 

@@ -1,9 +1,9 @@
 import type { Trade, TradeView } from '@fcl/core/protocol/trades';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { notFound } from '../http/errors';
-import { changeLeague, type League, loadTeams, type Team } from '../leagues/league';
-import { requireMembership } from '../leagues/membership';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { notFound } from '@fcl/server/http/errors';
+import { changeLeague, type League, loadTeams, type Team } from '@fcl/server/leagues/league';
+import { requireMembership } from '@fcl/server/leagues/membership';
 import { noticesOf, type TradeNews } from './notices';
 import { loadTrade, parseTrade, saveTrade } from './store';
 import { loadVotes, selectVisibleTrades, viewOf } from './views';

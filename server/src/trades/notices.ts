@@ -1,5 +1,5 @@
 import type { Trade } from '@fcl/core/protocol/trades';
-import type { League, Team } from '../leagues/league';
+import type { League, Team } from '@fcl/server/leagues/league';
 
 type Part = 'proposer' | 'receiver' | 'voter';
 

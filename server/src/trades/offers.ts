@@ -9,9 +9,9 @@ import {
 } from '@fcl/core/trades/offer';
 import { openReview } from '@fcl/core/trades/review';
 import type { Terms } from '@fcl/core/trades/terms';
-import { enforce, Refused } from '../http/errors';
-import type { Team } from '../leagues/league';
-import { loadMarket } from '../market/market';
+import { enforce, Refused } from '@fcl/server/http/errors';
+import type { Team } from '@fcl/server/leagues/league';
+import { loadMarket } from '@fcl/server/market/market';
 import { recordTradeActivity } from './activity';
 import type { Desk } from './desk';
 import { loadTrades } from './store';

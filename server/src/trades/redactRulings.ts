@@ -1,4 +1,4 @@
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 
 const REDACTED = 'Removed, as it named someone who has deleted their account';
 

@@ -1,8 +1,8 @@
 import * as api from '@fcl/core/protocol/trades';
 import { termsOfOffer } from '@fcl/core/trades/offer';
 import type { FastifyInstance } from 'fastify';
-import { route } from '../http/route';
-import { requireCommissioner } from '../leagues/membership';
+import { route } from '@fcl/server/http/route';
+import { requireCommissioner } from '@fcl/server/leagues/membership';
 import { actOnTrade, atDesk } from './desk';
 import { accept, propose, reject, withdraw } from './offers';
 import { override, vote } from './review';

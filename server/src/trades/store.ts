@@ -1,5 +1,5 @@
 import type { Ruling, Trade } from '@fcl/core/protocol/trades';
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import type { TradePlayers, TradeTables } from './tables';
 
 /** The states in which a trade holds its players. */

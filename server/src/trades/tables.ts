@@ -1,5 +1,5 @@
 import type { Trade } from '@fcl/core/protocol/trades';
-import type { Flag } from '../db/columns';
+import type { Flag } from '@fcl/server/db/columns';
 
 export type TradePlayers = Pick<Trade, 'give' | 'get' | 'fromDrops' | 'toDrops'>;
 

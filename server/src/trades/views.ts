@@ -1,8 +1,8 @@
 import type { Trade, TradeView } from '@fcl/core/protocol/trades';
 import { expressionBuilder } from 'kysely';
-import type { Db } from '../db/database';
-import type { Tables } from '../db/tables';
-import type { Team } from '../leagues/league';
+import type { Db } from '@fcl/server/db/database';
+import type { Tables } from '@fcl/server/db/tables';
+import type { Team } from '@fcl/server/leagues/league';
 import { OPEN, parseTrade } from './store';
 
 type Vote = Tables['tradeVotes'];

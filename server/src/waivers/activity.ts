@@ -1,5 +1,5 @@
 import type { ClaimTerms } from '@fcl/core/protocol/waivers';
-import { activityRecorder } from '../leagues/activity';
+import { activityRecorder } from '@fcl/server/leagues/activity';
 
 interface Signing extends ClaimTerms {
   teamId: string;

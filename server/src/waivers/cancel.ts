@@ -1,4 +1,4 @@
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 import { recordWaiverActivity } from './activity';
 import { unbookIdleRun } from './schedule';
 import { chargeBudget } from './store';

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Claim, ClaimTerms } from '@fcl/core/protocol/waivers';
 import { claimRefusal, isSameSwap } from '@fcl/core/waivers/claim';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { enforce, notFound, Refused } from '../http/errors';
-import { type League, loadLeague, type Team } from '../leagues/league';
-import { loadMarket } from '../market/market';
-import { loadPool } from '../tournaments/pool';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { enforce, notFound, Refused } from '@fcl/server/http/errors';
+import { type League, loadLeague, type Team } from '@fcl/server/leagues/league';
+import { loadMarket } from '@fcl/server/market/market';
+import { loadPool } from '@fcl/server/tournaments/pool';
 import { bookWaiverRun, unbookIdleRun } from './schedule';
 import { loadPendingClaims } from './store';
 

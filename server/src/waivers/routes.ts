@@ -1,7 +1,7 @@
 import { DONE } from '@fcl/core/protocol/fields';
 import * as api from '@fcl/core/protocol/waivers';
 import type { FastifyInstance } from 'fastify';
-import { route } from '../http/route';
+import { route } from '@fcl/server/http/route';
 import { cancelClaim, placeClaim } from './claims';
 import { loadClaimResults, loadPendingClaims } from './store';
 

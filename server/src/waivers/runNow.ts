@@ -1,10 +1,10 @@
 import { countOf } from '@fcl/core/text/phrases';
 import { winnersOf } from '@fcl/core/waivers/decideClaims';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { forEachLeague } from '../leagues/forEachLeague';
-import { changeLeague } from '../leagues/league';
-import { findLeague } from '../leagues/operatorActions';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { forEachLeague } from '@fcl/server/leagues/forEachLeague';
+import { changeLeague } from '@fcl/server/leagues/league';
+import { findLeague } from '@fcl/server/leagues/operatorActions';
 import { runWaivers } from './run';
 
 async function leaguesWithBids(db: Db): Promise<string[]> {

@@ -2,11 +2,11 @@ import { saveSettings } from '@fcl/core/protocol/leagueSettings';
 import { getMarket } from '@fcl/core/protocol/market';
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
 import { expect } from 'vitest';
-import { setUpMarket } from '../testing/market';
-import { test } from '../testing/serverTest';
-import { TEST_START } from '../testing/testServer';
-import { addTournament } from '../testing/tournaments';
-import { changeTournament } from '../tournaments/changeTournament';
+import { setUpMarket } from '@fcl/server/testing/market';
+import { test } from '@fcl/server/testing/serverTest';
+import { TEST_START } from '@fcl/server/testing/testServer';
+import { addTournament } from '@fcl/server/testing/tournaments';
+import { changeTournament } from '@fcl/server/tournaments/changeTournament';
 
 /** A league whose matches start this many hours after noon UTC, with one manager who has room to keep bidding. */
 async function setUp(server, rules, hours = [200]) {

@@ -6,8 +6,8 @@ import {
   NO_RUNS,
   RUN_BEFORE_MATCH_MS,
 } from '@fcl/core/waivers/runTimes';
-import type { Db } from '../db/database';
-import type { League } from '../leagues/league';
+import type { Db } from '@fcl/server/db/database';
+import type { League } from '@fcl/server/leagues/league';
 import { selectPendingClaims } from './store';
 import type { WaiverTables } from './tables';
 

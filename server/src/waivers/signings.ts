@@ -1,11 +1,11 @@
 import { involvesAny } from '@fcl/core/market/market';
 import { claimDeal } from '@fcl/core/waivers/claim';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { forEachLeague } from '../leagues/forEachLeague';
-import { changeLeague, type League } from '../leagues/league';
-import { carryOut } from '../market/carryOut';
-import { lockedPlayerIds } from '../rosters/locks';
+import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import { forEachLeague } from '@fcl/server/leagues/forEachLeague';
+import { changeLeague, type League } from '@fcl/server/leagues/league';
+import { carryOut } from '@fcl/server/market/carryOut';
+import { lockedPlayerIds } from '@fcl/server/rosters/locks';
 import { selectWaitingWins } from './store';
 
 /** Makes the roster moves of the league's won claims, except those with a locked player. */

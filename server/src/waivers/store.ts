@@ -1,4 +1,4 @@
-import type { Db } from '../db/database';
+import type { Db } from '@fcl/server/db/database';
 
 const RESULTS_SHOWN = 40;
 

@@ -1,5 +1,5 @@
-import { forgetEntryLink } from '../../navigation/entryLink';
-import { endSession } from '../../stores/session';
+import { forgetEntryLink } from '@/navigation/entryLink';
+import { endSession } from '@/stores/session';
 
 /** Unlike a session that merely ran out, the next sign-in starts from Home. */
 export function leaveAccount(): void {

@@ -1,8 +1,8 @@
 import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../theme/surface';
-import { space } from '../../theme/tokens';
-import { Row } from '../Layout';
+import { usePalette } from '@/theme/surface';
+import { space } from '@/theme/tokens';
+import { Row } from '@/components/Layout';
 import { Line } from './Line';
 import { useRules } from './selectors';
 

@@ -1,8 +1,8 @@
 import type { DraftPick } from '@fcl/core/protocol/draftState';
 import type { ReactNode } from 'react';
-import { Badge } from '../Badge';
-import { PlayerRow } from '../PlayerRow';
-import { Text } from '../Text';
+import { Badge } from '@/components/Badge';
+import { PlayerRow } from '@/components/PlayerRow';
+import { Text } from '@/components/Text';
 import { useRoom } from './roomContext';
 
 interface Props {

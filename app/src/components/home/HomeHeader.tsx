@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { IconButton } from '../IconButton';
-import { Column, Row } from '../Layout';
-import { Text } from '../Text';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
 
 function greeting(): string {
   const hour = new Date().getHours();

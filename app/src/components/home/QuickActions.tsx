@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { Column, Row } from '../Layout';
-import { Text } from '../Text';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
 
 const ACTIONS = [
   { screen: 'CreateLeague', icon: 'add-circle-outline', label: 'Create League', hint: 'You set the rules' },

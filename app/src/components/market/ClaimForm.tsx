@@ -4,13 +4,13 @@ import { type Claim, type ClaimTerms, claimTermsSchema } from '@fcl/core/protoco
 import { claimRefusal, isSameSwap } from '@fcl/core/waivers/claim';
 import { useState } from 'react';
 import { z } from 'zod';
-import { useForm } from '../../hooks/useForm';
-import { placeClaim } from '../../services/waivers';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { NumberField } from '../NumberField';
-import { SelectField } from '../SelectField';
-import { UnsavedChanges } from '../UnsavedChanges';
+import { useForm } from '@/hooks/useForm';
+import { placeClaim } from '@/services/waivers';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { NumberField } from '@/components/NumberField';
+import { SelectField } from '@/components/SelectField';
+import { UnsavedChanges } from '@/components/UnsavedChanges';
 import { movablePlayers, playerChoice } from './players';
 
 interface Props {

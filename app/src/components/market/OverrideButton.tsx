@@ -3,15 +3,15 @@ import { overrideSchema, type Ruling, type Trade } from '@fcl/core/protocol/trad
 import { isParty } from '@fcl/core/trades/terms';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useForm } from '../../hooks/useForm';
-import { overrideTrade } from '../../services/trades';
-import { space } from '../../theme/tokens';
-import { Button } from '../Button';
-import { Chips } from '../Chips';
-import { Notice } from '../Notice';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
-import { TextField } from '../TextField';
+import { useForm } from '@/hooks/useForm';
+import { overrideTrade } from '@/services/trades';
+import { space } from '@/theme/tokens';
+import { Button } from '@/components/Button';
+import { Chips } from '@/components/Chips';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
 
 interface Props {
   trade: Trade;

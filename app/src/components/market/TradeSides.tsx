@@ -3,9 +3,9 @@ import type { MarketView } from '@fcl/core/protocol/market';
 import type { Trade } from '@fcl/core/protocol/trades';
 import { sidesOf } from '@fcl/core/trades/terms';
 import { useNavigation } from '@react-navigation/native';
-import { Column } from '../Layout';
-import { PlayerRow } from '../PlayerRow';
-import { Text } from '../Text';
+import { Column } from '@/components/Layout';
+import { PlayerRow } from '@/components/PlayerRow';
+import { Text } from '@/components/Text';
 import { playersOf } from './players';
 
 /** What each team gets and drops, my own first. */

@@ -7,17 +7,17 @@ import { MOCK_TEAMS, newMockSchema, type NewMock } from '@fcl/core/protocol/mock
 import { ordinal } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
 import { useNavigation } from '@react-navigation/native';
-import { namedChoice, orNone } from '../../format/choices';
-import { useForm } from '../../hooks/useForm';
-import { useServerData } from '../../hooks/useServerData';
-import { startMock } from '../../services/mocks';
-import { tournamentQuery } from '../../services/tournaments';
-import { Button } from '../Button';
-import { ChipsField } from '../ChipsField';
-import { Column } from '../Layout';
-import { ListCard } from '../ListCard';
-import { Notice } from '../Notice';
-import { SelectField } from '../SelectField';
+import { namedChoice, orNone } from '@/format/choices';
+import { useForm } from '@/hooks/useForm';
+import { useServerData } from '@/hooks/useServerData';
+import { startMock } from '@/services/mocks';
+import { tournamentQuery } from '@/services/tournaments';
+import { Button } from '@/components/Button';
+import { ChipsField } from '@/components/ChipsField';
+import { Column } from '@/components/Layout';
+import { ListCard } from '@/components/ListCard';
+import { Notice } from '@/components/Notice';
+import { SelectField } from '@/components/SelectField';
 
 const SLOTS = [
   { value: null, label: 'Random' },

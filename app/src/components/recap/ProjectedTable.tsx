@@ -1,10 +1,10 @@
 import type { RecapSquad } from '@fcl/core/draft/recap';
 import type { DraftRules } from '@fcl/core/protocol/draftState';
 import { formatCategoryValue } from '@fcl/core/scoring/categoryValue';
-import { categoryColumn, formatPlace, formatStanding } from '../../format/scoring';
-import type { RoomNames } from '../draft/roomContext';
-import { Section } from '../Section';
-import { Table } from '../Table';
+import { categoryColumn, formatPlace, formatStanding } from '@/format/scoring';
+import type { RoomNames } from '@/components/draft/roomContext';
+import { Section } from '@/components/Section';
+import { Table } from '@/components/Table';
 
 interface Props {
   squads: RecapSquad[];

@@ -1,8 +1,8 @@
 import type { Signing } from '@fcl/core/draft/recap';
-import { Badge } from '../Badge';
-import type { RoomNames } from '../draft/roomContext';
-import { PlayerRow } from '../PlayerRow';
-import { Text } from '../Text';
+import { Badge } from '@/components/Badge';
+import type { RoomNames } from '@/components/draft/roomContext';
+import { PlayerRow } from '@/components/PlayerRow';
+import { Text } from '@/components/Text';
 
 interface Props {
   signing: Signing;

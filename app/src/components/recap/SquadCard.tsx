@@ -3,13 +3,13 @@ import type { RecapSquad } from '@fcl/core/draft/recap';
 import { roleSchema } from '@fcl/core/protocol/cricket';
 import { countOf } from '@fcl/core/text/phrases';
 import { useState } from 'react';
-import { ROLE_LABELS } from '../../format/cricket';
-import { Card } from '../Card';
-import type { RoomNames } from '../draft/roomContext';
-import { Icon } from '../Icon';
-import { Column, Row } from '../Layout';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { ROLE_LABELS } from '@/format/cricket';
+import { Card } from '@/components/Card';
+import type { RoomNames } from '@/components/draft/roomContext';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
 import { describeExpectation, SigningRow } from './SigningRow';
 
 const describeRoles = ({ roles }: RecapSquad) =>

@@ -4,9 +4,9 @@ import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
 import { formatCategory } from '@fcl/core/scoring/categoryValue';
 import { type Figures, inningsTotals } from '@fcl/core/scoring/figures';
 import { useNavigation } from '@react-navigation/native';
-import { categoryColumn, formatOvers, hasBatted, hasBowled } from '../../format/scoring';
-import { useIsWide } from '../../hooks/useIsWide';
-import { Table, type TableColumn } from '../Table';
+import { categoryColumn, formatOvers, hasBatted, hasBowled } from '@/format/scoring';
+import { useIsWide } from '@/hooks/useIsWide';
+import { Table, type TableColumn } from '@/components/Table';
 import { useLeagueView } from './leagueView';
 
 type FigureColumn = Required<TableColumn> & { read: (figures: Figures) => string | number };

@@ -2,11 +2,11 @@ import type { Standings } from '@fcl/core/protocol/scoring';
 import { countOf } from '@fcl/core/text/phrases';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { usePalette } from '../../theme/surface';
-import { colors, radius, space } from '../../theme/tokens';
-import { Column } from '../Layout';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { usePalette } from '@/theme/surface';
+import { colors, radius, space } from '@/theme/tokens';
+import { Column } from '@/components/Layout';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
 import { useLeagueView } from './leagueView';
 
 export function Leaderboard({ standings: { rows, periods } }: { standings: Standings }) {

@@ -2,12 +2,12 @@ import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { space, TOUCH_TARGET } from '../../theme/tokens';
-import { Icon } from '../Icon';
-import { Row } from '../Layout';
-import { PlayerRow } from '../PlayerRow';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { space, TOUCH_TARGET } from '@/theme/tokens';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Layout';
+import { PlayerRow } from '@/components/PlayerRow';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
 import { useLeagueView } from './leagueView';
 import { useMarketMove } from './useMarketMove';
 

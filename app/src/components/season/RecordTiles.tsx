@@ -2,10 +2,10 @@ import type { PlayingRecord } from '@fcl/core/protocol/cricket';
 import { CATEGORIES } from '@fcl/core/scoring/categories';
 import { formatCategory } from '@fcl/core/scoring/categoryValue';
 import { countOf } from '@fcl/core/text/phrases';
-import { Badge } from '../Badge';
-import { Section } from '../Section';
-import { StatTiles } from '../StatTiles';
-import { Text } from '../Text';
+import { Badge } from '@/components/Badge';
+import { Section } from '@/components/Section';
+import { StatTiles } from '@/components/StatTiles';
+import { Text } from '@/components/Text';
 import { useLeagueView } from './leagueView';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
-import { useLeagueSetup } from '../league/useLeagueSetup';
-import { Loaded } from '../Loaded';
-import { Screen } from '../Screen';
+import { useLeagueSetup } from '@/components/league/useLeagueSetup';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
 import { LeagueViewContext, viewLeague } from './leagueView';
 
 /** A screen whose parts can call `useLeagueView`. */

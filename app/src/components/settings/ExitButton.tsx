@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { ConfirmedAction } from '../ConfirmedAction';
+import { ConfirmedAction } from '@/components/ConfirmedAction';
 
 interface Props {
   label: string;

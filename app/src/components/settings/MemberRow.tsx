@@ -1,16 +1,16 @@
 import { removalRefusal } from '@fcl/core/league/membership';
 import type { LeagueDetail, LeagueTeam } from '@fcl/core/protocol/leagues';
 import { useState } from 'react';
-import { useAction } from '../../hooks/useAction';
-import { handOverLeague, removeTeam } from '../../services/members';
-import { Badge } from '../Badge';
-import { Button } from '../Button';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { Notice } from '../Notice';
-import { GroupRow } from '../RowGroup';
-import { Sheet } from '../Sheet';
-import { SheetSequence } from '../SheetWindow';
-import { Text } from '../Text';
+import { useAction } from '@/hooks/useAction';
+import { handOverLeague, removeTeam } from '@/services/members';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Notice } from '@/components/Notice';
+import { GroupRow } from '@/components/RowGroup';
+import { Sheet } from '@/components/Sheet';
+import { SheetSequence } from '@/components/SheetWindow';
+import { Text } from '@/components/Text';
 
 export function MemberRow({ league, team }: { league: LeagueDetail; team: LeagueTeam }) {
   const [step, setStep] = useState<'menu' | 'handOver' | 'remove' | null>(null);

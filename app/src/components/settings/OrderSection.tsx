@@ -1,15 +1,15 @@
 import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
 import { ordinal } from '@fcl/core/text/phrases';
 import { StyleSheet } from 'react-native';
-import { rollDraftOrder } from '../../services/leagueSettings';
-import { ChipsField } from '../ChipsField';
-import { ConfirmedAction } from '../ConfirmedAction';
-import { IconButton } from '../IconButton';
-import { Row } from '../Layout';
-import { type LeagueSetup, wordingFor } from '../league/useLeagueSetup';
-import { GroupRow, RowGroup } from '../RowGroup';
-import { Section } from '../Section';
-import { Text } from '../Text';
+import { rollDraftOrder } from '@/services/leagueSettings';
+import { ChipsField } from '@/components/ChipsField';
+import { ConfirmedAction } from '@/components/ConfirmedAction';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Layout';
+import { type LeagueSetup, wordingFor } from '@/components/league/useLeagueSetup';
+import { GroupRow, RowGroup } from '@/components/RowGroup';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { SectionPage } from './SectionPage';
 import { useSettingsForm } from './useSettingsForm';
 

@@ -5,14 +5,14 @@ import type { Match, RealTeam } from '@fcl/core/protocol/cricket';
 import type { Span } from '@fcl/core/protocol/schedule';
 import { countOf } from '@fcl/core/text/phrases';
 import { useState } from 'react';
-import { formatPeriod, formatPeriodStart } from '../../format/period';
-import { Badge } from '../Badge';
-import { Button } from '../Button';
-import { Row } from '../Layout';
-import type { LeagueSetup } from '../league/useLeagueSetup';
-import { ListCard } from '../ListCard';
-import { ChoiceSheet } from '../SelectField';
-import { Text } from '../Text';
+import { formatPeriod, formatPeriodStart } from '@/format/period';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Layout';
+import type { LeagueSetup } from '@/components/league/useLeagueSetup';
+import { ListCard } from '@/components/ListCard';
+import { ChoiceSheet } from '@/components/SelectField';
+import { Text } from '@/components/Text';
 import { PeriodDatesSheet, type PeriodPlace, type PeriodSheetProps } from './PeriodDatesSheet';
 
 interface Props {

@@ -5,12 +5,12 @@ import { isSame } from '@fcl/core/league/settings';
 import type { Span } from '@fcl/core/protocol/schedule';
 import { countOf } from '@fcl/core/text/phrases';
 import { useState } from 'react';
-import { formatPeriod } from '../../format/period';
-import { Badge } from '../Badge';
-import { Button } from '../Button';
-import { DateTimeField } from '../DateTimeField';
-import { GroupRow, RowGroup } from '../RowGroup';
-import { Sheet } from '../Sheet';
+import { formatPeriod } from '@/format/period';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { DateTimeField } from '@/components/DateTimeField';
+import { GroupRow, RowGroup } from '@/components/RowGroup';
+import { Sheet } from '@/components/Sheet';
 
 /** One period, with the schedule and calendar around it. */
 export interface PeriodPlace extends Calendar {

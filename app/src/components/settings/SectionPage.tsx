@@ -1,13 +1,13 @@
 import { type Control, lockReason, LOCKS_AT } from '@fcl/core/league/locks';
 import { listOf } from '@fcl/core/text/phrases';
 import type { ComponentProps, ReactNode } from 'react';
-import { AttentionCard } from '../AttentionCard';
-import { Button } from '../Button';
-import { Column, Row } from '../Layout';
-import { Notice } from '../Notice';
-import { Screen } from '../Screen';
-import { Text } from '../Text';
-import { UnsavedChanges } from '../UnsavedChanges';
+import { AttentionCard } from '@/components/AttentionCard';
+import { Button } from '@/components/Button';
+import { Column, Row } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { UnsavedChanges } from '@/components/UnsavedChanges';
 import type { SettingsForm } from './useSettingsForm';
 
 interface Props {

@@ -1,14 +1,14 @@
 import { leagueRulesSchema } from '@fcl/core/protocol/leagueRules';
 import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
 import type { ComponentProps, ReactNode } from 'react';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import type { FieldProps } from '../Field';
-import { Column } from '../Layout';
-import { NumberField, rangeOf } from '../NumberField';
-import { GroupRow, RowGroup } from '../RowGroup';
-import { SwitchRow } from '../SwitchRow';
-import { Text } from '../Text';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import type { FieldProps } from '@/components/Field';
+import { Column } from '@/components/Layout';
+import { NumberField, rangeOf } from '@/components/NumberField';
+import { GroupRow, RowGroup } from '@/components/RowGroup';
+import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
 import type { SettingsForm } from './useSettingsForm';
 
 type Control<Value> = FieldProps & { value: Value; onChange: (value: Value) => void };

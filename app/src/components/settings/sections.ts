@@ -6,10 +6,10 @@ import { settingsOf } from '@fcl/core/league/settings';
 import { poolSize } from '@fcl/core/league/sizes';
 import type { SettingName } from '@fcl/core/protocol/leagueSettings';
 import { countOf, listOf } from '@fcl/core/text/phrases';
-import { dotted } from '../../format/dotted';
-import { formatDay } from '../../format/time';
-import type { IconName } from '../Icon';
-import { type LeagueSetup, wordingFor } from '../league/useLeagueSetup';
+import { dotted } from '@/format/dotted';
+import { formatDay } from '@/format/time';
+import type { IconName } from '@/components/Icon';
+import { type LeagueSetup, wordingFor } from '@/components/league/useLeagueSetup';
 
 interface SettingsSection {
   title: string;

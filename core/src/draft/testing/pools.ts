@@ -1,8 +1,8 @@
-import { seededRandom } from '../../random';
-import { CATEGORY_IDS } from '../../scoring/categories';
-import { sumTotals } from '../../scoring/figures';
-import { rankPlayers } from '../rankPlayers';
-import { indexPool } from '../room';
+import { seededRandom } from '@fcl/core/random';
+import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
+import { sumTotals } from '@fcl/core/scoring/figures';
+import { rankPlayers } from '@fcl/core/draft/rankPlayers';
+import { indexPool } from '@fcl/core/draft/room';
 
 const FRANCHISES = ['T', 'U', 'V', 'W'];
 

@@ -1,6 +1,6 @@
-import type { Market } from '../../protocol/market';
-import type { Trade } from '../../protocol/trades';
-import { newOffer, termsOfOffer } from '../../trades/offer';
+import type { Market } from '@fcl/core/protocol/market';
+import type { Trade } from '@fcl/core/protocol/trades';
+import { newOffer, termsOfOffer } from '@fcl/core/trades/offer';
 
 /** Six teams in season, A to F in draft order. Team A owns a1, a2 and a3, which fills its roster. */
 export function testMarket(rules: Partial<Market['rules']> = {}): Market {

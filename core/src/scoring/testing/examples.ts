@@ -1,6 +1,6 @@
-import { DAY } from '../../time';
-import { inningsTotals, zeroFigures } from '../figures';
-import { scoreMatch } from '../season';
+import { DAY } from '@fcl/core/time';
+import { inningsTotals, zeroFigures } from '@fcl/core/scoring/figures';
+import { scoreMatch } from '@fcl/core/scoring/season';
 
 export const totals = (figures = {}) => inningsTotals({ ...zeroFigures(), ...figures });
 

@@ -1,5 +1,5 @@
 import { SIGN_IN } from '@fcl/core/protocol/accounts';
-import type { Flag } from '../../db/columns';
+import type { Flag } from '@fcl/server/db/columns';
 import { CODE_DIGITS, CODE_MINUTES } from './codes';
 import type { Authorization } from './oauth';
 import { escapeHtml } from './pageFrame';

@@ -1,11 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { MINUTE } from '@fcl/core/time';
-import type { Context } from '../../context';
-import { flag } from '../../db/columns';
-import { Refused } from '../../http/errors';
-import { countAttempt, limitGuesses } from '../../http/guesses';
-import { noteConsoleSignIn } from '../consoleSignIns';
-import { hashSecret, newSecret } from '../sessions';
+import type { Context } from '@fcl/server/context';
+import { flag } from '@fcl/server/db/columns';
+import { Refused } from '@fcl/server/http/errors';
+import { countAttempt, limitGuesses } from '@fcl/server/http/guesses';
+import { noteConsoleSignIn } from '@fcl/server/accounts/consoleSignIns';
+import { hashSecret, newSecret } from '@fcl/server/accounts/sessions';
 import { deliverCode } from './deliverCode';
 
 export const CODE_DIGITS = 6;

@@ -1,5 +1,5 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { WEB_BUILD_DIR } from '../../packageFiles';
+import { WEB_BUILD_DIR } from '@fcl/server/packageFiles';
 
 export const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 

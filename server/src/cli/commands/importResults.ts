@@ -1,24 +1,24 @@
 import { countOf } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
 import type { Command } from 'commander';
-import { importHistory } from '../../imports/importHistory';
-import { importMatches, importScorecardFile } from '../../imports/importMatches';
-import { readMatchFiles } from '../../imports/matchFiles';
-import { describeOutcome } from '../../imports/outcomes';
-import { readScorecardFile } from '../../imports/scorecardFile';
-import { tournamentOfFiles } from '../../imports/tournamentOfFiles';
-import { TeamDirectory } from '../../tournaments/teamDirectory';
-import { addCommand } from '../addCommand';
-import { printDryRun, type SheetOptions, withSheetOptions } from '../dryRun';
-import { progress } from '../output';
-import { printAdvice } from '../printAdvice';
-import { withContext } from '../withContext';
+import { importHistory } from '@fcl/server/imports/importHistory';
+import { importMatches, importScorecardFile } from '@fcl/server/imports/importMatches';
+import { readMatchFiles } from '@fcl/server/imports/matchFiles';
+import { describeOutcome } from '@fcl/server/imports/outcomes';
+import { readScorecardFile } from '@fcl/server/imports/scorecardFile';
+import { tournamentOfFiles } from '@fcl/server/imports/tournamentOfFiles';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { addCommand } from '@fcl/server/cli/addCommand';
+import { printDryRun, type SheetOptions, withSheetOptions } from '@fcl/server/cli/dryRun';
+import { progress } from '@fcl/server/cli/output';
+import { printAdvice } from '@fcl/server/cli/printAdvice';
+import { withContext } from '@fcl/server/cli/withContext';
 import {
   tournamentOption,
   type TournamentOptions,
   withOwnTournament,
   withTournament,
-} from '../withTournament';
+} from '@fcl/server/cli/withTournament';
 
 type SeasonOptions = TournamentOptions & { season?: string[] };
 

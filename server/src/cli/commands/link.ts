@@ -1,14 +1,14 @@
 import { lettersOf } from '@fcl/core/text/words';
 import type { Command } from 'commander';
-import type { Context } from '../../context';
-import { type Link, loadLinks, loadPlayerIds } from '../../tournaments/links';
-import { linkByHand, listDoubtfulLinks } from '../../tournaments/manualLinks';
-import { findPlayer, loadPlayerRows } from '../../tournaments/players';
-import type { PlayerRow, TournamentRow } from '../../tournaments/tables';
-import { TeamDirectory } from '../../tournaments/teamDirectory';
-import { addCommand } from '../addCommand';
-import { printJson, printTable } from '../output';
-import { tournamentFlag, tournamentOption, type TournamentOptions, withTournament } from '../withTournament';
+import type { Context } from '@fcl/server/context';
+import { type Link, loadLinks, loadPlayerIds } from '@fcl/server/tournaments/links';
+import { linkByHand, listDoubtfulLinks } from '@fcl/server/tournaments/manualLinks';
+import { findPlayer, loadPlayerRows } from '@fcl/server/tournaments/players';
+import type { PlayerRow, TournamentRow } from '@fcl/server/tournaments/tables';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { addCommand } from '@fcl/server/cli/addCommand';
+import { printJson, printTable } from '@fcl/server/cli/output';
+import { tournamentFlag, tournamentOption, type TournamentOptions, withTournament } from '@fcl/server/cli/withTournament';
 
 interface LinkOptions extends TournamentOptions {
   accept?: string[];

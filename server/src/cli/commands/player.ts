@@ -1,17 +1,17 @@
 import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
 import { matchesSearch } from '@fcl/core/text/search';
 import type { Command } from 'commander';
-import type { Context } from '../../context';
-import { messageOf } from '../../errorMessages';
-import { readGivenRole, readName, readRank, readSourceId } from '../../imports/values';
-import { copyPhoto } from '../../tournaments/photos';
-import { addPlayer, editPlayer, type PlayerChanges, removePlayer } from '../../tournaments/playerEdits';
-import { findPlayer, loadPlayerRows } from '../../tournaments/players';
-import { loadPool } from '../../tournaments/pool';
-import { TeamDirectory } from '../../tournaments/teamDirectory';
-import { addCommand } from '../addCommand';
-import { printTable } from '../output';
-import { tournamentOption, type TournamentOptions, withTournament } from '../withTournament';
+import type { Context } from '@fcl/server/context';
+import { messageOf } from '@fcl/server/errorMessages';
+import { readGivenRole, readName, readRank, readSourceId } from '@fcl/server/imports/values';
+import { copyPhoto } from '@fcl/server/tournaments/photos';
+import { addPlayer, editPlayer, type PlayerChanges, removePlayer } from '@fcl/server/tournaments/playerEdits';
+import { findPlayer, loadPlayerRows } from '@fcl/server/tournaments/players';
+import { loadPool } from '@fcl/server/tournaments/pool';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { addCommand } from '@fcl/server/cli/addCommand';
+import { printTable } from '@fcl/server/cli/output';
+import { tournamentOption, type TournamentOptions, withTournament } from '@fcl/server/cli/withTournament';
 
 type PlayerOptions = TournamentOptions & Omit<PlayerChanges, 'photoUrl'> & { photo?: string };
 

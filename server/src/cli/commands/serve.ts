@@ -1,9 +1,9 @@
 import type { AddressInfo } from 'node:net';
 import type { Command } from 'commander';
 import QRCode from 'qrcode';
-import { openContext } from '../../context';
-import { ALL_ADDRESSES, lanAddresses } from '../../lanAddresses';
-import { readSettings } from '../../settings';
+import { openContext } from '@fcl/server/context';
+import { ALL_ADDRESSES, lanAddresses } from '@fcl/server/lanAddresses';
+import { readSettings } from '@fcl/server/settings';
 
 const SETTINGS_HELP = `
 Settings, from the environment:
@@ -28,7 +28,7 @@ export function addServeCommand(program: Command): void {
 
 async function serve({ lan = false }): Promise<void> {
   // Loaded here so that the other commands start quickly.
-  const { buildServer } = await import('../../server');
+  const { buildServer } = await import('@fcl/server/server');
   const settings = readSettings({ ...process.env, ...(lan && { HOST: ALL_ADDRESSES }) });
   const app = await buildServer(await openContext(settings, 'server'));
   try {

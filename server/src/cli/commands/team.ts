@@ -1,12 +1,12 @@
 import type { Command } from 'commander';
-import { readTeam, readTeamCode } from '../../imports/values';
-import { changeTournament } from '../../tournaments/changeTournament';
-import type { RealTeamRow } from '../../tournaments/tables';
-import { TeamDirectory } from '../../tournaments/teamDirectory';
-import { loadRealTeams } from '../../tournaments/tournament';
-import { addCommand } from '../addCommand';
-import { printTable } from '../output';
-import { tournamentOption, type TournamentOptions, withTournament } from '../withTournament';
+import { readTeam, readTeamCode } from '@fcl/server/imports/values';
+import { changeTournament } from '@fcl/server/tournaments/changeTournament';
+import type { RealTeamRow } from '@fcl/server/tournaments/tables';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { loadRealTeams } from '@fcl/server/tournaments/tournament';
+import { addCommand } from '@fcl/server/cli/addCommand';
+import { printTable } from '@fcl/server/cli/output';
+import { tournamentOption, type TournamentOptions, withTournament } from '@fcl/server/cli/withTournament';
 
 type TeamOptions = TournamentOptions & { name?: string; code?: string };
 

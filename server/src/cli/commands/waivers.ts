@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
-import { runWaiversNow } from '../../waivers/runNow';
-import { withContext } from '../withContext';
+import { runWaiversNow } from '@fcl/server/waivers/runNow';
+import { withContext } from '@fcl/server/cli/withContext';
 
 export function addWaiverCommands(program: Command): void {
   program

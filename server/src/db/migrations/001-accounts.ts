@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { partOf, primaryKey, required } from '../columns';
+import { partOf, primaryKey, required } from '@fcl/server/db/columns';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema

@@ -2,11 +2,11 @@ import { isLargeJump } from '@fcl/core/draft/advice/isLargeJump';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useDraftStore } from '../../../stores/draft';
-import { ConfirmDialog } from '../../ConfirmDialog';
-import { Row } from '../../Layout';
-import { useRoom } from '../roomContext';
-import { refusalOf, useRefusalOf, useSuggestedPrices } from '../selectors';
+import { useDraftStore } from '@/stores/draft';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Row } from '@/components/Layout';
+import { useRoom } from '@/components/draft/roomContext';
+import { refusalOf, useRefusalOf, useSuggestedPrices } from '@/components/draft/selectors';
 import { AmountField } from './AmountField';
 import { DockButton } from './DockButton';
 

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { colors } from '../../../theme/tokens';
-import { inputStyles } from '../../Field';
-import { MOST_FONT_SCALE } from '../Line';
+import { colors } from '@/theme/tokens';
+import { inputStyles } from '@/components/Field';
+import { MOST_FONT_SCALE } from '@/components/draft/Line';
 import { DOCK_BUTTON_HEIGHT } from './DockButton';
 import { useHotkey } from './Hotkey';
 

@@ -1,5 +1,5 @@
-import { Button } from '../../Button';
-import { useRoom } from '../roomContext';
+import { Button } from '@/components/Button';
+import { useRoom } from '@/components/draft/roomContext';
 
 /** Something useful to do while the room waits. */
 export function QueueButton() {

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { useDraft } from '../../../stores/draft';
-import { colors, radius, space } from '../../../theme/tokens';
-import { Column } from '../../Layout';
-import { useIsMyTurn, useStatus } from '../selectors';
+import { useDraft } from '@/stores/draft';
+import { colors, radius, space } from '@/theme/tokens';
+import { Column } from '@/components/Layout';
+import { useIsMyTurn, useStatus } from '@/components/draft/selectors';
 import { TimeBar } from './Clock';
 import { LobbySummary } from './LobbySummary';
 import { LotSummary } from './LotSummary';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useIsWide } from '../../../hooks/useIsWide';
-import type { Tone } from '../../../theme/surface';
-import { colors, radius, space } from '../../../theme/tokens';
-import { Column, Row } from '../../Layout';
-import { Line } from '../Line';
+import { useIsWide } from '@/hooks/useIsWide';
+import type { Tone } from '@/theme/surface';
+import { colors, radius, space } from '@/theme/tokens';
+import { Column, Row } from '@/components/Layout';
+import { Line } from '@/components/draft/Line';
 
 const LONG_TITLE = 16;
 export const STRIP_HEIGHT = 23;

@@ -1,6 +1,6 @@
 import { maximumBid } from '@fcl/core/draft/teams';
-import { Figure } from '../Figure';
-import { useMyTeam } from '../selectors';
+import { Figure } from '@/components/draft/Figure';
+import { useMyTeam } from '@/components/draft/selectors';
 
 export function Purse() {
   const team = useMyTeam();

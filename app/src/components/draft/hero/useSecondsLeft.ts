@@ -1,6 +1,6 @@
 import { SECOND } from '@fcl/core/time';
-import { useServerNow } from '../../../hooks/useServerNow';
-import { useDraft } from '../../../stores/draft';
+import { useServerNow } from '@/hooks/useServerNow';
+import { useDraft } from '@/stores/draft';
 
 /** Redraws its caller each second, so keep that small. */
 export const useSecondsUntil = (instant: number) =>

@@ -1,10 +1,10 @@
 import { FlatList } from 'react-native';
-import { useDraft } from '../../../stores/draft';
-import { EmptyState } from '../../EmptyState';
-import { IconButton } from '../../IconButton';
-import { PickRow } from '../PickRow';
-import { useRoom } from '../roomContext';
-import { refusalOf, usePicks } from '../selectors';
+import { useDraft } from '@/stores/draft';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { PickRow } from '@/components/draft/PickRow';
+import { useRoom } from '@/components/draft/roomContext';
+import { refusalOf, usePicks } from '@/components/draft/selectors';
 
 export function History() {
   const room = useRoom();

@@ -1,13 +1,13 @@
 import { NO_FILTER } from '@fcl/core/tournament/poolFilter';
-import { categoryChoice, choicesOf, namedChoice, orNone } from '../../../format/choices';
-import { ROLE_LABELS } from '../../../format/cricket';
-import { Button } from '../../Button';
-import { Chips } from '../../Chips';
-import { Field } from '../../Field';
-import { Row } from '../../Layout';
-import { SelectField } from '../../SelectField';
-import { useRoom, useView } from '../roomContext';
-import { useRules } from '../selectors';
+import { categoryChoice, choicesOf, namedChoice, orNone } from '@/format/choices';
+import { ROLE_LABELS } from '@/format/cricket';
+import { Button } from '@/components/Button';
+import { Chips } from '@/components/Chips';
+import { Field } from '@/components/Field';
+import { Row } from '@/components/Layout';
+import { SelectField } from '@/components/SelectField';
+import { useRoom, useView } from '@/components/draft/roomContext';
+import { useRules } from '@/components/draft/selectors';
 import { RoomSheet } from './RoomSheet';
 
 export function FilterSheet() {

@@ -2,11 +2,11 @@ import { limitOn } from '@fcl/core/draft/instructions';
 import { instructionsSchema } from '@fcl/core/protocol/draftInstructions';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { Button } from '../../Button';
-import { Column, Row } from '../../Layout';
-import { Text } from '../../Text';
-import { TextBox } from '../../TextField';
-import { type LimitList, setLimit, useChangeInstructions, useInstructions } from '../useInstructions';
+import { Button } from '@/components/Button';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { TextBox } from '@/components/TextField';
+import { type LimitList, setLimit, useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
 
 interface Props {
   list: LimitList;
