@@ -1,14 +1,20 @@
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import imports from 'eslint-plugin-import';
 import typescript from 'typescript-eslint';
+import { zones } from './layers.js';
 
+const climbing = {
+  regex: '^\\.\\./(?!.*(assets/|package\\.json))',
+  message: "Import from another folder through the workspace's alias.",
+};
 const forbid = (files, ...patterns) => ({
   files,
-  rules: { 'no-restricted-imports': ['error', { patterns }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [climbing, ...patterns] }] },
 });
 const outside = (...parts) => ({
-  regex: `^(@fcl/(${parts.join('|')})|(\\.\\./)+(${parts.join('|')})/src)`,
+  regex: `^@fcl/(${parts.join('|')})`,
   message: 'Imports run one way: app → core ← server.',
 });
 const impure = {
@@ -27,7 +33,16 @@ export default defineConfig(
   { files: ['app/**/*.{js,ts,tsx}'], extends: [expo] },
   {
     files: ['**/*.{ts,tsx}'],
+    plugins: imports.flatConfigs.recommended.plugins,
+    settings: { 'import/resolver': { typescript: { project: 'app/tsconfig.json' } } },
     rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal', 'unknown']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
@@ -39,7 +54,15 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['**/*.mjs'], languageOptions: { globals: { console: 'readonly', process: 'readonly' } } },
+  {
+    files: ['{core,server}/src/**/*.ts'],
+    ignores: ['**/*.test.ts', '**/testing/**'],
+    rules: { 'import/no-restricted-paths': ['error', { zones, basePath: import.meta.dirname }] },
+  },
+  {
+    files: ['**/*.mjs', 'layers.js'],
+    languageOptions: { globals: { console: 'readonly', process: 'readonly', URL: 'readonly' } },
+  },
   forbid(['core/**/*.ts'], outside('app', 'server'), impure, wholeLibrary),
   forbid(['server/**/*.ts'], outside('app')),
   forbid(['app/**/*.{ts,tsx}'], outside('server'), wholeLibrary),

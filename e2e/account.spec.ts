@@ -1,5 +1,5 @@
-import { printedCode, signIn as signInElsewhere } from '@fcl/server/testing/signIn';
 import { setUpLeague } from '@fcl/server/testing/leagues';
+import { printedCode, signIn as signInElsewhere } from '@fcl/server/testing/signIn';
 import { capture } from './support/capture';
 import { LAN_HOST } from './support/chromium';
 import { expect, test } from './support/journey';

@@ -9,11 +9,11 @@ import { skipMock, startMock } from '@fcl/core/protocol/mocks';
 import { acceptTrade, proposeTrade, voteOnTrade } from '@fcl/core/protocol/trades';
 import { placeClaim } from '@fcl/core/protocol/waivers';
 import { DAY, HOUR } from '@fcl/core/time';
-import manifest from '../package.json' with { type: 'json' };
 import { setUpLot } from '@fcl/server/testing/drafts';
 import { readAnswers, releaseFiles } from '@fcl/server/testing/releases';
 import { startTestServer } from '@fcl/server/testing/testServer';
 import { describeTournament, playMatch } from '@fcl/server/testing/tournaments';
+import manifest from '../package.json' with { type: 'json' };
 
 const dataDir = mkdtempSync(join(tmpdir(), 'fcl-release-'));
 const server = await startTestServer({ env: { FCL_DATA_DIR: dataDir } });

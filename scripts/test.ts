@@ -2,8 +2,8 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { findChromium } from '../e2e/support/chromium';
 import { findPostgres } from '@fcl/server/testing/postgres';
+import { findChromium } from '../e2e/support/chromium';
 
 interface Report {
   numPassedTests?: number;

@@ -18,3 +18,5 @@ export const COMMISSIONER_ONLY: Refusal = {
   code: 'commissionerOnly',
   message: 'Only the commissioner can do that.',
 };
+
+export const LEAGUE_ENDED: Refusal = { code: 'leagueEnded', message: 'This league has ended.' };

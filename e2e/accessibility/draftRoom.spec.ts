@@ -1,9 +1,9 @@
 import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
 import { setUpLobby } from '@fcl/server/testing/drafts';
 import { practiceCup } from '@fcl/server/testing/tournaments';
-import { roomPath, test, typeBid } from '../draft/room';
 import { largestLeague, lengthenTeamNames } from './cast';
 import { tour } from './tour';
+import { roomPath, test, typeBid } from '../draft/room';
 
 test.describe.configure({ mode: 'parallel' });
 

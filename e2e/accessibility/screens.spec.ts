@@ -3,11 +3,11 @@ import { setUpLeague } from '@fcl/server/testing/leagues';
 import { setUpMarket } from '@fcl/server/testing/market';
 import { printedCode } from '@fcl/server/testing/signIn';
 import { practiceCup } from '@fcl/server/testing/tournaments';
+import { largestLeague, lengthenTeamNames } from './cast';
+import { inspect, tour } from './tour';
 import { test } from '../draft/room';
 import { backLink, shown } from '../support/page';
 import { askForCode, chooseName, enterCode } from '../support/signIn';
-import { largestLeague, lengthenTeamNames } from './cast';
-import { inspect, tour } from './tour';
 
 test.describe.configure({ mode: 'parallel' });
 

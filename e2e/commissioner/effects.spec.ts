@@ -1,11 +1,11 @@
 import { setUpLeague } from '@fcl/server/testing/leagues';
 import { practiceCup } from '@fcl/server/testing/tournaments';
+import { openSection, save, sectionPath } from './sections';
 import { dock, findPlayer, hero, openPlayer, roomPath, startFromLobby, test } from '../draft/room';
 import { capture } from '../support/capture';
 import { expect } from '../support/journey';
 import { addManagers } from '../support/managers';
 import { box, choose, sees, select, shown, tap } from '../support/page';
-import { openSection, save, sectionPath } from './sections';
 
 test('the order, Right to Match and exclusions set on screen take effect in an auction', async ({
   server,

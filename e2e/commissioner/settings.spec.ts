@@ -3,11 +3,11 @@ import { DAY } from '@fcl/core/time';
 import { readActivity, setUpLeague } from '@fcl/server/testing/leagues';
 import { setUpSeason } from '@fcl/server/testing/seasons';
 import { addTournament } from '@fcl/server/testing/tournaments';
+import { openSection, save, sectionPath } from './sections';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/journey';
 import { addManagers } from '../support/managers';
 import { backLink, box, choose, sees, select, shown, tap } from '../support/page';
-import { openSection, save, sectionPath } from './sections';
 
 test('a commissioner creates a league and sets its draft, scoring and trade rules', async ({
   server,

@@ -1,13 +1,9 @@
-import { LAG_MS } from '@fcl/core/draft/constants';
+import { LAG_MS } from '@fcl/core/protocol/constants';
 import { getInstructions } from '@fcl/core/protocol/draftRoom';
 import { SECOND } from '@fcl/core/time';
 import { setUpDraft } from '@fcl/server/testing/drafts';
 import { setUpLeague } from '@fcl/server/testing/leagues';
 import { practiceCup } from '@fcl/server/testing/tournaments';
-import { capture } from '../support/capture';
-import { expect } from '../support/journey';
-import { addManagers } from '../support/managers';
-import { button, sheet, tap } from '../support/page';
 import {
   dock,
   hero,
@@ -20,6 +16,10 @@ import {
   test,
   typeBid,
 } from './room';
+import { capture } from '../support/capture';
+import { expect } from '../support/journey';
+import { addManagers } from '../support/managers';
+import { button, sheet, tap } from '../support/page';
 
 test('acceptance check 7: four browsers finish an auction, with a Right to Match', async ({
   server,

@@ -1,9 +1,9 @@
 import { MINUTE, SECOND } from '@fcl/core/time';
 import { setUpDraft } from '@fcl/server/testing/drafts';
+import { dock, hero, openLotAsHolder, passAll, roomPath, test } from './room';
 import { capture } from '../support/capture';
 import { expect, test as testOnRunningClock } from '../support/journey';
 import { button, tap } from '../support/page';
-import { dock, hero, openLotAsHolder, passAll, roomPath, test } from './room';
 
 /** Reads the server's clock before and after the screen's, so that a slow reading counts against nobody. */
 async function secondsOff(page, server, draft) {

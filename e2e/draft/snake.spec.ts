@@ -1,14 +1,14 @@
-import { LAG_MS } from '@fcl/core/draft/constants';
+import { LAG_MS } from '@fcl/core/protocol/constants';
 import { MINUTE } from '@fcl/core/time';
 import { setUpDraft } from '@fcl/server/testing/drafts';
 import { setUpLeague } from '@fcl/server/testing/leagues';
 import { practiceCup } from '@fcl/server/testing/tournaments';
+import { dock, findPlayer, hero, openPlayer, roomPath, showPanel, startFromLobby, test } from './room';
 import { capture } from '../support/capture';
 import { LAN_HOST } from '../support/chromium';
 import { expect } from '../support/journey';
 import { addManagers } from '../support/managers';
 import { button, select, sheet, tap } from '../support/page';
-import { dock, findPlayer, hero, openPlayer, roomPath, showPanel, startFromLobby, test } from './room';
 
 const draftBest = (page) => tap(dock(page), /^Draft /);
 

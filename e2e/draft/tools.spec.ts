@@ -1,8 +1,8 @@
 import { setUpDraft, setUpLobby } from '@fcl/server/testing/drafts';
+import { hero, passAll, roomPath, showPanel, test } from './room';
 import { capture } from '../support/capture';
 import { expect } from '../support/journey';
 import { box, button, select, sheet, tap } from '../support/page';
-import { hero, passAll, roomPath, showPanel, test } from './room';
 
 test('two friends cannot start alone, but can seat bots', async ({ server, open }) => {
   const draft = await setUpLobby(server, { managers: 2 });

@@ -1,6 +1,6 @@
-import { test as base, expect } from '@playwright/test';
 import { TestClock } from '@fcl/server/testing/testClock';
 import { startTestServer } from '@fcl/server/testing/testServer';
+import { test as base, expect } from '@playwright/test';
 import { signedInStorage } from './signedInStorage';
 
 export { expect };

@@ -1,9 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { forgetExpiredChore } from './accounts/forgetExpired';
-import { followFixturesChore } from './leagues/followFixtures';
+import { followFixturesChore } from './fixtures/followFixtures';
+import { endLeaguesChore } from './phases/endLeagues';
 import { ensurePracticeCup } from './practice/practiceCup';
 import { selfPlayChore } from './practice/selfPlay';
-import { endLeaguesChore } from './scoring/endLeagues';
 import { advanceTournaments } from './tournaments/advanceTournaments';
 import { settleDueTrades } from './trades/settle';
 import { runDueWaivers } from './waivers/run';

@@ -1,9 +1,9 @@
-import { getMe, putMe } from '@fcl/core/protocol/accounts';
-import { STILL_WORKING } from '@fcl/core/protocol/endpoint';
-import NetInfo from '@react-native-community/netinfo';
 import { isOnline, useConnection } from '@/stores/connection';
 import { beginSession, useSession } from '@/stores/session';
 import { fakeHttp } from '@/testing/fakeHttp';
+import { getMe, putMe } from '@fcl/core/protocol/accounts';
+import { STILL_WORKING } from '@fcl/core/protocol/endpoint';
+import NetInfo from '@react-native-community/netinfo';
 import { call } from './client';
 import { watchConnection } from './reachability';
 

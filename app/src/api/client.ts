@@ -1,8 +1,8 @@
+import { endSession, useSession } from '@/stores/session';
 import { type Endpoint, fillPath, type RequestOf, type ResponseOf } from '@fcl/core/protocol/endpoint';
 import { refusalSchema } from '@fcl/core/protocol/fields';
 import { SECOND } from '@fcl/core/time';
 import { type AxiosError, create } from 'axios';
-import { endSession, useSession } from '@/stores/session';
 import { ApiError, UNREACHABLE } from './ApiError';
 import { probeServer, reportServer } from './reachability';
 import { withRetryKey } from './retryKeys';

@@ -1,10 +1,10 @@
+import { setReachable, useConnection } from '@/stores/connection';
 import { done } from '@fcl/core/protocol/fields';
 import { SECOND } from '@fcl/core/time';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
 import { AppState } from 'react-native';
-import { setReachable, useConnection } from '@/stores/connection';
 import { serverUrl } from './serverUrl';
 
 const PROBE_EVERY_MS = 2 * SECOND;

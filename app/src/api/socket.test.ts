@@ -1,8 +1,8 @@
-import { CLOSE_CODES } from '@fcl/core/protocol/socket';
-import { AppState } from 'react-native';
 import { setReachable, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { FakeSocket } from '@/testing/fakeSocket';
+import { CLOSE_CODES } from '@fcl/core/protocol/socket';
+import { AppState } from 'react-native';
 import { clockOffset, serverNow } from './serverClock';
 import { sendCommand, subscribe } from './socket';
 

@@ -1,9 +1,9 @@
+import { setReachable, useConnection } from '@/stores/connection';
+import { endSession, useSession } from '@/stores/session';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import { type ClientMessage, CLOSE_CODES, type ServerMessage } from '@fcl/core/protocol/socket';
 import type { Refusal } from '@fcl/core/refusal';
 import { AppState } from 'react-native';
-import { setReachable, useConnection } from '@/stores/connection';
-import { endSession, useSession } from '@/stores/session';
 import { newRequestId } from './requestId';
 import { SocketLink } from './socketLink';
 

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Surface } from '@/theme/surface';
 import { colors } from '@/theme/tokens';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Card } from './Card';
 import { Text } from './Text';
 

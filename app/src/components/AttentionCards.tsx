@@ -1,8 +1,8 @@
-import type { Attention } from '@fcl/core/protocol/attention';
-import { useNavigation } from '@react-navigation/native';
 import { formatDateTime } from '@/format/time';
 import { useServerData } from '@/hooks/useServerData';
 import { attentionQuery } from '@/services/attention';
+import type { Attention } from '@fcl/core/protocol/attention';
+import { useNavigation } from '@react-navigation/native';
 import { AttentionCard } from './AttentionCard';
 import { Button } from './Button';
 

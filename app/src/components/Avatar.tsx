@@ -1,9 +1,9 @@
-import type { Player } from '@fcl/core/protocol/cricket';
-import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
 import { serverUrl } from '@/api/serverUrl';
 import { styleFor } from '@/theme/styleFor';
 import { colors, roleColor } from '@/theme/tokens';
+import type { Player } from '@fcl/core/protocol/cricket';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 
 interface Props {

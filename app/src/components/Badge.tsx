@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import { colors, fonts, radius, space } from '@/theme/tokens';
+import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 
 export const MOODS = {

@@ -1,7 +1,7 @@
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useIsOnline } from '@/stores/connection';
 import { usePalette } from '@/theme/surface';
 import { colors, radius, space } from '@/theme/tokens';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { usePalette } from '@/theme/surface';
 import { colors, radius, space } from '@/theme/tokens';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Tappable } from './Tappable';
 
 interface Props {

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
 import type { Choice } from '@/format/choices';
 import { usePalette } from '@/theme/surface';
 import { colors, TOUCH_TARGET } from '@/theme/tokens';
+import { StyleSheet } from 'react-native';
 import { Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -1,5 +1,5 @@
-import type { ComponentProps } from 'react';
 import { useAction } from '@/hooks/useAction';
+import type { ComponentProps } from 'react';
 import { ConfirmButton } from './ConfirmDialog';
 import { Notice } from './Notice';
 

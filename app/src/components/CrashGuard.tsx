@@ -1,6 +1,6 @@
-import { Component, type ReactNode } from 'react';
 import { clearCache } from '@/api/savedCache';
 import { forgetEntryLink } from '@/navigation/entryLink';
+import { Component, type ReactNode } from 'react';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';

@@ -1,7 +1,7 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Platform } from 'react-native';
 import { formatDateTime } from '@/format/time';
 import { colors } from '@/theme/tokens';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Platform } from 'react-native';
 import { Field, type FieldProps, inputStyles } from './Field';
 import { Row } from './Layout';
 import { Tappable } from './Tappable';

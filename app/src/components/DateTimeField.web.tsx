@@ -1,9 +1,9 @@
+import { deviceTimeZone } from '@/format/time';
 import { tz } from '@date-fns/tz';
-import { instantOfWallTime } from '@fcl/core/league/leagueTime';
+import { instantOfWallTime } from '@fcl/core/tournament/leagueTime';
 import { format } from 'date-fns/format';
 import { type CSSProperties, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { deviceTimeZone } from '@/format/time';
 import type { DateTimeFieldProps } from './DateTimeField';
 import { Field, inputLook } from './Field';
 

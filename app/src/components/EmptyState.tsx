@@ -1,6 +1,6 @@
+import { space } from '@/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '@/theme/tokens';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
+import { colors, fonts, radius, space } from '@/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, fonts, radius, space } from '@/theme/tokens';
 import { Column } from './Layout';
 import { Text } from './Text';
 

@@ -1,6 +1,6 @@
+import { type Tone, usePalette } from '@/theme/surface';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { type Tone, usePalette } from '@/theme/surface';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
 import { usePalette } from '@/theme/surface';
 import { radius } from '@/theme/tokens';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 

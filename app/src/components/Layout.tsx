@@ -1,6 +1,6 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
 import { styleFor } from '@/theme/styleFor';
 import { space } from '@/theme/tokens';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 0;

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import type { Loading } from '@/api/queries';
+import type { ReactNode } from 'react';
 import { Notice } from './Notice';
 import { Spinner } from './Spinner';
 

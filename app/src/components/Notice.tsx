@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
 import { Surface } from '@/theme/surface';
 import { radius, space } from '@/theme/tokens';
+import { StyleSheet } from 'react-native';
 import { type Mood, MOODS } from './Badge';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';

@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
 import { useIsOnline } from '@/stores/connection';
 import { colors, space } from '@/theme/tokens';
+import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';

@@ -1,10 +1,10 @@
-import type { Player } from '@fcl/core/protocol/cricket';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { roleLabel } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
 import { usePalette } from '@/theme/surface';
 import { space } from '@/theme/tokens';
+import type { Player } from '@fcl/core/protocol/cricket';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from './Avatar';
 import { Column, Row } from './Layout';
 import { Tappable } from './Tappable';

@@ -1,7 +1,7 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/theme/surface';
 import { space } from '@/theme/tokens';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { RowText } from './RowText';

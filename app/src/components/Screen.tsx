@@ -1,10 +1,10 @@
+import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { paletteOf, Surface, type SurfaceName } from '@/theme/surface';
+import { colors, PAGE_WIDTH, space } from '@/theme/tokens';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, use, useTransition } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
-import { paletteOf, Surface, type SurfaceName } from '@/theme/surface';
-import { colors, PAGE_WIDTH, space } from '@/theme/tokens';
 import { OfflineBanner } from './OfflineBanner';
 
 interface Props {

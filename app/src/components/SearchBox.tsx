@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
 import { Surface } from '@/theme/surface';
 import { space, TOUCH_TARGET } from '@/theme/tokens';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';

@@ -1,6 +1,6 @@
+import { space } from '@/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '@/theme/tokens';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '@/theme/tokens';
+import { StyleSheet, View } from 'react-native';
 import type { ChoiceProps } from './Chips';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
+import { colors, space } from '@/theme/tokens';
 import { matchesSearch } from '@fcl/core/text/search';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, space } from '@/theme/tokens';
 import type { ChoiceProps } from './Chips';
 import { Field, type FieldProps, inputStyles } from './Field';
 import { Icon } from './Icon';

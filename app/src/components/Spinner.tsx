@@ -1,5 +1,5 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors } from '@/theme/tokens';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 export function Spinner() {
   return <ActivityIndicator aria-label="Loading" size="large" color={colors.gold} style={styles.spinner} />;

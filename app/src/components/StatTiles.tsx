@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { radius, space } from '@/theme/tokens';
+import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Row } from './Layout';
 import { Text } from './Text';

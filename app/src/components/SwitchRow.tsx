@@ -1,5 +1,5 @@
-import { Pressable, StyleSheet, Switch } from 'react-native';
 import { colors, radius, space } from '@/theme/tokens';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { Card } from './Card';
 import { Text } from './Text';
 

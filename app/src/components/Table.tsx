@@ -1,6 +1,6 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePalette } from '@/theme/surface';
 import { colors, space } from '@/theme/tokens';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { type Tone, usePalette } from '@/theme/surface';
 import { styleFor } from '@/theme/styleFor';
+import { type Tone, usePalette } from '@/theme/surface';
 import { typeScale } from '@/theme/tokens';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 type Variant = keyof typeof typeScale;
 

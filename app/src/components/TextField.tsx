@@ -1,5 +1,5 @@
-import { TextInput, type TextInputProps } from 'react-native';
 import { colors } from '@/theme/tokens';
+import { TextInput, type TextInputProps } from 'react-native';
 import { Field, type FieldProps, inputLook } from './Field';
 
 type Props = FieldProps & TextInputProps;

@@ -1,6 +1,6 @@
+import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import { ConfirmDialog } from './ConfirmDialog';
 
 /** Asks before its screen is left with changes that were not saved. */

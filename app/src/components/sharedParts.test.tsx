@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useState } from 'react';
 import { ApiError } from '@/api/ApiError';
 import { setReachable } from '@/stores/connection';
 import { renderScreen } from '@/testing/renderScreen';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Button } from './Button';
 import { ConfirmButton } from './ConfirmDialog';
 import { Loaded } from './Loaded';

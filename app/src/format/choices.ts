@@ -1,4 +1,4 @@
-import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
+import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
 
 export interface Choice<Value> {
   value: Value;

@@ -1,5 +1,5 @@
-import { leagueMidnight } from '@fcl/core/league/leagueTime';
 import type { Span } from '@fcl/core/protocol/schedule';
+import { leagueMidnight } from '@fcl/core/tournament/leagueTime';
 import { formatDateTime, formatDay } from './time';
 
 const isMidnight = (instant: number, timeZone: string) => leagueMidnight(instant, timeZone) === instant;

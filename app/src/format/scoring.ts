@@ -1,6 +1,6 @@
+import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
+import type { Figures } from '@fcl/core/cricket/figures';
 import type { MatchFormat, MatchSummary } from '@fcl/core/protocol/cricket';
-import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
-import type { Figures } from '@fcl/core/scoring/figures';
 import { placeOf } from '@fcl/core/scoring/rankPoints';
 import { countOf, ordinal } from '@fcl/core/text/phrases';
 import { dotted } from './dotted';

@@ -1,7 +1,7 @@
+import { ApiError, UNREACHABLE } from '@/api/ApiError';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
-import { ApiError, UNREACHABLE } from '@/api/ApiError';
 import { useForm } from './useForm';
 
 const schema = z.object({ name: z.string().trim().min(3, 'Too short.'), bid: z.int().max(9, 'Too high.') });

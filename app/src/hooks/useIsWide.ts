@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
 import { WIDE_SCREEN } from '@/theme/tokens';
+import { useWindowDimensions } from 'react-native';
 
 export const useIsWide = () => useWindowDimensions().width >= WIDE_SCREEN;

@@ -1,8 +1,8 @@
+import { leaguePlayersQuery, squadQuery } from '@/services/rosters';
+import { matchupsQuery } from '@/services/scoring';
 import type { LeagueDetail } from '@fcl/core/protocol/leagues';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { leaguePlayersQuery, squadQuery } from '@/services/rosters';
-import { matchupsQuery } from '@/services/scoring';
 
 /** Leaves the first tab to load alone. */
 const DELAY_MS = 200;

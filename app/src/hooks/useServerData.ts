@@ -1,6 +1,6 @@
+import type { ServerQuery } from '@/api/queries';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { ServerQuery } from '@/api/queries';
 
 /** Saved data at once, then fresh. Only the screen in view reloads; the others do when they regain focus. */
 export function useServerData<Data>(query: ServerQuery<Data>) {

@@ -1,6 +1,6 @@
+import { clockOffset, serverNow } from '@/api/serverClock';
 import { SECOND } from '@fcl/core/time';
 import { useCallback, useSyncExternalStore } from 'react';
-import { clockOffset, serverNow } from '@/api/serverClock';
 
 /** The server's time, in steps that fall on `alignTo`. Call it in the smallest part that shows time. */
 export function useServerNow(stepMs = SECOND, alignTo = 0): number {

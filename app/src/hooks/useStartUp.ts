@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
 import { watchConnection } from '@/api/reachability';
 import { restoreCache } from '@/api/savedCache';
 import { resumeSignIn } from '@/api/signIn/signIn';
 import { useSession } from '@/stores/session';
+import { useEffect, useState } from 'react';
 
 interface StartUp {
   isDone: boolean;

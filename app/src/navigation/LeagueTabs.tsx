@@ -1,6 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/Icon';
 import { ActivityScreen } from '@/screens/ActivityScreen';
 import { MatchupsScreen } from '@/screens/MatchupsScreen';
@@ -9,6 +6,9 @@ import { PlayersScreen } from '@/screens/PlayersScreen';
 import { StandingsScreen } from '@/screens/StandingsScreen';
 import { TradesScreen } from '@/screens/TradesScreen';
 import { colors, fonts } from '@/theme/tokens';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LeagueTab, LeagueTabProps } from './routes';
 
 const BAR_HEIGHT = 56;

@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CreateLeagueScreen } from '@/screens/CreateLeagueScreen';
 import { DraftRecapScreen } from '@/screens/DraftRecapScreen';
 import { DraftRoomScreen } from '@/screens/DraftRoomScreen';
@@ -14,6 +13,7 @@ import { ScorecardScreen } from '@/screens/ScorecardScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { SquadScreen } from '@/screens/SquadScreen';
 import { WaiverBidScreen } from '@/screens/WaiverBidScreen';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { StackParams } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();

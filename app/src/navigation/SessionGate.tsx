@@ -1,6 +1,3 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
@@ -9,6 +6,9 @@ import { SignInScreen } from '@/screens/SignInScreen';
 import { meQuery } from '@/services/accounts';
 import { useSession } from '@/stores/session';
 import { navigationTheme } from '@/theme/navigationTheme';
+import { NavigationContainer } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
 

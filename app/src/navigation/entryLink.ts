@@ -1,6 +1,6 @@
+import { useSession } from '@/stores/session';
 import { SIGN_IN } from '@fcl/core/protocol/accounts';
 import { Linking } from 'react-native';
-import { useSession } from '@/stores/session';
 
 let link = Linking.getInitialURL();
 

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { call } from '@/api/client';
 import { renderScreen } from '@/testing/renderScreen';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ActivityScreen } from './ActivityScreen';
 
 jest.mock('@/api/client');

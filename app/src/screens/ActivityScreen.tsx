@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { FeedRow } from '@/components/activity/FeedRow';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -9,6 +7,8 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import type { LeagueTabProps } from '@/navigation/routes';
 import { activityQuery } from '@/services/activity';
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
 
 export function ActivityScreen({ leagueId }: LeagueTabProps) {
   const feed = useInfiniteQuery({

@@ -1,4 +1,3 @@
-import { activeTournaments } from '@fcl/core/tournament/lifecycle';
 import { serverNow } from '@/api/serverClock';
 import { EmptyState } from '@/components/EmptyState';
 import { NewLeagueForm } from '@/components/league/NewLeagueForm';
@@ -7,6 +6,7 @@ import { Screen } from '@/components/Screen';
 import { useServerData } from '@/hooks/useServerData';
 import type { ScreenProps } from '@/navigation/routes';
 import { tournamentsQuery } from '@/services/tournaments';
+import { activeTournaments } from '@fcl/core/tournament/lifecycle';
 
 export function CreateLeagueScreen({ navigation }: ScreenProps<'CreateLeague'>) {
   const query = useServerData(tournamentsQuery());

@@ -1,8 +1,8 @@
+import { call } from '@/api/client';
+import { renderScreen } from '@/testing/renderScreen';
 import { snake } from '@fcl/core/draft/testing/table';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
-import { call } from '@/api/client';
-import { renderScreen } from '@/testing/renderScreen';
 import { DraftRecapScreen } from './DraftRecapScreen';
 
 // The pool's cache entry sets a minute's timer, which would keep Jest open.

@@ -1,12 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { notificationAsync } from 'expo-haptics';
-import { activateKeepAwakeAsync } from 'expo-keep-awake';
-import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { ApiError } from '@/api/ApiError';
 import { Text } from '@/components/Text';
 import { setReachable } from '@/stores/connection';
 import { FakeSocket } from '@/testing/fakeSocket';
 import { elapse, renderRoom } from '@/testing/renderRoom';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform } from 'react-native';
 
 const mockPlay = jest.fn();
 jest.mock('expo-audio', () => ({

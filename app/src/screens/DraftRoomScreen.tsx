@@ -1,5 +1,3 @@
-import { useLayoutEffect, useMemo } from 'react';
-import { useStore } from 'zustand';
 import { together } from '@/api/queries';
 import { Room } from '@/components/draft/Room';
 import { useRoomConnection } from '@/components/draft/useRoomConnection';
@@ -13,6 +11,8 @@ import type { ScreenProps } from '@/navigation/routes';
 import { draftPoolQuery, draftRoomQuery } from '@/services/drafts';
 import { useIsOnline } from '@/stores/connection';
 import { createDraftStore } from '@/stores/draft';
+import { useLayoutEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 
 export function DraftRoomScreen({ route, navigation }: ScreenProps<'DraftRoom'>) {
   const { draftId } = route.params;

@@ -1,4 +1,3 @@
-import { activeTournaments } from '@fcl/core/tournament/lifecycle';
 import { serverNow } from '@/api/serverClock';
 import { AttentionCards } from '@/components/AttentionCards';
 import { EmptyState } from '@/components/EmptyState';
@@ -15,6 +14,7 @@ import { useServerData } from '@/hooks/useServerData';
 import { meQuery } from '@/services/accounts';
 import { leaguesQuery } from '@/services/leagues';
 import { tournamentsQuery } from '@/services/tournaments';
+import { activeTournaments } from '@fcl/core/tournament/lifecycle';
 import { OffSeasonScreen } from './OffSeasonScreen';
 
 export function HomeScreen() {

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { type Invite, InviteCodeForm } from '@/components/join/InviteCodeForm';
 import { TeamNameForm } from '@/components/join/TeamNameForm';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/navigation/routes';
+import { useState } from 'react';
 
 export function JoinLeagueScreen({ navigation, route }: ScreenProps<'JoinLeague'>) {
   const linkedCode = route.params?.code ?? '';

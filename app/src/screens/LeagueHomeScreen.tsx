@@ -1,4 +1,3 @@
-import { useLayoutEffect } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -9,6 +8,7 @@ import { useServerData } from '@/hooks/useServerData';
 import { LeagueTabs } from '@/navigation/LeagueTabs';
 import type { ScreenProps } from '@/navigation/routes';
 import { leagueQuery } from '@/services/leagues';
+import { useLayoutEffect } from 'react';
 
 export function LeagueHomeScreen({ navigation, route }: ScreenProps<'LeagueHome'>) {
   const { leagueId } = route.params;

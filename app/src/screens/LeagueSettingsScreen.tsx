@@ -1,4 +1,3 @@
-import { lockReason } from '@fcl/core/league/locks';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { SECTIONS, sectionsOf, summarize } from '@/components/settings/sections';
 import type { ScreenProps } from '@/navigation/routes';
+import { lockReason } from '@fcl/core/league/locks';
 
 export function LeagueSettingsScreen({ navigation, route }: ScreenProps<'LeagueSettings'>) {
   const { leagueId } = route.params;

@@ -1,10 +1,10 @@
+import { ApiError } from '@/api/ApiError';
+import { call } from '@/api/client';
+import { renderScreen } from '@/testing/renderScreen';
 import { defaultRules } from '@fcl/core/league/newLeague';
 import { getLeague } from '@fcl/core/protocol/leagues';
 import { saveSettings } from '@fcl/core/protocol/leagueSettings';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ApiError } from '@/api/ApiError';
-import { call } from '@/api/client';
-import { renderScreen } from '@/testing/renderScreen';
 import { LeagueSettingsSectionScreen } from './LeagueSettingsSectionScreen';
 
 jest.mock('@/api/client');

@@ -1,5 +1,3 @@
-import type { SectionId } from '@fcl/core/league/readiness';
-import { type ComponentType, useLayoutEffect } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { type LeagueSetup, useLeagueSetup } from '@/components/league/useLeagueSetup';
@@ -16,6 +14,8 @@ import { ScoringSection } from '@/components/settings/ScoringSection';
 import { SECTIONS, sectionsOf } from '@/components/settings/sections';
 import { TradesSection } from '@/components/settings/TradesSection';
 import type { ScreenProps } from '@/navigation/routes';
+import type { SectionId } from '@fcl/core/league/readiness';
+import { type ComponentType, useLayoutEffect } from 'react';
 
 const PAGES: Record<SectionId, ComponentType<LeagueSetup>> = {
   draft: DraftSection,

@@ -1,6 +1,3 @@
-import type { MatchScore, PeriodTable } from '@fcl/core/protocol/scoring';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { CategoryTable } from '@/components/season/CategoryTable';
@@ -12,6 +9,9 @@ import { Section } from '@/components/Section';
 import { useServerData } from '@/hooks/useServerData';
 import type { LeagueTabProps } from '@/navigation/routes';
 import { matchupsQuery, standingsQuery } from '@/services/scoring';
+import type { MatchScore, PeriodTable } from '@fcl/core/protocol/scoring';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 export function MatchupsScreen({ leagueId }: LeagueTabProps) {
   const [chosenId, setChosenId] = useState<string>();

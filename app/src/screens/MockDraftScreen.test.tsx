@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeHttp } from '@/testing/fakeHttp';
 import { renderScreen } from '@/testing/renderScreen';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { MockDraftScreen } from './MockDraftScreen';
 
 jest.mock('axios', () => jest.requireActual('@/testing/fakeHttp').axiosOnFakeHttp());

@@ -1,5 +1,3 @@
-import { MAX_MOCKS } from '@fcl/core/mocks/mockLimit';
-import { isActive } from '@fcl/core/tournament/lifecycle';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { MockCard } from '@/components/mock/MockCard';
@@ -11,6 +9,8 @@ import { useServerData } from '@/hooks/useServerData';
 import type { ScreenProps } from '@/navigation/routes';
 import { mocksQuery } from '@/services/mocks';
 import { tournamentsQuery } from '@/services/tournaments';
+import { MAX_MOCKS } from '@fcl/core/mocks/mockLimit';
+import { isActive } from '@fcl/core/tournament/lifecycle';
 
 export function MockDraftScreen({ route }: ScreenProps<'MockDraft'>) {
   const leagueId = route.params?.leagueId;

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeHttp } from '@/testing/fakeHttp';
 import { renderScreen } from '@/testing/renderScreen';
 import { leaguePlayer, answerForSeason } from '@/testing/seasonExamples';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { MyTeamScreen } from './MyTeamScreen';
 
 jest.mock('axios', () => jest.requireActual('@/testing/fakeHttp').axiosOnFakeHttp());

@@ -1,13 +1,13 @@
-import type { LeagueSummary } from '@fcl/core/protocol/leagues';
-import { describeTitle } from '@fcl/core/scoring/leagueEnd';
-import { titleOf } from '@fcl/core/tournament/title';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { Icon } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { Screen } from '@/components/Screen';
 import { space } from '@/theme/tokens';
+import type { LeagueSummary } from '@fcl/core/protocol/leagues';
+import { describeTitle } from '@fcl/core/scoring/leagueEnd';
+import { titleOf } from '@fcl/core/tournament/title';
+import { StyleSheet, View } from 'react-native';
 
 interface Props {
   name?: string | null;

@@ -1,7 +1,3 @@
-import type { Match } from '@fcl/core/protocol/cricket';
-import type { PlayerDetail } from '@fcl/core/protocol/rosters';
-import type { Totals } from '@fcl/core/scoring/figures';
-import { useNavigation } from '@react-navigation/native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/ListCard';
@@ -19,6 +15,10 @@ import { formatDateTime } from '@/format/time';
 import { useServerData } from '@/hooks/useServerData';
 import type { ScreenProps } from '@/navigation/routes';
 import { playerDetailQuery } from '@/services/rosters';
+import type { Totals } from '@fcl/core/cricket/figures';
+import type { Match } from '@fcl/core/protocol/cricket';
+import type { PlayerDetail } from '@fcl/core/protocol/rosters';
+import { useNavigation } from '@react-navigation/native';
 
 export function PlayerDetailScreen({ route: { params } }: ScreenProps<'PlayerDetail'>) {
   const query = useServerData(playerDetailQuery(params.leagueId, params.playerId));

@@ -1,15 +1,9 @@
-import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
-import { EVERY_PLAYER, findPlayers, type PlayerFilter } from '@fcl/core/rosters/findPlayers';
-import { CATEGORIES } from '@fcl/core/scoring/categories';
-import { formatCategory } from '@fcl/core/scoring/categoryValue';
-import { useState, useTransition } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
-import { useLeagueView } from '@/components/season/leagueView';
 import { LeaguePlayerRow } from '@/components/season/LeaguePlayerRow';
+import { useLeagueView } from '@/components/season/leagueView';
 import { PlayerFilters } from '@/components/season/PlayerFilters';
 import { SeasonScreen } from '@/components/season/SeasonScreen';
 import { Text } from '@/components/Text';
@@ -17,6 +11,12 @@ import { useServerData } from '@/hooks/useServerData';
 import type { LeagueTabProps } from '@/navigation/routes';
 import { leaguePlayersQuery } from '@/services/rosters';
 import { space } from '@/theme/tokens';
+import { CATEGORIES } from '@fcl/core/cricket/categories';
+import { formatCategory } from '@fcl/core/cricket/categoryValue';
+import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
+import { EVERY_PLAYER, findPlayers, type PlayerFilter } from '@fcl/core/scoring/findPlayers';
+import { useState, useTransition } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 
 export function PlayersScreen({ leagueId }: LeagueTabProps) {
   const [filter, setFilter] = useState(EVERY_PLAYER);

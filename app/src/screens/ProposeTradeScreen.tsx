@@ -1,7 +1,3 @@
-import type { MarketView } from '@fcl/core/protocol/market';
-import { type Offer, offerSchema } from '@fcl/core/protocol/trades';
-import { offerRefusal, proposerRefusal, termsOfOffer, tradePartners } from '@fcl/core/trades/offer';
-import { sidesOf } from '@fcl/core/trades/terms';
 import { serverNow } from '@/api/serverClock';
 import { Button } from '@/components/Button';
 import { Loaded } from '@/components/Loaded';
@@ -21,6 +17,10 @@ import { useServerData } from '@/hooks/useServerData';
 import type { ScreenProps } from '@/navigation/routes';
 import { marketQuery } from '@/services/market';
 import { proposeTrade } from '@/services/trades';
+import type { MarketView } from '@fcl/core/protocol/market';
+import { type Offer, offerSchema } from '@fcl/core/protocol/trades';
+import { offerRefusal, proposerRefusal, termsOfOffer, tradePartners } from '@fcl/core/trades/offer';
+import { sidesOf } from '@fcl/core/trades/terms';
 
 type Props = ScreenProps<'ProposeTrade'>;
 

@@ -1,8 +1,8 @@
-import { matchOn, totals } from '@fcl/core/scoring/testing/examples';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeHttp } from '@/testing/fakeHttp';
 import { renderScreen } from '@/testing/renderScreen';
 import { leaguePlayer, answerForSeason } from '@/testing/seasonExamples';
+import { matchOn, totals } from '@fcl/core/scoring/testing/examples';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ScorecardScreen } from './ScorecardScreen';
 
 jest.mock('axios', () => jest.requireActual('@/testing/fakeHttp').axiosOnFakeHttp());

@@ -1,7 +1,3 @@
-import type { Match } from '@fcl/core/protocol/cricket';
-import type { LeagueScorecard } from '@fcl/core/protocol/scoring';
-import { listOf, ordinal } from '@fcl/core/text/phrases';
-import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
@@ -13,6 +9,10 @@ import { Segments } from '@/components/Segments';
 import { useServerData } from '@/hooks/useServerData';
 import type { ScreenProps } from '@/navigation/routes';
 import { scorecardQuery } from '@/services/scoring';
+import type { Match } from '@fcl/core/protocol/cricket';
+import type { LeagueScorecard } from '@fcl/core/protocol/scoring';
+import { listOf, ordinal } from '@fcl/core/text/phrases';
+import { useState } from 'react';
 
 export function ScorecardScreen({ route: { params } }: ScreenProps<'Scorecard'>) {
   const query = useServerData(scorecardQuery(params.leagueId, params.matchId));

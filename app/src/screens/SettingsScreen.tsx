@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { leaveAccount } from '@/components/account/leaveAccount';
 import { NameForm } from '@/components/account/NameForm';
 import { SignOutButton } from '@/components/account/SignOutButton';
@@ -12,6 +11,7 @@ import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useServerData } from '@/hooks/useServerData';
 import { deleteAccount, meQuery } from '@/services/accounts';
+import Constants from 'expo-constants';
 
 const DELETE_QUESTION = {
   title: 'Delete your account?',

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { isServerFixed, serverUrl } from '@/api/serverUrl';
 import { serverAddressSchema } from '@/api/signIn/serverAddress';
 import { signIn } from '@/api/signIn/signIn';
@@ -9,6 +8,7 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useForm } from '@/hooks/useForm';
 import { useSession } from '@/stores/session';
+import { z } from 'zod';
 
 interface Props {
   /** Why the sign-in that this page load returned from has failed. */

@@ -1,7 +1,7 @@
-import { matchOn, runsBy } from '@fcl/core/scoring/testing/examples';
-import { screen } from '@testing-library/react-native';
 import { renderScreen } from '@/testing/renderScreen';
 import { answerForSeason } from '@/testing/seasonExamples';
+import { matchOn, runsBy } from '@fcl/core/scoring/testing/examples';
+import { screen } from '@testing-library/react-native';
 import { StandingsScreen } from './StandingsScreen';
 
 jest.mock('axios', () => jest.requireActual('@/testing/fakeHttp').axiosOnFakeHttp());

@@ -1,7 +1,3 @@
-import type { Standings } from '@fcl/core/protocol/scoring';
-import { describeTitle, winnerIdsOf } from '@fcl/core/scoring/leagueEnd';
-import { listOf } from '@fcl/core/text/phrases';
-import { titleOf } from '@fcl/core/tournament/title';
 import { AttentionCards } from '@/components/AttentionCards';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
@@ -18,6 +14,10 @@ import { formatDay } from '@/format/time';
 import { useServerData } from '@/hooks/useServerData';
 import type { LeagueTabProps } from '@/navigation/routes';
 import { standingsQuery } from '@/services/scoring';
+import type { Standings } from '@fcl/core/protocol/scoring';
+import { describeTitle, winnerIdsOf } from '@fcl/core/scoring/leagueEnd';
+import { listOf } from '@fcl/core/text/phrases';
+import { titleOf } from '@fcl/core/tournament/title';
 
 export function StandingsScreen({ leagueId }: LeagueTabProps) {
   const query = useServerData(standingsQuery(leagueId));

@@ -1,16 +1,11 @@
-import type { MarketView } from '@fcl/core/protocol/market';
-import type { Trade, TradeView } from '@fcl/core/protocol/trades';
-import { MINUTE } from '@fcl/core/time';
-import { proposerRefusal } from '@fcl/core/trades/offer';
-import { useNavigation } from '@react-navigation/native';
 import { together } from '@/api/queries';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { TradeCard } from '@/components/market/TradeCard';
-import { describeReview } from '@/components/market/wording';
 import { WaiverSummary } from '@/components/market/WaiverSummary';
 import { WhileOpen } from '@/components/market/WhileOpen';
+import { describeReview } from '@/components/market/wording';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -20,6 +15,11 @@ import { useServerNow } from '@/hooks/useServerNow';
 import type { LeagueTabProps } from '@/navigation/routes';
 import { marketQuery } from '@/services/market';
 import { tradesQuery } from '@/services/trades';
+import type { MarketView } from '@fcl/core/protocol/market';
+import type { Trade, TradeView } from '@fcl/core/protocol/trades';
+import { MINUTE } from '@fcl/core/time';
+import { proposerRefusal } from '@fcl/core/trades/offer';
+import { useNavigation } from '@react-navigation/native';
 
 const SECTIONS: { title: string; states: Trade['state'][] }[] = [
   { title: 'Offers', states: ['proposed'] },

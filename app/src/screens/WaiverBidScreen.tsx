@@ -1,6 +1,3 @@
-import { marketClosedRefusal } from '@fcl/core/market/market';
-import type { MarketView } from '@fcl/core/protocol/market';
-import type { Claim } from '@fcl/core/protocol/waivers';
 import { together } from '@/api/queries';
 import { Loaded } from '@/components/Loaded';
 import { ClaimCard } from '@/components/market/ClaimCard';
@@ -13,6 +10,9 @@ import { useServerData } from '@/hooks/useServerData';
 import type { ScreenProps } from '@/navigation/routes';
 import { marketQuery } from '@/services/market';
 import { claimsQuery } from '@/services/waivers';
+import { marketClosedRefusal } from '@fcl/core/market/market';
+import type { MarketView } from '@fcl/core/protocol/market';
+import type { Claim } from '@fcl/core/protocol/waivers';
 
 interface ClaimsProps {
   title: string;

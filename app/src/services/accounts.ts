@@ -1,3 +1,5 @@
+import { call } from '@/api/client';
+import { serverQuery } from '@/api/queries';
 import {
   createSession,
   deleteMe,
@@ -8,8 +10,6 @@ import {
   putSignInsSeen,
 } from '@fcl/core/protocol/accounts';
 import type { RequestOf } from '@fcl/core/protocol/endpoint';
-import { call } from '@/api/client';
-import { serverQuery } from '@/api/queries';
 
 export const meQuery = () => serverQuery(getMe, {});
 

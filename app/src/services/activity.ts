@@ -1,6 +1,6 @@
+import { call } from '@/api/client';
 import { listActivity } from '@fcl/core/protocol/activity';
 import { infiniteQueryOptions } from '@tanstack/react-query';
-import { call } from '@/api/client';
 
 export const activityQuery = (leagueId: string) =>
   infiniteQueryOptions({

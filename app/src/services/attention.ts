@@ -1,6 +1,6 @@
+import { serverQuery } from '@/api/queries';
 import { listAttention } from '@fcl/core/protocol/attention';
 import { SECOND } from '@fcl/core/time';
-import { serverQuery } from '@/api/queries';
 
 /** Given a league it reloads with that league. It also polls: Home watches no league, and draft dates simply arrive. */
 export const attentionQuery = (leagueId?: string) => ({

@@ -1,11 +1,11 @@
+import { call } from '@/api/client';
+import { serverQuery } from '@/api/queries';
+import { saveCsv } from '@/api/saveCsv';
 import type { EmptySeats } from '@fcl/core/league/startRefusal';
 import type { Instructions } from '@fcl/core/protocol/draftInstructions';
 import { getDraftResults } from '@fcl/core/protocol/draftResults';
 import * as drafts from '@fcl/core/protocol/draftRoom';
 import { MINUTE } from '@fcl/core/time';
-import { call } from '@/api/client';
-import { serverQuery } from '@/api/queries';
-import { saveCsv } from '@/api/saveCsv';
 
 export const draftRoomQuery = (draftId: string) => serverQuery(drafts.getDraftRoom, { params: { draftId } });
 

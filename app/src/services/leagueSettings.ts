@@ -1,5 +1,5 @@
-import * as api from '@fcl/core/protocol/leagueSettings';
 import { call } from '@/api/client';
+import * as api from '@fcl/core/protocol/leagueSettings';
 
 type Settings = Partial<api.LeagueSettings>;
 

@@ -1,7 +1,7 @@
-import type { RequestOf } from '@fcl/core/protocol/endpoint';
-import * as api from '@fcl/core/protocol/leagues';
 import { call } from '@/api/client';
 import { serverQuery } from '@/api/queries';
+import type { RequestOf } from '@fcl/core/protocol/endpoint';
+import * as api from '@fcl/core/protocol/leagues';
 
 export const leaguesQuery = () => serverQuery(api.listLeagues, {});
 export const leagueQuery = (leagueId: string) => serverQuery(api.getLeague, { params: { leagueId } });

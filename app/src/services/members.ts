@@ -1,6 +1,6 @@
+import { call } from '@/api/client';
 import type { LeagueTeam } from '@fcl/core/protocol/leagues';
 import * as api from '@fcl/core/protocol/members';
-import { call } from '@/api/client';
 
 export const setLoyalty = (leagueId: string, team: LeagueTeam, realTeamId: string | null) =>
   call(api.setLoyalty, {

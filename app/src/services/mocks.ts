@@ -1,6 +1,6 @@
-import * as mocks from '@fcl/core/protocol/mocks';
 import { call } from '@/api/client';
 import { serverQuery } from '@/api/queries';
+import * as mocks from '@fcl/core/protocol/mocks';
 
 export const mocksQuery = () => serverQuery(mocks.listMocks, {});
 

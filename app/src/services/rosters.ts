@@ -1,7 +1,7 @@
-import { getLeaguePlayers, getPlayerDetail, getSquad, putLineup } from '@fcl/core/protocol/rosters';
-import { MINUTE } from '@fcl/core/time';
 import { call } from '@/api/client';
 import { serverQuery } from '@/api/queries';
+import { getLeaguePlayers, getPlayerDetail, getSquad, putLineup } from '@fcl/core/protocol/rosters';
+import { MINUTE } from '@fcl/core/time';
 
 export const leaguePlayersQuery = (leagueId: string) =>
   serverQuery(getLeaguePlayers, { params: { leagueId } });

@@ -1,3 +1,5 @@
+import { queryClient } from '@/api/cache';
+import { serverQuery } from '@/api/queries';
 import { getLeaguePlayers, getPlayerDetail, getSquad } from '@fcl/core/protocol/rosters';
 import {
   getContributions,
@@ -7,8 +9,6 @@ import {
   type ScoreMessage,
 } from '@fcl/core/protocol/scoring';
 import { matchQuery, type Query } from '@tanstack/react-query';
-import { queryClient } from '@/api/cache';
-import { serverQuery } from '@/api/queries';
 
 export const standingsQuery = (leagueId: string) => serverQuery(getStandings, { params: { leagueId } });
 

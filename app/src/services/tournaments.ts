@@ -1,5 +1,5 @@
-import { getTournament, listTournamentPlayers, listTournaments } from '@fcl/core/protocol/tournaments';
 import { serverQuery } from '@/api/queries';
+import { getTournament, listTournamentPlayers, listTournaments } from '@fcl/core/protocol/tournaments';
 
 export const tournamentsQuery = () => serverQuery(listTournaments, {});
 

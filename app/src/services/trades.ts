@@ -1,7 +1,7 @@
-import type { RequestOf } from '@fcl/core/protocol/endpoint';
-import * as api from '@fcl/core/protocol/trades';
 import { call } from '@/api/client';
 import { serverQuery } from '@/api/queries';
+import type { RequestOf } from '@fcl/core/protocol/endpoint';
+import * as api from '@fcl/core/protocol/trades';
 
 export const tradesQuery = (leagueId: string) => serverQuery(api.listTrades, { params: { leagueId } });
 

@@ -1,6 +1,6 @@
-import * as api from '@fcl/core/protocol/waivers';
 import { call } from '@/api/client';
 import { serverQuery } from '@/api/queries';
+import * as api from '@fcl/core/protocol/waivers';
 
 export const claimsQuery = (leagueId: string) => serverQuery(api.listClaims, { params: { leagueId } });
 

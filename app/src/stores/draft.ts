@@ -1,3 +1,5 @@
+import { serverNow } from '@/api/serverClock';
+import { resync, sendCommand } from '@/api/socket';
 import { evolve } from '@fcl/core/draft/evolve';
 import { NEW_DRAFT } from '@fcl/core/draft/lobby';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
@@ -7,8 +9,6 @@ import { type EventMessage, isEventMessage, type ServerMessage } from '@fcl/core
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
-import { serverNow } from '@/api/serverClock';
-import { resync, sendCommand } from '@/api/socket';
 
 /** A refusal outlasts the events of this long, so that it can be read in a fast auction. */
 const READING_MS = 3000;

@@ -1,7 +1,7 @@
+import { clearCache } from '@/api/savedCache';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { clearCache } from '@/api/savedCache';
 
 interface Session {
   token: string | null;

@@ -1,3 +1,7 @@
+import * as client from '@/api/client';
+import { DraftRoomScreen } from '@/screens/DraftRoomScreen';
+import { setReachable } from '@/stores/connection';
+import { useSession } from '@/stores/session';
 import { decide } from '@fcl/core/draft/decide';
 import { evolve } from '@fcl/core/draft/evolve';
 import { NEW_DRAFT } from '@fcl/core/draft/lobby';
@@ -5,10 +9,6 @@ import { indexPool } from '@fcl/core/draft/room';
 import { NO_INSTRUCTIONS } from '@fcl/core/protocol/draftInstructions';
 import { getDraftPool, getDraftRoom, putInstructions } from '@fcl/core/protocol/draftRoom';
 import { act } from '@testing-library/react-native';
-import * as client from '@/api/client';
-import { DraftRoomScreen } from '@/screens/DraftRoomScreen';
-import { setReachable } from '@/stores/connection';
-import { useSession } from '@/stores/session';
 import { FakeSocket } from './fakeSocket';
 import { renderScreen } from './renderScreen';
 

@@ -1,6 +1,6 @@
+import { useSession } from '@/stores/session';
 import { standingsOf } from '@fcl/core/scoring/standings';
 import { onDay, season, totals } from '@fcl/core/scoring/testing/examples';
-import { useSession } from '@/stores/session';
 import { fakeHttp } from './fakeHttp';
 
 const tournament = { id: 'cup', name: 'Practice Cup', season: '2027', format: 't20', kind: 'practice' };

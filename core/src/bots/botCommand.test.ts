@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { countRoles } from '@fcl/core/draft/advice/projectSquads';
 import { squadOf } from '@fcl/core/draft/availablePlayers';
 import { rankPlayers } from '@fcl/core/draft/rankPlayers';
@@ -6,6 +5,7 @@ import { indexPool } from '@fcl/core/draft/room';
 import { player, rankedPool } from '@fcl/core/draft/testing/pools';
 import { auction, openLot, snake } from '@fcl/core/draft/testing/table';
 import { meanOf } from '@fcl/core/statistics';
+import { expect, test } from 'vitest';
 import { temperamentOf } from './temperament';
 import { weighNeeds } from './weighNeeds';
 

@@ -1,7 +1,7 @@
+import type { CategoryId } from '@fcl/core/cricket/categories';
 import { chanceToPlayAmong, contributions } from '@fcl/core/draft/contributions';
 import type { DraftPool } from '@fcl/core/draft/room';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
-import type { CategoryId } from '@fcl/core/scoring/categories';
 
 export interface Report {
   player: PoolPlayer;

@@ -1,5 +1,5 @@
+import type { CategoryId } from '@fcl/core/cricket/categories';
 import { seededRandom, shuffled } from '@fcl/core/random';
-import type { CategoryId } from '@fcl/core/scoring/categories';
 
 export interface Temperament {
   /** The categories that it rates a little above their due. */

@@ -1,6 +1,6 @@
+import { CATEGORIES, type Category, type CategoryId } from '@fcl/core/cricket/categories';
+import { sumTotals, type Totals } from '@fcl/core/cricket/figures';
 import type { PlayingRecord } from '@fcl/core/protocol/cricket';
-import { CATEGORIES, type Category, type CategoryId } from '@fcl/core/scoring/categories';
-import { sumTotals, type Totals } from '@fcl/core/scoring/figures';
 import { spreadOf } from '@fcl/core/statistics';
 
 /** Blank matches added to every record, so that one great game does not outrank a good season. */

@@ -1,11 +1,11 @@
-import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { nextMove } from '@fcl/core/autoplay/nextMove';
 import { draftEventSchema } from '@fcl/core/protocol/draftEvents';
 import { draftStateSchema } from '@fcl/core/protocol/draftState';
 import { sumOf } from '@fcl/core/statistics';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
 import { evolve } from './evolve';
 import { NEW_DRAFT } from './lobby';
-import { nextMove } from './nextMove';
 import { maximumBid, teamOnClock } from './teams';
 import { rankedPool } from './testing/pools';
 import { auction } from './testing/table';

@@ -1,10 +1,10 @@
+import { LAG_MS } from '@fcl/core/protocol/constants';
 import type { CommandOf } from '@fcl/core/protocol/draftCommands';
 import type { MadeBy } from '@fcl/core/protocol/draftEvents';
 import type { DraftState, Lot } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
 import { answerRtm } from './answerRtm';
 import { availablePlayers } from './availablePlayers';
-import { LAG_MS } from './constants';
 import { hammer } from './hammer';
 import { firstQueuedPlayerId, limitOn } from './instructions';
 import { MANAGER_PRESENT, NO_SUCH_TEAM, statusRefusal } from './refusals';

@@ -1,6 +1,6 @@
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
+import { AUCTION_BUDGET, BID_SECONDS, RTM_SECONDS } from '@fcl/core/protocol/constants';
 import type { DraftSetup, DraftState } from '@fcl/core/protocol/draftState';
-import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
-import { AUCTION_BUDGET, BID_SECONDS, RTM_SECONDS } from './constants';
 
 /** The state before any event. Its rules mean nothing until `withSetup` or the start replaces them. */
 export const NEW_DRAFT: DraftState = {

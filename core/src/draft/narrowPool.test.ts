@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
-import { sumTotals } from '@fcl/core/scoring/figures';
+import { sumTotals } from '@fcl/core/cricket/figures';
 import { NO_FILTER } from '@fcl/core/tournament/poolFilter';
+import { expect, test } from 'vitest';
 import { narrowPool } from './narrowPool';
 
 const bowled = (ballsBowled, runsConceded) => ({ ...sumTotals([]), matches: 1, ballsBowled, runsConceded });

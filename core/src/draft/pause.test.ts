@@ -1,5 +1,5 @@
-import { describe, expect, test } from 'vitest';
 import { HOUR } from '@fcl/core/time';
+import { describe, expect, test } from 'vitest';
 import { auction, openLot, snake } from './testing/table';
 
 function rtmWindow() {

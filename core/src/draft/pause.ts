@@ -1,7 +1,7 @@
+import { SELF_RESUME_MS } from '@fcl/core/protocol/constants';
 import type { EventOf } from '@fcl/core/protocol/draftEvents';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { fullClockMs, playedMsAt, startClock } from './clock';
-import { SELF_RESUME_MS } from './constants';
 import { statusRefusal } from './refusals';
 import type { Actor, Decision } from './room';
 

@@ -1,5 +1,5 @@
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
 import { expect, test } from 'vitest';
-import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
 import { rankPlayers } from './rankPlayers';
 import { player, record } from './testing/pools';
 

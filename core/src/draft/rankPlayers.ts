@@ -1,5 +1,5 @@
+import type { CategoryId } from '@fcl/core/cricket/categories';
 import type { Player, PlayingRecord, PoolPlayer, Role } from '@fcl/core/protocol/cricket';
-import type { CategoryId } from '@fcl/core/scoring/categories';
 import { sumOf } from '@fcl/core/statistics';
 import { contributions } from './contributions';
 

@@ -1,6 +1,6 @@
+import { LAG_MS } from '@fcl/core/protocol/constants';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { COMMISSIONER_ONLY, type Refusal } from '@fcl/core/refusal';
-import { LAG_MS } from './constants';
 import type { Actor } from './room';
 import { teamOnClock } from './teams';
 

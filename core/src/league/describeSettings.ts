@@ -1,6 +1,6 @@
+import { CATEGORIES, CATEGORY_IDS, type CategoryId } from '@fcl/core/cricket/categories';
 import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
 import type { Schedule, SchedulePlan } from '@fcl/core/protocol/schedule';
-import { CATEGORIES, CATEGORY_IDS, type CategoryId } from '@fcl/core/scoring/categories';
 import { countOf, listOf } from '@fcl/core/text/phrases';
 import { describeThreshold } from '@fcl/core/trades/veto';
 import { isSame, namesIn } from './settings';

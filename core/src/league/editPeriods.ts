@@ -1,5 +1,5 @@
 import type { Span } from '@fcl/core/protocol/schedule';
-import { byStart, type Fixture, hasBegun, matchesIn } from './periods';
+import { byStart, type Fixture, hasBegun, matchesIn } from '@fcl/core/tournament/periods';
 import { boundaryBefore } from './planPeriods';
 
 /** Gives a period new dates. A neighbour that shared a boundary with it follows, unless it has begun. */

@@ -1,7 +1,7 @@
 import type { Schedule, SchedulePlan, Span } from '@fcl/core/protocol/schedule';
 import { countOf } from '@fcl/core/text/phrases';
+import { type Fixture, hasBegun, isCovered, matchesIn } from '@fcl/core/tournament/periods';
 import { mergeWithNext } from './editPeriods';
-import { type Fixture, hasBegun, isCovered, matchesIn } from './periods';
 import { type Calendar, planPeriods } from './planPeriods';
 
 const isLeftOut = (plan: SchedulePlan | null, match: Fixture) =>

@@ -36,8 +36,6 @@ const REASONS = {
   end: 'Locked, because the league has ended.',
 };
 
-export const LEAGUE_ENDED: Refusal = { code: 'leagueEnded', message: 'This league has ended.' };
-
 export const hasPlayStarted = ({ firstCountedMatchAt, now }: Progress) =>
   firstCountedMatchAt !== null && firstCountedMatchAt <= now;
 

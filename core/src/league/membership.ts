@@ -1,7 +1,7 @@
 import type { LeaguePhase, LeagueRules } from '@fcl/core/protocol/leagueRules';
 import { fieldsRefusal, type Refusal } from '@fcl/core/refusal';
+import { LEAGUE_ENDED } from '@fcl/core/refusal';
 import { foldText } from '@fcl/core/text/search';
-import { LEAGUE_ENDED } from './locks';
 
 export const MAX_LEAGUES_PER_USER = 30;
 

@@ -1,10 +1,10 @@
-import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { drawInviteCode } from '@fcl/core/protocol/inviteCode';
 import { leagueRulesSchema } from '@fcl/core/protocol/leagueRules';
 import { seededRandom } from '@fcl/core/random';
+import { formatLeagueTime } from '@fcl/core/tournament/leagueTime';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
 import { botTeams } from './botTeams';
-import { drawInviteCode } from './inviteCode';
-import { formatLeagueTime } from './leagueTime';
 import { defaultRules, resize } from './newLeague';
 import { mostTeams, poolShortfall, poolSize } from './sizes';
 

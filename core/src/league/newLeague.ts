@@ -1,11 +1,12 @@
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
+import { MIN_TEAMS } from '@fcl/core/protocol/constants';
 import type { Tournament } from '@fcl/core/protocol/cricket';
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
 import type { NewLeague } from '@fcl/core/protocol/leagues';
 import { fieldsRefusal, type Refusal } from '@fcl/core/refusal';
-import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
 import { HOUR } from '@fcl/core/time';
 import { hasMatchesAhead } from '@fcl/core/tournament/lifecycle';
-import { MIN_TEAMS, poolShortfall, poolSize, type Squads, suggestSizes } from './sizes';
+import { poolShortfall, poolSize, type Squads, suggestSizes } from './sizes';
 
 export const DEFAULT_PICK_SECONDS = 60;
 

@@ -1,6 +1,6 @@
 import { MAX_PERIODS, type SchedulePlan, type Span } from '@fcl/core/protocol/schedule';
-import { leagueMidnight } from './leagueTime';
-import { byStart, type Fixture, hasBegun, spanOf } from './periods';
+import { leagueMidnight } from '@fcl/core/tournament/leagueTime';
+import { byStart, type Fixture, hasBegun, spanOf } from '@fcl/core/tournament/periods';
 
 export const DEFAULT_PLAN: SchedulePlan = { cadence: 'weekly', matchesPerPeriod: 10, playoffs: 'merged' };
 

@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
 import { DAY } from '@fcl/core/time';
+import { expect, test } from 'vitest';
 import { defaultRules } from './newLeague';
 import { checkReadiness } from './readiness';
 

@@ -1,13 +1,14 @@
 import { likelyDraftMs } from '@fcl/core/draft/estimateFinish';
+import { MIN_TEAMS } from '@fcl/core/protocol/constants';
 import type { LeagueDetail } from '@fcl/core/protocol/leagues';
 import type { TournamentDetail } from '@fcl/core/protocol/tournaments';
 import { countOf } from '@fcl/core/text/phrases';
 import { MINUTE } from '@fcl/core/time';
+import { isCovered, matchesIn } from '@fcl/core/tournament/periods';
 import { vetoesNeeded } from '@fcl/core/trades/veto';
 import { describeUncovered, uncoveredMatches } from './followFixtures';
 import { usesLoyalty } from './loyalty';
-import { isCovered, matchesIn } from './periods';
-import { MIN_TEAMS, poolShortfall, poolSize } from './sizes';
+import { poolShortfall, poolSize } from './sizes';
 import { scorelessLeagueRefusal } from './startRefusal';
 
 export type SectionId =

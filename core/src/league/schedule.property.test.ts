@@ -1,9 +1,9 @@
+import { HOUR } from '@fcl/core/time';
+import { hasBegun, holds, matchesIn } from '@fcl/core/tournament/periods';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { HOUR } from '@fcl/core/time';
 import { mergeWithNext, moveBoundaries, periodsProblem, splitPeriod, splitPoints } from './editPeriods';
 import { followFixtures, uncoveredMatches } from './followFixtures';
-import { hasBegun, holds, matchesIn } from './periods';
 import { planPeriods } from './planPeriods';
 
 // Forty days that take in the changes of clock in America, Britain and Australia.

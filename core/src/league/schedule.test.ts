@@ -1,8 +1,8 @@
-import { describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '@fcl/core/time';
+import { matchesIn } from '@fcl/core/tournament/periods';
+import { describe, expect, test } from 'vitest';
 import { mergeWithNext, moveBoundaries, periodsProblem, splitPeriod, splitPoints } from './editPeriods';
 import { followFixtures, uncoveredMatches } from './followFixtures';
-import { matchesIn } from './periods';
 import { DEFAULT_PLAN, planPeriods } from './planPeriods';
 
 const day = (number) => Date.parse('2027-03-22T00:00Z') + number * DAY;

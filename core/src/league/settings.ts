@@ -1,8 +1,8 @@
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
 import type { LeagueDetail } from '@fcl/core/protocol/leagues';
 import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
-import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
+import { byStart, spanOf } from '@fcl/core/tournament/periods';
 import { resize } from './newLeague';
-import { byStart, spanOf } from './periods';
 import { type Calendar, planPeriods } from './planPeriods';
 
 type Source = Pick<LeagueDetail, 'name' | 'rules' | 'orderSource' | 'periods' | 'schedulePlan'> & {

@@ -1,10 +1,7 @@
+import { MAX_TEAMS, MIN_ROSTER } from '@fcl/core/protocol/constants';
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
 import { sumOf } from '@fcl/core/statistics';
 
-export const MIN_TEAMS = 4;
-export const MAX_TEAMS = 12;
-export const MIN_ROSTER = 3;
-export const MAX_ROSTER = 25;
 const USUAL_ROSTER = 15;
 const PLAYING_ELEVEN = 11;
 

@@ -1,11 +1,11 @@
+import { MIN_TEAMS } from '@fcl/core/protocol/constants';
 import type { Match } from '@fcl/core/protocol/cricket';
 import type { LeaguePhase, LeagueRules } from '@fcl/core/protocol/leagueRules';
 import type { Span } from '@fcl/core/protocol/schedule';
-import type { Refusal } from '@fcl/core/refusal';
+import { LEAGUE_ENDED, type Refusal } from '@fcl/core/refusal';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
-import { LEAGUE_ENDED } from './locks';
-import { isCovered } from './periods';
-import { MIN_TEAMS, poolShortfall } from './sizes';
+import { isCovered } from '@fcl/core/tournament/periods';
+import { poolShortfall } from './sizes';
 
 /** What becomes of the places that nobody took. */
 export type EmptySeats = 'shrink' | 'bots';

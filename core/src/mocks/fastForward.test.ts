@@ -1,9 +1,9 @@
-import { expect, test } from 'vitest';
-import { HOUR } from '@fcl/core/time';
 import { evolve } from '@fcl/core/draft/evolve';
-import { fastForward } from './fastForward';
 import { teamOnClock } from '@fcl/core/draft/teams';
 import { auction, snake } from '@fcl/core/draft/testing/table';
+import { HOUR } from '@fcl/core/time';
+import { expect, test } from 'vitest';
+import { fastForward } from './fastForward';
 
 const MOCK = { teams: 'BCDA', bots: 'BCD', isMock: true };
 

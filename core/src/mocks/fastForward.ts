@@ -1,7 +1,7 @@
+import { moveOnBehalf } from '@fcl/core/autoplay/nextMove';
 import { decide } from '@fcl/core/draft/decide';
 import { evolve } from '@fcl/core/draft/evolve';
 import { limitOn } from '@fcl/core/draft/instructions';
-import { moveOnBehalf } from '@fcl/core/draft/nextMove';
 import type { Actor, Move, RoomFacts } from '@fcl/core/draft/room';
 import { teamOnClock } from '@fcl/core/draft/teams';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';

@@ -1,5 +1,5 @@
+import { FIGURE_NAMES, TOTAL_NAMES } from '@fcl/core/cricket/figures';
 import { z } from 'zod';
-import { FIGURE_NAMES, TOTAL_NAMES } from '@fcl/core/scoring/figures';
 import { id, instant } from './fields';
 
 export const roleSchema = z.enum(['bat', 'bowl', 'ar', 'wk']);

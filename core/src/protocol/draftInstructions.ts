@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { AUCTION_BUDGET } from '@fcl/core/draft/constants';
+import { AUCTION_BUDGET } from './constants';
 import { id, wholeNumber } from './fields';
 
 const MOST_PLAYERS = 300;

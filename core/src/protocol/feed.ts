@@ -1,5 +1,5 @@
+import { FIGURE_NAMES, type Figures } from '@fcl/core/cricket/figures';
 import { z } from 'zod';
-import { FIGURE_NAMES, type Figures } from '@fcl/core/scoring/figures';
 import { matchSchema } from './cricket';
 import { endpoint } from './endpoint';
 import { id, typedText, wholeNumber } from './fields';

@@ -1,6 +1,6 @@
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
 import { z } from 'zod';
-import { MAX_ROSTER, MAX_TEAMS, MIN_ROSTER, MIN_TEAMS } from '@fcl/core/league/sizes';
-import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
+import { MAX_ROSTER, MAX_TEAMS, MIN_ROSTER, MIN_TEAMS } from './constants';
 import { id, instant, wholeNumber } from './fields';
 
 function isTimeZone(timeZone: string): boolean {

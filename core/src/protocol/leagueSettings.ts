@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_TEAMS } from '@fcl/core/league/sizes';
+import { MAX_TEAMS } from './constants';
 import { endpoint } from './endpoint';
 import { done, id, leagueParams } from './fields';
 import { leagueRulesSchema } from './leagueRules';

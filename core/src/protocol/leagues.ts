@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { INVITE_CODE_LENGTH, tidyInviteCode } from '@fcl/core/league/inviteCode';
 import { tournamentSchema } from './cricket';
 import { endpoint } from './endpoint';
 import { done, id, instant, leagueParams, typedText } from './fields';
+import { INVITE_CODE_LENGTH, tidyInviteCode } from './inviteCode';
 import { leaguePhaseSchema, leagueRulesSchema } from './leagueRules';
 import { periodSchema, schedulePlanSchema } from './schedule';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_ROSTER } from '@fcl/core/league/sizes';
+import { MAX_ROSTER } from './constants';
 import { matchSchema, playerSchema, recordSchema, totalsSchema } from './cricket';
 import { endpoint } from './endpoint';
 import { done, id, instant, leagueParams, teamParams } from './fields';

@@ -1,5 +1,5 @@
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
 import { z } from 'zod';
-import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
 import { figuresSchema, matchSchema, matchSummarySchema, playerSchema, totalsSchema } from './cricket';
 import { endpoint } from './endpoint';
 import { id, leagueParams } from './fields';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import type { Refusal } from '@fcl/core/refusal';
+import { z } from 'zod';
 import { type DraftCommand, draftCommandSchema } from './draftCommands';
 import type { DraftEvent } from './draftEvents';
 import type { DraftState } from './draftState';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_ROSTER } from '@fcl/core/league/sizes';
+import { MAX_ROSTER } from './constants';
 import { endpoint } from './endpoint';
 import { id, instant, leagueParams, typedText } from './fields';
 

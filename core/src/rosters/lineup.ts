@@ -1,6 +1,5 @@
-import { LEAGUE_ENDED } from '@fcl/core/league/locks';
 import type { LeaguePhase } from '@fcl/core/protocol/leagueRules';
-import type { Refusal } from '@fcl/core/refusal';
+import { LEAGUE_ENDED, type Refusal } from '@fcl/core/refusal';
 import { countOf } from '@fcl/core/text/phrases';
 
 /** Every change is kept for the season, so their number has a limit. */

@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
 import { matchOn } from '@fcl/core/scoring/testing/examples';
 import { DAY, HOUR } from '@fcl/core/time';
+import { expect, test } from 'vitest';
 import { lockedRealTeamIds, nextMatchOf } from './locks';
 
 const BOTH = ['home', 'away'];

@@ -1,5 +1,5 @@
+import { FIGURE_NAMES } from '@fcl/core/cricket/figures';
 import { describe, expect, test } from 'vitest';
-import { FIGURE_NAMES } from '@fcl/core/scoring/figures';
 import { oversToBalls, scorecardOf } from './countFigures';
 import { readCricsheet } from './cricsheet';
 import { cricsheetJson } from './testing/cricsheetJson';

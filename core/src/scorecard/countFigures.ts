@@ -1,5 +1,5 @@
+import { FIGURE_NAMES, type Figures, zeroFigures } from '@fcl/core/cricket/figures';
 import type { Scorecard, ScorecardLine } from '@fcl/core/protocol/feed';
-import { FIGURE_NAMES, type Figures, zeroFigures } from '@fcl/core/scoring/figures';
 import { sumOf } from '@fcl/core/statistics';
 import type { Ball, Innings, Recording } from './recording';
 

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { id, typedText } from '@fcl/core/protocol/fields';
+import { z } from 'zod';
 
 const runs = z.int().min(0).max(100);
 const label = typedText(1, 80);

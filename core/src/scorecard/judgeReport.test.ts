@@ -1,6 +1,6 @@
+import { zeroFigures } from '@fcl/core/cricket/figures';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { zeroFigures } from '@fcl/core/scoring/figures';
 import { judgeReport } from './judgeReport';
 
 /** A report in which each of several players has faced and bowled this many balls. */

@@ -1,5 +1,5 @@
+import { FIGURE_NAMES, type Figures } from '@fcl/core/cricket/figures';
 import type { Scorecard, Verdict } from '@fcl/core/protocol/feed';
-import { FIGURE_NAMES, type Figures } from '@fcl/core/scoring/figures';
 import { sumOf } from '@fcl/core/statistics';
 
 export type ReportSource = 'feed' | 'cricsheet' | 'sheet' | 'playback';

@@ -1,8 +1,8 @@
-import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { sumTotals } from '@fcl/core/cricket/figures';
 import { scorecardLineSchema } from '@fcl/core/protocol/feed';
 import { seededRandom } from '@fcl/core/random';
-import { sumTotals } from '@fcl/core/scoring/figures';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
 import { scorecardOf } from './countFigures';
 import { ballCount, recordingAfter } from './recording';
 import { simulateMatch } from './simulateMatch';

@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
 import { DAY } from '@fcl/core/time';
+import { expect, test } from 'vitest';
 import { ghostScores } from './ghostScores';
 import { matchOn, runsBy } from './testing/examples';
 

@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
 import { DAY } from '@fcl/core/time';
+import { expect, test } from 'vitest';
 import { currentPeriod, periodStatus } from './periods';
 import { matchOn, onDay, period, season } from './testing/examples';
 

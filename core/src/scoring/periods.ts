@@ -1,8 +1,8 @@
-import { hasBegun, holds } from '@fcl/core/league/periods';
 import type { Match } from '@fcl/core/protocol/cricket';
 import type { Period } from '@fcl/core/protocol/schedule';
 import type { PeriodStatus } from '@fcl/core/protocol/scoring';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
+import { hasBegun, holds } from '@fcl/core/tournament/periods';
 import { isCounted, type Season } from './season';
 
 /** The moment at which a season is looked at. */

@@ -1,5 +1,5 @@
+import { sumTotals } from '@fcl/core/cricket/figures';
 import type { PlayingRecord } from '@fcl/core/protocol/cricket';
-import { sumTotals } from './figures';
 import type { ScoredMatch } from './season';
 
 export function playerRecord(playerId: string, matches: readonly ScoredMatch[]): PlayingRecord {

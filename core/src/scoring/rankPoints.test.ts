@@ -1,7 +1,7 @@
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
+import { FIGURE_NAMES } from '@fcl/core/cricket/figures';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { CATEGORY_IDS } from './categories';
-import { FIGURE_NAMES } from './figures';
 import { rankCategory, rankTeams } from './rankPoints';
 import { totals } from './testing/examples';
 

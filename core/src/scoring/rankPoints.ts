@@ -1,7 +1,7 @@
+import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
+import { categoryValue, meetsMinimum } from '@fcl/core/cricket/categoryValue';
+import type { Totals } from '@fcl/core/cricket/figures';
 import type { CategoryResult } from '@fcl/core/protocol/scoring';
-import { CATEGORIES, type CategoryId } from './categories';
-import { categoryValue, meetsMinimum } from './categoryValue';
-import type { Totals } from './figures';
 
 export interface TeamResult {
   /** In the order of the categories asked for. */

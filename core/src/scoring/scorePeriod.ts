@@ -1,5 +1,5 @@
+import { sumTotals, type Totals } from '@fcl/core/cricket/figures';
 import { coversStart } from '@fcl/core/rosters/spots';
-import { sumTotals, type Totals } from './figures';
 import { rankTeams, type TeamResult } from './rankPoints';
 import { isCounted, type ScoredMatch, type Season, type SeasonTeam } from './season';
 

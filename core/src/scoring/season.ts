@@ -1,9 +1,9 @@
+import type { CategoryId } from '@fcl/core/cricket/categories';
+import { type Figures, inningsTotals, sumTotals, type Totals } from '@fcl/core/cricket/figures';
 import type { Match } from '@fcl/core/protocol/cricket';
 import type { Period } from '@fcl/core/protocol/schedule';
 import type { MatchScore } from '@fcl/core/protocol/scoring';
 import type { LineupSpot } from '@fcl/core/rosters/spots';
-import type { CategoryId } from './categories';
-import { type Figures, inningsTotals, sumTotals, type Totals } from './figures';
 
 export interface SeasonTeam {
   id: string;

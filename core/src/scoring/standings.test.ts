@@ -1,5 +1,5 @@
-import { describe, expect, test } from 'vitest';
 import { DAY } from '@fcl/core/time';
+import { describe, expect, test } from 'vitest';
 import { periodTableOf, standingsOf } from './standings';
 import { matchOn, onDay, period, runsBy, season } from './testing/examples';
 

@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
 import { DAY, HOUR } from '@fcl/core/time';
+import { expect, test } from 'vitest';
 import { activeTournaments, isOverdue, tournamentDates, tournamentStatus } from './lifecycle';
 
 const scheduled = (startAt) => ({ startAt, status: 'scheduled', resultAt: null });

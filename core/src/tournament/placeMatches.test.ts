@@ -1,5 +1,5 @@
-import { describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '@fcl/core/time';
+import { describe, expect, test } from 'vitest';
 import { placeFixtures, placeResults } from './placeMatches';
 
 /** Teams are letters: "AB" is A at home to B, and "" is a play-off with no teams yet. */

@@ -1,5 +1,5 @@
+import type { CategoryId } from '@fcl/core/cricket/categories';
 import type { Player, Role } from '@fcl/core/protocol/cricket';
-import type { CategoryId } from '@fcl/core/scoring/categories';
 import { matchesSearch } from '@fcl/core/text/search';
 
 export interface PoolFilter {

@@ -1,5 +1,5 @@
+import type { Figures } from '@fcl/core/cricket/figures';
 import type { Role } from '@fcl/core/protocol/cricket';
-import type { Figures } from '@fcl/core/scoring/figures';
 import { lettersOf } from '@fcl/core/text/words';
 
 /** In this order, so that a "batting all-rounder" and a "wicketkeeper batter" are not batters. */

@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
 import { testMarket, testOffer } from '@fcl/core/market/testing/examples';
+import { expect, test } from 'vitest';
 import { acceptanceRefusal, anotherOfferRefusal, MOST_OPEN_OFFERS, offerRefusal } from './offer';
 import { tradeDeal } from './terms';
 

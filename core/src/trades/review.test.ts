@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
 import { testMarket, testOffer } from '@fcl/core/market/testing/examples';
 import { HOUR } from '@fcl/core/time';
+import { expect, test } from 'vitest';
 import { advanceTrade, afterOverride, isVotedDown, openReview, overrideRefusal, voteRefusal } from './review';
 import { tradeDeal } from './terms';
 

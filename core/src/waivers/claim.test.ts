@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
 import { testMarket, testOffer } from '@fcl/core/market/testing/examples';
 import { tradeDeal } from '@fcl/core/trades/terms';
+import { expect, test } from 'vitest';
 import { claimDeal, claimRefusal, MOST_PENDING_CLAIMS } from './claim';
 
 const terms = { addPlayerId: 'x', dropPlayerId: 'a1', bid: 5 };

@@ -1,7 +1,7 @@
-import fc from 'fast-check';
-import { expect, test } from 'vitest';
 import { testMarket, testOffer } from '@fcl/core/market/testing/examples';
 import { tradeDeal } from '@fcl/core/trades/terms';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
 import { decideClaims, turnedOnTie, winnersOf } from './decideClaims';
 
 const claim = (teamId, addPlayerId, bid, dropPlayerId = `${teamId.toLowerCase()}1`) => ({

@@ -1,9 +1,9 @@
 import { tz } from '@date-fns/tz';
-import { formatISO } from 'date-fns/formatISO';
-import { leagueMidnight } from '@fcl/core/league/leagueTime';
 import type { Match } from '@fcl/core/protocol/cricket';
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
 import { MINUTE } from '@fcl/core/time';
+import { leagueMidnight } from '@fcl/core/tournament/leagueTime';
+import { formatISO } from 'date-fns/formatISO';
 
 export const RUN_BEFORE_MATCH_MS = 60 * MINUTE;
 

@@ -1,10 +1,10 @@
 import { clientMessageSchema, CLOSE_CODES } from '@fcl/core/protocol/socket';
-import { afterAll, beforeAll, expect, test } from 'vitest';
 import { setUpDraft } from '@fcl/server/testing/drafts';
 import { setUpLeague } from '@fcl/server/testing/leagues';
 import { joinRoom, openSocket } from '@fcl/server/testing/sockets';
 import { startTestServer } from '@fcl/server/testing/testServer';
 import { addTournament } from '@fcl/server/testing/tournaments';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 
 // The answer for: a stranger, another league's commissioner in their own room, a manager, the commissioner.
 const USERS = ['ok', 'ok', 'ok', 'ok'];

@@ -1,11 +1,11 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { fillPath } from '@fcl/core/protocol/endpoint';
 import { startRehearsal } from '@fcl/core/protocol/mocks';
-import { afterAll, beforeAll, expect, test } from 'vitest';
 import { newLeagueForm, setUpLeague } from '@fcl/server/testing/leagues';
 import { setUpMarket } from '@fcl/server/testing/market';
 import { startTestServer } from '@fcl/server/testing/testServer';
 import { addTournament } from '@fcl/server/testing/tournaments';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 
 // The status for: signed out, a stranger, another league's commissioner, a manager, the commissioner.
 const ANYONE = [200, 200, 200, 200, 200];

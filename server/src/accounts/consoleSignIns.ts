@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import { SEASON_MS, type Session } from './sessions';
+import { SEASON_MS, type Session } from '@fcl/server/sessions/sessions';
 
 const MOST_NOTED = 20;
 

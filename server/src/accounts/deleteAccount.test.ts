@@ -4,7 +4,6 @@ import { deleteMe, deleteSession, getMe, putMe } from '@fcl/core/protocol/accoun
 import { getLeague, listLeagues } from '@fcl/core/protocol/leagues';
 import { startMock, startRehearsal } from '@fcl/core/protocol/mocks';
 import { CLOSE_CODES } from '@fcl/core/protocol/socket';
-import { expect } from 'vitest';
 import { actOnce } from '@fcl/server/http/actOnce';
 import { setUpLobby } from '@fcl/server/testing/drafts';
 import { setUpLeague } from '@fcl/server/testing/leagues';
@@ -12,6 +11,7 @@ import { test } from '@fcl/server/testing/serverTest';
 import { beginSignIn, signIn } from '@fcl/server/testing/signIn';
 import { openSocket } from '@fcl/server/testing/sockets';
 import { everyRow, newStorage, serverWith } from '@fcl/server/testing/storage';
+import { expect } from 'vitest';
 
 const NAME = 'Zephyrine';
 

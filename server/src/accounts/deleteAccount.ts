@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import { forgetAnswers } from '@fcl/server/http/actOnce';
-import { forgetAttempts } from '@fcl/server/http/guesses';
-import { releaseTeamsOf } from '@fcl/server/leagues/releaseTeams';
+import { releaseTeamsOf } from '@fcl/server/phases/releaseTeams';
+import { forgetAttempts } from '@fcl/server/sessions/guesses';
+import { sql } from 'kysely';
 
 /** Erases a user. Their sessions and mock drafts go with their row; their teams stay, unmanaged. */
 export async function deleteAccount({ db, bus, clock, settings }: Context, userId: string): Promise<void> {

@@ -6,9 +6,9 @@ import {
   putSignInsSeen,
 } from '@fcl/core/protocol/accounts';
 import { DAY, MINUTE } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { test } from '@fcl/server/testing/serverTest';
 import { signIn } from '@fcl/server/testing/signIn';
+import { expect } from 'vitest';
 
 const rename = (user, displayName) => user.call(putMe, { body: { displayName } });
 const noted = async (user) => (await user.call(getMe)).consoleSignIns;

@@ -1,9 +1,9 @@
 import type { Me } from '@fcl/core/protocol/accounts';
 import { foldText } from '@fcl/core/text/search';
 import type { Db } from '@fcl/server/db/database';
-import { Refused } from '@fcl/server/http/errors';
+import { Refused } from '@fcl/server/refused';
+import type { Session } from '@fcl/server/sessions/sessions';
 import { unseenConsoleSignIns } from './consoleSignIns';
-import type { Session } from './sessions';
 
 const TAKEN = 'That name is taken. Try another.';
 

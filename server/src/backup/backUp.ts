@@ -1,7 +1,7 @@
-import manifest from '../../../package.json' with { type: 'json' };
 import { type Batch, FORMAT, writeBackupFile } from './backupFile';
 import type { Row } from './dialects';
 import { type Location, withConnection } from './withConnection';
+import manifest from '../../../package.json' with { type: 'json' };
 
 /** A batch becomes one insert, so it stays under both databases' limits on parameters. */
 const BATCH_ROWS = 500;

@@ -3,11 +3,11 @@ import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { listFeedMatches } from '@fcl/core/protocol/feed';
-import { expect, test } from 'vitest';
 import { FIXTURES_CSV, harbourCup, matchFile, SQUADS_CSV } from '@fcl/server/testing/operatorFiles';
 import { scratchFile, scratchFolder } from '@fcl/server/testing/scratchFiles';
 import { newStorage, serverWith } from '@fcl/server/testing/storage';
 import { apiCaller } from '@fcl/server/testing/testServer';
+import { expect, test } from 'vitest';
 
 const FCL = fileURLToPath(new URL('./fcl.ts', import.meta.url));
 /** Every command starts Node and compiles the sources. */

@@ -1,6 +1,5 @@
-import { Command } from 'commander';
-import manifest from '../../../package.json' with { type: 'json' };
 import { messageOf } from '@fcl/server/errorMessages';
+import { Command } from 'commander';
 import { addCommand } from './addCommand';
 import { addBackupCommands } from './commands/backup';
 import { addFeedCommands } from './commands/feed';
@@ -16,6 +15,7 @@ import { addServeCommand } from './commands/serve';
 import { addTeamCommand } from './commands/team';
 import { addTournamentCommand } from './commands/tournament';
 import { addWaiverCommands } from './commands/waivers';
+import manifest from '../../../package.json' with { type: 'json' };
 
 const FIRST_STEPS = `
 Load a real tournament:

@@ -1,8 +1,8 @@
 import { countOf } from '@fcl/core/text/phrases';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
 import type { Context } from '@fcl/server/context';
+import { listDoubtfulLinks } from '@fcl/server/operator/manualLinks';
 import { hasRecordings } from '@fcl/server/practice/playNow';
-import { listDoubtfulLinks } from '@fcl/server/tournaments/manualLinks';
 import { loadPlayerRows } from '@fcl/server/tournaments/players';
 import { loadMatches, loadTournament } from '@fcl/server/tournaments/tournament';
 import { tournamentFlag } from './withTournament';

@@ -1,9 +1,14 @@
-import { Option } from 'commander';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import { ANY_TOURNAMENT, chooseTournament, type Need, OWN_TOURNAMENT } from '@fcl/server/tournaments/chooseTournament';
-import type { TournamentRow } from '@fcl/server/tournaments/tables';
+import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
+import {
+  ANY_TOURNAMENT,
+  chooseTournament,
+  type Need,
+  OWN_TOURNAMENT,
+} from '@fcl/server/operator/chooseTournament';
 import { loadTournaments } from '@fcl/server/tournaments/tournament';
+import { Option } from 'commander';
 import { withContext } from './withContext';
 
 export interface TournamentOptions {

@@ -1,9 +1,9 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import type { Settings } from '@fcl/server/settings';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import type { Settings } from '@fcl/server/settings';
 import { migrate, refuseNewerDatabase } from './migrate';
 import { SharedSqliteDialect } from './sqliteDialect';
 import type { Tables } from './tables';

@@ -1,7 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { expect, onTestFinished, test } from 'vitest';
 import { backUp } from '@fcl/server/backup/backUp';
 import { restore } from '@fcl/server/backup/restore';
 import { readSettings } from '@fcl/server/settings';
@@ -9,6 +8,7 @@ import { readAnswers, releaseFiles } from '@fcl/server/testing/releases';
 import { newStorage } from '@fcl/server/testing/storage';
 import { TestClock } from '@fcl/server/testing/testClock';
 import { startTestServer } from '@fcl/server/testing/testServer';
+import { expect, onTestFinished, test } from 'vitest';
 
 const RELEASES = ['1.0.0'];
 

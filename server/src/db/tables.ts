@@ -1,12 +1,12 @@
-import type { AccountTables } from '@fcl/server/accounts/tables';
-import type { DraftTables } from '@fcl/server/drafts/tables';
-import type { LeagueTables } from '@fcl/server/leagues/tables';
-import type { MockTables } from '@fcl/server/mocks/tables';
-import type { RosterTables } from '@fcl/server/rosters/tables';
-import type { SignalTables } from '@fcl/server/signals/tables';
-import type { TournamentTables } from '@fcl/server/tournaments/tables';
-import type { TradeTables } from '@fcl/server/trades/tables';
-import type { WaiverTables } from '@fcl/server/waivers/tables';
+import type { AccountTables } from './tables/accounts';
+import type { DraftTables } from './tables/drafts';
+import type { LeagueTables } from './tables/leagues';
+import type { MockTables } from './tables/mocks';
+import type { RosterTables } from './tables/rosters';
+import type { SignalTables } from './tables/signals';
+import type { TournamentTables } from './tables/tournaments';
+import type { TradeTables } from './tables/trades';
+import type { WaiverTables } from './tables/waivers';
 
 export interface Tables
   extends

@@ -1,8 +1,8 @@
 import { SECOND } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { setUpLot } from '@fcl/server/testing/drafts';
 import { test } from '@fcl/server/testing/serverTest';
 import { joinRoom } from '@fcl/server/testing/sockets';
+import { expect } from 'vitest';
 
 test('acceptance check 6: with 50 left and 10 spots to fill, 45 is refused', async ({ server }) => {
   const draft = await setUpLot(server, { rules: { rosterSize: 11, rtmCards: 0 } });

@@ -1,5 +1,5 @@
 import type { ServerMessage } from '@fcl/core/protocol/socket';
-import { broadcast, type Connection } from '@fcl/server/socket/connection';
+import { broadcast, type Connection } from '@fcl/server/connections/connection';
 
 /** The sockets in one room on this process, and who is in it through other processes. */
 export class Audience {

@@ -1,11 +1,10 @@
 import { decide } from '@fcl/core/draft/decide';
 import { evolve } from '@fcl/core/draft/evolve';
 import type { Move, RoomFacts } from '@fcl/core/draft/room';
-import { LEAGUE_ENDED } from '@fcl/core/league/locks';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { DraftState } from '@fcl/core/protocol/draftState';
-import type { Refusal } from '@fcl/core/refusal';
-import type { Connection } from '@fcl/server/socket/connection';
+import { LEAGUE_ENDED, type Refusal } from '@fcl/core/refusal';
+import type { Connection } from '@fcl/server/connections/connection';
 import { type Consequences, consequencesOf } from './consequences';
 import type { History } from './history';
 import { tooManyCommandsRefusal } from './limits';

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
-import { expect } from 'vitest';
 import { test } from '@fcl/server/testing/serverTest';
+import { expect } from 'vitest';
 import { Committer } from './committer';
 import { Overtaken, readLog } from './log';
 

@@ -2,7 +2,6 @@ import { deleteMe } from '@fcl/core/protocol/accounts';
 import { getDraftRoom } from '@fcl/core/protocol/draftRoom';
 import { handOverLeague } from '@fcl/core/protocol/members';
 import { DAY, SECOND } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { changeLeague, loadLeague, updateLeague } from '@fcl/server/leagues/league';
 import { movePlayers } from '@fcl/server/rosters/movePlayers';
 import { loadOwners } from '@fcl/server/rosters/rosters';
@@ -11,6 +10,7 @@ import { readActivity } from '@fcl/server/testing/leagues';
 import { test } from '@fcl/server/testing/serverTest';
 import { joinRoom } from '@fcl/server/testing/sockets';
 import { addTournament } from '@fcl/server/testing/tournaments';
+import { expect } from 'vitest';
 
 async function finishDraft(server) {
   const { id: tournamentId } = await addTournament(server);

@@ -9,9 +9,9 @@ import {
 } from '@fcl/core/protocol/draftRoom';
 import { getLeague } from '@fcl/core/protocol/leagues';
 import { SECOND } from '@fcl/core/time';
-import { expect, onTestFinished } from 'vitest';
 import { setUpLot } from '@fcl/server/testing/drafts';
 import { test } from '@fcl/server/testing/serverTest';
+import { expect, onTestFinished } from 'vitest';
 
 const instruct = (draft, slot, body) =>
   draft.manager(slot).call(putInstructions, { params: draft.params, body: { ...NO_INSTRUCTIONS, ...body } });

@@ -1,7 +1,6 @@
 import { getDraftPool, getDraftRoom, getDraftState, startDraft } from '@fcl/core/protocol/draftRoom';
 import { deleteLeague, joinLeague } from '@fcl/core/protocol/leagues';
 import { HOUR, SECOND } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { loadLeague } from '@fcl/server/leagues/league';
 import { setUpDraft, setUpLobby } from '@fcl/server/testing/drafts';
 import { eventually } from '@fcl/server/testing/eventually';
@@ -9,6 +8,7 @@ import { test } from '@fcl/server/testing/serverTest';
 import { joinRoom, openSocket } from '@fcl/server/testing/sockets';
 import { addTournament } from '@fcl/server/testing/tournaments';
 import { changeTournament } from '@fcl/server/tournaments/changeTournament';
+import { expect } from 'vitest';
 
 test('the lobby shows who is here, counting a manager until their last device leaves', async ({ server }) => {
   const lobby = await setUpLobby(server);

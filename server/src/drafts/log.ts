@@ -1,6 +1,6 @@
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { Db } from '@fcl/server/db/database';
-import type { DraftTables } from './tables';
+import type { DraftTables } from '@fcl/server/db/tables/drafts';
 
 export type LogRow = DraftTables['draftLog'];
 

@@ -1,11 +1,11 @@
 import { MINUTE, SECOND } from '@fcl/core/time';
-import { sql } from 'kysely';
-import { expect, onTestFinished, vi } from 'vitest';
 import { loadLeague } from '@fcl/server/leagues/league';
 import { ON_POSTGRES, test } from '@fcl/server/testing/cluster';
 import { failCommits } from '@fcl/server/testing/databaseFaults';
 import { setUpDraft, setUpLot } from '@fcl/server/testing/drafts';
 import { eventually } from '@fcl/server/testing/eventually';
+import { sql } from 'kysely';
+import { expect, onTestFinished, vi } from 'vitest';
 import { readLog } from './log';
 
 const pausedByOutage = (remainingMs) => ({ status: 'paused', pause: { reason: 'outage', remainingMs } });

@@ -1,4 +1,4 @@
-import { awaitedTeams } from '@fcl/core/draft/nextMove';
+import { awaitedTeams } from '@fcl/core/autoplay/nextMove';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { SECOND } from '@fcl/core/time';
 import type { Clock } from '@fcl/server/clock';

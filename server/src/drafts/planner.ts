@@ -1,5 +1,5 @@
-import { seatBotMove, stopMove } from '@fcl/core/draft/leagueMoves';
-import { nextMove, type TimedMove } from '@fcl/core/draft/nextMove';
+import { seatBotMove, stopMove } from '@fcl/core/autoplay/leagueMoves';
+import { nextMove, type TimedMove } from '@fcl/core/autoplay/nextMove';
 import { type RoomFacts, SERVER } from '@fcl/core/draft/room';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { Seating } from './seating';

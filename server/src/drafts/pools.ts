@@ -2,11 +2,11 @@ import { hash } from 'node:crypto';
 import { type DraftPool, indexPool } from '@fcl/core/draft/room';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { MINUTE } from '@fcl/core/time';
-import { LRUCache } from 'lru-cache';
 import type { Db } from '@fcl/server/db/database';
 import type { League } from '@fcl/server/leagues/league';
 import { loadPlayers } from '@fcl/server/tournaments/players';
 import { loadPool } from '@fcl/server/tournaments/pool';
+import { LRUCache } from 'lru-cache';
 import type { Seating } from './seating';
 
 const frozenPools = new LRUCache<string, DraftPool>({ max: 200 });

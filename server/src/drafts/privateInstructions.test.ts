@@ -1,8 +1,8 @@
 import { putInstructions } from '@fcl/core/protocol/draftRoom';
-import { expect } from 'vitest';
 import { setUpLobby } from '@fcl/server/testing/drafts';
 import { test } from '@fcl/server/testing/serverTest';
 import { addTournament } from '@fcl/server/testing/tournaments';
+import { expect } from 'vitest';
 
 const [COMMISSIONER, OWNER, RIVAL] = [1, 2, 3];
 const [CEILING, MATCH_LIMIT] = [873, 791];

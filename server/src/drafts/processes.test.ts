@@ -3,12 +3,12 @@ import { NO_INSTRUCTIONS } from '@fcl/core/protocol/draftInstructions';
 import { putInstructions } from '@fcl/core/protocol/draftRoom';
 import { CLOSE_CODES } from '@fcl/core/protocol/socket';
 import { SECOND } from '@fcl/core/time';
-import { describe, expect } from 'vitest';
 import { loadOwners } from '@fcl/server/rosters/rosters';
 import { ON_POSTGRES, test } from '@fcl/server/testing/cluster';
 import { dropListeners } from '@fcl/server/testing/databaseFaults';
 import { setUpDraft, setUpLot } from '@fcl/server/testing/drafts';
 import { TestClock } from '@fcl/server/testing/testClock';
+import { describe, expect } from 'vitest';
 
 const untilPresent = (socket, count) => socket.until(({ presentTeamIds }) => presentTeamIds.length === count);
 

@@ -1,6 +1,6 @@
 import { SECOND } from '@fcl/core/time';
-import { sql } from 'kysely';
 import type { Context } from '@fcl/server/context';
+import { sql } from 'kysely';
 
 export const BEAT_MS = 250;
 /** A longer wait between beats means that the process was frozen or could not reach the database. */

@@ -1,9 +1,9 @@
 import type { RoomFacts } from '@fcl/core/draft/room';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { DraftState } from '@fcl/core/protocol/draftState';
+import { UNAVAILABLE } from '@fcl/server/connections/refusals';
 import type { Context } from '@fcl/server/context';
-import { enforce } from '@fcl/server/http/errors';
-import { UNAVAILABLE } from '@fcl/server/socket/refusals';
+import { enforce } from '@fcl/server/refused';
 import { Committer } from './committer';
 import { mockTooLongRefusal } from './limits';
 import { appendToLogs } from './log';

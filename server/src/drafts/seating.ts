@@ -2,8 +2,8 @@ import type { Actor } from '@fcl/core/draft/room';
 import type { DraftRules, DraftSetup } from '@fcl/core/protocol/draftState';
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
 import type { Db } from '@fcl/server/db/database';
-import { notFound } from '@fcl/server/http/errors';
 import { loadLeague, loadTeams, type Team } from '@fcl/server/leagues/league';
+import { notFound } from '@fcl/server/refused';
 
 type Seat = Pick<Team, 'id' | 'name' | 'userId' | 'loyalRealTeamId'>;
 

@@ -1,9 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
-import type { TimedMove } from '@fcl/core/draft/nextMove';
-import { Refused } from '@fcl/server/http/errors';
-import { inOneWrite } from '@fcl/server/socket/connection';
-import { UNAVAILABLE } from '@fcl/server/socket/refusals';
-import { reportFailure } from '@fcl/server/socket/reportFailure';
+import type { TimedMove } from '@fcl/core/autoplay/nextMove';
+import { inOneWrite } from '@fcl/server/connections/connection';
+import { UNAVAILABLE } from '@fcl/server/connections/refusals';
+import { reportFailure } from '@fcl/server/connections/reportFailure';
+import { Refused } from '@fcl/server/refused';
 import { Alarm } from './alarm';
 import { Batch, type Submission } from './batch';
 import { storeWithConsequences } from './consequences';

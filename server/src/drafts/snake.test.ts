@@ -1,11 +1,11 @@
 import { getDraftState, putInstructions } from '@fcl/core/protocol/draftRoom';
 import { getLeague } from '@fcl/core/protocol/leagues';
 import { SECOND } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { loadRosters } from '@fcl/server/rosters/rosters';
 import { setUpDraft } from '@fcl/server/testing/drafts';
 import { eventually } from '@fcl/server/testing/eventually';
 import { test } from '@fcl/server/testing/serverTest';
+import { expect } from 'vitest';
 
 test('acceptance check 3: the same team makes picks 4 and 5', async ({ server }) => {
   const draft = await setUpDraft(server);

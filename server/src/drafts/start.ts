@@ -1,13 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { decide } from '@fcl/core/draft/decide';
 import type { EmptySeats } from '@fcl/core/league/startRefusal';
-import type { FastifyInstance } from 'fastify';
 import type { Db } from '@fcl/server/db/database';
-import { enforce } from '@fcl/server/http/errors';
 import { changeLeague, type League } from '@fcl/server/leagues/league';
 import { requireCommissioner } from '@fcl/server/leagues/membership';
-import { readyLeagueForDraft } from '@fcl/server/leagues/readyForDraft';
+import { readyLeagueForDraft } from '@fcl/server/phases/readyForDraft';
+import { enforce } from '@fcl/server/refused';
 import { loadPool } from '@fcl/server/tournaments/pool';
+import type { FastifyInstance } from 'fastify';
 import { recordDraftActivity } from './activity';
 import { History } from './history';
 import { appendToLogs, readLog } from './log';

@@ -1,14 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
+import { FIGURE_NAMES } from '@fcl/core/cricket/figures';
 import { hasFigures } from '@fcl/core/scorecard/countFigures';
 import type { Report } from '@fcl/core/scorecard/judgeReport';
-import { FIGURE_NAMES } from '@fcl/core/scoring/figures';
-import type { Selectable } from 'kysely';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
+import type { TournamentTables } from '@fcl/server/db/tables/tournaments';
 import { letOthersWrite, lockTournament } from '@fcl/server/tournaments/changeTournament';
 import { loadPlayerIds } from '@fcl/server/tournaments/links';
 import { updateMatch } from '@fcl/server/tournaments/matchEdits';
-import type { TournamentTables } from '@fcl/server/tournaments/tables';
+import type { Selectable } from 'kysely';
 import { parseReport } from './report';
 
 type Line = Selectable<TournamentTables['lines']>;

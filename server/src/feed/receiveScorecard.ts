@@ -2,7 +2,7 @@ import type { Receipt, Scorecard } from '@fcl/core/protocol/feed';
 import { hasFigures } from '@fcl/core/scorecard/countFigures';
 import type { ReportSource } from '@fcl/core/scorecard/judgeReport';
 import type { Context } from '@fcl/server/context';
-import { startEarly } from '@fcl/server/tournaments/moveTime';
+import { startEarly } from '@fcl/server/fixtures/moveTime';
 import type { StoredMatch } from '@fcl/server/tournaments/tournament';
 import { recordScorecard } from './recordScorecard';
 

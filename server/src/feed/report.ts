@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
+import { FIGURE_NAMES } from '@fcl/core/cricket/figures';
 import type { Match, MatchSummary } from '@fcl/core/protocol/cricket';
 import type { Scorecard } from '@fcl/core/protocol/feed';
 import type { Report, ReportSource } from '@fcl/core/scorecard/judgeReport';
-import { FIGURE_NAMES } from '@fcl/core/scoring/figures';
-import { Refused } from '@fcl/server/http/errors';
+import { Refused } from '@fcl/server/refused';
 import { type Mention, mentionOf, playerKey } from '@fcl/server/tournaments/links';
 import type { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 

@@ -1,5 +1,5 @@
-import { hashSecret, newSecret } from '@fcl/server/accounts/sessions';
 import type { Db } from '@fcl/server/db/database';
+import { hashSecret, newSecret } from '@fcl/server/sessions/sessions';
 import { saveRows } from '@fcl/server/tournaments/saveRows';
 
 /** A tournament has one token, so issuing another withdraws the first. Only its hash is kept. */

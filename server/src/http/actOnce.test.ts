@@ -1,10 +1,10 @@
 import { listLeagues } from '@fcl/core/protocol/leagues';
 import { MINUTE } from '@fcl/core/time';
-import { expect, vi } from 'vitest';
 import { newLeagueForm, setUpLeague } from '@fcl/server/testing/leagues';
 import { test } from '@fcl/server/testing/serverTest';
 import { newStorage, serverWith } from '@fcl/server/testing/storage';
 import { practiceCup } from '@fcl/server/testing/tournaments';
+import { expect, vi } from 'vitest';
 import { actOnce } from './actOnce';
 
 async function send(server, user, method, path, body) {

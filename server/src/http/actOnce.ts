@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
 import { STILL_WORKING } from '@fcl/core/protocol/endpoint';
 import { HOUR, MINUTE } from '@fcl/core/time';
-import type { FastifyRequest } from 'fastify';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import { Refused } from './errors';
+import { Refused } from '@fcl/server/refused';
+import type { FastifyRequest } from 'fastify';
 
 const REMEMBERED_MS = HOUR;
 /** A request that has no answer after this long died with its process. */

@@ -1,7 +1,7 @@
 import type { Refusal } from '@fcl/core/refusal';
+import { Refused, TooMany } from '@fcl/server/refused';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { Refused, TooMany } from './errors';
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   if (error instanceof TooMany) reply.header('retry-after', Math.ceil(error.waitMs / 1000));

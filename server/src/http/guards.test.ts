@@ -1,12 +1,12 @@
 import { getMe } from '@fcl/core/protocol/accounts';
 import { HOUR } from '@fcl/core/time';
-import { describe, expect } from 'vitest';
+import { GUESS_LIMITS, limitGuesses } from '@fcl/server/sessions/guesses';
 import { readSettings } from '@fcl/server/settings';
 import { test } from '@fcl/server/testing/serverTest';
 import { beginSignIn, postForm, signIn } from '@fcl/server/testing/signIn';
 import { newStorage, serverWith } from '@fcl/server/testing/storage';
+import { describe, expect } from 'vitest';
 import { MAX_BODY_BYTES } from './guards';
-import { GUESS_LIMITS, limitGuesses } from './guesses';
 import { RATE_LIMITS } from './rateLimits';
 
 async function repeat(times, send) {

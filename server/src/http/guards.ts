@@ -1,8 +1,8 @@
 import helmet from '@fastify/helmet';
 import { SIGN_IN } from '@fcl/core/protocol/accounts';
 import { SECOND } from '@fcl/core/time';
-import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import type { Settings } from '@fcl/server/settings';
+import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { answerError } from './answerError';
 import { addRateLimits } from './rateLimits';
 

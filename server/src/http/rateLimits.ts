@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE } from '@fcl/core/time';
+import { TooMany } from '@fcl/server/refused';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { TooMany } from './errors';
 
 /** Counted in each process's memory, so that no address is ever stored. */
 export const RATE_LIMITS = {

@@ -1,11 +1,11 @@
 import type { Access, Endpoint, ParsedRequestOf, ResponseOf } from '@fcl/core/protocol/endpoint';
 import { id, refusalSchema } from '@fcl/core/protocol/fields';
+import { type Membership, requireCommissioner, requireMembership } from '@fcl/server/leagues/membership';
+import { Refused } from '@fcl/server/refused';
+import { authenticate, bearerToken, type Session } from '@fcl/server/sessions/sessions';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { authenticate, bearerToken, type Session } from '@fcl/server/accounts/sessions';
-import { type Membership, requireCommissioner, requireMembership } from '@fcl/server/leagues/membership';
 import { actOnce } from './actOnce';
-import { Refused } from './errors';
 
 interface Callers {
   public: unknown;

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import fastifyStatic from '@fastify/static';
-import type { FastifyInstance } from 'fastify';
 import { WEB_BUILD_DIR } from '@fcl/server/packageFiles';
-import { notFound } from './errors';
+import { notFound } from '@fcl/server/refused';
+import type { FastifyInstance } from 'fastify';
 
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
 

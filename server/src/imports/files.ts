@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { sumOf } from '@fcl/core/statistics';
-import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { at } from '@fcl/server/errorMessages';
+import { unzipSync, type UnzipFileInfo } from 'fflate';
 
 export const MB = 1024 * 1024;
 

@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
 import { scratchFile } from '@fcl/server/testing/scratchFiles';
 import { workbook } from '@fcl/server/testing/workbook';
+import { expect, test } from 'vitest';
 import { readFixtureFile } from './fixtureFile';
 
 const read = async (content, { name = 'fixtures.csv', zone } = {}) =>

@@ -3,9 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Listing } from '@fcl/core/tournament/placeMatches';
 import { flag } from '@fcl/server/db/columns';
 import type { Db } from '@fcl/server/db/database';
+import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
 import { requireWithinLimit } from '@fcl/server/tournaments/limits';
 import { saveRows } from '@fcl/server/tournaments/saveRows';
-import type { TournamentRow } from '@fcl/server/tournaments/tables';
 import { loadMatches, type StoredMatch } from '@fcl/server/tournaments/tournament';
 
 /** A tournament's matches at the times that their files give, before any shift. */

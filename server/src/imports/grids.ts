@@ -1,7 +1,7 @@
 import { MINUTE } from '@fcl/core/time';
+import { at } from '@fcl/server/errorMessages';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import { at } from '@fcl/server/errorMessages';
 import { decodeText, MB, readBytes, requireSize, unpackedSize, zipEntries } from './files';
 
 const MAX_FILE_BYTES = 5 * MB;

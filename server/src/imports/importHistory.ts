@@ -1,10 +1,10 @@
+import { inningsTotals, sumTotals } from '@fcl/core/cricket/figures';
 import type { PlayingRecord } from '@fcl/core/protocol/cricket';
 import { scorecardOf } from '@fcl/core/scorecard/countFigures';
-import { inningsTotals, sumTotals } from '@fcl/core/scoring/figures';
 import { candidateFinder } from '@fcl/core/tournament/linkNames';
 import type { Context } from '@fcl/server/context';
+import { changePlayers } from '@fcl/server/operator/changePlayers';
 import { linkWhoeverIsSure } from '@fcl/server/tournaments/automaticLinks';
-import { changePlayers } from '@fcl/server/tournaments/changePlayers';
 import { loadLinks, type Mention, mentionOf, saveLinks } from '@fcl/server/tournaments/links';
 import { loadPlayerRows } from '@fcl/server/tournaments/players';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { expect, onTestFinished } from 'vitest';
 import { emptyCup, FIXTURES_CSV, harbourCup, matchFile, SQUADS_CSV } from '@fcl/server/testing/operatorFiles';
 import { scratchFile, scratchFolder } from '@fcl/server/testing/scratchFiles';
 import { test } from '@fcl/server/testing/serverTest';
 import { everyRow } from '@fcl/server/testing/storage';
+import { expect, onTestFinished } from 'vitest';
 import { importPhotos } from './importPhotos';
 
 const csv = (content) => scratchFile('list.csv', content);

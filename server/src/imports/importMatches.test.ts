@@ -1,9 +1,9 @@
-import { expect } from 'vitest';
+import { linkByHand, listDoubtfulLinks } from '@fcl/server/operator/manualLinks';
+import { addPlayer } from '@fcl/server/operator/playerEdits';
 import { emptyCup, harbourCup, matchFile } from '@fcl/server/testing/operatorFiles';
 import { test } from '@fcl/server/testing/serverTest';
 import { describeTournament } from '@fcl/server/testing/tournaments';
-import { linkByHand, listDoubtfulLinks } from '@fcl/server/tournaments/manualLinks';
-import { addPlayer } from '@fcl/server/tournaments/playerEdits';
+import { expect } from 'vitest';
 import { importHistory } from './importHistory';
 import { readMatchFiles } from './matchFiles';
 import { tournamentOfFiles } from './tournamentOfFiles';

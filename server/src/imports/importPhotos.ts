@@ -2,8 +2,8 @@ import { dirname } from 'node:path';
 import type { Context } from '@fcl/server/context';
 import { messageOf } from '@fcl/server/errorMessages';
 import { changeTournament } from '@fcl/server/tournaments/changeTournament';
-import { copyPhoto } from '@fcl/server/tournaments/photos';
 import type { OnProgress } from './matchFiles';
+import { copyPhoto } from './photos';
 
 export interface WantedPhoto {
   row: number;

@@ -1,9 +1,9 @@
 import { dirname } from 'node:path';
 import { cricsheetJson } from '@fcl/core/scorecard/testing/cricsheetJson';
-import { strToU8, zipSync } from 'fflate';
-import { expect, test } from 'vitest';
 import { matchFile } from '@fcl/server/testing/operatorFiles';
 import { scratchFile } from '@fcl/server/testing/scratchFiles';
+import { strToU8, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
 import { readMatchFiles } from './matchFiles';
 
 const zipOf = (entries) => scratchFile('matches.zip', zipSync(entries));

@@ -2,8 +2,8 @@ import { readdir } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { type CricsheetMatch, readCricsheet } from '@fcl/core/scorecard/cricsheet';
 import { listOf } from '@fcl/core/text/phrases';
-import { unzipSync } from 'fflate';
 import { at } from '@fcl/server/errorMessages';
+import { unzipSync } from 'fflate';
 import { decodeText, MB, readBytes, requireSize, statOf, unpackedSize, zipEntries } from './files';
 
 export interface MatchFile extends CricsheetMatch {

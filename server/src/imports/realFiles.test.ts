@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
-import Papa from 'papaparse';
-import { describe, expect } from 'vitest';
 import { playerInnings } from '@fcl/server/cli/commands/scorecard';
+import { listDoubtfulLinks } from '@fcl/server/operator/manualLinks';
 import { emptyCup } from '@fcl/server/testing/operatorFiles';
 import { test } from '@fcl/server/testing/serverTest';
 import { hasSharedData, sharedData } from '@fcl/server/testing/sharedData';
-import { listDoubtfulLinks } from '@fcl/server/tournaments/manualLinks';
+import Papa from 'papaparse';
+import { describe, expect } from 'vitest';
 import { readFixtureFile } from './fixtureFile';
 import { importHistory } from './importHistory';
 import { readMatchFiles } from './matchFiles';

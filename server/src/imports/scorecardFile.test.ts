@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
 import { scratchFile } from '@fcl/server/testing/scratchFiles';
+import { expect, test } from 'vitest';
 import { readScorecardFile } from './scorecardFile';
 
 const read = async (content, name = 'match-12.csv') =>

@@ -1,7 +1,7 @@
 import { parse } from 'node:path';
+import { FIGURE_NAMES } from '@fcl/core/cricket/figures';
 import { type Scorecard, type ScorecardLine, scorecardLineSchema } from '@fcl/core/protocol/feed';
 import { oversToBalls } from '@fcl/core/scorecard/countFigures';
-import { FIGURE_NAMES } from '@fcl/core/scoring/figures';
 import { lettersOf } from '@fcl/core/text/words';
 import { type Layout, readSheet, type Sheet } from './sheet';
 import { NAME_MARKS, PLAYER_HEADINGS } from './squadFile';

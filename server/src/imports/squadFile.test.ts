@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
 import { scratchFile } from '@fcl/server/testing/scratchFiles';
 import { workbook } from '@fcl/server/testing/workbook';
+import { expect, test } from 'vitest';
 import { readSquadFile } from './squadFile';
 
 const read = (content, name = 'squads.csv') => readSquadFile(scratchFile(name, content));

@@ -1,6 +1,6 @@
-import { instantOfWallTime } from '@fcl/core/league/leagueTime';
 import { timeZoneSchema } from '@fcl/core/protocol/leagueRules';
 import { MINUTE } from '@fcl/core/time';
+import { instantOfWallTime } from '@fcl/core/tournament/leagueTime';
 import { type DateOrder, readDate } from './calendarDates';
 
 /** The abbreviations that cricket's fixture lists use. */

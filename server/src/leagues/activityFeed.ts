@@ -1,4 +1,4 @@
-import { formatLeagueTime } from '@fcl/core/league/leagueTime';
+import { formatLeagueTime } from '@fcl/core/tournament/leagueTime';
 import type { Db } from '@fcl/server/db/database';
 import { type Names, wordEntry } from './activity';
 import type { League } from './league';

@@ -1,11 +1,11 @@
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
 import type { SchedulePlan } from '@fcl/core/protocol/schedule';
-import type { Selectable, Updateable } from 'kysely';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import { notFound } from '@fcl/server/http/errors';
-import { findById } from '@fcl/server/http/findById';
-import type { LeagueTables } from './tables';
+import type { LeagueTables } from '@fcl/server/db/tables/leagues';
+import { findById } from '@fcl/server/findById';
+import { notFound } from '@fcl/server/refused';
+import type { Selectable, Updateable } from 'kysely';
 
 type LeagueRow = Selectable<LeagueTables['leagues']>;
 export type League = Omit<LeagueRow, 'rules'> & { rules: LeagueRules };

@@ -1,6 +1,6 @@
 import { lockedRefusal, type Control } from '@fcl/core/league/locks';
 import type { Db } from '@fcl/server/db/database';
-import { enforce } from '@fcl/server/http/errors';
+import { enforce } from '@fcl/server/refused';
 import type { League } from './league';
 import { firstCountedMatchAt } from './periods';
 

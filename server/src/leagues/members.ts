@@ -1,6 +1,6 @@
 import { handOverRefusal, teamNameRefusal } from '@fcl/core/league/membership';
 import type { Db } from '@fcl/server/db/database';
-import { enforce } from '@fcl/server/http/errors';
+import { enforce } from '@fcl/server/refused';
 import { type League, loadTeam, loadTeams, type Team, updateLeague, updateTeam } from './league';
 import { recordMemberActivity, type Succession } from './memberActivity';
 

@@ -1,6 +1,6 @@
 import { COMMISSIONER_ONLY } from '@fcl/core/refusal';
 import type { Db } from '@fcl/server/db/database';
-import { notFound, Refused } from '@fcl/server/http/errors';
+import { notFound, Refused } from '@fcl/server/refused';
 import { type League, loadLeague, type Team } from './league';
 
 export interface Membership {

@@ -1,6 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
-import type { Fixture } from '@fcl/core/league/periods';
 import type { Period, Span } from '@fcl/core/protocol/schedule';
+import type { Fixture } from '@fcl/core/tournament/periods';
 import type { Db } from '@fcl/server/db/database';
 import type { League } from './league';
 

@@ -1,9 +1,9 @@
 import { listAttention } from '@fcl/core/protocol/attention';
 import { HOUR } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { beginDrafting, setUpLeague } from '@fcl/server/testing/leagues';
 import { setUpMarket, vote } from '@fcl/server/testing/market';
 import { test } from '@fcl/server/testing/serverTest';
+import { expect } from 'vitest';
 
 const kindsFor = async (manager) => (await manager.call(listAttention)).map(({ kind }) => kind);
 

@@ -2,7 +2,7 @@ import { attentionOf } from '@fcl/core/league/attention';
 import type { Attention } from '@fcl/core/protocol/attention';
 import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
 import type { Db } from '@fcl/server/db/database';
-import { parseTrade } from '@fcl/server/trades/store';
+import { parseTrade } from './trades';
 
 export async function loadAttention(db: Db, userId: string, now: number): Promise<Attention[]> {
   const myTeams = db.selectFrom('teams').where('teams.userId', '=', userId);

@@ -4,8 +4,8 @@ import { tradeDeal } from '@fcl/core/trades/terms';
 import type { Db } from '@fcl/server/db/database';
 import type { League } from '@fcl/server/leagues/league';
 import { movePlayers } from '@fcl/server/rosters/movePlayers';
-import { callOff } from '@fcl/server/trades/cancel';
-import { loadTrades } from '@fcl/server/trades/store';
+import { callOff } from './cancelTrades';
+import { loadTrades } from './trades';
 
 /** Moves the deals' players, and calls off the offers that named any of them. */
 export async function carryOut(tx: Db, league: League, deals: readonly Deal[], now: number): Promise<void> {

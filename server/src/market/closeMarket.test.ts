@@ -1,14 +1,14 @@
 import { deleteMe } from '@fcl/core/protocol/accounts';
 import { HOUR } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { changeLeague } from '@fcl/server/leagues/league';
-import { clearRosters } from '@fcl/server/rosters/fillRosters';
+import { clearRosters } from '@fcl/server/phases/fillRosters';
 import { override, setUpMarket, vote } from '@fcl/server/testing/market';
 import { test } from '@fcl/server/testing/serverTest';
 import { everyRow } from '@fcl/server/testing/storage';
 import { TEST_START } from '@fcl/server/testing/testServer';
 import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
 import { runWaiversNow } from '@fcl/server/waivers/runNow';
+import { expect } from 'vitest';
 
 test("a league's end cancels its open claims and trades, and takes no more", async ({ server }) => {
   const tournament = await addTournament(server, { matches: [{ startAt: TEST_START + HOUR }] });

@@ -1,6 +1,6 @@
 import type { Db } from '@fcl/server/db/database';
-import { cancelOpenTrades } from '@fcl/server/trades/cancel';
-import { cancelOpenClaims } from '@fcl/server/waivers/cancel';
+import { cancelOpenClaims } from './cancelClaims';
+import { cancelOpenTrades } from './cancelTrades';
 
 /**
  * Cancels the open claims and trades of a league that has ended or gone back to its draft,

@@ -1,11 +1,11 @@
 import { cancelTrade } from '@fcl/core/protocol/trades';
 import { cancelClaim } from '@fcl/core/protocol/waivers';
 import { HOUR } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { readActivity } from '@fcl/server/testing/leagues';
 import { accept, setUpMarket, TO_MIDNIGHT, vote } from '@fcl/server/testing/market';
 import { test } from '@fcl/server/testing/serverTest';
 import { newStorage, serverWith } from '@fcl/server/testing/storage';
+import { expect } from 'vitest';
 
 const successes = async (requests) =>
   (await Promise.allSettled(requests)).filter(({ status }) => status === 'fulfilled');

@@ -4,8 +4,8 @@ import { claimDeal } from '@fcl/core/waivers/claim';
 import type { Db } from '@fcl/server/db/database';
 import { type League, loadTeams } from '@fcl/server/leagues/league';
 import { loadRosters } from '@fcl/server/rosters/rosters';
-import { AGREED, loadTrades } from '@fcl/server/trades/store';
-import { selectWaitingWins } from '@fcl/server/waivers/store';
+import { selectWaitingWins } from './claims';
+import { AGREED, loadTrades } from './trades';
 
 export async function loadMarket(db: Db, { id: leagueId, phase, rules }: League): Promise<Market> {
   const teams = await loadTeams(db, leagueId);

@@ -5,11 +5,11 @@ import { acceptTrade, listTrades } from '@fcl/core/protocol/trades';
 import { seededRandom, shuffled } from '@fcl/core/random';
 import { DAY, HOUR } from '@fcl/core/time';
 import { dropsNeeded, isParty } from '@fcl/core/trades/terms';
-import fc from 'fast-check';
-import { expect } from 'vitest';
 import { override, setUpMarket, vote } from '@fcl/server/testing/market';
 import { test } from '@fcl/server/testing/serverTest';
 import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
+import fc from 'fast-check';
+import { expect } from 'vitest';
 
 const RULES = { rosterSize: 5, faabBudget: 40, tradeReviewHours: 8, vetoThreshold: 0.5 };
 

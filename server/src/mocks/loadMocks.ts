@@ -1,11 +1,11 @@
 import { setImmediate as yieldToRooms } from 'node:timers/promises';
 import type { Mock } from '@fcl/core/protocol/mocks';
-import { LRUCache } from 'lru-cache';
 import type { Db } from '@fcl/server/db/database';
 import { History } from '@fcl/server/drafts/history';
 import { readLog } from '@fcl/server/drafts/log';
 import type { MockSeating } from '@fcl/server/drafts/seating';
-import { notFound } from '@fcl/server/http/errors';
+import { notFound } from '@fcl/server/refused';
+import { LRUCache } from 'lru-cache';
 
 /** By draft and last log row, so that an entry can never be stale. */
 const pickCounts = new LRUCache<string, number>({ max: 10_000 });

@@ -15,11 +15,11 @@ import {
   startMock,
   startRehearsal,
 } from '@fcl/core/protocol/mocks';
-import { describe, expect } from 'vitest';
 import { readActivity, setUpLeague } from '@fcl/server/testing/leagues';
 import { test } from '@fcl/server/testing/serverTest';
 import { joinRoom } from '@fcl/server/testing/sockets';
 import { addTournament } from '@fcl/server/testing/tournaments';
+import { describe, expect } from 'vitest';
 
 /** A pool of 40 makes mocks of ten teams of three. */
 async function practicer(server, playersPerTeam = 10) {

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { anotherMockRefusal, mockToReplace } from '@fcl/core/mocks/mockLimit';
 import type { MockPlan } from '@fcl/core/mocks/planMock';
 import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
-import type { FastifyInstance } from 'fastify';
-import { lockUser } from '@fcl/server/accounts/lockUser';
 import { changeInstructions } from '@fcl/server/drafts/instructions';
 import { createMockDraft, deleteMockDraft } from '@fcl/server/drafts/mockDrafts';
 import { beginDraft, newBotSeed } from '@fcl/server/drafts/start';
-import { enforce } from '@fcl/server/http/errors';
+import { enforce } from '@fcl/server/refused';
+import { lockUser } from '@fcl/server/sessions/lockUser';
 import { loadPool } from '@fcl/server/tournaments/pool';
 import { loadTournament } from '@fcl/server/tournaments/tournament';
+import type { FastifyInstance } from 'fastify';
 import { countMocks, loadMocks } from './loadMocks';
 
 interface Opening extends MockPlan {

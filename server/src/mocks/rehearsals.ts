@@ -1,12 +1,12 @@
 import { planRehearsal, rehearsalRefusal } from '@fcl/core/mocks/planMock';
-import type { FastifyInstance } from 'fastify';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import { loadOwnInstructions, saveOwnInstructions } from '@fcl/server/drafts/instructions';
 import { loadOwnSeat } from '@fcl/server/drafts/seating';
-import { enforce, notFound } from '@fcl/server/http/errors';
 import { loadDraftId, loadTeams, type League } from '@fcl/server/leagues/league';
+import { enforce, notFound } from '@fcl/server/refused';
 import { loadRealTeams } from '@fcl/server/tournaments/tournament';
+import type { FastifyInstance } from 'fastify';
 import { requireMock } from './loadMocks';
 import { openMock } from './openMock';
 

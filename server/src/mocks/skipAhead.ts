@@ -3,8 +3,8 @@ import { pause } from '@fcl/core/draft/pause';
 import { fastForward } from '@fcl/core/mocks/fastForward';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { SkipTarget } from '@fcl/core/protocol/mocks';
+import { Refused } from '@fcl/server/refused';
 import type { FastifyInstance } from 'fastify';
-import { Refused } from '@fcl/server/http/errors';
 
 /** One at a time for each user, so that nobody can crowd out the live rooms. */
 const skippingUserIds = new Set<string>();

@@ -1,6 +1,6 @@
-import { holds } from '@fcl/core/league/periods';
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
-import { expect } from 'vitest';
+import { holds } from '@fcl/core/tournament/periods';
+import { chooseToShift } from '@fcl/server/operator/chooseTournament';
 import { readLeague } from '@fcl/server/testing/leagues';
 import { setUpMarket } from '@fcl/server/testing/market';
 import { emptyCup, matchFile } from '@fcl/server/testing/operatorFiles';
@@ -8,8 +8,8 @@ import { pointsBySlot, setUpSeason } from '@fcl/server/testing/seasons';
 import { test } from '@fcl/server/testing/serverTest';
 import { TEST_START } from '@fcl/server/testing/testServer';
 import { addTournament, describeTournament, playMatch, practiceCup } from '@fcl/server/testing/tournaments';
-import { chooseToShift } from '@fcl/server/tournaments/chooseTournament';
 import { loadMatches } from '@fcl/server/tournaments/tournament';
+import { expect } from 'vitest';
 import { playNow } from './playNow';
 import { shiftTournament } from './shiftTournament';
 

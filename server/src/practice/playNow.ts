@@ -1,8 +1,8 @@
 import { isFinished } from '@fcl/core/tournament/lifecycle';
 import type { Context } from '@fcl/server/context';
+import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
+import { skipTheWait, startEarly } from '@fcl/server/fixtures/moveTime';
 import { letOthersWrite } from '@fcl/server/tournaments/changeTournament';
-import { skipTheWait, startEarly } from '@fcl/server/tournaments/moveTime';
-import type { TournamentRow } from '@fcl/server/tournaments/tables';
 import { loadMatches, type StoredMatch } from '@fcl/server/tournaments/tournament';
 import { runWaiversAheadOf } from '@fcl/server/waivers/run';
 import { Playback } from './playback';

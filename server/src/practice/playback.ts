@@ -3,11 +3,11 @@ import { scorecardOf } from '@fcl/core/scorecard/countFigures';
 import { ballCount, ballsPlayedIn, type Recording, recordingAfter } from '@fcl/core/scorecard/recording';
 import { LONGEST_MATCH_MS } from '@fcl/core/tournament/formats';
 import type { Context } from '@fcl/server/context';
+import type { MatchRow } from '@fcl/server/db/tables/tournaments';
 import { recordReport, recordScorecard } from '@fcl/server/feed/recordScorecard';
 import { type MatchReport, parseReport } from '@fcl/server/feed/report';
 import { inferRoles } from '@fcl/server/tournaments/inferRoles';
 import { saveRows } from '@fcl/server/tournaments/saveRows';
-import type { MatchRow } from '@fcl/server/tournaments/tables';
 import { loadTournament } from '@fcl/server/tournaments/tournament';
 import { simulateFixture } from './simulateFixture';
 

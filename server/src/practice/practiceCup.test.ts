@@ -1,11 +1,11 @@
 import { DAY, HOUR } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { emptyCup } from '@fcl/server/testing/operatorFiles';
 import { test } from '@fcl/server/testing/serverTest';
 import { TEST_START } from '@fcl/server/testing/testServer';
 import { addTournament, practiceCup } from '@fcl/server/testing/tournaments';
 import { endTournament } from '@fcl/server/tournaments/manageTournaments';
 import { loadMatches, loadTournaments } from '@fcl/server/tournaments/tournament';
+import { expect } from 'vitest';
 import { ensurePracticeCup } from './practiceCup';
 
 const cupsOf = async ({ db }) =>

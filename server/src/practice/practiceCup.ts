@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { PlayingRecord, Role } from '@fcl/core/protocol/cricket';
 import { practiceFixtures } from '@fcl/core/tournament/practiceFixtures';
-import Papa from 'papaparse';
 import type { Context } from '@fcl/server/context';
 import { flag } from '@fcl/server/db/columns';
 import type { Db } from '@fcl/server/db/database';
 import { STARTER_POOL_FILE } from '@fcl/server/packageFiles';
 import { refreshStatus } from '@fcl/server/tournaments/changeTournament';
+import Papa from 'papaparse';
 
 type StarterPlayer = PlayingRecord &
   Record<'team' | 'shortCode' | 'name' | 'sourceId', string> & { role: Role };

@@ -2,9 +2,9 @@ import { isCounted } from '@fcl/core/scoring/season';
 import { DAY } from '@fcl/core/time';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
+import { changeCalendar, moveTime } from '@fcl/server/fixtures/moveTime';
 import { updateTournament } from '@fcl/server/tournaments/changeTournament';
 import { clearResults } from '@fcl/server/tournaments/matchEdits';
-import { changeCalendar, moveTime } from '@fcl/server/tournaments/moveTime';
 import { loadMatches, type StoredMatch } from '@fcl/server/tournaments/tournament';
 
 const dayOf = (instant: number) => Math.floor(instant / DAY);

@@ -4,8 +4,8 @@ import type { Recording } from '@fcl/core/scorecard/recording';
 import { simulateMatch } from '@fcl/core/scorecard/simulateMatch';
 import { playoffPairing } from '@fcl/core/tournament/practiceFixtures';
 import type { Db } from '@fcl/server/db/database';
+import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
 import { loadPlayers } from '@fcl/server/tournaments/players';
-import type { TournamentRow } from '@fcl/server/tournaments/tables';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { loadMatches } from '@fcl/server/tournaments/tournament';
 

@@ -1,9 +1,9 @@
 import { getDraftResults } from '@fcl/core/protocol/draftResults';
-import Papa from 'papaparse';
-import { expect } from 'vitest';
 import { changeLeague, updateTeam } from '@fcl/server/leagues/league';
 import { setUpDraft } from '@fcl/server/testing/drafts';
 import { test } from '@fcl/server/testing/serverTest';
+import Papa from 'papaparse';
+import { expect } from 'vitest';
 
 async function download(draft) {
   const { fileName, csv } = await draft.manager(2).call(getDraftResults, { params: draft.params });

@@ -4,8 +4,8 @@ import { snakePosition } from '@fcl/core/draft/snakeOrder';
 import type { RealTeam } from '@fcl/core/protocol/cricket';
 import type { CsvFile } from '@fcl/core/protocol/draftResults';
 import type { DraftState } from '@fcl/core/protocol/draftState';
-import Papa from 'papaparse';
 import type { Seating } from '@fcl/server/drafts/seating';
+import Papa from 'papaparse';
 
 /** A spreadsheet runs a cell that begins with one of these. Papa's own pattern misses cells with a line break. */
 const FORMULA = /^[=+\-@\t\r]/;

@@ -1,6 +1,6 @@
 import { lockedRealTeamIds } from '@fcl/core/rosters/locks';
 import type { Db } from '@fcl/server/db/database';
-import { loadResults } from '@fcl/server/scoring/results';
+import { loadResults } from '@fcl/server/tournaments/results';
 
 /** The players whose match is under way. */
 export async function lockedPlayerIds(db: Db, tournamentId: string, now: number): Promise<Set<string>> {

@@ -1,13 +1,13 @@
 import { getLeaguePlayers, putLineup } from '@fcl/core/protocol/rosters';
 import { getMatchups } from '@fcl/core/protocol/scoring';
 import { DAY, HOUR } from '@fcl/core/time';
-import fc from 'fast-check';
-import { expect } from 'vitest';
 import { changeLeague, loadLeague } from '@fcl/server/leagues/league';
+import { clearRosters } from '@fcl/server/phases/fillRosters';
 import { batted, makeMoves, setUpSeason } from '@fcl/server/testing/seasons';
 import { test } from '@fcl/server/testing/serverTest';
 import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
-import { clearRosters } from './fillRosters';
+import fc from 'fast-check';
+import { expect } from 'vitest';
 import { loadStarterIds } from './lineups';
 import { hasRosterChanged, loadOwners } from './rosters';
 

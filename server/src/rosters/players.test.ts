@@ -1,12 +1,12 @@
 import { getLeaguePlayers, getPlayerDetail, getSquad } from '@fcl/core/protocol/rosters';
 import { getScorecard } from '@fcl/core/protocol/scoring';
 import { DAY, HOUR } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { batted, makeMoves, setUpSeason } from '@fcl/server/testing/seasons';
 import { test } from '@fcl/server/testing/serverTest';
 import { TEST_START } from '@fcl/server/testing/testServer';
 import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
 import { changeTournament } from '@fcl/server/tournaments/changeTournament';
+import { expect } from 'vitest';
 
 const detailOf = ({ commissioner, leagueId }, playerId) =>
   commissioner.call(getPlayerDetail, { params: { leagueId, playerId } });

@@ -1,11 +1,11 @@
 import { getSquad, putLineup } from '@fcl/core/protocol/rosters';
 import { starterIdsOf } from '@fcl/core/rosters/lineup';
 import { DAY, HOUR } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { makeMoves, setUpSeason } from '@fcl/server/testing/seasons';
 import { test } from '@fcl/server/testing/serverTest';
 import { TEST_START } from '@fcl/server/testing/testServer';
 import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
+import { expect } from 'vitest';
 
 /** A team's lineup as `user` reads and sets it. */
 function lineupOf({ leagueId }, user, teamId = user.teamId) {

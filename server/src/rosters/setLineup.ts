@@ -2,8 +2,8 @@ import { lineupPaceRefusal, lineupRefusal, lineupRightsRefusal } from '@fcl/core
 import { DAY } from '@fcl/core/time';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import { enforce } from '@fcl/server/http/errors';
 import { changeLeague, loadTeam } from '@fcl/server/leagues/league';
+import { enforce } from '@fcl/server/refused';
 import { writeLineup } from './lineups';
 import { loadSquad } from './players';
 

@@ -4,10 +4,10 @@ import { currentPeriod, periodMatches } from '@fcl/core/scoring/periods';
 import { contributionsOf } from '@fcl/core/scoring/scorePeriod';
 import { periodTableOf } from '@fcl/core/scoring/standings';
 import type { Db } from '@fcl/server/db/database';
-import { findById } from '@fcl/server/http/findById';
+import { findById } from '@fcl/server/findById';
 import type { League } from '@fcl/server/leagues/league';
 import { loadLeaguePool } from '@fcl/server/rosters/leaguePool';
-import { loadResults } from './results';
+import { loadResults } from '@fcl/server/tournaments/results';
 import { loadSeason } from './season';
 
 export async function loadPeriodTable(

@@ -1,12 +1,12 @@
 import { putLineup } from '@fcl/core/protocol/rosters';
 import { getMatchups, getStandings } from '@fcl/core/protocol/scoring';
 import { DAY } from '@fcl/core/time';
-import { expect, vi } from 'vitest';
 import { ON_POSTGRES, test } from '@fcl/server/testing/cluster';
 import { batted, setUpSeason } from '@fcl/server/testing/seasons';
 import { openSocket } from '@fcl/server/testing/sockets';
 import { apiCaller } from '@fcl/server/testing/testServer';
 import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
+import { expect, vi } from 'vitest';
 
 async function watchSeason(server, options) {
   const season = await setUpSeason(server, options);

@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
+import type { Watchers } from '@fcl/server/connections/watchers';
 import type { Context } from '@fcl/server/context';
 import { parseLeague } from '@fcl/server/leagues/league';
-import type { Watchers } from '@fcl/server/socket/watchers';
-import { loadResults } from './results';
+import { loadResults } from '@fcl/server/tournaments/results';
 import { loadScoreMessage } from './standings';
 
 const LEAGUES_PER_QUERY = 20;

@@ -2,10 +2,10 @@ import type { LeagueScorecard } from '@fcl/core/protocol/scoring';
 import { periodMatches } from '@fcl/core/scoring/periods';
 import { contributionsOf } from '@fcl/core/scoring/scorePeriod';
 import type { Db } from '@fcl/server/db/database';
-import { findById } from '@fcl/server/http/findById';
+import { findById } from '@fcl/server/findById';
 import type { League } from '@fcl/server/leagues/league';
 import { loadLeaguePool } from '@fcl/server/rosters/leaguePool';
-import { loadLines, loadResults } from './results';
+import { loadLines, loadResults } from '@fcl/server/tournaments/results';
 import { loadSeason } from './season';
 
 /** A match as one league sees it: without excluded franchises' players, and with whom each line scores for. */

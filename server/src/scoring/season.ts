@@ -1,11 +1,11 @@
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
 import type { LineupSpot } from '@fcl/core/rosters/spots';
-import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
 import type { Season } from '@fcl/core/scoring/season';
-import { LRUCache } from 'lru-cache';
 import type { Db } from '@fcl/server/db/database';
 import { type League, loadTeams } from '@fcl/server/leagues/league';
 import { loadPeriods } from '@fcl/server/leagues/periods';
 import { selectLineupSpots } from '@fcl/server/rosters/lineups';
+import { LRUCache } from 'lru-cache';
 
 const MOST_LINEUP_SPOTS_HELD = 2_000_000;
 

@@ -4,7 +4,7 @@ import type { ScoredMatch, Season } from '@fcl/core/scoring/season';
 import { type PeriodPoints, periodTableOf, pointsInPeriod, standingsOf } from '@fcl/core/scoring/standings';
 import type { Db } from '@fcl/server/db/database';
 import type { League } from '@fcl/server/leagues/league';
-import { loadResults, type Results } from './results';
+import { loadResults, type Results } from '@fcl/server/tournaments/results';
 import { loadSeason } from './season';
 
 type ScoredPeriods = Map<string, { matches: readonly ScoredMatch[]; points: number[] }>;

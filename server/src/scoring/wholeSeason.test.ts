@@ -1,7 +1,6 @@
 import { putLineup } from '@fcl/core/protocol/rosters';
 import { seededRandom, shuffled } from '@fcl/core/random';
 import { DAY } from '@fcl/core/time';
-import { describe, expect } from 'vitest';
 import { importMatches } from '@fcl/server/imports/importMatches';
 import { readMatchFiles } from '@fcl/server/imports/matchFiles';
 import { tournamentOfFiles } from '@fcl/server/imports/tournamentOfFiles';
@@ -12,6 +11,7 @@ import { pointsBySlot, setUpSeason } from '@fcl/server/testing/seasons';
 import { test } from '@fcl/server/testing/serverTest';
 import { hasSharedData, sharedData } from '@fcl/server/testing/sharedData';
 import { describeTournament } from '@fcl/server/testing/tournaments';
+import { describe, expect } from 'vitest';
 
 async function replayOf(server, archive) {
   const files = await readMatchFiles([sharedData(`cricsheet/${archive}.zip`)]);

@@ -1,7 +1,7 @@
-import { expect, vi } from 'vitest';
 import { openContext } from '@fcl/server/context';
 import { ON_POSTGRES, test } from '@fcl/server/testing/cluster';
 import { eventually } from '@fcl/server/testing/eventually';
+import { expect, vi } from 'vitest';
 import { Outbox } from './outbox';
 
 function listen({ context }, topic) {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
+import type { Db } from '@fcl/server/db/database';
 import { sql } from 'kysely';
 import pg from 'pg';
-import type { Db } from '@fcl/server/db/database';
 import type { Receive, Relay } from './relay';
 
 const CHANNEL = 'fcl_signals';

@@ -1,12 +1,12 @@
 import { CLOSE_CODES, type ClientMessage, type CommandMessage } from '@fcl/core/protocol/socket';
-import type { FastifyInstance } from 'fastify';
+import type { Allowance } from '@fcl/server/connections/allowance';
+import type { Connection } from '@fcl/server/connections/connection';
+import { SOCKET_LIMITS } from '@fcl/server/connections/limits';
+import { NOT_JOINED, refusalFor, TOO_FAST, TOO_MANY_LEAGUES } from '@fcl/server/connections/refusals';
 import type { Room } from '@fcl/server/drafts/room';
 import { requireMembership } from '@fcl/server/leagues/membership';
-import type { Allowance } from './allowance';
-import type { Connection } from './connection';
-import { SOCKET_LIMITS } from './limits';
+import type { FastifyInstance } from 'fastify';
 import { readMessage, refusalOf } from './readMessage';
-import { NOT_JOINED, refusalFor, TOO_FAST, TOO_MANY_LEAGUES } from './refusals';
 
 /** Answers one socket's messages, in the order that they came. */
 export class Conversation {

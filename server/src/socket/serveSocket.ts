@@ -2,15 +2,15 @@ import type { IncomingMessage } from 'node:http';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import { BEARER_PROTOCOL, CLOSE_CODES, SOCKET_PATH } from '@fcl/core/protocol/socket';
 import { SECOND } from '@fcl/core/time';
-import type { FastifyInstance } from 'fastify';
-import { authenticate, bearerToken } from '@fcl/server/accounts/sessions';
+import { Connection } from '@fcl/server/connections/connection';
+import { closeForShutdown, Connections } from '@fcl/server/connections/connections';
+import { SOCKET_LIMITS } from '@fcl/server/connections/limits';
+import { refusalFor } from '@fcl/server/connections/refusals';
+import { Watchers } from '@fcl/server/connections/watchers';
 import { Rooms } from '@fcl/server/drafts/rooms';
-import { Connection } from './connection';
-import { closeForShutdown, Connections } from './connections';
+import { authenticate, bearerToken } from '@fcl/server/sessions/sessions';
+import type { FastifyInstance } from 'fastify';
 import { Conversation } from './conversation';
-import { SOCKET_LIMITS } from './limits';
-import { refusalFor } from './refusals';
-import { Watchers } from './watchers';
 
 declare module 'fastify' {
   interface FastifyInstance {

@@ -3,13 +3,13 @@ import { deleteSession } from '@fcl/core/protocol/accounts';
 import { deleteLeague } from '@fcl/core/protocol/leagues';
 import { removeTeam, renameTeam } from '@fcl/core/protocol/members';
 import { BEARER_PROTOCOL, CLOSE_CODES } from '@fcl/core/protocol/socket';
-import { expect } from 'vitest';
-import { WebSocket } from 'ws';
-import { openSession } from '@fcl/server/accounts/sessions';
+import { openSession } from '@fcl/server/sessions/sessions';
 import { setUpLobby, setUpLot } from '@fcl/server/testing/drafts';
 import { setUpLeague } from '@fcl/server/testing/leagues';
 import { test } from '@fcl/server/testing/serverTest';
 import { openSocket, socketUrl, TestSocket } from '@fcl/server/testing/sockets';
+import { expect } from 'vitest';
+import { WebSocket } from 'ws';
 
 test("a browser signs in by subprotocol, and a ping gives the server's time", async ({ server }) => {
   const { token } = await server.addUser();

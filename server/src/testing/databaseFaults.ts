@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Context } from '@fcl/server/context';
+import { sql } from 'kysely';
 
 type Host = Pick<Context, 'db' | 'settings'>;
 

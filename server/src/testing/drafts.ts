@@ -1,6 +1,6 @@
 import { availablePlayers } from '@fcl/core/draft/availablePlayers';
-import { LAG_MS } from '@fcl/core/draft/constants';
 import { indexPool } from '@fcl/core/draft/room';
+import { LAG_MS } from '@fcl/core/protocol/constants';
 import { getDraftPool, startDraft } from '@fcl/core/protocol/draftRoom';
 import { setUpLeague } from './leagues';
 import { joinRoom, type LooseCommand } from './sockets';

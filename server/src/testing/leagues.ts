@@ -8,7 +8,7 @@ import type { Span } from '@fcl/core/protocol/schedule';
 import { HOUR } from '@fcl/core/time';
 import { changeLeague, loadLeague, loadTeams, updateLeague, updateTeam } from '@fcl/server/leagues/league';
 import { savePeriods } from '@fcl/server/leagues/periods';
-import { readyLeagueForDraft } from '@fcl/server/leagues/readyForDraft';
+import { readyLeagueForDraft } from '@fcl/server/phases/readyForDraft';
 import type { TestServer, TestUser } from './testServer';
 import { practiceCup } from './tournaments';
 

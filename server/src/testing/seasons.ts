@@ -3,7 +3,7 @@ import { getLeague } from '@fcl/core/protocol/leagues';
 import { getStandings } from '@fcl/core/protocol/scoring';
 import type { Db } from '@fcl/server/db/database';
 import { changeLeague, type League, loadTeams } from '@fcl/server/leagues/league';
-import { type DraftedPlayer, fillRosters } from '@fcl/server/rosters/fillRosters';
+import { type DraftedPlayer, fillRosters } from '@fcl/server/phases/fillRosters';
 import { movePlayers, type PlayerMove } from '@fcl/server/rosters/movePlayers';
 import { loadPool } from '@fcl/server/tournaments/pool';
 import { beginDrafting, setUpLeague, type TestLeague } from './leagues';

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { createSession, SIGN_IN } from '@fcl/core/protocol/accounts';
-import { newSecret } from '@fcl/server/accounts/sessions';
+import { newSecret } from '@fcl/server/sessions/sessions';
 import { apiCaller, type TestServer } from './testServer';
 
 export const postForm = (url: string | URL, fields: Record<string, string>, headers = {}) =>

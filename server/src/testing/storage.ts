@@ -1,6 +1,6 @@
+import type { Db } from '@fcl/server/db/database';
 import { sql } from 'kysely';
 import { onTestFinished } from 'vitest';
-import type { Db } from '@fcl/server/db/database';
 import { createPostgresDatabase } from './postgres';
 import { scratchFolder } from './scratchFiles';
 import { startTestServer } from './testServer';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
+import { type Figures, zeroFigures } from '@fcl/core/cricket/figures';
 import { type MatchFormat, roleSchema } from '@fcl/core/protocol/cricket';
 import type { Scorecard } from '@fcl/core/protocol/feed';
-import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
-import { type Figures, zeroFigures } from '@fcl/core/scoring/figures';
 import { DAY } from '@fcl/core/time';
 import type { Context } from '@fcl/server/context';
 import { flag } from '@fcl/server/db/columns';

@@ -1,10 +1,10 @@
 import { linkNames, resemblesAny } from '@fcl/core/tournament/linkNames';
 import type { Db } from '@fcl/server/db/database';
+import type { PlayerRow } from '@fcl/server/db/tables/tournaments';
 import { lockTournament } from './changeTournament';
 import { type Link, type Mention, loadLinks, saveLinks, loadPlayerIds } from './links';
 import { loadPlayerRows, newPlayer } from './players';
 import { saveRows } from './saveRows';
-import type { PlayerRow } from './tables';
 import { TeamDirectory } from './teamDirectory';
 
 /** Notes who has played, and links those who are new. Answers whether the pool changed. */

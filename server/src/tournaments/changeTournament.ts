@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { tournamentDates, tournamentStatus } from '@fcl/core/tournament/lifecycle';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import type { TournamentRow } from './tables';
+import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
 
 type Version = 'poolVersion' | 'matchesVersion';
 

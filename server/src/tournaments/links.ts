@@ -1,8 +1,8 @@
 import type { ScorecardLine } from '@fcl/core/protocol/feed';
 import { lettersOf } from '@fcl/core/text/words';
 import type { Db } from '@fcl/server/db/database';
+import type { TournamentTables } from '@fcl/server/db/tables/tournaments';
 import { saveRows } from './saveRows';
-import type { TournamentTables } from './tables';
 
 export type Link = Omit<TournamentTables['playerLinks'], 'realTeamIds'> & { realTeamIds: string[] };
 /** Someone as a scorecard or a history names them. */

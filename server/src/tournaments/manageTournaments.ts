@@ -4,8 +4,8 @@ import { foldText } from '@fcl/core/text/search';
 import { wordsOf } from '@fcl/core/text/words';
 import { titleOf } from '@fcl/core/tournament/title';
 import type { Context } from '@fcl/server/context';
+import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
 import { changeTournament, updateTournament } from './changeTournament';
-import type { TournamentRow } from './tables';
 
 export async function createTournament(
   { db, bus }: Context,

@@ -1,8 +1,8 @@
-import type { Updateable } from 'kysely';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
+import type { TournamentTables } from '@fcl/server/db/tables/tournaments';
+import type { Updateable } from 'kysely';
 import { changeTournament } from './changeTournament';
-import type { TournamentTables } from './tables';
 import { TeamDirectory } from './teamDirectory';
 import type { StoredMatch } from './tournament';
 

@@ -4,7 +4,7 @@ import type { SquadPlayer } from '@fcl/core/protocol/tournaments';
 import { matchesSearch } from '@fcl/core/text/search';
 import { lettersOf } from '@fcl/core/text/words';
 import type { Db } from '@fcl/server/db/database';
-import type { PlayerRow } from './tables';
+import type { PlayerRow } from '@fcl/server/db/tables/tournaments';
 import { TeamDirectory } from './teamDirectory';
 
 export const newPlayer = (given: Pick<PlayerRow, 'tournamentId' | 'realTeamId' | 'name'>): PlayerRow => ({

@@ -1,8 +1,8 @@
+import type { CategoryId } from '@fcl/core/cricket/categories';
 import { rankPlayers } from '@fcl/core/draft/rankPlayers';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
-import type { CategoryId } from '@fcl/core/scoring/categories';
-import { LRUCache } from 'lru-cache';
 import type { Db } from '@fcl/server/db/database';
+import { LRUCache } from 'lru-cache';
 import { loadPlayers } from './players';
 import { loadTournament } from './tournament';
 

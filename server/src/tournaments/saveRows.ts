@@ -1,6 +1,6 @@
-import { type Insertable, sql } from 'kysely';
 import type { Db } from '@fcl/server/db/database';
-import type { TournamentTables } from './tables';
+import type { TournamentTables } from '@fcl/server/db/tables/tournaments';
+import { type Insertable, sql } from 'kysely';
 
 const KEYS = {
   realTeams: ['id'],

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { listOf } from '@fcl/core/text/phrases';
 import { findTeam, learnLabel, makeShortCode } from '@fcl/core/tournament/teamNames';
 import type { Db } from '@fcl/server/db/database';
+import type { MatchRow, RealTeamRow } from '@fcl/server/db/tables/tournaments';
 import { requireWithinLimit } from './limits';
 import { saveRows } from './saveRows';
-import type { MatchRow, RealTeamRow } from './tables';
 
 /** A tournament's teams, found by whatever a file calls them. Changes stay in memory until saved. */
 export class TeamDirectory {

@@ -1,8 +1,8 @@
 import type { Match, MatchSummary } from '@fcl/core/protocol/cricket';
 import type { CountedRealTeam } from '@fcl/core/protocol/tournaments';
 import type { Db } from '@fcl/server/db/database';
-import { notFound, Refused } from '@fcl/server/http/errors';
-import type { MatchRow, TournamentRow } from './tables';
+import type { MatchRow, TournamentRow } from '@fcl/server/db/tables/tournaments';
+import { notFound, Refused } from '@fcl/server/refused';
 
 export type StoredMatch = Omit<MatchRow, 'isPlayoff' | 'summary'> & Match & { summary: MatchSummary | null };
 

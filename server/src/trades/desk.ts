@@ -1,11 +1,11 @@
 import type { Trade, TradeView } from '@fcl/core/protocol/trades';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import { notFound } from '@fcl/server/http/errors';
 import { changeLeague, type League, loadTeams, type Team } from '@fcl/server/leagues/league';
 import { requireMembership } from '@fcl/server/leagues/membership';
+import { loadTrade, parseTrade, saveTrade } from '@fcl/server/market/trades';
+import { notFound } from '@fcl/server/refused';
 import { noticesOf, type TradeNews } from './notices';
-import { loadTrade, parseTrade, saveTrade } from './store';
 import { loadVotes, selectVisibleTrades, viewOf } from './views';
 
 /** One turn at a league's trades. */

@@ -1,9 +1,9 @@
 import { cancelTrade, rejectTrade } from '@fcl/core/protocol/trades';
 import { HOUR } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { readActivity } from '@fcl/server/testing/leagues';
 import { accept, setUpMarket, vote } from '@fcl/server/testing/market';
 import { test } from '@fcl/server/testing/serverTest';
+import { expect } from 'vitest';
 
 test('nobody but its two teams sees an offer, open or rejected', async ({ server }) => {
   const league = await setUpMarket(server);

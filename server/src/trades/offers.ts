@@ -9,12 +9,12 @@ import {
 } from '@fcl/core/trades/offer';
 import { openReview } from '@fcl/core/trades/review';
 import type { Terms } from '@fcl/core/trades/terms';
-import { enforce, Refused } from '@fcl/server/http/errors';
 import type { Team } from '@fcl/server/leagues/league';
 import { loadMarket } from '@fcl/server/market/market';
-import { recordTradeActivity } from './activity';
+import { recordTradeActivity } from '@fcl/server/market/tradeActivity';
+import { loadTrades } from '@fcl/server/market/trades';
+import { enforce, Refused } from '@fcl/server/refused';
 import type { Desk } from './desk';
-import { loadTrades } from './store';
 
 export async function propose({ tx, league, now, save }: Desk, terms: Terms): Promise<Trade> {
   enforce(offerRefusal(await loadMarket(tx, league), terms, now));

@@ -1,9 +1,9 @@
 import { saveSettings } from '@fcl/core/protocol/leagueSettings';
 import { HOUR } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { readActivity } from '@fcl/server/testing/leagues';
 import { override, setUpMarket, vote } from '@fcl/server/testing/market';
 import { test } from '@fcl/server/testing/serverTest';
+import { expect } from 'vitest';
 
 const SIX_TEAMS = { managers: 6, rules: { vetoThreshold: 0.5, tradeReviewHours: 3 } };
 

@@ -3,10 +3,10 @@ import { afterOverride, isVotedDown, overrideRefusal, voteRefusal } from '@fcl/c
 import { isParty } from '@fcl/core/trades/terms';
 import { describeVetoes } from '@fcl/core/trades/veto';
 import { flag } from '@fcl/server/db/columns';
-import { enforce } from '@fcl/server/http/errors';
 import type { Team } from '@fcl/server/leagues/league';
 import { loadMarket } from '@fcl/server/market/market';
-import { recordTradeActivity } from './activity';
+import { recordTradeActivity } from '@fcl/server/market/tradeActivity';
+import { enforce } from '@fcl/server/refused';
 import type { Desk } from './desk';
 import { settle } from './settle';
 import { loadVotes } from './views';

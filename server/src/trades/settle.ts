@@ -6,10 +6,10 @@ import type { Context } from '@fcl/server/context';
 import { forEachLeague } from '@fcl/server/leagues/forEachLeague';
 import { carryOut } from '@fcl/server/market/carryOut';
 import { loadMarket } from '@fcl/server/market/market';
+import { recordTradeActivity } from '@fcl/server/market/tradeActivity';
+import { AGREED, loadTrades, parseTrade } from '@fcl/server/market/trades';
 import { lockedPlayerIds } from '@fcl/server/rosters/locks';
-import { recordTradeActivity } from './activity';
 import { atDesk, type Desk } from './desk';
-import { AGREED, loadTrades, parseTrade } from './store';
 
 /** Takes an agreed trade as far as the time and the live-match locks allow. */
 export async function settle({ tx, league, now, save }: Desk, agreed: Trade): Promise<void> {

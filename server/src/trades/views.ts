@@ -1,9 +1,9 @@
 import type { Trade, TradeView } from '@fcl/core/protocol/trades';
-import { expressionBuilder } from 'kysely';
 import type { Db } from '@fcl/server/db/database';
 import type { Tables } from '@fcl/server/db/tables';
 import type { Team } from '@fcl/server/leagues/league';
-import { OPEN, parseTrade } from './store';
+import { OPEN, parseTrade } from '@fcl/server/market/trades';
+import { expressionBuilder } from 'kysely';
 
 type Vote = Tables['tradeVotes'];
 

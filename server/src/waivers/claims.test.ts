@@ -1,12 +1,12 @@
 import { listActivity } from '@fcl/core/protocol/activity';
 import { cancelClaim } from '@fcl/core/protocol/waivers';
 import { DAY } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { loadLeague } from '@fcl/server/leagues/league';
+import { removePlayer } from '@fcl/server/operator/playerEdits';
 import { setUpMarket } from '@fcl/server/testing/market';
 import { test } from '@fcl/server/testing/serverTest';
 import { addTournament } from '@fcl/server/testing/tournaments';
-import { removePlayer } from '@fcl/server/tournaments/playerEdits';
+import { expect } from 'vitest';
 
 test('bidding again for the same add and drop changes the bid', async ({ server }) => {
   const {

@@ -3,12 +3,12 @@ import type { Claim, ClaimTerms } from '@fcl/core/protocol/waivers';
 import { claimRefusal, isSameSwap } from '@fcl/core/waivers/claim';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import { enforce, notFound, Refused } from '@fcl/server/http/errors';
 import { type League, loadLeague, type Team } from '@fcl/server/leagues/league';
+import { loadPendingClaims } from '@fcl/server/market/claims';
 import { loadMarket } from '@fcl/server/market/market';
+import { bookWaiverRun, unbookIdleRun } from '@fcl/server/market/waiverRuns';
+import { enforce, notFound, Refused } from '@fcl/server/refused';
 import { loadPool } from '@fcl/server/tournaments/pool';
-import { bookWaiverRun, unbookIdleRun } from './schedule';
-import { loadPendingClaims } from './store';
 
 /** Takes the league's turn as `changeLeague` does, but raises no version and tells no screen: bids are blind. */
 function changeInSecret<Result>(

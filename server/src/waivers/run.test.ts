@@ -1,10 +1,10 @@
 import { HOUR } from '@fcl/core/time';
-import { expect } from 'vitest';
 import { readActivity } from '@fcl/server/testing/leagues';
 import { setUpMarket, TO_MIDNIGHT } from '@fcl/server/testing/market';
 import { test } from '@fcl/server/testing/serverTest';
 import { TEST_START } from '@fcl/server/testing/testServer';
 import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
+import { expect } from 'vitest';
 import { runWaiversNow } from './runNow';
 
 /** Its first match, between franchises 0 and 1, starts this many hours after noon. */

@@ -5,14 +5,14 @@ import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import { forEachLeague } from '@fcl/server/leagues/forEachLeague';
 import { changeLeague, type League } from '@fcl/server/leagues/league';
+import { recordWaiverActivity } from '@fcl/server/market/claimActivity';
+import { chargeBudget, selectPendingClaims } from '@fcl/server/market/claims';
 import { loadMarket } from '@fcl/server/market/market';
+import { findDueRuns, isRunDue, recordRun } from '@fcl/server/market/waiverRuns';
 import { lockedPlayerIds } from '@fcl/server/rosters/locks';
 import { loadStandings } from '@fcl/server/scoring/standings';
 import { loadPool } from '@fcl/server/tournaments/pool';
-import { recordWaiverActivity } from './activity';
-import { findDueRuns, isRunDue, recordRun } from './schedule';
 import { completeSignings } from './signings';
-import { chargeBudget, selectPendingClaims } from './store';
 
 export async function runDueWaivers(context: Context): Promise<void> {
   const { db, clock } = context;

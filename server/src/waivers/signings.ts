@@ -5,8 +5,8 @@ import type { Db } from '@fcl/server/db/database';
 import { forEachLeague } from '@fcl/server/leagues/forEachLeague';
 import { changeLeague, type League } from '@fcl/server/leagues/league';
 import { carryOut } from '@fcl/server/market/carryOut';
+import { selectWaitingWins } from '@fcl/server/market/claims';
 import { lockedPlayerIds } from '@fcl/server/rosters/locks';
-import { selectWaitingWins } from './store';
 
 /** Makes the roster moves of the league's won claims, except those with a locked player. */
 export async function completeSignings(

@@ -1,10 +1,10 @@
-import { SIGN_IN } from '@fcl/core/protocol/accounts';
-import { AuthRequest, type AuthSessionResult, makeRedirectUri } from 'expo-auth-session';
-import { exchangeCode } from '@/services/accounts';
-import { beginSession } from '@/stores/session';
 import { ApiError, UNREACHABLE } from '@/api/ApiError';
 import { isServerAt } from '@/api/reachability';
 import { serverUrl } from '@/api/serverUrl';
+import { exchangeCode } from '@/services/accounts';
+import { beginSession } from '@/stores/session';
+import { SIGN_IN } from '@fcl/core/protocol/accounts';
+import { AuthRequest, type AuthSessionResult, makeRedirectUri } from 'expo-auth-session';
 
 export const NOT_FINISHED = { code: 'signInFailed', message: 'Sign-in was not completed.' };
 

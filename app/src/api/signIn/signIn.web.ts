@@ -1,7 +1,7 @@
+import { ApiError } from '@/api/ApiError';
 import { SIGN_IN } from '@fcl/core/protocol/accounts';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { randomBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { ApiError } from '@/api/ApiError';
 import { createAuthRequest, findSignInPage, finishSignIn, NOT_FINISHED } from './authRequest';
 
 const PENDING_KEY = 'pendingSignIn';

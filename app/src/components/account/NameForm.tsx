@@ -1,10 +1,10 @@
-import { putMe } from '@fcl/core/protocol/accounts';
-import { useForm } from '@/hooks/useForm';
-import { saveDisplayName } from '@/services/accounts';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { UnsavedChanges } from '@/components/UnsavedChanges';
+import { useForm } from '@/hooks/useForm';
+import { saveDisplayName } from '@/services/accounts';
+import { putMe } from '@fcl/core/protocol/accounts';
 
 /** Chooses a first display name, or changes the current one. */
 export function NameForm({ current }: { current: string | null }) {

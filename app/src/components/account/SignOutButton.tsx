@@ -1,6 +1,6 @@
-import { useTransition } from 'react';
-import { revokeSession } from '@/services/accounts';
 import { Button, type ButtonProps } from '@/components/Button';
+import { revokeSession } from '@/services/accounts';
+import { useTransition } from 'react';
 import { leaveAccount } from './leaveAccount';
 
 // The device forgets its user even when the server cannot be told.

@@ -1,12 +1,12 @@
-import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Surface } from '@/theme/surface';
-import { radius, space } from '@/theme/tokens';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { Surface } from '@/theme/surface';
+import { radius, space } from '@/theme/tokens';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 interface Props {
   title: string;

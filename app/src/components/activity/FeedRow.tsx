@@ -1,11 +1,11 @@
-import type { ActivityItem, ActivityTopic } from '@fcl/core/protocol/activity';
-import { StyleSheet, View } from 'react-native';
-import { formatDateTime } from '@/format/time';
-import { colors, radius, space } from '@/theme/tokens';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { formatDateTime } from '@/format/time';
+import { colors, radius, space } from '@/theme/tokens';
+import type { ActivityItem, ActivityTopic } from '@fcl/core/protocol/activity';
+import { StyleSheet, View } from 'react-native';
 
 const ICONS: Record<ActivityTopic, IconName> = {
   members: 'people-outline',

@@ -1,8 +1,8 @@
-import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
-import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/Layout';
 import { usePalette } from '@/theme/surface';
 import { space } from '@/theme/tokens';
-import { Row } from '@/components/Layout';
+import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
+import { StyleSheet, View } from 'react-native';
 import { Line } from './Line';
 import { useRules } from './selectors';
 

@@ -1,6 +1,6 @@
+import { Text } from '@/components/Text';
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '@/components/Text';
 
 /** The room must fit a small phone without scrolling, so its fixed parts enlarge text only this far. */
 export const MOST_FONT_SCALE = 1.3;

@@ -1,12 +1,12 @@
+import { Button } from '@/components/Button';
+import { ConfirmButton } from '@/components/ConfirmDialog';
+import { Row } from '@/components/Layout';
+import { skipMock } from '@/services/mocks';
+import { useDraft } from '@/stores/draft';
 import { findTeam, teamOnClock } from '@fcl/core/draft/teams';
 import type { SkipTarget } from '@fcl/core/protocol/mocks';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { skipMock } from '@/services/mocks';
-import { useDraft } from '@/stores/draft';
-import { Button } from '@/components/Button';
-import { ConfirmButton } from '@/components/ConfirmDialog';
-import { Row } from '@/components/Layout';
 import { useRoom } from './roomContext';
 
 /** Draws nothing unless the room is a mock that is under way. */

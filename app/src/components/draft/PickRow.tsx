@@ -1,8 +1,8 @@
-import type { DraftPick } from '@fcl/core/protocol/draftState';
-import type { ReactNode } from 'react';
 import { Badge } from '@/components/Badge';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Text } from '@/components/Text';
+import type { DraftPick } from '@fcl/core/protocol/draftState';
+import type { ReactNode } from 'react';
 import { useRoom } from './roomContext';
 
 interface Props {

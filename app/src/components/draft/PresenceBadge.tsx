@@ -1,6 +1,6 @@
-import { findTeam } from '@fcl/core/draft/teams';
-import { useDraft } from '@/stores/draft';
 import { Badge, type Mood } from '@/components/Badge';
+import { useDraft } from '@/stores/draft';
+import { findTeam } from '@fcl/core/draft/teams';
 
 const MOODS = { Here: 'good', Away: 'bad', Auto: 'attention', Bot: 'neutral' } satisfies Record<string, Mood>;
 

@@ -1,8 +1,8 @@
+import type { createDraftView, DraftView } from '@/stores/draftView';
 import type { DraftPool } from '@fcl/core/draft/room';
 import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
-import type { createDraftView, DraftView } from '@/stores/draftView';
 
 export function namesIn({ teams, realTeams, myTeamId, canControl }: DraftRoom, pool: DraftPool) {
   const teamName = (teamId: string | null) => teams.find(({ id }) => id === teamId)?.name ?? 'A team';

@@ -1,9 +1,9 @@
+import { useIsOnline } from '@/stores/connection';
+import { type LiveDraft, useDraft } from '@/stores/draft';
 import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
 import { decide } from '@fcl/core/draft/decide';
 import { findTeam, teamOnClock } from '@fcl/core/draft/teams';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
-import { useIsOnline } from '@/stores/connection';
-import { type LiveDraft, useDraft } from '@/stores/draft';
 import { type RoomSetting, useRoom } from './roomContext';
 
 export const useStatus = () => useDraft(({ state }) => state.status);

@@ -1,8 +1,8 @@
+import { instructionsQuery, saveInstructions } from '@/services/drafts';
+import { useDraft } from '@/stores/draft';
 import { type Instructions, NO_INSTRUCTIONS } from '@fcl/core/protocol/draftInstructions';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
-import { instructionsQuery, saveInstructions } from '@/services/drafts';
-import { useDraft } from '@/stores/draft';
 import { useRoom } from './roomContext';
 
 export type InstructionsChange = (current: Instructions) => Partial<Instructions>;

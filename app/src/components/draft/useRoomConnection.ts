@@ -1,9 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type QueryKey, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { subscribe } from '@/api/socket';
 import { draftPoolQuery, draftRoomQuery, instructionsQuery } from '@/services/drafts';
 import type { DraftStore } from '@/stores/draft';
+import { useFocusEffect } from '@react-navigation/native';
+import { type QueryKey, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 /** Is in the room while its screen is in view, and reloads whatever the socket only points to. */
 export function useRoomConnection(draftId: string, store: DraftStore): void {

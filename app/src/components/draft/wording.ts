@@ -1,10 +1,10 @@
+import { dotted } from '@/format/dotted';
+import type { LiveDraft } from '@/stores/draft';
+import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
+import { formatCategory } from '@fcl/core/cricket/categoryValue';
 import { limitOn } from '@fcl/core/draft/instructions';
 import type { PlayingRecord, PoolPlayer, Role } from '@fcl/core/protocol/cricket';
 import type { Instructions } from '@fcl/core/protocol/draftInstructions';
-import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
-import { formatCategory } from '@fcl/core/scoring/categoryValue';
-import { dotted } from '@/format/dotted';
-import type { LiveDraft } from '@/stores/draft';
 
 const TELLING_CATEGORIES: Record<Role, CategoryId[]> = {
   bat: ['runs', 'strikeRate'],

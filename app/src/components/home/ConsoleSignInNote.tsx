@@ -1,10 +1,10 @@
-import { listOf } from '@fcl/core/text/phrases';
-import { formatDateTime } from '@/format/time';
-import { useAction } from '@/hooks/useAction';
-import { markSignInsSeen, revokeOtherSessions } from '@/services/accounts';
 import { AttentionCard } from '@/components/AttentionCard';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { formatDateTime } from '@/format/time';
+import { useAction } from '@/hooks/useAction';
+import { markSignInsSeen, revokeOtherSessions } from '@/services/accounts';
+import { listOf } from '@fcl/core/text/phrases';
 
 /** Whoever can read the server's console can sign in as anyone, so an account's owner is told of each time. */
 export function ConsoleSignInNote({ times }: { times: number[] }) {

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { useNavigation } from '@react-navigation/native';
 
 function greeting(): string {
   const hour = new Date().getHours();

@@ -1,10 +1,10 @@
-import type { LeagueSummary } from '@fcl/core/protocol/leagues';
-import { titleOf } from '@fcl/core/tournament/title';
-import { useNavigation } from '@react-navigation/native';
-import { describeGathering } from '@/format/league';
 import { Badge, type Mood } from '@/components/Badge';
 import { ListCard } from '@/components/ListCard';
 import { Text } from '@/components/Text';
+import { describeGathering } from '@/format/league';
+import type { LeagueSummary } from '@fcl/core/protocol/leagues';
+import { titleOf } from '@fcl/core/tournament/title';
+import { useNavigation } from '@react-navigation/native';
 
 const PHASES: Record<LeagueSummary['phase'], { label: string; mood: Mood }> = {
   setup: { label: 'Pre-draft', mood: 'neutral' },

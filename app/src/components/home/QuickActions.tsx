@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 const ACTIONS = [
   { screen: 'CreateLeague', icon: 'add-circle-outline', label: 'Create League', hint: 'You set the rules' },

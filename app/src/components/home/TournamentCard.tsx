@@ -1,9 +1,9 @@
-import type { Tournament } from '@fcl/core/protocol/cricket';
-import { titleOf } from '@fcl/core/tournament/title';
-import { formatDay } from '@/format/time';
 import { Badge } from '@/components/Badge';
 import { ListCard } from '@/components/ListCard';
 import { Text } from '@/components/Text';
+import { formatDay } from '@/format/time';
+import type { Tournament } from '@fcl/core/protocol/cricket';
+import { titleOf } from '@fcl/core/tournament/title';
 
 const NOT_REAL = {
   practice: { label: 'Practice', note: 'Real players, simulated matches.' },

@@ -1,14 +1,14 @@
-import { INVITE_CODE_LENGTH } from '@fcl/core/league/inviteCode';
-import * as api from '@fcl/core/protocol/leagues';
-import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet } from 'react-native';
-import { useForm } from '@/hooks/useForm';
-import { previewInvite } from '@/services/leagues';
-import { space, typeScale } from '@/theme/tokens';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { useForm } from '@/hooks/useForm';
+import { previewInvite } from '@/services/leagues';
+import { space, typeScale } from '@/theme/tokens';
+import { INVITE_CODE_LENGTH } from '@fcl/core/protocol/inviteCode';
+import * as api from '@fcl/core/protocol/leagues';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
 
 export type Invite = Awaited<ReturnType<typeof findInvite>>;
 

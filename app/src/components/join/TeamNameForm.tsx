@@ -1,14 +1,14 @@
-import * as api from '@fcl/core/protocol/leagues';
-import { titleOf } from '@fcl/core/tournament/title';
-import { describeGathering } from '@/format/league';
-import { useForm } from '@/hooks/useForm';
-import { joinLeague } from '@/services/leagues';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/ListCard';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { UnsavedChanges } from '@/components/UnsavedChanges';
+import { describeGathering } from '@/format/league';
+import { useForm } from '@/hooks/useForm';
+import { joinLeague } from '@/services/leagues';
+import * as api from '@fcl/core/protocol/leagues';
+import { titleOf } from '@fcl/core/tournament/title';
 import type { Invite } from './InviteCodeForm';
 
 interface Props {

@@ -1,16 +1,16 @@
-import type { LeagueDetail } from '@fcl/core/protocol/leagues';
-import { countOf } from '@fcl/core/text/phrases';
-import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
-import { Share, StyleSheet } from 'react-native';
 import { serverUrl } from '@/api/serverUrl';
-import { replaceInviteCode } from '@/services/members';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConfirmedAction } from '@/components/ConfirmedAction';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { replaceInviteCode } from '@/services/members';
+import type { LeagueDetail } from '@fcl/core/protocol/leagues';
+import { countOf } from '@fcl/core/text/phrases';
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { Share, StyleSheet } from 'react-native';
 import { canShare } from './canShare';
 
 const OWN_COMPUTER = /^https?:\/\/(localhost|127\.0\.0\.1)(:|$)/;

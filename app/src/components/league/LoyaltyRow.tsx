@@ -1,18 +1,18 @@
+import { Badge } from '@/components/Badge';
+import { Notice } from '@/components/Notice';
+import { GroupRow } from '@/components/RowGroup';
+import { ChoiceSheet } from '@/components/SelectField';
+import { useAction } from '@/hooks/useAction';
+import { useServerData } from '@/hooks/useServerData';
+import { setLoyalty } from '@/services/members';
+import { tournamentPlayersQuery } from '@/services/tournaments';
+import { useIsOnline } from '@/stores/connection';
 import { rankPlayers } from '@fcl/core/draft/rankPlayers';
 import { lockReason } from '@fcl/core/league/locks';
 import { includedFranchises } from '@fcl/core/league/sizes';
 import type { LeagueTeam } from '@fcl/core/protocol/leagues';
 import { listOf } from '@fcl/core/text/phrases';
 import { useState } from 'react';
-import { useAction } from '@/hooks/useAction';
-import { useServerData } from '@/hooks/useServerData';
-import { setLoyalty } from '@/services/members';
-import { tournamentPlayersQuery } from '@/services/tournaments';
-import { useIsOnline } from '@/stores/connection';
-import { Badge } from '@/components/Badge';
-import { Notice } from '@/components/Notice';
-import { GroupRow } from '@/components/RowGroup';
-import { ChoiceSheet } from '@/components/SelectField';
 import { type LeagueSetup, wordingFor } from './useLeagueSetup';
 
 interface Props {

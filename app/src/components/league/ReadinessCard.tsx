@@ -1,13 +1,13 @@
-import { checkReadiness } from '@fcl/core/league/readiness';
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { space } from '@/theme/tokens';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Column } from '@/components/Layout';
 import { ListCard } from '@/components/ListCard';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { space } from '@/theme/tokens';
+import { checkReadiness } from '@fcl/core/league/readiness';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import type { LeagueSetup } from './useLeagueSetup';
 
 const MARKS = {

@@ -1,8 +1,8 @@
-import { MINUTE } from '@fcl/core/time';
-import { deviceTimeZone, formatTime } from '@/format/time';
-import { useServerNow } from '@/hooks/useServerNow';
 import type { FieldProps } from '@/components/Field';
 import { SelectField } from '@/components/SelectField';
+import { deviceTimeZone, formatTime } from '@/format/time';
+import { useServerNow } from '@/hooks/useServerNow';
+import { MINUTE } from '@fcl/core/time';
 import { knownTimeZones } from './knownTimeZones';
 
 /** Listed first, and findable by country. */

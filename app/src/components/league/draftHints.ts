@@ -1,5 +1,5 @@
-import { AUCTION_BUDGET, BID_SECONDS } from '@fcl/core/draft/constants';
 import { formatDateTime } from '@/format/time';
+import { AUCTION_BUDGET, BID_SECONDS } from '@fcl/core/protocol/constants';
 
 export const DRAFT_TYPE_HINTS = {
   snake: 'Teams pick in turn, reversing each round.',

@@ -1,10 +1,10 @@
-import type { LeagueDetail } from '@fcl/core/protocol/leagues';
-import type { TournamentDetail } from '@fcl/core/protocol/tournaments';
 import { together } from '@/api/queries';
 import { formatWithLeagueTime } from '@/format/time';
 import { useServerData } from '@/hooks/useServerData';
 import { leagueQuery } from '@/services/leagues';
 import { tournamentQuery } from '@/services/tournaments';
+import type { LeagueDetail } from '@fcl/core/protocol/leagues';
+import type { TournamentDetail } from '@fcl/core/protocol/tournaments';
 
 /** A league with the franchises and fixtures that its rules are judged against. */
 export interface LeagueSetup {

@@ -1,14 +1,14 @@
-import type { MarketView } from '@fcl/core/protocol/market';
-import type { Claim } from '@fcl/core/protocol/waivers';
-import { formatDateTime } from '@/format/time';
-import { useAction } from '@/hooks/useAction';
-import { cancelClaim } from '@/services/waivers';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { ConfirmButton } from '@/components/ConfirmDialog';
 import { ListCard } from '@/components/ListCard';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { formatDateTime } from '@/format/time';
+import { useAction } from '@/hooks/useAction';
+import { cancelClaim } from '@/services/waivers';
+import type { MarketView } from '@fcl/core/protocol/market';
+import type { Claim } from '@fcl/core/protocol/waivers';
 import { playersOf } from './players';
 
 const MOODS = { won: 'good', lost: 'bad', invalid: 'bad', cancelled: 'neutral' } as const;

@@ -1,16 +1,16 @@
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { NumberField } from '@/components/NumberField';
+import { SelectField } from '@/components/SelectField';
+import { UnsavedChanges } from '@/components/UnsavedChanges';
+import { useForm } from '@/hooks/useForm';
+import { placeClaim } from '@/services/waivers';
 import { isFreeAgent, openSpots, teamOf } from '@fcl/core/market/market';
 import type { MarketView } from '@fcl/core/protocol/market';
 import { type Claim, type ClaimTerms, claimTermsSchema } from '@fcl/core/protocol/waivers';
 import { claimRefusal, isSameSwap } from '@fcl/core/waivers/claim';
 import { useState } from 'react';
 import { z } from 'zod';
-import { useForm } from '@/hooks/useForm';
-import { placeClaim } from '@/services/waivers';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { NumberField } from '@/components/NumberField';
-import { SelectField } from '@/components/SelectField';
-import { UnsavedChanges } from '@/components/UnsavedChanges';
 import { movablePlayers, playerChoice } from './players';
 
 interface Props {

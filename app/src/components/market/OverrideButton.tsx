@@ -1,17 +1,17 @@
-import type { MarketView } from '@fcl/core/protocol/market';
-import { overrideSchema, type Ruling, type Trade } from '@fcl/core/protocol/trades';
-import { isParty } from '@fcl/core/trades/terms';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useForm } from '@/hooks/useForm';
-import { overrideTrade } from '@/services/trades';
-import { space } from '@/theme/tokens';
 import { Button } from '@/components/Button';
 import { Chips } from '@/components/Chips';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { useForm } from '@/hooks/useForm';
+import { overrideTrade } from '@/services/trades';
+import { space } from '@/theme/tokens';
+import type { MarketView } from '@fcl/core/protocol/market';
+import { overrideSchema, type Ruling, type Trade } from '@fcl/core/protocol/trades';
+import { isParty } from '@fcl/core/trades/terms';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 interface Props {
   trade: Trade;

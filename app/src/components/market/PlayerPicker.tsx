@@ -1,12 +1,12 @@
-import type { MarketPlayer } from '@fcl/core/protocol/market';
-import { StyleSheet } from 'react-native';
-import { space } from '@/theme/tokens';
 import { Card } from '@/components/Card';
 import { Field, type FieldProps } from '@/components/Field';
 import { Icon } from '@/components/Icon';
 import { Column } from '@/components/Layout';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Tappable } from '@/components/Tappable';
+import { space } from '@/theme/tokens';
+import type { MarketPlayer } from '@fcl/core/protocol/market';
+import { StyleSheet } from 'react-native';
 
 interface Props extends FieldProps {
   players: MarketPlayer[];

@@ -1,11 +1,11 @@
+import { Column } from '@/components/Layout';
+import { PlayerRow } from '@/components/PlayerRow';
+import { Text } from '@/components/Text';
 import { teamOf } from '@fcl/core/market/market';
 import type { MarketView } from '@fcl/core/protocol/market';
 import type { Trade } from '@fcl/core/protocol/trades';
 import { sidesOf } from '@fcl/core/trades/terms';
 import { useNavigation } from '@react-navigation/native';
-import { Column } from '@/components/Layout';
-import { PlayerRow } from '@/components/PlayerRow';
-import { Text } from '@/components/Text';
 import { playersOf } from './players';
 
 /** What each team gets and drops, my own first. */

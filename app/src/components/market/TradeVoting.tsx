@@ -1,18 +1,18 @@
+import { Chips } from '@/components/Chips';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Column, Row } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { formatTimeLeft } from '@/format/duration';
+import { useAction } from '@/hooks/useAction';
+import { voteOnTrade } from '@/services/trades';
+import { useIsOnline } from '@/stores/connection';
 import type { MarketView } from '@fcl/core/protocol/market';
 import type { TradeView } from '@fcl/core/protocol/trades';
 import { countOf } from '@fcl/core/text/phrases';
 import { isVotedDown, voteRefusal } from '@fcl/core/trades/review';
 import { describeVetoes } from '@fcl/core/trades/veto';
 import { useState } from 'react';
-import { formatTimeLeft } from '@/format/duration';
-import { useAction } from '@/hooks/useAction';
-import { voteOnTrade } from '@/services/trades';
-import { useIsOnline } from '@/stores/connection';
-import { Chips } from '@/components/Chips';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Column, Row } from '@/components/Layout';
-import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
 
 interface Props {
   trade: TradeView;

@@ -1,9 +1,9 @@
-import { teamOf } from '@fcl/core/market/market';
-import type { MarketView } from '@fcl/core/protocol/market';
-import { formatDateTime } from '@/format/time';
-import { Surface } from '@/theme/surface';
 import { ListCard } from '@/components/ListCard';
 import { Text } from '@/components/Text';
+import { formatDateTime } from '@/format/time';
+import { Surface } from '@/theme/surface';
+import { teamOf } from '@fcl/core/market/market';
+import type { MarketView } from '@fcl/core/protocol/market';
 
 const RUN_TIMES = { midnight: 'Midnight, league time', preMatch: 'An hour before the match' };
 

@@ -1,6 +1,6 @@
+import { Notice } from '@/components/Notice';
 import type { Refusal } from '@fcl/core/refusal';
 import type { ReactNode } from 'react';
-import { Notice } from '@/components/Notice';
 
 /** Shows its controls, or in their place the reason that they are closed. */
 export function WhileOpen({ closed, children }: { closed: Refusal | null; children?: ReactNode }) {

@@ -1,11 +1,11 @@
+import { call } from '@/api/client';
+import { setReachable } from '@/stores/connection';
+import { renderScreen } from '@/testing/renderScreen';
 import { testMarket, testOffer } from '@fcl/core/market/testing/examples';
 import { acceptTrade, voteOnTrade } from '@fcl/core/protocol/trades';
 import { placeClaim } from '@fcl/core/protocol/waivers';
 import { openReview } from '@fcl/core/trades/review';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { call } from '@/api/client';
-import { setReachable } from '@/stores/connection';
-import { renderScreen } from '@/testing/renderScreen';
 import { ClaimForm } from './ClaimForm';
 import { TradeCard } from './TradeCard';
 

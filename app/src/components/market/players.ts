@@ -1,8 +1,8 @@
+import { roleLabel } from '@/format/cricket';
+import { dotted } from '@/format/dotted';
 import { dealFor, teamOf } from '@fcl/core/market/market';
 import type { MarketPlayer, MarketView } from '@fcl/core/protocol/market';
 import { listOf } from '@fcl/core/text/phrases';
-import { roleLabel } from '@/format/cricket';
-import { dotted } from '@/format/dotted';
 
 /** Best-ranked first. */
 export const playersOf = ({ players }: MarketView, playerIds: readonly (string | null)[]) =>

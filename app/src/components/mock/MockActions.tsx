@@ -1,12 +1,12 @@
-import { isFinished } from '@fcl/core/mocks/mockLimit';
-import type { Mock } from '@fcl/core/protocol/mocks';
-import type { ReactNode } from 'react';
-import { useAction } from '@/hooks/useAction';
-import { copyInstructionsBack, discardMock, keepMock } from '@/services/mocks';
 import { Button } from '@/components/Button';
 import { ConfirmButton } from '@/components/ConfirmDialog';
 import { Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
+import { useAction } from '@/hooks/useAction';
+import { copyInstructionsBack, discardMock, keepMock } from '@/services/mocks';
+import { isFinished } from '@fcl/core/mocks/mockLimit';
+import type { Mock } from '@fcl/core/protocol/mocks';
+import type { ReactNode } from 'react';
 
 interface Props {
   mock: Mock;

@@ -1,13 +1,13 @@
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { ListCard } from '@/components/ListCard';
+import { formatDateTime } from '@/format/time';
+import { useServerData } from '@/hooks/useServerData';
+import { leaguesQuery } from '@/services/leagues';
 import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
 import { isFinished } from '@fcl/core/mocks/mockLimit';
 import type { Mock } from '@fcl/core/protocol/mocks';
 import { useNavigation } from '@react-navigation/native';
-import { formatDateTime } from '@/format/time';
-import { useServerData } from '@/hooks/useServerData';
-import { leaguesQuery } from '@/services/leagues';
-import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
-import { ListCard } from '@/components/ListCard';
 import { MockActions } from './MockActions';
 
 export function MockBadge({ mock }: { mock: Mock }) {

@@ -1,23 +1,23 @@
-import { AUCTION_BUDGET } from '@fcl/core/draft/constants';
-import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
-import { mockRefusal, mockRules } from '@fcl/core/mocks/planMock';
-import type { Tournament } from '@fcl/core/protocol/cricket';
-import type { DraftRules } from '@fcl/core/protocol/draftState';
-import { MOCK_TEAMS, newMockSchema, type NewMock } from '@fcl/core/protocol/mocks';
-import { ordinal } from '@fcl/core/text/phrases';
-import { titleOf } from '@fcl/core/tournament/title';
-import { useNavigation } from '@react-navigation/native';
-import { namedChoice, orNone } from '@/format/choices';
-import { useForm } from '@/hooks/useForm';
-import { useServerData } from '@/hooks/useServerData';
-import { startMock } from '@/services/mocks';
-import { tournamentQuery } from '@/services/tournaments';
 import { Button } from '@/components/Button';
 import { ChipsField } from '@/components/ChipsField';
 import { Column } from '@/components/Layout';
 import { ListCard } from '@/components/ListCard';
 import { Notice } from '@/components/Notice';
 import { SelectField } from '@/components/SelectField';
+import { namedChoice, orNone } from '@/format/choices';
+import { useForm } from '@/hooks/useForm';
+import { useServerData } from '@/hooks/useServerData';
+import { startMock } from '@/services/mocks';
+import { tournamentQuery } from '@/services/tournaments';
+import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
+import { mockRefusal, mockRules } from '@fcl/core/mocks/planMock';
+import { AUCTION_BUDGET } from '@fcl/core/protocol/constants';
+import type { Tournament } from '@fcl/core/protocol/cricket';
+import type { DraftRules } from '@fcl/core/protocol/draftState';
+import { MOCK_TEAMS, newMockSchema, type NewMock } from '@fcl/core/protocol/mocks';
+import { ordinal } from '@fcl/core/text/phrases';
+import { titleOf } from '@fcl/core/tournament/title';
+import { useNavigation } from '@react-navigation/native';
 
 const SLOTS = [
   { value: null, label: 'Random' },

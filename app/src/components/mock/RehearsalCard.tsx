@@ -1,16 +1,16 @@
-import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
-import type { LeagueDetail } from '@fcl/core/protocol/leagues';
-import { ordinal } from '@fcl/core/text/phrases';
-import { useNavigation } from '@react-navigation/native';
-import { useAction } from '@/hooks/useAction';
-import { useServerData } from '@/hooks/useServerData';
-import { leagueQuery } from '@/services/leagues';
-import { startRehearsal } from '@/services/mocks';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/ListCard';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { useAction } from '@/hooks/useAction';
+import { useServerData } from '@/hooks/useServerData';
+import { leagueQuery } from '@/services/leagues';
+import { startRehearsal } from '@/services/mocks';
+import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
+import type { LeagueDetail } from '@fcl/core/protocol/leagues';
+import { ordinal } from '@fcl/core/text/phrases';
+import { useNavigation } from '@react-navigation/native';
 
 function describeSeat({ rules, teams, myTeamId }: LeagueDetail): string {
   const slot = teams.findIndex(({ id }) => id === myTeamId) + 1;

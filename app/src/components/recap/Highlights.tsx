@@ -1,9 +1,9 @@
-import type { Recap } from '@fcl/core/draft/recap';
-import type { DraftRules } from '@fcl/core/protocol/draftState';
 import type { RoomNames } from '@/components/draft/roomContext';
 import { Column } from '@/components/Layout';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import type { Recap } from '@fcl/core/draft/recap';
+import type { DraftRules } from '@fcl/core/protocol/draftState';
 import { describeExpectation, SigningRow } from './SigningRow';
 
 const LISTS = {

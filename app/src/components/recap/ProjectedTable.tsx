@@ -1,10 +1,10 @@
-import type { RecapSquad } from '@fcl/core/draft/recap';
-import type { DraftRules } from '@fcl/core/protocol/draftState';
-import { formatCategoryValue } from '@fcl/core/scoring/categoryValue';
-import { categoryColumn, formatPlace, formatStanding } from '@/format/scoring';
 import type { RoomNames } from '@/components/draft/roomContext';
 import { Section } from '@/components/Section';
 import { Table } from '@/components/Table';
+import { categoryColumn, formatPlace, formatStanding } from '@/format/scoring';
+import { formatCategoryValue } from '@fcl/core/cricket/categoryValue';
+import type { RecapSquad } from '@fcl/core/draft/recap';
+import type { DraftRules } from '@fcl/core/protocol/draftState';
 
 interface Props {
   squads: RecapSquad[];

@@ -1,14 +1,14 @@
-import type { RecapSquad } from '@fcl/core/draft/recap';
-import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
-import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { formatPlace } from '@/format/scoring';
-import { useServerData } from '@/hooks/useServerData';
-import { mocksQuery } from '@/services/mocks';
 import { ListCard } from '@/components/ListCard';
 import { MockActions } from '@/components/mock/MockActions';
 import { MockBadge } from '@/components/mock/MockCard';
 import { Text } from '@/components/Text';
+import { formatPlace } from '@/format/scoring';
+import { useServerData } from '@/hooks/useServerData';
+import { mocksQuery } from '@/services/mocks';
+import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
+import type { RecapSquad } from '@fcl/core/draft/recap';
+import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 interface Props {
   room: DraftRoom;

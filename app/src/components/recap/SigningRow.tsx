@@ -1,8 +1,8 @@
-import type { Signing } from '@fcl/core/draft/recap';
 import { Badge } from '@/components/Badge';
 import type { RoomNames } from '@/components/draft/roomContext';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Text } from '@/components/Text';
+import type { Signing } from '@fcl/core/draft/recap';
 
 interface Props {
   signing: Signing;

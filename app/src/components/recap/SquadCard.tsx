@@ -1,15 +1,15 @@
-import { AUCTION_BUDGET } from '@fcl/core/draft/constants';
-import type { RecapSquad } from '@fcl/core/draft/recap';
-import { roleSchema } from '@fcl/core/protocol/cricket';
-import { countOf } from '@fcl/core/text/phrases';
-import { useState } from 'react';
-import { ROLE_LABELS } from '@/format/cricket';
 import { Card } from '@/components/Card';
 import type { RoomNames } from '@/components/draft/roomContext';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { ROLE_LABELS } from '@/format/cricket';
+import type { RecapSquad } from '@fcl/core/draft/recap';
+import { AUCTION_BUDGET } from '@fcl/core/protocol/constants';
+import { roleSchema } from '@fcl/core/protocol/cricket';
+import { countOf } from '@fcl/core/text/phrases';
+import { useState } from 'react';
 import { describeExpectation, SigningRow } from './SigningRow';
 
 const describeRoles = ({ roles }: RecapSquad) =>

@@ -1,11 +1,3 @@
-import type { PeriodTable } from '@fcl/core/protocol/scoring';
-import { CATEGORIES } from '@fcl/core/scoring/categories';
-import { formatCategory } from '@fcl/core/scoring/categoryValue';
-import { countOf } from '@fcl/core/text/phrases';
-import { useNavigation } from '@react-navigation/native';
-import { formatLine } from '@/format/scoring';
-import { useServerData } from '@/hooks/useServerData';
-import { contributionsQuery } from '@/services/scoring';
 import { Column } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
@@ -13,6 +5,14 @@ import { PlayerRow } from '@/components/PlayerRow';
 import { Sheet } from '@/components/Sheet';
 import { StatTiles } from '@/components/StatTiles';
 import { Text } from '@/components/Text';
+import { formatLine } from '@/format/scoring';
+import { useServerData } from '@/hooks/useServerData';
+import { contributionsQuery } from '@/services/scoring';
+import { CATEGORIES } from '@fcl/core/cricket/categories';
+import { formatCategory } from '@fcl/core/cricket/categoryValue';
+import type { PeriodTable } from '@fcl/core/protocol/scoring';
+import { countOf } from '@fcl/core/text/phrases';
+import { useNavigation } from '@react-navigation/native';
 import { useLeagueView } from './leagueView';
 import type { RankedFigure } from './rankedFigures';
 

@@ -1,12 +1,12 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { usePalette } from '@/theme/surface';
-import { colors, space, TOUCH_TARGET } from '@/theme/tokens';
 import type { ChoiceProps } from '@/components/Chips';
 import { Icon } from '@/components/Icon';
 import { ChoiceSheet } from '@/components/SelectField';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { usePalette } from '@/theme/surface';
+import { colors, space, TOUCH_TARGET } from '@/theme/tokens';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 /** A chip that opens its choices in a sheet. It is filled unless the first choice stands. */
 export function FilterMenu<Value>(props: ChoiceProps<Value>) {

@@ -1,6 +1,6 @@
+import { formatDay } from '@/format/time';
 import type { GhostScore } from '@fcl/core/protocol/rosters';
 import { countOf } from '@fcl/core/text/phrases';
-import { formatDay } from '@/format/time';
 import { useLeagueView } from './leagueView';
 import { RecordTiles } from './RecordTiles';
 

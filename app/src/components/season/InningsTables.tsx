@@ -1,12 +1,12 @@
-import type { MatchFormat } from '@fcl/core/protocol/cricket';
-import type { LeagueScorecard } from '@fcl/core/protocol/scoring';
-import { CATEGORIES, type CategoryId } from '@fcl/core/scoring/categories';
-import { formatCategory } from '@fcl/core/scoring/categoryValue';
-import { type Figures, inningsTotals } from '@fcl/core/scoring/figures';
-import { useNavigation } from '@react-navigation/native';
+import { Table, type TableColumn } from '@/components/Table';
 import { categoryColumn, formatOvers, hasBatted, hasBowled } from '@/format/scoring';
 import { useIsWide } from '@/hooks/useIsWide';
-import { Table, type TableColumn } from '@/components/Table';
+import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
+import { formatCategory } from '@fcl/core/cricket/categoryValue';
+import { type Figures, inningsTotals } from '@fcl/core/cricket/figures';
+import type { MatchFormat } from '@fcl/core/protocol/cricket';
+import type { LeagueScorecard } from '@fcl/core/protocol/scoring';
+import { useNavigation } from '@react-navigation/native';
 import { useLeagueView } from './leagueView';
 
 type FigureColumn = Required<TableColumn> & { read: (figures: Figures) => string | number };

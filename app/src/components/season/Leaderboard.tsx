@@ -1,12 +1,12 @@
+import { Column } from '@/components/Layout';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { usePalette } from '@/theme/surface';
+import { colors, radius, space } from '@/theme/tokens';
 import type { Standings } from '@fcl/core/protocol/scoring';
 import { countOf } from '@fcl/core/text/phrases';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { usePalette } from '@/theme/surface';
-import { colors, radius, space } from '@/theme/tokens';
-import { Column } from '@/components/Layout';
-import { Tappable } from '@/components/Tappable';
-import { Text } from '@/components/Text';
 import { useLeagueView } from './leagueView';
 
 export function Leaderboard({ standings: { rows, periods } }: { standings: Standings }) {

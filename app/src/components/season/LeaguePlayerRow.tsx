@@ -1,13 +1,13 @@
-import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { space, TOUCH_TARGET } from '@/theme/tokens';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { space, TOUCH_TARGET } from '@/theme/tokens';
+import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLeagueView } from './leagueView';
 import { useMarketMove } from './useMarketMove';
 

@@ -1,18 +1,18 @@
-import type { RosterPlayer, Squad } from '@fcl/core/protocol/rosters';
-import { lineupRefusal, starterIdsOf } from '@fcl/core/rosters/lineup';
-import { countOf } from '@fcl/core/text/phrases';
-import { useState } from 'react';
-import { roleLabel } from '@/format/cricket';
-import { formatLine } from '@/format/scoring';
-import { formatDateTime } from '@/format/time';
-import { useAction } from '@/hooks/useAction';
-import { saveLineup } from '@/services/rosters';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { ChoiceSheet } from '@/components/SelectField';
+import { roleLabel } from '@/format/cricket';
+import { formatLine } from '@/format/scoring';
+import { formatDateTime } from '@/format/time';
+import { useAction } from '@/hooks/useAction';
+import { saveLineup } from '@/services/rosters';
+import type { RosterPlayer, Squad } from '@fcl/core/protocol/rosters';
+import { lineupRefusal, starterIdsOf } from '@fcl/core/rosters/lineup';
+import { countOf } from '@fcl/core/text/phrases';
+import { useState } from 'react';
 import { LeaguePlayerRow } from './LeaguePlayerRow';
 import { type LeagueView, useLeagueView } from './leagueView';
 

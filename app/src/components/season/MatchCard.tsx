@@ -1,14 +1,14 @@
-import type { Match, Tournament } from '@fcl/core/protocol/cricket';
-import type { MatchScore } from '@fcl/core/protocol/scoring';
-import { MINUTE } from '@fcl/core/time';
-import { dotted } from '@/format/dotted';
-import { formatInningsTotal } from '@/format/scoring';
-import { formatDateTime } from '@/format/time';
-import { useServerNow } from '@/hooks/useServerNow';
 import { Badge } from '@/components/Badge';
 import { Row } from '@/components/Layout';
 import { ListCard } from '@/components/ListCard';
 import { Text } from '@/components/Text';
+import { dotted } from '@/format/dotted';
+import { formatInningsTotal } from '@/format/scoring';
+import { formatDateTime } from '@/format/time';
+import { useServerNow } from '@/hooks/useServerNow';
+import type { Match, Tournament } from '@fcl/core/protocol/cricket';
+import type { MatchScore } from '@fcl/core/protocol/scoring';
+import { MINUTE } from '@fcl/core/time';
 import { useLeagueView } from './leagueView';
 
 const ORIGINS: Partial<Record<Tournament['kind'], string>> = { practice: 'Simulated', replay: 'Replay' };

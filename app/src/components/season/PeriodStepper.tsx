@@ -1,11 +1,11 @@
-import type { PeriodStatus, Standings } from '@fcl/core/protocol/scoring';
-import { StyleSheet } from 'react-native';
-import { formatPeriod } from '@/format/period';
-import { deviceTimeZone } from '@/format/time';
 import { Badge, type Mood } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { formatPeriod } from '@/format/period';
+import { deviceTimeZone } from '@/format/time';
+import type { PeriodStatus, Standings } from '@fcl/core/protocol/scoring';
+import { StyleSheet } from 'react-native';
 
 const STATUS_MOODS: Record<PeriodStatus, Mood> = {
   upcoming: 'neutral',

@@ -1,10 +1,10 @@
-import { includedFranchises } from '@fcl/core/league/sizes';
-import type { PlayerFilter } from '@fcl/core/rosters/findPlayers';
-import { categoryChoice, choicesOf, orNone } from '@/format/choices';
-import { ROLE_LABELS } from '@/format/cricket';
 import { Column, Row } from '@/components/Layout';
 import { SearchBox } from '@/components/SearchBox';
 import { Segments } from '@/components/Segments';
+import { categoryChoice, choicesOf, orNone } from '@/format/choices';
+import { ROLE_LABELS } from '@/format/cricket';
+import { includedFranchises } from '@fcl/core/league/sizes';
+import type { PlayerFilter } from '@fcl/core/scoring/findPlayers';
 import { FilterMenu } from './FilterMenu';
 import { useLeagueView } from './leagueView';
 

@@ -1,6 +1,6 @@
-import type { Standings } from '@fcl/core/protocol/scoring';
 import { Section } from '@/components/Section';
 import { Table } from '@/components/Table';
+import type { Standings } from '@fcl/core/protocol/scoring';
 import { useLeagueView } from './leagueView';
 
 export function PointsByPeriod({ standings: { rows, periods } }: { standings: Standings }) {

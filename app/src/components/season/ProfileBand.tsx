@@ -1,12 +1,12 @@
-import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
-import { StyleSheet } from 'react-native';
-import { roleLabel } from '@/format/cricket';
-import { Surface } from '@/theme/surface';
-import { colors, radius, roleColor, space } from '@/theme/tokens';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { roleLabel } from '@/format/cricket';
+import { Surface } from '@/theme/surface';
+import { colors, radius, roleColor, space } from '@/theme/tokens';
+import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
+import { StyleSheet } from 'react-native';
 import { useLeagueView } from './leagueView';
 
 export function ProfileBand({ player }: { player: LeaguePlayer }) {

@@ -1,11 +1,11 @@
-import type { PlayingRecord } from '@fcl/core/protocol/cricket';
-import { CATEGORIES } from '@fcl/core/scoring/categories';
-import { formatCategory } from '@fcl/core/scoring/categoryValue';
-import { countOf } from '@fcl/core/text/phrases';
 import { Badge } from '@/components/Badge';
 import { Section } from '@/components/Section';
 import { StatTiles } from '@/components/StatTiles';
 import { Text } from '@/components/Text';
+import { CATEGORIES } from '@fcl/core/cricket/categories';
+import { formatCategory } from '@fcl/core/cricket/categoryValue';
+import type { PlayingRecord } from '@fcl/core/protocol/cricket';
+import { countOf } from '@fcl/core/text/phrases';
 import { useLeagueView } from './leagueView';
 
 interface Props {

@@ -1,9 +1,9 @@
-import type { PlayerDetail } from '@fcl/core/protocol/rosters';
-import { formatDay } from '@/format/time';
 import { Badge } from '@/components/Badge';
 import { ListCard } from '@/components/ListCard';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { formatDay } from '@/format/time';
+import type { PlayerDetail } from '@fcl/core/protocol/rosters';
 import { useLeagueView } from './leagueView';
 
 const ARRIVALS = { draft: 'Drafted', waiver: 'Signed on waivers', trade: 'Joined by trade' };

@@ -1,7 +1,7 @@
-import type { ComponentProps } from 'react';
 import { useLeagueSetup } from '@/components/league/useLeagueSetup';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import type { ComponentProps } from 'react';
 import { LeagueViewContext, viewLeague } from './leagueView';
 
 /** A screen whose parts can call `useLeagueView`. */

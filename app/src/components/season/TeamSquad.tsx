@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import { dotted } from '@/format/dotted';
-import { formatStanding } from '@/format/scoring';
-import { useServerData } from '@/hooks/useServerData';
-import { squadQuery } from '@/services/rosters';
-import { standingsQuery } from '@/services/scoring';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListCard } from '@/components/ListCard';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
+import { dotted } from '@/format/dotted';
+import { formatStanding } from '@/format/scoring';
+import { useServerData } from '@/hooks/useServerData';
+import { squadQuery } from '@/services/rosters';
+import { standingsQuery } from '@/services/scoring';
+import { useNavigation } from '@react-navigation/native';
 import { useLeagueView } from './leagueView';
 import { Lineup } from './Lineup';
 

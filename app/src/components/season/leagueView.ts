@@ -1,6 +1,6 @@
+import type { LeagueSetup } from '@/components/league/useLeagueSetup';
 import type { Match, Player } from '@fcl/core/protocol/cricket';
 import { createContext, use } from 'react';
-import type { LeagueSetup } from '@/components/league/useLeagueSetup';
 
 /** A league with the names of its teams, franchises and matches. */
 export function viewLeague({ league, cricket: { realTeams } }: LeagueSetup) {

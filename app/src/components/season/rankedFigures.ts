@@ -1,7 +1,7 @@
-import type { CategoryResult, PeriodTable } from '@fcl/core/protocol/scoring';
-import type { CategoryId } from '@fcl/core/scoring/categories';
-import { formatCategoryValue } from '@fcl/core/scoring/categoryValue';
 import { formatPlace } from '@/format/scoring';
+import type { CategoryId } from '@fcl/core/cricket/categories';
+import { formatCategoryValue } from '@fcl/core/cricket/categoryValue';
+import type { CategoryResult, PeriodTable } from '@fcl/core/protocol/scoring';
 
 export interface RankedFigure extends CategoryResult {
   teamId: string;

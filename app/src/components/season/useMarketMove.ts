@@ -1,7 +1,7 @@
+import type { ButtonProps } from '@/components/Button';
 import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
 import { tradingClosedRefusal } from '@fcl/core/trades/offer';
 import { useNavigation } from '@react-navigation/native';
-import type { ButtonProps } from '@/components/Button';
 import { useLeagueView } from './leagueView';
 
 type MarketMove = Required<Pick<ButtonProps, 'label' | 'spoken' | 'icon' | 'kind' | 'onPress'>>;

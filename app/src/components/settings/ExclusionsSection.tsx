@@ -1,10 +1,10 @@
-import { usesLoyalty } from '@fcl/core/league/loyalty';
-import { poolSize, suggestSizes } from '@fcl/core/league/sizes';
-import { countOf, listOf } from '@fcl/core/text/phrases';
 import { Column } from '@/components/Layout';
 import type { LeagueSetup } from '@/components/league/useLeagueSetup';
 import { StatTiles } from '@/components/StatTiles';
 import { Text } from '@/components/Text';
+import { usesLoyalty } from '@fcl/core/league/loyalty';
+import { poolSize, suggestSizes } from '@fcl/core/league/sizes';
+import { countOf, listOf } from '@fcl/core/text/phrases';
 import { SectionPage } from './SectionPage';
 import { SettingSwitch } from './Setting';
 import { useSettingsForm } from './useSettingsForm';

@@ -1,5 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { ConfirmedAction } from '@/components/ConfirmedAction';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 interface Props {
   label: string;

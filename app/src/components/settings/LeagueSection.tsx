@@ -1,8 +1,8 @@
-import { countOf } from '@fcl/core/text/phrases';
-import { deleteLeague } from '@/services/leagues';
 import type { LeagueSetup } from '@/components/league/useLeagueSetup';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
+import { deleteLeague } from '@/services/leagues';
+import { countOf } from '@fcl/core/text/phrases';
 import { ExitButton } from './ExitButton';
 import { SectionPage } from './SectionPage';
 import { Setting } from './Setting';

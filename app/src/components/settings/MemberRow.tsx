@@ -1,8 +1,3 @@
-import { removalRefusal } from '@fcl/core/league/membership';
-import type { LeagueDetail, LeagueTeam } from '@fcl/core/protocol/leagues';
-import { useState } from 'react';
-import { useAction } from '@/hooks/useAction';
-import { handOverLeague, removeTeam } from '@/services/members';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -11,6 +6,11 @@ import { GroupRow } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import { SheetSequence } from '@/components/SheetWindow';
 import { Text } from '@/components/Text';
+import { useAction } from '@/hooks/useAction';
+import { handOverLeague, removeTeam } from '@/services/members';
+import { removalRefusal } from '@fcl/core/league/membership';
+import type { LeagueDetail, LeagueTeam } from '@fcl/core/protocol/leagues';
+import { useState } from 'react';
 
 export function MemberRow({ league, team }: { league: LeagueDetail; team: LeagueTeam }) {
   const [step, setStep] = useState<'menu' | 'handOver' | 'remove' | null>(null);

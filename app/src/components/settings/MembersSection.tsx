@@ -1,7 +1,3 @@
-import { removalRefusal, teamNameRefusal } from '@fcl/core/league/membership';
-import * as api from '@fcl/core/protocol/members';
-import { useForm } from '@/hooks/useForm';
-import { leaveLeague, renameTeam } from '@/services/members';
 import { Button } from '@/components/Button';
 import { InviteCard } from '@/components/league/InviteCard';
 import type { LeagueSetup } from '@/components/league/useLeagueSetup';
@@ -12,6 +8,10 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { UnsavedChanges } from '@/components/UnsavedChanges';
+import { useForm } from '@/hooks/useForm';
+import { leaveLeague, renameTeam } from '@/services/members';
+import { removalRefusal, teamNameRefusal } from '@fcl/core/league/membership';
+import * as api from '@fcl/core/protocol/members';
 import { ExitButton } from './ExitButton';
 import { MemberRow } from './MemberRow';
 

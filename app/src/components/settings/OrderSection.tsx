@@ -1,7 +1,3 @@
-import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
-import { ordinal } from '@fcl/core/text/phrases';
-import { StyleSheet } from 'react-native';
-import { rollDraftOrder } from '@/services/leagueSettings';
 import { ChipsField } from '@/components/ChipsField';
 import { ConfirmedAction } from '@/components/ConfirmedAction';
 import { IconButton } from '@/components/IconButton';
@@ -10,6 +6,10 @@ import { type LeagueSetup, wordingFor } from '@/components/league/useLeagueSetup
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { rollDraftOrder } from '@/services/leagueSettings';
+import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
+import { ordinal } from '@fcl/core/text/phrases';
+import { StyleSheet } from 'react-native';
 import { SectionPage } from './SectionPage';
 import { useSettingsForm } from './useSettingsForm';
 

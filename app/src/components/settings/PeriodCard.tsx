@@ -1,11 +1,3 @@
-import { mergeWithNext, splitPeriod, splitPoints } from '@fcl/core/league/editPeriods';
-import { hasBegun, matchesIn } from '@fcl/core/league/periods';
-import { includedFranchises } from '@fcl/core/league/sizes';
-import type { Match, RealTeam } from '@fcl/core/protocol/cricket';
-import type { Span } from '@fcl/core/protocol/schedule';
-import { countOf } from '@fcl/core/text/phrases';
-import { useState } from 'react';
-import { formatPeriod, formatPeriodStart } from '@/format/period';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
@@ -13,6 +5,14 @@ import type { LeagueSetup } from '@/components/league/useLeagueSetup';
 import { ListCard } from '@/components/ListCard';
 import { ChoiceSheet } from '@/components/SelectField';
 import { Text } from '@/components/Text';
+import { formatPeriod, formatPeriodStart } from '@/format/period';
+import { mergeWithNext, splitPeriod, splitPoints } from '@fcl/core/league/editPeriods';
+import { includedFranchises } from '@fcl/core/league/sizes';
+import type { Match, RealTeam } from '@fcl/core/protocol/cricket';
+import type { Span } from '@fcl/core/protocol/schedule';
+import { countOf } from '@fcl/core/text/phrases';
+import { hasBegun, matchesIn } from '@fcl/core/tournament/periods';
+import { useState } from 'react';
 import { PeriodDatesSheet, type PeriodPlace, type PeriodSheetProps } from './PeriodDatesSheet';
 
 interface Props {

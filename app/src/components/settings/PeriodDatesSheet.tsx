@@ -1,16 +1,16 @@
-import { moveBoundaries, periodsProblem } from '@fcl/core/league/editPeriods';
-import { matchesIn } from '@fcl/core/league/periods';
-import type { Calendar } from '@fcl/core/league/planPeriods';
-import { isSame } from '@fcl/core/league/settings';
-import type { Span } from '@fcl/core/protocol/schedule';
-import { countOf } from '@fcl/core/text/phrases';
-import { useState } from 'react';
-import { formatPeriod } from '@/format/period';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/DateTimeField';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
+import { formatPeriod } from '@/format/period';
+import { moveBoundaries, periodsProblem } from '@fcl/core/league/editPeriods';
+import type { Calendar } from '@fcl/core/league/planPeriods';
+import { isSame } from '@fcl/core/league/settings';
+import type { Span } from '@fcl/core/protocol/schedule';
+import { countOf } from '@fcl/core/text/phrases';
+import { matchesIn } from '@fcl/core/tournament/periods';
+import { useState } from 'react';
 
 /** One period, with the schedule and calendar around it. */
 export interface PeriodPlace extends Calendar {

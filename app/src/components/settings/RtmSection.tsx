@@ -1,12 +1,12 @@
-import { RTM_SECONDS } from '@fcl/core/draft/constants';
-import { rtmAskingOrder } from '@fcl/core/draft/hammer';
-import { RTM_STYLE_LABELS } from '@fcl/core/league/describeSettings';
-import { countOf, listOf } from '@fcl/core/text/phrases';
 import { ChipsField } from '@/components/ChipsField';
 import { LoyaltyRow } from '@/components/league/LoyaltyRow';
 import type { LeagueSetup } from '@/components/league/useLeagueSetup';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
+import { rtmAskingOrder } from '@fcl/core/draft/hammer';
+import { RTM_STYLE_LABELS } from '@fcl/core/league/describeSettings';
+import { RTM_SECONDS } from '@fcl/core/protocol/constants';
+import { countOf, listOf } from '@fcl/core/text/phrases';
 import { SectionPage } from './SectionPage';
 import { NumberSetting, Setting } from './Setting';
 import { useSettingsForm } from './useSettingsForm';

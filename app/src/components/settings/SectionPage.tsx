@@ -1,6 +1,3 @@
-import { type Control, lockReason, LOCKS_AT } from '@fcl/core/league/locks';
-import { listOf } from '@fcl/core/text/phrases';
-import type { ComponentProps, ReactNode } from 'react';
 import { AttentionCard } from '@/components/AttentionCard';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
@@ -8,6 +5,9 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { UnsavedChanges } from '@/components/UnsavedChanges';
+import { type Control, lockReason, LOCKS_AT } from '@fcl/core/league/locks';
+import { listOf } from '@fcl/core/text/phrases';
+import type { ComponentProps, ReactNode } from 'react';
 import type { SettingsForm } from './useSettingsForm';
 
 interface Props {

@@ -1,6 +1,3 @@
-import { leagueRulesSchema } from '@fcl/core/protocol/leagueRules';
-import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
-import type { ComponentProps, ReactNode } from 'react';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import type { FieldProps } from '@/components/Field';
@@ -9,6 +6,9 @@ import { NumberField, rangeOf } from '@/components/NumberField';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
+import { leagueRulesSchema } from '@fcl/core/protocol/leagueRules';
+import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
+import type { ComponentProps, ReactNode } from 'react';
 import type { SettingsForm } from './useSettingsForm';
 
 type Control<Value> = FieldProps & { value: Value; onChange: (value: Value) => void };

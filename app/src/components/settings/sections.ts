@@ -1,3 +1,7 @@
+import type { IconName } from '@/components/Icon';
+import { type LeagueSetup, wordingFor } from '@/components/league/useLeagueSetup';
+import { dotted } from '@/format/dotted';
+import { formatDay } from '@/format/time';
 import { describeSchedule, describeSetting } from '@fcl/core/league/describeSettings';
 import { uncoveredMatches } from '@fcl/core/league/followFixtures';
 import type { Control } from '@fcl/core/league/locks';
@@ -6,10 +10,6 @@ import { settingsOf } from '@fcl/core/league/settings';
 import { poolSize } from '@fcl/core/league/sizes';
 import type { SettingName } from '@fcl/core/protocol/leagueSettings';
 import { countOf, listOf } from '@fcl/core/text/phrases';
-import { dotted } from '@/format/dotted';
-import { formatDay } from '@/format/time';
-import type { IconName } from '@/components/Icon';
-import { type LeagueSetup, wordingFor } from '@/components/league/useLeagueSetup';
 
 interface SettingsSection {
   title: string;

@@ -1,3 +1,6 @@
+import { type LeagueSetup, wordingFor } from '@/components/league/useLeagueSetup';
+import { useForm } from '@/hooks/useForm';
+import { saveSettings } from '@/services/leagueSettings';
 import { describeSetting, settingLabel } from '@fcl/core/league/describeSettings';
 import { type Control, lockReason } from '@fcl/core/league/locks';
 import {
@@ -11,9 +14,6 @@ import {
 } from '@fcl/core/league/settings';
 import { overwriteRefusal, settingsRefusal } from '@fcl/core/league/settingsRefusal';
 import * as api from '@fcl/core/protocol/leagueSettings';
-import { useForm } from '@/hooks/useForm';
-import { saveSettings } from '@/services/leagueSettings';
-import { type LeagueSetup, wordingFor } from '@/components/league/useLeagueSetup';
 
 type Changes = Partial<api.LeagueSettings>;
 export type SettingsForm = ReturnType<typeof useSettingsForm>;

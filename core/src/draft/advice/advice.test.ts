@@ -1,11 +1,11 @@
-import { describe, expect, test } from 'vitest';
-import { sumOf } from '@fcl/core/statistics';
-import { HOUR, MINUTE } from '@fcl/core/time';
 import { estimateFinish, likelyDraftMs } from '@fcl/core/draft/estimateFinish';
 import { rankPlayers } from '@fcl/core/draft/rankPlayers';
 import { indexPool } from '@fcl/core/draft/room';
 import { player } from '@fcl/core/draft/testing/pools';
 import { auction, snake } from '@fcl/core/draft/testing/table';
+import { sumOf } from '@fcl/core/statistics';
+import { HOUR, MINUTE } from '@fcl/core/time';
+import { describe, expect, test } from 'vitest';
 import { isLargeJump } from './isLargeJump';
 import { picksUntilTurn } from './picksUntilTurn';
 import { projectSquads } from './projectSquads';

@@ -1,5 +1,5 @@
-import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { DraftPool } from '@fcl/core/draft/room';
+import type { DraftState } from '@fcl/core/protocol/draftState';
 
 /** Remembers what depends only on the picks made, so that it is not worked out again at every bid. */
 export function oncePerPick<Result>(work: (state: DraftState, pool: DraftPool) => Result) {

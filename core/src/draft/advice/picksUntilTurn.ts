@@ -1,5 +1,5 @@
-import type { DraftState } from '@fcl/core/protocol/draftState';
 import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
+import type { DraftState } from '@fcl/core/protocol/draftState';
 
 /** How many picks others make before this team's next one in a snake draft: 0 on its turn, null if it has none left. */
 export function picksUntilTurn({ teams, picks, rules }: DraftState, teamId: string): number | null {

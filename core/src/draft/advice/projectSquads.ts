@@ -1,10 +1,10 @@
-import type { PoolPlayer, Role } from '@fcl/core/protocol/cricket';
-import { sumTotals, TOTAL_NAMES, type Totals } from '@fcl/core/scoring/figures';
-import { placeOf, rankTeams, type TeamResult } from '@fcl/core/scoring/rankPoints';
+import { sumTotals, TOTAL_NAMES, type Totals } from '@fcl/core/cricket/figures';
 import { availablePlayers, squadOf } from '@fcl/core/draft/availablePlayers';
 import { chanceToPlayAmong, perMatch, SEASON_MATCHES } from '@fcl/core/draft/contributions';
 import type { DraftPool } from '@fcl/core/draft/room';
 import { totalOpenSpots } from '@fcl/core/draft/teams';
+import type { PoolPlayer, Role } from '@fcl/core/protocol/cricket';
+import { placeOf, rankTeams, type TeamResult } from '@fcl/core/scoring/rankPoints';
 import { oncePerPick } from './oncePerPick';
 
 export interface SquadProjection extends TeamResult {

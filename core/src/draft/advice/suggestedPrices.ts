@@ -1,7 +1,7 @@
-import type { DraftTeam } from '@fcl/core/protocol/draftState';
-import { sumOf } from '@fcl/core/statistics';
 import { availablePlayers } from '@fcl/core/draft/availablePlayers';
 import { maximumBid, totalOpenSpots } from '@fcl/core/draft/teams';
+import type { DraftTeam } from '@fcl/core/protocol/draftState';
+import { sumOf } from '@fcl/core/statistics';
 import { oncePerPick } from './oncePerPick';
 
 /** What a team can spend beyond the 1 that each of its players must cost. */

@@ -1,8 +1,8 @@
-import { seededRandom } from '@fcl/core/random';
-import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
-import { sumTotals } from '@fcl/core/scoring/figures';
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
+import { sumTotals } from '@fcl/core/cricket/figures';
 import { rankPlayers } from '@fcl/core/draft/rankPlayers';
 import { indexPool } from '@fcl/core/draft/room';
+import { seededRandom } from '@fcl/core/random';
 
 const FRANCHISES = ['T', 'U', 'V', 'W'];
 

@@ -1,11 +1,11 @@
-import { NO_INSTRUCTIONS } from '@fcl/core/protocol/draftInstructions';
+import { nextMove } from '@fcl/core/autoplay/nextMove';
 import { decide } from '@fcl/core/draft/decide';
 import { evolve } from '@fcl/core/draft/evolve';
 import { instructionsAfter, reviseInstructions } from '@fcl/core/draft/instructions';
 import { NEW_DRAFT } from '@fcl/core/draft/lobby';
-import { nextMove } from '@fcl/core/draft/nextMove';
 import { SERVER } from '@fcl/core/draft/room';
 import { findTeam } from '@fcl/core/draft/teams';
+import { NO_INSTRUCTIONS } from '@fcl/core/protocol/draftInstructions';
 import { rankedPool } from './pools';
 
 const POOL = rankedPool(80);

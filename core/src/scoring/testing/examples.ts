@@ -1,6 +1,6 @@
-import { DAY } from '@fcl/core/time';
-import { inningsTotals, zeroFigures } from '@fcl/core/scoring/figures';
+import { inningsTotals, zeroFigures } from '@fcl/core/cricket/figures';
 import { scoreMatch } from '@fcl/core/scoring/season';
+import { DAY } from '@fcl/core/time';
 
 export const totals = (figures = {}) => inningsTotals({ ...zeroFigures(), ...figures });
 

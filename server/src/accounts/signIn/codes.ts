@@ -1,11 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { MINUTE } from '@fcl/core/time';
+import { noteConsoleSignIn } from '@fcl/server/accounts/consoleSignIns';
 import type { Context } from '@fcl/server/context';
 import { flag } from '@fcl/server/db/columns';
-import { Refused } from '@fcl/server/http/errors';
-import { countAttempt, limitGuesses } from '@fcl/server/http/guesses';
-import { noteConsoleSignIn } from '@fcl/server/accounts/consoleSignIns';
-import { hashSecret, newSecret } from '@fcl/server/accounts/sessions';
+import { Refused } from '@fcl/server/refused';
+import { countAttempt, limitGuesses } from '@fcl/server/sessions/guesses';
+import { hashSecret, newSecret } from '@fcl/server/sessions/sessions';
 import { deliverCode } from './deliverCode';
 
 export const CODE_DIGITS = 6;

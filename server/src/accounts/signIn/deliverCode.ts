@@ -1,7 +1,7 @@
 import { SECOND } from '@fcl/core/time';
-import { createTransport } from 'nodemailer';
 import type { Context } from '@fcl/server/context';
-import { Refused } from '@fcl/server/http/errors';
+import { Refused } from '@fcl/server/refused';
+import { createTransport } from 'nodemailer';
 
 const MAIL_PATIENCE_MS = 10 * SECOND;
 const NOT_SENT = {

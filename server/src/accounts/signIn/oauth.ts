@@ -1,12 +1,12 @@
 import { type createSession, SIGN_IN } from '@fcl/core/protocol/accounts';
 import type { ParsedRequestOf } from '@fcl/core/protocol/endpoint';
 import { MINUTE } from '@fcl/core/time';
+import type { Context } from '@fcl/server/context';
+import { Refused } from '@fcl/server/refused';
+import { hashSecret, openSession } from '@fcl/server/sessions/sessions';
+import type { Settings } from '@fcl/server/settings';
 import OAuth2Server from '@node-oauth/oauth2-server';
 import { z } from 'zod';
-import type { Context } from '@fcl/server/context';
-import { Refused } from '@fcl/server/http/errors';
-import type { Settings } from '@fcl/server/settings';
-import { hashSecret, openSession } from '@fcl/server/accounts/sessions';
 
 const GRANT_MS = 5 * MINUTE;
 const NOT_COMPLETED = { code: 'signInFailed', message: 'That sign-in has expired. Please try again.' };

@@ -1,10 +1,10 @@
 import formBody from '@fastify/formbody';
 import { SIGN_IN } from '@fcl/core/protocol/accounts';
+import { toRefused } from '@fcl/server/http/answerError';
+import { Refused } from '@fcl/server/refused';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { toRefused } from '@fcl/server/http/answerError';
-import { Refused } from '@fcl/server/http/errors';
 import { CODE_PAGE_PATH, codeCard, codePageUrl, emailCard, problemCard } from './cards';
 import { findWaitingCode, issueCode, redeemCode } from './codes';
 import { allowedRedirects, type Authorization, authorizationSchema, authorize } from './oauth';

@@ -1,12 +1,12 @@
 import { createSession, getMe, SIGN_IN } from '@fcl/core/protocol/accounts';
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
-import { describe, expect, onTestFinished } from 'vitest';
-import { GUESS_LIMITS } from '@fcl/server/http/guesses';
+import { GUESS_LIMITS } from '@fcl/server/sessions/guesses';
 import { startMailbox } from '@fcl/server/testing/mailbox';
 import { test } from '@fcl/server/testing/serverTest';
 import { beginSignIn, obtainGrant, postForm, printedCode, signIn } from '@fcl/server/testing/signIn';
 import { everyRow, newStorage, serverWith } from '@fcl/server/testing/storage';
 import { apiCaller } from '@fcl/server/testing/testServer';
+import { describe, expect, onTestFinished } from 'vitest';
 import { CODE_MINUTES, TRIES_PER_CODE } from './codes';
 
 const EMAIL = 'asha@example.com';

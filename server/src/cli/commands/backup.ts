@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 import { countOf } from '@fcl/core/text/phrases';
-import type { Command } from 'commander';
-import { lightFormat } from 'date-fns/lightFormat';
 import { backUp } from '@fcl/server/backup/backUp';
 import { restore } from '@fcl/server/backup/restore';
 import { readSettings } from '@fcl/server/settings';
+import type { Command } from 'commander';
+import { lightFormat } from 'date-fns/lightFormat';
 
 const ROWS_BETWEEN_REPORTS = 100_000;
 

@@ -1,10 +1,10 @@
 import { titleOf } from '@fcl/core/tournament/title';
-import type { Command } from 'commander';
-import { issueFeedToken, revokeFeedToken } from '@fcl/server/feed/tokens';
-import { watchFolder } from '@fcl/server/feed/watchFolder';
 import { addCommand } from '@fcl/server/cli/addCommand';
 import { remark } from '@fcl/server/cli/output';
 import { tournamentOption, type TournamentOptions, withTournament } from '@fcl/server/cli/withTournament';
+import { issueFeedToken, revokeFeedToken } from '@fcl/server/feed/tokens';
+import { watchFolder } from '@fcl/server/imports/watchFolder';
+import type { Command } from 'commander';
 
 export function addFeedCommands(program: Command): void {
   addCommand(

@@ -1,17 +1,17 @@
 import { countOf, listOf } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
-import type { Command } from 'commander';
+import { addCommand } from '@fcl/server/cli/addCommand';
+import { type SheetOptions, withSheetOptions, printDryRun } from '@fcl/server/cli/dryRun';
+import { progress, remark } from '@fcl/server/cli/output';
+import { printAdvice } from '@fcl/server/cli/printAdvice';
+import { withOwnTournament } from '@fcl/server/cli/withTournament';
 import { readFixtureFile } from '@fcl/server/imports/fixtureFile';
 import { importFixtures } from '@fcl/server/imports/importFixtures';
 import { importPhotos } from '@fcl/server/imports/importPhotos';
 import { importSquads } from '@fcl/server/imports/importSquads';
 import { readSquadFile } from '@fcl/server/imports/squadFile';
 import { readZone } from '@fcl/server/imports/startTimes';
-import { addCommand } from '@fcl/server/cli/addCommand';
-import { type SheetOptions, withSheetOptions, printDryRun } from '@fcl/server/cli/dryRun';
-import { progress, remark } from '@fcl/server/cli/output';
-import { printAdvice } from '@fcl/server/cli/printAdvice';
-import { withOwnTournament } from '@fcl/server/cli/withTournament';
+import type { Command } from 'commander';
 
 export function addListImports(group: Command): void {
   const squads = addCommand(

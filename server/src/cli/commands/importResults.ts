@@ -1,13 +1,5 @@
 import { countOf } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
-import type { Command } from 'commander';
-import { importHistory } from '@fcl/server/imports/importHistory';
-import { importMatches, importScorecardFile } from '@fcl/server/imports/importMatches';
-import { readMatchFiles } from '@fcl/server/imports/matchFiles';
-import { describeOutcome } from '@fcl/server/imports/outcomes';
-import { readScorecardFile } from '@fcl/server/imports/scorecardFile';
-import { tournamentOfFiles } from '@fcl/server/imports/tournamentOfFiles';
-import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { addCommand } from '@fcl/server/cli/addCommand';
 import { printDryRun, type SheetOptions, withSheetOptions } from '@fcl/server/cli/dryRun';
 import { progress } from '@fcl/server/cli/output';
@@ -19,6 +11,14 @@ import {
   withOwnTournament,
   withTournament,
 } from '@fcl/server/cli/withTournament';
+import { importHistory } from '@fcl/server/imports/importHistory';
+import { importMatches, importScorecardFile } from '@fcl/server/imports/importMatches';
+import { readMatchFiles } from '@fcl/server/imports/matchFiles';
+import { describeOutcome } from '@fcl/server/imports/outcomes';
+import { readScorecardFile } from '@fcl/server/imports/scorecardFile';
+import { tournamentOfFiles } from '@fcl/server/imports/tournamentOfFiles';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import type { Command } from 'commander';
 
 type SeasonOptions = TournamentOptions & { season?: string[] };
 

@@ -1,6 +1,6 @@
-import type { Command } from 'commander';
-import { listAllLeagues, replaceCommissioner } from '@fcl/server/leagues/operatorActions';
 import { withContext } from '@fcl/server/cli/withContext';
+import { listAllLeagues, replaceCommissioner } from '@fcl/server/leagues/operatorActions';
+import type { Command } from 'commander';
 
 export function addLeagueCommands(program: Command): void {
   const league = program.command('league').description("look after the server's leagues");

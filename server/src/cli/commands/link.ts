@@ -1,14 +1,19 @@
 import { lettersOf } from '@fcl/core/text/words';
-import type { Command } from 'commander';
-import type { Context } from '@fcl/server/context';
-import { type Link, loadLinks, loadPlayerIds } from '@fcl/server/tournaments/links';
-import { linkByHand, listDoubtfulLinks } from '@fcl/server/tournaments/manualLinks';
-import { findPlayer, loadPlayerRows } from '@fcl/server/tournaments/players';
-import type { PlayerRow, TournamentRow } from '@fcl/server/tournaments/tables';
-import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { addCommand } from '@fcl/server/cli/addCommand';
 import { printJson, printTable } from '@fcl/server/cli/output';
-import { tournamentFlag, tournamentOption, type TournamentOptions, withTournament } from '@fcl/server/cli/withTournament';
+import {
+  tournamentFlag,
+  tournamentOption,
+  type TournamentOptions,
+  withTournament,
+} from '@fcl/server/cli/withTournament';
+import type { Context } from '@fcl/server/context';
+import type { PlayerRow, TournamentRow } from '@fcl/server/db/tables/tournaments';
+import { linkByHand, listDoubtfulLinks } from '@fcl/server/operator/manualLinks';
+import { type Link, loadLinks, loadPlayerIds } from '@fcl/server/tournaments/links';
+import { findPlayer, loadPlayerRows } from '@fcl/server/tournaments/players';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import type { Command } from 'commander';
 
 interface LinkOptions extends TournamentOptions {
   accept?: string[];

@@ -1,13 +1,13 @@
 import { isOverdue } from '@fcl/core/tournament/lifecycle';
-import type { Command } from 'commander';
+import { addCommand } from '@fcl/server/cli/addCommand';
+import { printTable, utcText } from '@fcl/server/cli/output';
+import { tournamentOption, type TournamentOptions, withTournament } from '@fcl/server/cli/withTournament';
 import type { Context } from '@fcl/server/context';
 import { readStart, readZone, splitDateTime } from '@fcl/server/imports/startTimes';
 import { abandonMatch, moveMatch, nameMatchTeams, voidMatch } from '@fcl/server/tournaments/matchEdits';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { findMatch, loadMatches, type StoredMatch } from '@fcl/server/tournaments/tournament';
-import { addCommand } from '@fcl/server/cli/addCommand';
-import { printTable, utcText } from '@fcl/server/cli/output';
-import { tournamentOption, type TournamentOptions, withTournament } from '@fcl/server/cli/withTournament';
+import type { Command } from 'commander';
 
 export function addMatchCommand(program: Command): void {
   const group = addCommand(program, 'match', "list, move, abandon and void a tournament's matches");

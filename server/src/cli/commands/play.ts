@@ -1,25 +1,25 @@
 import { countOf } from '@fcl/core/text/phrases';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
 import { titleOf } from '@fcl/core/tournament/title';
-import type { Command } from 'commander';
+import { addCommand } from '@fcl/server/cli/addCommand';
+import { progress, remark, statusLine, utcText } from '@fcl/server/cli/output';
+import { withContext } from '@fcl/server/cli/withContext';
+import { tournamentFlag, tournamentOption, type TournamentOptions } from '@fcl/server/cli/withTournament';
 import type { Context } from '@fcl/server/context';
+import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
 import { keepRecording } from '@fcl/server/imports/importMatches';
 import { readMatchFiles } from '@fcl/server/imports/matchFiles';
 import { placeMatchFiles } from '@fcl/server/imports/placeMatchFiles';
 import { tournamentOfFiles } from '@fcl/server/imports/tournamentOfFiles';
 import { countReader, readSpeed } from '@fcl/server/imports/values';
+import { chooseTournament, type Need } from '@fcl/server/operator/chooseTournament';
+import { listDoubtfulLinks } from '@fcl/server/operator/manualLinks';
 import { hasRecordings, matchesToPlay, playNow } from '@fcl/server/practice/playNow';
 import { ensurePracticeCup } from '@fcl/server/practice/practiceCup';
 import { letOthersWrite } from '@fcl/server/tournaments/changeTournament';
-import { chooseTournament, type Need } from '@fcl/server/tournaments/chooseTournament';
-import { listDoubtfulLinks } from '@fcl/server/tournaments/manualLinks';
-import type { TournamentRow } from '@fcl/server/tournaments/tables';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { findMatch, loadTournaments, type StoredMatch } from '@fcl/server/tournaments/tournament';
-import { addCommand } from '@fcl/server/cli/addCommand';
-import { progress, remark, statusLine, utcText } from '@fcl/server/cli/output';
-import { withContext } from '@fcl/server/cli/withContext';
-import { tournamentFlag, tournamentOption, type TournamentOptions } from '@fcl/server/cli/withTournament';
+import type { Command } from 'commander';
 
 type PlayOptions = TournamentOptions & { speed: string; count?: number; all?: boolean };
 

@@ -1,17 +1,17 @@
-import { CATEGORY_IDS } from '@fcl/core/scoring/categories';
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
 import { matchesSearch } from '@fcl/core/text/search';
-import type { Command } from 'commander';
-import type { Context } from '@fcl/server/context';
-import { messageOf } from '@fcl/server/errorMessages';
-import { readGivenRole, readName, readRank, readSourceId } from '@fcl/server/imports/values';
-import { copyPhoto } from '@fcl/server/tournaments/photos';
-import { addPlayer, editPlayer, type PlayerChanges, removePlayer } from '@fcl/server/tournaments/playerEdits';
-import { findPlayer, loadPlayerRows } from '@fcl/server/tournaments/players';
-import { loadPool } from '@fcl/server/tournaments/pool';
-import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { addCommand } from '@fcl/server/cli/addCommand';
 import { printTable } from '@fcl/server/cli/output';
 import { tournamentOption, type TournamentOptions, withTournament } from '@fcl/server/cli/withTournament';
+import type { Context } from '@fcl/server/context';
+import { messageOf } from '@fcl/server/errorMessages';
+import { copyPhoto } from '@fcl/server/imports/photos';
+import { readGivenRole, readName, readRank, readSourceId } from '@fcl/server/imports/values';
+import { addPlayer, editPlayer, type PlayerChanges, removePlayer } from '@fcl/server/operator/playerEdits';
+import { findPlayer, loadPlayerRows } from '@fcl/server/tournaments/players';
+import { loadPool } from '@fcl/server/tournaments/pool';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import type { Command } from 'commander';
 
 type PlayerOptions = TournamentOptions & Omit<PlayerChanges, 'photoUrl'> & { photo?: string };
 

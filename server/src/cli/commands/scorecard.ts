@@ -1,8 +1,8 @@
 import { scorecardOf } from '@fcl/core/scorecard/countFigures';
-import type { Command } from 'commander';
-import { type MatchFile, readMatchFiles } from '@fcl/server/imports/matchFiles';
 import { addCommand } from '@fcl/server/cli/addCommand';
 import { printJson, printTable, progress } from '@fcl/server/cli/output';
+import { type MatchFile, readMatchFiles } from '@fcl/server/imports/matchFiles';
+import type { Command } from 'commander';
 
 export function addScorecardCommand(program: Command): void {
   addCommand(

@@ -1,9 +1,9 @@
 import type { AddressInfo } from 'node:net';
-import type { Command } from 'commander';
-import QRCode from 'qrcode';
 import { openContext } from '@fcl/server/context';
 import { ALL_ADDRESSES, lanAddresses } from '@fcl/server/lanAddresses';
 import { readSettings } from '@fcl/server/settings';
+import type { Command } from 'commander';
+import QRCode from 'qrcode';
 
 const SETTINGS_HELP = `
 Settings, from the environment:

@@ -1,12 +1,12 @@
-import type { Command } from 'commander';
-import { readTeam, readTeamCode } from '@fcl/server/imports/values';
-import { changeTournament } from '@fcl/server/tournaments/changeTournament';
-import type { RealTeamRow } from '@fcl/server/tournaments/tables';
-import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
-import { loadRealTeams } from '@fcl/server/tournaments/tournament';
 import { addCommand } from '@fcl/server/cli/addCommand';
 import { printTable } from '@fcl/server/cli/output';
 import { tournamentOption, type TournamentOptions, withTournament } from '@fcl/server/cli/withTournament';
+import type { RealTeamRow } from '@fcl/server/db/tables/tournaments';
+import { readTeam, readTeamCode } from '@fcl/server/imports/values';
+import { changeTournament } from '@fcl/server/tournaments/changeTournament';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { loadRealTeams } from '@fcl/server/tournaments/tournament';
+import type { Command } from 'commander';
 
 type TeamOptions = TournamentOptions & { name?: string; code?: string };
 

@@ -3,23 +3,28 @@ import { formatSchema, type MatchFormat } from '@fcl/core/protocol/cricket';
 import { DAY } from '@fcl/core/time';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
 import { titleOf } from '@fcl/core/tournament/title';
-import { type Command, Option } from 'commander';
-import type { Context } from '@fcl/server/context';
-import { readStart } from '@fcl/server/imports/startTimes';
-import { readName, readSeason } from '@fcl/server/imports/values';
-import { hasRecordings } from '@fcl/server/practice/playNow';
-import { ensurePracticeCup } from '@fcl/server/practice/practiceCup';
-import { shiftTournament } from '@fcl/server/practice/shiftTournament';
-import { advanceTournaments } from '@fcl/server/tournaments/advanceTournaments';
-import { changeTournament, updateTournament } from '@fcl/server/tournaments/changeTournament';
-import { chooseToEnd, chooseToShift } from '@fcl/server/tournaments/chooseTournament';
-import { createTournament, endTournament } from '@fcl/server/tournaments/manageTournaments';
-import { loadMatches, loadRealTeams, loadTournament, loadTournaments } from '@fcl/server/tournaments/tournament';
 import { addCommand } from '@fcl/server/cli/addCommand';
 import { printTable, utcText } from '@fcl/server/cli/output';
 import { printAdvice } from '@fcl/server/cli/printAdvice';
 import { withContext } from '@fcl/server/cli/withContext';
 import { tournamentOption, type TournamentOptions, withTournament } from '@fcl/server/cli/withTournament';
+import type { Context } from '@fcl/server/context';
+import { readStart } from '@fcl/server/imports/startTimes';
+import { readName, readSeason } from '@fcl/server/imports/values';
+import { chooseToEnd, chooseToShift } from '@fcl/server/operator/chooseTournament';
+import { hasRecordings } from '@fcl/server/practice/playNow';
+import { ensurePracticeCup } from '@fcl/server/practice/practiceCup';
+import { shiftTournament } from '@fcl/server/practice/shiftTournament';
+import { advanceTournaments } from '@fcl/server/tournaments/advanceTournaments';
+import { changeTournament, updateTournament } from '@fcl/server/tournaments/changeTournament';
+import { createTournament, endTournament } from '@fcl/server/tournaments/manageTournaments';
+import {
+  loadMatches,
+  loadRealTeams,
+  loadTournament,
+  loadTournaments,
+} from '@fcl/server/tournaments/tournament';
+import { type Command, Option } from 'commander';
 
 const formatOption = () => new Option('--format <format>', 'the kind of match').choices(formatSchema.options);
 

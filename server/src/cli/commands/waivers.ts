@@ -1,6 +1,6 @@
-import type { Command } from 'commander';
-import { runWaiversNow } from '@fcl/server/waivers/runNow';
 import { withContext } from '@fcl/server/cli/withContext';
+import { runWaiversNow } from '@fcl/server/waivers/runNow';
+import type { Command } from 'commander';
 
 export function addWaiverCommands(program: Command): void {
   program

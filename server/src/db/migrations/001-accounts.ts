@@ -1,5 +1,5 @@
-import type { Kysely } from 'kysely';
 import { partOf, primaryKey, required } from '@fcl/server/db/columns';
+import type { Kysely } from 'kysely';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema

@@ -1,5 +1,5 @@
-import type { Kysely } from 'kysely';
 import { counter, partOf, primaryKey, required } from '@fcl/server/db/columns';
+import type { Kysely } from 'kysely';
 
 const FIGURE_COLUMNS = [
   'runs',

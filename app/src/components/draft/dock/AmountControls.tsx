@@ -1,12 +1,12 @@
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { useRoom } from '@/components/draft/roomContext';
+import { refusalOf, useRefusalOf, useSuggestedPrices } from '@/components/draft/selectors';
+import { Row } from '@/components/Layout';
+import { useDraftStore } from '@/stores/draft';
 import { isLargeJump } from '@fcl/core/draft/advice/isLargeJump';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useDraftStore } from '@/stores/draft';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Row } from '@/components/Layout';
-import { useRoom } from '@/components/draft/roomContext';
-import { refusalOf, useRefusalOf, useSuggestedPrices } from '@/components/draft/selectors';
 import { AmountField } from './AmountField';
 import { DockButton } from './DockButton';
 

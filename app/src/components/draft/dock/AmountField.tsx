@@ -1,8 +1,8 @@
+import { MOST_FONT_SCALE } from '@/components/draft/Line';
+import { inputStyles } from '@/components/Field';
+import { colors } from '@/theme/tokens';
 import { useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { colors } from '@/theme/tokens';
-import { inputStyles } from '@/components/Field';
-import { MOST_FONT_SCALE } from '@/components/draft/Line';
 import { DOCK_BUTTON_HEIGHT } from './DockButton';
 import { useHotkey } from './Hotkey';
 

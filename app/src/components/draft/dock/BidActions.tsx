@@ -1,13 +1,13 @@
-import { isContending } from '@fcl/core/draft/hammer';
-import type { Lot } from '@fcl/core/protocol/draftState';
-import { countOf } from '@fcl/core/text/phrases';
-import { dotted } from '@/format/dotted';
-import { useDraft } from '@/stores/draft';
 import { describeRtmWindow } from '@/components/draft/feedback/describeEvent';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsLive, useLot, useRefusalOf, useSuggestedPrices, useTurn } from '@/components/draft/selectors';
 import { useInstructions } from '@/components/draft/useInstructions';
 import { describeLimits } from '@/components/draft/wording';
+import { dotted } from '@/format/dotted';
+import { useDraft } from '@/stores/draft';
+import { isContending } from '@fcl/core/draft/hammer';
+import type { Lot } from '@fcl/core/protocol/draftState';
+import { countOf } from '@fcl/core/text/phrases';
 import { AmountControls } from './AmountControls';
 import { CommandButton } from './DockButton';
 import { Hint } from './Hint';

@@ -1,10 +1,10 @@
+import { Line } from '@/components/draft/Line';
+import { useCanSend, useRefusalOf, useSend, useTurn } from '@/components/draft/selectors';
+import { usePalette } from '@/theme/surface';
+import { colors, radius, space } from '@/theme/tokens';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import { useEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { usePalette } from '@/theme/surface';
-import { colors, radius, space } from '@/theme/tokens';
-import { Line } from '@/components/draft/Line';
-import { useCanSend, useRefusalOf, useSend, useTurn } from '@/components/draft/selectors';
 import { Hotkey } from './Hotkey';
 
 /** A tap meant for the last turn, such as the second of a double tap, must not land on the next. */

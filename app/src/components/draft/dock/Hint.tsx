@@ -1,7 +1,7 @@
-import { useDraft } from '@/stores/draft';
-import { Text } from '@/components/Text';
 import { MOST_FONT_SCALE } from '@/components/draft/Line';
 import { useCanSend } from '@/components/draft/selectors';
+import { Text } from '@/components/Text';
+import { useDraft } from '@/stores/draft';
 
 /** The line above the buttons: what was just refused, or else why they are as they are. */
 export function Hint({ text }: { text?: string | null }) {

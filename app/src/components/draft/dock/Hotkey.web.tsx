@@ -1,8 +1,8 @@
+import { Line } from '@/components/draft/Line';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsWide } from '@/hooks/useIsWide';
-import { Line } from '@/components/draft/Line';
 import type { HotkeyProps } from './Hotkey';
 
 /** Acts on any one of `keys`, unless the user is typing in a field or a sheet is open. */

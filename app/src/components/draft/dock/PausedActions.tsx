@@ -1,9 +1,9 @@
-import { formatCountdown } from '@/format/duration';
-import { useDraft } from '@/stores/draft';
-import { Row } from '@/components/Layout';
 import { useSecondsUntil } from '@/components/draft/hero/useSecondsLeft';
 import { useRoom } from '@/components/draft/roomContext';
 import { usePicks } from '@/components/draft/selectors';
+import { Row } from '@/components/Layout';
+import { formatCountdown } from '@/format/duration';
+import { useDraft } from '@/stores/draft';
 import { CommandButton, DockButton } from './DockButton';
 import { Hint } from './Hint';
 import { QueueButton } from './QueueButton';

@@ -1,11 +1,11 @@
-import { countOf } from '@fcl/core/text/phrases';
-import { StyleSheet } from 'react-native';
-import { space } from '@/theme/tokens';
 import { AttentionCard } from '@/components/AttentionCard';
-import { Row } from '@/components/Layout';
-import { Text } from '@/components/Text';
 import { useRoom } from '@/components/draft/roomContext';
 import { useLot, useMyTeam, useRules, useTurn } from '@/components/draft/selectors';
+import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { space } from '@/theme/tokens';
+import { countOf } from '@fcl/core/text/phrases';
+import { StyleSheet } from 'react-native';
 import { AmountControls } from './AmountControls';
 import { CommandButton } from './DockButton';
 import { Hint } from './Hint';

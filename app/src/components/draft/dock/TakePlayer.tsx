@@ -1,8 +1,8 @@
-import { turnCommand } from '@fcl/core/draft/expire';
-import { useDraft } from '@/stores/draft';
-import { Row } from '@/components/Layout';
 import { useRoom } from '@/components/draft/roomContext';
 import { refusalOf, useIsAuction, useTurn } from '@/components/draft/selectors';
+import { Row } from '@/components/Layout';
+import { useDraft } from '@/stores/draft';
+import { turnCommand } from '@fcl/core/draft/expire';
 import { AmountControls } from './AmountControls';
 import { CommandButton } from './DockButton';
 import { Hint } from './Hint';

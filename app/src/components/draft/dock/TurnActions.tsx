@@ -1,9 +1,9 @@
-import { availablePlayers } from '@fcl/core/draft/availablePlayers';
-import { useMemo } from 'react';
-import { Row } from '@/components/Layout';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsMyTurn, useMyTeam, usePicks } from '@/components/draft/selectors';
 import { toggleQueued, useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
+import { Row } from '@/components/Layout';
+import { availablePlayers } from '@fcl/core/draft/availablePlayers';
+import { useMemo } from 'react';
 import { DockButton } from './DockButton';
 import { Hint } from './Hint';
 import { PastFigures } from './PastFigures';

@@ -1,12 +1,12 @@
+import { AttentionCard } from '@/components/AttentionCard';
+import { Button } from '@/components/Button';
+import { useRoom } from '@/components/draft/roomContext';
+import { useSend } from '@/components/draft/selectors';
+import { Row } from '@/components/Layout';
+import { useDraft } from '@/stores/draft';
 import { teamsToOfferAuto } from '@fcl/core/draft/setAuto';
 import type { DraftTeam } from '@fcl/core/protocol/draftState';
 import { useState } from 'react';
-import { useDraft } from '@/stores/draft';
-import { AttentionCard } from '@/components/AttentionCard';
-import { Button } from '@/components/Button';
-import { Row } from '@/components/Layout';
-import { useRoom } from '@/components/draft/roomContext';
-import { useSend } from '@/components/draft/selectors';
 
 /** An offer that was turned down comes back when the team misses another turn. */
 const offerKey = ({ id, missedTurns }: DraftTeam) => `${id} ${missedTurns}`;

@@ -1,17 +1,17 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useState } from 'react';
-import matchSound from '../../../../assets/sounds/match.wav';
-import outbidSound from '../../../../assets/sounds/outbid.wav';
-import turnSound from '../../../../assets/sounds/turn.wav';
-import { useDraftSound } from '@/stores/draftSound';
 import { useRoom } from '@/components/draft/roomContext';
 import { useStatus } from '@/components/draft/selectors';
+import { useDraftSound } from '@/stores/draftSound';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
 import { Announcer } from './Announcer';
 import { type Cue, cueFor } from './cueFor';
 import { describeEvent } from './describeEvent';
 import { useDraftChange } from './useDraftChange';
 import { useSound } from './useSound';
 import { useStayAwake } from './useStayAwake';
+import matchSound from '../../../../assets/sounds/match.wav';
+import outbidSound from '../../../../assets/sounds/outbid.wav';
+import turnSound from '../../../../assets/sounds/turn.wav';
 
 const CUES: Record<Cue, { words: string; buzz: NotificationFeedbackType }> = {
   turn: { words: 'It is your turn.', buzz: NotificationFeedbackType.Success },

@@ -1,8 +1,8 @@
+import { useRoom } from '@/components/draft/roomContext';
+import { Notice } from '@/components/Notice';
+import { space } from '@/theme/tokens';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme/tokens';
-import { Notice } from '@/components/Notice';
-import { useRoom } from '@/components/draft/roomContext';
 import { AutoOffer } from './AutoOffer';
 import { describeAbsence, describeEvent, type Report } from './describeEvent';
 import { SoldBanner } from './SoldBanner';

@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Platform, StyleSheet } from 'react-native';
-import { colors, radius, space } from '@/theme/tokens';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { colors, radius, space } from '@/theme/tokens';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, Platform, StyleSheet } from 'react-native';
 
 const STAMP_FALLS_FROM = 2.2;
 

@@ -1,7 +1,7 @@
+import type { RoomNames } from '@/components/draft/roomContext';
 import type { DraftEvent, EventOf, MadeBy } from '@fcl/core/protocol/draftEvents';
 import type { DraftState, RtmWindow } from '@fcl/core/protocol/draftState';
 import { countOf, listOf } from '@fcl/core/text/phrases';
-import type { RoomNames } from '@/components/draft/roomContext';
 
 export interface Report {
   /** A sale and a notice are shown and spoken. The rest is plain from the hero, so it is only spoken. */

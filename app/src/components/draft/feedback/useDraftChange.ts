@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
 import { type LiveDraft, useDraftStore } from '@/stores/draft';
+import { useEffect, useEffectEvent } from 'react';
 
 /** Hears of every change of the draft's state, even those that come too fast to be drawn. */
 export function useDraftChange(listener: (after: LiveDraft, before: LiveDraft) => void): void {

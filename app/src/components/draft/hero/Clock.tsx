@@ -1,11 +1,11 @@
+import { Line } from '@/components/draft/Line';
+import { formatCountdown } from '@/format/duration';
+import { useDraft } from '@/stores/draft';
+import { colors, space } from '@/theme/tokens';
 import { fullClockMs } from '@fcl/core/draft/clock';
 import { SECOND } from '@fcl/core/time';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCountdown } from '@/format/duration';
-import { useDraft } from '@/stores/draft';
-import { colors, space } from '@/theme/tokens';
-import { Line } from '@/components/draft/Line';
 import { BigFigure } from './HeroRows';
 import { useSecondsLeft } from './useSecondsLeft';
 

@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { useIsMyTurn, useStatus } from '@/components/draft/selectors';
+import { Column } from '@/components/Layout';
 import { useDraft } from '@/stores/draft';
 import { colors, radius, space } from '@/theme/tokens';
-import { Column } from '@/components/Layout';
-import { useIsMyTurn, useStatus } from '@/components/draft/selectors';
+import { StyleSheet } from 'react-native';
 import { TimeBar } from './Clock';
 import { LobbySummary } from './LobbySummary';
 import { LotSummary } from './LotSummary';

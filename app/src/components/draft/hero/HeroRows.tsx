@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Line } from '@/components/draft/Line';
+import { Column, Row } from '@/components/Layout';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { Tone } from '@/theme/surface';
 import { colors, radius, space } from '@/theme/tokens';
-import { Column, Row } from '@/components/Layout';
-import { Line } from '@/components/draft/Line';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 const LONG_TITLE = 16;
 export const STRIP_HEIGHT = 23;

@@ -1,17 +1,17 @@
-import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
-import { formatDateTime } from '@/format/time';
-import { useServerData } from '@/hooks/useServerData';
-import { leagueQuery } from '@/services/leagues';
-import { useDraft } from '@/stores/draft';
-import { Column } from '@/components/Layout';
 import { Figure } from '@/components/draft/Figure';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { useRules } from '@/components/draft/selectors';
 import { describeAttendance } from '@/components/draft/wording';
+import { Column } from '@/components/Layout';
+import { formatDateTime } from '@/format/time';
+import { useLeagueUpdates } from '@/hooks/useLeagueUpdates';
+import { useServerData } from '@/hooks/useServerData';
+import { leagueQuery } from '@/services/leagues';
+import { useDraft } from '@/stores/draft';
+import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
 import { ClockFace } from './Clock';
 import { Headline, HeroRow, Strip } from './HeroRows';
-import { useLeagueUpdates } from '@/hooks/useLeagueUpdates';
 import { useSecondsUntil } from './useSecondsLeft';
 
 export function LobbySummary() {

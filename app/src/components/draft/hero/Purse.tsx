@@ -1,6 +1,6 @@
-import { maximumBid } from '@fcl/core/draft/teams';
 import { Figure } from '@/components/draft/Figure';
 import { useMyTeam } from '@/components/draft/selectors';
+import { maximumBid } from '@fcl/core/draft/teams';
 
 export function Purse() {
   const team = useMyTeam();

@@ -1,10 +1,10 @@
+import { Line } from '@/components/draft/Line';
+import { useRoom } from '@/components/draft/roomContext';
+import { Row } from '@/components/Layout';
+import { useDraft } from '@/stores/draft';
 import { rtmHolders } from '@fcl/core/draft/hammer';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useDraft } from '@/stores/draft';
-import { Row } from '@/components/Layout';
-import { Line } from '@/components/draft/Line';
-import { useRoom } from '@/components/draft/roomContext';
 import { STRIP_HEIGHT, TeamPill } from './HeroRows';
 
 /** Who could take this player from the winner, in the order that they would be asked. */

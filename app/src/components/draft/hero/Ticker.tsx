@@ -1,13 +1,13 @@
-import { maximumBid } from '@fcl/core/draft/teams';
-import { StyleSheet } from 'react-native';
+import { Line } from '@/components/draft/Line';
+import { useRoom } from '@/components/draft/roomContext';
+import { useIsMyTurn, useMyTeam } from '@/components/draft/selectors';
+import { Row } from '@/components/Layout';
 import { dotted } from '@/format/dotted';
 import { formatCountdown } from '@/format/duration';
 import { useDraft } from '@/stores/draft';
 import { colors, space } from '@/theme/tokens';
-import { Row } from '@/components/Layout';
-import { Line } from '@/components/draft/Line';
-import { useRoom } from '@/components/draft/roomContext';
-import { useIsMyTurn, useMyTeam } from '@/components/draft/selectors';
+import { maximumBid } from '@fcl/core/draft/teams';
+import { StyleSheet } from 'react-native';
 import { useSecondsLeft } from './useSecondsLeft';
 
 /** The hero in one line, for when a sheet or the keyboard leaves no room for it. */

@@ -1,6 +1,6 @@
-import { SECOND } from '@fcl/core/time';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useDraft } from '@/stores/draft';
+import { SECOND } from '@fcl/core/time';
 
 /** Redraws its caller each second, so keep that small. */
 export const useSecondsUntil = (instant: number) =>

@@ -1,10 +1,10 @@
+import { useRoom } from '@/components/draft/roomContext';
+import { usePicks, useRules } from '@/components/draft/selectors';
+import { useDraft } from '@/stores/draft';
 import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
 import { useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { useDraft } from '@/stores/draft';
-import { useRoom } from '@/components/draft/roomContext';
-import { usePicks, useRules } from '@/components/draft/selectors';
 import { BoardCell, BoardHeading, CELL_HEIGHT } from './BoardCell';
 import { EvenList } from './EvenList';
 

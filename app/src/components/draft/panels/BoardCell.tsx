@@ -1,13 +1,13 @@
-import type { DraftPick } from '@fcl/core/protocol/draftState';
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { roleLabel } from '@/format/cricket';
-import { dotted } from '@/format/dotted';
-import { colors, fonts, roleColor, space } from '@/theme/tokens';
-import { Tappable } from '@/components/Tappable';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsAuction, useTeam } from '@/components/draft/selectors';
+import { Tappable } from '@/components/Tappable';
+import { roleLabel } from '@/format/cricket';
+import { dotted } from '@/format/dotted';
+import { colors, fonts, roleColor, space } from '@/theme/tokens';
+import type { DraftPick } from '@fcl/core/protocol/draftState';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 export const CELL_HEIGHT = 60;
 const MARGIN = 1;

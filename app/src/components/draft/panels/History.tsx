@@ -1,10 +1,10 @@
-import { FlatList } from 'react-native';
-import { useDraft } from '@/stores/draft';
-import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { PickRow } from '@/components/draft/PickRow';
 import { useRoom } from '@/components/draft/roomContext';
 import { refusalOf, usePicks } from '@/components/draft/selectors';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { useDraft } from '@/stores/draft';
+import { FlatList } from 'react-native';
 
 export function History() {
   const room = useRoom();

@@ -1,10 +1,10 @@
-import { ScrollView } from 'react-native';
-import { useDraft } from '@/stores/draft';
-import type { PanelName } from '@/stores/draftView';
-import { Column } from '@/components/Layout';
-import { Segments } from '@/components/Segments';
 import { useRoom, useView } from '@/components/draft/roomContext';
 import { Squad } from '@/components/draft/Squad';
+import { Column } from '@/components/Layout';
+import { Segments } from '@/components/Segments';
+import { useDraft } from '@/stores/draft';
+import type { PanelName } from '@/stores/draftView';
+import { ScrollView } from 'react-native';
 import { Board } from './Board';
 import { History } from './History';
 import { Pool } from './Pool';

@@ -1,17 +1,17 @@
-import type { PoolPlayer } from '@fcl/core/protocol/cricket';
-import type { CategoryId } from '@fcl/core/scoring/categories';
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { roleLabel } from '@/format/cricket';
-import { dotted } from '@/format/dotted';
-import { colors, fonts, space } from '@/theme/tokens';
 import { Avatar } from '@/components/Avatar';
-import { Icon } from '@/components/Icon';
-import { Tappable } from '@/components/Tappable';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { type InstructionsChange, toggleQueued } from '@/components/draft/useInstructions';
 import { describePast } from '@/components/draft/wording';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { roleLabel } from '@/format/cricket';
+import { dotted } from '@/format/dotted';
+import { colors, fonts, space } from '@/theme/tokens';
+import type { CategoryId } from '@fcl/core/cricket/categories';
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 export const POOL_ROW_HEIGHT = 52;
 

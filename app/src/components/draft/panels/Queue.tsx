@@ -1,15 +1,20 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { space } from '@/theme/tokens';
 import { Button } from '@/components/Button';
+import { useRoom } from '@/components/draft/roomContext';
+import { useIsAuction, usePicks } from '@/components/draft/selectors';
+import {
+  swapQueued,
+  toggleQueued,
+  useChangeInstructions,
+  useInstructions,
+} from '@/components/draft/useInstructions';
+import { describeLimits } from '@/components/draft/wording';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Text } from '@/components/Text';
-import { useRoom } from '@/components/draft/roomContext';
-import { useIsAuction, usePicks } from '@/components/draft/selectors';
-import { swapQueued, toggleQueued, useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
-import { describeLimits } from '@/components/draft/wording';
+import { space } from '@/theme/tokens';
+import { ScrollView, StyleSheet } from 'react-native';
 
 /** The private queue, then any other player with a limit. Drafted players stay stored, in case of a revert. */
 export function Queue() {

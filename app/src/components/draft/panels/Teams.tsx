@@ -1,19 +1,19 @@
-import { maximumBid, teamOnClock } from '@fcl/core/draft/teams';
-import type { RoomTeam } from '@fcl/core/protocol/draftRoom';
-import { countOf } from '@fcl/core/text/phrases';
-import { ScrollView, StyleSheet } from 'react-native';
-import { dotted } from '@/format/dotted';
-import { useIsWide } from '@/hooks/useIsWide';
-import { useDraft } from '@/stores/draft';
-import { radius, space } from '@/theme/tokens';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Row } from '@/components/Layout';
-import { Text } from '@/components/Text';
 import { Line } from '@/components/draft/Line';
 import { PresenceBadge } from '@/components/draft/PresenceBadge';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsAuction, usePicks, useTeam } from '@/components/draft/selectors';
+import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { dotted } from '@/format/dotted';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useDraft } from '@/stores/draft';
+import { radius, space } from '@/theme/tokens';
+import { maximumBid, teamOnClock } from '@fcl/core/draft/teams';
+import type { RoomTeam } from '@fcl/core/protocol/draftRoom';
+import { countOf } from '@fcl/core/text/phrases';
+import { ScrollView, StyleSheet } from 'react-native';
 
 export function Teams() {
   const { teams, teamCount, myTeamId, openSheet } = useRoom();

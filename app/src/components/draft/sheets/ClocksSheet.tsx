@@ -1,9 +1,9 @@
-import { type DraftClocks, draftClocksSchema } from '@fcl/core/protocol/draftState';
-import { useState } from 'react';
 import { Button } from '@/components/Button';
-import { NumberField, rangeOf } from '@/components/NumberField';
 import { Hint } from '@/components/draft/dock/Hint';
 import { useIsAuction, useRules } from '@/components/draft/selectors';
+import { NumberField, rangeOf } from '@/components/NumberField';
+import { type DraftClocks, draftClocksSchema } from '@fcl/core/protocol/draftState';
+import { useState } from 'react';
 import { RoomSheet, useSendAndClose } from './RoomSheet';
 
 export function ClocksSheet() {

@@ -1,13 +1,13 @@
-import { NO_FILTER } from '@fcl/core/tournament/poolFilter';
-import { categoryChoice, choicesOf, namedChoice, orNone } from '@/format/choices';
-import { ROLE_LABELS } from '@/format/cricket';
 import { Button } from '@/components/Button';
 import { Chips } from '@/components/Chips';
+import { useRoom, useView } from '@/components/draft/roomContext';
+import { useRules } from '@/components/draft/selectors';
 import { Field } from '@/components/Field';
 import { Row } from '@/components/Layout';
 import { SelectField } from '@/components/SelectField';
-import { useRoom, useView } from '@/components/draft/roomContext';
-import { useRules } from '@/components/draft/selectors';
+import { categoryChoice, choicesOf, namedChoice, orNone } from '@/format/choices';
+import { ROLE_LABELS } from '@/format/cricket';
+import { NO_FILTER } from '@fcl/core/tournament/poolFilter';
 import { RoomSheet } from './RoomSheet';
 
 export function FilterSheet() {

@@ -1,12 +1,17 @@
+import { Button } from '@/components/Button';
+import {
+  type LimitList,
+  setLimit,
+  useChangeInstructions,
+  useInstructions,
+} from '@/components/draft/useInstructions';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { TextBox } from '@/components/TextField';
 import { limitOn } from '@fcl/core/draft/instructions';
 import { instructionsSchema } from '@fcl/core/protocol/draftInstructions';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { Column, Row } from '@/components/Layout';
-import { Text } from '@/components/Text';
-import { TextBox } from '@/components/TextField';
-import { type LimitList, setLimit, useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
 
 interface Props {
   list: LimitList;

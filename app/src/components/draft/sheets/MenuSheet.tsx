@@ -1,12 +1,12 @@
-import { AUCTION_BUDGET } from '@fcl/core/draft/constants';
-import type { DraftState } from '@fcl/core/protocol/draftState';
-import { countOf } from '@fcl/core/text/phrases';
+import { useRoom } from '@/components/draft/roomContext';
+import { useCanSend, useIsOnAuto, useRules, useSend, useStatus } from '@/components/draft/selectors';
 import { ListCard } from '@/components/ListCard';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
-import { useRoom } from '@/components/draft/roomContext';
-import { useCanSend, useIsOnAuto, useRules, useSend, useStatus } from '@/components/draft/selectors';
+import { AUCTION_BUDGET } from '@fcl/core/protocol/constants';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import { countOf } from '@fcl/core/text/phrases';
 import { RoomSheet } from './RoomSheet';
 
 function explainRules({

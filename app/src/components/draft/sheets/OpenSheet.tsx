@@ -1,7 +1,7 @@
-import type { SheetChoice } from '@/stores/draftView';
-import { SheetSequence } from '@/components/SheetWindow';
 import { useRoom, useView } from '@/components/draft/roomContext';
 import { Squad } from '@/components/draft/Squad';
+import { SheetSequence } from '@/components/SheetWindow';
+import type { SheetChoice } from '@/stores/draftView';
 import { ClocksSheet } from './ClocksSheet';
 import { FilterSheet } from './FilterSheet';
 import { MenuSheet } from './MenuSheet';

@@ -1,16 +1,22 @@
-import { formatCategory } from '@fcl/core/scoring/categoryValue';
-import { countOf } from '@fcl/core/text/phrases';
-import { roleLabel } from '@/format/cricket';
-import { dotted } from '@/format/dotted';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
-import { Column, Row } from '@/components/Layout';
-import { Text } from '@/components/Text';
 import { CategoryTiles } from '@/components/draft/CategoryTiles';
 import { TakePlayer } from '@/components/draft/dock/TakePlayer';
 import { useRoom } from '@/components/draft/roomContext';
-import { useHasLot, useIsMyTurn, useMyTeam, usePicks, useSuggestedPrices } from '@/components/draft/selectors';
+import {
+  useHasLot,
+  useIsMyTurn,
+  useMyTeam,
+  usePicks,
+  useSuggestedPrices,
+} from '@/components/draft/selectors';
 import { toggleQueued, useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { roleLabel } from '@/format/cricket';
+import { dotted } from '@/format/dotted';
+import { formatCategory } from '@fcl/core/cricket/categoryValue';
+import { countOf } from '@fcl/core/text/phrases';
 import { LimitField } from './LimitField';
 import { RoomSheet } from './RoomSheet';
 

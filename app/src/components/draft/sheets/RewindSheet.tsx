@@ -1,17 +1,17 @@
-import { previewRevert } from '@fcl/core/draft/revert';
-import { wholeNumber } from '@fcl/core/protocol/fields';
-import { countOf, listOf } from '@fcl/core/text/phrases';
-import { useState } from 'react';
-import { dotted } from '@/format/dotted';
-import { useDraft } from '@/stores/draft';
 import { Button } from '@/components/Button';
+import { Hint } from '@/components/draft/dock/Hint';
+import { useRoom } from '@/components/draft/roomContext';
+import { usePicks, useTurn } from '@/components/draft/selectors';
 import { ListCard } from '@/components/ListCard';
 import { Notice } from '@/components/Notice';
 import { NumberField } from '@/components/NumberField';
 import { Text } from '@/components/Text';
-import { Hint } from '@/components/draft/dock/Hint';
-import { useRoom } from '@/components/draft/roomContext';
-import { usePicks, useTurn } from '@/components/draft/selectors';
+import { dotted } from '@/format/dotted';
+import { useDraft } from '@/stores/draft';
+import { previewRevert } from '@fcl/core/draft/revert';
+import { wholeNumber } from '@fcl/core/protocol/fields';
+import { countOf, listOf } from '@fcl/core/text/phrases';
+import { useState } from 'react';
 import { RoomSheet, useSendAndClose } from './RoomSheet';
 
 export function RewindSheet({ firstPickNo }: { firstPickNo: number }) {

@@ -1,12 +1,12 @@
-import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
-import { type ReactNode, useLayoutEffect } from 'react';
-import { useDraftStore } from '@/stores/draft';
-import { Sheet } from '@/components/Sheet';
 import { Hint } from '@/components/draft/dock/Hint';
 import { RtmPrompt } from '@/components/draft/dock/RtmPrompt';
 import { Ticker } from '@/components/draft/hero/Ticker';
 import { useRoom } from '@/components/draft/roomContext';
 import { useHasLot, useIsLive, useIsMyTurn, useSend } from '@/components/draft/selectors';
+import { Sheet } from '@/components/Sheet';
+import { useDraftStore } from '@/stores/draft';
+import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import { type ReactNode, useLayoutEffect } from 'react';
 
 interface Props {
   title: string;

@@ -1,18 +1,18 @@
-import { MIN_TEAMS } from '@fcl/core/league/sizes';
-import { type EmptySeats, startRefusal } from '@fcl/core/league/startRefusal';
-import { countOf, listOf } from '@fcl/core/text/phrases';
-import { useState } from 'react';
-import { useAction } from '@/hooks/useAction';
-import { startDraft } from '@/services/drafts';
-import { useDraft } from '@/stores/draft';
 import { Button } from '@/components/Button';
 import { Chips } from '@/components/Chips';
+import { useRoom } from '@/components/draft/roomContext';
+import { useRules } from '@/components/draft/selectors';
 import { Field } from '@/components/Field';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useRoom } from '@/components/draft/roomContext';
-import { useRules } from '@/components/draft/selectors';
+import { useAction } from '@/hooks/useAction';
+import { startDraft } from '@/services/drafts';
+import { useDraft } from '@/stores/draft';
+import { type EmptySeats, startRefusal } from '@fcl/core/league/startRefusal';
+import { MIN_TEAMS } from '@fcl/core/protocol/constants';
+import { countOf, listOf } from '@fcl/core/text/phrases';
+import { useState } from 'react';
 
 export function StartSheet() {
   const { id, teams, teamCount, pool, closeSheet } = useRoom();

@@ -1,17 +1,17 @@
+import { Button } from '@/components/Button';
+import { ConfirmButton } from '@/components/ConfirmDialog';
+import { useRoom } from '@/components/draft/roomContext';
+import { useRefusalOf } from '@/components/draft/selectors';
+import { Row } from '@/components/Layout';
+import { RowText } from '@/components/RowText';
+import { Text } from '@/components/Text';
+import { useDraft } from '@/stores/draft';
 import { teamOnClock } from '@fcl/core/draft/teams';
 import { lastBid } from '@fcl/core/draft/voidBid';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { Lot } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
 import { StyleSheet } from 'react-native';
-import { useDraft } from '@/stores/draft';
-import { Button } from '@/components/Button';
-import { ConfirmButton } from '@/components/ConfirmDialog';
-import { Row } from '@/components/Layout';
-import { RowText } from '@/components/RowText';
-import { Text } from '@/components/Text';
-import { useRoom } from '@/components/draft/roomContext';
-import { useRefusalOf } from '@/components/draft/selectors';
 import { RoomSheet, useSendAndClose } from './RoomSheet';
 
 const EXTRA_SECONDS = 30;

@@ -1,0 +1,34 @@
+import { botCommand } from '@fcl/core/bots/botCommand';
+import { temperamentOf } from '@fcl/core/bots/temperament';
+import { turnCommand } from '@fcl/core/draft/expire';
+import { firstQueuedPlayerId, limitOn } from '@fcl/core/draft/instructions';
+import type { RoomFacts } from '@fcl/core/draft/room';
+import { maximumBid } from '@fcl/core/draft/teams';
+import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import type { DraftState, DraftTeam } from '@fcl/core/protocol/draftState';
+
+/** What the manager's own instructions say, if they cover this moment. */
+function instructedCommand(state: DraftState, team: DraftTeam, room: RoomFacts): DraftCommand | undefined {
+  const { lot, turn } = state;
+  if (!lot) {
+    const playerId = firstQueuedPlayerId(state, team.id, room);
+    return playerId ? turnCommand(state, playerId) : undefined;
+  }
+  const own = room.instructions.get(team.id);
+  const ceiling = limitOn(own?.ceilings, lot.playerId);
+  // Ceilings bid before anything else does, so this one has been beaten.
+  if (!lot.rtm) return ceiling && { type: 'pass', turn };
+
+  const { stage, price } = lot.rtm;
+  const limit = stage === 'raise' ? ceiling : (limitOn(own?.matchLimits, lot.playerId) ?? ceiling);
+  if (!limit) return undefined;
+  const amount = Math.min(limit.amount, maximumBid(team));
+  if (stage === 'raise') return amount > price ? { type: 'raise', turn, amount } : { type: 'decline', turn };
+  return { type: amount >= price ? 'match' : 'decline', turn };
+}
+
+/** The move of a bot, or of a team in auto mode, which follows its manager's instructions first. */
+export function autoCommand(state: DraftState, team: DraftTeam, room: RoomFacts): DraftCommand {
+  const temperament = temperamentOf(room.seed, state.teams.indexOf(team));
+  return instructedCommand(state, team, room) ?? botCommand({ state, pool: room.pool, team, temperament });
+}

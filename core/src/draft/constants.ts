@@ -1,8 +1,0 @@
-import { SECOND } from '@fcl/core/time';
-
-export const AUCTION_BUDGET = 999;
-export const BID_SECONDS = 15;
-export const RTM_SECONDS = 10;
-/** How long after the shown zero a command is still accepted. */
-export const LAG_MS = 500;
-export const SELF_RESUME_MS = 60 * SECOND;

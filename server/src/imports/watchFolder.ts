@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import { basename } from 'node:path';
+import type { Context } from '@fcl/server/context';
+import { messageOf } from '@fcl/server/errorMessages';
+import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { loadTournament } from '@fcl/server/tournaments/tournament';
+import { statOf } from './files';
+import { importMatches, importScorecardFile } from './importMatches';
+import { readMatchFiles } from './matchFiles';
+import { describeOutcome } from './outcomes';
+
+/** A file is read once it has stopped changing for this long. */
+const SETTLE_MS = 150;
+/** Editors keep lock files and drafts beside the real one. */
+const SCORE_FILE = /^[^.~].*\.(json|csv|xlsx)$/i;
+
+/** Records each match file in a folder now and whenever it changes. Gives a function that stops watching. */
+export async function watchFolder(
+  context: Context,
+  tournamentId: string,
+  folder: string,
+): Promise<() => Promise<void>> {
+  await statOf(folder);
+  const { watch } = await import('chokidar');
+  const watcher = watch(folder, {
+    depth: 0,
+    awaitWriteFinish: { stabilityThreshold: SETTLE_MS, pollInterval: SETTLE_MS / 3 },
+  });
+  let reading = Promise.resolve();
+  const enqueue = (path: string) => {
+    if (SCORE_FILE.test(basename(path)))
+      reading = reading.then(() => recordFile(context, tournamentId, path));
+  };
+  watcher
+    .on('add', enqueue)
+    .on('change', enqueue)
+    .on('error', (error) => context.print(messageOf(error)));
+  await once(watcher, 'ready');
+  return async () => {
+    await watcher.close();
+    await reading;
+  };
+}
+
+async function recordFile(context: Context, tournamentId: string, path: string): Promise<void> {
+  const { db, print } = context;
+  try {
+    const outcomes = /\.json$/i.test(path)
+      ? await importMatches(context, await loadTournament(db, tournamentId), await readMatchFiles([path]))
+      : await importScorecardFile(context, tournamentId, path);
+    const teams = await TeamDirectory.load(db, tournamentId);
+    for (const outcome of outcomes) print(`${basename(path)}: ${describeOutcome(outcome, teams)}`);
+  } catch (error) {
+    print(`Skipped ${basename(path)} until it changes. ${messageOf(error)}`);
+  }
+}

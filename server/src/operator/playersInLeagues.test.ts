@@ -1,0 +1,73 @@
+import { getDraftPool } from '@fcl/core/protocol/draftRoom';
+import { getMarket } from '@fcl/core/protocol/market';
+import { DAY, HOUR } from '@fcl/core/time';
+import { setUpDraft } from '@fcl/server/testing/drafts';
+import { readLeague } from '@fcl/server/testing/leagues';
+import { setUpMarket } from '@fcl/server/testing/market';
+import { test } from '@fcl/server/testing/serverTest';
+import { addTournament } from '@fcl/server/testing/tournaments';
+import { findPlayer } from '@fcl/server/tournaments/players';
+import { runWaiversNow } from '@fcl/server/waivers/runNow';
+import { expect } from 'vitest';
+import { editPlayer, removePlayer } from './playerEdits';
+
+const remove = async ({ context, db }, { tournamentId }, playerId) =>
+  removePlayer(context, await findPlayer(db, tournamentId, playerId));
+
+const moveToTeamD = async ({ context, db }, { tournamentId }, playerId) =>
+  editPlayer(context, await findPlayer(db, tournamentId, playerId), { team: 'TD' });
+
+async function leagueWithoutTeamD(server) {
+  const tournament = await addTournament(server);
+  return setUpMarket(server, { tournament, rules: { excludedRealTeamIds: [tournament.realTeams[3].id] } });
+}
+
+test('a player removed after a draft is not on offer when it is reopened', async ({ server }) => {
+  const { id: tournamentId, players } = await addTournament(server);
+  const draft = await setUpDraft(server, { tournamentId, rules: { rosterSize: 3, starters: 2 } });
+  const [passedOver, taken] = players.slice(11);
+  await draft.pickBest(11);
+  await draft.act(4, { type: 'pick', playerId: taken.id });
+  await remove(server, draft.league, passedOver.id);
+
+  await draft.act(1, { type: 'revert' });
+  expect(await draft.manager(1).call(getDraftPool, { params: draft.params })).toHaveLength(79);
+  await draft.act(1, { type: 'resume' });
+  await draft.expire();
+  expect(draft.state().picks.at(-1).playerId).toBe(taken.id);
+  expect((await readLeague(draft.league)).phase).toBe('season');
+});
+
+test('a player who is paid for, and waits for a match to end, cannot be removed', async ({ server }) => {
+  const league = await setUpMarket(server);
+  const [wanted] = league.freeAgentIds;
+  await server.advance(DAY + HOUR);
+  await league.bid(league.commissioner, wanted, 40);
+  await runWaiversNow(server.context);
+  await expect(remove(server, league, wanted)).rejects.toThrow('a team has won them on waivers');
+});
+
+test('an owned player who moves to an excluded franchise can still be dropped or traded', async ({
+  server,
+}) => {
+  const league = await leagueWithoutTeamD(server);
+  const [id] = league.commissioner.playerIds;
+  await moveToTeamD(server, league, id);
+  const { players } = await league.commissioner.call(getMarket, { params: league.params });
+  expect(players.find((player) => player.id === id)).toMatchObject({ franchise: 'TD' });
+});
+
+test('a bid for a free agent who then moves to an excluded franchise is invalid', async ({ server }) => {
+  const league = await leagueWithoutTeamD(server);
+  const { commissioner, freeAgentIds } = league;
+  await league.bid(commissioner, freeAgentIds[0], 40);
+  await league.bid(commissioner, freeAgentIds[1], 5);
+  await moveToTeamD(server, league, freeAgentIds[0]);
+  await runWaiversNow(server.context);
+
+  expect((await league.claimsOf(commissioner)).results).toMatchObject([
+    { state: 'invalid', reason: 'That player is no longer in this league’s pool.' },
+    { state: 'won' },
+  ]);
+  expect((await league.teamOf(commissioner)).faabLeft).toBe(95);
+});

@@ -1,0 +1,25 @@
+import { getTournament, listTournamentPlayers, listTournaments } from '@fcl/core/protocol/tournaments';
+import { route } from '@fcl/server/http/route';
+import { loadPlayers } from '@fcl/server/tournaments/players';
+import {
+  loadMatches,
+  loadRealTeams,
+  loadTournament,
+  loadTournaments,
+} from '@fcl/server/tournaments/tournament';
+import type { FastifyInstance } from 'fastify';
+
+export function tournamentRoutes(app: FastifyInstance): void {
+  const { db } = app.context;
+
+  route(app, listTournaments, () => loadTournaments(db));
+  route(app, getTournament, async ({ params: { tournamentId } }) => ({
+    tournament: await loadTournament(db, tournamentId),
+    realTeams: await loadRealTeams(db, tournamentId),
+    matches: await loadMatches(db, tournamentId),
+  }));
+  route(app, listTournamentPlayers, async ({ params }) => {
+    const tournament = await loadTournament(db, params.tournamentId);
+    return loadPlayers(db, tournament.id);
+  });
+}
