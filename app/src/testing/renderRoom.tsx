@@ -3,6 +3,7 @@ import { DraftRoomScreen } from '@/screens/DraftRoomScreen';
 import { setReachable } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { decide } from '@fcl/core/draft/decide';
+import { eventsOf } from '@fcl/core/draft/decision';
 import { evolve } from '@fcl/core/draft/evolve';
 import { NEW_DRAFT } from '@fcl/core/draft/lobby';
 import { indexPool } from '@fcl/core/draft/room';
@@ -57,7 +58,7 @@ export async function renderRoom(rules = {}) {
         actor: { role: 'commissioner', teamId },
         command: { turn: server.state.turn, ...command },
       };
-      const events = decide(server.state, move, Date.now(), facts);
+      const events = eventsOf(decide(server.state, move, Date.now(), facts));
       server.state = events.reduce(evolve, server.state);
       return events.map((event) => ({ ...event, draftId: ROOM.id, seq: ++server.seq }));
     },

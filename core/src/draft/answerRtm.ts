@@ -2,18 +2,18 @@ import type { CommandOf } from '@fcl/core/protocol/draftCommands';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { DraftState, DraftTeam, Lot, RtmWindow } from '@fcl/core/protocol/draftState';
 import { overMaximumRefusal, tooLowRefusal } from './bid';
+import { accept, type Decision, refuse } from './decision';
 import { hammer, sellToWinner } from './hammer';
 import { outOfTurnRefusal } from './refusals';
-import type { Decision } from './room';
 import { findTeam, maximumBid } from './teams';
 
 type Answer = CommandOf<'match' | 'raise' | 'decline'>;
 
 export function answerRtm(state: DraftState, team: DraftTeam, answer: Answer, at: number): Decision {
   const { lot } = state;
-  if (!lot?.rtm) return { code: 'noRtmWindow', message: 'No Right to Match window is open.' };
+  if (!lot?.rtm) return refuse({ code: 'noRtmWindow', message: 'No Right to Match window is open.' });
   const answerOf = lot.rtm.stage === 'raise' ? winnerAnswers : holderAnswers;
-  return outOfTurnRefusal(state, team.id) ?? answerOf(state, { ...lot, rtm: lot.rtm }, answer, at);
+  return refuse(outOfTurnRefusal(state, team.id)) ?? answerOf(state, { ...lot, rtm: lot.rtm }, answer, at);
 }
 
 type HammeredLot = Lot & { rtm: RtmWindow };
@@ -29,30 +29,31 @@ const sellToHolder = ({ playerId, rtm }: HammeredLot, at: number): DraftEvent =>
 
 function holderAnswers(state: DraftState, lot: HammeredLot, answer: Answer, at: number): Decision {
   const { rtm } = lot;
-  if (answer.type === 'raise') return { code: 'wrongRtmAnswer', message: 'Match the price or decline.' };
+  if (answer.type === 'raise')
+    return refuse({ code: 'wrongRtmAnswer', message: 'Match the price or decline.' });
   if (answer.type === 'decline') {
-    return [rtm.stage === 'rematch' ? sellToWinner(lot, rtm.price, at) : hammer(state, lot, at)];
+    return accept(rtm.stage === 'rematch' ? sellToWinner(lot, rtm.price, at) : hammer(state, lot, at));
   }
   const winnerMayRaise =
     state.rules.rtmStyle === 'finalRaise' &&
     rtm.stage === 'match' &&
     maximumBid(findTeam(state, lot.highBid.teamId)) > rtm.price;
-  return [winnerMayRaise ? { type: 'rtmOpen', at, ...rtm, stage: 'raise' } : sellToHolder(lot, at)];
+  return accept(winnerMayRaise ? { type: 'rtmOpen', at, ...rtm, stage: 'raise' } : sellToHolder(lot, at));
 }
 
 function winnerAnswers(state: DraftState, lot: HammeredLot, answer: Answer, at: number): Decision {
   const { holderId, price } = lot.rtm;
   const winner = findTeam(state, lot.highBid.teamId);
-  if (answer.type === 'match') return { code: 'wrongRtmAnswer', message: 'Raise once or decline.' };
-  if (answer.type === 'decline' || !winner) return [sellToHolder(lot, at)];
+  if (answer.type === 'match') return refuse({ code: 'wrongRtmAnswer', message: 'Raise once or decline.' });
+  if (answer.type === 'decline' || !winner) return accept(sellToHolder(lot, at));
   const { amount } = answer;
   const holderCanMatch = maximumBid(findTeam(state, holderId)) >= amount;
   return (
-    tooLowRefusal(price, amount) ??
-    overMaximumRefusal(winner, amount) ?? [
+    refuse(tooLowRefusal(price, amount) ?? overMaximumRefusal(winner, amount)) ??
+    accept(
       holderCanMatch
         ? { type: 'rtmOpen', at, stage: 'rematch', holderId, price: amount }
         : sellToWinner(lot, amount, at),
-    ]
+    )
   );
 }

@@ -1,20 +1,22 @@
 import type { EventOf } from '@fcl/core/protocol/draftEvents';
 import { draftSetupSchema, type DraftSetup, type DraftState } from '@fcl/core/protocol/draftState';
 import { startClock } from './clock';
+import { accept, type Decision, refuse } from './decision';
 import { withSetup } from './lobby';
-import type { Decision, DraftPool } from './room';
+import type { DraftPool } from './room';
 
 export function begin(state: DraftState, setup: DraftSetup, at: number, pool: DraftPool): Decision {
-  if (state.status !== 'pending') return { code: 'draftStarted', message: 'The draft has already started.' };
+  if (state.status !== 'pending')
+    return refuse({ code: 'draftStarted', message: 'The draft has already started.' });
   const spots = setup.seats.length * setup.rules.rosterSize;
   if (spots > pool.players.length) {
-    return {
+    return refuse({
       code: 'poolTooSmall',
       message: `The rosters need ${spots} players, but the pool has ${pool.players.length}.`,
-    };
+    });
   }
   // Parsing leaves out whatever else the caller's objects hold, such as names: the log keeps only ids.
-  return [{ type: 'start', at, setup: draftSetupSchema.parse(setup) }];
+  return accept({ type: 'start', at, setup: draftSetupSchema.parse(setup) });
 }
 
 export const afterStart = (state: DraftState, { at, setup }: EventOf<'start'>): DraftState =>

@@ -1,9 +1,9 @@
 import type { Bid, DraftState, DraftTeam, Lot } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
 import { countOf } from '@fcl/core/text/phrases';
+import { accept, type Decision, refuse } from './decision';
 import { hammerIfUncontested } from './hammer';
 import { BIDDING_CLOSED } from './refusals';
-import type { Decision } from './room';
 import { maximumBid } from './teams';
 
 /** Enough to show and to void, while a bid costs the same however long the lot runs. */
@@ -40,9 +40,12 @@ export const bidRefusal = (lot: Lot, team: DraftTeam, amount: number): Refusal |
 
 export function bid(state: DraftState, team: DraftTeam, amount: number, at: number): Decision {
   const { lot } = state;
-  if (!lot) return BIDDING_CLOSED;
+  if (!lot) return refuse(BIDDING_CLOSED);
   const event = { type: 'bid', at, teamId: team.id, amount } as const;
-  return bidRefusal(lot, team, amount) ?? [event, ...hammerIfUncontested(state, lotAfterBid(lot, event), at)];
+  return (
+    refuse(bidRefusal(lot, team, amount)) ??
+    accept(event, ...hammerIfUncontested(state, lotAfterBid(lot, event), at))
+  );
 }
 
 export const lotAfterBid = (lot: Lot, { teamId, amount }: Bid): Lot => ({

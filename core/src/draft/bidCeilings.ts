@@ -1,9 +1,10 @@
 import type { Bid, DraftState, Lot } from '@fcl/core/protocol/draftState';
 import { lotAfterBid } from './bid';
+import { accept, type Decision, refuse } from './decision';
 import { hammerIfUncontested } from './hammer';
 import { limitOn } from './instructions';
 import { BIDDING_CLOSED } from './refusals';
-import type { Decision, RoomFacts } from './room';
+import type { RoomFacts } from './room';
 import { maximumBid } from './teams';
 
 /** The bids that settle every ceiling on a lot: the highest, or the earliest of equals, leads by the least needed. */
@@ -27,10 +28,10 @@ export function ceilingBids({ teams }: DraftState, lot: Lot, { instructions }: R
 
 export function bidCeilings(state: DraftState, at: number, room: RoomFacts): Decision {
   const { lot } = state;
-  if (!lot || lot.rtm) return BIDDING_CLOSED;
+  if (!lot || lot.rtm) return refuse(BIDDING_CLOSED);
   const bids = ceilingBids(state, lot, room);
-  return [
+  return accept(
     ...bids.map((bid) => ({ type: 'bid' as const, at, ...bid })),
     ...hammerIfUncontested(state, bids.reduce(lotAfterBid, lot), at),
-  ];
+  );
 }

@@ -1,14 +1,14 @@
 import type { DraftClocks, DraftState } from '@fcl/core/protocol/draftState';
 import { MINUTE, SECOND } from '@fcl/core/time';
 import { fullClockMs } from './clock';
+import { accept, type Decision, refuse } from './decision';
 import { changePause } from './pause';
 import { statusRefusal } from './refusals';
-import type { Decision } from './room';
 
 const LONGEST_CLOCK_MINUTES = 15;
 
 export const setClocks = (state: DraftState, clocks: DraftClocks, at: number): Decision =>
-  statusRefusal(state, 'paused') ?? [{ type: 'clocksChanged', at, clocks }];
+  refuse(statusRefusal(state, 'paused')) ?? accept({ type: 'clocksChanged', at, clocks });
 
 /** A frozen clock whose length was changed starts again at the new length; any other keeps what it had. */
 export function afterClocksChanged(state: DraftState, clocks: DraftClocks): DraftState {
@@ -23,9 +23,12 @@ const remainingWith = ({ pause }: DraftState, seconds: number) =>
 
 export function addTime(state: DraftState, seconds: number, at: number): Decision {
   if (remainingWith(state, seconds) > LONGEST_CLOCK_MINUTES * MINUTE) {
-    return { code: 'clockTooLong', message: `A clock holds at most ${LONGEST_CLOCK_MINUTES} minutes.` };
+    return refuse({
+      code: 'clockTooLong',
+      message: `A clock holds at most ${LONGEST_CLOCK_MINUTES} minutes.`,
+    });
   }
-  return statusRefusal(state, 'paused') ?? [{ type: 'timeAdded', at, seconds }];
+  return refuse(statusRefusal(state, 'paused')) ?? accept({ type: 'timeAdded', at, seconds });
 }
 
 export const afterTimeAdded = (state: DraftState, seconds: number): DraftState =>

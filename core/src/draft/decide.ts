@@ -5,13 +5,14 @@ import { begin } from './begin';
 import { bid } from './bid';
 import { bidCeilings } from './bidCeilings';
 import { addTime, setClocks } from './changeClocks';
+import { accept, type Decision, refuse } from './decision';
 import { actFor, expire } from './expire';
 import { pass } from './pass';
 import { hold, pause, pauseForOutage, resume, scheduleResume } from './pause';
 import { commissionerOnlyRefusal, lateRefusal, NO_SUCH_TEAM, staleRefusal, statusRefusal } from './refusals';
 import { reset } from './reset';
 import { revert } from './revert';
-import type { Actor, Decision, Move, RoomFacts } from './room';
+import type { Actor, Move, RoomFacts } from './room';
 import { setAuto } from './setAuto';
 import { takeTurn } from './takeTurn';
 import { findTeam } from './teams';
@@ -31,25 +32,24 @@ export function decide(state: DraftState, { actor, command }: Move, now: number,
     case 'raise':
     case 'decline':
       return (
-        statusRefusal(state, 'live') ??
-        staleRefusal(state, command.turn) ??
-        lateRefusal(state, actor, now) ??
-        play(state, actor, command, now, room)
+        refuse(
+          statusRefusal(state, 'live') ?? staleRefusal(state, command.turn) ?? lateRefusal(state, actor, now),
+        ) ?? play(state, actor, command, now, room)
       );
     case 'setAuto':
       return setAuto(state, { actor, command }, now, room.presentTeamIds);
     default:
       return (
-        commissionerOnlyRefusal(actor) ??
-        ('turn' in command ? staleRefusal(state, command.turn) : null) ??
-        control(state, actor, command, now, room)
+        refuse(
+          commissionerOnlyRefusal(actor) ?? ('turn' in command ? staleRefusal(state, command.turn) : null),
+        ) ?? control(state, actor, command, now, room)
       );
   }
 }
 
 function play(state: DraftState, actor: Actor, command: Play, now: number, room: RoomFacts): Decision {
   const team = findTeam(state, actor.teamId);
-  if (!team) return NO_SUCH_TEAM;
+  if (!team) return refuse(NO_SUCH_TEAM);
   switch (command.type) {
     case 'bid':
       return bid(state, team, command.amount, now);
@@ -88,14 +88,14 @@ function control(state: DraftState, actor: Actor, command: Control, now: number,
     case 'reset':
       return reset(state, now);
     case 'expire':
-      return statusRefusal(state, 'live') ?? expire(state, now, room);
+      return refuse(statusRefusal(state, 'live')) ?? expire(state, now, room);
     case 'bidCeilings':
-      return statusRefusal(state, 'live') ?? bidCeilings(state, now, room);
+      return refuse(statusRefusal(state, 'live')) ?? bidCeilings(state, now, room);
     case 'outage':
       return pauseForOutage(state, now);
     case 'scheduleResume':
       return scheduleResume(state, now, room.presentTeamIds);
     case 'seatBot':
-      return [{ type: 'botSeated', at: now, teamId: command.teamId }];
+      return accept({ type: 'botSeated', at: now, teamId: command.teamId });
   }
 }

@@ -5,10 +5,11 @@ import type { DraftState, Lot } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
 import { answerRtm } from './answerRtm';
 import { availablePlayers } from './availablePlayers';
+import { accept, type Decision, refuse } from './decision';
 import { hammer } from './hammer';
 import { firstQueuedPlayerId, limitOn } from './instructions';
 import { MANAGER_PRESENT, NO_SUCH_TEAM, statusRefusal } from './refusals';
-import type { Decision, RoomFacts } from './room';
+import type { RoomFacts } from './room';
 import { takeTurn } from './takeTurn';
 import { findTeam, isPlayedByServer, teamOnClock } from './teams';
 
@@ -27,9 +28,9 @@ export const turnCommand = ({ rules, turn }: DraftState, playerId: string): Comm
 /** What follows when nobody acts. */
 function takeDefault(state: DraftState, madeBy: MadeBy, at: number, room: RoomFacts): Decision {
   const { lot, turn } = state;
-  if (lot && !lot.rtm) return [hammer(state, lot, at)];
+  if (lot && !lot.rtm) return accept(hammer(state, lot, at));
   const team = findTeam(state, teamOnClock(state));
-  if (!team) return NO_SUCH_TEAM;
+  if (!team) return refuse(NO_SUCH_TEAM);
   if (lot)
     return answerRtm(state, team, { type: isWithinMatchLimit(lot, room) ? 'match' : 'decline', turn }, at);
   const playerId =
@@ -39,7 +40,7 @@ function takeDefault(state: DraftState, madeBy: MadeBy, at: number, room: RoomFa
 
 export function expire(state: DraftState, now: number, room: RoomFacts): Decision {
   if (state.clock && now < state.clock.deadlineAt + LAG_MS) {
-    return { code: 'clockRunning', message: 'The clock is still running.' };
+    return refuse({ code: 'clockRunning', message: 'The clock is still running.' });
   }
   return takeDefault(state, 'clock', now, room);
 }
@@ -56,4 +57,4 @@ function actForRefusal(state: DraftState, presentTeamIds: ReadonlySet<string>): 
 
 /** For a disconnected manager, the commissioner can only bring forward what the clock would do. */
 export const actFor = (state: DraftState, now: number, room: RoomFacts): Decision =>
-  actForRefusal(state, room.presentTeamIds) ?? takeDefault(state, 'commissioner', now, room);
+  refuse(actForRefusal(state, room.presentTeamIds)) ?? takeDefault(state, 'commissioner', now, room);

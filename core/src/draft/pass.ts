@@ -1,20 +1,20 @@
 import type { DraftState, DraftTeam, Lot } from '@fcl/core/protocol/draftState';
 import { outOfBiddingRefusal } from './bid';
+import { accept, type Decision, refuse } from './decision';
 import { hammerIfUncontested } from './hammer';
 import { BIDDING_CLOSED } from './refusals';
-import type { Decision } from './room';
 
 /** A pass stands until that team bids again, and does not give up its Right to Match. */
 export function pass(state: DraftState, team: DraftTeam, at: number): Decision {
   const { lot } = state;
-  if (!lot) return BIDDING_CLOSED;
+  if (!lot) return refuse(BIDDING_CLOSED);
   const refusal = outOfBiddingRefusal(lot, team);
-  if (refusal) return refusal;
-  if (lot.passedIds.includes(team.id)) return [];
-  return [
+  if (refusal) return refuse(refusal);
+  if (lot.passedIds.includes(team.id)) return accept();
+  return accept(
     { type: 'pass', at, teamId: team.id, playerId: lot.playerId, price: lot.highBid.amount },
     ...hammerIfUncontested(state, lotAfterPass(lot, team.id), at),
-  ];
+  );
 }
 
 export const lotAfterPass = (lot: Lot, teamId: string): Lot => ({

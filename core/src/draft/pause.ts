@@ -2,15 +2,18 @@ import { SELF_RESUME_MS } from '@fcl/core/protocol/constants';
 import type { EventOf } from '@fcl/core/protocol/draftEvents';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { fullClockMs, playedMsAt, startClock } from './clock';
+import { accept, type Decision, refuse } from './decision';
 import { statusRefusal } from './refusals';
-import type { Actor, Decision } from './room';
+import type { Actor } from './room';
 
 export const pause = (state: DraftState, at: number): Decision =>
-  statusRefusal(state, 'live') ?? [{ type: 'pause', at, reason: 'commissioner' }];
+  refuse(statusRefusal(state, 'live')) ?? accept({ type: 'pause', at, reason: 'commissioner' });
 
 /** Stops whatever was running when the server went away: a clock, or the wait to resume after an earlier outage. */
 export const pauseForOutage = (state: DraftState, at: number): Decision =>
-  state.status === 'live' || state.pause?.resumeAt ? [{ type: 'pause', at, reason: 'outage' }] : [];
+  state.status === 'live' || state.pause?.resumeAt
+    ? accept({ type: 'pause', at, reason: 'outage' })
+    : accept();
 
 /** Whether an outage's pause is waiting for managers, and more than half of them are back. */
 export function isReadyToResume({ pause, teams }: DraftState, presentTeamIds: ReadonlySet<string>): boolean {
@@ -25,22 +28,22 @@ export const scheduleResume = (
   presentTeamIds: ReadonlySet<string>,
 ): Decision =>
   isReadyToResume(state, presentTeamIds)
-    ? [{ type: 'resumeScheduled', at, resumeAt: at + SELF_RESUME_MS }]
-    : [];
+    ? accept({ type: 'resumeScheduled', at, resumeAt: at + SELF_RESUME_MS })
+    : accept();
 
 /** Turns an outage's pause into one that only the commissioner lifts. */
 export const hold = ({ pause }: DraftState, at: number): Decision =>
   pause?.reason === 'outage'
-    ? [{ type: 'hold', at }]
-    : { code: 'nothingToHold', message: 'The draft is not about to resume by itself.' };
+    ? accept({ type: 'hold', at })
+    : refuse({ code: 'nothingToHold', message: 'The draft is not about to resume by itself.' });
 
 export function resume({ pause }: DraftState, actor: Actor, at: number): Decision {
-  if (!pause) return { code: 'draftNotPaused', message: 'The draft is not paused.' };
+  if (!pause) return refuse({ code: 'draftNotPaused', message: 'The draft is not paused.' });
   const byCommissioner = actor.role === 'commissioner';
   if (!byCommissioner && at < (pause.resumeAt ?? Infinity)) {
-    return { code: 'pauseHeld', message: 'Only the commissioner can resume now.' };
+    return refuse({ code: 'pauseHeld', message: 'Only the commissioner can resume now.' });
   }
-  return [{ type: 'resume', at, byCommissioner }];
+  return accept({ type: 'resume', at, byCommissioner });
 }
 
 export function afterPause(state: DraftState, { at, reason }: EventOf<'pause'>): DraftState {

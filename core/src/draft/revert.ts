@@ -3,8 +3,8 @@ import type { DraftPick, DraftState } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
 import { sumOf } from '@fcl/core/statistics';
 import { pauseOnFullClock } from './clock';
+import { accept, type Decision, refuse } from './decision';
 import { statusRefusal } from './refusals';
-import type { Decision } from './room';
 
 /** What one team gives up and gets back. */
 interface Refund {
@@ -50,10 +50,10 @@ export function undoCutoffRefusal(season: {
 export function revert(state: DraftState, pickNo: number, at: number): Decision {
   const undone = state.picks.slice(pickNo - 1);
   return (
-    statusRefusal(state, 'paused', 'done') ??
+    refuse(statusRefusal(state, 'paused', 'done')) ??
     (undone.length > 0
-      ? [{ type: 'revert', at, pickNo, undone }]
-      : { code: 'noSuchPick', message: 'That pick has not been made.' })
+      ? accept({ type: 'revert', at, pickNo, undone })
+      : refuse({ code: 'noSuchPick', message: 'That pick has not been made.' }))
   );
 }
 

@@ -1,8 +1,6 @@
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import type { AnyCommand } from '@fcl/core/protocol/draftCommands';
-import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
-import type { Refusal } from '@fcl/core/refusal';
 
 /** The players on offer, frozen at the start. Advice is cached against it, so index a pool once. */
 export interface DraftPool {
@@ -38,6 +36,3 @@ export interface Move<Command extends AnyCommand = AnyCommand> {
   actor: Actor;
   command: Command;
 }
-
-/** No events means that the command was accepted and changed nothing. */
-export type Decision = DraftEvent[] | Refusal;

@@ -1,8 +1,9 @@
 import type { CommandOf } from '@fcl/core/protocol/draftCommands';
 import type { EventOf } from '@fcl/core/protocol/draftEvents';
 import type { DraftState, DraftTeam } from '@fcl/core/protocol/draftState';
+import { accept, type Decision, refuse } from './decision';
 import { commissionerOnlyRefusal, MANAGER_PRESENT, NO_SUCH_TEAM, statusRefusal } from './refusals';
-import type { Decision, Move } from './room';
+import type { Move } from './room';
 import { changeTeam, findTeam } from './teams';
 
 const MISSED_TURNS_BEFORE_OFFER = 2;
@@ -27,12 +28,14 @@ export function setAuto(
   const refusal =
     (byCommissioner ? commissionerOnlyRefusal(actor) : null) ??
     statusRefusal(state, 'pending', 'live', 'paused');
-  if (refusal) return refusal;
-  if (!findTeam(state, teamId)) return NO_SUCH_TEAM;
+  if (refusal) return refuse(refusal);
+  if (!findTeam(state, teamId)) return refuse(NO_SUCH_TEAM);
   if (byCommissioner && !on)
-    return { code: 'managerOnly', message: 'Only its manager takes a team out of auto mode.' };
-  if (byCommissioner && presentTeamIds.has(teamId)) return MANAGER_PRESENT;
-  return state.autoTeamIds.includes(teamId) === on ? [] : [{ type: 'auto', at, teamId, on, byCommissioner }];
+    return refuse({ code: 'managerOnly', message: 'Only its manager takes a team out of auto mode.' });
+  if (byCommissioner && presentTeamIds.has(teamId)) return refuse(MANAGER_PRESENT);
+  return state.autoTeamIds.includes(teamId) === on
+    ? accept()
+    : accept({ type: 'auto', at, teamId, on, byCommissioner });
 }
 
 export const afterAuto = (state: DraftState, { teamId, on }: EventOf<'auto'>): DraftState => ({

@@ -4,9 +4,10 @@ import type { DraftState, DraftTeam, Lot } from '@fcl/core/protocol/draftState';
 import { isDrafted } from './availablePlayers';
 import { overMaximumRefusal } from './bid';
 import { startClock } from './clock';
+import { accept, type Decision, refuse } from './decision';
 import { hammerIfUncontested } from './hammer';
 import { outOfTurnRefusal } from './refusals';
-import type { Decision, DraftPool } from './room';
+import type { DraftPool } from './room';
 import { snakePosition } from './snakeOrder';
 import { changeTeam } from './teams';
 
@@ -26,21 +27,22 @@ export function takeTurn(
   const isAuction = state.rules.draftType === 'auction';
   if (isAuction !== (command.type === 'nominate')) {
     const message = isAuction ? 'In an auction, nominate a player.' : 'In a snake draft, pick a player.';
-    return { code: 'wrongDraftType', message };
+    return refuse({ code: 'wrongDraftType', message });
   }
   const outOfTurn = outOfTurnRefusal(state, team.id);
-  if (outOfTurn) return outOfTurn;
+  if (outOfTurn) return refuse(outOfTurn);
   const player = pool.byId.get(command.playerId);
-  if (!player) return { code: 'notInPool', message: 'That player is not in this draft.' };
+  if (!player) return refuse({ code: 'notInPool', message: 'That player is not in this draft.' });
   if (isDrafted(state, player.id))
-    return { code: 'playerTaken', message: `${player.name} is already taken.` };
+    return refuse({ code: 'playerTaken', message: `${player.name} is already taken.` });
 
   const choice = { at, teamId: team.id, playerId: player.id, madeBy };
-  if (command.type === 'pick') return [{ type: 'pick', ...choice, price: null, viaRtm: false }];
+  if (command.type === 'pick') return accept({ type: 'pick', ...choice, price: null, viaRtm: false });
   const { amount } = command;
   const nomination = { type: 'nominate', ...choice, realTeamId: player.realTeamId, amount } as const;
   return (
-    overMaximumRefusal(team, amount) ?? [nomination, ...hammerIfUncontested(state, openLot(nomination), at)]
+    refuse(overMaximumRefusal(team, amount)) ??
+    accept(nomination, ...hammerIfUncontested(state, openLot(nomination), at))
   );
 }
 

@@ -1,8 +1,8 @@
 import type { Bid, DraftState, Lot } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
 import { pauseOnFullClock } from './clock';
+import { accept, type Decision, refuse } from './decision';
 import { statusRefusal } from './refusals';
-import type { Decision } from './room';
 
 const NO_BID: Refusal = { code: 'noBid', message: 'There is no bid to void.' };
 
@@ -23,11 +23,10 @@ function voidBidRefusal(state: DraftState, commissionerTeamId: string | null): R
 
 export function voidBid(state: DraftState, commissionerTeamId: string | null, at: number): Decision {
   const { lot } = state;
-  if (!lot) return NO_BID;
+  if (!lot) return refuse(NO_BID);
   return (
-    voidBidRefusal(state, commissionerTeamId) ?? [
-      { type: 'bidVoided', at, ...lastBid(lot), playerId: lot.playerId },
-    ]
+    refuse(voidBidRefusal(state, commissionerTeamId)) ??
+    accept({ type: 'bidVoided', at, ...lastBid(lot), playerId: lot.playerId })
   );
 }
 

@@ -1,5 +1,6 @@
 import { moveOnBehalf } from '@fcl/core/autoplay/nextMove';
 import { decide } from '@fcl/core/draft/decide';
+import { eventsOf } from '@fcl/core/draft/decision';
 import { evolve } from '@fcl/core/draft/evolve';
 import { limitOn } from '@fcl/core/draft/instructions';
 import type { Actor, Move, RoomFacts } from '@fcl/core/draft/room';
@@ -50,10 +51,8 @@ export function* fastForward(
 ): Generator<DraftEvent> {
   let state = from;
   for (let move = skippingMove(state, skip, room); move; move = skippingMove(state, skip, room)) {
-    const decision = decide(state, move, now, room);
-    if (!Array.isArray(decision))
-      throw new Error(`A mock's own ${move.command.type} was refused: ${decision.code}.`);
-    state = decision.reduce(evolve, state);
-    yield* decision;
+    const events = eventsOf(decide(state, move, now, room));
+    state = events.reduce(evolve, state);
+    yield* events;
   }
 }

@@ -1,4 +1,5 @@
 import { decide } from '@fcl/core/draft/decide';
+import { eventsOf, refuse } from '@fcl/core/draft/decision';
 import { evolve } from '@fcl/core/draft/evolve';
 import type { Move, RoomFacts } from '@fcl/core/draft/room';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
@@ -44,9 +45,8 @@ export class Batch {
   }
 
   takeServerMove(move: Move, now: number): this {
-    const events = decide(this.state, move, now, this.facts);
-    if (!Array.isArray(events) || events.length === 0)
-      throw new Error(`The server's own "${move.command.type}" came to nothing: ${JSON.stringify(events)}`);
+    const events = eventsOf(decide(this.state, move, now, this.facts));
+    if (events.length === 0) throw new Error(`The server's own "${move.command.type}" came to nothing.`);
     this.add(move, { events });
     return this;
   }
@@ -59,10 +59,11 @@ export class Batch {
     // Judged as of its arrival, so that a queue in the server makes nobody late.
     const at = Math.max(receivedAt, this.state.clock?.startedAt ?? 0);
     const move = { actor, command };
-    const events =
-      tooManyCommandsRefusal(this.history.countCommandsOf(actor.teamId)) ??
+    const decision =
+      refuse(tooManyCommandsRefusal(this.history.countCommandsOf(actor.teamId))) ??
       decide(this.state, move, at, this.facts);
-    if (!Array.isArray(events)) return this.answer(events);
+    if (decision.kind === 'refused') return this.answer(decision.refusal);
+    const { events } = decision;
     return (
       (events.length === 0 || this.add(move, { teamId: actor.teamId, commandId, events })) &&
       this.answer(null)

@@ -59,8 +59,9 @@ async function appendStart(tx: Db, draftId: string, userId: string, now: number)
   // Someone in the lobby may switch auto mode on between the read and the write.
   for (let isStored = false; !isStored;) {
     history.addRows(await readLog(tx, draftId, history.seq));
-    const events = decide(history.state, move, now, facts);
-    if (!Array.isArray(events)) return enforce(events);
+    const decision = decide(history.state, move, now, facts);
+    if (decision.kind === 'refused') return enforce(decision.refusal);
+    const { events } = decision;
     isStored = (await appendToLogs(tx, [history.nextRow([{ events }])])).has(draftId);
   }
 }

@@ -50,7 +50,7 @@ export function refusalOf(
     instructions: new Map(),
     seed: 0,
   });
-  return Array.isArray(decision) ? null : decision.message;
+  return decision.kind === 'refused' ? decision.refusal.message : null;
 }
 
 export function useRefusalOf(command: DraftCommand): string | null {

@@ -43,14 +43,15 @@ class Table {
   /** Gives the events, or the refusal. */
   submit(move) {
     const decision = decide(this.state, move, this.now, this.room);
-    for (const event of Array.isArray(decision) ? decision : []) {
+    if (decision.kind === 'refused') return decision.refusal;
+    for (const event of decision.events) {
       this.state = evolve(this.state, event);
       this.log.push(event);
       for (const [teamId, stored] of this.room.instructions) {
         this.room.instructions.set(teamId, instructionsAfter(stored, teamId, event));
       }
     }
-    return decision;
+    return decision.events;
   }
 
   server = (command) => this.submit({ actor: SERVER, command });
