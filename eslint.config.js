@@ -26,6 +26,10 @@ const wholeLibrary = {
   message: 'Import the one part that you need: Metro bundles whatever is imported.',
 };
 const rawRequests = { regex: '^axios$|/api/client$', message: 'Screens reach the server through services/.' };
+const castJson = {
+  selector: "TSAsExpression > CallExpression[callee.object.name='JSON'][callee.property.name='parse']",
+  message: 'Read stored JSON with a decoder, which checks and upgrades it.',
+};
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'app/android', 'app/ios', 'test-results', 'fcl-data']),
@@ -57,7 +61,10 @@ export default defineConfig(
   {
     files: ['{core,server}/src/**/*.ts'],
     ignores: ['**/*.test.ts', '**/testing/**'],
-    rules: { 'import/no-restricted-paths': ['error', { zones, basePath: import.meta.dirname }] },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones, basePath: import.meta.dirname }],
+      'no-restricted-syntax': ['error', castJson],
+    },
   },
   {
     files: ['**/*.mjs', 'layers.js'],

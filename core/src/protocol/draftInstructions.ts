@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { AUCTION_BUDGET } from './constants';
-import { id, wholeNumber } from './fields';
+import { id, instant, wholeNumber } from './fields';
 
 const MOST_PLAYERS = 300;
 const tooMany = `List at most ${MOST_PLAYERS} players.`;
@@ -17,8 +17,9 @@ export const instructionsSchema = z.object({
 export type Instructions = z.infer<typeof instructionsSchema>;
 
 /** As the server keeps them: each ceiling has the time that it was set, which settles ties. */
-export interface StoredInstructions extends Instructions {
-  ceilings: (Limit & { setAt: number })[];
-}
+export const storedInstructionsSchema = instructionsSchema.extend({
+  ceilings: z.array(limitSchema.extend({ setAt: instant })),
+});
+export type StoredInstructions = z.infer<typeof storedInstructionsSchema>;
 
 export const NO_INSTRUCTIONS: StoredInstructions = { queue: [], ceilings: [], matchLimits: [] };

@@ -14,14 +14,14 @@ export type Offer = z.infer<typeof offerSchema>;
 export const acceptanceSchema = z.object({ drops });
 export const overrideSchema = z.object({ verdict: z.enum(['approve', 'veto']), reason: typedText(3, 200) });
 
-const rulingSchema = z.object({
+export const rulingSchema = z.object({
   verdict: overrideSchema.shape.verdict,
   reason: z.string(),
   isOwnTrade: z.boolean().describe("The commissioner's team is a party"),
 });
 export type Ruling = z.infer<typeof rulingSchema>;
 
-const tradeSchema = z.object({
+export const tradeSchema = z.object({
   id,
   fromTeamId: id,
   toTeamId: id,

@@ -1,17 +1,21 @@
 import { FIGURE_NAMES, type Figures } from '@fcl/core/cricket/figures';
-import type { Scorecard, Verdict } from '@fcl/core/protocol/feed';
+import { figuresSchema, matchSchema } from '@fcl/core/protocol/cricket';
+import type { Verdict } from '@fcl/core/protocol/feed';
 import { sumOf } from '@fcl/core/statistics';
-
-export type ReportSource = 'feed' | 'cricsheet' | 'sheet' | 'playback';
+import { z } from 'zod';
 
 /** A scorecard as it reached us. A revision compares only with others from the same source. */
-export interface Report extends Pick<Scorecard, 'status' | 'revision'> {
-  source: ReportSource;
+export const reportSchema = z.object({
+  status: matchSchema.shape.status.exclude(['scheduled']),
+  revision: z.number().optional(),
+  source: z.enum(['feed', 'cricsheet', 'sheet', 'playback']),
   /** Equal for reports that say the same. */
-  print: string;
+  print: z.string(),
   /** `key` stands for the person, who may not be linked to a player yet. */
-  lines: (Figures & { innings: number; key: string })[];
-}
+  lines: z.array(figuresSchema.extend({ innings: z.int(), key: z.string() })),
+});
+export type Report = z.infer<typeof reportSchema>;
+export type ReportSource = Report['source'];
 
 /** Whether a report should replace the stored one. `finalPrints` are those of the results stored so far. */
 export function judgeReport(

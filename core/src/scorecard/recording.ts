@@ -1,48 +1,49 @@
-import type { MatchFormat } from '@fcl/core/protocol/cricket';
-import type { Scorecard } from '@fcl/core/protocol/feed';
+import { type MatchFormat, matchSchema } from '@fcl/core/protocol/cricket';
 import { sumOf } from '@fcl/core/statistics';
 import { SECOND } from '@fcl/core/time';
+import { z } from 'zod';
 
 /** An index into a recording's `teams`. */
-export type Side = 0 | 1;
+const sideSchema = z.literal([0, 1]);
+export type Side = z.infer<typeof sideSchema>;
 export const otherSide = (side: Side): Side => (side === 0 ? 1 : 0);
 
-export interface Person {
-  name: string;
-  side: Side;
-  sourceId?: string;
-  playerId?: string;
-}
+const personSchema = z.object({
+  name: z.string(),
+  side: sideSchema,
+  sourceId: z.string().optional(),
+  playerId: z.string().optional(),
+});
+export type Person = z.infer<typeof personSchema>;
 
 /** One delivery. People are indexes into the recording's `people`. */
-export interface Ball {
-  batter: number;
-  bowler: number;
+const ballSchema = z.object({
+  batter: z.int(),
+  bowler: z.int(),
   /** Off the bat. */
-  runs: number;
+  runs: z.number(),
   /** A four or six that did not reach the rope. */
-  wasRun?: boolean;
-  wides?: number;
-  noBalls?: number;
+  wasRun: z.boolean().optional(),
+  wides: z.number().optional(),
+  noBalls: z.number().optional(),
   /** Byes, leg-byes and penalties: the team's runs, but nobody's figures. */
-  otherExtras?: number;
-  wickets?: { kind: string; fielders: number[] }[];
-}
+  otherExtras: z.number().optional(),
+  wickets: z.array(z.object({ kind: z.string(), fielders: z.array(z.int()) })).optional(),
+});
+export type Ball = z.infer<typeof ballSchema>;
 
-export interface Innings {
-  side: Side;
-  penaltyRuns: number;
-  balls: Ball[];
-}
+const inningsSchema = z.object({ side: sideSchema, penaltyRuns: z.number(), balls: z.array(ballSchema) });
+export type Innings = z.infer<typeof inningsSchema>;
 
 /** A match ball by ball, without its super overs. */
-export interface Recording {
-  teams: [string, string];
-  people: Person[];
-  innings: Innings[];
-  status: Scorecard['status'];
-  result?: string;
-}
+export const recordingSchema = z.object({
+  teams: z.tuple([z.string(), z.string()]),
+  people: z.array(personSchema),
+  innings: z.array(inningsSchema),
+  status: matchSchema.shape.status.exclude(['scheduled']),
+  result: z.string().optional(),
+});
+export type Recording = z.infer<typeof recordingSchema>;
 
 /** The pace of real play, breaks included. */
 const BALL_MS: Record<MatchFormat, number> = {

@@ -1,14 +1,11 @@
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
-import type { Bid, DraftClocks } from '@fcl/core/protocol/draftState';
+import { bidSchema, draftClocksSchema } from '@fcl/core/protocol/draftState';
+import { id } from '@fcl/core/protocol/fields';
 import { countOf } from '@fcl/core/text/phrases';
 import { activityRecorder } from '@fcl/server/leagues/activity';
+import { z } from 'zod';
 
-interface TeamAndPlayer {
-  teamId: string;
-  playerId: string;
-}
-
-const plain = (title: string, sentence: string) => ({ title, sentence: () => sentence });
+const plain = (title: string, sentence: string) => ({ title, details: {}, sentence: () => sentence });
 
 export const recordDraftActivity = activityRecorder('draft', {
   started: plain('Draft started', 'The commissioner started the draft.'),
@@ -23,37 +20,40 @@ export const recordDraftActivity = activityRecorder('draft', {
   ),
   reverted: {
     title: 'Pick reverted',
-    sentence: (
-      { pickNo, later, teamId, playerId }: TeamAndPlayer & { pickNo: number; later: number },
-      names,
-    ) =>
+    details: { teamId: id, playerId: id, pickNo: z.int(), later: z.int() },
+    sentence: ({ pickNo, later, teamId, playerId }, names) =>
       `The commissioner undid pick ${pickNo} (${names.player(playerId)}, ${names.team(teamId)})` +
       (later > 0 ? ` and the ${countOf(later, 'pick')} after it.` : '.'),
   },
   bidVoided: {
     title: 'Bid voided',
-    sentence: ({ teamId, playerId, amount }: TeamAndPlayer & Bid, names) =>
+    details: { ...bidSchema.shape, playerId: id },
+    sentence: ({ teamId, playerId, amount }, names) =>
       `The commissioner voided a bid of ${amount} by ${names.team(teamId)} for ${names.player(playerId)}.`,
   },
   clocksChanged: {
     title: 'Draft clocks changed',
-    sentence: ({ pickSeconds, bidSeconds, rtmSeconds, isAuction }: DraftClocks & { isAuction: boolean }) =>
+    details: { ...draftClocksSchema.shape, isAuction: z.boolean() },
+    sentence: ({ pickSeconds, bidSeconds, rtmSeconds, isAuction }) =>
       isAuction
         ? `The commissioner set the clocks to ${pickSeconds} s to nominate, ${bidSeconds} s to bid and ${rtmSeconds} s to match.`
         : `The commissioner set the pick clock to ${pickSeconds} s.`,
   },
   timeAdded: {
     title: 'Time added',
-    sentence: ({ seconds }: { seconds: number }) => `The commissioner added ${seconds} s to the clock.`,
+    details: { seconds: z.int() },
+    sentence: ({ seconds }) => `The commissioner added ${seconds} s to the clock.`,
   },
   actedFor: {
     title: 'Turn taken for a manager',
-    sentence: ({ teamId }: { teamId: string }, names) =>
+    details: { teamId: id },
+    sentence: ({ teamId }, names) =>
       `The commissioner made the clock’s choice for ${names.team(teamId)}, whose manager was disconnected.`,
   },
   autoSwitchedOn: {
     title: 'Auto mode switched on',
-    sentence: ({ teamId }: { teamId: string }, names) =>
+    details: { teamId: id },
+    sentence: ({ teamId }, names) =>
       `The commissioner switched on auto mode for ${names.team(teamId)}, whose manager was disconnected.`,
   },
 });

@@ -1,7 +1,8 @@
 import { evolve } from '@fcl/core/draft/evolve';
 import { NEW_DRAFT } from '@fcl/core/draft/lobby';
 import type { EventMessage } from '@fcl/core/protocol/socket';
-import type { LogEntry, LogRow } from './log';
+import { decodeEntries, type LogEntry } from './log';
+import type { LogRow } from './log';
 
 /** A draft's stored log, folded: its state, and which commands it has already obeyed. */
 export class History {
@@ -25,7 +26,7 @@ export class History {
   }
 
   addRows(rows: LogRow[]): EventMessage[] {
-    return rows.flatMap(({ entries }) => this.add(JSON.parse(entries) as LogEntry[]));
+    return rows.flatMap(({ entries }) => this.add(decodeEntries(entries)));
   }
 
   /** Whoever decided the entries has already worked out the state that they lead to. */

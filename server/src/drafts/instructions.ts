@@ -3,18 +3,20 @@ import {
   NO_INSTRUCTIONS,
   type Instructions,
   type StoredInstructions,
+  storedInstructionsSchema,
 } from '@fcl/core/protocol/draftInstructions';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
+import { decoder } from '@fcl/server/db/decoder';
 import { loadDraftPool } from './pools';
 import type { OwnSeat } from './seating';
 
-const parse = (instructions: string) => JSON.parse(instructions) as StoredInstructions;
+const decodeInstructions = decoder('instructions', storedInstructionsSchema);
 
 /** By team id. */
 export async function loadInstructions(db: Db, draftId: string): Promise<Map<string, StoredInstructions>> {
   const rows = await db.selectFrom('draftInstructions').selectAll().where('draftId', '=', draftId).execute();
-  return new Map(rows.map(({ teamId, instructions }) => [teamId, parse(instructions)]));
+  return new Map(rows.map(({ teamId, instructions }) => [teamId, decodeInstructions(instructions)]));
 }
 
 export async function loadOwnInstructions(db: Db, { draftId, teamId }: OwnSeat): Promise<StoredInstructions> {
@@ -46,7 +48,7 @@ export async function changeInstructions(
     .onConflict((conflict) => conflict.columns(['draftId', 'teamId']).doUpdateSet({ teamId }))
     .returning('instructions')
     .executeTakeFirstOrThrow();
-  const changed = change(parse(stored.instructions));
+  const changed = change(decodeInstructions(stored.instructions));
   await tx
     .updateTable('draftInstructions')
     .set({ instructions: JSON.stringify(changed) })

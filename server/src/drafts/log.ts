@@ -1,15 +1,20 @@
-import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import { draftEventSchema } from '@fcl/core/protocol/draftEvents';
 import type { Db } from '@fcl/server/db/database';
+import { decoder } from '@fcl/server/db/decoder';
 import type { DraftTables } from '@fcl/server/db/tables/drafts';
+import { z } from 'zod';
 
 export type LogRow = DraftTables['draftLog'];
 
 /** The events of one command, and whose command it was unless the server's own. */
-export interface LogEntry {
-  teamId?: string;
-  commandId?: string;
-  events: DraftEvent[];
-}
+const logEntrySchema = z.object({
+  teamId: z.string().optional(),
+  commandId: z.string().optional(),
+  events: z.array(draftEventSchema),
+});
+export type LogEntry = z.infer<typeof logEntrySchema>;
+
+export const decodeEntries = decoder('draft events', z.array(logEntrySchema));
 
 export function readLog(db: Db, draftId: string, afterSeq = 0): Promise<LogRow[]> {
   return db

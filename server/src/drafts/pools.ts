@@ -1,14 +1,17 @@
 import { hash } from 'node:crypto';
 import { type DraftPool, indexPool } from '@fcl/core/draft/room';
-import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import { type PoolPlayer, poolPlayerSchema } from '@fcl/core/protocol/cricket';
 import { MINUTE } from '@fcl/core/time';
 import type { Db } from '@fcl/server/db/database';
+import { decoder } from '@fcl/server/db/decoder';
 import type { League } from '@fcl/server/leagues/league';
 import { loadPlayers } from '@fcl/server/tournaments/players';
 import { loadPool } from '@fcl/server/tournaments/pool';
 import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
 import type { Seating } from './seating';
 
+const decodePool = decoder('draft pool', z.array(poolPlayerSchema));
 const frozenPools = new LRUCache<string, DraftPool>({ max: 200 });
 const lobbyPools = new WeakMap<PoolPlayer[], DraftPool>();
 
@@ -52,7 +55,7 @@ export async function withdrawRemovedPlayers(
 
 export async function loadDraftPool(db: Db, { poolId, tournamentId, rules }: Seating): Promise<DraftPool> {
   if (poolId) return frozenPools.get(poolId) ?? loadFrozenPool(db, poolId);
-  const players = await loadPool(db, tournamentId, { excludedRealTeamIds: [], ...rules });
+  const players = await loadPool(db, tournamentId, rules);
   const pool = lobbyPools.get(players) ?? indexPool(players);
   lobbyPools.set(players, pool);
   return pool;
@@ -65,7 +68,7 @@ async function loadFrozenPool(db: Db, poolId: string): Promise<DraftPool> {
     .where('id', '=', poolId)
     .executeTakeFirstOrThrow();
   // Another room may have loaded it meanwhile.
-  const pool = frozenPools.get(poolId) ?? indexPool(JSON.parse(players) as PoolPlayer[]);
+  const pool = frozenPools.get(poolId) ?? indexPool(decodePool(players));
   frozenPools.set(poolId, pool);
   return pool;
 }

@@ -1,19 +1,22 @@
 import type { Actor } from '@fcl/core/draft/room';
-import type { DraftRules, DraftSetup } from '@fcl/core/protocol/draftState';
-import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
+import type { DraftSetup } from '@fcl/core/protocol/draftState';
+import { id } from '@fcl/core/protocol/fields';
 import type { Db } from '@fcl/server/db/database';
-import { loadLeague, loadTeams, type Team } from '@fcl/server/leagues/league';
+import { decoder } from '@fcl/server/db/decoder';
+import { loadLeague, loadTeams, storedRulesSchema } from '@fcl/server/leagues/league';
 import { notFound } from '@fcl/server/refused';
+import { z } from 'zod';
 
-type Seat = Pick<Team, 'id' | 'name' | 'userId' | 'loyalRealTeamId'>;
-
-export interface MockSeating {
-  name: string;
-  tournamentId: string;
-  rules: DraftRules & Partial<LeagueRules>;
+const mockSeatingSchema = z.object({
+  name: z.string(),
+  tournamentId: id,
+  rules: storedRulesSchema,
   /** In slot order. */
-  teams: Seat[];
-}
+  teams: z.array(z.object({ id, name: z.string(), userId: id.nullable(), loyalRealTeamId: id.nullable() })),
+});
+export type MockSeating = z.infer<typeof mockSeatingSchema>;
+
+export const decodeMockSeating = decoder("mock's seats", mockSeatingSchema);
 
 /** Who sits in a draft and under which rules: from its league or, for a mock, from its own row. */
 export interface Seating extends MockSeating {
@@ -32,7 +35,7 @@ export async function loadSeating(db: Db, draftId: string): Promise<Seating> {
   const { leagueId, ownerId, mockSeating, poolId, seed, createdAt } = draft;
   const seats = leagueId
     ? await loadLeagueSeats(db, leagueId)
-    : { ...(JSON.parse(String(mockSeating)) as MockSeating), commissionerId: String(ownerId) };
+    : { ...decodeMockSeating(String(mockSeating)), commissionerId: String(ownerId) };
   return { draftId, leagueId, poolId, seed, createdAt, ...seats };
 }
 

@@ -2,6 +2,7 @@ import type { Receipt, Scorecard } from '@fcl/core/protocol/feed';
 import { judgeReport, type ReportSource, revisionOrder } from '@fcl/core/scorecard/judgeReport';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
+import { decoder } from '@fcl/server/db/decoder';
 import type { MatchRow } from '@fcl/server/db/tables/tournaments';
 import { noteAppearances } from '@fcl/server/tournaments/automaticLinks';
 import { lockTournament, refreshStatus } from '@fcl/server/tournaments/changeTournament';
@@ -9,10 +10,12 @@ import { loadPlayerIds } from '@fcl/server/tournaments/links';
 import { updateMatch } from '@fcl/server/tournaments/matchEdits';
 import { saveRows } from '@fcl/server/tournaments/saveRows';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { z } from 'zod';
 import { replaceLines } from './lines';
 import { badScorecard, type MatchReport, parseReport, toReport } from './report';
 
 const REMEMBERED_RESULTS = 50;
+const decodePrints = decoder('list of results', z.array(z.string()));
 
 const loadMatchRow = (db: Db, matchId: string) =>
   db.selectFrom('matches').selectAll().where('id', '=', matchId).executeTakeFirstOrThrow();
@@ -56,7 +59,7 @@ export async function recordReport(
 async function keepIfNewer(tx: Db, matchId: string, report: MatchReport): Promise<Receipt['verdict']> {
   const row = await tx.selectFrom('scorecards').selectAll().where('matchId', '=', matchId).executeTakeFirst();
   const stored = row ? parseReport(row.report) : null;
-  const prints = row ? (JSON.parse(row.finalPrints) as string[]) : [];
+  const prints = row ? decodePrints(row.finalPrints) : [];
   const verdict = judgeReport(report, stored, prints);
   // A repeat's newer revision is kept, so that an update sent between the two is known to be late.
   const isNewerRepeat = verdict === 'repeated' && stored && revisionOrder(report, stored) > 0;

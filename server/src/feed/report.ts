@@ -1,20 +1,23 @@
 import { hash } from 'node:crypto';
 import { FIGURE_NAMES } from '@fcl/core/cricket/figures';
-import type { Match, MatchSummary } from '@fcl/core/protocol/cricket';
+import { type Match, matchSummarySchema } from '@fcl/core/protocol/cricket';
 import type { Scorecard } from '@fcl/core/protocol/feed';
-import type { Report, ReportSource } from '@fcl/core/scorecard/judgeReport';
+import { type Report, reportSchema, type ReportSource } from '@fcl/core/scorecard/judgeReport';
+import { decoder } from '@fcl/server/db/decoder';
 import { Refused } from '@fcl/server/refused';
-import { type Mention, mentionOf, playerKey } from '@fcl/server/tournaments/links';
+import { type Mention, mentionOf, mentionSchema, playerKey } from '@fcl/server/tournaments/links';
 import type { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { z } from 'zod';
 
 /** A scorecard in our own terms: teams by id, and people by key. */
-export interface MatchReport extends Report {
-  sides: string[];
-  mentions: Mention[];
-  summary: MatchSummary | null;
-}
+const matchReportSchema = reportSchema.extend({
+  sides: z.array(z.string()),
+  mentions: z.array(mentionSchema),
+  summary: matchSummarySchema.nullable(),
+});
+export type MatchReport = z.infer<typeof matchReportSchema>;
 
-export const parseReport = (stored: string) => JSON.parse(stored) as MatchReport;
+export const parseReport = decoder('scorecard', matchReportSchema);
 export const badScorecard = (message: string) => new Refused(400, { code: 'badScorecard', message });
 
 export function toReport(

@@ -3,6 +3,7 @@ import { DAY } from '@fcl/core/time';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
+import { decodeRecording } from '@fcl/server/feed/recordings';
 import { chooseTournament, onlyOne, OWN_TOURNAMENT } from '@fcl/server/operator/chooseTournament';
 import { requireWithinLimit } from '@fcl/server/tournaments/limits';
 import { createTournament } from '@fcl/server/tournaments/manageTournaments';
@@ -10,7 +11,6 @@ import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { loadTournaments } from '@fcl/server/tournaments/tournament';
 import { loadListedMatches } from './fixtureList';
 import { type MatchFile, seasonsOf } from './matchFiles';
-import type { PlacedMatch } from './placeMatchFiles';
 
 const LONGEST_SEASON_MS = 300 * DAY;
 const LONGEST_POSTPONEMENT_MS = 180 * DAY;
@@ -67,7 +67,7 @@ async function couldHold(
     .where('recording', 'is not', null)
     .limit(1)
     .executeTakeFirst();
-  const earlier = sample?.recording ? (JSON.parse(sample.recording) as PlacedMatch['recording']) : null;
+  const earlier = sample?.recording ? decodeRecording(sample.recording) : null;
   const matches = await loadListedMatches(db, id);
   const isInSeason = ({ startAt }: MatchFile) =>
     matches.length === 0 ||

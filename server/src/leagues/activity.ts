@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import type { ActivityTopic } from '@fcl/core/protocol/activity';
 import type { Db } from '@fcl/server/db/database';
+import { decoder } from '@fcl/server/db/decoder';
+import { z } from 'zod';
 
 /** Entries hold ids and are put into words when read, so a deleted account leaves no name behind. */
 export interface Names {
@@ -11,21 +13,24 @@ export interface Names {
   time(instant: number): string;
 }
 
-interface Wording {
+type Details<Shape> = Shape extends z.ZodRawShape
+  ? { [Field in keyof Shape]: z.output<Shape[Field]> }
+  : never;
+type Entry<Shapes> = {
+  [Kind in keyof Shapes]: { kind: Kind } & (keyof Shapes[Kind] extends never
+    ? unknown
+    : z.input<z.ZodObject<Shapes[Kind] & z.ZodRawShape>>);
+}[keyof Shapes];
+
+interface Wording<Shape> {
   title: string;
-  sentence: (entry: never, names: Names) => string;
+  /** What an entry of this kind stores. A field added later needs a default. */
+  details: Shape;
+  sentence(details: Details<Shape>, names: Names): string;
 }
 
-type EntryOf<Kinds extends Record<string, Wording>> = {
-  [Kind in keyof Kinds]: { kind: Kind } & (Kinds[Kind]['sentence'] extends (
-    entry: infer Details,
-    names: Names,
-  ) => string
-    ? Details
-    : never);
-}[keyof Kinds];
-
-const wordings = new Map<string, Wording>();
+const decodeKind = decoder('Activity entry', z.object({ kind: z.string() }));
+const readers = new Map<string, (stored: string, names: Names) => { title: string; message: string }>();
 let entriesWritten = 0;
 
 /** Sorts by time, then by the order of writing, without a lock or a database sequence. */
@@ -35,9 +40,15 @@ function sortableId(now: number): string {
 }
 
 /** Declares a feature's kinds of entry with their wording, and gives the function that records them. */
-export function activityRecorder<Kinds extends Record<string, Wording>>(topic: ActivityTopic, kinds: Kinds) {
-  for (const [kind, wording] of Object.entries(kinds)) wordings.set(`${topic}.${kind}`, wording);
-  return async (tx: Db, leagueId: string, now: number, entry: EntryOf<Kinds>): Promise<void> => {
+export function activityRecorder<Shapes extends Record<string, z.ZodRawShape>>(
+  topic: ActivityTopic,
+  kinds: { [Kind in keyof Shapes]: Wording<Shapes[Kind]> },
+) {
+  for (const [kind, { title, details, sentence }] of Object.entries<Wording<z.ZodRawShape>>(kinds)) {
+    const decode = decoder(`Activity entry ${topic}.${kind}`, z.object(details));
+    readers.set(`${topic}.${kind}`, (stored, names) => ({ title, message: sentence(decode(stored), names) }));
+  }
+  return async (tx: Db, leagueId: string, now: number, entry: Entry<Shapes>): Promise<void> => {
     await tx
       .insertInto('activity')
       .values({ leagueId, id: sortableId(now), at: now, topic, entry: JSON.stringify(entry) })
@@ -46,8 +57,8 @@ export function activityRecorder<Kinds extends Record<string, Wording>>(topic: A
 }
 
 export function wordEntry(topic: ActivityTopic, stored: string, names: Names) {
-  const entry = JSON.parse(stored) as { kind: string };
-  const wording = wordings.get(`${topic}.${entry.kind}`);
-  if (!wording) throw new Error(`No wording is declared for the activity ${topic}.${entry.kind}.`);
-  return { title: wording.title, message: wording.sentence(entry as never, names) };
+  const kind = `${topic}.${decodeKind(stored).kind}`;
+  const read = readers.get(kind);
+  if (!read) throw new Error(`No wording is declared for the activity ${kind}.`);
+  return read(stored, names);
 }

@@ -1,19 +1,26 @@
-import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
-import type { SchedulePlan } from '@fcl/core/protocol/schedule';
+import { type LeagueRules, leagueRulesSchema } from '@fcl/core/protocol/leagueRules';
+import { schedulePlanSchema } from '@fcl/core/protocol/schedule';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
+import { decoder } from '@fcl/server/db/decoder';
 import type { LeagueTables } from '@fcl/server/db/tables/leagues';
 import { findById } from '@fcl/server/findById';
 import { notFound } from '@fcl/server/refused';
 import type { Selectable, Updateable } from 'kysely';
+import { z } from 'zod';
 
 type LeagueRow = Selectable<LeagueTables['leagues']>;
 export type League = Omit<LeagueRow, 'rules'> & { rules: LeagueRules };
 export type Team = Selectable<LeagueTables['teams']>;
 
+// The zone was checked when it was saved, and asking Intl again would cost more than the query.
+export const storedRulesSchema = leagueRulesSchema.extend({ timeZone: z.string() });
+export const decodeRules = decoder('league rules', storedRulesSchema);
+const decodeSchedulePlan = decoder('schedule plan', schedulePlanSchema);
+
 export function parseLeague(row: LeagueRow | undefined): League {
   if (!row) throw notFound('league');
-  return { ...row, rules: JSON.parse(row.rules) as LeagueRules };
+  return { ...row, rules: decodeRules(row.rules) };
 }
 
 export async function loadLeague(db: Db, leagueId: string): Promise<League> {
@@ -40,7 +47,7 @@ export async function loadDraftId(db: Db, leagueId: string): Promise<string> {
 }
 
 export const schedulePlanOf = ({ schedulePlan }: League) =>
-  schedulePlan === null ? null : (JSON.parse(schedulePlan) as SchedulePlan);
+  schedulePlan === null ? null : decodeSchedulePlan(schedulePlan);
 
 export async function updateLeague(
   tx: Db,

@@ -1,34 +1,41 @@
 import { describeChanges, describeOrder } from '@fcl/core/league/describeSettings';
-import type { LeagueSettings } from '@fcl/core/protocol/leagueSettings';
+import { id } from '@fcl/core/protocol/fields';
+import { leagueSettingsSchema } from '@fcl/core/protocol/leagueSettings';
 import { countOf } from '@fcl/core/text/phrases';
+import { z } from 'zod';
 import { activityRecorder } from './activity';
 
-type Change = { from: Partial<LeagueSettings>; to: Partial<LeagueSettings>; teamCount: number };
+const someSettings = leagueSettingsSchema.partial();
 
 export const recordRuleActivity = activityRecorder('rules', {
   changed: {
     title: 'Rules changed',
-    sentence: (change: Change, names) => describeChanges(change, names),
+    details: { from: someSettings, to: someSettings, teamCount: z.int() },
+    sentence: (change, names) => describeChanges(change, names),
   },
   orderRolled: {
     title: 'Draft order randomized',
-    sentence: ({ teamIds, atStart }: { teamIds: string[]; atStart: boolean }, names) =>
+    details: { teamIds: z.array(id), atStart: z.boolean() },
+    sentence: ({ teamIds, atStart }, names) =>
       `${atStart ? 'Rolled as the draft started' : 'The commissioner rolled'}: ${describeOrder(teamIds, names)}.`,
   },
   rollLapsed: {
     title: 'Draft order to be rolled again',
-    sentence: ({ teamId }: { teamId: string }, names) =>
+    details: { teamId: id },
+    sentence: ({ teamId }, names) =>
       `${names.team(teamId)} joined after the last roll, so the order will be rolled again.`,
   },
-  renamed: { title: 'League renamed', sentence: () => 'The commissioner renamed the league.' },
+  renamed: { title: 'League renamed', details: {}, sentence: () => 'The commissioner renamed the league.' },
   scheduleFollowed: {
     title: 'Fixtures changed',
-    sentence: ({ count }: { count: number }) =>
+    details: { count: z.int() },
+    sentence: ({ count }) =>
       `The schedule was fitted to the new fixtures and has ${countOf(count, 'period')}.`,
   },
   matchesUncovered: {
     title: 'Fixtures changed',
-    sentence: ({ count }: { count: number }) =>
+    details: { count: z.int() },
+    sentence: ({ count }) =>
       `The schedule leaves out ${countOf(count, 'match', 'matches')}. The commissioner can mend it in League Settings.`,
   },
 });

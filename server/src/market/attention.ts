@@ -1,7 +1,7 @@
 import { attentionOf } from '@fcl/core/league/attention';
 import type { Attention } from '@fcl/core/protocol/attention';
-import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
 import type { Db } from '@fcl/server/db/database';
+import { decodeRules } from '@fcl/server/leagues/league';
 import { parseTrade } from './trades';
 
 export async function loadAttention(db: Db, userId: string, now: number): Promise<Attention[]> {
@@ -29,6 +29,6 @@ export async function loadAttention(db: Db, userId: string, now: number): Promis
 
   return seats.flatMap((seat) => {
     const trades = unanswered.filter(({ leagueId }) => leagueId === seat.leagueId).map(parseTrade);
-    return attentionOf({ ...seat, rules: JSON.parse(seat.rules) as LeagueRules }, trades, now);
+    return attentionOf({ ...seat, rules: decodeRules(seat.rules) }, trades, now);
   });
 }

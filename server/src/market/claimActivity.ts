@@ -1,15 +1,12 @@
-import type { ClaimTerms } from '@fcl/core/protocol/waivers';
+import { id } from '@fcl/core/protocol/fields';
 import { activityRecorder } from '@fcl/server/leagues/activity';
-
-interface Signing extends ClaimTerms {
-  teamId: string;
-  isHeldUp: boolean;
-}
+import { z } from 'zod';
 
 export const recordWaiverActivity = activityRecorder('waiver', {
   signed: {
     title: 'Waiver signing',
-    sentence({ teamId, addPlayerId, dropPlayerId, bid, isHeldUp }: Signing, names) {
+    details: { teamId: id, addPlayerId: id, dropPlayerId: id.nullish(), bid: z.int(), isHeldUp: z.boolean() },
+    sentence({ teamId, addPlayerId, dropPlayerId, bid, isHeldUp }, names) {
       const drop = dropPlayerId ? ` and dropped ${names.player(dropPlayerId)}` : '';
       const delay = isHeldUp ? ', as from the end of the match under way' : '';
       return `${names.team(teamId)} signed ${names.player(addPlayerId)} for ${bid}${drop}${delay}.`;
@@ -17,7 +14,8 @@ export const recordWaiverActivity = activityRecorder('waiver', {
   },
   refunded: {
     title: 'Signing cancelled',
-    sentence: ({ teamId, addPlayerId }: Pick<Signing, 'teamId' | 'addPlayerId'>, names) =>
+    details: { teamId: id, addPlayerId: id },
+    sentence: ({ teamId, addPlayerId }, names) =>
       `${names.player(addPlayerId)} could no longer join ${names.team(teamId)}, so the bid was refunded.`,
   },
 });

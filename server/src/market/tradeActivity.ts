@@ -1,11 +1,8 @@
-import type { Ruling, Trade } from '@fcl/core/protocol/trades';
+import { type Ruling, rulingSchema, type Trade, tradeSchema } from '@fcl/core/protocol/trades';
 import { listOf } from '@fcl/core/text/phrases';
 import { sidesOf, type Terms } from '@fcl/core/trades/terms';
 import { activityRecorder, type Names } from '@fcl/server/leagues/activity';
-
-interface About {
-  trade: Trade;
-}
+import { z } from 'zod';
 
 const players = (playerIds: string[], names: Names) => listOf(playerIds.map((id) => names.player(id)));
 
@@ -22,7 +19,7 @@ function describeSwap(trade: Terms, names: Names, sent: string, dropped: string)
   ].join(' ');
 }
 
-function describeRuling({ trade, ruling }: About & { ruling: Ruling }, names: Names): string {
+function describeRuling({ trade, ruling }: { trade: Trade; ruling: Ruling }, names: Names): string {
   const verb = ruling.verdict === 'approve' ? 'approved' : 'vetoed';
   const flag = ruling.isOwnTrade
     ? " It is the commissioner's own trade, so the review runs its full time."
@@ -33,20 +30,28 @@ function describeRuling({ trade, ruling }: About & { ruling: Ruling }, names: Na
 export const recordTradeActivity = activityRecorder('trade', {
   accepted: {
     title: 'Trade accepted',
-    sentence: ({ trade }: About, names) => describeSwap(trade, names, 'agreed to send', 'would drop'),
+    details: { trade: tradeSchema },
+    sentence: ({ trade }, names) => describeSwap(trade, names, 'agreed to send', 'would drop'),
   },
   vetoed: {
     title: 'Trade vetoed',
-    sentence: ({ trade, votes }: About & { votes?: string }, names) =>
+    details: { trade: tradeSchema, votes: z.string().optional() },
+    sentence: ({ trade, votes }, names) =>
       `The ${between(trade, names)} was vetoed by ${votes ?? 'the commissioner'}.`,
   },
-  ruled: { title: "Commissioner's override", sentence: describeRuling },
+  ruled: {
+    title: "Commissioner's override",
+    details: { trade: tradeSchema, ruling: rulingSchema },
+    sentence: describeRuling,
+  },
   done: {
     title: 'Trade completed',
-    sentence: ({ trade }: About, names) => describeSwap(trade, names, 'sent', 'dropped'),
+    details: { trade: tradeSchema },
+    sentence: ({ trade }, names) => describeSwap(trade, names, 'sent', 'dropped'),
   },
   cancelled: {
     title: 'Trade cancelled',
-    sentence: ({ trade }: About, names) => `The ${between(trade, names)} is off. ${trade.cancelReason}`,
+    details: { trade: tradeSchema },
+    sentence: ({ trade }, names) => `The ${between(trade, names)} is off. ${trade.cancelReason}`,
   },
 });

@@ -1,16 +1,23 @@
-import type { Ruling, Trade } from '@fcl/core/protocol/trades';
+import { rulingSchema, type Trade, tradeSchema } from '@fcl/core/protocol/trades';
 import type { Db } from '@fcl/server/db/database';
-import type { TradePlayers, TradeTables } from '@fcl/server/db/tables/trades';
+import { decoder } from '@fcl/server/db/decoder';
+import type { TradeTables } from '@fcl/server/db/tables/trades';
 
 /** The states in which a trade holds its players. */
 export const AGREED: Trade['state'][] = ['inReview', 'accepted'];
 export const OPEN: Trade['state'][] = ['proposed', ...AGREED];
 
+const decodePlayers = decoder(
+  "trade's players",
+  tradeSchema.pick({ give: true, get: true, fromDrops: true, toDrops: true }),
+);
+const decodeRuling = decoder('ruling', rulingSchema);
+
 export function parseTrade({ players, ruling, ...row }: TradeTables['trades']): Trade {
   return {
     ...row,
-    ...(JSON.parse(players) as TradePlayers),
-    ruling: ruling ? (JSON.parse(ruling) as Ruling) : null,
+    ...decodePlayers(players),
+    ruling: ruling ? decodeRuling(ruling) : null,
   };
 }
 

@@ -3,7 +3,7 @@ import type { Mock } from '@fcl/core/protocol/mocks';
 import type { Db } from '@fcl/server/db/database';
 import { History } from '@fcl/server/drafts/history';
 import { readLog } from '@fcl/server/drafts/log';
-import type { MockSeating } from '@fcl/server/drafts/seating';
+import { decodeMockSeating } from '@fcl/server/drafts/seating';
 import { notFound } from '@fcl/server/refused';
 import { LRUCache } from 'lru-cache';
 
@@ -43,7 +43,7 @@ export async function loadMocks(db: Db, userId: string): Promise<Mock[]> {
     .execute();
   const mocks: Mock[] = [];
   for (const { mockSeating, lastSeq, isKept, ...row } of rows) {
-    const { name, rules, teams } = JSON.parse(String(mockSeating)) as MockSeating;
+    const { name, rules, teams } = decodeMockSeating(String(mockSeating));
     const picksMade = await countPicks(db, row.draftId, lastSeq);
     const picksLeft = teams.length * rules.rosterSize - picksMade;
     mocks.push({ ...row, name, draftType: rules.draftType, isKept: isKept === 1, picksMade, picksLeft });

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { id } from '@fcl/core/protocol/fields';
 import { describeTitle, shouldEndLeague, winnerIdsOf } from '@fcl/core/scoring/leagueEnd';
 import { SECOND } from '@fcl/core/time';
 import type { Context } from '@fcl/server/context';
@@ -11,6 +12,7 @@ import { closeMarket } from '@fcl/server/market/closeMarket';
 import { loadSeason } from '@fcl/server/scoring/season';
 import { loadStandings } from '@fcl/server/scoring/standings';
 import { loadResults } from '@fcl/server/tournaments/results';
+import { z } from 'zod';
 
 const SWEEP_EVERY_MS = 30 * SECOND;
 const LEAGUES_PER_PAGE = 100;
@@ -18,8 +20,8 @@ const LEAGUES_PER_PAGE = 100;
 const recordSeasonActivity = activityRecorder('season', {
   ended: {
     title: 'League ended',
-    sentence: ({ winnerIds }: { winnerIds: string[] }, names) =>
-      describeTitle(winnerIds.map((teamId) => names.team(teamId))),
+    details: { winnerIds: z.array(id) },
+    sentence: ({ winnerIds }, names) => describeTitle(winnerIds.map((teamId) => names.team(teamId))),
   },
 });
 

@@ -4,6 +4,7 @@ import { ballCount, ballsPlayedIn, type Recording, recordingAfter } from '@fcl/c
 import { LONGEST_MATCH_MS } from '@fcl/core/tournament/formats';
 import type { Context } from '@fcl/server/context';
 import type { MatchRow } from '@fcl/server/db/tables/tournaments';
+import { decodeRecording } from '@fcl/server/feed/recordings';
 import { recordReport, recordScorecard } from '@fcl/server/feed/recordScorecard';
 import { type MatchReport, parseReport } from '@fcl/server/feed/report';
 import { inferRoles } from '@fcl/server/tournaments/inferRoles';
@@ -33,7 +34,7 @@ export class Playback {
       .selectAll()
       .where('matchId', '=', match.id)
       .executeTakeFirst();
-    let recording = stored?.recording ? (JSON.parse(stored.recording) as Recording) : null;
+    let recording = stored?.recording ? decodeRecording(stored.recording) : null;
     if (!recording && tournament.kind === 'practice') {
       recording = await simulateFixture(db, tournament, match.id);
       // Kept so that editing a player cannot change a match under way.

@@ -1,5 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { Db } from '@fcl/server/db/database';
+import { decoder } from '@fcl/server/db/decoder';
+import { z } from 'zod';
 import { Outbox } from './outbox';
 import { openPostgresRelay } from './postgresRelay';
 import { openSqliteRelay } from './sqliteRelay';
@@ -26,13 +28,15 @@ export interface Bus {
   close(): Promise<void>;
 }
 
+const decodeSignal = decoder('signal', z.tuple([z.string(), z.unknown()]));
+
 export async function openBus(
   db: Db,
   databaseUrl: string | undefined,
   role: 'server' | 'command',
 ): Promise<Bus> {
   const local = new EventEmitter().setMaxListeners(0);
-  const receive = (signal: string) => void local.emit(...(JSON.parse(signal) as [string, unknown]));
+  const receive = (signal: string) => void local.emit(...decodeSignal(signal));
   const listener = role === 'server' ? receive : undefined;
   const relay = databaseUrl
     ? await openPostgresRelay(db, databaseUrl, listener)

@@ -1,12 +1,22 @@
 import type { ScorecardLine } from '@fcl/core/protocol/feed';
 import { lettersOf } from '@fcl/core/text/words';
 import type { Db } from '@fcl/server/db/database';
+import { decoder } from '@fcl/server/db/decoder';
 import type { TournamentTables } from '@fcl/server/db/tables/tournaments';
+import { z } from 'zod';
 import { saveRows } from './saveRows';
 
 export type Link = Omit<TournamentTables['playerLinks'], 'realTeamIds'> & { realTeamIds: string[] };
 /** Someone as a scorecard or a history names them. */
-export type Mention = Pick<Link, 'key' | 'sourceId' | 'name' | 'realTeamIds'>;
+export const mentionSchema = z.object({
+  key: z.string(),
+  sourceId: z.string().nullable(),
+  name: z.string(),
+  realTeamIds: z.array(z.string()),
+});
+export type Mention = z.infer<typeof mentionSchema>;
+
+const decodeTeamIds = decoder("link's teams", mentionSchema.shape.realTeamIds);
 
 export const playerKey = (playerId: string) => `player:${playerId}`;
 
@@ -21,7 +31,7 @@ export function mentionOf(
 export async function loadLinks(db: Db, tournamentId: string): Promise<Link[]> {
   const query = db.selectFrom('playerLinks').selectAll().where('tournamentId', '=', tournamentId);
   const rows = await query.orderBy('name').execute();
-  return rows.map((row) => ({ ...row, realTeamIds: JSON.parse(row.realTeamIds) as string[] }));
+  return rows.map((row) => ({ ...row, realTeamIds: decodeTeamIds(row.realTeamIds) }));
 }
 
 export function saveLinks(tx: Db, links: readonly Link[]): Promise<void> {

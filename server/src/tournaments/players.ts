@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { PlayingRecord } from '@fcl/core/protocol/cricket';
+import { recordSchema } from '@fcl/core/protocol/cricket';
 import type { SquadPlayer } from '@fcl/core/protocol/tournaments';
 import { matchesSearch } from '@fcl/core/text/search';
 import { lettersOf } from '@fcl/core/text/words';
 import type { Db } from '@fcl/server/db/database';
+import { decoder } from '@fcl/server/db/decoder';
 import type { PlayerRow } from '@fcl/server/db/tables/tournaments';
 import { TeamDirectory } from './teamDirectory';
 
@@ -47,7 +48,8 @@ export async function findPlayer(db: Db, tournamentId: string, reference: string
   );
 }
 
-export const parsePast = (past: string | null) => (past ? (JSON.parse(past) as PlayingRecord) : null);
+const decodeRecord = decoder('playing record', recordSchema);
+export const parsePast = (past: string | null) => (past ? decodeRecord(past) : null);
 
 /** Every player of a tournament, by name. */
 export async function loadPlayers(db: Db, tournamentId: string): Promise<SquadPlayer[]> {

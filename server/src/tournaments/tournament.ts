@@ -1,8 +1,11 @@
-import type { Match, MatchSummary } from '@fcl/core/protocol/cricket';
+import { type Match, type MatchSummary, matchSummarySchema } from '@fcl/core/protocol/cricket';
 import type { CountedRealTeam } from '@fcl/core/protocol/tournaments';
 import type { Db } from '@fcl/server/db/database';
+import { decoder } from '@fcl/server/db/decoder';
 import type { MatchRow, TournamentRow } from '@fcl/server/db/tables/tournaments';
 import { notFound, Refused } from '@fcl/server/refused';
+
+const decodeSummary = decoder('match summary', matchSummarySchema);
 
 export type StoredMatch = Omit<MatchRow, 'isPlayoff' | 'summary'> & Match & { summary: MatchSummary | null };
 
@@ -50,7 +53,7 @@ export async function loadMatches(db: Db, tournamentId: string): Promise<StoredM
   return rows.map((row) => ({
     ...row,
     isPlayoff: row.isPlayoff === 1,
-    summary: row.summary ? (JSON.parse(row.summary) as MatchSummary) : null,
+    summary: row.summary ? decodeSummary(row.summary) : null,
   }));
 }
 

@@ -1,7 +1,7 @@
 import type { Trade } from '@fcl/core/protocol/trades';
 import type { Flag } from '@fcl/server/db/columns';
 
-export type TradePlayers = Pick<Trade, 'give' | 'get' | 'fromDrops' | 'toDrops'>;
+type TradePlayers = Pick<Trade, 'give' | 'get' | 'fromDrops' | 'toDrops'>;
 
 export interface TradeTables {
   trades: Omit<Trade, keyof TradePlayers | 'ruling'> & {

@@ -1,0 +1,12 @@
+import { formatSchema } from '@fcl/core/protocol/cricket';
+import { recordingSchema } from '@fcl/core/scorecard/recording';
+import { decoder } from '@fcl/server/db/decoder';
+import { z } from 'zod';
+
+/** A practice match was simulated, so it has no file to describe. */
+const storedRecordingSchema = recordingSchema.extend({
+  event: z.string().optional(),
+  format: formatSchema.optional(),
+});
+
+export const decodeRecording = decoder('ball-by-ball record', storedRecordingSchema);
