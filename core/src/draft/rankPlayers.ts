@@ -39,11 +39,12 @@ export function rankPlayers(
   return players
     .map((player, index) => ({ ...player, value: values[index] ?? 0 }))
     .sort(bestFirst)
-    .map(({ id, name, realTeamId, role, photoUrl, past }, place) => ({
+    .map(({ id, name, realTeamId, role, origin, photoUrl, past }, place) => ({
       id,
       name,
       realTeamId,
       role,
+      origin,
       photoUrl,
       past,
       rank: place + 1,

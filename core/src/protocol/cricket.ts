@@ -5,6 +5,9 @@ import { id, instant } from './fields';
 export const roleSchema = z.enum(['bat', 'bowl', 'ar', 'wk']);
 export type Role = z.infer<typeof roleSchema>;
 
+export const originSchema = z.enum(['overseas', 'home']);
+export type Origin = z.infer<typeof originSchema>;
+
 export const formatSchema = z.enum(['t20', 'hundred', 'odi', 'test']);
 export type MatchFormat = z.infer<typeof formatSchema>;
 
@@ -54,6 +57,7 @@ export const playerSchema = z.object({
   name: z.string(),
   realTeamId: id,
   role: roleSchema.nullable().describe('Null until it is given or can be inferred'),
+  origin: originSchema.nullable().default(null).describe('Null while it is not known'),
   photoUrl: z.string().nullable().describe('A path on this server'),
 });
 export type Player = z.infer<typeof playerSchema>;

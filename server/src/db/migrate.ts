@@ -7,6 +7,7 @@ import * as rosters from './migrations/005-rosters';
 import * as market from './migrations/006-market';
 import * as signals from './migrations/007-signals';
 import * as mocks from './migrations/008-mocks';
+import * as origins from './migrations/009-origins';
 import type { Tables } from './tables';
 
 const MIGRATIONS = {
@@ -18,6 +19,7 @@ const MIGRATIONS = {
   '006-market': market,
   '007-signals': signals,
   '008-mocks': mocks,
+  '009-origins': origins,
 };
 
 export async function refuseNewerDatabase(db: Kysely<Tables>): Promise<void> {

@@ -34,6 +34,7 @@ export function importSquads(context: Context, tournamentId: string, rows: Squad
       const given = { tournamentId, realTeamId: row.realTeamIds[0], name: row.name };
       const player = { ...(known.get(row) ?? newPlayer(given)), ...given };
       if (row.role) Object.assign(player, { role: row.role, isRoleInferred: 0 });
+      if (row.origin) player.origin = row.origin;
       if (row.rank !== undefined) player.operatorRank = row.rank;
       if (row.sourceId && row.sourceId !== player.sourceId)
         Object.assign(player, { sourceId: row.sourceId, past: null });

@@ -43,6 +43,34 @@ test('rank, source id and photo are read, but a bare id is not', async () => {
   expect(rows).toMatchObject([{ rank: 3, sourceId: '01e23456', photo: 'zoe.png' }]);
 });
 
+const origins = async (heading, values, homeCountry) => {
+  const content = [`Name,Team,${heading}`, ...values.map((value, row) => `Player ${row},Hawks,${value}`)];
+  const { rows } = await readSquadFile(scratchFile('squads.csv', content.join('\n')), { homeCountry });
+  return rows.map(({ origin }) => origin);
+};
+
+test.each([
+  ['Overseas', ['Y', 'n']],
+  ['Overseas?', ['✈️', '']],
+  ['Is Overseas', ['TRUE', 'FALSE']],
+  ['Indian/Overseas', ['Overseas', 'Indian']],
+  ['Nationality', ['Overseas', 'Indian']],
+  ['Nationality', ['West Indian', 'Indian'], ['India']],
+  ['Country', ['Indian', 'Welsh'], ['England']],
+  ['Country', ['AUS', 'NZ'], ['New Zealand']],
+  ['Country', ['Canada', 'Guyana'], ['Jamaica', 'Guyana']],
+])('under %s, %s are from overseas and from home', async (heading, values, homeCountry) => {
+  expect(await origins(heading, values, homeCountry)).toEqual(['overseas', 'home']);
+});
+
+test('nationalities say nothing without a home country, and a misspelt one is refused', async () => {
+  expect(await origins('Nationality', ['Australian', 'Indian'])).toEqual([undefined, undefined]);
+  expect(await origins('Overseas', ['Y', 'N', ''])).toEqual(['overseas', 'home', undefined]);
+  await expect(origins('Nationality', ['India'], ['Inida'])).rejects.toThrow(
+    'Nobody in the list is from Inida',
+  );
+});
+
 test('an unknown role and a name in two teams stop nothing, and are remarked on', async () => {
   const { rows, notes } = await read('Name,Team,Role\nZoë Rao,Hawks,Captain\nZoë Rao,Stars,bat');
   expect(rows).toHaveLength(2);

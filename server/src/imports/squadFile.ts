@@ -1,9 +1,10 @@
 import { groupBy } from '@fcl/core/groupBy';
-import type { Role } from '@fcl/core/protocol/cricket';
+import type { Origin, Role } from '@fcl/core/protocol/cricket';
 import { listOf } from '@fcl/core/text/phrases';
 import { lettersOf } from '@fcl/core/text/words';
 import { readRole } from '@fcl/core/tournament/roles';
 import { type Layout, readSheet } from './sheet';
+import { originReader } from './squadOrigins';
 import { readName, readRank, readSourceId, readTeam, readTeamCode } from './values';
 
 export interface SquadRow {
@@ -12,6 +13,7 @@ export interface SquadRow {
   team: string;
   teamCode?: string;
   role: Role | null;
+  origin?: Origin;
   /** Undefined when the file has no such column. */
   rank?: number | null;
   sourceId?: string;
@@ -38,6 +40,11 @@ const HEADINGS = {
     'position|(player)?type',
     'category',
   ],
+  overseas: [
+    '(is)?(overseas|foreign)(player|status)?|(indian|domestic|local)(or)?(overseas|foreign)|overseas(or)?indian',
+    '(player)?origin',
+    'nationality|country|nation',
+  ],
   rank: ['(player|draft|overall)?rank(ing|no)?'],
   photo: ['(player)?(photo|image|picture|headshot)(url|link|file|path)?'],
 };
@@ -50,9 +57,19 @@ const LAYOUT: Layout<keyof typeof HEADINGS> = {
   ],
 };
 
-export async function readSquadFile(path: string): Promise<{ rows: SquadRow[]; notes: string[] }> {
+export async function readSquadFile(
+  path: string,
+  { homeCountry }: { homeCountry?: string[] } = {},
+): Promise<{ rows: SquadRow[]; notes: string[] }> {
   const sheet = await readSheet(path, LAYOUT);
-  const notes = [...sheet.notes];
+  const originCell = (cells: Record<keyof typeof HEADINGS, string>) =>
+    sheet.headings.overseas ? cells.overseas : (/✈/.exec(cells.name)?.[0] ?? '');
+  const isCountryTheTeam = sheet.headings.overseas === sheet.headings.team && !homeCountry;
+  const origins = originReader(
+    isCountryTheTeam ? [] : sheet.rows.map(({ cells }) => originCell(cells)),
+    homeCountry,
+  );
+  const notes = [...sheet.notes, ...origins.notes];
   const seen = new Map<string, number>();
   const rows = sheet.mapRows(({ number, cells }): SquadRow => {
     const listedName = cells.name || `${cells.firstName} ${cells.lastName}`.trim();
@@ -62,6 +79,7 @@ export async function readSquadFile(path: string): Promise<{ rows: SquadRow[]; n
       team: readTeam(cells.team || cells.teamCode),
       teamCode: cells.teamCode ? readTeamCode(cells.teamCode) : undefined,
       role: readRole(cells.role) ?? (/\bwk\b|†/i.test(listedName) ? 'wk' : null),
+      origin: origins.read(originCell(cells)),
       rank: cells.rank ? readRank(cells.rank) : sheet.headings.rank ? null : undefined,
       sourceId: cells.sourceId ? readSourceId(cells.sourceId) : undefined,
       photo: cells.photo || undefined,

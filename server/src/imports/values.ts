@@ -1,5 +1,6 @@
-import { roleSchema } from '@fcl/core/protocol/cricket';
+import { originSchema, roleSchema } from '@fcl/core/protocol/cricket';
 import { id, typedText, wholeNumber } from '@fcl/core/protocol/fields';
+import { readOriginMark } from '@fcl/core/tournament/origins';
 import { readRole } from '@fcl/core/tournament/roles';
 import { z } from 'zod';
 
@@ -37,6 +38,13 @@ export const readGivenRole = reader(
     .string()
     .transform(readRole)
     .pipe(z.enum(roleSchema.options, 'Use batter, bowler, all-rounder or keeper.')),
+);
+export const readGivenOrigin = reader(
+  'origin',
+  z
+    .string()
+    .transform((text) => (/^unknown$/i.test(text) ? 'unknown' : readOriginMark(text)))
+    .pipe(z.enum([...originSchema.options, 'unknown'], 'Use overseas, home or unknown.')),
 );
 export const readSpeed = reader(
   'speed',

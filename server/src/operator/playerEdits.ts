@@ -1,4 +1,4 @@
-import type { Role } from '@fcl/core/protocol/cricket';
+import type { Origin, Role } from '@fcl/core/protocol/cricket';
 import { lettersOf } from '@fcl/core/text/words';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
@@ -15,6 +15,7 @@ export interface PlayerChanges {
   name?: string;
   team?: string;
   role?: Role;
+  origin?: Origin | null;
   rank?: number;
   sourceId?: string;
   photoUrl?: string;
@@ -46,11 +47,11 @@ export function editPlayer(context: Context, player: PlayerRow, changes: PlayerC
 }
 
 async function applyChanges(tx: Db, player: PlayerRow, changes: PlayerChanges): Promise<void> {
-  const { name = player.name, team, role, rank, sourceId, photoUrl } = changes;
+  const { name = player.name, team, role, origin, rank, sourceId, photoUrl } = changes;
   const realTeamId = team && (await TeamDirectory.load(tx, player.tournamentId)).require(team).id;
   await tx
     .updateTable('players')
-    .set({ name, realTeamId, operatorRank: rank, photoUrl, ...(role && { role, isRoleInferred: 0 }) })
+    .set({ name, realTeamId, origin, operatorRank: rank, photoUrl, ...(role && { role, isRoleInferred: 0 }) })
     .where('id', '=', player.id)
     .execute();
   if (sourceId) await giveSourceId(tx, player, sourceId);

@@ -19,6 +19,9 @@ test('an empty database gets the Practice Cup, ranked from its totals and starti
   const { players, realTeams, matches, startAt } = await practiceCup(server);
   expect([players.length, realTeams.length, startAt]).toEqual([229, 10, TEST_START + 7 * DAY + 2 * HOUR]);
   expect(players[0].value).toBeGreaterThan(players[100].value);
+  const originOf = (name) => players.find((player) => player.name === name).origin;
+  expect([originOf('Akash Madhwal'), originOf('Akeal Hosein')]).toEqual(['home', 'overseas']);
+  expect(players.filter(({ origin }) => origin === null)).toEqual([]);
   const meetings = matches
     .filter(({ isPlayoff }) => !isPlayoff)
     .map(({ homeId, awayId }) => [homeId, awayId].sort().join());

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { PlayingRecord, Role } from '@fcl/core/protocol/cricket';
+import { readOriginMark } from '@fcl/core/tournament/origins';
 import { practiceFixtures } from '@fcl/core/tournament/practiceFixtures';
 import type { Context } from '@fcl/server/context';
 import { flag } from '@fcl/server/db/columns';
@@ -10,7 +11,7 @@ import { refreshStatus } from '@fcl/server/tournaments/changeTournament';
 import Papa from 'papaparse';
 
 type StarterPlayer = PlayingRecord &
-  Record<'team' | 'shortCode' | 'name' | 'sourceId', string> & { role: Role };
+  Record<'team' | 'shortCode' | 'name' | 'overseas' | 'sourceId', string> & { role: Role };
 
 /** Starts a Practice Cup unless one still has matches to play or a real tournament has been loaded. */
 export async function ensurePracticeCup({ db, bus, clock }: Context): Promise<void> {
@@ -85,12 +86,13 @@ async function fillCup(tx: Db, tournamentId: string, starters: StarterPlayer[], 
   const players = teams.flatMap((realTeam) =>
     starters
       .filter(({ shortCode }) => shortCode === realTeam.shortCode)
-      .map(({ team, shortCode, name, role, sourceId, ...past }) => ({
+      .map(({ team, shortCode, name, role, overseas, sourceId, ...past }) => ({
         id: randomUUID(),
         tournamentId,
         realTeamId: realTeam.id,
         name,
         role,
+        origin: readOriginMark(overseas),
         sourceId,
         past: JSON.stringify(past),
       })),

@@ -21,11 +21,12 @@ async function surveyPool(db: Db, league: League, now: number) {
   const starterIds = new Set(starting.map(({ playerId }) => playerId));
   const locked = lockedRealTeamIds(matches, format, now);
 
-  const summarise = ({ id, name, realTeamId, role, photoUrl, rank }: PoolPlayer): LeaguePlayer => ({
+  const summarise = ({ id, name, realTeamId, role, origin, photoUrl, rank }: PoolPlayer): LeaguePlayer => ({
     id,
     name,
     realTeamId,
     role,
+    origin,
     photoUrl,
     rank,
     season: playerRecord(id, matches),

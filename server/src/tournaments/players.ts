@@ -12,6 +12,7 @@ export const newPlayer = (given: Pick<PlayerRow, 'tournamentId' | 'realTeamId' |
   id: randomUUID(),
   role: null,
   isRoleInferred: 0,
+  origin: null,
   photoUrl: null,
   sourceId: null,
   operatorRank: null,
@@ -55,7 +56,7 @@ export const parsePast = (past: string | null) => (past ? decodeRecord(past) : n
 export async function loadPlayers(db: Db, tournamentId: string): Promise<SquadPlayer[]> {
   const rows = await db
     .selectFrom('players')
-    .select(['id', 'name', 'realTeamId', 'role', 'photoUrl', 'operatorRank', 'past'])
+    .select(['id', 'name', 'realTeamId', 'role', 'origin', 'photoUrl', 'operatorRank', 'past'])
     .where('tournamentId', '=', tournamentId)
     .orderBy('name')
     .execute();

@@ -13,6 +13,7 @@ export const player = (id, details = {}) => ({
   name: id,
   realTeamId: 'T',
   role: 'bat',
+  origin: null,
   photoUrl: null,
   past: null,
   operatorRank: null,

@@ -17,9 +17,13 @@ export function addListImports(group: Command): void {
   const squads = addCommand(
     group,
     'squads <file>',
-    'load players from a CSV or XLSX with the columns Name and Team; Role, Rank, Source id and Photo are optional',
+    'load players from a CSV or XLSX with the columns Name and Team; Role, Overseas, Rank, Source id and Photo are optional',
     'fcl import squads squads.xlsx',
     'fcl import squads squads.csv --dry-run --json',
+  ).option(
+    '--home-country <names>',
+    'reads a Nationality column as overseas or not; put commas between several',
+    (names) => names.split(','),
   );
   withSheetOptions(squads).action(loadSquads);
   const fixtures = addCommand(
@@ -32,13 +36,16 @@ export function addListImports(group: Command): void {
   withSheetOptions(fixtures).action(loadFixtures);
 }
 
-async function loadSquads(listPath: string, options: SheetOptions): Promise<void> {
-  const { rows, notes } = await readSquadFile(listPath);
+async function loadSquads(
+  listPath: string,
+  options: SheetOptions & { homeCountry?: string[] },
+): Promise<void> {
+  const { rows, notes } = await readSquadFile(listPath, options);
   remark(...notes);
   if (options.dryRun)
     return printDryRun(
       options,
-      rows.map(({ name, team, role }) => ({ name, team, role })),
+      rows.map(({ name, team, role, origin }) => ({ name, team, role, ...(origin && { origin }) })),
     );
   return withOwnTournament(options, async (context, tournament) => {
     const { added, teamCount, unlisted, photos } = await importSquads(context, tournament.id, rows);

@@ -1,4 +1,5 @@
 import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
+import type { Origin } from '@fcl/core/protocol/cricket';
 import { matchesSearch } from '@fcl/core/text/search';
 import { addCommand } from '@fcl/server/cli/addCommand';
 import { printTable } from '@fcl/server/cli/output';
@@ -6,14 +7,15 @@ import { tournamentOption, type TournamentOptions, withTournament } from '@fcl/s
 import type { Context } from '@fcl/server/context';
 import { messageOf } from '@fcl/server/errorMessages';
 import { copyPhoto } from '@fcl/server/imports/photos';
-import { readGivenRole, readName, readRank, readSourceId } from '@fcl/server/imports/values';
+import { readGivenOrigin, readGivenRole, readName, readRank, readSourceId } from '@fcl/server/imports/values';
 import { addPlayer, editPlayer, type PlayerChanges, removePlayer } from '@fcl/server/operator/playerEdits';
 import { findPlayer, loadPlayerRows } from '@fcl/server/tournaments/players';
 import { loadPool } from '@fcl/server/tournaments/pool';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import type { Command } from 'commander';
 
-type PlayerOptions = TournamentOptions & Omit<PlayerChanges, 'photoUrl'> & { photo?: string };
+type PlayerOptions = TournamentOptions &
+  Omit<PlayerChanges, 'origin' | 'photoUrl'> & { origin?: Origin | 'unknown'; photo?: string };
 
 export function addPlayerCommand(program: Command): void {
   const group = addCommand(program, 'player', "list, add and edit a tournament's players");
@@ -56,6 +58,7 @@ export function addPlayerCommand(program: Command): void {
 function withDetails(command: Command): Command {
   return command
     .option('--role <role>', 'batter, bowler, all-rounder or keeper', readGivenRole)
+    .option('--origin <origin>', 'overseas, home or unknown', readGivenOrigin)
     .option('--rank <rank>', 'the place in the draft ranking; 1 is best', readRank)
     .option('--source-id <id>', "the player's Cricsheet id", readSourceId)
     .option('--photo <photo>', 'a URL or a file')
@@ -74,6 +77,7 @@ function list(search = '', options: TournamentOptions & { inferred?: boolean }):
         Name: player.name,
         Team: teams.codeOf(player.realTeamId),
         Role: player.role ? player.role + (player.isRoleInferred ? ' (inferred)' : '') : 'none yet',
+        Origin: player.origin ?? 'unknown',
         'Source id': player.sourceId,
       }))
       .filter(({ Name, Team }) => matchesSearch(`${Name} ${Team}`, search))
@@ -85,9 +89,9 @@ function list(search = '', options: TournamentOptions & { inferred?: boolean }):
 function add(name: string, options: PlayerOptions & { team: string }): Promise<void> {
   return withTournament(options, async (context, { id }) => {
     await addPlayer(context, id, {
-      ...options,
+      ...(await changesOf(context, options)),
       name: readName(name),
-      photoUrl: await photoUrlOf(context, options),
+      team: options.team,
     });
     console.log(`Added ${name}, who is a free agent in leagues that have drafted.`);
   });
@@ -95,10 +99,10 @@ function add(name: string, options: PlayerOptions & { team: string }): Promise<v
 
 function edit(reference: string, options: PlayerOptions): Promise<void> {
   if (Object.keys(options).every((option) => option === 'tournament'))
-    throw new Error('Say what to change: --name, --team, --role, --rank, --source-id or --photo.');
+    throw new Error('Say what to change: --name, --team, --role, --origin, --rank, --source-id or --photo.');
   return withTournament(options, async (context, { id }) => {
     const player = await findPlayer(context.db, id, reference);
-    await editPlayer(context, player, { ...options, photoUrl: await photoUrlOf(context, options) });
+    await editPlayer(context, player, await changesOf(context, options));
     console.log(`Saved ${options.name ?? player.name}.`);
   });
 }
@@ -109,6 +113,11 @@ function remove(reference: string, options: TournamentOptions): Promise<void> {
     await removePlayer(context, player);
     console.log(`Removed ${player.name}.`);
   });
+}
+
+async function changesOf(context: Context, options: PlayerOptions): Promise<PlayerChanges> {
+  const origin = options.origin === 'unknown' ? null : options.origin;
+  return { ...options, origin, photoUrl: await photoUrlOf(context, options) };
 }
 
 async function photoUrlOf({ db }: Context, { photo }: PlayerOptions): Promise<string | undefined> {

@@ -1,5 +1,5 @@
 import type { Figures } from '@fcl/core/cricket/figures';
-import type { Match, Role, Tournament } from '@fcl/core/protocol/cricket';
+import type { Match, Origin, Role, Tournament } from '@fcl/core/protocol/cricket';
 import type { ReportSource } from '@fcl/core/scorecard/judgeReport';
 import type { Flag } from '@fcl/server/db/columns';
 import type { Generated, Selectable } from 'kysely';
@@ -31,6 +31,7 @@ export interface TournamentTables {
     name: string;
     role: Role | null;
     isRoleInferred: Generated<Flag>;
+    origin: Origin | null;
     photoUrl: string | null;
     sourceId: string | null;
     operatorRank: number | null;
