@@ -15,6 +15,7 @@ const LAYERS = {
     ['mocks'],
   ],
   'server/src': [
+    ['log.ts'],
     ['clock.ts', 'errorMessages.ts', 'notifier.ts', 'packageFiles.ts', 'refused.ts', 'settings.ts'],
     ['chores.ts', 'findById.ts', 'lanAddresses.ts', 'db'],
     ['signals', 'backup'],
@@ -26,7 +27,7 @@ const LAYERS = {
     ['phases', 'imports'],
     ['accounts', 'drafts', 'practice'],
     ['mocks', 'recap', 'socket'],
-    ['routes', 'addChores.ts'],
+    ['routes', 'hosting', 'addChores.ts'],
     ['server.ts'],
     ['cli'],
   ],

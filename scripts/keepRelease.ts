@@ -1,5 +1,5 @@
-// Run with `npx tsx scripts/keepRelease.ts` at each release. It keeps a small database, and what the server read from
-// it, for server/src/db/releases.test.ts.
+// Run with `npx tsx scripts/keepRelease.ts` at each release. It keeps a small database, its backup, and what
+// the server read from it, for server/src/db/releases.test.ts.
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,6 +9,7 @@ import { skipMock, startMock } from '@fcl/core/protocol/mocks';
 import { acceptTrade, proposeTrade, voteOnTrade } from '@fcl/core/protocol/trades';
 import { placeClaim } from '@fcl/core/protocol/waivers';
 import { DAY, HOUR } from '@fcl/core/time';
+import { backUp } from '@fcl/server/backup/backUp';
 import { setUpLot } from '@fcl/server/testing/drafts';
 import { readAnswers, releaseFiles } from '@fcl/server/testing/releases';
 import { startTestServer } from '@fcl/server/testing/testServer';
@@ -102,4 +103,5 @@ writeFileSync(
   gzipSync(JSON.stringify({ now: server.clock.now(), token: me.token, answers })),
   neverOverwrite,
 );
+await backUp(server.context.settings, files.backup);
 rmSync(dataDir, { recursive: true });

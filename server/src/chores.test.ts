@@ -1,10 +1,11 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Chores } from './chores';
+import { log } from './log';
 
 test('a failing chore is retried each second, and each run of failures is logged once', async () => {
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
-  const log = vi.spyOn(console, 'error').mockImplementation(() => undefined);
+  const logged = vi.spyOn(log, 'error').mockImplementation(() => undefined);
   const chore = vi.fn();
   const chores = new Chores();
   chores.add('sweep', chore);
@@ -15,5 +16,5 @@ test('a failing chore is retried each second, and each run of failures is logged
     await vi.advanceTimersByTimeAsync(3000);
   }
   await chores.stop();
-  expect([chore.mock.calls.length, log.mock.calls.length]).toEqual([9, 2]);
+  expect([chore.mock.calls.length, logged.mock.calls.length]).toEqual([9, 2]);
 });

@@ -1,3 +1,5 @@
+import { logFailure } from './log';
+
 const PAUSE_MS = 1000;
 
 type Chore = () => Promise<void>;
@@ -39,7 +41,7 @@ export class Chores {
       await chore();
       this.failing.delete(name);
     } catch (error) {
-      if (!this.failing.has(name)) console.error(`"${name}" failed and will be retried: ${String(error)}`);
+      if (!this.failing.has(name)) logFailure(`"${name}" failed and will be retried`, error);
       this.failing.add(name);
     }
   }

@@ -1,3 +1,4 @@
+import { prepareUpgrade } from './backup/prepareUpgrade';
 import { type Clock, systemClock } from './clock';
 import { type Db, openDatabase } from './db/database';
 import { consoleNotifier, type Notifier } from './notifier';
@@ -21,6 +22,7 @@ export async function openContext(
   role: 'server' | 'command',
   standIns: Partial<Pick<Context, 'db' | 'clock' | 'notifier' | 'print'>> = {},
 ): Promise<Context> {
+  if (!standIns.db) await prepareUpgrade(settings);
   const db = standIns.db ?? (await openDatabase(settings));
   const bus = await openBus(db, settings.databaseUrl, role);
   return {

@@ -12,7 +12,7 @@ const batchSchema = z.object({
   table: z.string(),
   rows: z.array(z.record(z.string(), z.union([z.string(), z.number(), z.null()]))).min(1),
 });
-export type Header = z.infer<typeof headerSchema>;
+type Header = z.infer<typeof headerSchema>;
 export type Batch = z.infer<typeof batchSchema>;
 
 // JSON leaves Unicode's two line separators as they are, and Node's readline may split at them.
@@ -39,18 +39,21 @@ export async function writeBackupFile(
   }
 }
 
-export async function* readBackupFile(
-  file: string,
-  checkHeader: (header: Header) => void,
-): AsyncGenerator<Batch> {
+export async function readHeader(file: string): Promise<Header> {
+  for await (const line of readLines(file)) {
+    if ('format' in line) return line;
+    break;
+  }
+  throw notABackup(file);
+}
+
+export async function* readBackupFile(file: string): AsyncGenerator<Batch> {
   let isFirst = true;
   for await (const line of readLines(file)) {
     if ('format' in line !== isFirst) throw notABackup(file);
     isFirst = false;
-    if ('format' in line) checkHeader(line);
-    else yield line;
+    if (!('format' in line)) yield line;
   }
-  if (isFirst) throw notABackup(file);
 }
 
 async function* readLines(file: string): AsyncGenerator<Header | Batch> {

@@ -1,53 +1,62 @@
-import { sql } from 'kysely';
-import { type Header, readBackupFile } from './backupFile';
-import { run } from './dialects';
-import { type Connection, type Location, withConnection } from './withConnection';
+import { connectSqlite, type Location } from '@fcl/server/db/database';
+import { LATEST_MIGRATION, migrate } from '@fcl/server/db/migrate';
+import { keepBackup } from './automaticBackups';
+import { type Batch, readBackupFile, readHeader } from './backupFile';
+import { type AnyDb, run, sqlite } from './dialects';
+import { holdsRows, loadRows } from './loadRows';
+import { readBatches } from './readBatches';
+import { type Connection, withConnection } from './withConnection';
+
+/** SQLite's name for a database in a temporary file, which goes when its process does. */
+const SCRATCH = '';
 
 interface Options {
   overwrite?: boolean;
   onProgress?: (rows: number) => void;
 }
 
-/** Makes the database hold exactly what a backup does, or leaves it untouched. Returns the number of rows. */
-export function restore(
+/** Makes the database hold exactly what a backup does, or leaves its data untouched. Returns the number of rows. */
+export async function restore(
   location: Location,
   file: string,
   { overwrite, onProgress }: Options = {},
 ): Promise<number> {
-  return withConnection(location, async (connection) => {
-    const { db, dialect, tables, schema } = connection;
-    // A running server would carry on from the rooms in its memory.
-    if (await dialect.isOpenElsewhere(db))
-      throw new Error('A server or another program is using this database. Stop it first.');
-    const checkReferences = await dialect.beginLoad(db);
-    if (!overwrite && (await holdsData(connection)))
-      throw new Error('This database already holds data. Add --overwrite to replace all of it.');
+  const { version, schema } = await readHeader(file);
+  if (schema > LATEST_MIGRATION)
+    throw new Error(`This backup is from a newer version (${version}). Upgrade to restore it.`);
 
-    for (const table of tables) await db.deleteFrom(table).execute();
-    let total = 0;
-    for await (const { table, rows } of readBackupFile(file, (header) => requireSchema(header, schema))) {
-      if (!tables.includes(table)) throw new Error(`The backup holds a table that is not ours: ${table}.`);
-      await db.insertInto(table).values(rows).execute();
-      total += rows.length;
-      onProgress?.(total);
-    }
-    await checkReferences();
-    await run(db, 'commit');
-    return total;
+  const holdsData = await withConnection(location, async (connection) => {
+    await requireSoleUse(connection);
+    return holdsRows(connection.db);
+  });
+  if (holdsData && !overwrite)
+    throw new Error('This database already holds data. Add --overwrite to replace all of it.');
+  if (holdsData && !location.databaseUrl) await keepBackup(location, `before-restore-${Date.now()}`);
+
+  return withConnection(location, async (connection) => {
+    await requireSoleUse(connection);
+    await migrate(connection.db);
+    const batches = schema < LATEST_MIGRATION ? readUpgraded(file, schema) : readBackupFile(file);
+    return loadRows(connection, batches, onProgress);
   });
 }
 
-async function holdsData({ db, tables }: Connection): Promise<boolean> {
-  for (const table of tables) {
-    const { rows } = await sql`select 1 from ${sql.table(table)} limit 1`.execute(db);
-    if (rows.length > 0) return true;
-  }
-  return false;
+/** A running server would carry on from the rooms in its memory. */
+async function requireSoleUse({ db, dialect }: Connection): Promise<void> {
+  if (await dialect.isOpenElsewhere(db))
+    throw new Error('A server or another program is using this database. Stop it first.');
 }
 
-function requireSchema({ version, schema }: Header, ours: string): void {
-  if (schema > ours)
-    throw new Error(`This backup is from a newer version (${version}). Upgrade to restore it.`);
-  if (schema < ours)
-    throw new Error(`This backup is from version ${version}. Restore it with that one, then upgrade.`);
+/** An older backup's rows go into tables of their own time, which are then migrated as any database is. */
+async function* readUpgraded(file: string, schema: string): AsyncGenerator<Batch> {
+  const scratch = { db: (await connectSqlite(SCRATCH)) as unknown as AnyDb, dialect: sqlite };
+  try {
+    await migrate(scratch.db, schema);
+    await loadRows(scratch, readBackupFile(file));
+    await run(scratch.db, 'pragma foreign_keys = on');
+    await migrate(scratch.db);
+    yield* readBatches(scratch);
+  } finally {
+    await scratch.db.destroy();
+  }
 }

@@ -1,15 +1,9 @@
-import { openDatabase } from '@fcl/server/db/database';
-import type { Settings } from '@fcl/server/settings';
-import { type AnyDb, type Dialect, postgres, run, sqlite } from './dialects';
-
-export type Location = Pick<Settings, 'databaseUrl' | 'dataDir'>;
+import { connect, type Location } from '@fcl/server/db/database';
+import { type AnyDb, type Dialect, postgres, sqlite } from './dialects';
 
 export interface Connection {
   db: AnyDb;
   dialect: Dialect;
-  tables: string[];
-  /** The name of the last migration, which fixes the tables' shape. */
-  schema: string;
 }
 
 /** Opens one connection for the length of some work. Closing it rolls back whatever was not committed. */
@@ -17,19 +11,13 @@ export async function withConnection<Result>(
   location: Location,
   work: (connection: Connection) => Promise<Result>,
 ): Promise<Result> {
-  const database = (await openDatabase(location)) as unknown as AnyDb;
+  const database = (await connect(location)) as unknown as AnyDb;
+  const dialect = location.databaseUrl ? postgres : sqlite;
   try {
-    return await database.connection().execute(async (db) => {
-      const tables = (await db.introspection.getTables()).map((table) => table.name);
-      const [latest] = await run(db, 'select max(name) as name from kysely_migration');
-      return work({
-        db,
-        dialect: location.databaseUrl ? postgres : sqlite,
-        tables,
-        schema: String(latest?.name),
-      });
-    });
+    return await database.connection().execute((db) => work({ db, dialect }));
   } finally {
     await database.destroy();
   }
 }
+
+export const listTables = async (db: AnyDb) => (await db.introspection.getTables()).map(({ name }) => name);

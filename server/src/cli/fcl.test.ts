@@ -1,22 +1,11 @@
-import { execFile } from 'node:child_process';
 import { readdirSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { listFeedMatches } from '@fcl/core/protocol/feed';
+import { commandLine, SLOW } from '@fcl/server/testing/commandLine';
 import { FIXTURES_CSV, harbourCup, matchFile, SQUADS_CSV } from '@fcl/server/testing/operatorFiles';
 import { scratchFile, scratchFolder } from '@fcl/server/testing/scratchFiles';
 import { newStorage, serverWith } from '@fcl/server/testing/storage';
 import { apiCaller } from '@fcl/server/testing/testServer';
 import { expect, test } from 'vitest';
-
-const FCL = fileURLToPath(new URL('./fcl.ts', import.meta.url));
-/** Every command starts Node and compiles the sources. */
-const SLOW = { timeout: 240_000 };
-
-const commandLine =
-  (env) =>
-  async (...words) =>
-    (await promisify(execFile)(process.execPath, ['--import', 'tsx', FCL, ...words], { env })).stdout;
 
 test('dry runs and scorecards print only JSON, and need no database', SLOW, async () => {
   const FCL_DATA_DIR = scratchFolder();

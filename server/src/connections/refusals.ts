@@ -1,7 +1,7 @@
 import type { Refusal } from '@fcl/core/refusal';
+import { logLastingFailure } from '@fcl/server/log';
 import { Refused } from '@fcl/server/refused';
 import { SOCKET_LIMITS } from './limits';
-import { reportFailure } from './reportFailure';
 
 export const UNAVAILABLE = new Refused(503, {
   code: 'unavailable',
@@ -22,6 +22,6 @@ export const TOO_MANY_LEAGUES = new Refused(429, {
 
 export function refusalFor(error: unknown): Refusal {
   if (error instanceof Refused) return error.refusal;
-  reportFailure("A socket's request failed", error);
+  logLastingFailure("A socket's request failed", error);
   return UNAVAILABLE.refusal;
 }

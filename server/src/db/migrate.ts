@@ -8,7 +8,6 @@ import * as market from './migrations/006-market';
 import * as signals from './migrations/007-signals';
 import * as mocks from './migrations/008-mocks';
 import * as origins from './migrations/009-origins';
-import type { Tables } from './tables';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -22,22 +21,29 @@ const MIGRATIONS = {
   '009-origins': origins,
 };
 
-export async function refuseNewerDatabase(db: Kysely<Tables>): Promise<void> {
+export const LATEST_MIGRATION = Object.keys(MIGRATIONS).reduce((a, b) => (a > b ? a : b));
+
+/** The name of the last migration that was run, which fixes the tables' shape. A new database has none. */
+export async function lastMigration<Shape>(db: Kysely<Shape>): Promise<string | undefined> {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
-  if (!tables.some((table) => table.name === 'kysely_migration')) return;
-  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
-  const unknown = rows.find(({ name }) => !(name in MIGRATIONS));
-  if (unknown) {
+  if (!tables.some((table) => table.name === 'kysely_migration')) return undefined;
+  const { rows } = await sql<{ name: string | null }>`select max(name) as name from kysely_migration`.execute(
+    db,
+  );
+  return rows[0]?.name ?? undefined;
+}
+
+export async function refuseNewerDatabase<Shape>(db: Kysely<Shape>): Promise<void> {
+  const last = await lastMigration(db);
+  if (last && !(last in MIGRATIONS)) {
     throw new Error(
-      `This database was written by a newer version (it has "${unknown.name}"). Upgrade to open it; nothing was changed.`,
+      `This database was written by a newer version (it has "${last}"). Upgrade to open it; nothing was changed.`,
     );
   }
 }
 
-export async function migrate(db: Kysely<Tables>): Promise<void> {
-  const { error } = await new Migrator({
-    db,
-    provider: { getMigrations: async () => MIGRATIONS },
-  }).migrateToLatest();
+export async function migrate<Shape>(db: Kysely<Shape>, upTo = LATEST_MIGRATION): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateTo(upTo);
   if (error) throw new Error(`The database could not be migrated. ${String(error)}`, { cause: error });
 }

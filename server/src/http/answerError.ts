@@ -1,4 +1,5 @@
 import type { Refusal } from '@fcl/core/refusal';
+import { logFailure } from '@fcl/server/log';
 import { Refused, TooMany } from '@fcl/server/refused';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
@@ -16,7 +17,7 @@ export function toRefused(error: FastifyError, request: FastifyRequest): Refused
   if (hasZodFastifySchemaValidationErrors(error))
     return new Refused(400, describeInvalidFields(error.validation));
   if (statusCode < 500) return new Refused(statusCode, { code: 'badRequest', message });
-  console.error(`${request.method} ${request.routeOptions.url} failed:`, error.stack);
+  logFailure(`${request.method} ${request.routeOptions.url} failed`, error);
   return new Refused(500, { code: 'serverError', message: 'The server had a problem. Please try again.' });
 }
 

@@ -1,6 +1,7 @@
 import { putLineup } from '@fcl/core/protocol/rosters';
 import { getMatchups, getStandings } from '@fcl/core/protocol/scoring';
 import { DAY } from '@fcl/core/time';
+import { log } from '@fcl/server/log';
 import { ON_POSTGRES, test } from '@fcl/server/testing/cluster';
 import { batted, setUpSeason } from '@fcl/server/testing/seasons';
 import { openSocket } from '@fcl/server/testing/sockets';
@@ -55,7 +56,7 @@ test('after a burst of balls, every league of several batches holds the last', a
 test('a round that fails is sent again', async ({ server }) => {
   const { tournament, hearsOf } = await watchSeason(server);
   await server.advance(DAY);
-  const logged = vi.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  const logged = vi.spyOn(log, 'error').mockImplementationOnce(() => undefined);
   vi.spyOn(server.app.watchers, 'send').mockImplementationOnce(() => {
     throw new Error('Lost');
   });

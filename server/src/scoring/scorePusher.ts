@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Watchers } from '@fcl/server/connections/watchers';
 import type { Context } from '@fcl/server/context';
 import { parseLeague } from '@fcl/server/leagues/league';
+import { logFailure } from '@fcl/server/log';
 import { loadResults } from '@fcl/server/tournaments/results';
 import { loadScoreMessage } from './standings';
 
@@ -32,7 +33,7 @@ export class ScorePusher {
       try {
         await this.pushTournament(tournamentId);
       } catch (error) {
-        console.error('Sending scores failed and will be retried:', error);
+        logFailure('Sending scores failed and will be retried', error);
         this.changedTournamentIds.add(tournamentId);
         break;
       }

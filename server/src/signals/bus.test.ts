@@ -1,4 +1,5 @@
 import { openContext } from '@fcl/server/context';
+import { log } from '@fcl/server/log';
 import { ON_POSTGRES, test } from '@fcl/server/testing/cluster';
 import { eventually } from '@fcl/server/testing/eventually';
 import { expect, vi } from 'vitest';
@@ -37,7 +38,7 @@ test('a signal too long to send makes the others reread everything', ON_POSTGRES
 });
 
 test('a listener that fails disturbs neither the publisher nor the next listener', async ({ server }) => {
-  const errors = vi.spyOn(console, 'error').mockReturnValue();
+  const errors = vi.spyOn(log, 'error').mockReturnValue();
   server.context.bus.subscribe('leagueChanged', () => {
     throw new Error('Broken');
   });

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { Db } from '@fcl/server/db/database';
 import { decoder } from '@fcl/server/db/decoder';
+import { logFailure } from '@fcl/server/log';
 import { z } from 'zod';
 import { Outbox } from './outbox';
 import { openPostgresRelay } from './postgresRelay';
@@ -54,7 +55,7 @@ export async function openBus(
         try {
           await listener(payload);
         } catch (error) {
-          console.error(`A listener to "${topic}" failed:`, error);
+          logFailure(`A listener to "${topic}" failed`, error);
         }
       });
     },

@@ -1,4 +1,5 @@
 import type { Db } from '@fcl/server/db/database';
+import { logLastingFailure } from '@fcl/server/log';
 import type { Receive, Relay } from './relay';
 
 const POLL_MS = 100;
@@ -9,7 +10,7 @@ export function openSqliteRelay(db: Db, receive?: Receive): Relay {
   let collecting: Promise<void> | undefined;
   const timer = setInterval(() => {
     collecting ??= collect(db, receive)
-      .catch((error: unknown) => console.error('Could not read signals:', error))
+      .catch((error: unknown) => logLastingFailure('Could not read signals', error))
       .finally(() => (collecting = undefined));
   }, POLL_MS);
   return {

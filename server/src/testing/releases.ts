@@ -1,5 +1,11 @@
+import { fileURLToPath } from 'node:url';
+
+export const RELEASES = ['1.0.0'];
+
 export const releaseFiles = (version: string) => ({
   database: new URL(`../db/releases/${version}.sqlite.gz`, import.meta.url),
+  /** The same data, as that release's `fcl backup` wrote it. */
+  backup: fileURLToPath(new URL(`../db/releases/${version}.backup.gz`, import.meta.url)),
   /** What that release answered from the database, to whom and when. */
   reading: new URL(`../db/releases/${version}.json.gz`, import.meta.url),
 });

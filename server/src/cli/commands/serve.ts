@@ -1,5 +1,8 @@
 import type { AddressInfo } from 'node:net';
+import { dailyBackupChore } from '@fcl/server/backup/automaticBackups';
 import { openContext } from '@fcl/server/context';
+import { outliveConsole } from '@fcl/server/hosting/outliveConsole';
+import { lockDataFolder } from '@fcl/server/hosting/serverLock';
 import { ALL_ADDRESSES, lanAddresses } from '@fcl/server/lanAddresses';
 import { readSettings } from '@fcl/server/settings';
 import type { Command } from 'commander';
@@ -30,7 +33,11 @@ async function serve({ lan = false }): Promise<void> {
   // Loaded here so that the other commands start quickly.
   const { buildServer } = await import('@fcl/server/server');
   const settings = readSettings({ ...process.env, ...(lan && { HOST: ALL_ADDRESSES }) });
+  outliveConsole();
+  const lock = settings.databaseUrl ? null : lockDataFolder(settings.dataDir);
   const app = await buildServer(await openContext(settings, 'server'));
+  if (lock) app.chores.add('back up', dailyBackupChore(settings, app.context.clock));
+  process.on('exit', () => lock?.release());
   try {
     await app.listen({ host: settings.host, port: settings.port });
   } catch (error) {
@@ -42,6 +49,7 @@ async function serve({ lan = false }): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void app.close());
 
   const { port } = app.server.address() as AddressInfo;
+  lock?.announce(`http://localhost:${port}`);
   console.log(`Fantasy Cricket League is at ${settings.publicUrl ?? `http://localhost:${port}`}`);
   console.log(`Data is kept in ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}.`);
   if (!settings.smtpUrl) console.log('Sign-in codes will appear here. Set SMTP_URL to mail them instead.');
