@@ -1,17 +1,16 @@
 import { subscribe } from '@/api/socket';
+import { reloadLeague } from '@/services/leagueTopics';
 import { applyScore } from '@/services/scoring';
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-/** Keeps a league's screens current. Any news but a score reloads them, as does each reconnection. */
+/** Keeps a league's screens current. A change reloads those of its topics, and each reconnection all of them. */
 export function useLeagueUpdates(leagueId: string): void {
-  const queryClient = useQueryClient();
   useEffect(
     () =>
       subscribe({ leagueId }, (message) => {
         if (message.type === 'score') applyScore(message);
-        else void queryClient.invalidateQueries({ queryKey: [leagueId] });
+        else reloadLeague(leagueId, message.type === 'leagueChanged' ? message.topics : undefined);
       }),
-    [leagueId, queryClient],
+    [leagueId],
   );
 }

@@ -22,7 +22,7 @@ export const contributionsQuery = (leagueId: string, periodId: string, teamId: s
 export const scorecardQuery = (leagueId: string, matchId: string) =>
   serverQuery(getScorecard, { params: { leagueId, matchId } });
 
-const WITH_FIGURES = [
+export const WITH_FIGURES = [
   getStandings,
   getMatchups,
   getContributions,

@@ -4,6 +4,7 @@ import { type DraftCommand, draftCommandSchema } from './draftCommands';
 import type { DraftEvent } from './draftEvents';
 import type { DraftState } from './draftState';
 import { id } from './fields';
+import type { LeagueTopic } from './leagueTopics';
 import type { scoreMessageSchema } from './scoring';
 
 export const SOCKET_PATH = '/socket';
@@ -65,7 +66,7 @@ export type ServerMessage =
   | ({ type: 'refused'; id?: string; draftId?: string; leagueId?: string } & Refusal)
   | { type: 'pong'; id: string; serverTime: number }
   | { type: 'watching'; leagueId: string }
-  | { type: 'leagueChanged'; leagueId: string }
+  | { type: 'leagueChanged'; leagueId: string; topics: LeagueTopic[] }
   | z.infer<typeof scoreMessageSchema>;
 
 export type MessageOf<Type extends ServerMessage['type']> = Extract<ServerMessage, { type: Type }>;

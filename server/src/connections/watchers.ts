@@ -1,3 +1,4 @@
+import type { LeagueTopic } from '@fcl/core/protocol/leagueTopics';
 import { CLOSE_CODES, type ServerMessage } from '@fcl/core/protocol/socket';
 import type { Context } from '@fcl/server/context';
 import type { League } from '@fcl/server/leagues/league';
@@ -8,7 +9,7 @@ export class Watchers {
   private readonly leagues = new Map<string, { tournamentId: string; connections: Set<Connection> }>();
 
   constructor(private readonly context: Context) {
-    context.bus.subscribe('leagueChanged', ({ leagueId }) => this.tellOfChange(leagueId));
+    context.bus.subscribe('leagueChanged', ({ leagueId, topics }) => this.tellOfChange(leagueId, topics));
     context.bus.subscribe('signalsMissed', async () => {
       for (const leagueId of this.leagues.keys()) await this.tellOfChange(leagueId);
     });
@@ -38,8 +39,12 @@ export class Watchers {
     if (connections?.size === 0) this.leagues.delete(leagueId);
   }
 
-  /** The change may be that someone is no longer a member. */
-  private async tellOfChange(leagueId: string): Promise<void> {
+  private async tellOfChange(leagueId: string, topics: LeagueTopic[] = ['league']): Promise<void> {
+    if (topics.includes('league')) await this.closeFormerMembers(leagueId);
+    this.send(leagueId, { type: 'leagueChanged', leagueId, topics });
+  }
+
+  private async closeFormerMembers(leagueId: string): Promise<void> {
     const watching = [...(this.leagues.get(leagueId)?.connections ?? [])];
     if (watching.length === 0) return;
     const teams = await this.context.db
@@ -51,6 +56,5 @@ export class Watchers {
       if (!teams.some((team) => team.userId === userId))
         socket.close(CLOSE_CODES.accessChanged, 'You are no longer in that league.');
     }
-    this.send(leagueId, { type: 'leagueChanged', leagueId });
   }
 }

@@ -1,4 +1,5 @@
 import { type LeagueRules, leagueRulesSchema } from '@fcl/core/protocol/leagueRules';
+import type { LeagueTopic } from '@fcl/core/protocol/leagueTopics';
 import { schedulePlanSchema } from '@fcl/core/protocol/schedule';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
@@ -62,24 +63,31 @@ export async function updateTeam(tx: Db, teamId: string, columns: Partial<Team>)
 }
 
 /** Updating the league's row first makes its transactions take turns, on either database. */
-export async function lockLeague(tx: Db, leagueId: string): Promise<League> {
+export async function lockLeague(tx: Db, leagueId: string, { isSecret = false } = {}): Promise<League> {
   return parseLeague(
     await tx
       .updateTable('leagues')
-      .set((eb) => ({ version: eb('version', '+', 1) }))
+      .set((eb) => ({ version: eb('version', '+', isSecret ? 0 : 1) }))
       .where('id', '=', leagueId)
       .returningAll()
       .executeTakeFirst(),
   );
 }
 
-/** Runs `change` alone on the league, then tells open screens. Inside it, query only through `tx`. */
+/**
+ * Runs `change` alone on the league, then tells open screens which topics to read again. A change with none is secret.
+ * Inside it, query only through `tx`.
+ */
 export async function changeLeague<Result>(
-  { db, bus }: Context,
+  { db, bus, clock }: Context,
   leagueId: string,
-  change: (tx: Db, league: League) => Promise<Result>,
+  change: (tx: Db, league: League, now: number) => Promise<Result>,
+  topics: LeagueTopic[] = ['league'],
 ): Promise<Result> {
-  const result = await db.transaction().execute(async (tx) => change(tx, await lockLeague(tx, leagueId)));
-  bus.publish('leagueChanged', { leagueId });
+  const isSecret = topics.length === 0;
+  const result = await db
+    .transaction()
+    .execute(async (tx) => change(tx, await lockLeague(tx, leagueId, { isSecret }), clock.now()));
+  if (!isSecret) bus.publish('leagueChanged', { leagueId, topics });
   return result;
 }

@@ -2,7 +2,7 @@ import { lineupPaceRefusal, lineupRefusal, lineupRightsRefusal } from '@fcl/core
 import { DAY } from '@fcl/core/time';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import { changeLeague, loadTeam } from '@fcl/server/leagues/league';
+import { changeLeague, type League, loadTeam } from '@fcl/server/leagues/league';
 import { enforce } from '@fcl/server/refused';
 import { writeLineup } from './lineups';
 import { loadSquad } from './players';
@@ -18,14 +18,14 @@ export function setLineup(
   context: Context,
   { leagueId, teamId, userId, starterIds }: LineupRequest,
 ): Promise<void> {
-  return changeLeague(context, leagueId, async (tx, league) => {
-    const now = context.clock.now();
+  async function change(tx: Db, league: League, now: number) {
     enforce(lineupRightsRefusal(league, await loadTeam(tx, leagueId, teamId), userId));
     const { players } = await loadSquad(tx, league, teamId, userId, now);
     enforce(lineupRefusal(players, starterIds, league.rules.starters));
     enforce(lineupPaceRefusal(await countPromotionsSince(tx, teamId, now - DAY)));
     await writeLineup(tx, teamId, starterIds, now);
-  });
+  }
+  return changeLeague(context, leagueId, change, ['lineups']);
 }
 
 async function countPromotionsSince(db: Db, teamId: string, since: number): Promise<number> {

@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import type { LeagueTopic } from '@fcl/core/protocol/leagueTopics';
 import type { Db } from '@fcl/server/db/database';
 import { decoder } from '@fcl/server/db/decoder';
 import { logFailure } from '@fcl/server/log';
@@ -9,7 +10,8 @@ import { openSqliteRelay } from './sqliteRelay';
 
 /** Hints that stored data changed. A feature adds its own topics by augmenting this interface. */
 export interface Signals {
-  leagueChanged: { leagueId: string };
+  /** Without topics, any of it may have. */
+  leagueChanged: { leagueId: string; topics?: LeagueTopic[] };
   /** A match's figures or status changed. */
   scoreChanged: { tournamentId: string; matchId: string };
   /** Squads, ranks, fixtures or the tournament's status changed. */

@@ -63,7 +63,7 @@ test('a watcher hears of changes to that league only, until it stops watching', 
   const told = watcher.next('leagueChanged');
   await rename(other, 'Elsewhere XI');
   await rename(league, 'Renamed XI');
-  expect(await told).toEqual({ type: 'leagueChanged', leagueId: league.id });
+  expect(await told).toEqual({ type: 'leagueChanged', leagueId: league.id, topics: ['league'] });
   await leaver.ping();
   expect(leaver.received('leagueChanged')).toEqual([]);
 });

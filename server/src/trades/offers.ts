@@ -14,9 +14,9 @@ import { loadMarket } from '@fcl/server/market/market';
 import { recordTradeActivity } from '@fcl/server/market/tradeActivity';
 import { loadTrades } from '@fcl/server/market/trades';
 import { enforce, Refused } from '@fcl/server/refused';
-import type { Desk } from './desk';
+import type { TradeChange } from './changeTrades';
 
-export async function propose({ tx, league, now, save }: Desk, terms: Terms): Promise<Trade> {
+export async function propose({ tx, league, now, save }: TradeChange, terms: Terms): Promise<Trade> {
   enforce(offerRefusal(await loadMarket(tx, league), terms, now));
   const offers = await loadTrades(tx, league.id, ['proposed']);
   const ownOffers = offers.filter(({ fromTeamId }) => fromTeamId === terms.fromTeamId);
@@ -27,7 +27,7 @@ export async function propose({ tx, league, now, save }: Desk, terms: Terms): Pr
 }
 
 export async function accept(
-  { tx, league, now, save }: Desk,
+  { tx, league, now, save }: TradeChange,
   offer: Trade,
   team: Team,
   drops: string[],
@@ -40,13 +40,13 @@ export async function accept(
   await recordTradeActivity(tx, league.id, now, { kind: 'accepted', trade });
 }
 
-export async function reject({ save }: Desk, offer: Trade, team: Team): Promise<void> {
+export async function reject({ save }: TradeChange, offer: Trade, team: Team): Promise<void> {
   requireReceiver(offer, team);
   enforce(offerClosedRefusal(offer));
   await save({ ...offer, state: 'rejected' }, 'rejected');
 }
 
-export async function withdraw({ save }: Desk, offer: Trade, team: Team): Promise<void> {
+export async function withdraw({ save }: TradeChange, offer: Trade, team: Team): Promise<void> {
   if (team.id !== offer.fromTeamId)
     throw new Refused(403, {
       code: 'proposerOnly',

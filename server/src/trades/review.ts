@@ -7,12 +7,12 @@ import type { Team } from '@fcl/server/leagues/league';
 import { loadMarket } from '@fcl/server/market/market';
 import { recordTradeActivity } from '@fcl/server/market/tradeActivity';
 import { enforce } from '@fcl/server/refused';
-import type { Desk } from './desk';
+import type { TradeChange } from './changeTrades';
 import { settle } from './settle';
 import { loadVotes } from './views';
 
 export async function vote(
-  { tx, league, now, save }: Desk,
+  { tx, league, now, save }: TradeChange,
   trade: Trade,
   team: Team,
   veto: boolean,
@@ -31,16 +31,16 @@ export async function vote(
 }
 
 export async function override(
-  desk: Desk,
+  change: TradeChange,
   trade: Trade,
   commissionersTeam: Team,
   decision: Omit<Ruling, 'isOwnTrade'>,
 ): Promise<void> {
-  const { tx, league, now, save } = desk;
+  const { tx, league, now, save } = change;
   enforce(overrideRefusal(await loadMarket(tx, league), trade, decision.verdict, now));
   const ruling = { ...decision, isOwnTrade: isParty(trade, commissionersTeam.id) };
   const ruled = afterOverride(trade, ruling, now);
   await save(ruled, 'ruled');
   await recordTradeActivity(tx, league.id, now, { kind: 'ruled', trade, ruling });
-  await settle(desk, ruled);
+  await settle(change, ruled);
 }

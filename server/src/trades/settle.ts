@@ -9,10 +9,10 @@ import { loadMarket } from '@fcl/server/market/market';
 import { recordTradeActivity } from '@fcl/server/market/tradeActivity';
 import { AGREED, loadTrades, parseTrade } from '@fcl/server/market/trades';
 import { lockedPlayerIds } from '@fcl/server/rosters/locks';
-import { atDesk, type Desk } from './desk';
+import { changeTrades, type TradeChange } from './changeTrades';
 
 /** Takes an agreed trade as far as the time and the live-match locks allow. */
-export async function settle({ tx, league, now, save }: Desk, agreed: Trade): Promise<void> {
+export async function settle({ tx, league, now, save }: TradeChange, agreed: Trade): Promise<void> {
   const locked = await lockedPlayerIds(tx, league.tournamentId, now);
   const trade = advanceTrade(await loadMarket(tx, league), agreed, locked, now);
   if (trade === agreed) return;
@@ -26,9 +26,14 @@ export async function settle({ tx, league, now, save }: Desk, agreed: Trade): Pr
 /** Settles the trades whose review has ended, or whose wait for a live match has. */
 export async function settleDueTrades(context: Context): Promise<void> {
   await forEachLeague(await leaguesWithDueTrades(context), (leagueId) =>
-    atDesk(context, leagueId, async (desk) => {
-      for (const trade of await loadTrades(desk.tx, leagueId, AGREED)) await settle(desk, trade);
-    }),
+    changeTrades(
+      context,
+      leagueId,
+      async (change) => {
+        for (const trade of await loadTrades(change.tx, leagueId, AGREED)) await settle(change, trade);
+      },
+      ['trades', 'rosters', 'activity'],
+    ),
   );
 }
 

@@ -2,32 +2,19 @@ import { randomUUID } from 'node:crypto';
 import type { Claim, ClaimTerms } from '@fcl/core/protocol/waivers';
 import { claimRefusal, isSameSwap } from '@fcl/core/waivers/claim';
 import type { Context } from '@fcl/server/context';
-import type { Db } from '@fcl/server/db/database';
-import { type League, loadLeague, type Team } from '@fcl/server/leagues/league';
+import { changeLeague, type Team } from '@fcl/server/leagues/league';
 import { loadPendingClaims } from '@fcl/server/market/claims';
 import { loadMarket } from '@fcl/server/market/market';
 import { bookWaiverRun, unbookIdleRun } from '@fcl/server/market/waiverRuns';
 import { enforce, notFound, Refused } from '@fcl/server/refused';
 import { loadPool } from '@fcl/server/tournaments/pool';
 
-/** Takes the league's turn as `changeLeague` does, but raises no version and tells no screen: bids are blind. */
-function changeInSecret<Result>(
-  db: Db,
-  leagueId: string,
-  change: (tx: Db, league: League) => Promise<Result>,
-): Promise<Result> {
-  return db.transaction().execute(async (tx) => {
-    await tx
-      .updateTable('leagues')
-      .set((eb) => ({ version: eb.ref('version') }))
-      .where('id', '=', leagueId)
-      .execute();
-    return change(tx, await loadLeague(tx, leagueId));
-  });
-}
+/** Bids are blind, so a change to one names no topic, and no screen hears of it. */
+const changeInSecret: typeof changeLeague = (context, leagueId, change) =>
+  changeLeague(context, leagueId, change, []);
 
-export function placeClaim({ db, clock }: Context, team: Team, terms: ClaimTerms): Promise<Claim> {
-  return changeInSecret(db, team.leagueId, async (tx, league) => {
+export function placeClaim(context: Context, team: Team, terms: ClaimTerms): Promise<Claim> {
+  return changeInSecret(context, team.leagueId, async (tx, league, now) => {
     const pending = await loadPendingClaims(tx, league.id, team.id);
     enforce(claimRefusal(await loadMarket(tx, league), team.id, terms, pending));
     const pool = await loadPool(tx, league.tournamentId, league.rules);
@@ -42,18 +29,18 @@ export function placeClaim({ db, clock }: Context, team: Team, terms: ClaimTerms
         teamId: team.id,
         position: Math.max(0, ...pending.map(({ position }) => position)) + 1,
         state: 'pending',
-        createdAt: clock.now(),
+        createdAt: now,
       })
       .onConflict((conflict) => conflict.column('id').doUpdateSet({ bid: terms.bid }))
       .returningAll()
       .executeTakeFirstOrThrow();
-    await bookWaiverRun(tx, league, clock.now());
+    await bookWaiverRun(tx, league, now);
     return claim;
   });
 }
 
-export async function cancelClaim({ db, clock }: Context, claimId: string, userId: string): Promise<void> {
-  const { leagueId } = await db
+export async function cancelClaim(context: Context, claimId: string, userId: string): Promise<void> {
+  const { leagueId } = await context.db
     .selectFrom('claims')
     .innerJoin('teams', 'teams.id', 'claims.teamId')
     .select('claims.leagueId')
@@ -61,10 +48,10 @@ export async function cancelClaim({ db, clock }: Context, claimId: string, userI
     .where('teams.userId', '=', userId)
     .executeTakeFirstOrThrow(() => notFound('bid'));
 
-  await changeInSecret(db, leagueId, async (tx) => {
+  await changeInSecret(context, leagueId, async (tx, _league, now) => {
     await tx
       .updateTable('claims')
-      .set({ state: 'cancelled', decidedAt: clock.now() })
+      .set({ state: 'cancelled', decidedAt: now })
       .where('id', '=', claimId)
       .where('state', '=', 'pending')
       .returning('id')

@@ -1,3 +1,4 @@
+import type { LeagueTopic } from '@fcl/core/protocol/leagueTopics';
 import type { Trade, TradeView } from '@fcl/core/protocol/trades';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
@@ -8,8 +9,8 @@ import { notFound } from '@fcl/server/refused';
 import { noticesOf, type TradeNews } from './notices';
 import { loadVotes, selectVisibleTrades, viewOf } from './views';
 
-/** One turn at a league's trades. */
-export interface Desk {
+/** One change to a league's trades, under its lock. */
+export interface TradeChange {
   tx: Db;
   league: League;
   now: number;
@@ -17,20 +18,30 @@ export interface Desk {
   save(trade: Trade, news?: TradeNews): Promise<void>;
 }
 
-export async function atDesk<Result>(
+export type Notice = ReturnType<typeof noticesOf>[number];
+
+/** Whoever commits `tx` then sends the `notices` that have gathered. */
+export function tradeChange(tx: Db, league: League, now: number, notices: Notice[]): TradeChange {
+  async function save(trade: Trade, news?: TradeNews) {
+    await saveTrade(tx, league.id, trade, now);
+    if (news) notices.push(...noticesOf(news, trade, league, await loadTeams(tx, league.id)));
+  }
+  return { tx, league, now, save };
+}
+
+export async function changeTrades<Result>(
   context: Context,
   leagueId: string,
-  work: (desk: Desk) => Promise<Result>,
+  work: (change: TradeChange) => Promise<Result>,
+  topics: LeagueTopic[] = ['trades', 'activity'],
 ): Promise<Result> {
-  const notices: ReturnType<typeof noticesOf> = [];
-  const result = await changeLeague(context, leagueId, (tx, league) => {
-    const now = context.clock.now();
-    async function save(trade: Trade, news?: TradeNews) {
-      await saveTrade(tx, leagueId, trade, now);
-      if (news) notices.push(...noticesOf(news, trade, league, await loadTeams(tx, leagueId)));
-    }
-    return work({ tx, league, now, save });
-  });
+  const notices: Notice[] = [];
+  const result = await changeLeague(
+    context,
+    leagueId,
+    (tx, league, now) => work(tradeChange(tx, league, now, notices)),
+    topics,
+  );
   for (const { userId, title, body } of notices) context.notifier.notify(userId, title, body);
   return result;
 }
@@ -39,7 +50,8 @@ export async function atDesk<Result>(
 export async function actOnTrade(
   context: Context,
   { params: { id }, userId }: { params: { id: string }; userId: string },
-  act: (desk: Desk, trade: Trade, team: Team) => Promise<void>,
+  act: (change: TradeChange, trade: Trade, team: Team) => Promise<void>,
+  topics?: LeagueTopic[],
 ): Promise<TradeView> {
   const { leagueId } = await context.db
     .selectFrom('trades')
@@ -49,12 +61,13 @@ export async function actOnTrade(
     .where('teams.userId', '=', userId)
     .executeTakeFirstOrThrow(() => notFound('trade'));
 
-  return atDesk(context, leagueId, async (desk) => {
-    const { team } = await requireMembership(desk.tx, leagueId, userId);
-    const row = await selectVisibleTrades(desk.tx, team)
+  async function work(change: TradeChange) {
+    const { team } = await requireMembership(change.tx, leagueId, userId);
+    const row = await selectVisibleTrades(change.tx, team)
       .where('id', '=', id)
       .executeTakeFirstOrThrow(() => notFound('trade'));
-    await act(desk, parseTrade(row), team);
-    return viewOf(await loadTrade(desk.tx, id), await loadVotes(desk.tx, [row]), team.id);
-  });
+    await act(change, parseTrade(row), team);
+    return viewOf(await loadTrade(change.tx, id), await loadVotes(change.tx, [row]), team.id);
+  }
+  return changeTrades(context, leagueId, work, topics);
 }
