@@ -8,6 +8,8 @@ export function longestStanding<Team extends { userId: string | null; joinedAt: 
   return teams.filter((team) => team.userId !== null).sort((a, b) => a.joinedAt - b.joinedAt)[0];
 }
 
+const SHORTEST_TELLING_WORD = 3;
+
 const spacedWords = (text: string) =>
   ` ${foldText(text)
     .replace(/[\p{P}\s]+/gu, ' ')
@@ -18,21 +20,19 @@ export interface Person {
   email: string;
 }
 
-const identifiersOf = ({ displayName, email }: Person) => [displayName ?? email, email];
-
-/** Matches whole words, so that Ben does not take everyone's "Bengal Tigers" with him. */
-export const mentions = (text: string, person: Person) =>
-  identifiersOf(person).some((identifier) => spacedWords(text).includes(spacedWords(identifier)));
-
-/** People name teams and leagues after themselves; such a name goes with the account, and any other stays. */
-export function anonymousTeamName(person: Person, teamName: string, otherTeams: readonly { name: string }[]) {
-  const isNamesake = identifiersOf(person).some((identifier) =>
-    foldText(teamName).includes(foldText(identifier)),
-  );
-  let number = 1;
-  while (teamNameRefusal(`Team ${number}`, otherTeams)) number += 1;
-  return isNamesake ? `Team ${number}` : teamName;
+/** Matches whole words: Chitra Rao is in "Chitra's Cup", and Ben is not in "Bengal Cup". */
+export function mentions(text: string, { displayName, email }: Person): boolean {
+  const name = displayName ?? email;
+  const parts = spacedWords(displayName ?? '')
+    .split(' ')
+    .filter((word) => word.length >= SHORTEST_TELLING_WORD);
+  return [name, email, ...parts].some((telling) => spacedWords(text).includes(spacedWords(telling)));
 }
 
-export const anonymousLeagueName = (person: Person, name: string) =>
-  mentions(name, person) ? 'Our League' : name;
+export function neutralTeamName(otherTeams: readonly { name: string }[]): string {
+  let number = 1;
+  while (teamNameRefusal(`Team ${number}`, otherTeams)) number += 1;
+  return `Team ${number}`;
+}
+
+export const NEUTRAL_LEAGUE_NAME = 'Our League';

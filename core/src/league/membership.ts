@@ -1,6 +1,5 @@
 import type { LeaguePhase, LeagueRules } from '@fcl/core/protocol/leagueRules';
-import { fieldsRefusal, type Refusal } from '@fcl/core/refusal';
-import { LEAGUE_ENDED } from '@fcl/core/refusal';
+import { COMMISSIONER_ONLY, fieldsRefusal, LEAGUE_ENDED, type Refusal } from '@fcl/core/refusal';
 import { foldText } from '@fcl/core/text/search';
 
 export const MAX_LEAGUES_PER_USER = 30;
@@ -8,6 +7,10 @@ export const MAX_LEAGUES_PER_USER = 30;
 export const BAD_CODE: Refusal = {
   code: 'badCode',
   message: 'No league has that invite code. Check it with your commissioner.',
+};
+export const BAD_SEAT_CODE: Refusal = {
+  code: 'badCode',
+  message: 'That link has been used or replaced. Ask your commissioner for a new one.',
 };
 export const REMOVED: Refusal = {
   code: 'removed',
@@ -40,11 +43,37 @@ export function teamNameRefusal(name: string, otherTeams: readonly { name: strin
   return fieldsRefusal({ teamName: isTaken ? 'Another team in this league has that name.' : null });
 }
 
-export function removalRefusal(phase: LeaguePhase, team: { isCommissioner: boolean }): Refusal | null {
-  if (phase !== 'setup')
-    return { code: 'locked', message: 'Teams cannot leave or be removed once the draft has started.' };
+/** Refuses to replace a name that was changed elsewhere after the sender had `seen` it. */
+export const renamedMeanwhileRefusal = ({ name }: { name: string }, seen = name): Refusal | null =>
+  seen === name
+    ? null
+    : { code: 'changedElsewhere', message: `This team was renamed ${name} while you were editing.` };
+
+export const noManagerRefusal = (team: { name: string; isManaged: boolean }): Refusal | null =>
+  team.isManaged ? { code: 'hasManager', message: `${team.name} has a manager.` } : null;
+
+/** Before the draft the team goes too. From then on only its manager does. */
+export function removalRefusal(
+  phase: LeaguePhase,
+  team: { isCommissioner: boolean; isManaged: boolean },
+): Refusal | null {
+  if (phase !== 'setup' && !team.isManaged)
+    return { code: 'locked', message: 'A team cannot be taken out once the draft has started.' };
   if (!team.isCommissioner) return null;
   return { code: 'isCommissioner', message: 'Make another manager the commissioner before you leave.' };
+}
+
+/** A manager decides for their own team, and the commissioner for one that has none. */
+export function careRefusal(
+  team: { isMine: boolean; isManaged: boolean },
+  isCommissioner: boolean,
+): Refusal | null {
+  if (team.isMine)
+    return isCommissioner ? { code: 'isCommissioner', message: 'You are the commissioner.' } : null;
+  if (!isCommissioner) return COMMISSIONER_ONLY;
+  return team.isManaged
+    ? { code: 'managerOnly', message: 'Only its manager can put a team in your care.' }
+    : null;
 }
 
 export const handOverRefusal = (heir: { name: string; userId: string | null }): Refusal | null =>

@@ -1,10 +1,16 @@
 import type { Random } from '@fcl/core/random';
 
 export const INVITE_CODE_LENGTH = 6;
+/** A seat's code hands over a whole team, so it is too long to guess. */
+export const SEAT_CODE_LENGTH = 12;
 // No 0, O, 1 or I, which are mistaken for each other.
 const ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 
-export const drawInviteCode = (random: Random) =>
-  Array.from({ length: INVITE_CODE_LENGTH }, () => ALPHABET[Math.floor(random() * ALPHABET.length)]).join('');
+export const drawInviteCode = (random: Random, length = INVITE_CODE_LENGTH) =>
+  Array.from({ length }, () => ALPHABET[Math.floor(random() * ALPHABET.length)]).join('');
 
-export const tidyInviteCode = (typed: string) => typed.replace(/\s/g, '').toUpperCase();
+export const isSeatCode = (code: string) => code.length === SEAT_CODE_LENGTH;
+
+/** Takes a code as typed, or a pasted link or message that holds one. */
+export const tidyInviteCode = (typed: string) =>
+  (/\/join\/(\w+)/i.exec(typed)?.[1] ?? typed).replace(/\s/g, '').toUpperCase();

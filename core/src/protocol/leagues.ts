@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { tournamentSchema } from './cricket';
 import { endpoint } from './endpoint';
 import { done, id, instant, leagueParams, typedText } from './fields';
-import { INVITE_CODE_LENGTH, tidyInviteCode } from './inviteCode';
+import { INVITE_CODE_LENGTH, isSeatCode, tidyInviteCode } from './inviteCode';
 import { leaguePhaseSchema, leagueRulesSchema } from './leagueRules';
 import { periodSchema, schedulePlanSchema } from './schedule';
 
@@ -12,7 +12,14 @@ export const teamNameSchema = typedText(2, 30);
 const teamSchema = z.object({
   id,
   name: z.string(),
-  isManaged: z.boolean().describe("False for a bot's or a deleted account's team"),
+  isManaged: z
+    .boolean()
+    .describe('False for a bot, a seat that is yet to be taken, or a team whose manager has gone'),
+  isInCare: z.boolean().describe('Whether the commissioner drafts for it by hand'),
+  seatCode: z
+    .string()
+    .nullable()
+    .describe('Hands this team to whoever joins with it. Given to the commissioner only'),
   managerName: z.string().nullable(),
   isCommissioner: z.boolean(),
   draftSlot: z.int().describe('Counts from 1'),
@@ -82,13 +89,16 @@ export const createLeague = endpoint({
 export const joinLeague = endpoint({
   method: 'POST',
   path: '/leagues/join',
-  summary: 'Join by invite code; a member is simply given the league',
+  summary: 'Join by invite code, or take over a team by its seat code; a member is simply given the league',
   access: 'user',
   body: z.object({
     code: z
       .string()
       .overwrite(tidyInviteCode)
-      .length(INVITE_CODE_LENGTH, `An invite code has ${INVITE_CODE_LENGTH} characters.`)
+      .refine(
+        (code) => code.length === INVITE_CODE_LENGTH || isSeatCode(code),
+        `An invite code has ${INVITE_CODE_LENGTH} characters.`,
+      )
       .regex(/^[0-9A-Z]*$/, 'An invite code has only letters and digits.'),
     teamName: teamNameSchema,
   }),
@@ -107,6 +117,13 @@ export const previewInvite = endpoint({
     teamsJoined: z.int(),
     rules: leagueRulesSchema.pick({ teamCount: true, draftType: true, draftAt: true }),
     joinedLeagueId: id.nullable().describe('Set if the caller already has a team there'),
+    seat: z
+      .object({
+        teamName: z.string(),
+        liveDraftId: id.nullable().describe('Set while the draft is under way'),
+      })
+      .nullable()
+      .describe('The team that a seat code hands over'),
   }),
 });
 

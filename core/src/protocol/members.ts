@@ -22,14 +22,56 @@ export const renameTeam = endpoint({
   summary: 'Rename my team',
   access: 'manager',
   params: leagueParams,
+  body: z.object({
+    teamName: teamNameSchema,
+    seen: z.string().max(100).optional().describe('The name as you last read it'),
+  }),
+  response: done,
+});
+
+export const renameSeat = endpoint({
+  method: 'PUT',
+  path: '/leagues/:leagueId/teams/:teamId/name',
+  summary: 'Rename a team that has no manager',
+  access: 'commissioner',
+  params: teamParams,
+  body: renameTeam.body,
+  response: done,
+});
+
+export const addSeat = endpoint({
+  method: 'POST',
+  path: '/leagues/:leagueId/teams',
+  summary: "Before the draft, add a team with no manager, in the commissioner's care",
+  access: 'commissioner',
+  params: leagueParams,
   body: z.object({ teamName: teamNameSchema }),
+  response: z.object({ teamId: id }),
+});
+
+export const makeSeatCode = endpoint({
+  method: 'POST',
+  path: '/leagues/:leagueId/teams/:teamId/seat-code',
+  summary: 'Make a single-use code that hands over a team with no manager; any earlier one ends',
+  access: 'commissioner',
+  params: teamParams,
+  response: z.object({ code: z.string() }),
+});
+
+export const setCare = endpoint({
+  method: 'PUT',
+  path: '/leagues/:leagueId/teams/:teamId/care',
+  summary: 'Let the commissioner draft for my team; the commissioner chooses for a team with no manager',
+  access: 'manager',
+  params: teamParams,
+  body: z.object({ on: z.boolean() }),
   response: done,
 });
 
 export const leaveLeague = endpoint({
   method: 'POST',
   path: '/leagues/:leagueId/leave',
-  summary: 'Leave a league before its draft',
+  summary: 'Leave a league; once the draft has started, my team stays without a manager',
   access: 'manager',
   params: leagueParams,
   response: done,
@@ -38,7 +80,8 @@ export const leaveLeague = endpoint({
 export const removeTeam = endpoint({
   method: 'DELETE',
   path: '/leagues/:leagueId/teams/:teamId',
-  summary: 'Remove a team before the draft; its manager needs a new invite code to come back',
+  summary:
+    'Remove a team or, once the draft has started, only its manager, who needs a new code to come back',
   access: 'commissioner',
   params: teamParams,
   response: done,

@@ -1,5 +1,6 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { fillPath } from '@fcl/core/protocol/endpoint';
+import { addSeat } from '@fcl/core/protocol/members';
 import { startRehearsal } from '@fcl/core/protocol/mocks';
 import { newLeagueForm, setUpLeague } from '@fcl/server/testing/leagues';
 import { setUpMarket } from '@fcl/server/testing/market';
@@ -58,6 +59,10 @@ const ROUTES = {
   'PUT /leagues/:leagueId/commissioner': [COMMISSIONER, ({ teamId }) => ({ teamId })],
   'POST /leagues/:leagueId/leave': [itsManager(409)],
   'PUT /leagues/:leagueId/team-name': [MEMBERS, (_, caller) => ({ teamName: caller.displayName })],
+  'POST /leagues/:leagueId/teams': [COMMISSIONER, () => ({ teamName: 'Nana XI' })],
+  'POST /leagues/:leagueId/teams/:teamId/seat-code': [COMMISSIONER, null, openSeat],
+  'PUT /leagues/:leagueId/teams/:teamId/name': [COMMISSIONER, () => ({ teamName: 'Nani XI' }), openSeat],
+  'PUT /leagues/:leagueId/teams/:teamId/care': [itsManager(409), () => ({ on: true }), managersTeam],
   'DELETE /leagues/:leagueId/teams/:teamId': [COMMISSIONER],
   'PUT /leagues/:leagueId/teams/:teamId/loyalty': [COMMISSIONER, () => ({ realTeamId: null, seen: null })],
 
@@ -151,6 +156,17 @@ function withIds(league) {
 async function lobby() {
   const rules = { teamCount: 6, rosterSize: 3, starters: 2 };
   return withIds(await setUpLeague(server, { tournamentId: tournament.id, rules }));
+}
+
+async function openSeat() {
+  const league = await lobby();
+  const body = { teamName: 'Nana XI' };
+  return { ...league, ...(await league.commissioner.call(addSeat, { params: league.params, body })) };
+}
+
+async function managersTeam() {
+  const league = await lobby();
+  return { ...league, teamId: league.manager.teamId };
 }
 
 async function managersMock() {

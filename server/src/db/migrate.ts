@@ -8,6 +8,7 @@ import * as market from './migrations/006-market';
 import * as signals from './migrations/007-signals';
 import * as mocks from './migrations/008-mocks';
 import * as origins from './migrations/009-origins';
+import * as seats from './migrations/010-seats';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   '007-signals': signals,
   '008-mocks': mocks,
   '009-origins': origins,
+  '010-seats': seats,
 };
 
 export const LATEST_MIGRATION = Object.keys(MIGRATIONS).reduce((a, b) => (a > b ? a : b));

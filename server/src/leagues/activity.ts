@@ -7,6 +7,8 @@ import { z } from 'zod';
 /** Entries hold ids and are put into words when read, so a deleted account leaves no name behind. */
 export interface Names {
   team(teamId: string): string;
+  /** A sentence to append, with what a team or the league was called. Empty once its author's account is deleted. */
+  formerly(nameId: string | undefined): string;
   player(playerId: string): string;
   realTeam(realTeamId: string): string;
   /** A date and time in the league's zone. */

@@ -11,12 +11,14 @@ export async function loadNames(db: Db, { id, tournamentId, rules }: League): Pr
     .select(['id', 'name'])
     .where('leagueId', '=', id)
     .unionAll(db.selectFrom('formerTeams').select(['id', 'name']).where('leagueId', '=', id))
+    .unionAll(db.selectFrom('formerNames').select(['id', 'name']).where('leagueId', '=', id))
     .unionAll(db.selectFrom('realTeams').select(['id', 'name']).where('tournamentId', '=', tournamentId))
     .unionAll(db.selectFrom('players').select(['id', 'name']).where('tournamentId', '=', tournamentId))
     .execute();
   const names = new Map(rows.map((row) => [row.id, row.name]));
   return {
     team: (teamId) => names.get(teamId) ?? 'A former team',
+    formerly: (nameId = '') => (names.has(nameId) ? ` It was ${names.get(nameId)}.` : ''),
     player: (playerId) => names.get(playerId) ?? 'a former player',
     realTeam: (realTeamId) => names.get(realTeamId) ?? 'a former franchise',
     time: (instant) => `${formatLeagueTime(instant, rules.timeZone)} league time`,

@@ -35,8 +35,40 @@ export const recordMemberActivity = activityRecorder('members', {
   },
   renamed: {
     title: 'Team renamed',
+    details: { teamId: id, formerNameId: id.optional(), byCommissioner: z.boolean().optional() },
+    sentence({ teamId, formerNameId, byCommissioner }, names) {
+      const change = byCommissioner ? 'was renamed by the commissioner' : 'changed its name';
+      return `${names.team(teamId)} ${change}.${names.formerly(formerNameId)}`;
+    },
+  },
+  seatAdded: {
+    title: 'New team',
     details: { teamId: id },
-    sentence: ({ teamId }, names) => `${names.team(teamId)} changed its name.`,
+    sentence: ({ teamId }, names) =>
+      `The commissioner added ${names.team(teamId)}, which has no manager yet.`,
+  },
+  seatOffered: {
+    title: 'Seat link made',
+    details: { teamId: id },
+    sentence: ({ teamId }, names) =>
+      `The commissioner made a link that hands ${names.team(teamId)} to a friend.`,
+  },
+  seatTaken: {
+    title: 'New manager',
+    details: { teamId: id },
+    sentence: ({ teamId }, names) => `${names.team(teamId)} has a new manager.`,
+  },
+  managerGone: {
+    title: 'Team unmanaged',
+    details: { teamId: id, how: z.enum(['left', 'removed']) },
+    sentence: ({ teamId, how }, names) =>
+      `The manager of ${names.team(teamId)} ${how === 'left' ? 'left' : 'was removed by the commissioner'}. The team stays.`,
+  },
+  careChanged: {
+    title: "In the commissioner's care",
+    details: { teamId: id, on: z.boolean() },
+    sentence: ({ teamId, on }, names) =>
+      `The commissioner ${on ? 'now' : 'no longer'} drafts for ${names.team(teamId)}.`,
   },
   unmanaged: {
     title: 'Team unmanaged',

@@ -1,7 +1,8 @@
-import { handOverRefusal, teamNameRefusal } from '@fcl/core/league/membership';
+import { handOverRefusal, renamedMeanwhileRefusal, teamNameRefusal } from '@fcl/core/league/membership';
 import type { Db } from '@fcl/server/db/database';
 import { enforce } from '@fcl/server/refused';
-import { type League, loadTeam, loadTeams, type Team, updateLeague, updateTeam } from './league';
+import { keepTeamName } from './formerNames';
+import { type League, loadTeams, type Team, updateLeague, updateTeam } from './league';
 import { recordMemberActivity, type Succession } from './memberActivity';
 
 /** Managed teams, each with its manager's name and email. */
@@ -12,17 +13,48 @@ export const selectMembers = (db: Db) =>
     .selectAll('teams')
     .select(['displayName', 'email']);
 
-export async function changeTeamName(tx: Db, league: League, teamId: string, name: string, now: number) {
-  if ((await loadTeam(tx, league.id, teamId)).name === name) return;
-  const others = (await loadTeams(tx, league.id)).filter((team) => team.id !== teamId);
-  enforce(teamNameRefusal(name, others));
-  await updateTeam(tx, teamId, { name });
-  await recordMemberActivity(tx, league.id, now, { kind: 'renamed', teamId });
+interface Renaming {
+  teamName: string;
+  seen?: string;
+  byCommissioner: boolean;
+}
+
+export async function changeTeamName(
+  tx: Db,
+  team: Team,
+  { teamName, seen, byCommissioner }: Renaming,
+  now: number,
+) {
+  if (team.name === teamName) return;
+  const others = (await loadTeams(tx, team.leagueId)).filter(({ id }) => id !== team.id);
+  enforce(renamedMeanwhileRefusal(team, seen) ?? teamNameRefusal(teamName, others));
+  const formerNameId = await keepTeamName(tx, team);
+  await updateTeam(tx, team.id, { name: teamName });
+  await recordMemberActivity(tx, team.leagueId, now, {
+    kind: 'renamed',
+    teamId: team.id,
+    formerNameId,
+    byCommissioner,
+  });
 }
 
 export async function appointCommissioner(tx: Db, league: League, team: Team, by: Succession, now: number) {
   enforce(handOverRefusal(team));
   if (!team.userId || team.userId === league.commissionerId) return;
+  await signTypedText(tx, league);
   await updateLeague(tx, league.id, { commissionerId: team.userId });
+  await updateTeam(tx, team.id, { isInCare: 0 });
   await recordMemberActivity(tx, league.id, now, { kind: 'commissionerChanged', teamId: team.id, by });
+}
+
+/** What the commissioner typed stays theirs, to go with their account, when the role passes on. */
+async function signTypedText(tx: Db, { id, namedBy, commissionerId }: League): Promise<void> {
+  await updateLeague(tx, id, { namedBy: namedBy ?? commissionerId });
+  await tx
+    .updateTable('trades')
+    .set({ ruledBy: commissionerId })
+    .where('leagueId', '=', id)
+    .where('ruling', 'is not', null)
+    .where('ruledBy', 'is', null)
+    .execute();
 }

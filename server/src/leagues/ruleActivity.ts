@@ -25,7 +25,12 @@ export const recordRuleActivity = activityRecorder('rules', {
     sentence: ({ teamId }, names) =>
       `${names.team(teamId)} joined after the last roll, so the order will be rolled again.`,
   },
-  renamed: { title: 'League renamed', details: {}, sentence: () => 'The commissioner renamed the league.' },
+  renamed: {
+    title: 'League renamed',
+    details: { formerNameId: id.optional() },
+    sentence: ({ formerNameId }, names) =>
+      `The commissioner renamed the league.${names.formerly(formerNameId)}`,
+  },
   scheduleFollowed: {
     title: 'Fixtures changed',
     details: { count: z.int() },

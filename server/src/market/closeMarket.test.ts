@@ -75,17 +75,21 @@ test('no override revives a vetoed trade with a team that has lost its manager',
   });
 });
 
-test("a commissioner's reason that names a manager goes with their account", async ({ server }) => {
+test("a commissioner's reason goes with their account if it names them, and with nobody else's", async ({
+  server,
+}) => {
   const {
     managers: [commissioner, leaver, c, d],
     agree,
-    readTrade,
   } = await setUpMarket(server);
-  const [named, unnamed] = [await agree(leaver, c), await agree(commissioner, d)];
   const rule = (params, reason) => override(commissioner, params, 'approve', reason);
-  await rule(named, `${leaver.displayName} asked nicely`);
-  await rule(unnamed, 'A fair swap');
+  await rule(await agree(leaver, c), `${commissioner.displayName} has spoken`);
+  await rule(await agree(commissioner, d), 'A fair swap');
+  const rowsWith = async (text) => (await everyRow(server.db)).filter((row) => row.includes(text));
+
   await leaver.call(deleteMe);
-  expect((await everyRow(server.db)).filter((row) => row.includes(leaver.displayName))).toEqual([]);
-  expect((await readTrade(unnamed)).ruling.reason).toBe('A fair swap');
+  expect(await rowsWith('has spoken')).not.toEqual([]);
+  await commissioner.call(deleteMe);
+  expect(await rowsWith(commissioner.displayName)).toEqual([]);
+  expect(await rowsWith('A fair swap')).not.toEqual([]);
 });

@@ -1,55 +1,73 @@
 import {
-  anonymousLeagueName,
-  anonymousTeamName,
   longestStanding,
   mentions,
+  NEUTRAL_LEAGUE_NAME,
+  neutralTeamName,
   type Person,
 } from '@fcl/core/league/departure';
 import type { Db } from '@fcl/server/db/database';
-import { loadTeams, lockLeague, type Team, updateLeague, updateTeam } from '@fcl/server/leagues/league';
+import { loadTeams, lockLeague, updateLeague, updateTeam } from '@fcl/server/leagues/league';
 import { recordMemberActivity } from '@fcl/server/leagues/memberActivity';
-import { appointCommissioner, selectMembers } from '@fcl/server/leagues/members';
-import { closeMarket } from '@fcl/server/market/closeMarket';
+import { appointCommissioner } from '@fcl/server/leagues/members';
+import { vacateSeat } from '@fcl/server/setup/departures';
 import { redactRulings } from '@fcl/server/trades/redactRulings';
 
-async function releaseTeam(tx: Db, team: Team & Person, now: number): Promise<void> {
-  const league = await lockLeague(tx, team.leagueId);
-  const others = (await loadTeams(tx, league.id)).filter(({ id }) => id !== team.id);
-  const heir = longestStanding(others);
+/** Gives whether the league goes on. */
+async function releaseTeam(tx: Db, leagueId: string, userId: string, now: number): Promise<boolean> {
+  const league = await lockLeague(tx, leagueId);
+  const teams = await loadTeams(tx, leagueId);
+  const team = teams.find((each) => each.userId === userId);
+  if (!team) return true;
+  const heir = longestStanding(teams.filter((other) => other !== team));
   if (!heir) {
-    await tx.deleteFrom('leagues').where('id', '=', league.id).execute();
-    return;
+    await tx.deleteFrom('leagues').where('id', '=', leagueId).execute();
+    return false;
   }
-  await updateTeam(tx, team.id, { userId: null, name: anonymousTeamName(team, team.name, others) });
-  await updateLeague(tx, league.id, { name: anonymousLeagueName(team, league.name) });
-  await redactRulings(tx, league.id, (text) => mentions(text, team));
-  await closeMarket(tx, league.id, now, team.id);
-  await recordMemberActivity(tx, league.id, now, { kind: 'unmanaged', teamId: team.id });
-  if (league.commissionerId === team.userId) await appointCommissioner(tx, league, heir, 'deletion', now);
+  await vacateSeat(tx, team, now);
+  await recordMemberActivity(tx, leagueId, now, { kind: 'unmanaged', teamId: team.id });
+  if (league.commissionerId === userId) await appointCommissioner(tx, league, heir, 'deletion', now);
+  return true;
 }
 
-/** A league may bear the name of a founder who handed it over and left. */
-async function renameFormerLeagues(tx: Db, userId: string): Promise<string[]> {
-  const leagues = await tx
-    .selectFrom('formerTeams')
-    .innerJoin('users', 'users.id', 'formerTeams.userId')
-    .innerJoin('leagues', 'leagues.id', 'formerTeams.leagueId')
-    .select(['leagues.id', 'leagues.name', 'displayName', 'email'])
-    .where('users.id', '=', userId)
+/** Renames the teams that they left behind, and the league if they called it after themselves. */
+async function forgetNames(tx: Db, leagueId: string, person: Person & { id: string }): Promise<void> {
+  const leftBehind = await tx
+    .selectFrom('formerNames')
+    .innerJoin('teams', (join) =>
+      join.onRef('teams.id', '=', 'teamId').onRef('teams.name', '=', 'formerNames.name'),
+    )
+    .select('teams.id')
+    .distinct()
+    .where('formerNames.leagueId', '=', leagueId)
+    .where('formerNames.userId', '=', person.id)
+    .where('teams.userId', 'is', null)
     .execute();
-  const namesakes = leagues.filter(({ name, ...person }) => mentions(name, person));
-  for (const { id, name, ...person } of namesakes)
-    await updateLeague(tx, id, { name: anonymousLeagueName(person, name) });
-  return namesakes.map(({ id }) => id);
+  for (const { id } of leftBehind)
+    await updateTeam(tx, id, { name: neutralTeamName(await loadTeams(tx, leagueId)) });
+
+  const { name, namedBy } = await lockLeague(tx, leagueId);
+  if (namedBy !== person.id) return;
+  await updateLeague(tx, leagueId, {
+    name: mentions(name, person) ? NEUTRAL_LEAGUE_NAME : name,
+    namedBy: null,
+  });
 }
 
 /** Leaves a user's teams unmanaged, ahead of deleting the account. Gives the ids of the leagues that changed. */
 export async function releaseTeamsOf(tx: Db, userId: string, now: number): Promise<string[]> {
-  const teams = await selectMembers(tx)
+  const person = await tx.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  if (!person) return [];
+  const leagues = await tx
+    .selectFrom('teams')
+    .select('leagueId')
     .where('userId', '=', userId)
+    .union(tx.selectFrom('formerNames').select('leagueId').where('userId', '=', userId))
+    .union(tx.selectFrom('leagues').select('id as leagueId').where('namedBy', '=', userId))
     // Two deletions that lock their leagues in the same order cannot deadlock.
     .orderBy('leagueId')
     .execute();
-  for (const team of teams) await releaseTeam(tx, team, now);
-  return [...teams.map((team) => team.leagueId), ...(await renameFormerLeagues(tx, userId))];
+  for (const { leagueId } of leagues)
+    if (await releaseTeam(tx, leagueId, userId, now)) await forgetNames(tx, leagueId, person);
+  await redactRulings(tx, userId, (text) => mentions(text, person));
+  return leagues.map(({ leagueId }) => leagueId);
 }

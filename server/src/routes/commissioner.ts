@@ -1,16 +1,24 @@
 import { DONE } from '@fcl/core/protocol/fields';
 import { deleteLeague } from '@fcl/core/protocol/leagues';
 import { rollDraftOrder, saveSettings } from '@fcl/core/protocol/leagueSettings';
-import { handOverLeague, removeTeam, replaceInviteCode } from '@fcl/core/protocol/members';
+import {
+  addSeat,
+  handOverLeague,
+  makeSeatCode,
+  removeTeam,
+  renameSeat,
+  replaceInviteCode,
+} from '@fcl/core/protocol/members';
 import type { Db } from '@fcl/server/db/database';
 import { route } from '@fcl/server/http/route';
 import { changeLeague, type League, loadTeam } from '@fcl/server/leagues/league';
-import { appointCommissioner } from '@fcl/server/leagues/members';
+import { appointCommissioner, changeTeamName } from '@fcl/server/leagues/members';
 import { requireCommissioner } from '@fcl/server/leagues/membership';
 import { changeSettings, rerollOrder } from '@fcl/server/setup/changeSettings';
+import { depart } from '@fcl/server/setup/departures';
 import { renewInviteCode } from '@fcl/server/setup/invites';
 import { clearLoyaltiesTo } from '@fcl/server/setup/loyalties';
-import { unseatTeam } from '@fcl/server/setup/seats';
+import { addTeam, loadUnmanagedTeam, offerSeat } from '@fcl/server/setup/seats';
 import type { FastifyInstance } from 'fastify';
 
 export function commissionerRoutes(app: FastifyInstance): void {
@@ -50,11 +58,32 @@ export function commissionerRoutes(app: FastifyInstance): void {
     return DONE;
   });
 
+  route(app, addSeat, async (call) => ({
+    teamId: await govern(call, (tx, league, now) =>
+      addTeam(tx, league, { userId: null, name: call.body.teamName }, now),
+    ),
+  }));
+
+  route(app, makeSeatCode, async (call) => ({
+    code: await govern(call, async (tx, league, now) =>
+      offerSeat(tx, await loadUnmanagedTeam(tx, league.id, call.params.teamId), now),
+    ),
+  }));
+
+  route(app, renameSeat, async (call) => {
+    await govern(call, async (tx, league, now) => {
+      const team = await loadUnmanagedTeam(tx, league.id, call.params.teamId);
+      await changeTeamName(tx, team, { ...call.body, byCommissioner: true }, now);
+    });
+    return DONE;
+  });
+
   route(app, removeTeam, async (call) => {
-    const { teamId } = call.params;
-    const { userId } = await govern(call, (tx, league, now) =>
-      unseatTeam(tx, league, teamId, 'removed', now),
-    );
+    const { userId } = await govern(call, async (tx, league, now) => {
+      const team = await loadTeam(tx, league.id, call.params.teamId);
+      await depart(tx, league, team, 'removed', now);
+      return team;
+    });
     if (userId) bus.publish('accessRevoked', { userId });
     return DONE;
   });

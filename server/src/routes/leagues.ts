@@ -1,16 +1,19 @@
 import { listActivity } from '@fcl/core/protocol/activity';
 import { DONE } from '@fcl/core/protocol/fields';
 import { createLeague, getLeague, joinLeague, listLeagues, previewInvite } from '@fcl/core/protocol/leagues';
-import { leaveLeague, renameTeam, setLoyalty } from '@fcl/core/protocol/members';
+import { leaveLeague, renameTeam, setCare, setLoyalty } from '@fcl/core/protocol/members';
+import type { Db } from '@fcl/server/db/database';
 import { route } from '@fcl/server/http/route';
 import { loadActivityPage } from '@fcl/server/leagues/activityFeed';
-import { changeLeague } from '@fcl/server/leagues/league';
+import { changeLeague, type League } from '@fcl/server/leagues/league';
 import { changeTeamName } from '@fcl/server/leagues/members';
+import { type Membership, requireMembership } from '@fcl/server/leagues/membership';
+import { chooseCare } from '@fcl/server/setup/care';
+import { depart } from '@fcl/server/setup/departures';
 import { describeLeague, summarizeLeaguesOf } from '@fcl/server/setup/describeLeague';
 import { foundLeague } from '@fcl/server/setup/foundLeague';
 import { acceptInvite, describeInvite } from '@fcl/server/setup/invites';
 import { chooseLoyalty } from '@fcl/server/setup/loyalties';
-import { unseatTeam } from '@fcl/server/setup/seats';
 import type { FastifyInstance } from 'fastify';
 
 export function leagueRoutes(app: FastifyInstance): void {
@@ -35,18 +38,31 @@ export function leagueRoutes(app: FastifyInstance): void {
     return DONE;
   });
 
-  route(app, renameTeam, async ({ team, body }) => {
-    await changeLeague(context, team.leagueId, (tx, league) =>
-      changeTeamName(tx, league, team.id, body.teamName, clock.now()),
+  route(app, setCare, async ({ userId, params: { leagueId, teamId }, body: { on } }) => {
+    await changeLeague(context, leagueId, (tx, league) =>
+      chooseCare(tx, league, { userId, teamId, on }, clock.now()),
     );
     return DONE;
   });
 
-  route(app, leaveLeague, async ({ team, userId }) => {
-    await changeLeague(context, team.leagueId, (tx, league) =>
-      unseatTeam(tx, league, team.id, 'left', clock.now()),
+  /** Reads the caller's team again under the league's lock, since it may just have changed hands. */
+  function changeOwnTeam(
+    { league: { id }, userId }: { league: League; userId: string },
+    act: (tx: Db, own: Membership) => Promise<void>,
+  ) {
+    return changeLeague(context, id, async (tx) => act(tx, await requireMembership(tx, id, userId)));
+  }
+
+  route(app, renameTeam, async (call) => {
+    await changeOwnTeam(call, (tx, { team }) =>
+      changeTeamName(tx, team, { ...call.body, byCommissioner: false }, clock.now()),
     );
-    bus.publish('accessRevoked', { userId });
+    return DONE;
+  });
+
+  route(app, leaveLeague, async (call) => {
+    await changeOwnTeam(call, (tx, { league, team }) => depart(tx, league, team, 'left', clock.now()));
+    bus.publish('accessRevoked', { userId: call.userId });
     return DONE;
   });
 }

@@ -11,6 +11,7 @@ import type { LeagueSettings } from '@fcl/core/protocol/leagueSettings';
 import type { Db } from '@fcl/server/db/database';
 import { loadNames } from '@fcl/server/leagues/activityFeed';
 import { assignSlots, rollOrder } from '@fcl/server/leagues/draftOrder';
+import { renameLeague } from '@fcl/server/leagues/formerNames';
 import { type League, loadTeams, schedulePlanOf, updateLeague } from '@fcl/server/leagues/league';
 import { loadProgress, requireUnlocked } from '@fcl/server/leagues/locks';
 import { loadPeriods, savePeriods } from '@fcl/server/leagues/periods';
@@ -42,7 +43,7 @@ export async function changeSettings(tx: Db, league: League, edit: Edit, now: nu
   const { name, order, schedule, ...rules } = next;
   // The name is typed text and may hold a person's own, so it stays out of the log.
   const { from, to } = differences(current, { ...rules, order, schedule });
-  await updateLeague(tx, league.id, { name, rules: JSON.stringify(rules) });
+  await updateLeague(tx, league.id, { rules: JSON.stringify(rules) });
   if ('order' in to) {
     await assignSlots(tx, order ?? []);
     await updateLeague(tx, league.id, { orderSource: order ? 'arranged' : 'pending' });
@@ -53,7 +54,10 @@ export async function changeSettings(tx: Db, league: League, edit: Edit, now: nu
   }
   await bookWaiverRun(tx, { ...league, rules }, now);
 
-  if (name !== current.name) await recordRuleActivity(tx, league.id, now, { kind: 'renamed' });
+  if (name !== current.name) {
+    const formerNameId = await renameLeague(tx, league, name);
+    await recordRuleActivity(tx, league.id, now, { kind: 'renamed', formerNameId });
+  }
   if (namesIn(to).length > 0)
     await recordRuleActivity(tx, league.id, now, { kind: 'changed', from, to, teamCount: rules.teamCount });
 }

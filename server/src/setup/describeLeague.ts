@@ -68,10 +68,12 @@ export async function describeLeague(
     myTeamId: team.id,
     isCommissioner,
     inviteCode: isCommissioner ? league.inviteCode : null,
-    inviteOrigin: isCommissioner && league.phase === 'setup' ? originForFriends(settings) : null,
+    inviteOrigin: isCommissioner ? originForFriends(settings) : null,
     teams: teams.map((row) => ({
       ...row,
       isManaged: row.userId !== null,
+      isInCare: row.isInCare === 1,
+      seatCode: isCommissioner ? row.seatCode : null,
       isCommissioner: row.userId === league.commissionerId,
     })),
     periods: await loadPeriods(db, league.id),

@@ -8,7 +8,7 @@ import { fixturesKeyOf, savePeriods } from '@fcl/server/leagues/periods';
 import { enforce } from '@fcl/server/refused';
 import { loadMatches, loadRealTeams, loadTournament } from '@fcl/server/tournaments/tournament';
 import { unusedInviteCode } from './invites';
-import { seatManager } from './seats';
+import { seatTeam } from './seats';
 
 export async function foundLeague({ db, clock }: Context, userId: string, form: NewLeague): Promise<string> {
   const { tournamentId, name, teamName, timeZone } = form;
@@ -38,7 +38,7 @@ export async function foundLeague({ db, clock }: Context, userId: string, form: 
       .execute();
     await tx.insertInto('drafts').values({ id: randomUUID(), leagueId, createdAt: now }).execute();
     await savePeriods(tx, leagueId, planPeriods(DEFAULT_PLAN, [], { matches, timeZone, now }));
-    const teamId = await seatManager(tx, { leagueId, userId, name: teamName, draftSlot: 1, joinedAt: now });
+    const teamId = await seatTeam(tx, { leagueId, userId, name: teamName, draftSlot: 1, joinedAt: now });
     await recordMemberActivity(tx, leagueId, now, { kind: 'created', teamId });
   });
   return leagueId;

@@ -1,44 +1,53 @@
-import { BAD_CODE, joiningRefusal, REMOVED, teamNameRefusal } from '@fcl/core/league/membership';
-import { drawInviteCode } from '@fcl/core/protocol/inviteCode';
+import { BAD_CODE, BAD_SEAT_CODE, joiningRefusal, REMOVED } from '@fcl/core/league/membership';
+import { drawInviteCode, isSeatCode } from '@fcl/core/protocol/inviteCode';
+import { LEAGUE_ENDED } from '@fcl/core/refusal';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
+import { findInvite } from '@fcl/server/leagues/findInvite';
 import {
   changeLeague,
   type League,
+  loadDraftId,
   loadLeague,
   loadTeams,
   type Team,
   updateLeague,
 } from '@fcl/server/leagues/league';
 import { recordMemberActivity } from '@fcl/server/leagues/memberActivity';
-import { recordRuleActivity } from '@fcl/server/leagues/ruleActivity';
 import { secureRandom } from '@fcl/server/leagues/secureRandom';
 import { enforce, Refused } from '@fcl/server/refused';
 import { limitGuesses } from '@fcl/server/sessions/guesses';
 import { loadTournament } from '@fcl/server/tournaments/tournament';
-import { seatManager } from './seats';
-
-const findByCode = (db: Db, code: string) =>
-  db.selectFrom('leagues').select('id').where('inviteCode', '=', code).executeTakeFirst();
+import { addTeam, takeSeat } from './seats';
 
 export async function unusedInviteCode(db: Db): Promise<string> {
   const code = drawInviteCode(secureRandom);
-  return (await findByCode(db, code)) ? unusedInviteCode(db) : code;
+  return (await findInvite(db, code)) ? unusedInviteCode(db) : code;
 }
+
+const badCode = (code: string) => new Refused(400, isSeatCode(code) ? BAD_SEAT_CODE : BAD_CODE);
 
 async function redeem(context: Context, userId: string, code: string): Promise<string> {
-  const league = await limitGuesses(context, 'inviteCode', userId, () => findByCode(context.db, code));
-  if (!league) throw new Refused(400, BAD_CODE);
-  return league.id;
+  const invite = await limitGuesses(context, 'inviteCode', userId, () => findInvite(context.db, code));
+  if (!invite) throw badCode(code);
+  return invite.leagueId;
 }
 
-async function requireWelcome(db: Db, league: League, teams: Team[], userId: string): Promise<void> {
+/** Refuses a newcomer whom the code does not admit. Gives the team that it hands over, if it is a seat's. */
+async function requireWelcome(db: Db, league: League, teams: Team[], userId: string, code: string) {
+  const seat = teams.find(({ seatCode }) => seatCode === code);
+  if (seat) {
+    enforce(league.phase === 'ended' ? LEAGUE_ENDED : null);
+    return seat;
+  }
+  if (league.inviteCode !== code) throw badCode(code);
   const removal = await db
     .selectFrom('formerTeams')
     .select('id')
-    .where((eb) => eb.and({ leagueId: league.id, userId, barredCode: league.inviteCode }))
+    .where((eb) => eb.and({ leagueId: league.id, userId, barredCode: code }))
     .executeTakeFirst();
   enforce(removal ? REMOVED : joiningRefusal(league, teams.length));
+  return undefined;
 }
 
 export async function describeInvite(context: Context, userId: string, code: string) {
@@ -46,13 +55,15 @@ export async function describeInvite(context: Context, userId: string, code: str
   const league = await loadLeague(db, await redeem(context, userId, code));
   const teams = await loadTeams(db, league.id);
   const isMember = teams.some((team) => team.userId === userId);
-  if (!isMember) await requireWelcome(db, league, teams, userId);
+  const seat = isMember ? undefined : await requireWelcome(db, league, teams, userId, code);
+  const liveDraftId = league.phase === 'drafting' ? await loadDraftId(db, league.id) : null;
   return {
     name: league.name,
     rules: league.rules,
     tournament: await loadTournament(db, league.tournamentId),
     teamsJoined: teams.length,
     joinedLeagueId: isMember ? league.id : null,
+    seat: seat ? { teamName: seat.name, liveDraftId } : null,
   };
 }
 
@@ -60,19 +71,10 @@ export async function acceptInvite(context: Context, userId: string, code: strin
   const leagueId = await redeem(context, userId, code);
   const now = context.clock.now();
   await changeLeague(context, leagueId, async (tx, league) => {
-    if (league.inviteCode !== code) throw new Refused(400, BAD_CODE);
     const teams = await loadTeams(tx, leagueId);
     if (teams.some((team) => team.userId === userId)) return;
-    await requireWelcome(tx, league, teams, userId);
-    enforce(teamNameRefusal(name, teams));
-    // Seniority decides who succeeds a commissioner, so no two teams share a joining time.
-    const joinedAt = Math.max(now, ...teams.map((team) => team.joinedAt + 1));
-    const teamId = await seatManager(tx, { leagueId, userId, name, draftSlot: teams.length + 1, joinedAt });
-    await recordMemberActivity(tx, leagueId, now, { kind: 'joined', teamId });
-    if (league.orderSource === 'rolled') {
-      await updateLeague(tx, leagueId, { orderSource: 'pending' });
-      await recordRuleActivity(tx, leagueId, now, { kind: 'rollLapsed', teamId });
-    }
+    const seat = await requireWelcome(tx, league, teams, userId, code);
+    await (seat ? takeSeat(tx, seat, userId, name, now) : addTeam(tx, league, { userId, name }, now));
   });
   return leagueId;
 }

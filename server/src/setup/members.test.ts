@@ -12,6 +12,7 @@ import { releaseTeamsOf } from '@fcl/server/phases/releaseTeams';
 import { editSettings, readActivity, readLeague, setUpLeague } from '@fcl/server/testing/leagues';
 import { setUpSeason } from '@fcl/server/testing/seasons';
 import { test } from '@fcl/server/testing/serverTest';
+import { everyRow } from '@fcl/server/testing/storage';
 import { expect } from 'vitest';
 
 const join = (user, code) => user.call(joinLeague, { body: { code, teamName: user.teamName } });
@@ -83,7 +84,7 @@ test('a deleted commissioner is replaced by the longest-standing manager, whatev
   await release(server, founder);
   const after = await readLeague({ ...league, commissioner: third });
   expect(after.isCommissioner).toBe(true);
-  expect(after.teams.at(-1)).toMatchObject({ name: 'Cover Drives', isManaged: false, managerName: null });
+  expect(after.teams.at(-1)).toMatchObject({ name: 'Team 2', isManaged: false, managerName: null });
 });
 
 test('a league with nobody left is deleted, even when its managers go at once', async ({ server }) => {
@@ -92,15 +93,59 @@ test('a league with nobody left is deleted, even when its managers go at once', 
   expect(await server.db.selectFrom('leagues').selectAll().execute()).toEqual([]);
 });
 
-test('a team or league named after a deleted account loses that name', async ({ server }) => {
-  const managers = await named(server);
-  const league = await setUpLeague(server, { managers, name: "Ben's Bash" });
-  const other = await setUpLeague(server, { managers, name: 'Bengal Tigers' });
-  const [, ben] = league.managers;
-  await ben.call(renameTeam, { params: league.params, body: { teamName: 'BEN XI' } });
-  await release(server, ben);
-  expect(JSON.stringify([await readLeague(league), await readActivity(league)])).not.toMatch(/\bben\b/i);
-  expect((await readLeague(other)).name).toBe('Bengal Tigers');
+test("a deleted account's team gets a neutral name, and its earlier names leave Activity", async ({
+  server,
+}) => {
+  const league = await setUpLeague(server, { managers: await named(server) });
+  const [, , chitra] = league.managers;
+  for (const teamName of ["Chitra's Chargers", 'Raos Rock'])
+    await chitra.call(renameTeam, { params: league.params, body: { teamName } });
+  expect((await readActivity(league))[0]).toBe("Raos Rock changed its name. It was Chitra's Chargers.");
+
+  await chitra.call(deleteMe);
+  expect((await readLeague(league)).teams[2].name).toBe('Team 1');
+  expect(await readActivity(league)).toContain('Team 1 changed its name.');
+  expect((await everyRow(server.db)).filter((row) => /Chitra|Raos|Silly Points/.test(row))).toEqual([]);
+});
+
+test("a deleted account takes nobody else's name or text with it", async ({ server }) => {
+  const league = await setUpLeague(server, { managers: await named(server), name: 'Ben Stokes Cup' });
+  const [, ben, chitra] = league.managers;
+  await chitra.call(renameTeam, { params: league.params, body: { teamName: 'Bengal Tigers' } });
+  await ben.call(deleteMe);
+  const { name, teams } = await readLeague(league);
+  expect([name, ...teams.map((team) => team.name)]).toEqual([
+    'Ben Stokes Cup',
+    'Cover Drives',
+    'Team 1',
+    'Bengal Tigers',
+    'Googly Eyes',
+  ]);
+});
+
+test('a league that its commissioner called after themselves loses that name, and the earlier ones', async ({
+  server,
+}) => {
+  const managers = [await server.addUser('Chitra Rao'), await server.addUser()];
+  const league = await setUpLeague(server, { managers, name: 'Rao Cup' });
+  await editSettings(league, { name: "Chitra's League" });
+  expect((await readActivity(league))[0]).toBe('The commissioner renamed the league. It was Rao Cup.');
+
+  await league.commissioner.call(deleteMe);
+  const inherited = { ...league, commissioner: league.managers[1] };
+  expect((await readLeague(inherited)).name).toBe('Our League');
+  expect(await readActivity(inherited)).toContain('The commissioner renamed the league.');
+});
+
+test('a rename never replaces one made meanwhile on another device', async ({ server }) => {
+  const { params, commissioner } = await setUpLeague(server);
+  const rename = (teamName) =>
+    commissioner.call(renameTeam, { params, body: { teamName, seen: 'Cover Drives' } });
+  await rename('From the phone');
+  await expect(rename('From the laptop')).rejects.toMatchObject({
+    code: 'changedElsewhere',
+    message: expect.stringContaining('From the phone'),
+  });
 });
 
 test('the operator lists leagues and gives one a new commissioner', async ({ server }) => {

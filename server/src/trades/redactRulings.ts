@@ -2,42 +2,39 @@ import type { Db } from '@fcl/server/db/database';
 
 const REDACTED = 'Removed, as it named someone who has deleted their account';
 
-/** A commissioner's reason is free text and may name a manager. Such a reason goes when that account does. */
+/** A commissioner's reason is free text. One in which they named themselves goes when their account does. */
 export async function redactRulings(
   tx: Db,
-  leagueId: string,
-  namesLeaver: (text: string) => boolean,
+  userId: string,
+  namesThem: (text: string) => boolean,
 ): Promise<void> {
   const redact = (json: string) =>
     JSON.stringify(JSON.parse(json), (key, value: unknown) =>
-      key === 'reason' && namesLeaver(String(value)) ? REDACTED : value,
+      key === 'reason' && namesThem(String(value)) ? REDACTED : value,
     );
 
   const trades = await tx
     .selectFrom('trades')
-    .select(['id', 'ruling'])
-    .where('leagueId', '=', leagueId)
+    .select(['id', 'leagueId', 'ruling'])
+    .where('ruledBy', '=', userId)
     .execute();
-  for (const { id, ruling } of trades) {
-    if (!ruling || redact(ruling) === ruling) continue;
+  for (const { id: tradeId, leagueId, ruling } of trades) {
     await tx
       .updateTable('trades')
-      .set({ ruling: redact(ruling) })
-      .where('id', '=', id)
+      .set({ ruling: ruling && redact(ruling) })
+      .where('id', '=', tradeId)
       .execute();
-  }
-
-  const entries = await tx
-    .selectFrom('activity')
-    .select(['id', 'entry'])
-    .where((eb) => eb.and({ leagueId, topic: 'trade' }))
-    .execute();
-  for (const { id, entry } of entries) {
-    if (redact(entry) === entry) continue;
-    await tx
-      .updateTable('activity')
-      .set({ entry: redact(entry) })
-      .where((eb) => eb.and({ leagueId, id }))
+    const entries = await tx
+      .selectFrom('activity')
+      .select(['id', 'entry'])
+      .where((eb) => eb.and({ leagueId, topic: 'trade' }))
+      .where('entry', 'like', `%${tradeId}%`)
       .execute();
+    for (const { id, entry } of entries)
+      await tx
+        .updateTable('activity')
+        .set({ entry: redact(entry) })
+        .where((eb) => eb.and({ leagueId, id }))
+        .execute();
   }
 }

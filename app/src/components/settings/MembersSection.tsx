@@ -34,7 +34,7 @@ function RenameTeamForm({ league }: Pick<LeagueSetup, 'league'>) {
 }
 
 export function MembersSection({ league }: LeagueSetup) {
-  const cannotLeave = removalRefusal(league.phase, league);
+  const cannotLeave = removalRefusal(league.phase, { ...league, isManaged: true });
   return (
     <Screen surface="light">
       <InviteCard league={league} replaceable />

@@ -1,6 +1,7 @@
 import type { ActivityTopic } from '@fcl/core/protocol/activity';
 import type { LeaguePhase } from '@fcl/core/protocol/leagueRules';
 import type { OrderSource } from '@fcl/core/protocol/leagues';
+import type { Flag } from '@fcl/server/db/columns';
 import type { Generated } from 'kysely';
 
 export interface LeagueTables {
@@ -9,6 +10,8 @@ export interface LeagueTables {
     tournamentId: string;
     commissionerId: string;
     name: string;
+    /** The user who typed the name. Null stands for the present commissioner. */
+    namedBy: string | null;
     inviteCode: string;
     /** JSON: `LeagueRules`. */
     rules: string;
@@ -26,7 +29,7 @@ export interface LeagueTables {
   teams: {
     id: string;
     leagueId: string;
-    /** Null for a bot's or a deleted account's team, which is unmanaged. */
+    /** Null for an unmanaged team: a bot, a seat yet to be taken, or one whose manager has gone. */
     userId: string | null;
     name: string;
     /** Counts from 1. */
@@ -36,7 +39,12 @@ export interface LeagueTables {
     lostLoyaltyId: string | null;
     faabSpent: Generated<number>;
     joinedAt: number;
+    /** The commissioner drafts for it by hand. An unmanaged team is otherwise drafted by a bot. */
+    isInCare: Generated<Flag>;
+    seatCode: string | null;
   };
+  /** What a team, or the league, was called. Activity holds only the id, so the name goes with its author's account. */
+  formerNames: { id: string; leagueId: string; teamId: string | null; userId: string | null; name: string };
   /** Teams that left before the draft, kept so that Activity can name them. */
   formerTeams: {
     id: string;

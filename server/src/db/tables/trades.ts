@@ -10,6 +10,8 @@ export interface TradeTables {
     players: string;
     /** JSON: a `Ruling`. */
     ruling: string | null;
+    /** The user who typed the ruling's reason. Null stands for the present commissioner. */
+    ruledBy?: string | null;
   };
   tradeVotes: { tradeId: string; teamId: string; veto: Flag };
 }
