@@ -31,6 +31,14 @@ const LAYERS = {
     ['server.ts'],
     ['cli'],
   ],
+  'server/src/drafts': [
+    ['log', 'activity.ts', 'limits.ts', 'seating.ts', 'signals.ts'],
+    ['pools.ts'],
+    ['instructions.ts', 'mockDrafts.ts'],
+    ['room'],
+    ['cluster', 'describeRoom.ts'],
+    ['rooms.ts'],
+  ],
 };
 
 /** The layers as zones for `import/no-restricted-paths`. */

@@ -3,9 +3,8 @@ import type { WebSocket } from '@fastify/websocket';
 import type { ServerMessage } from '@fcl/core/protocol/socket';
 import type { Session } from '@fcl/server/sessions/sessions';
 import { SOCKET_LIMITS } from './limits';
-import { textFrame } from './textFrame';
 
-const encode = (message: ServerMessage) => textFrame(JSON.stringify(message));
+const AS_TEXT = { binary: false };
 
 /** A signed-in user's socket. */
 export class Connection {
@@ -31,20 +30,19 @@ export class Connection {
   }
 
   send(message: ServerMessage): void {
-    this.sendEncoded(encode(message));
+    this.sendEncoded(JSON.stringify(message));
   }
 
-  /** Safe beside ws's own pings and closes only while compression is off, when it never holds a frame back. */
-  sendEncoded(bytes: Buffer): void {
+  sendEncoded(json: string | Buffer): void {
     if (!this.isOpen) return;
     if (this.isTooFarBehind) this.socket.terminate();
-    else this.stream.write(bytes);
+    else this.socket.send(json, AS_TEXT);
   }
 }
 
 /** Encodes the message once, however many it goes to. */
 export function broadcast(connections: Iterable<Connection>, message: ServerMessage): void {
-  const bytes = encode(message);
+  const bytes = Buffer.from(JSON.stringify(message));
   for (const connection of connections) connection.sendEncoded(bytes);
 }
 

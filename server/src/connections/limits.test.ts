@@ -1,7 +1,7 @@
 import { CLOSE_CODES } from '@fcl/core/protocol/socket';
 import { SECOND } from '@fcl/core/time';
 import { MOST_COMMANDS_FROM_A_TEAM } from '@fcl/server/drafts/limits';
-import { appendToLogs } from '@fcl/server/drafts/log';
+import { appendToLogs } from '@fcl/server/drafts/log/log';
 import { test } from '@fcl/server/testing/cluster';
 import { setUpLot } from '@fcl/server/testing/drafts';
 import { eventually } from '@fcl/server/testing/eventually';

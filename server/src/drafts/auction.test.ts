@@ -28,7 +28,7 @@ test('acceptance check 7: Match takes the player at 120 and spends the card', as
   expect(draft.state().teams[2]).toMatchObject({ budget: 879, rtmLeft: 0 });
 });
 
-test('fault 4: of two bids of 51 together, one leads and the other is told why', async ({ server }) => {
+test('of two bids of 51 together, one leads and the other is told why', async ({ server }) => {
   const draft = await setUpLot(server);
   const bids = await Promise.allSettled([2, 4].map((slot) => draft.act(slot, { type: 'bid', amount: 51 })));
   expect(bids.filter(({ status }) => status === 'rejected')).toMatchObject([
@@ -37,9 +37,7 @@ test('fault 4: of two bids of 51 together, one leads and the other is told why',
   expect(draft.socket(1).received('bid')).toMatchObject([{ amount: 51 }]);
 });
 
-test('fault 5: a holder whose phone sleeps for 4 s at the hammer returns to 6 s and can match', async ({
-  server,
-}) => {
+test('a holder whose phone sleeps for 4 s at the hammer returns to 6 s and can match', async ({ server }) => {
   const draft = await setUpLot(server);
   await draft.socket(3).close();
   await draft.expire();
@@ -52,7 +50,7 @@ test('fault 5: a holder whose phone sleeps for 4 s at the hammer returns to 6 s 
   expect(draft.state().picks[0]).toMatchObject({ teamId: draft.teamId(3), price: 50 });
 });
 
-test("fault 10: after every event, each client's state equals a fresh snapshot", async ({ server }) => {
+test("after every event, each client's state equals a fresh snapshot", async ({ server }) => {
   const draft = await setUpLot(server, { rules: { rosterSize: 3, starters: 2, rtmStyle: 'finalRaise' } });
   const clocks = { pickSeconds: 45, bidSeconds: 20, rtmSeconds: 8 };
   const steps = [

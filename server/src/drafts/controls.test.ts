@@ -34,7 +34,7 @@ test('acceptance check 5: a reverted player is back in the pool, with the same t
   expect([draft.state().status, draft.slotOnTurn()]).toEqual(['paused', 2]);
 });
 
-test('fault 9: the draft goes on without its commissioner, whose controls work from a second device', async ({
+test('the draft goes on without its commissioner, whose controls work from a second device', async ({
   server,
 }) => {
   const draft = await setUpDraft(server);

@@ -3,7 +3,7 @@ import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
 import type { Context } from '@fcl/server/context';
 import { loadLeague } from '@fcl/server/leagues/league';
 import { loadRealTeams } from '@fcl/server/tournaments/tournament';
-import { reopenRefusal } from './consequences';
+import { reopenRefusal } from './room/consequences';
 import { requireSeat, type Seating } from './seating';
 
 export async function describeRoom(

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import type { Actor } from '@fcl/core/draft/room';
 import type { DraftSetup } from '@fcl/core/protocol/draftState';
 import { id } from '@fcl/core/protocol/fields';
@@ -28,6 +29,8 @@ export interface Seating extends MockSeating {
   seed: number;
   createdAt: number;
 }
+
+export const newBotSeed = () => randomInt(2 ** 31);
 
 export async function loadSeating(db: Db, draftId: string): Promise<Seating> {
   const draft = await db.selectFrom('drafts').selectAll().where('id', '=', draftId).executeTakeFirst();

@@ -1,17 +1,9 @@
-import type { LogRow } from './log';
+import '@fcl/server/signals/bus';
 
-declare module '../signals/bus' {
+declare module '@fcl/server/signals/bus' {
   interface Signals {
     /** Something stored about a draft changed outside its room. */
     draftChanged: { draftId: string };
     instructionsChanged: { draftId: string; teamId: string };
-    /** A stored row, sent whole to save the other processes a query. */
-    draftAppended: LogRow;
-    processAlive: { processId: string };
-    /** Who is connected to a room through one process; null once that process has let the room go. */
-    roomPresence: { processId: string; draftId: string; seq: number; teamIds: string[] | null };
-    /** Asks the processes that carry a room for their presence, and whether they have carried it without a break. */
-    roomQuestion: { draftId: string; questionId: string };
-    roomVouchedFor: { questionId: string };
   }
 }

@@ -45,7 +45,7 @@ test('a pick that arrives just after the shown zero still counts', async ({ serv
   ]);
 });
 
-test('fault 1: when all 60 picks expire, 60 distinct players fill the rosters', async ({ server }) => {
+test('when all 60 picks expire, 60 distinct players fill the rosters', async ({ server }) => {
   const draft = await setUpDraft(server, { rules: { rosterSize: 15 } });
   for (let pick = 1; pick <= 60; pick++) await draft.expire();
 
@@ -58,7 +58,7 @@ test('fault 1: when all 60 picks expire, 60 distinct players fill the rosters', 
   });
 });
 
-test('fault 2: reconnecting five times in 2 s changes neither picks nor deadline', async ({ server }) => {
+test('reconnecting five times in 2 s changes neither picks nor deadline', async ({ server }) => {
   const draft = await setUpDraft(server);
   await draft.pickBest();
   const before = draft.state();
@@ -71,7 +71,7 @@ test('fault 2: reconnecting five times in 2 s changes neither picks nor deadline
 });
 
 test.for(['the same id', 'two ids'])(
-  'fault 3: a double tap at pick 4, with %s, makes one pick',
+  'a double tap at pick 4, with %s, makes one pick',
   async (ids, { server }) => {
     const draft = await setUpDraft(server);
     await draft.pickBest(3);

@@ -1,8 +1,8 @@
 import { setImmediate as yieldToRooms } from 'node:timers/promises';
 import type { Mock } from '@fcl/core/protocol/mocks';
 import type { Db } from '@fcl/server/db/database';
-import { History } from '@fcl/server/drafts/history';
-import { readLog } from '@fcl/server/drafts/log';
+import { History } from '@fcl/server/drafts/log/history';
+import { readLog } from '@fcl/server/drafts/log/log';
 import { decodeMockSeating } from '@fcl/server/drafts/seating';
 import { notFound } from '@fcl/server/refused';
 import { LRUCache } from 'lru-cache';

@@ -4,7 +4,7 @@ import type { MockPlan } from '@fcl/core/mocks/planMock';
 import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
 import { changeInstructions } from '@fcl/server/drafts/instructions';
 import { createMockDraft, deleteMockDraft } from '@fcl/server/drafts/mockDrafts';
-import { beginDraft, newBotSeed } from '@fcl/server/drafts/start';
+import { newBotSeed } from '@fcl/server/drafts/seating';
 import { enforce } from '@fcl/server/refused';
 import { lockUser } from '@fcl/server/sessions/lockUser';
 import { loadPool } from '@fcl/server/tournaments/pool';
@@ -51,6 +51,6 @@ export async function openMock(app: FastifyInstance, { userId, teams, rehearsal,
     if (rehearsal) await changeInstructions(tx, { draftId: id, teamId }, () => rehearsal.instructions);
     return id;
   });
-  await beginDraft(app, { draftId, userId });
+  await app.rooms.start(draftId, userId);
   return { draftId };
 }

@@ -1,9 +1,9 @@
 import { setImmediate as yieldToRooms } from 'node:timers/promises';
-import { pause } from '@fcl/core/draft/pause';
 import { fastForward } from '@fcl/core/mocks/fastForward';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { SkipTarget } from '@fcl/core/protocol/mocks';
-import { Refused } from '@fcl/server/refused';
+import { mockTooLongRefusal } from '@fcl/server/drafts/limits';
+import { enforce, Refused } from '@fcl/server/refused';
 import type { FastifyInstance } from 'fastify';
 
 /** One at a time for each user, so that nobody can crowd out the live rooms. */
@@ -39,18 +39,11 @@ export async function skipAhead(
   }
   skippingUserIds.add(userId);
   await rooms
-    .visit(draftId, userId, async (room, { teamId }) => {
+    .visit(draftId, userId, (room, { teamId }) => {
+      enforce(mockTooLongRefusal(room.history.seq));
       const skip = { teamId, to, fromTurn: room.state.turn };
-      for (let isStored = false; !isStored;) {
-        const from = room.state;
-        const events = await collectInSlices(fastForward(from, skip, context.clock.now(), room.facts));
-        await rooms.play(draftId, userId, ({ state, now }) => {
-          isStored = state === from;
-          // If a bot moved meanwhile, a pause holds the room still for the next try.
-          const outcome = isStored ? events : pause(state, now);
-          return Array.isArray(outcome) ? outcome : [];
-        });
-      }
+      const play = () => collectInSlices(fastForward(room.state, skip, context.clock.now(), room.facts));
+      return room.ask({ type: 'skip', play });
     })
     .finally(() => skippingUserIds.delete(userId));
 }

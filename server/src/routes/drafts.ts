@@ -11,7 +11,6 @@ import { describeRoom } from '@fcl/server/drafts/describeRoom';
 import { loadOwnInstructions, saveOwnInstructions } from '@fcl/server/drafts/instructions';
 import { loadDraftPool } from '@fcl/server/drafts/pools';
 import { loadOwnSeat, loadSeating } from '@fcl/server/drafts/seating';
-import { beginDraft } from '@fcl/server/drafts/start';
 import { route } from '@fcl/server/http/route';
 import type { FastifyInstance } from 'fastify';
 
@@ -35,7 +34,7 @@ export function draftRoutes(app: FastifyInstance): void {
   );
 
   route(app, startDraft, async ({ params, userId, body }) => {
-    await beginDraft(app, { ...params, ...body, userId });
+    await app.rooms.start(params.draftId, userId, body.emptySeats);
     return DONE;
   });
 

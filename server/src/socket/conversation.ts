@@ -1,9 +1,10 @@
 import { CLOSE_CODES, type ClientMessage, type CommandMessage } from '@fcl/core/protocol/socket';
+import type { Refusal } from '@fcl/core/refusal';
 import type { Allowance } from '@fcl/server/connections/allowance';
 import type { Connection } from '@fcl/server/connections/connection';
 import { SOCKET_LIMITS } from '@fcl/server/connections/limits';
 import { NOT_JOINED, refusalFor, TOO_FAST, TOO_MANY_LEAGUES } from '@fcl/server/connections/refusals';
-import type { Room } from '@fcl/server/drafts/room';
+import type { Room } from '@fcl/server/drafts/room/room';
 import { requireMembership } from '@fcl/server/leagues/membership';
 import type { FastifyInstance } from 'fastify';
 import { readMessage, refusalOf } from './readMessage';
@@ -103,14 +104,9 @@ export class Conversation {
     const { connection, room } = this;
     if (room?.draftId !== command.draftId || !room.audience.teamIds.has(connection))
       return connection.send(refusalOf(command, NOT_JOINED));
-    room.sequencer.submit({
-      userId: connection.userId,
-      connection,
-      commandId: command.id,
-      command,
-      receivedAt,
-      answer: (refusal) =>
-        connection.send(refusal ? refusalOf(command, refusal) : { type: 'accepted', id: command.id }),
-    });
+    const answer = (refusal: Refusal | null) =>
+      connection.send(refusal ? refusalOf(command, refusal) : { type: 'accepted', id: command.id });
+    const { userId } = connection;
+    room.post({ type: 'command', userId, connection, commandId: command.id, command, answer }, receivedAt);
   }
 }

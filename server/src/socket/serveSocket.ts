@@ -28,6 +28,8 @@ export async function serveSocket(app: FastifyInstance): Promise<void> {
   await app.register(websocket, {
     options: {
       maxPayload: SOCKET_LIMITS.messageBytes,
+      // Our messages are too small to gain from it, and each socket would hold a compressor.
+      perMessageDeflate: false,
       handleProtocols: (offered) => offered.has(BEARER_PROTOCOL) && BEARER_PROTOCOL,
     },
     // The library has already begun to close the socket, with the code that names the fault.

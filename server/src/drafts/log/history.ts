@@ -1,8 +1,7 @@
 import { evolve } from '@fcl/core/draft/evolve';
 import { NEW_DRAFT } from '@fcl/core/draft/lobby';
 import type { EventMessage } from '@fcl/core/protocol/socket';
-import { decodeEntries, type LogEntry } from './log';
-import type { LogRow } from './log';
+import { decodeEntries, type LogEntry, type LogRow } from './log';
 
 /** A draft's stored log, folded: its state, and which commands it has already obeyed. */
 export class History {

@@ -1,8 +1,8 @@
 import type { RoomFacts } from '@fcl/core/draft/room';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { DraftState } from '@fcl/core/protocol/draftState';
+import type { Seating } from '@fcl/server/drafts/seating';
 import type { Notifier } from '@fcl/server/notifier';
-import type { Seating } from './seating';
 
 /** Tells a league's managers whom they got and, if they are not in the room, that their turn has come. */
 export function notifyOfPicks(

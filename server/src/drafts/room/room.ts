@@ -5,29 +5,19 @@ import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { EventMessage, MessageOf } from '@fcl/core/protocol/socket';
 import type { Refusal } from '@fcl/core/refusal';
 import type { Connection } from '@fcl/server/connections/connection';
-import type { Context } from '@fcl/server/context';
+import { loadInstructions } from '@fcl/server/drafts/instructions';
+import { History } from '@fcl/server/drafts/log/history';
+import { type LogRow, readLog } from '@fcl/server/drafts/log/log';
+import { loadDraftPool } from '@fcl/server/drafts/pools';
+import { actorOf, loadSeating, NOT_SEATED, type Seating, setupOf } from '@fcl/server/drafts/seating';
 import { Audience } from './audience';
-import type { Committer } from './committer';
-import { History } from './history';
-import { loadInstructions } from './instructions';
-import { readLog } from './log';
-import type { Peers } from './peers';
-import { loadDraftPool } from './pools';
-import type { Pulse } from './pulse';
-import { actorOf, loadSeating, NOT_SEATED, type Seating, setupOf } from './seating';
+import type { Message, Request } from './mailbox';
 import { Sequencer } from './sequencer';
+import type { RoomServices } from './services';
 
 /** Past this many events at once, a snapshot is smaller and quicker to draw. */
 const MOST_EVENTS_SENT = 100;
 const EMPTY_POOL = indexPool([]);
-
-/** What all of a process's rooms share. */
-export interface RoomServices {
-  context: Context;
-  committer: Committer;
-  peers: Peers;
-  pulse: Pulse;
-}
 
 /** One draft in this process's memory: a copy of what is stored, and the sockets that follow it. */
 export class Room {
@@ -36,22 +26,39 @@ export class Room {
   readonly audience: Audience;
   readonly sequencer: Sequencer;
   facts: RoomFacts;
-  private readonly context: Context;
 
   constructor(
-    private readonly services: RoomServices,
+    readonly services: RoomServices,
     public seating: Seating,
   ) {
-    this.context = services.context;
     this.draftId = seating.draftId;
     this.history = new History(this.draftId);
     this.audience = new Audience(this.draftId);
     this.facts = { pool: EMPTY_POOL, instructions: new Map(), presentTeamIds: new Set(), seed: 0 };
     this.sequencer = new Sequencer(services, this);
+    // Nobody knows how long a room that was not in memory has been left.
+    this.post({ type: 'downtime', downMs: Infinity });
   }
 
   get state(): DraftState {
     return this.history.state;
+  }
+
+  get isUnused(): boolean {
+    return this.audience.teamIds.size === 0 && this.sequencer.isIdle && !this.sequencer.hasMovePlanned;
+  }
+
+  post(message: Message, at?: number): void {
+    this.sequencer.post(message, at);
+  }
+
+  ask(request: Request): Promise<void> {
+    return new Promise((resolve, reject) => this.post({ ...request, resolve, reject }));
+  }
+
+  /** Resolves once the room is fit to be shown: caught up, and paused if it was interrupted. */
+  async upToDate(): Promise<void> {
+    if (!this.sequencer.isIdle || !this.sequencer.hasRunWithoutBreak) await this.ask({ type: 'read' });
   }
 
   admit(connection: Connection, teamId: string): void {
@@ -68,6 +75,10 @@ export class Room {
     this.sharePresence();
   }
 
+  dismissAll(refusal: Refusal): void {
+    for (const connection of this.audience.teamIds.keys()) this.dismiss(connection, refusal);
+  }
+
   hearPresence(processId: string, teamIds: string[] | null): void {
     if (teamIds) this.audience.elsewhere.set(processId, teamIds);
     else this.audience.elsewhere.delete(processId);
@@ -75,12 +86,12 @@ export class Room {
   }
 
   tellPresence(): void {
-    this.services.peers.tellPresence(this.draftId, this.history.seq, this.audience.teamIdsHere);
+    this.services.others.tellPresence(this.draftId, this.history.seq, this.audience.teamIdsHere);
   }
 
   /** Reads whatever is new in the database. For the sequencer only, which does one thing at a time. */
   async reload(): Promise<void> {
-    const { db } = this.context;
+    const { db } = this.services.context;
     // The log comes first, so that the seats and the pool are no older than any start in it.
     const rows = await readLog(db, this.draftId, this.history.seq);
     const seating = await loadSeating(db, this.draftId);
@@ -97,6 +108,13 @@ export class Room {
     // A row may be our own, from a commit that seemed to fail and so was never passed on.
     if (rows.length > 0) this.sharePresence();
     if (hasChanged) this.audience.send({ type: 'roomChanged', draftId: this.draftId });
+  }
+
+  /** Applies a row that another process stored. Gives false if rows before it are missing. */
+  followRow(row: LogRow): boolean {
+    if (row.seq > this.history.seq + 1) return false;
+    if (row.seq > this.history.seq) this.announce(this.history.addRows([row]));
+    return true;
   }
 
   announce(events: EventMessage[]): void {
@@ -118,7 +136,7 @@ export class Room {
     const { presentTeamIds } = this.audience;
     if (presentTeamIds === this.facts.presentTeamIds) return;
     this.facts = { ...this.facts, presentTeamIds };
-    this.sequencer.wake();
+    this.post({ type: 'wake' });
   }
 
   private sharePresence(): void {
@@ -128,6 +146,13 @@ export class Room {
   private snapshot(): MessageOf<'state'> {
     const { draftId, seq, state } = this.history;
     const presentTeamIds = [...this.facts.presentTeamIds];
-    return { type: 'state', draftId, seq, serverTime: this.context.clock.now(), state, presentTeamIds };
+    return {
+      type: 'state',
+      draftId,
+      seq,
+      serverTime: this.services.context.clock.now(),
+      state,
+      presentTeamIds,
+    };
   }
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@fcl/core/time';
 import type { Context } from '@fcl/server/context';
-import type { LogRow } from './log';
-import { BEAT_MS, LONGEST_NORMAL_GAP_MS } from './pulse';
+import type { LogRow } from '@fcl/server/drafts/log/log';
+import { CHECK_EVERY_MS, LONGEST_NORMAL_GAP_MS } from '@fcl/server/drafts/room/downtimeWatch';
+import type { OtherProcesses } from '@fcl/server/drafts/room/services';
 
 /** Long enough for a dead process's clients to have noticed and moved. */
 const SILENT_FOR_DEAD_MS = 12 * SECOND;
@@ -19,11 +20,11 @@ interface PeerListener {
 }
 
 /** The other server processes on this database. SQLite has none. */
-export class Peers {
+export class Peers implements OtherProcesses {
   private readonly processId = randomUUID();
   private readonly processes = new Map<string, { heardAt: number; wasQuiet: boolean }>();
-  private readonly questions = new Map<string, (isVouchedFor: boolean) => void>();
-  private readonly timer = setInterval(() => this.beat(), BEAT_MS);
+  private readonly questions = new Map<string, (isCarried: boolean) => void>();
+  private readonly timer = setInterval(() => this.beat(), CHECK_EVERY_MS);
 
   constructor(
     private readonly context: Context,
@@ -31,7 +32,7 @@ export class Peers {
   ) {
     context.bus.subscribe('processAlive', ({ processId }) => this.hear(processId));
     context.bus.subscribe('roomPresence', ({ processId }) => this.hear(processId));
-    context.bus.subscribe('roomVouchedFor', ({ questionId }) => this.questions.get(questionId)?.(true));
+    context.bus.subscribe('roomCarried', ({ questionId }) => this.questions.get(questionId)?.(true));
   }
 
   isQuiet(processId: string): boolean {
@@ -54,15 +55,14 @@ export class Peers {
     return questionId;
   }
 
-  /** Whether another process has carried the room without a break. */
-  async vouchFor(draftId: string): Promise<boolean> {
+  async isCarriedElsewhere(draftId: string): Promise<boolean> {
     if (!this.context.settings.databaseUrl) return false;
     const questionId = this.ask(draftId);
     const giveUp = setTimeout(() => this.questions.get(questionId)?.(false), ANSWER_WAIT_MS);
-    const isVouchedFor = await new Promise<boolean>((resolve) => this.questions.set(questionId, resolve));
+    const isCarried = await new Promise<boolean>((resolve) => this.questions.set(questionId, resolve));
     clearTimeout(giveUp);
     this.questions.delete(questionId);
-    return isVouchedFor;
+    return isCarried;
   }
 
   stop(): void {

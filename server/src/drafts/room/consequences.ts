@@ -7,18 +7,17 @@ import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
-import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import { changeLeague, type League, updateLeague } from '@fcl/server/leagues/league';
+import { commissionerActivity, type DraftActivity, recordDraftActivity } from '@fcl/server/drafts/activity';
+import { changeInstructions } from '@fcl/server/drafts/instructions';
+import { Overtaken } from '@fcl/server/drafts/log/log';
+import { withdrawRemovedPlayers } from '@fcl/server/drafts/pools';
+import type { Seating } from '@fcl/server/drafts/seating';
+import { type League, updateLeague } from '@fcl/server/leagues/league';
 import { loadProgress } from '@fcl/server/leagues/locks';
 import { clearRosters, fillRosters } from '@fcl/server/phases/fillRosters';
 import { enforce } from '@fcl/server/refused';
 import { hasRosterChanged } from '@fcl/server/rosters/rosters';
-import { commissionerActivity, type DraftActivity, recordDraftActivity } from './activity';
-import { changeInstructions } from './instructions';
-import { appendOrThrow, type LogRow, Overtaken } from './log';
-import { withdrawRemovedPlayers } from './pools';
-import type { Seating } from './seating';
 
 interface Step {
   move: Move;
@@ -59,31 +58,23 @@ function activityOf({ move, events, before, after }: Step): DraftActivity[] {
   return activity;
 }
 
-export async function storeWithConsequences(
-  context: Context,
-  row: LogRow,
+export async function storeConsequences(
+  tx: Db,
+  league: League | undefined,
   consequences: Consequences,
   { seating, facts }: { seating: Seating; facts: RoomFacts },
+  now: number,
 ): Promise<void> {
-  const { draftId, leagueId } = seating;
   const { move, events, teamsLosingInstructions } = consequences;
-
-  async function store(tx: Db, league?: League) {
-    const hasLostTheRole =
-      league && move.actor.role === 'commissioner' && league.commissionerId !== seating.commissionerId;
-    const hasJustEnded = league?.phase === 'ended' && !seating.hasLeagueEnded;
-    if (hasLostTheRole || hasJustEnded) throw new Overtaken();
-    await appendOrThrow(tx, row);
-    for (const teamId of teamsLosingInstructions)
-      await changeInstructions(tx, { draftId, teamId }, (stored) =>
-        instructionsAfterAll(stored, teamId, events),
-      );
-    if (league) await followInLeague(tx, league, consequences, facts, context.clock.now());
-  }
-
-  await (leagueId ? changeLeague(context, leagueId, store) : context.db.transaction().execute(store));
+  const hasLostTheRole =
+    league && move.actor.role === 'commissioner' && league.commissionerId !== seating.commissionerId;
+  const hasJustEnded = league?.phase === 'ended' && !seating.hasLeagueEnded;
+  if (hasLostTheRole || hasJustEnded) throw new Overtaken();
   for (const teamId of teamsLosingInstructions)
-    context.bus.publish('instructionsChanged', { draftId, teamId });
+    await changeInstructions(tx, { draftId: seating.draftId, teamId }, (stored) =>
+      instructionsAfterAll(stored, teamId, events),
+    );
+  if (league) await followInLeague(tx, league, consequences, facts, now);
 }
 
 async function followInLeague(

@@ -1,10 +1,8 @@
 import { seatBotMove, stopMove } from '@fcl/core/autoplay/leagueMoves';
 import { nextMove, type TimedMove } from '@fcl/core/autoplay/nextMove';
-import { type RoomFacts, SERVER } from '@fcl/core/draft/room';
+import type { RoomFacts } from '@fcl/core/draft/room';
 import type { DraftState } from '@fcl/core/protocol/draftState';
-import type { Seating } from './seating';
-
-export const OUTAGE_PAUSE: TimedMove = { at: 0, actor: SERVER, command: { type: 'outage' } };
+import type { Seating } from '@fcl/server/drafts/seating';
 
 interface Situation {
   state: DraftState;

@@ -1,22 +1,23 @@
 import { MINUTE, SECOND } from '@fcl/core/time';
+import { readLog } from '@fcl/server/drafts/log/log';
 import { loadLeague } from '@fcl/server/leagues/league';
+import { log } from '@fcl/server/log';
 import { ON_POSTGRES, test } from '@fcl/server/testing/cluster';
 import { failCommits } from '@fcl/server/testing/databaseFaults';
 import { setUpDraft, setUpLot } from '@fcl/server/testing/drafts';
 import { eventually } from '@fcl/server/testing/eventually';
 import { sql } from 'kysely';
 import { expect, onTestFinished, vi } from 'vitest';
-import { readLog } from './log';
 
 const pausedByOutage = (remainingMs) => ({ status: 'paused', pause: { reason: 'outage', remainingMs } });
 const untilPaused = (draft) => draft.socket(1).until(({ state }) => state.pause?.resumeAt);
 
 function muteErrors() {
-  const errors = vi.spyOn(console, 'error').mockReturnValue();
+  const errors = vi.spyOn(log, 'error').mockReturnValue();
   onTestFinished(() => errors.mockRestore());
 }
 
-test('fault 11: a server that is away for 3 minutes mid-lot comes back paused, with every bid and a full clock', async ({
+test('a server that is away for 3 minutes mid-lot comes back paused, with every bid and a full clock', async ({
   startServer,
 }) => {
   const first = await startServer();

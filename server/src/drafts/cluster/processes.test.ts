@@ -13,7 +13,7 @@ import { describe, expect } from 'vitest';
 const untilPresent = (socket, count) => socket.until(({ presentTeamIds }) => presentTeamIds.length === count);
 
 describe('a room whose managers are on two processes', ON_POSTGRES, () => {
-  test('fault 4: of two equal bids on different processes, one leads', async ({ startServer }) => {
+  test('of two equal bids on different processes, one leads', async ({ startServer }) => {
     const processes = [await startServer(), await startServer()];
     const draft = await setUpLot(processes[0], { processes });
     for (let amount = 51; amount < 71; amount++) {

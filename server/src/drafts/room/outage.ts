@@ -1,0 +1,31 @@
+import { awaitedTeams } from '@fcl/core/autoplay/nextMove';
+import { type Move, SERVER } from '@fcl/core/draft/room';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import { SECOND } from '@fcl/core/time';
+import type { Audience } from './audience';
+import type { OtherProcesses } from './services';
+
+/** Shorter downtime stops only a clock that it ran out, or all but. */
+const ALWAYS_AN_OUTAGE_MS = 5 * SECOND;
+
+export const OUTAGE_PAUSE: Move = { actor: SERVER, command: { type: 'outage' } };
+
+/** What is counting down: a turn's clock, or the wait to resume. Events that leave it alone keep its identity. */
+export const countdownOf = ({ clock, pause }: DraftState) => clock ?? (pause?.resumeAt ? pause : null);
+export type Countdown = NonNullable<ReturnType<typeof countdownOf>>;
+
+export function isOutage(state: DraftState, downMs: number, now: number): boolean {
+  const hasRunOut = state.clock !== null && state.clock.deadlineAt < now + SECOND;
+  return countdownOf(state) !== null && (hasRunOut || downMs >= ALWAYS_AN_OUTAGE_MS);
+}
+
+/** Whether the room awaits a manager whose process has just gone quiet, and who has had no time to reach another. */
+export function awaitsStrandedManager(
+  state: DraftState,
+  audience: Audience,
+  others: OtherProcesses,
+): boolean {
+  const stillHeard = [...audience.elsewhere].filter(([processId]) => !others.isQuiet(processId));
+  const reachable = [...audience.teamIdsHere, ...stillHeard.flatMap(([, teamIds]) => teamIds)];
+  return awaitedTeams(state).some(({ id }) => audience.presentTeamIds.has(id) && !reachable.includes(id));
+}

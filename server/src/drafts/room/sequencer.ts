@@ -1,0 +1,237 @@
+import { setTimeout } from 'node:timers/promises';
+import type { TimedMove } from '@fcl/core/autoplay/nextMove';
+import { UNAVAILABLE } from '@fcl/server/connections/refusals';
+import { Overtaken } from '@fcl/server/drafts/log/log';
+import { logLastingFailure } from '@fcl/server/log';
+import { Refused } from '@fcl/server/refused';
+import { Alarm } from './alarm';
+import { Batch } from './batch';
+import { commit, type Preparation } from './commit';
+import { LONGEST_NORMAL_GAP_MS } from './downtimeWatch';
+import { isUrgent, Mailbox, mayWrite, type Message, type Posted, turnDown } from './mailbox';
+import { awaitsStrandedManager, countdownOf, isOutage, OUTAGE_PAUSE } from './outage';
+import { Planner } from './planner';
+import type { Room } from './room';
+import type { RoomServices } from './services';
+import { prepareStart } from './start';
+
+/** After the last of these, whatever is waiting is refused and the room counts as interrupted. */
+const RETRY_DELAYS_MS = [0, 100, 300];
+const LATER_RETRY_MS = 500;
+
+/** Drawn in docs/architecture.md. */
+type State =
+  | { name: 'idle' }
+  | { name: 'working' }
+  /** The database may know more than the room, which must read it before it decides anything. */
+  | { name: 'behind' }
+  | { name: 'closed'; reason: Refused };
+
+type Task = Posted | { type: 'serverMove'; move: TimedMove };
+
+/** Works through a room's mailbox, one message at a time, and makes the server's own moves as they fall due. */
+export class Sequencer {
+  private state: State = { name: 'behind' };
+  private readonly mailbox = new Mailbox();
+  private readonly planner = new Planner();
+  private readonly alarm: Alarm;
+  private failures = 0;
+  private lastMovedAt = 0;
+
+  constructor(
+    private readonly services: RoomServices,
+    private readonly room: Room,
+  ) {
+    this.alarm = new Alarm(services.context.clock, () => this.post({ type: 'wake' }));
+    this.startSoon();
+  }
+
+  get isIdle(): boolean {
+    return this.state.name === 'idle';
+  }
+
+  get hasMovePlanned(): boolean {
+    return this.alarm.isSet;
+  }
+
+  /** Whether this process can say that the room's clock has run fairly up to now. */
+  get hasRunWithoutBreak(): boolean {
+    const isBreak = ({ type }: Message) => type === 'downtime' || type === 'interrupted';
+    return !this.services.downtime.isSuspected && !this.mailbox.has(isBreak);
+  }
+
+  post(message: Message, at = this.now()): void {
+    if (this.state.name === 'closed') return void turnDown(message, this.state.reason);
+    this.mailbox.add(Object.assign(message, { at }));
+    if (this.state.name !== 'idle') return;
+    this.state = { name: 'working' };
+    this.startSoon();
+  }
+
+  /** Whoever woke the room finishes first, and may post more. */
+  private startSoon(): void {
+    queueMicrotask(() => void this.run());
+  }
+
+  private async run(): Promise<void> {
+    this.lastMovedAt = this.services.context.clock.realNow();
+    do {
+      try {
+        await this.step();
+        if (this.state.name === 'working' && !this.nextTask()) return this.rest();
+      } catch (error) {
+        await this.recoverFrom(error);
+      }
+    } while (this.state.name !== 'closed');
+  }
+
+  private async step(): Promise<void> {
+    const { committer, downtime } = this.services;
+    if (this.state.name === 'behind') await this.catchUp();
+    if (downtime.isSuspected) await downtime.check();
+    if (this.mailbox.has(mayWrite) || this.dueMove()) await committer.waitForTurn();
+    this.noticeHang();
+    // Messages that need no waiting share the turn with the one after them.
+    let waiting;
+    while (!waiting && this.state.name === 'working' && !downtime.isSuspected) {
+      const task = this.nextTask();
+      if (!task) break;
+      waiting = this.handle(task);
+    }
+    await waiting;
+    this.noticeHang();
+  }
+
+  /** The server's move takes its place among the messages by when it fell due. A command wins a tie. */
+  private nextTask(): Task | undefined {
+    const { first } = this.mailbox;
+    if (first && isUrgent(first)) return first;
+    const move = this.dueMove();
+    if (!move || !first) return move ? { type: 'serverMove', move } : first;
+    const isMoveFirst = first.type === 'command' ? move.at < first.at : move.at <= first.at;
+    return isMoveFirst ? { type: 'serverMove', move } : first;
+  }
+
+  private handle(task: Task): Promise<void> | void {
+    const { room, mailbox } = this;
+    switch (task.type) {
+      case 'command':
+        return this.commit(new Batch(room).take(mailbox.leadingCommands), task);
+      case 'serverMove': {
+        const isUnfair =
+          task.move.command.type === 'expire' &&
+          awaitsStrandedManager(room.state, room.audience, this.services.others);
+        return this.commit(new Batch(room).takeServerMove(isUnfair ? OUTAGE_PAUSE : task.move, this.now()));
+      }
+      case 'start':
+        return this.commit(prepareStart(room, task), task);
+      case 'skip':
+        return task.play().then((events) => this.commit(new Batch(room).takeEvents(events), task));
+      case 'interrupted':
+        // No pause is owed once another process has made it, or has started a new clock.
+        if (task.countdown !== countdownOf(room.state)) return mailbox.finish(task);
+        return this.commit(new Batch(room).takeServerMove(OUTAGE_PAUSE, this.now()), task);
+      case 'downtime':
+        return this.judgeDowntime();
+      case 'storedElsewhere':
+        if (!room.followRow(task.row)) this.state = { name: 'behind' };
+        return mailbox.finish(task);
+      case 'changed':
+        this.state = { name: 'behind' };
+        return;
+      case 'close':
+        mailbox.finish(task);
+        return this.close(UNAVAILABLE);
+      case 'read':
+      case 'wake':
+        return mailbox.finish(task);
+    }
+  }
+
+  private async commit(decided: Batch | Preparation, cause?: Posted): Promise<void> {
+    // A transaction changes what the room has read, too.
+    if (typeof decided === 'function' || decided.consequences) this.state = { name: 'behind' };
+    try {
+      const { answers } = await commit(this.room, decided);
+      for (const { submission } of answers) this.mailbox.finish(submission);
+      if (cause && cause.type !== 'command') this.mailbox.finish(cause);
+      this.failures = 0;
+    } catch (error) {
+      if (!(error instanceof Refused && cause && cause.type !== 'interrupted')) throw error;
+      this.mailbox.refuse(error, cause);
+    }
+  }
+
+  private async catchUp(): Promise<void> {
+    this.mailbox.removeAll('changed');
+    await this.room.reload();
+    this.state = { name: 'working' };
+  }
+
+  private async judgeDowntime(): Promise<void> {
+    const { others, context } = this.services;
+    const downMs = Math.max(...this.mailbox.all('downtime').map((message) => message.downMs));
+    if (
+      isOutage(this.room.state, downMs, this.now()) &&
+      !(await others.isCarriedElsewhere(this.room.draftId))
+    )
+      this.interrupt();
+    this.mailbox.removeAll('downtime');
+    this.lastMovedAt = context.clock.realNow();
+  }
+
+  private interrupt(): void {
+    const countdown = countdownOf(this.room.state);
+    this.mailbox.removeAll('interrupted');
+    if (countdown) this.post({ type: 'interrupted', countdown });
+  }
+
+  /** A step that hung, as on a lock, was downtime for this room even if the process was well. */
+  private noticeHang(): void {
+    const downMs = this.services.context.clock.realNow() - this.lastMovedAt;
+    if (downMs > LONGEST_NORMAL_GAP_MS) this.post({ type: 'downtime', downMs });
+    this.lastMovedAt += downMs;
+  }
+
+  private dueMove(): TimedMove | null {
+    const move = this.planner.next(this.room);
+    return move && move.at <= this.now() ? move : null;
+  }
+
+  private rest(): void {
+    const move = this.planner.next(this.room);
+    if (move) this.alarm.set(move.at);
+    else this.alarm.clear();
+    this.state = { name: 'idle' };
+    this.failures = 0;
+  }
+
+  /** A failed commit may yet have been stored, so every retry reads the log first. */
+  private async recoverFrom(error: unknown): Promise<void> {
+    this.state = { name: 'behind' };
+    if (error instanceof Overtaken) return;
+    if (error instanceof Refused && error.statusCode === 404) {
+      this.room.dismissAll(error.refusal);
+      return this.close(error);
+    }
+    if (this.mailbox.has(({ type }) => type === 'close')) return this.close(UNAVAILABLE);
+
+    const delayMs = RETRY_DELAYS_MS[this.failures++];
+    if (delayMs === undefined) {
+      logLastingFailure('A draft is held up', error);
+      this.interrupt();
+      this.mailbox.refuse(UNAVAILABLE);
+    }
+    await setTimeout(delayMs ?? LATER_RETRY_MS);
+  }
+
+  private close(reason: Refused): void {
+    this.state = { name: 'closed', reason };
+    this.alarm.clear();
+    this.mailbox.refuse(reason);
+  }
+
+  private now(): number {
+    return this.services.context.clock.now();
+  }
+}
