@@ -5,7 +5,7 @@ import { endpoint } from './endpoint';
 import { id, typedText, wholeNumber } from './fields';
 
 const MAX_LINES = 200;
-const MAX_INNINGS = 4;
+export const MAX_INNINGS = 4;
 
 const name = typedText(1, 80);
 const figure = wholeNumber(0, 2000).default(0);

@@ -52,3 +52,10 @@ test('a dismissal is read in any letter case, and an unknown one is refused', ()
   expect(read('LBW ').innings[0].balls[0].wickets).toEqual([{ kind: 'lbw', fielders: [] }]);
   expect(() => read('bowld')).toThrow('deliveries.0.wickets.0.kind');
 });
+
+test('a tie names the winner of its bowl-out', () => {
+  const outcome = { result: 'tie', bowl_out: 'Southern Stars' };
+  expect(readCricsheet(cricsheetJson({ outcome })).result).toBe(
+    'Match tied; Southern Stars won the bowl-out',
+  );
+});

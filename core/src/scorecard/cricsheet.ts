@@ -1,14 +1,24 @@
 import type { MatchFormat } from '@fcl/core/protocol/cricket';
 import { countOf } from '@fcl/core/text/phrases';
-import { type CricsheetFile, cricsheetSchema, type Delivery, type Outcome } from './cricsheetSchema';
+import {
+  type CricsheetFile,
+  cricsheetSchema,
+  type Delivery,
+  type Gender,
+  type Outcome,
+} from './cricsheetSchema';
 import { type Ball, otherSide, type Person, type Recording, type Side } from './recording';
 
 export interface CricsheetMatch extends Recording {
   revision: number;
+  dataVersion: string;
+  gender?: Gender;
   /** 00:00 UTC on its first day: the files give no time. */
   startAt: number;
   format: MatchFormat;
+  /** The competition's name or, when it has none, the two teams'. */
   event: string;
+  isEventNamed: boolean;
   season: string;
   isPlayoff: boolean;
 }
@@ -40,6 +50,9 @@ export function readCricsheet(json: unknown): CricsheetMatch {
     });
   return {
     revision: meta.revision,
+    dataVersion: meta.data_version,
+    gender: info.gender,
+    isEventNamed: Boolean(info.event?.name),
     startAt: Date.parse(info.dates[0]),
     format: formatOf(info),
     event: info.event?.name || [...info.teams].sort().join(' v '),
@@ -102,10 +115,12 @@ function conclusionOf({
   result,
   method,
   eliminator,
+  bowl_out: bowlOut,
 }: Outcome): Pick<Recording, 'status' | 'result'> {
   if (result === 'no result') return { status: 'abandoned', result: 'No result' };
   if (winner) return { status: 'done', result: describeWin(winner, by) + (method ? ` (${method})` : '') };
   if (eliminator) return { status: 'done', result: `Match tied; ${eliminator} won the super over` };
+  if (bowlOut) return { status: 'done', result: `Match tied; ${bowlOut} won the bowl-out` };
   if (result) return { status: 'done', result: result === 'draw' ? 'Match drawn' : 'Match tied' };
   return { status: 'live' };
 }

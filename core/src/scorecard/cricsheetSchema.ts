@@ -1,6 +1,9 @@
 import { id, typedText } from '@fcl/core/protocol/fields';
 import { z } from 'zod';
 
+export const genderSchema = z.enum(['male', 'female']);
+export type Gender = z.infer<typeof genderSchema>;
+
 const runs = z.int().min(0).max(100);
 const label = typedText(1, 80);
 const personName = z.string().regex(/^\P{Cc}{1,80}$/u, 'Use 1 to 80 printable characters');
@@ -54,6 +57,7 @@ const outcomeSchema = z
     result: label,
     method: label,
     eliminator: label,
+    bowl_out: label,
   })
   .partial();
 
@@ -65,6 +69,7 @@ export const cricsheetSchema = z.object({
   }),
   info: z.object({
     match_type: z.string(),
+    gender: z.string().trim().toLowerCase().pipe(genderSchema).optional().catch(undefined),
     balls_per_over: z.int().nullish(),
     dates: z.tuple([z.iso.date()], z.string()),
     season: z.coerce.string().pipe(label).optional(),

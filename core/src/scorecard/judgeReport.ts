@@ -8,6 +8,8 @@ import { z } from 'zod';
 export const reportSchema = z.object({
   status: matchSchema.shape.status.exclude(['scheduled']),
   revision: z.number().optional(),
+  /** Cricsheet counts a file's revisions from 1 again in each version of its format. */
+  dataVersion: z.string().optional(),
   source: z.enum(['feed', 'cricsheet', 'sheet', 'playback']),
   /** Equal for reports that say the same. */
   print: z.string(),
@@ -43,8 +45,18 @@ export function judgeReport(
 /** Positive when the incoming report is the newer, and zero when revisions cannot tell. */
 export function revisionOrder(incoming: Report, stored: Report): number {
   if (incoming.source !== stored.source || incoming.revision === undefined) return 0;
-  return incoming.revision - (stored.revision ?? -1);
+  return editionOrder(incoming, stored);
 }
+
+type Edition = Pick<Report, 'revision' | 'dataVersion'>;
+
+/** Reports that were stored without a version are from the format of that time. */
+const versionOf = ({ dataVersion = '1.1.0' }: Edition) => dataVersion;
+
+/** Positive when the first is the later edition of one match's record. */
+export const editionOrder = (a: Edition, b: Edition) =>
+  versionOf(a).localeCompare(versionOf(b), 'en', { numeric: true }) ||
+  (a.revision ?? -1) - (b.revision ?? -1);
 
 function isBehind(live: Report, stored: Report, isNewer: boolean): boolean {
   const faced = gain(live, stored, ['ballsFaced']);

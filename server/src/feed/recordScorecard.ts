@@ -1,4 +1,5 @@
-import type { Receipt, Scorecard } from '@fcl/core/protocol/feed';
+import type { Receipt } from '@fcl/core/protocol/feed';
+import type { CardScope } from '@fcl/core/scorecard/completeLines';
 import { judgeReport, type ReportSource, revisionOrder } from '@fcl/core/scorecard/judgeReport';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
@@ -12,7 +13,14 @@ import { saveRows } from '@fcl/server/tournaments/saveRows';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { z } from 'zod';
 import { replaceLines } from './lines';
-import { badScorecard, type MatchReport, parseReport, toReport } from './report';
+import {
+  badScorecard,
+  completeReport,
+  type GivenScorecard,
+  type MatchReport,
+  parseReport,
+  toReport,
+} from './report';
 
 const REMEMBERED_RESULTS = 50;
 const decodePrints = decoder('list of results', z.array(z.string()));
@@ -24,23 +32,26 @@ const loadMatchRow = (db: Db, matchId: string) =>
 export async function recordScorecard(
   context: Context,
   matchId: string,
-  scorecard: Scorecard,
+  scorecard: GivenScorecard,
   source: ReportSource = 'feed',
 ): Promise<Receipt> {
   const match = await loadMatchRow(context.db, matchId);
   const teams = await TeamDirectory.load(context.db, match.tournamentId);
-  return recordReport(context, match, toReport(scorecard, source, match, teams));
+  return recordReport(context, match, toReport(scorecard, source, match, teams), scorecard.scope);
 }
 
 export async function recordReport(
   { db, bus, clock }: Context,
   { id: matchId, tournamentId }: Pick<MatchRow, 'id' | 'tournamentId'>,
-  report: MatchReport,
+  given: MatchReport,
+  scope?: CardScope,
 ): Promise<Receipt> {
   const { hasPoolChanged, ...receipt } = await db.transaction().execute(async (tx) => {
     await lockTournament(tx, tournamentId);
     const match = await loadMatchRow(tx, matchId);
-    const verdict = match.isAbandonedByOperator ? 'closed' : await keepIfNewer(tx, matchId, report);
+    const earlier = await loadStored(tx, matchId);
+    const report = scope && earlier.stored ? completeReport(given, scope, earlier.stored) : given;
+    const verdict = match.isAbandonedByOperator ? 'closed' : await keepIfNewer(tx, matchId, report, earlier);
     const hasPoolChanged =
       verdict === 'recorded' && (await noteAppearances(tx, tournamentId, report.mentions));
     const playerIds = await loadPlayerIds(tx, tournamentId);
@@ -56,10 +67,17 @@ export async function recordReport(
   return receipt;
 }
 
-async function keepIfNewer(tx: Db, matchId: string, report: MatchReport): Promise<Receipt['verdict']> {
+async function loadStored(tx: Db, matchId: string) {
   const row = await tx.selectFrom('scorecards').selectAll().where('matchId', '=', matchId).executeTakeFirst();
-  const stored = row ? parseReport(row.report) : null;
-  const prints = row ? decodePrints(row.finalPrints) : [];
+  return { stored: row ? parseReport(row.report) : null, prints: row ? decodePrints(row.finalPrints) : [] };
+}
+
+async function keepIfNewer(
+  tx: Db,
+  matchId: string,
+  report: MatchReport,
+  { stored, prints }: Awaited<ReturnType<typeof loadStored>>,
+): Promise<Receipt['verdict']> {
   const verdict = judgeReport(report, stored, prints);
   // A repeat's newer revision is kept, so that an update sent between the two is known to be late.
   const isNewerRepeat = verdict === 'repeated' && stored && revisionOrder(report, stored) > 0;

@@ -1,4 +1,5 @@
 import { formatSchema } from '@fcl/core/protocol/cricket';
+import { genderSchema } from '@fcl/core/scorecard/cricsheetSchema';
 import { recordingSchema } from '@fcl/core/scorecard/recording';
 import { decoder } from '@fcl/server/db/decoder';
 import { z } from 'zod';
@@ -7,6 +8,7 @@ import { z } from 'zod';
 const storedRecordingSchema = recordingSchema.extend({
   event: z.string().optional(),
   format: formatSchema.optional(),
+  gender: genderSchema.optional(),
 });
 
 export const decodeRecording = decoder('ball-by-ball record', storedRecordingSchema);

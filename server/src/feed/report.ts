@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { FIGURE_NAMES } from '@fcl/core/cricket/figures';
 import { type Match, matchSummarySchema } from '@fcl/core/protocol/cricket';
 import type { Scorecard } from '@fcl/core/protocol/feed';
+import { type CardScope, completeLines } from '@fcl/core/scorecard/completeLines';
 import { type Report, reportSchema, type ReportSource } from '@fcl/core/scorecard/judgeReport';
 import { decoder } from '@fcl/server/db/decoder';
 import { Refused } from '@fcl/server/refused';
@@ -17,11 +18,14 @@ const matchReportSchema = reportSchema.extend({
 });
 export type MatchReport = z.infer<typeof matchReportSchema>;
 
+/** A scorecard, with what its file adds. Without a scope it speaks for the whole match. */
+export type GivenScorecard = Scorecard & Pick<Report, 'dataVersion'> & { scope?: CardScope };
+
 export const parseReport = decoder('scorecard', matchReportSchema);
 export const badScorecard = (message: string) => new Refused(400, { code: 'badScorecard', message });
 
 export function toReport(
-  { status, revision, lines, totals, result }: Scorecard,
+  { status, revision, dataVersion, lines, totals, result }: GivenScorecard,
   source: ReportSource,
   { homeId, awayId }: Pick<Match, 'homeId' | 'awayId'>,
   teams: TeamDirectory,
@@ -55,7 +59,31 @@ export function toReport(
 
   const innings = (totals ?? []).map(({ team, ...total }) => ({ realTeamId: sideOf(team), ...total }));
   const summary = totals || result ? { innings, result: result ?? null } : null;
-  const content = { status, lines: [...merged.values()], summary };
-  const print = hash('sha256', JSON.stringify(content), 'base64url');
-  return { ...content, source, revision, print, sides: [...sides], mentions: [...mentions.values()] };
+  const content = withPrint({ status, lines: [...merged.values()], summary });
+  return { ...content, source, revision, dataVersion, sides: [...sides], mentions: [...mentions.values()] };
+}
+
+const withPrint = (content: Pick<MatchReport, 'status' | 'lines' | 'summary'>) => ({
+  ...content,
+  print: hash('sha256', JSON.stringify(content), 'base64url'),
+});
+
+/** A spreadsheet's report, with whatever the stored one says beyond its scope. */
+export function completeReport(card: MatchReport, scope: CardScope, stored: MatchReport): MatchReport {
+  const lines = stored.source === 'playback' ? null : completeLines(card.lines, stored.lines, scope);
+  if (!lines) return card;
+  const isSibling = stored.source === card.source;
+  const keys = new Set(lines.map(({ key }) => key));
+  const mentions = new Map([...stored.mentions, ...card.mentions].map((mention) => [mention.key, mention]));
+  return {
+    ...card,
+    ...withPrint({
+      status: isSibling && !scope.hasStatus ? stored.status : card.status,
+      lines,
+      summary: card.summary ?? stored.summary,
+    }),
+    // When two different files were saved says nothing about which is right.
+    revision: isSibling ? Math.max(card.revision ?? 0, stored.revision ?? 0) : card.revision,
+    mentions: [...mentions.values()].filter(({ key }) => keys.has(key)),
+  };
 }

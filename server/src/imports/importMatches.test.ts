@@ -1,6 +1,8 @@
+import { cricsheetJson } from '@fcl/core/scorecard/testing/cricsheetJson';
 import { linkByHand, listDoubtfulLinks } from '@fcl/server/operator/manualLinks';
 import { addPlayer } from '@fcl/server/operator/playerEdits';
 import { emptyCup, harbourCup, matchFile } from '@fcl/server/testing/operatorFiles';
+import { scratchFile } from '@fcl/server/testing/scratchFiles';
 import { test } from '@fcl/server/testing/serverTest';
 import { describeTournament } from '@fcl/server/testing/tournaments';
 import { expect } from 'vitest';
@@ -52,6 +54,23 @@ test('a revised file corrects its match, and neither a copy nor the old file cou
     verdicts.push((await cup.importMatches(path))[0].verdict);
   expect(verdicts).toEqual(['recorded', 'repeated', 'recorded', 'late']);
   expect(await cup.runs()).toEqual({ 'Asha Rao': 8 });
+});
+
+test('a later version of the format corrects a match, although its revisions start again', async ({
+  server,
+}) => {
+  const cup = await harbourCup(server);
+  const older = matchFile({ revision: 3 });
+  const json = {
+    ...cricsheetJson({ innings: [[{ runs: 4 }]] }),
+    meta: { data_version: '1.10.0', revision: 1 },
+  };
+  const newer = scratchFile('100001.json', JSON.stringify(json));
+  const verdicts = [];
+  for (const paths of [[older], [older, newer], [older]])
+    verdicts.push((await cup.importMatches(...paths))[0].verdict);
+  expect(verdicts).toEqual(['recorded', 'recorded', 'late']);
+  expect(await cup.runs()).toEqual({ 'Asha Rao': 4 });
 });
 
 test('rain: a no-result takes away figures already shown, and the replayed match counts', async ({

@@ -4,6 +4,7 @@ import { isFinished } from '@fcl/core/tournament/lifecycle';
 import type { Context } from '@fcl/server/context';
 import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
 import { at } from '@fcl/server/errorMessages';
+import { rewriteStaleLines } from '@fcl/server/feed/lines';
 import { receiveScorecard } from '@fcl/server/feed/receiveScorecard';
 import { toReport } from '@fcl/server/feed/report';
 import { letOthersWrite } from '@fcl/server/tournaments/changeTournament';
@@ -32,21 +33,42 @@ export async function importMatches(
 ): Promise<Outcome[]> {
   if (tournament.kind === 'practice') throw new Error('The Practice Cup takes no Cricsheet files.');
   const outcomes: Outcome[] = [];
+  const recorded = await loadRecordedIds(context, tournament.id);
   for (const placed of await placeMatchFiles(context, tournament.id, files)) {
     const { match, recording } = placed;
-    const scorecard = { ...scorecardOf(recording), revision: recording.revision };
+    const scorecard = {
+      ...scorecardOf(recording),
+      revision: recording.revision,
+      dataVersion: recording.dataVersion,
+    };
     await letOthersWrite();
     const isHeld = tournament.kind === 'replay' && match.status === 'scheduled' && isFinished(recording);
     const receipt = isHeld
       ? { verdict: 'held' as const, unlinked: [] }
       : await receiveScorecard(context, match, scorecard, 'cricsheet');
-    if (isHeld || (receipt.verdict === 'recorded' && isFinished(recording)))
-      await keepRecording(context, placed);
+    // An import that was killed may have stored a result and not its recording.
+    const isNew = receipt.verdict === 'repeated' ? !recorded.has(match.id) : receipt.verdict === 'recorded';
+    if (isHeld || (isNew && isFinished(recording))) await keepRecording(context, placed);
     outcomes.push({ match, ...receipt });
     onProgress?.(outcomes.length, files.length);
   }
-  if (files.some(isFinished)) await inferRoles(context, tournament.id);
+  if (files.some(isFinished)) {
+    // These files may have settled a name that earlier matches were waiting for.
+    await rewriteStaleLines(context, tournament.id);
+    await inferRoles(context, tournament.id);
+  }
   return outcomes;
+}
+
+async function loadRecordedIds({ db }: Context, tournamentId: string): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('recordings')
+    .innerJoin('matches', 'matches.id', 'matchId')
+    .select('matchId')
+    .where('tournamentId', '=', tournamentId)
+    .where('recording', 'is not', null)
+    .execute();
+  return new Set(rows.map(({ matchId }) => matchId));
 }
 
 export function keepRecording({ db }: Context, { match, recording }: PlacedMatch): Promise<void> {

@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { type CricsheetMatch, readCricsheet } from '@fcl/core/scorecard/cricsheet';
+import { editionOrder } from '@fcl/core/scorecard/judgeReport';
 import { listOf } from '@fcl/core/text/phrases';
 import { at } from '@fcl/server/errorMessages';
 import { unzipSync } from 'fflate';
@@ -40,7 +41,7 @@ export async function readMatchFiles(
     const match = parseMatchFile(path, await read());
     const key = match.sourceId ?? path;
     const other = latest.get(key);
-    if (!other || other.status === 'live' || match.revision > other.revision) latest.set(key, match);
+    if (!other || other.status === 'live' || editionOrder(match, other) > 0) latest.set(key, match);
     onProgress?.(index + 1, entries.length);
   }
   const matches = [...latest.values()].sort(

@@ -4,7 +4,7 @@ import { type Listing, placeResults } from '@fcl/core/tournament/placeMatches';
 import { asPlayed } from '@fcl/core/tournament/reviseMatch';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import { at } from '@fcl/server/errorMessages';
+import { Faults } from '@fcl/server/errorMessages';
 import { noteAppearances } from '@fcl/server/tournaments/automaticLinks';
 import {
   changeTournament,
@@ -22,7 +22,8 @@ import type { MatchFile } from './matchFiles';
 export interface PlacedMatch {
   match: StoredMatch;
   /** With its teams by id, so that it outlasts their renaming. */
-  recording: Recording & Pick<MatchFile, 'revision' | 'event' | 'season' | 'format'>;
+  recording: Recording &
+    Pick<MatchFile, 'revision' | 'dataVersion' | 'gender' | 'event' | 'season' | 'format'>;
 }
 
 /** Finds or adds each file's match, teams and players. It records no figures. */
@@ -96,12 +97,14 @@ async function plan(db: Db, tournamentId: string, files: MatchFile[]) {
   const teams = await TeamDirectory.load(db, tournamentId);
   const listed = await loadListedMatches(db, tournamentId);
   if (listed.length === 0) await requireNoLeagueAwaitsFixtures(db, tournamentId, files);
+  const faults = new Faults();
   const results = files.map(({ name, teams: sides, startAt, isPlayoff, sourceId }): Listing => {
-    const [homeId = null, awayId = null] = at(`${name}.json`, () =>
-      sides.map((side) => teams.findSide(side).id),
+    const [homeId = null, awayId = null] = sides.map((side) =>
+      faults.at(`${name}.json`, () => teams.findSide(side).id),
     );
     return { homeId, awayId, startAt, isPlayoff, sourceId };
   });
+  faults.throwIfAny();
   const known = placeResults(results, listed);
   const placements = results.map((result) => {
     const match = known.get(result);

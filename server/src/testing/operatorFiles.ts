@@ -26,8 +26,11 @@ export const matchFile = (options?: Parameters<typeof cricsheetJson>[0], name = 
   scratchFile(name, JSON.stringify(cricsheetJson(options)));
 
 /** An empty real tournament, with short ways to import into it and to read it back. */
-export async function emptyCup({ context, db }: TestServer) {
-  const { id } = await createTournament(context, { name: 'Harbour Cup', season: '2026', format: 't20' });
+export async function emptyCup(server: TestServer, name = 'Harbour Cup') {
+  return cupOn(server, (await createTournament(server.context, { name, season: '2026', format: 't20' })).id);
+}
+
+export function cupOn({ context, db }: TestServer, id: string) {
   return {
     id,
     importSquads: async (path: string) => importSquads(context, id, (await readSquadFile(path)).rows),
