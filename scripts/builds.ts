@@ -1,12 +1,17 @@
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { existsSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { relative, sep } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
+import { hashOf, isStale, pathsUnder } from './files';
+import { addWebFonts } from './webFonts';
 import manifest from '../package.json' with { type: 'json' };
 
-const SHARED_INPUTS = ['core/src', 'package.json', 'package-lock.json'];
-const COMPRESSIBLE = /\.(js|ttf|html|json)$/;
+const WEB_DIR = 'app/dist';
+const WEB_INPUTS = ['app/src', 'app/assets', 'app/public', 'app/app.json', 'app/metro.config.js', 'scripts'];
+const COMPRESSIBLE = /\.(js|html|json)$/;
+const NOT_KEPT_OFFLINE = /metadata\.json$|-whole\./;
 
 export async function buildServerBundle(): Promise<void> {
   if (!isStale('server/dist/fcl.js', ['server/src'])) return;
@@ -26,26 +31,38 @@ export async function buildServerBundle(): Promise<void> {
   });
 }
 
-export function buildWebApp(): void {
-  if (!isStale('app/dist/index.html.gz', ['app/src', 'app/assets', 'app/public', 'app/app.json'])) return;
+export async function buildWebApp(): Promise<void> {
+  if (!isStale(`${WEB_DIR}/index.html.gz`, WEB_INPUTS)) return;
   console.error('Building the web app…');
   execSync('npx expo export --platform web', {
     cwd: 'app',
     stdio: ['ignore', 2, 2],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
-  for (const file of pathsUnder('app/dist').filter((path) => COMPRESSIBLE.test(path)))
-    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  await addWebFonts(WEB_DIR);
+  await buildServiceWorker();
+  await compressWebApp('gz', (bytes) => promisify(gzip)(bytes, { level: 9 }));
 }
 
-function isStale(output: string, inputs: string[]): boolean {
-  const builtAt = statSync(output, { throwIfNoEntry: false })?.mtimeMs ?? 0;
-  return [...SHARED_INPUTS, ...inputs]
-    .flatMap(pathsUnder)
-    .some((path) => !path.includes('.test.') && statSync(path).mtimeMs > builtAt);
+/** Apart from the build, since it takes as long again. */
+export const addBrotli = () => compressWebApp('br', promisify(brotliCompress));
+
+async function compressWebApp(suffix: string, compress: (bytes: Buffer) => Promise<Buffer>): Promise<void> {
+  const files = pathsUnder(WEB_DIR).filter((path) => COMPRESSIBLE.test(path) && !existsSync(`${path}.${suffix}`));
+  await Promise.all(
+    files.map(async (file) => writeFileSync(`${file}.${suffix}`, await compress(readFileSync(file)))),
+  );
 }
 
-function pathsUnder(path: string): string[] {
-  if (!statSync(path).isDirectory()) return [path];
-  return [path, ...readdirSync(path, { recursive: true, encoding: 'utf8' }).map((name) => join(path, name))];
+async function buildServiceWorker(): Promise<void> {
+  const files = pathsUnder(WEB_DIR)
+    .filter((path) => statSync(path).isFile() && !NOT_KEPT_OFFLINE.test(path))
+    .map((path) => ({ url: `/${relative(WEB_DIR, path).replaceAll(sep, '/')}`, revision: hashOf(readFileSync(path)) }));
+  await build({
+    entryPoints: ['app/src/serviceWorker.ts'],
+    outdir: WEB_DIR,
+    bundle: true,
+    minify: true,
+    define: { APP_FILES: JSON.stringify(files) },
+  });
 }

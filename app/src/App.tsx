@@ -1,9 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -11,18 +6,17 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/cache';
 import { CrashGuard } from './components/CrashGuard';
 import { GestureRoot } from './components/GestureRoot';
+import { useBundledFonts } from './hooks/useBundledFonts';
 import { useSpaceKey } from './hooks/useSpaceKey';
 import { useStartUp } from './hooks/useStartUp';
 import { SessionGate } from './navigation/SessionGate';
 
-const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
-
 void SplashScreen.preventAutoHideAsync();
 
 export function App() {
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const areFontsReady = useBundledFonts();
   const { isDone, signInError } = useStartUp();
-  const isReady = isDone && (areFontsLoaded || fontError !== null);
+  const isReady = isDone && areFontsReady;
 
   useSpaceKey();
   useEffect(() => {

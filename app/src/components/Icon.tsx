@@ -1,8 +1,8 @@
 import { type Tone, usePalette } from '@/theme/surface';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
+import { Glyph, type GlyphProps } from './Glyph';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = GlyphProps['name'];
 
 interface Props {
   name: IconName;
@@ -13,5 +13,5 @@ interface Props {
 
 export const Icon = memo(function Icon({ name, size = 20, tone = 'accent', color }: Props) {
   const palette = usePalette();
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? palette[tone]} />;
+  return <Glyph name={name} size={size} color={color ?? palette[tone]} />;
 });

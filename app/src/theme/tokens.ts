@@ -1,5 +1,5 @@
 import type { Role } from '@fcl/core/protocol/cricket';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const colors = {
   plum: '#2B0540',
@@ -41,11 +41,14 @@ const ROLE_COLORS: Record<Role, string> = {
 /** A fill for plum text. */
 export const roleColor = (role: Role | null) => (role ? ROLE_COLORS[role] : colors.lilac);
 
+/** A browser draws in the system's font until ours arrives. */
+const family = (name: string) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+
 export const fonts = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-} as const;
+  regular: family('Inter_400Regular'),
+  medium: family('Inter_600SemiBold'),
+  bold: family('Inter_700Bold'),
+};
 
 export const typeScale = {
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 36 },

@@ -4,9 +4,8 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { Surface } from '@/theme/surface';
 import { radius, space } from '@/theme/tokens';
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 interface Props {
   title: string;

@@ -40,7 +40,7 @@ export function createPageFrame(): (card: string) => string {
   }
   const fonts = [400, 700].map((weight) =>
     withAsset(
-      new RegExp(`Inter_${weight}.*\\.ttf$`),
+      new RegExp(`Inter_${weight}.*-latin\\..*woff2$`),
       (url) =>
         `@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap; src: url("${url}"); }`,
     ),

@@ -1,0 +1,2 @@
+/** The phone app is already on the phone. */
+export function keepAppOffline(): void {}

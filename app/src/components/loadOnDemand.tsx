@@ -1,0 +1,32 @@
+import { reloadAppAsync } from 'expo';
+import { type ComponentType, useEffect, useState } from 'react';
+import { Notice } from './Notice';
+import { Spinner } from './Spinner';
+
+/**
+ * A component whose code a browser downloads when it is first drawn: `loadOnDemand(() => import('./Big'), 'Big')`.
+ * React's `lazy` would hold its spinner for at least 300 ms, and crash the app when offline.
+ */
+export function loadOnDemand<Name extends string, Props extends object>(
+  load: () => Promise<Record<NoInfer<Name>, ComponentType<Props>>>,
+  name: Name,
+): ComponentType<Props> {
+  let loaded: { Part: ComponentType<Props> } | undefined;
+
+  return function OnDemand(props: Props) {
+    const [outcome, setOutcome] = useState<typeof loaded | 'failed'>(loaded);
+    useEffect(() => {
+      if (outcome) return;
+      load().then(
+        (exports) => setOutcome((loaded = { Part: exports[name] })),
+        () => setOutcome('failed'),
+      );
+    }, [outcome]);
+
+    if (!outcome) return <Spinner />;
+    if (outcome !== 'failed') return <outcome.Part {...props} />;
+    // An upgraded server no longer has this version's code, so only a reload is sure to help.
+    const retry = { label: 'Retry', online: true, onPress: () => void reloadAppAsync() };
+    return <Notice message="This part of the app could not be loaded." action={retry} />;
+  };
+}
