@@ -48,7 +48,9 @@ export async function buildWebApp(): Promise<void> {
 export const addBrotli = () => compressWebApp('br', promisify(brotliCompress));
 
 async function compressWebApp(suffix: string, compress: (bytes: Buffer) => Promise<Buffer>): Promise<void> {
-  const files = pathsUnder(WEB_DIR).filter((path) => COMPRESSIBLE.test(path) && !existsSync(`${path}.${suffix}`));
+  const files = pathsUnder(WEB_DIR).filter(
+    (path) => COMPRESSIBLE.test(path) && !existsSync(`${path}.${suffix}`),
+  );
   await Promise.all(
     files.map(async (file) => writeFileSync(`${file}.${suffix}`, await compress(readFileSync(file)))),
   );
@@ -57,7 +59,10 @@ async function compressWebApp(suffix: string, compress: (bytes: Buffer) => Promi
 async function buildServiceWorker(): Promise<void> {
   const files = pathsUnder(WEB_DIR)
     .filter((path) => statSync(path).isFile() && !NOT_KEPT_OFFLINE.test(path))
-    .map((path) => ({ url: `/${relative(WEB_DIR, path).replaceAll(sep, '/')}`, revision: hashOf(readFileSync(path)) }));
+    .map((path) => ({
+      url: `/${relative(WEB_DIR, path).replaceAll(sep, '/')}`,
+      revision: hashOf(readFileSync(path)),
+    }));
   await build({
     entryPoints: ['app/src/serviceWorker.ts'],
     outdir: WEB_DIR,

@@ -32,7 +32,9 @@ const lettersOf = (ranges: Range[]) =>
 
 /** The icons whose names appear in the app's source. */
 function iconsInUse(): number[] {
-  const glyphMap = resolve('@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json');
+  const glyphMap = resolve(
+    '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json',
+  );
   const glyphs = Object.entries<number>(JSON.parse(readFileSync(glyphMap, 'utf8')));
   const names = pathsUnder('app/src')
     .filter((path) => /\.tsx?$/.test(path))
@@ -44,10 +46,15 @@ function iconsInUse(): number[] {
 
 /** Cuts a font down to some letters, and returns its address. Cutting is slow, so the result is kept. */
 async function addCut(webDir: string, name: string, font: Buffer, letters: number[]): Promise<string> {
-  const options = { targetFormat: 'woff2', keepFeatures: ['ccmp', 'kern', 'mark', 'mkmk', 'tnum'], noHinting: true } as const;
+  const options = {
+    targetFormat: 'woff2',
+    keepFeatures: ['ccmp', 'kern', 'mark', 'mkmk', 'tnum'],
+    noHinting: true,
+  } as const;
   const file = `${name}.${hashOf(hashOf(font) + JSON.stringify([letters, options]))}.woff2`;
   const kept = join(CACHE_DIR, file);
-  if (!existsSync(kept)) writeFileSync(kept, await subsetFont(font, String.fromCodePoint(...letters), options));
+  if (!existsSync(kept))
+    writeFileSync(kept, await subsetFont(font, String.fromCodePoint(...letters), options));
   writeFileSync(join(webDir, 'fonts', file), readFileSync(kept));
   return `/fonts/${file}`;
 }
@@ -66,7 +73,9 @@ export async function addWebFonts(webDir: string): Promise<void> {
     for (const [cut, ranges] of Object.entries(CUTS)) {
       const url = await addCut(webDir, `Inter_${weight}-${cut}`, font, lettersOf(ranges));
       const range = ranges.map(([first, last]) => `U+${first.toString(16)}-${last.toString(16)}`);
-      faces.push(`font-family: Inter_${weight}; src: url(${url}); font-display: swap; unicode-range: ${range}`);
+      faces.push(
+        `font-family: Inter_${weight}; src: url(${url}); font-display: swap; unicode-range: ${range}`,
+      );
     }
   }
 

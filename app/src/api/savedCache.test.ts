@@ -56,6 +56,7 @@ test('clearing also stops a save that was still waiting', async () => {
 });
 
 test('a damaged copy is ignored', async () => {
+  for (const level of ['error', 'warn']) jest.spyOn(console, level).mockImplementation();
   await AsyncStorage.setItem('cache', '{"queries": [');
   expect(await afterColdStart('league')).toEqual([undefined]);
 });

@@ -12,5 +12,7 @@ export function Glyph({ name, size, color }: GlyphProps) {
   );
 }
 
-const faceOf = styleFor((size: number) => ({ fontFamily: 'Ionicons', fontSize: size, width: size, userSelect: 'none' }) as const);
+const faceOf = styleFor(
+  (size: number) => ({ fontFamily: 'Ionicons', fontSize: size, width: size, userSelect: 'none' }) as const,
+);
 const inkOf = styleFor((color: string) => ({ color }));

@@ -1,11 +1,11 @@
-import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { paletteOf, Surface, type SurfaceName } from '@/theme/surface';
 import { colors, PAGE_WIDTH, space } from '@/theme/tokens';
-import { HeaderHeightContext } from '@react-navigation/elements';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, use, useTransition } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from './OfflineBanner';
+import { ScreenFrame } from './screenFrame';
 
 interface Props {
   surface: SurfaceName;
@@ -17,16 +17,19 @@ interface Props {
 }
 
 export function Screen({ surface, children, layout = 'scroll', footer }: Props) {
-  const insets = useScreenInsets();
+  const { hasHeader, headerHeight, hasTabBar } = use(ScreenFrame);
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const insets = {
+    paddingTop: hasHeader ? 0 : top,
+    paddingBottom: hasTabBar ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
   const { page, border } = paletteOf(surface);
   return (
     <Surface value={surface}>
       <View style={[styles.fill, insets, { backgroundColor: page }]}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={use(HeaderHeightContext)}
-          style={styles.fill}
-        >
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.fill}>
           <OfflineBanner />
           {layout === 'scroll' ? (
             <ScrollingPage>{children}</ScrollingPage>

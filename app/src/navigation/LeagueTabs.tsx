@@ -9,6 +9,7 @@ import { colors, fonts } from '@/theme/tokens';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { framed } from './framed';
 import type { LeagueTab, LeagueTabProps } from './routes';
 
 const BAR_HEIGHT = 56;
@@ -28,6 +29,7 @@ export function LeagueTabs({ leagueId }: LeagueTabProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      screenLayout={framed}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.brightGold,

@@ -14,13 +14,17 @@ import { SettingsScreen } from '@/screens/SettingsScreen';
 import { SquadScreen } from '@/screens/SquadScreen';
 import { WaiverBidScreen } from '@/screens/WaiverBidScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { framed } from './framed';
 import type { StackParams } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function RootStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerBackButtonDisplayMode: 'minimal', headerShadowVisible: false }}>
+    <Stack.Navigator
+      screenLayout={framed}
+      screenOptions={{ headerBackButtonDisplayMode: 'minimal', headerShadowVisible: false }}
+    >
       <Stack.Screen name="Home" component={HomeScreen} options={{ title: 'Home', headerShown: false }} />
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
       <Stack.Screen name="CreateLeague" component={CreateLeagueScreen} options={{ title: 'Create League' }} />
