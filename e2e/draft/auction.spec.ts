@@ -16,6 +16,7 @@ import {
   test,
   typeBid,
 } from './room';
+import { hasRead } from '../support/calmHand';
 import { capture } from '../support/capture';
 import { expect } from '../support/journey';
 import { addManagers } from '../support/managers';
@@ -146,6 +147,7 @@ test('a ceiling bids by itself, keys bid on a desktop, and no bid moves a button
 
   await expect(button(page, 'Bid 2')).toBeEnabled();
   const places = await placesOfButtons();
+  await hasRead(page);
   await page.keyboard.press('b');
   await expect(hero(page)).toContainText('2You');
   await draft.act(3, { type: 'bid', amount: 100 });

@@ -100,7 +100,9 @@ test('fault 3: a double tap at pick 4 makes one pick, and pick 5 is still theirs
 }) => {
   const draft = await setUpDraft(server);
   await draft.pickBest(3);
-  const page = await open(draft.manager(4), roomPath(draft));
+  const page = await open(draft.manager(4), roomPath(draft), { hasty: true });
+  await button(dock(page), /^Draft /).hover();
+  await page.waitForTimeout(1000);
   await button(dock(page), /^Draft /).dblclick();
   await expect(page.getByText('Pick 5 of 60')).toBeVisible();
   await expect(button(dock(page), /^Draft /)).toBeEnabled();

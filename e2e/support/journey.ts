@@ -1,6 +1,7 @@
 import { TestClock } from '@fcl/server/testing/testClock';
 import { startTestServer } from '@fcl/server/testing/testServer';
 import { test as base, expect } from '@playwright/test';
+import { calmHand } from './calmHand';
 import { signedInStorage } from './signedInStorage';
 
 export { expect };
@@ -18,10 +19,11 @@ export const test = base.extend({
   async open({ browser, server }, provide) {
     const devices = [];
     const faults = [];
-    await provide(async (user, path = '/', { origin = server.url, ...options } = {}) => {
+    await provide(async (user, path = '/', { origin = server.url, hasty = false, ...options } = {}) => {
       const storageState = user ? signedInStorage(origin, user.token) : undefined;
       const device = await browser.newContext({ baseURL: origin, storageState, ...options });
       devices.push(device);
+      if (!hasty) await device.addInitScript(calmHand);
       device.on('weberror', (thrown) => faults.push(thrown.error().stack));
       device.on('request', (request) => {
         if (request.url().startsWith('http') && !request.url().startsWith(origin)) faults.push(request.url());

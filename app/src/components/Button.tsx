@@ -13,6 +13,8 @@ export interface ButtonProps {
   icon?: IconName;
   /** What a screen reader says, when the label alone is not enough. */
   spoken?: string;
+  /** For a button that makes a move, or can change by itself: see `useTapGuard`. */
+  means?: string;
   busy?: boolean;
   disabled?: boolean;
   /** It changes something on the server, so it is disabled while offline. */
@@ -29,6 +31,7 @@ export function Button(props: ButtonProps) {
     kind = 'primary',
     icon,
     spoken,
+    means,
     busy,
     disabled,
     online,
@@ -52,7 +55,8 @@ export function Button(props: ButtonProps) {
       aria-label={spoken ?? label}
       aria-busy={busy}
       disabled={isUnavailable || busy}
-      onPress={() => onPress()}
+      means={means}
+      onPress={onPress}
       style={[
         styles.button,
         !compact && styles.roomy,

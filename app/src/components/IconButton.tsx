@@ -8,18 +8,21 @@ interface Props {
   icon: IconName;
   label: string;
   onPress: () => void;
+  /** For a button that makes a move, or can change by itself: see `useTapGuard`. */
+  means?: string;
   disabled?: boolean;
   /** Without its square, for headers and rows. */
   bare?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, disabled, bare }: Props) {
+export function IconButton({ icon, label, onPress, means, disabled, bare }: Props) {
   const { card, border } = usePalette();
   return (
     <Tappable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      means={means}
+      onPress={onPress}
       style={[styles.button, !bare && [styles.square, { backgroundColor: card, borderColor: border }]]}
     >
       <Icon name={icon} size={22} />

@@ -1,3 +1,4 @@
+import { typedWholeNumber } from '@/format/typedNumber';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
@@ -8,7 +9,7 @@ import { Text } from './Text';
 import { TextBox } from './TextField';
 
 interface Props extends FieldProps {
-  /** NaN while the box is empty or holds no number, so that validation refuses it. */
+  /** NaN while the box is empty or holds no whole number, so that validation refuses it. */
   value: number;
   onChange: (value: number) => void;
   min: number;
@@ -23,18 +24,16 @@ export const rangeOf = ({ minValue, maxValue }: z.ZodNumber) => ({
   max: maxValue ?? Infinity,
 });
 
-const toNumber = (text: string) => (text.trim() === '' ? NaN : Number(text));
-
 export function NumberField({ value, onChange, min, max, step = 1, unit, ...field }: Props) {
   const { label, error, disabled } = field;
   const [typed, setTyped] = useState('');
-  const text = Object.is(toNumber(typed), value) ? typed : Number.isNaN(value) ? '' : String(value);
+  const text = Object.is(typedWholeNumber(typed), value) ? typed : Number.isNaN(value) ? '' : String(value);
 
   const nudge = (by: number) =>
     onChange(Number.isNaN(value) ? min : Math.min(max, Math.max(min, Math.round(value) + by)));
   const type = (next: string) => {
     setTyped(next);
-    onChange(toNumber(next));
+    onChange(typedWholeNumber(next));
   };
 
   return (

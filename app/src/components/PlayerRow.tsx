@@ -21,14 +21,16 @@ interface Props {
   /** Figures or buttons, outside the row's own tap area. */
   trailing?: ReactNode;
   onPress?: () => void;
+  /** In a list that moves by itself, the row's place and player: see `useTapGuard`. */
+  means?: string;
 }
 
-export function PlayerRow({ player, franchise, note, footnote, trailing, onPress }: Props) {
+export function PlayerRow({ player, franchise, note, footnote, trailing, onPress, means }: Props) {
   const { border } = usePalette();
   const Identity = onPress ? Tappable : View;
   return (
     <Row style={[styles.row, { borderColor: border }]}>
-      <Identity onPress={onPress} style={styles.identity}>
+      <Identity onPress={onPress} means={means} style={styles.identity}>
         <Avatar player={player} />
         <Column gap={0} grow>
           <Text variant="label" numberOfLines={1}>

@@ -1,12 +1,14 @@
 import { useIsWide } from '@/hooks/useIsWide';
 import { Surface } from '@/theme/surface';
 import { colors, radius, space } from '@/theme/tokens';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { SheetWindow } from './SheetWindow';
+import { noteUncovering } from './taps/lastTap';
+import { useTapGuard } from './taps/useTapGuard';
 import { Text } from './Text';
 
 interface Props {
@@ -22,6 +24,8 @@ interface Props {
 export function Sheet({ title, onClose, children, header, footer }: Props) {
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
+  const scrim = useTapGuard({ onPress: onClose });
+  useLayoutEffect(() => noteUncovering, []);
   return (
     <SheetWindow title={title} onClose={onClose}>
       <Surface value="light">
@@ -44,7 +48,7 @@ export function Sheet({ title, onClose, children, header, footer }: Props) {
             {footer ? <Column style={[styles.content, styles.footer]}>{footer}</Column> : null}
           </View>
           {/* Last, since a browser's focus starts on whatever comes first. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} {...scrim} />
         </KeyboardAvoidingView>
       </Surface>
     </SheetWindow>

@@ -1,6 +1,7 @@
 import { colors, radius, space } from '@/theme/tokens';
 import { Pressable, StyleSheet, Switch } from 'react-native';
 import { Card } from './Card';
+import { useTapGuard } from './taps/useTapGuard';
 import { Text } from './Text';
 
 interface Props {
@@ -8,13 +9,16 @@ interface Props {
   hint?: string;
   value: boolean;
   onChange: (isOn: boolean) => void;
+  /** Flipping it is a move, so a double tap flips it once. */
+  isMove?: boolean;
   disabled?: boolean;
 }
 
 // The second is react-native-web's own; without it the thumb turns teal.
 const THUMB = { thumbColor: colors.white, activeThumbColor: colors.gold };
 
-export function SwitchRow({ label, hint, value, onChange, disabled }: Props) {
+export function SwitchRow({ label, hint, value, onChange, isMove, disabled }: Props) {
+  const guard = useTapGuard({ onPress: () => onChange(!value), means: isMove ? label : undefined, disabled });
   return (
     <Card style={styles.row}>
       {/* The words widen the switch's target; the switch alone is spoken and focused. */}
@@ -22,8 +26,8 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: Props) {
         accessible={false}
         tabIndex={-1}
         disabled={disabled}
-        onPress={() => onChange(!value)}
         style={styles.words}
+        {...guard}
       >
         <Text variant="label">{label}</Text>
         {hint ? <Text variant="detail">{hint}</Text> : null}
@@ -31,7 +35,8 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: Props) {
       <Switch
         aria-label={label}
         value={value}
-        onValueChange={onChange}
+        onValueChange={() => guard.onPress()}
+        testID={guard.testID}
         disabled={disabled}
         trackColor={{ false: colors.inputBorder, true: colors.bar }}
         style={styles.switch}

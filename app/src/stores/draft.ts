@@ -6,12 +6,19 @@ import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { type EventMessage, isEventMessage, type ServerMessage } from '@fcl/core/protocol/socket';
+import type { Refusal } from '@fcl/core/refusal';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-/** A refusal outlasts the events of this long, so that it can be read in a fast auction. */
+/** A refusal outlasts the bids of this long, so that it can be read in a fast auction. It never outlasts its turn. */
 const READING_MS = 3000;
+
+export interface ShownRefusal extends Refusal {
+  at: number;
+  /** What had just happened. */
+  lastEvent: DraftEvent | null;
+}
 
 export interface LiveDraft {
   state: DraftState;
@@ -25,9 +32,11 @@ export interface LiveDraft {
   /** Why the server will not have this user in the room. */
   shutOutReason: string | null;
   /** Why the last thing that this user tried did not happen. */
-  refusal: { message: string; at: number } | null;
+  refusal: ShownRefusal | null;
+  /** How many of this user's commands are on their way. */
+  unanswered: number;
   receive: (message: ServerMessage) => void;
-  refuse: (message: string) => void;
+  refuse: (message: string, code?: string) => void;
   /** Resolves to whether the command was accepted. */
   send: (command: DraftCommand) => Promise<boolean>;
 }
@@ -37,6 +46,11 @@ export type DraftStore = StoreApi<LiveDraft>;
 /** One room as the server has it: a snapshot, then each event folded in with the server's own `evolve`. */
 export function createDraftStore(draftId: string): DraftStore {
   return createStore<LiveDraft>((set, get) => {
+    function retire(refusal: ShownRefusal, afterMs: number) {
+      if (afterMs > 0) setTimeout(() => retire(refusal, 0), afterMs);
+      else if (get().refusal === refusal) set({ refusal: null });
+    }
+
     function fold(event: EventMessage) {
       const { state, seq, isInStep, refusal } = get();
       if (!isInStep || seq === null || event.seq <= seq) return;
@@ -44,12 +58,9 @@ export function createDraftStore(draftId: string): DraftStore {
         set({ isInStep: false });
         return resync({ draftId });
       }
-      set({
-        state: evolve(state, event),
-        seq: event.seq,
-        lastEvent: event,
-        refusal: refusal && event.at < refusal.at + READING_MS ? refusal : null,
-      });
+      const after = evolve(state, event);
+      set({ state: after, seq: event.seq, lastEvent: event });
+      if (refusal) retire(refusal, after.turn === state.turn ? refusal.at + READING_MS - serverNow() : 0);
     }
 
     return {
@@ -60,12 +71,14 @@ export function createDraftStore(draftId: string): DraftStore {
       presentTeamIds: new Set(),
       shutOutReason: null,
       refusal: null,
+      unanswered: 0,
 
       receive(message) {
         if (isEventMessage(message)) fold(message);
         else if (message.type === 'presence') set({ presentTeamIds: new Set(message.presentTeamIds) });
         else if (message.type === 'refused') set({ shutOutReason: message.message, isInStep: false });
         else if (message.type === 'state') {
+          if (message.state.turn !== get().state.turn) set({ refusal: null });
           set({
             // Whatever did not change keeps its identity, and so is not drawn again.
             state: replaceEqualDeep(get().state, message.state),
@@ -78,13 +91,15 @@ export function createDraftStore(draftId: string): DraftStore {
         }
       },
 
-      refuse: (message) => set({ refusal: { message, at: serverNow() } }),
+      refuse: (message, code = 'notDone') =>
+        set(({ lastEvent }) => ({ refusal: { code, message, at: serverNow(), lastEvent } })),
 
       async send(command) {
         const answer = sendCommand(draftId, command);
-        if (get().refusal) set({ refusal: null });
+        set(({ unanswered }) => ({ refusal: null, unanswered: unanswered + 1 }));
         const refusal = await answer;
-        if (refusal) get().refuse(refusal.message);
+        set(({ unanswered }) => ({ unanswered: unanswered - 1 }));
+        if (refusal) get().refuse(refusal.message, refusal.code);
         return !refusal;
       },
     };

@@ -14,6 +14,8 @@ export interface DraftView {
   chosenPanels: PanelName[];
   sheet: SheetChoice | null;
   filter: PoolFilter;
+  /** Kept here, so that a pause or a closing sheet does not wipe it. */
+  typedAmount?: { subject: string; text: string };
 }
 
 /** What this user is looking at in a room. */
@@ -23,6 +25,7 @@ export function createDraftView() {
     view,
     openSheet: (sheet: SheetChoice) => view.setState({ sheet }),
     closeSheet: () => view.setState({ sheet: null }),
+    typeAmount: (subject: string, text: string) => view.setState({ typedAmount: { subject, text } }),
     filterPool: (change: Partial<PoolFilter>) =>
       view.setState(({ filter }) => ({ filter: { ...filter, ...change } })),
     showPanel: (panel: PanelName) =>

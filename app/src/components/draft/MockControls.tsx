@@ -36,6 +36,7 @@ export function MockControls() {
         grow
         icon="play-skip-forward-outline"
         label="Skip to my turn"
+        means="skip"
         busy={skip.isPending && skip.variables === 'myTurn'}
         disabled={!hasTurnAhead || skip.isPending}
         onPress={() => skip.mutate('myTurn')}

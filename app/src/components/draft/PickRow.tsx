@@ -8,10 +8,11 @@ import { useRoom } from './roomContext';
 interface Props {
   pick: DraftPick;
   note?: string;
+  means?: string;
   children?: ReactNode;
 }
 
-export function PickRow({ pick: { playerId, price, viaRtm }, note, children }: Props) {
+export function PickRow({ pick: { playerId, price, viaRtm }, note, means, children }: Props) {
   const { pool, franchise, openSheet } = useRoom();
   const player = pool.byId.get(playerId);
   if (!player) return null;
@@ -20,6 +21,7 @@ export function PickRow({ pick: { playerId, price, viaRtm }, note, children }: P
       player={player}
       franchise={franchise(player.realTeamId)}
       note={note}
+      means={means}
       onPress={() => openSheet({ name: 'player', playerId })}
       trailing={
         <>

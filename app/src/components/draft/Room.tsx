@@ -1,5 +1,6 @@
 import { Column, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
+import { OnMissedTap } from '@/components/taps/useTapGuard';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useIsWide } from '@/hooks/useIsWide';
 import { type DraftStore, DraftStoreContext } from '@/stores/draft';
@@ -8,10 +9,11 @@ import { space } from '@/theme/tokens';
 import { indexPool } from '@fcl/core/draft/room';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
-import { memo, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dock } from './dock/Dock';
 import { Cues } from './feedback/Cues';
+import { MISSED_TAP } from './feedback/describeRefusal';
 import { News } from './feedback/News';
 import { Hero } from './hero/Hero';
 import { Ticker } from './hero/Ticker';
@@ -33,15 +35,21 @@ export const Room = memo(function Room({ info, players, store }: Props) {
   const [view] = useState(createDraftView);
   const pool = useMemo(() => indexPool(players), [players]);
   const room = useMemo(() => ({ ...info, ...namesIn(info, pool), ...view, pool }), [info, pool, view]);
+  const reportMissedTap = useCallback(
+    () => store.getState().refuse('That had only just changed, so your tap did nothing.', MISSED_TAP),
+    [store],
+  );
 
   return (
     <DraftStoreContext value={store}>
       <RoomContext value={room}>
+        <OnMissedTap value={reportMissedTap}>
         <Screen surface="dark" layout="bare">
           <TopBar />
           {isWide ? <WideLayout /> : <PhoneLayout />}
         </Screen>
         <OpenSheet />
+</OnMissedTap>
         <Cues />
       </RoomContext>
     </DraftStoreContext>

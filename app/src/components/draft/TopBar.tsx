@@ -37,6 +37,7 @@ export function TopBar() {
           bare
           icon="pause-outline"
           label="Pause"
+          means="pause"
           disabled={!canSend}
           onPress={() => send({ type: 'pause' })}
         />

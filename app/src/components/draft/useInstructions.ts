@@ -7,6 +7,12 @@ import { useRoom } from './roomContext';
 
 export type InstructionsChange = (current: Instructions) => Partial<Instructions>;
 
+interface Save {
+  changed: Instructions;
+  /** What the server is known to hold, shared by saves that overlap. */
+  saved: { current: Instructions };
+}
+
 /** This user's private queue and limits. The room's connection keeps them fresh. */
 export function useInstructions(): Instructions {
   return useQuery({ ...instructionsQuery(useRoom().id), staleTime: Infinity }).data ?? NO_INSTRUCTIONS;
@@ -21,11 +27,15 @@ export function useChangeInstructions(): (change: InstructionsChange) => void {
   const { mutate } = useMutation({
     mutationKey: queryKey,
     scope: { id },
-    mutationFn: (instructions: Instructions) => saveInstructions(id, instructions),
+    async mutationFn({ changed, saved }: Save) {
+      saved.current = await saveInstructions(id, changed);
+    },
     onError: ({ message }) => refuse(`That was not saved. ${message}`),
-    onSettled() {
-      const isLastSave = queryClient.isMutating({ mutationKey: queryKey }) === 1;
-      if (isLastSave) void queryClient.invalidateQueries({ queryKey });
+    onSettled(_result, _error, { saved }) {
+      if (queryClient.isMutating({ mutationKey: queryKey }) > 1) return;
+      // A reload alone would fail wherever the save did, and leave the change looking saved.
+      queryClient.setQueryData(queryKey, saved.current);
+      void queryClient.invalidateQueries({ queryKey });
     },
   });
 
@@ -36,16 +46,17 @@ export function useChangeInstructions(): (change: InstructionsChange) => void {
       const changed = { ...current, ...change(current) };
       void queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, changed);
-      mutate(changed);
+      const earlier = queryClient.getMutationCache().find<void, Error, Save>({ mutationKey: queryKey, status: 'pending' });
+      mutate({ changed, saved: earlier?.state.variables?.saved ?? { current } });
     },
     [queryClient, queryKey, mutate, refuse],
   );
 }
 
-export const toggleQueued =
-  (playerId: string): InstructionsChange =>
+export const setQueued =
+  (playerId: string, isQueued: boolean): InstructionsChange =>
   ({ queue }) => ({
-    queue: queue.includes(playerId) ? queue.filter((id) => id !== playerId) : [...queue, playerId],
+    queue: isQueued ? [...new Set([...queue, playerId])] : queue.filter((id) => id !== playerId),
   });
 
 export const swapQueued =

@@ -1,23 +1,24 @@
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { useRoom } from '@/components/draft/roomContext';
-import { refusalOf, useRefusalOf, useSuggestedPrices } from '@/components/draft/selectors';
+import { useRoom, useView } from '@/components/draft/roomContext';
+import { refusalOf, useRefusalOf, useSuggestedPrices, useTurn } from '@/components/draft/selectors';
 import { Row } from '@/components/Layout';
+import { typedWholeNumber } from '@/format/typedNumber';
 import { useDraftStore } from '@/stores/draft';
 import { isLargeJump } from '@fcl/core/draft/advice/isLargeJump';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { AmountField } from './AmountField';
 import { DockButton } from './DockButton';
 
-/** How long a new price takes to be noticed. */
-const NOTICING_MS = 700;
+/** Below this width a second raise would leave the main button no room for its amount. */
+const TWO_RAISES_WIDTH = 360;
 
 interface Props {
   playerId: string;
   /** The amount to beat. */
   price: number;
-  /** Larger one-tap raises, beside the least one. */
+  /** Larger one-tap raises, largest first, beside the least one. */
   raises?: number[];
   fieldLabel: string;
   labelFor: (amount: number) => string;
@@ -30,41 +31,36 @@ interface Props {
 }
 
 /** Offers an exact amount by one tap or by typing, and asks first if it looks like a slip. */
-export function AmountControls(props: Props) {
-  const {
-    playerId,
-    price,
-    raises = [],
-    fieldLabel,
-    labelFor,
-    commandFor,
-    caption,
-    hotkey,
-    children,
-    onAccepted,
-  } = props;
+export function AmountControls({ playerId, price, raises = [], labelFor, commandFor, ...props }: Props) {
+  const { fieldLabel, caption, hotkey, children, onAccepted } = props;
   const room = useRoom();
   const store = useDraftStore();
+  const isNarrow = useWindowDimensions().width < TWO_RAISES_WIDTH;
   const suggested = useSuggestedPrices()?.get(playerId) ?? 0;
-  const noticedPrice = useNoticed(price);
-  const isLeastRefused = useRefusalOf(commandFor(price + 1)) !== null;
-  const [typed, setTyped] = useState('');
+  const least = price + 1;
+  const isLeastRefused = useRefusalOf(commandFor(least)) !== null;
+  const subject = `${useTurn()} ${playerId}`;
+  const typed = useView(({ typedAmount }) => (typedAmount?.subject === subject ? typedAmount.text : ''));
   const [doubted, setDoubted] = useState<number | null>(null);
-  const amount = typed === '' ? price + 1 : Number(typed);
+  const amount = typed === '' ? least : typedWholeNumber(typed);
+  const isAmount = amount >= 1;
+  const label = isAmount ? labelFor(amount) : 'Check it';
 
   async function commit(offered: number) {
     setDoubted(null);
     if (!(await store.getState().send(commandFor(offered)))) return;
-    setTyped('');
+    room.typeAmount(subject, '');
     Keyboard.dismiss();
     onAccepted?.();
   }
 
   function offer(offered: number) {
     const isAllowed = refusalOf(store.getState(), room, commandFor(offered)) === null;
-    if (isAllowed && isLargeJump(noticedPrice.current, offered, suggested)) setDoubted(offered);
-    else void commit(offered);
+    return isAllowed && isLargeJump(price, offered, suggested) ? setDoubted(offered) : commit(offered);
   }
+
+  const offerAmount = () =>
+    isAmount ? offer(amount) : store.getState().refuse(`“${typed}” was not sent. Use a whole number from 1.`);
 
   return (
     <Row style={styles.row}>
@@ -73,10 +69,11 @@ export function AmountControls(props: Props) {
         label={fieldLabel}
         placeholder={price === 0 ? 'Price' : 'Other'}
         value={typed}
-        onChange={setTyped}
-        onSubmit={() => offer(amount)}
+        isInvalid={!isAmount}
+        onChange={(text) => room.typeAmount(subject, text)}
+        onSubmit={offerAmount}
       />
-      {raises.map((raise) => (
+      {raises.slice(isNarrow ? -1 : 0).map((raise) => (
         <Raise
           key={raise}
           by={raise}
@@ -88,12 +85,14 @@ export function AmountControls(props: Props) {
       ))}
       <DockButton
         main
-        label={labelFor(amount)}
+        label={label}
         caption={caption}
-        spoken={caption && `${labelFor(amount)} ${caption}`}
+        spoken={caption && `${label} ${caption}`}
+        // What the manager types needs no time to be noticed.
+        means={`${subject} ${price}`}
         hotkey={hotkey}
         disabled={isLeastRefused}
-        onPress={() => offer(amount)}
+        onPress={offerAmount}
       />
       {doubted !== null && (
         <ConfirmDialog
@@ -111,30 +110,22 @@ export function AmountControls(props: Props) {
 type RaiseProps = Pick<Props, 'labelFor' | 'commandFor'> & {
   by: number;
   to: number;
-  onOffer: (amount: number) => void;
+  onOffer: (amount: number) => unknown;
 };
 
 function Raise({ by, to, labelFor, commandFor, onOffer }: RaiseProps) {
   const isRefused = useRefusalOf(commandFor(to)) !== null;
   return (
     <DockButton
+      square
       label={String(to)}
       caption={`+${by}`}
       spoken={`${labelFor(to)} (+${by})`}
+      means={JSON.stringify(commandFor(to))}
       disabled={isRefused}
       onPress={() => onOffer(to)}
     />
   );
-}
-
-/** The price a moment ago. If a rival leaps just before a tap, the tap is a large jump from this one. */
-function useNoticed(price: number) {
-  const noticed = useRef(price);
-  useEffect(() => {
-    const timer = setTimeout(() => (noticed.current = price), NOTICING_MS);
-    return () => clearTimeout(timer);
-  }, [price]);
-  return noticed;
 }
 
 const styles = StyleSheet.create({ row: { gap: 6 } });

@@ -10,11 +10,12 @@ interface Props {
   label: string;
   placeholder: string;
   value: string;
-  onChange: (digits: string) => void;
+  isInvalid: boolean;
+  onChange: (text: string) => void;
   onSubmit: () => void;
 }
 
-export function AmountField({ label, placeholder, value, onChange, onSubmit }: Props) {
+export function AmountField({ label, placeholder, value, isInvalid, onChange, onSubmit }: Props) {
   const input = useRef<TextInput>(null);
   useHotkey('123456789', () => input.current?.focus());
   return (
@@ -25,16 +26,17 @@ export function AmountField({ label, placeholder, value, onChange, onSubmit }: P
       placeholderTextColor={colors.slate}
       inputMode="numeric"
       enterKeyHint="send"
-      maxLength={4}
+      aria-invalid={isInvalid}
       maxFontSizeMultiplier={MOST_FONT_SCALE}
       value={value}
-      onChangeText={(typed) => onChange(typed.replace(/\D/g, '').replace(/^0+/, ''))}
+      onChangeText={onChange}
       onSubmitEditing={() => value !== '' && onSubmit()}
-      style={[inputStyles.box, inputStyles.text, styles.field]}
+      style={[inputStyles.box, inputStyles.text, styles.field, isInvalid && styles.invalid]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  field: { width: 66, minHeight: DOCK_BUTTON_HEIGHT, paddingLeft: 0, paddingRight: 0, textAlign: 'center' },
+  field: { width: 60, minHeight: DOCK_BUTTON_HEIGHT, paddingLeft: 0, paddingRight: 0, textAlign: 'center' },
+  invalid: { borderColor: colors.destructive, backgroundColor: colors.paleRed },
 });

@@ -1,11 +1,12 @@
 import { describeRtmWindow } from '@/components/draft/feedback/describeEvent';
 import { useRoom } from '@/components/draft/roomContext';
-import { useIsLive, useLot, useRefusalOf, useSuggestedPrices, useTurn } from '@/components/draft/selectors';
+import { useIsLive, useLot, useMyTeam, useRefusalOf, useSuggestedPrices, useTurn } from '@/components/draft/selectors';
 import { useInstructions } from '@/components/draft/useInstructions';
 import { describeLimits } from '@/components/draft/wording';
 import { dotted } from '@/format/dotted';
 import { useDraft } from '@/stores/draft';
 import { isContending } from '@fcl/core/draft/hammer';
+import { maximumBid } from '@fcl/core/draft/teams';
 import type { Lot } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
 import { AmountControls } from './AmountControls';
@@ -35,6 +36,7 @@ export function BidActions() {
         hotkey="B"
       >
         <CommandButton
+          square
           label="Pass"
           hotkey="P"
           command={{ type: 'pass', turn }}
@@ -51,6 +53,7 @@ function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
   const rivals = useDraft(({ state }) => state.teams.filter((team) => isContending(team, lot)).length);
   const refusal = useRefusalOf({ type: 'bid', turn, amount: lot.highBid.amount + 1 });
   const suggested = useSuggestedPrices()?.get(lot.playerId);
+  const maximum = maximumBid(useMyTeam());
   const limits = describeLimits(useInstructions(), lot.playerId);
 
   if (isLive && lot.rtm) return <Hint text={describeRtmWindow(lot.rtm, room)} />;
@@ -58,5 +61,7 @@ function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
     return <Hint text={dotted('You lead', `${countOf(rivals, 'rival')} still in`, limits)} />;
   if (refusal) return <Hint text={refusal} />;
   if (lot.passedIds.includes(room.myTeamId)) return <Hint text="You passed. Bid to come back in." />;
+  if (lot.highBid.amount + Math.max(...RAISES) > maximum)
+    return <Hint text={dotted(`Greyed raises are past your maximum of ${maximum}`, limits)} />;
   return <Hint text={dotted(`Suggested ${suggested}`, limits || 'Tap the player to set a limit')} />;
 }

@@ -72,6 +72,7 @@ function AutoActions() {
       <Button
         online
         label="Leave auto mode"
+        means="leave auto"
         onPress={() => send({ type: 'setAuto', teamId: myTeamId, on: false })}
       />
     </>
@@ -89,10 +90,11 @@ function DoneActions() {
           <Button
             kind="secondary"
             label="My Team"
+            means="my team"
             onPress={() => navigation.navigate('LeagueHome', { leagueId, screen: 'MyTeam' }, { pop: true })}
           />
         )}
-        <Button grow label="See the recap" onPress={() => navigation.navigate('DraftRecap', { draftId })} />
+        <Button grow label="See the recap" means="recap" onPress={() => navigation.navigate('DraftRecap', { draftId })} />
       </Row>
     </>
   );

@@ -1,75 +1,76 @@
 import { Line } from '@/components/draft/Line';
-import { useCanSend, useRefusalOf, useSend, useTurn } from '@/components/draft/selectors';
+import { useCanSend, useRefusalOf, useSend } from '@/components/draft/selectors';
+import { useTapGuard } from '@/components/taps/useTapGuard';
 import { usePalette } from '@/theme/surface';
 import { colors, radius, space } from '@/theme/tokens';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
-import { useEffect, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { Hotkey } from './Hotkey';
 
-/** A tap meant for the last turn, such as the second of a double tap, must not land on the next. */
-const SETTLING_MS = 400;
 export const DOCK_BUTTON_HEIGHT = 50;
 
 interface Props {
   label: string;
   caption?: string;
   spoken?: string;
+  /** Differs whenever a tap would do something else; the label, unless given. */
+  means?: string;
   /** Gold, and takes the row's free width. */
   main?: boolean;
   grow?: boolean;
+  /** Of one width whatever it says, so that its neighbours stay put. */
+  square?: boolean;
   disabled?: boolean;
   hotkey?: string;
-  onPress: () => void;
+  /** The button shows that it is sending until a promise given here settles. */
+  onPress: () => unknown;
 }
 
-/** A button for a room that changes under the thumb: it does what it said when the thumb came down. */
-export function DockButton({
-  label,
-  caption,
-  spoken = label,
-  main,
-  grow = main,
-  disabled,
-  hotkey,
-  onPress,
-}: Props) {
+/** A button for a room that changes under the thumb: it does what it said a moment before the thumb came down. */
+export function DockButton(props: Props) {
+  const { label, caption, spoken = label, means = label, main, grow = main, square, hotkey, onPress } = props;
   const { heading, muted, unavailable } = usePalette();
-  const isAllowed = useCanSend() && !disabled;
-  const isEnabled = useIsSettled() && isAllowed;
-  const ink = main && isAllowed ? colors.plum : undefined;
-  const intended = useRef<() => void>(null);
+  const isEnabled = useCanSend() && !props.disabled;
+  const [isSending, setIsSending] = useState(false);
+  const ink = main && isEnabled ? colors.plum : undefined;
 
-  const press = () => {
-    (intended.current ?? onPress)();
-    intended.current = null;
-  };
+  async function press() {
+    const answer = onPress();
+    if (!(answer instanceof Promise)) return;
+    setIsSending(true);
+    await answer;
+    setIsSending(false);
+  }
+  const guard = useTapGuard({ onPress: press, means, keepsItsWord: true, disabled: !isEnabled });
 
   return (
     <View style={grow && styles.grow}>
       <Pressable
         role="button"
         aria-label={spoken}
+        aria-busy={isSending}
         disabled={!isEnabled}
-        onPressIn={() => (intended.current = onPress)}
-        onPress={press}
-        // Settling does not dim it, or every turn would begin with a flicker.
         style={({ pressed }) => [
           styles.button,
-          main && [styles.main, { backgroundColor: isAllowed ? colors.gold : unavailable }],
-          (pressed || !isAllowed) && styles.dimmed,
+          square && styles.square,
+          main && [styles.main, { backgroundColor: isEnabled ? colors.gold : unavailable }],
+          (pressed || !isEnabled) && styles.dimmed,
         ]}
+        {...guard}
       >
         <Line variant={main ? 'cardTitle' : 'label'} figures color={ink ?? heading}>
           {label}
         </Line>
-        {caption ? (
+        {isSending ? (
+          <ActivityIndicator aria-hidden color={ink ?? muted} style={styles.sending} />
+        ) : caption ? (
           <Line variant="caption" color={ink ?? muted}>
             {caption}
           </Line>
         ) : null}
       </Pressable>
-      {hotkey && <Hotkey keys={hotkey} color={ink ?? muted} onPress={isEnabled ? onPress : undefined} />}
+      {hotkey && <Hotkey keys={hotkey} color={ink ?? muted} onPress={isEnabled ? guard.onPress : undefined} />}
     </View>
   );
 }
@@ -79,23 +80,20 @@ export function CommandButton({
   command,
   onAccepted,
   ...button
-}: Omit<Props, 'onPress'> & { command: DraftCommand; onAccepted?: () => void }) {
+}: Omit<Props, 'onPress' | 'means'> & { command: DraftCommand; onAccepted?: () => void }) {
   const send = useSend();
   const isRefused = useRefusalOf(command) !== null;
   const press = async () => {
     if (await send(command)) onAccepted?.();
   };
-  return <DockButton {...button} disabled={button.disabled || isRefused} onPress={press} />;
-}
-
-function useIsSettled(): boolean {
-  const turn = useTurn();
-  const [settledTurn, setSettledTurn] = useState<number>();
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledTurn(turn), SETTLING_MS);
-    return () => clearTimeout(timer);
-  }, [turn]);
-  return settledTurn === turn;
+  return (
+    <DockButton
+      {...button}
+      means={JSON.stringify(command)}
+      disabled={button.disabled || isRefused}
+      onPress={press}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -109,7 +107,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.inputBorder,
   },
+  square: { width: 52, paddingHorizontal: 0 },
   dimmed: { opacity: 0.55 },
   grow: { flex: 1 },
-  main: { borderWidth: 0 },
+  main: { paddingHorizontal: space.xs, borderWidth: 0 },
+  sending: { height: 17, transform: [{ scale: 0.7 }] },
 });

@@ -1,12 +1,16 @@
+import { describeRefusal } from '@/components/draft/feedback/describeRefusal';
 import { MOST_FONT_SCALE } from '@/components/draft/Line';
+import { useRoom } from '@/components/draft/roomContext';
 import { useCanSend } from '@/components/draft/selectors';
 import { Text } from '@/components/Text';
 import { useDraft } from '@/stores/draft';
 
-/** The line above the buttons: what was just refused, or else why they are as they are. */
+/** The line above the buttons: what is on its way or was just refused, or else why they are as they are. */
 export function Hint({ text }: { text?: string | null }) {
-  const refusal = useDraft((draft) => draft.refusal?.message);
-  const standing = useCanSend() ? text : 'Reconnecting to the room…';
+  const room = useRoom();
+  const refusal = useDraft((draft) => draft.refusal && describeRefusal(draft.refusal, room));
+  const isSending = useDraft(({ unanswered }) => unanswered > 0);
+  const standing = !useCanSend() ? 'Reconnecting to the room…' : isSending ? 'Sending…' : text;
   if (!refusal && !standing) return null;
   return (
     <Text

@@ -1,10 +1,12 @@
 // Keyboard shortcuts are for the web alone.
+export type KeyAction = (key: { timeStamp: number }) => void;
+
 export interface HotkeyProps {
   keys: string;
   color: string;
-  onPress: (() => void) | undefined;
+  onPress: KeyAction | undefined;
 }
 
-export function useHotkey(_keys: string, _action: (() => void) | undefined): void {}
+export function useHotkey(_keys: string, _action: KeyAction | undefined): void {}
 
 export const Hotkey = (_props: HotkeyProps) => null;

@@ -3,18 +3,18 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
-import type { HotkeyProps } from './Hotkey';
+import type { HotkeyProps, KeyAction } from './Hotkey';
 
 /** Acts on any one of `keys`, unless the user is typing in a field or a sheet is open. */
-export function useHotkey(keys: string, action: (() => void) | undefined): void {
-  const act = useEffectEvent(() => action?.());
+export function useHotkey(keys: string, action: KeyAction | undefined): void {
+  const act = useEffectEvent((timeStamp: number) => action?.({ timeStamp }));
   const isFocused = useIsFocused();
   useEffect(() => {
     if (!isFocused) return;
-    const onKeyDown = ({ key, repeat, ctrlKey, metaKey, altKey, target }: KeyboardEvent) => {
+    const onKeyDown = ({ key, repeat, ctrlKey, metaKey, altKey, target, timeStamp }: KeyboardEvent) => {
       const isElsewhere = target instanceof HTMLInputElement || document.querySelector('[aria-modal]');
       if (isElsewhere || repeat || ctrlKey || metaKey || altKey) return;
-      if ([...keys].includes(key.toUpperCase())) act();
+      if ([...keys].includes(key.toUpperCase())) act(timeStamp);
     };
     document.addEventListener('keydown', onKeyDown);
     return () => document.removeEventListener('keydown', onKeyDown);

@@ -4,11 +4,14 @@ import { useLot, useMyTeam, useRules, useTurn } from '@/components/draft/selecto
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { space } from '@/theme/tokens';
+import { maximumBid } from '@fcl/core/draft/teams';
 import { countOf } from '@fcl/core/text/phrases';
 import { StyleSheet } from 'react-native';
 import { AmountControls } from './AmountControls';
 import { CommandButton } from './DockButton';
 import { Hint } from './Hint';
+
+const RAISE = 20;
 
 /** This user's part in a Right to Match: to match as the card's holder, or to raise once as the winner. */
 export function RtmPrompt() {
@@ -16,7 +19,8 @@ export function RtmPrompt() {
   const { rtmStyle } = useRules();
   const turn = useTurn();
   const lot = useLot();
-  const cards = countOf(useMyTeam()?.rtmLeft ?? 0, 'card');
+  const team = useMyTeam();
+  const [cards, maximum] = [countOf(team?.rtmLeft ?? 0, 'card'), maximumBid(team)];
   if (!lot?.rtm) return null;
 
   const { stage, price, holderId } = lot.rtm;
@@ -34,12 +38,12 @@ export function RtmPrompt() {
       {stage !== 'raise' && (
         <Text variant="caption">{`You have ${cards}.${mayBeRaised ? ' The winner may then raise once.' : ''}`}</Text>
       )}
-      <Hint />
+      <Hint text={stage === 'raise' && price + RAISE > maximum ? `Your maximum is ${maximum}.` : null} />
       {stage === 'raise' ? (
         <AmountControls
           playerId={lot.playerId}
           price={price}
-          raises={[20]}
+          raises={[RAISE]}
           fieldLabel="Your final raise"
           labelFor={(amount) => `Raise to ${amount}`}
           commandFor={(amount) => ({ type: 'raise', turn, amount })}

@@ -1,6 +1,6 @@
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsMyTurn, useMyTeam, usePicks } from '@/components/draft/selectors';
-import { toggleQueued, useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
+import { setQueued, useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
 import { Row } from '@/components/Layout';
 import { availablePlayers } from '@fcl/core/draft/availablePlayers';
 import { useMemo } from 'react';
@@ -42,7 +42,7 @@ export function TurnActions() {
             <DockButton
               grow
               label={`Add ${playerName(playerId)} to queue`}
-              onPress={() => change(toggleQueued(playerId))}
+              onPress={() => change(setQueued(playerId, true))}
             />
           </Row>
         </>

@@ -27,6 +27,7 @@ export function AutoOffer() {
           compact
           kind="secondary"
           label="Not now"
+          means={team.id}
           onPress={() => setDeclined([...declined, offerKey(team)])}
         />
         <Button
@@ -34,6 +35,7 @@ export function AutoOffer() {
           grow
           online
           label="Switch on auto mode"
+          means={team.id}
           onPress={() => send({ type: 'setAuto', teamId: team.id, on: true })}
         />
       </Row>

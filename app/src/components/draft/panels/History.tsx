@@ -20,11 +20,12 @@ export function History() {
       data={latestFirst}
       keyExtractor={({ pickNo }) => String(pickNo)}
       windowSize={3}
-      renderItem={({ item: { pick, pickNo } }) => (
-        <PickRow pick={pick} note={`Pick ${pickNo} · ${room.teamOrYou(pick.teamId)}`}>
+      renderItem={({ item: { pick, pickNo }, index }) => (
+        <PickRow pick={pick} means={`${index} ${pickNo}`} note={`Pick ${pickNo} · ${room.teamOrYou(pick.teamId)}`}>
           {canRewind && (
             <IconButton
               bare
+              means={`${index} ${pickNo}`}
               icon="arrow-undo-outline"
               label={`Rewind to pick ${pickNo}`}
               onPress={() => room.openSheet({ name: 'rewind', pickNo })}

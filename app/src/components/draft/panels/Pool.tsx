@@ -13,7 +13,8 @@ import { CATEGORIES } from '@fcl/core/cricket/categories';
 import { availablePlayers } from '@fcl/core/draft/availablePlayers';
 import { narrowPool } from '@fcl/core/draft/narrowPool';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
-import { NO_FILTER } from '@fcl/core/tournament/poolFilter';
+import { countOf } from '@fcl/core/text/phrases';
+import { NO_FILTER, type PoolFilter } from '@fcl/core/tournament/poolFilter';
 import { type ReactNode, useMemo } from 'react';
 import { EvenList } from './EvenList';
 import { POOL_ROW_HEIGHT, PoolRow } from './PoolRow';
@@ -27,9 +28,10 @@ export function Pool() {
   const changeInstructions = useChangeInstructions();
 
   const available = useMemo(() => availablePlayers({ picks }, pool), [picks, pool]);
-  const renderRow = (player: PoolPlayer) => (
+  const renderRow = (player: PoolPlayer, place: number) => (
     <PoolRow
       player={player}
+      place={place}
       sortBy={sortBy}
       price={prices?.get(player.id)}
       isQueued={queue.includes(player.id)}
@@ -62,11 +64,11 @@ function Search() {
 
 interface ResultsProps {
   available: PoolPlayer[];
-  renderRow: (player: PoolPlayer) => ReactNode;
+  renderRow: (player: PoolPlayer, place: number) => ReactNode;
 }
 
 function Results({ available, renderRow }: ResultsProps) {
-  const { franchise, filterPool } = useRoom();
+  const { pool, franchise, filterPool } = useRoom();
   const filter = useView((view) => view.filter);
   const found = narrowPool(available, filter);
   const { role, realTeamId, sortBy } = filter;
@@ -87,12 +89,21 @@ function Results({ available, renderRow }: ResultsProps) {
         <EmptyState
           icon="search-outline"
           title="Nobody left matches"
-          hint="He may be drafted already: see History."
+          hint={explainEmpty(pool.players, available, filter)}
         >
           <Button compact kind="secondary" label="Show everyone" onPress={() => filterPool(NO_FILTER)} />
         </EmptyState>
       )}
-      <EvenList items={found} rowHeight={POOL_ROW_HEIGHT} resetKey={filter} renderRow={renderRow} />
+      <EvenList items={found} rowHeight={POOL_ROW_HEIGHT} resetKey={filter} renderRow={(player) => renderRow(player, found.indexOf(player))} />
     </>
   );
+}
+
+function explainEmpty(everyone: readonly PoolPlayer[], available: PoolPlayer[], filter: PoolFilter): string {
+  const unfiltered = { ...NO_FILTER, search: filter.search };
+  const hidden = narrowPool(available, unfiltered).length;
+  if (hidden > 0) return `Your filter hides ${countOf(hidden, 'player')}.`;
+  return narrowPool([...everyone], unfiltered).length > 0
+    ? 'He is drafted already: see History.'
+    : 'Nobody in this draft has that name. Check the spelling.';
 }

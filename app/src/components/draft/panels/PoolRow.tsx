@@ -1,12 +1,13 @@
 import { Avatar } from '@/components/Avatar';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
-import { type InstructionsChange, toggleQueued } from '@/components/draft/useInstructions';
+import { type InstructionsChange, setQueued } from '@/components/draft/useInstructions';
 import { describePast } from '@/components/draft/wording';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { roleLabel } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
+import { useIsOnline } from '@/stores/connection';
 import { colors, fonts, space } from '@/theme/tokens';
 import type { CategoryId } from '@fcl/core/cricket/categories';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
@@ -17,6 +18,8 @@ export const POOL_ROW_HEIGHT = 52;
 
 interface Props {
   player: PoolPlayer;
+  /** Where the row stands in the list. */
+  place: number;
   sortBy: CategoryId | null;
   /** The suggested price, in an auction. */
   price: number | undefined;
@@ -26,6 +29,7 @@ interface Props {
 
 export const PoolRow = memo(function PoolRow({
   player,
+  place,
   sortBy,
   price,
   isQueued,
@@ -33,9 +37,11 @@ export const PoolRow = memo(function PoolRow({
 }: Props) {
   const { franchise, openSheet } = useRoom();
   const { id, name, rank, role, realTeamId } = player;
+  const isOnline = useIsOnline();
+  const means = `${place} ${id}`;
   return (
     <View style={styles.row}>
-      <Tappable onPress={() => openSheet({ name: 'player', playerId: id })} style={styles.player}>
+      <Tappable means={means} onPress={() => openSheet({ name: 'player', playerId: id })} style={styles.player}>
         <Avatar player={player} size={36} />
         <View style={styles.lines}>
           <View style={styles.line}>
@@ -61,7 +67,9 @@ export const PoolRow = memo(function PoolRow({
       <Tappable
         style={styles.star}
         aria-label={isQueued ? `Remove ${name} from your queue` : `Queue ${name}`}
-        onPress={() => onChangeInstructions(toggleQueued(id))}
+        means={means}
+        disabled={!isOnline}
+        onPress={() => onChangeInstructions(setQueued(id, !isQueued))}
       >
         <Icon name={isQueued ? 'star' : 'star-outline'} tone={isQueued ? 'accent' : 'muted'} />
       </Tappable>

@@ -2,8 +2,8 @@ import { Button } from '@/components/Button';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsAuction, usePicks } from '@/components/draft/selectors';
 import {
+  setQueued,
   swapQueued,
-  toggleQueued,
   useChangeInstructions,
   useInstructions,
 } from '@/components/draft/useInstructions';
@@ -13,6 +13,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Text } from '@/components/Text';
+import { useIsOnline } from '@/stores/connection';
 import { space } from '@/theme/tokens';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -21,6 +22,7 @@ export function Queue() {
   const { pool, franchise, openSheet, showPanel } = useRoom();
   const instructions = useInstructions();
   const change = useChangeInstructions();
+  const isOnline = useIsOnline();
   const verb = useIsAuction() ? 'nominated' : 'picked';
   const drafted = new Set(usePicks().map(({ playerId }) => playerId));
 
@@ -48,12 +50,14 @@ export function Queue() {
     <ScrollView>
       {listed.map((player, index) => {
         const { id, name } = player;
+        const means = `${index} ${id}`;
         const mover = (direction: 'up' | 'down', neighbourId: string | undefined) => (
           <IconButton
             bare
             icon={`chevron-${direction}-outline`}
             label={`Move ${name} ${direction}`}
-            disabled={!neighbourId}
+            means={`${means} ${neighbourId}`}
+            disabled={!neighbourId || !isOnline}
             onPress={() => neighbourId && change(swapQueued(id, neighbourId))}
           />
         );
@@ -62,6 +66,7 @@ export function Queue() {
             key={id}
             player={player}
             franchise={franchise(player.realTeamId)}
+            means={means}
             note={describeLimits(instructions, id)}
             onPress={() => openSheet({ name: 'player', playerId: id })}
             trailing={
@@ -73,7 +78,9 @@ export function Queue() {
                     bare
                     icon="close-outline"
                     label={`Remove ${name} from your queue`}
-                    onPress={() => change(toggleQueued(id))}
+                    means={means}
+                    disabled={!isOnline}
+                    onPress={() => change(setQueued(id, false))}
                   />
                 </Row>
               )

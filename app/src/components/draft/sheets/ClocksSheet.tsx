@@ -27,7 +27,7 @@ export function ClocksSheet() {
   const footer = (
     <>
       <Hint />
-      <Button online label="Save clocks" disabled={!clocks} onPress={save} />
+      <Button online label="Save clocks" means="save clocks" disabled={!clocks} onPress={save} />
     </>
   );
 

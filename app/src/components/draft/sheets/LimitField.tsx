@@ -8,9 +8,11 @@ import {
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { TextBox } from '@/components/TextField';
+import { typedWholeNumber } from '@/format/typedNumber';
+import { useDraft } from '@/stores/draft';
 import { limitOn } from '@fcl/core/draft/instructions';
 import { instructionsSchema } from '@fcl/core/protocol/draftInstructions';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 interface Props {
@@ -23,28 +25,38 @@ interface Props {
 export function LimitField({ list, playerId, label, hint }: Props) {
   const saved = String(limitOn(useInstructions()[list], playerId)?.amount ?? '');
   const change = useChangeInstructions();
+  const refuse = useDraft((draft) => draft.refuse);
   const [typed, setTyped] = useState<string>();
   const [error, setError] = useState<string>();
   const text = typed ?? saved;
   const isClearing = saved !== '' && (text === saved || text === '');
 
-  function type(next: string) {
+  const amount = instructionsSchema.shape[list].element.shape.amount.safeParse(typedWholeNumber(text));
+  const fault = amount.error?.issues[0]?.message;
+
+  function type(next?: string) {
     setTyped(next);
     setError(undefined);
   }
 
   function save() {
-    const amount = instructionsSchema.shape[list].element.shape.amount.safeParse(Number(text));
-    if (!amount.success) return setError(amount.error.issues[0]?.message);
-    type(String(amount.data));
+    if (!amount.success) return setError(fault);
+    type();
     change(setLimit(list, playerId, amount.data));
     Keyboard.dismiss();
   }
 
   function clear() {
-    type('');
+    type();
     change(setLimit(list, playerId, null));
   }
+
+  const keepWhatWasTyped = useEffectEvent(() => {
+    if (text === saved) return;
+    if (text === '' || amount.success) change(setLimit(list, playerId, amount.data ?? null));
+    else refuse(`“${label} ${text}” was not saved. ${fault}`);
+  });
+  useEffect(() => () => keepWhatWasTyped(), []);
 
   return (
     <Row>
@@ -69,6 +81,7 @@ export function LimitField({ list, playerId, label, hint }: Props) {
         kind="secondary"
         label={isClearing ? 'Clear' : 'Set'}
         spoken={`${isClearing ? 'Clear' : 'Set'}: ${label}`}
+        means={playerId}
         onPress={isClearing ? clear : save}
         style={styles.button}
       />

@@ -50,6 +50,7 @@ export function MenuSheet() {
         <SwitchRow
           label="Auto mode"
           hint="Follows your queue and limits, then drafts as a bot would. Everyone sees that it is on."
+          isMove
           value={isOnAuto}
           disabled={!canSend}
           onChange={(on) => send({ type: 'setAuto', teamId: myTeamId, on })}

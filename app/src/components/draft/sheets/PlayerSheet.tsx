@@ -10,7 +10,7 @@ import {
   usePicks,
   useSuggestedPrices,
 } from '@/components/draft/selectors';
-import { toggleQueued, useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
+import { setQueued, useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { roleLabel } from '@/format/cricket';
@@ -61,7 +61,8 @@ export function PlayerSheet({ playerId }: { playerId: string }) {
             kind="secondary"
             icon={isQueued ? 'star' : 'star-outline'}
             label={isQueued ? 'Queued' : 'Queue'}
-            onPress={() => change(toggleQueued(playerId))}
+            means={playerId}
+            onPress={() => change(setQueued(playerId, !isQueued))}
           />
         )}
       </Row>

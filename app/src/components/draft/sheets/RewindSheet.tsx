@@ -29,6 +29,7 @@ export function RewindSheet({ firstPickNo }: { firstPickNo: number }) {
         online
         kind="danger"
         label={error ? 'Revert' : `Revert ${countOf(lastPickNo - pickNo + 1, 'pick')}`}
+        means={`${turn} ${lastPickNo}`}
         disabled={error !== undefined}
         onPress={rewind}
       />

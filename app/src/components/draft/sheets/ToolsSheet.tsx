@@ -35,6 +35,7 @@ export function ToolsSheet() {
           online
           icon="pause-outline"
           label="Pause the draft"
+          means="pause"
           onPress={() => send({ type: 'pause' })}
         />
       )}
@@ -119,7 +120,12 @@ interface ToolProps {
 function Tool({ title, effect, verb, command, destructive, onPress }: ToolProps) {
   const sendAndClose = useSendAndClose();
   const refusal = useRefusalOf(command);
+  // Tools come and go with these, which moves the others.
+  const layout = useDraft(({ state, presentTeamIds }) =>
+    [state.status, state.turn, state.autoTeamIds.length, presentTeamIds.size].join(),
+  );
   const button = {
+    means: `${title} ${layout}`,
     label: verb,
     spoken: title,
     disabled: refusal !== null,
