@@ -1,6 +1,8 @@
+import { createStore } from 'zustand';
+
 /** A second tap on the same spot within this long is the other half of the first. */
-export const DOUBLE_TAP_MS = 600;
-export const SAME_SPOT_POINTS = 30;
+const DOUBLE_TAP_MS = 600;
+const SAME_SPOT_POINTS = 30;
 
 export interface Tap {
   at: number;
@@ -10,26 +12,25 @@ export interface Tap {
   label: string | undefined;
 }
 
-let last: Tap | null = null;
-let uncoveredAt = -Infinity;
+export const tapMemory = createStore<{ last: Tap | null; uncoveredAt: number }>(() => ({
+  last: null,
+  uncoveredAt: -Infinity,
+}));
 
-export function noteTap(tap: Tap): void {
-  last = tap;
-}
+export const noteTap = (tap: Tap) => tapMemory.setState({ last: tap });
 
 /** A closing sheet puts the whole screen newly under the finger. */
-export function noteUncovering(): void {
-  uncoveredAt = performance.now();
-}
+export const noteUncovering = () => tapMemory.setState({ uncoveredAt: performance.now() });
 
-export const wasCoveredAt = (instant: number) => instant < uncoveredAt;
+export const wasCoveredAt = (instant: number) => instant < tapMemory.getState().uncoveredAt;
 
 /**
  * Whether a tap is the second half of a double tap, and must do nothing.
  * Only a control that makes no move and still says the same, such as a stepper, takes both halves.
  */
 export function isSecondHalf({ at, spot, control, label }: Tap, isMove: boolean): boolean {
-  if (!last || Math.abs(at - last.at) > DOUBLE_TAP_MS) return false;
+  const { last } = tapMemory.getState();
+  if (!last || at - last.at > DOUBLE_TAP_MS) return false;
   if (control === last.control && isMove) return true;
   if (!spot || !last.spot) return false;
   const isRepeat = control === last.control && label === last.label;

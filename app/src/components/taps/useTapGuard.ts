@@ -3,7 +3,7 @@ import { type GestureResponderEvent, Platform } from 'react-native';
 import { isSecondHalf, noteTap, type Tap, wasCoveredAt } from './lastTap';
 
 /** How long a control must have said something before a tap can be an answer to it. */
-export const NOTICING_MS = 400;
+const NOTICING_MS = 400;
 /** More changes than this within a tap leave nothing that could have been read. */
 const MOST_REMEMBERED = 12;
 /** A finger that lifted longer ago than this, without pressing, was scrolling. */
