@@ -21,7 +21,9 @@ export function calmHand() {
   }
 
   const within = (node, selector) =>
-    node instanceof Element ? [node, ...node.querySelectorAll(selector)].filter((each) => each.matches(selector)) : [];
+    node instanceof Element
+      ? [node, ...node.querySelectorAll(selector)].filter((each) => each.matches(selector))
+      : [];
 
   new MutationObserver((changes) => {
     for (const { type, target, addedNodes, removedNodes } of changes) {

@@ -22,13 +22,7 @@ export function SwitchRow({ label, hint, value, onChange, isMove, disabled }: Pr
   return (
     <Card style={styles.row}>
       {/* The words widen the switch's target; the switch alone is spoken and focused. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        disabled={disabled}
-        style={styles.words}
-        {...guard}
-      >
+      <Pressable accessible={false} tabIndex={-1} disabled={disabled} style={styles.words} {...guard}>
         <Text variant="label">{label}</Text>
         {hint ? <Text variant="detail">{hint}</Text> : null}
       </Pressable>

@@ -1,3 +1,4 @@
+import { tapMemory } from '@/components/taps/lastTap';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
@@ -7,6 +8,8 @@ const Stack = createNativeStackNavigator();
 
 /** Renders a screen inside a navigator and an empty cache. */
 export function renderScreen(Component, params = {}) {
+  // A fake clock starts again with each test.
+  tapMemory.setState(tapMemory.getInitialState());
   const client = new QueryClient({
     defaultOptions: { queries: { retry: false, gcTime: Infinity }, mutations: { gcTime: Infinity } },
   });

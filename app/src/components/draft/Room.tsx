@@ -44,12 +44,12 @@ export const Room = memo(function Room({ info, players, store }: Props) {
     <DraftStoreContext value={store}>
       <RoomContext value={room}>
         <OnMissedTap value={reportMissedTap}>
-        <Screen surface="dark" layout="bare">
-          <TopBar />
-          {isWide ? <WideLayout /> : <PhoneLayout />}
-        </Screen>
-        <OpenSheet />
-</OnMissedTap>
+          <Screen surface="dark" layout="bare">
+            <TopBar />
+            {isWide ? <WideLayout /> : <PhoneLayout />}
+          </Screen>
+          <OpenSheet />
+        </OnMissedTap>
         <Cues />
       </RoomContext>
     </DraftStoreContext>

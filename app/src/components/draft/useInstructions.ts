@@ -46,7 +46,9 @@ export function useChangeInstructions(): (change: InstructionsChange) => void {
       const changed = { ...current, ...change(current) };
       void queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, changed);
-      const earlier = queryClient.getMutationCache().find<void, Error, Save>({ mutationKey: queryKey, status: 'pending' });
+      const earlier = queryClient
+        .getMutationCache()
+        .find<void, Error, Save>({ mutationKey: queryKey, status: 'pending' });
       mutate({ changed, saved: earlier?.state.variables?.saved ?? { current } });
     },
     [queryClient, queryKey, mutate, refuse],

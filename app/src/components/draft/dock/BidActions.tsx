@@ -1,6 +1,13 @@
 import { describeRtmWindow } from '@/components/draft/feedback/describeEvent';
 import { useRoom } from '@/components/draft/roomContext';
-import { useIsLive, useLot, useMyTeam, useRefusalOf, useSuggestedPrices, useTurn } from '@/components/draft/selectors';
+import {
+  useIsLive,
+  useLot,
+  useMyTeam,
+  useRefusalOf,
+  useSuggestedPrices,
+  useTurn,
+} from '@/components/draft/selectors';
 import { useInstructions } from '@/components/draft/useInstructions';
 import { describeLimits } from '@/components/draft/wording';
 import { dotted } from '@/format/dotted';

@@ -94,7 +94,12 @@ function DoneActions() {
             onPress={() => navigation.navigate('LeagueHome', { leagueId, screen: 'MyTeam' }, { pop: true })}
           />
         )}
-        <Button grow label="See the recap" means="recap" onPress={() => navigation.navigate('DraftRecap', { draftId })} />
+        <Button
+          grow
+          label="See the recap"
+          means="recap"
+          onPress={() => navigation.navigate('DraftRecap', { draftId })}
+        />
       </Row>
     </>
   );

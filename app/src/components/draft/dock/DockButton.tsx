@@ -70,7 +70,9 @@ export function DockButton(props: Props) {
           </Line>
         ) : null}
       </Pressable>
-      {hotkey && <Hotkey keys={hotkey} color={ink ?? muted} onPress={isEnabled ? guard.onPress : undefined} />}
+      {hotkey && (
+        <Hotkey keys={hotkey} color={ink ?? muted} onPress={isEnabled ? guard.onPress : undefined} />
+      )}
     </View>
   );
 }

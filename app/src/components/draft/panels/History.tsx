@@ -21,7 +21,11 @@ export function History() {
       keyExtractor={({ pickNo }) => String(pickNo)}
       windowSize={3}
       renderItem={({ item: { pick, pickNo }, index }) => (
-        <PickRow pick={pick} means={`${index} ${pickNo}`} note={`Pick ${pickNo} · ${room.teamOrYou(pick.teamId)}`}>
+        <PickRow
+          pick={pick}
+          means={`${index} ${pickNo}`}
+          note={`Pick ${pickNo} · ${room.teamOrYou(pick.teamId)}`}
+        >
           {canRewind && (
             <IconButton
               bare

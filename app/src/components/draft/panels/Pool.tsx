@@ -94,7 +94,12 @@ function Results({ available, renderRow }: ResultsProps) {
           <Button compact kind="secondary" label="Show everyone" onPress={() => filterPool(NO_FILTER)} />
         </EmptyState>
       )}
-      <EvenList items={found} rowHeight={POOL_ROW_HEIGHT} resetKey={filter} renderRow={(player) => renderRow(player, found.indexOf(player))} />
+      <EvenList
+        items={found}
+        rowHeight={POOL_ROW_HEIGHT}
+        resetKey={filter}
+        renderRow={(player) => renderRow(player, found.indexOf(player))}
+      />
     </>
   );
 }

@@ -41,7 +41,11 @@ export const PoolRow = memo(function PoolRow({
   const means = `${place} ${id}`;
   return (
     <View style={styles.row}>
-      <Tappable means={means} onPress={() => openSheet({ name: 'player', playerId: id })} style={styles.player}>
+      <Tappable
+        means={means}
+        onPress={() => openSheet({ name: 'player', playerId: id })}
+        style={styles.player}
+      >
         <Avatar player={player} size={36} />
         <View style={styles.lines}>
           <View style={styles.line}>
