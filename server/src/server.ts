@@ -14,6 +14,7 @@ import { route, SECURITY_SCHEMES } from './http/route';
 import { serveWebApp } from './http/webApp';
 import { ensurePracticeCup } from './practice/practiceCup';
 import { accountRoutes } from './routes/accounts';
+import { calendarRoute } from './routes/calendar';
 import { commissionerRoutes } from './routes/commissioner';
 import { draftRoutes } from './routes/drafts';
 import { feedRoutes } from './routes/feed';
@@ -51,6 +52,7 @@ const FEATURES: Feature[] = [
   draftRoutes,
   mockRoutes,
   recapRoutes,
+  calendarRoute,
   waiverRoutes,
   tradeRoutes,
   marketRoutes,

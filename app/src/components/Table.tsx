@@ -1,5 +1,7 @@
+import { distinctNames } from '@/format/distinctNames';
 import { usePalette } from '@/theme/surface';
 import { colors, space } from '@/theme/tokens';
+import { Fragment } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
 import { Tappable } from './Tappable';
@@ -35,12 +37,15 @@ interface Props {
 
 const COLUMN_WIDTH = 60;
 const NAME_WIDTH = 136;
+const NAME_LETTERS = 14;
+/** Headings come again this often, so that a small phone always has them in view. */
+const ROWS_PER_HEADING = 6;
 
 /** Names stay pinned while the figures scroll sideways. */
 export function Table({ nameLabel, columns, rows }: Props) {
   const { border } = usePalette();
   const { fontScale } = useWindowDimensions();
-  const headLook = [styles.line, { height: 36 * fontScale }];
+  const headLook = [styles.line, { height: 36 * fontScale, backgroundColor: border }];
   const lineLook = ({ highlighted }: TableRow) => [
     styles.line,
     styles.ruled,
@@ -48,44 +53,57 @@ export function Table({ nameLabel, columns, rows }: Props) {
     highlighted && styles.mine,
   ];
   const widths = columns.map(({ width = COLUMN_WIDTH }) => width * fontScale);
+  const names = distinctNames(
+    rows.map(({ name }) => String(name.text)),
+    NAME_LETTERS,
+  );
+  const isHeaded = (line: number) => line === 0 || (line % ROWS_PER_HEADING === 0 && line < rows.length - 1);
 
   return (
     <Card style={styles.table}>
       <View style={styles.names}>
-        <View style={[headLook, styles.nameLine]}>
-          <Text variant="caption">{nameLabel}</Text>
-        </View>
-        {rows.map((row) => (
-          <View key={row.key} style={[lineLook(row), styles.nameLine]}>
-            <Cell cell={row.name} />
-          </View>
+        {rows.map((row, line) => (
+          <Fragment key={row.key}>
+            {isHeaded(line) && (
+              <View style={[headLook, styles.nameLine]}>
+                <Text variant="caption">{nameLabel}</Text>
+              </View>
+            )}
+            <View style={[lineLook(row), styles.nameLine]}>
+              <Cell cell={{ ...row.name, text: names[line] ?? '' }} />
+            </View>
+          </Fragment>
         ))}
       </View>
       <ScrollView horizontal tabIndex={0} style={styles.figures}>
         <View>
-          <View aria-hidden style={[headLook, styles.figureLine]}>
-            {columns.map(({ label }, index) => (
-              <Text
-                key={index}
-                variant="caption"
-                numberOfLines={1}
-                style={[styles.right, { width: widths[index] }]}
-              >
-                {label}
-              </Text>
-            ))}
-          </View>
-          {rows.map((row) => (
-            <View key={row.key} style={[lineLook(row), styles.figureLine]}>
-              {columns.map(({ label, spoken = label }, index) => (
-                <Cell
-                  key={index}
-                  cell={row.cells[index] ?? { text: '' }}
-                  width={widths[index]}
-                  subject={`${row.name.text}, ${spoken}`}
-                />
-              ))}
-            </View>
+          {rows.map((row, line) => (
+            <Fragment key={row.key}>
+              {isHeaded(line) && (
+                <View aria-hidden style={[headLook, styles.figureLine]}>
+                  {columns.map(({ label }, index) => (
+                    <Text
+                      key={index}
+                      variant="caption"
+                      numberOfLines={1}
+                      style={[styles.right, { width: widths[index] }]}
+                    >
+                      {label}
+                    </Text>
+                  ))}
+                </View>
+              )}
+              <View style={[lineLook(row), styles.figureLine]}>
+                {columns.map(({ label, spoken = label }, index) => (
+                  <Cell
+                    key={index}
+                    cell={row.cells[index] ?? { text: '' }}
+                    width={widths[index]}
+                    subject={`${row.name.text}, ${spoken}`}
+                  />
+                ))}
+              </View>
+            </Fragment>
           ))}
         </View>
       </ScrollView>

@@ -7,10 +7,8 @@ import { Spinner } from './Spinner';
  * A component whose code a browser downloads when it is first drawn: `loadOnDemand(() => import('./Big'), 'Big')`.
  * React's `lazy` would hold its spinner for at least 300 ms, and crash the app when offline.
  */
-export function loadOnDemand<Name extends string, Props extends object>(
-  load: () => Promise<Record<NoInfer<Name>, ComponentType<Props>>>,
-  name: Name,
-): ComponentType<Props> {
+export function loadOnDemand<Exports, Name extends keyof Exports>(load: () => Promise<Exports>, name: Name) {
+  type Props = Exports[Name] extends ComponentType<infer Own> ? Own & object : never;
   let loaded: { Part: ComponentType<Props> } | undefined;
 
   return function OnDemand(props: Props) {
@@ -18,7 +16,7 @@ export function loadOnDemand<Name extends string, Props extends object>(
     useEffect(() => {
       if (outcome) return;
       load().then(
-        (exports) => setOutcome((loaded = { Part: exports[name] })),
+        (exports) => setOutcome((loaded = { Part: exports[name] as ComponentType<Props> })),
         () => setOutcome('failed'),
       );
     }, [outcome]);

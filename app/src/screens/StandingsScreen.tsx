@@ -9,6 +9,8 @@ import { useLeagueView } from '@/components/season/leagueView';
 import { PointsByPeriod } from '@/components/season/PointsByPeriod';
 import { SeasonScreen } from '@/components/season/SeasonScreen';
 import { Section } from '@/components/Section';
+import { standingsMessage } from '@/components/share/messages';
+import { ShareButton } from '@/components/share/ShareButton';
 import { dotted } from '@/format/dotted';
 import { formatDay } from '@/format/time';
 import { useServerData } from '@/hooks/useServerData';
@@ -55,6 +57,16 @@ function LeagueTable({ standings }: { standings: Standings }) {
       )}
       <Section title="Standings" trailing={badge} hint={hint}>
         <Leaderboard standings={standings} />
+        {standings.rows.some(({ points }) => points > 0) && (
+          <ShareButton
+            what="standings"
+            text={standingsMessage(
+              dotted(league.name, phase === 'ended' ? 'Final' : describeProgress(standings)),
+              standings,
+              teamName,
+            )}
+          />
+        )}
       </Section>
       <PointsByPeriod standings={standings} />
     </>

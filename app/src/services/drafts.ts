@@ -1,7 +1,8 @@
 import { call } from '@/api/client';
 import { serverQuery } from '@/api/queries';
-import { saveCsv } from '@/api/saveCsv';
+import { saveFile } from '@/api/saveFile';
 import type { EmptySeats } from '@fcl/core/league/startRefusal';
+import { getDraftCalendar } from '@fcl/core/protocol/calendar';
 import type { Instructions } from '@fcl/core/protocol/draftInstructions';
 import { getDraftResults } from '@fcl/core/protocol/draftResults';
 import * as drafts from '@fcl/core/protocol/draftRoom';
@@ -27,5 +28,12 @@ export const saveInstructions = (draftId: string, body: Instructions) =>
 export const startDraft = (draftId: string, emptySeats: EmptySeats) =>
   call(drafts.startDraft, { params: { draftId }, body: { emptySeats } });
 
-export const exportResults = async (draftId: string) =>
-  saveCsv(await call(getDraftResults, { params: { draftId } }));
+export async function exportResults(draftId: string): Promise<void> {
+  const { fileName, csv } = await call(getDraftResults, { params: { draftId } });
+  await saveFile(fileName, 'text/csv', csv);
+}
+
+export async function exportCalendar(leagueId: string): Promise<void> {
+  const { fileName, ics } = await call(getDraftCalendar, { params: { leagueId } });
+  await saveFile(fileName, 'text/calendar', ics);
+}

@@ -26,3 +26,5 @@ jest.mock('expo-audio', () => ({
   useAudioPlayer: () => ({ play: jest.fn(), seekTo: jest.fn(async () => undefined) }),
   setAudioModeAsync: jest.fn(async () => undefined),
 }));
+// FlashList draws only what it has measured, and its own jest set-up names an export that 2.0 lacks.
+jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));

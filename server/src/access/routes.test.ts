@@ -53,6 +53,7 @@ const ROUTES = {
   'GET /leagues/:leagueId': [MEMBERS],
   'DELETE /leagues/:leagueId': [COMMISSIONER],
   'GET /leagues/:leagueId/activity': [MEMBERS],
+  'GET /leagues/:leagueId/calendar': [MEMBERS],
   'PATCH /leagues/:leagueId/settings': [COMMISSIONER, () => ({ seen: {} })],
   'POST /leagues/:leagueId/order/roll': [COMMISSIONER, ({ teams }) => ({ seen: teams.map(({ id }) => id) })],
   'POST /leagues/:leagueId/invite-code': [COMMISSIONER],

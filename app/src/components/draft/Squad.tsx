@@ -1,17 +1,16 @@
 import { Badge } from '@/components/Badge';
+import { CategoryStrength } from '@/components/charts/onDemand';
 import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/Layout';
-import { Text } from '@/components/Text';
 import { ROLE_LABELS } from '@/format/cricket';
 import { useDraft } from '@/stores/draft';
 import { roleColor } from '@/theme/tokens';
 import { projectSquads } from '@fcl/core/draft/advice/projectSquads';
 import { roleSchema } from '@fcl/core/protocol/cricket';
 import { countOf, ordinal } from '@fcl/core/text/phrases';
-import { CategoryTiles } from './CategoryTiles';
 import { PickRow } from './PickRow';
 import { useRoom } from './roomContext';
-import { usePicks } from './selectors';
+import { usePicks, useRules } from './selectors';
 
 export function Squad({ teamId }: { teamId: string }) {
   const picks = usePicks().filter((pick) => pick.teamId === teamId);
@@ -34,15 +33,19 @@ export function Squad({ teamId }: { teamId: string }) {
 /** A squad's mix of roles, and where it would rank in each category if its players repeated their past. */
 function Outlook({ teamId }: { teamId: string }) {
   const { pool, myTeamId } = useRoom();
-  const outlook = useDraft(({ state }) =>
-    projectSquads(state, pool).find((squad) => squad.teamId === teamId),
-  );
+  const { enabledCategories } = useRules();
+  const squads = useDraft(({ state }) => projectSquads(state, pool));
+  const outlook = squads.find((squad) => squad.teamId === teamId);
   if (!outlook) return null;
   const { place, roles, results } = outlook;
   return (
     <Column>
-      <Text variant="label">{`${teamId === myTeamId ? 'Your' : 'This'} squad is projected ${ordinal(place)}`}</Text>
-      <CategoryTiles figureFor={(_, index) => ordinal(Math.floor(results[index]?.rank ?? 0))} />
+      <CategoryStrength
+        title={`${teamId === myTeamId ? 'Your' : 'This'} squad is projected ${ordinal(place)}`}
+        categories={enabledCategories}
+        results={results}
+        teamCount={squads.length}
+      />
       <Row wrap gap="xs">
         {roleSchema.options.map((role) => (
           <Badge key={role} label={countOf(roles[role], ROLE_LABELS[role])} fill={roleColor(role)} />

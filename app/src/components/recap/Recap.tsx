@@ -2,6 +2,8 @@ import { Button } from '@/components/Button';
 import { namesIn } from '@/components/draft/roomContext';
 import { Notice } from '@/components/Notice';
 import { Segments } from '@/components/Segments';
+import { recapMessage } from '@/components/share/messages';
+import { ShareButton } from '@/components/share/ShareButton';
 import { useAction } from '@/hooks/useAction';
 import { exportResults } from '@/services/drafts';
 import { recapDraft } from '@fcl/core/draft/recap';
@@ -12,10 +14,11 @@ import type { DraftState } from '@fcl/core/protocol/draftState';
 import { useMemo, useState } from 'react';
 import { Highlights } from './Highlights';
 import { ProjectedTable } from './ProjectedTable';
+import { RecapCharts } from './RecapCharts';
 import { RecapHero } from './RecapHero';
 import { SquadCard } from './SquadCard';
 
-type View = 'Projection' | 'Squads' | 'Highlights';
+const VIEWS = ['Projection', 'Squads', 'Charts', 'Highlights'] as const;
 
 export function Recap({
   room,
@@ -27,7 +30,7 @@ export function Recap({
   players: PoolPlayer[];
 }) {
   const canProject = players.some(({ past }) => past !== null);
-  const views: View[] = canProject ? ['Projection', 'Squads', 'Highlights'] : ['Squads', 'Highlights'];
+  const views = VIEWS.filter((name) => canProject || name !== 'Projection');
   const [view, setView] = useState(views[0]);
   const pool = useMemo(() => indexPool(players), [players]);
   const recap = useMemo(() => recapDraft(state, pool), [state, pool]);
@@ -62,7 +65,17 @@ export function Recap({
         mineFirst.map((squad) => (
           <SquadCard key={squad.teamId} squad={squad} names={names} isMine={squad.teamId === myTeamId} />
         ))}
+      {view === 'Charts' && (
+        <RecapCharts
+          squads={recap.squads}
+          rules={state.rules}
+          teamName={names.teamName}
+          myTeamId={myTeamId}
+          canProject={canProject}
+        />
+      )}
       {view === 'Highlights' && <Highlights recap={recap} rules={state.rules} names={names} />}
+      <ShareButton what="recap" text={recapMessage(room.name, recap, names.teamName)} />
       <Notice message={exporting.error?.message} />
       <Button
         online

@@ -1,3 +1,4 @@
+import { PointsRace } from '@/components/charts/onDemand';
 import { Section } from '@/components/Section';
 import { Table } from '@/components/Table';
 import type { Standings } from '@fcl/core/protocol/scoring';
@@ -14,6 +15,12 @@ export function PointsByPeriod({ standings: { rows, periods } }: { standings: St
 
   return (
     <Section title="By period" hint={hasProvisional ? 'Newest first. * is provisional.' : 'Newest first.'}>
+      <PointsRace
+        rows={rows}
+        periodCount={(begun[0]?.index ?? 0) + 1}
+        teamName={teamName}
+        myTeamId={league.myTeamId}
+      />
       <Table
         nameLabel="Team"
         columns={begun.map(({ status, index }) => ({

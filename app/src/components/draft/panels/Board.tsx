@@ -1,35 +1,43 @@
 import { useRoom } from '@/components/draft/roomContext';
 import { usePicks, useRules } from '@/components/draft/selectors';
+import { distinctNames } from '@/format/distinctNames';
 import { useDraft } from '@/stores/draft';
 import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
-import { useMemo, useRef, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { BoardCell, BoardHeading, CELL_HEIGHT } from './BoardCell';
-import { EvenList } from './EvenList';
 
-const COLUMNS_THAT_FIT = 4;
+/** The narrowest column that holds a surname. */
+export const LEAST_COLUMN_WIDTH = 74;
 /** Leaves half a column showing on a phone, as a sign that there are more. */
 const COLUMN_WIDTH = 98;
+const LETTER_WIDTH = 8;
 
 /** A column a team, a row a round. In an auction, a column fills in the order that its team buys. */
 export function Board() {
-  const { myTeamId } = useRoom();
+  const { myTeamId, teamName } = useRoom();
   const scroller = useRef<ScrollView>(null);
-  const hasOpened = useRef(false);
+  const list = useRef<FlashListRef<(typeof rounds)[number]>>(null);
+  const [roomWidth, setRoomWidth] = useState(0);
   const { rosterSize, draftType } = useRules();
   const picks = usePicks();
   const teamIds = useDraft(useShallow(({ state }) => state.teams.map(({ id }) => id)));
   const awaitedPickNo = useDraft(({ state }) => state.turnTeamId && state.picks.length + 1);
   const isSnake = draftType === 'snake';
-  const [firstRound] = useState(isSnake ? Math.max(0, Math.floor(picks.length / teamIds.length) - 2) : 0);
-
-  const width = teamIds.length > COLUMNS_THAT_FIT ? teamIds.length * COLUMN_WIDTH : '100%';
-  const showMyColumn = () => {
-    if (hasOpened.current) return;
-    hasOpened.current = true;
-    scroller.current?.scrollTo({ x: (teamIds.indexOf(myTeamId) - 1) * COLUMN_WIDTH, animated: false });
-  };
+  const fits = teamIds.length * LEAST_COLUMN_WIDTH <= roomWidth;
+  const width = fits ? roomWidth : teamIds.length * COLUMN_WIDTH;
+  const headings = distinctNames(teamIds.map(teamName), Math.floor(width / teamIds.length / LETTER_WIDTH));
+  // The round before the current one stays in view.
+  const topRound = Math.max(0, Math.min(rosterSize, Math.floor(picks.length / teamIds.length)) - 1);
+  const showTopRound = () => list.current?.scrollToOffset({ offset: topRound * CELL_HEIGHT });
+  useEffect(showTopRound, [topRound]);
+  const myColumn = teamIds.indexOf(myTeamId);
+  useEffect(
+    () => scroller.current?.scrollTo({ x: (myColumn - 1) * COLUMN_WIDTH, animated: false }),
+    [myColumn, fits],
+  );
 
   const rounds = useMemo(() => {
     const columns = teamIds.map((teamId, index) => ({
@@ -45,20 +53,22 @@ export function Board() {
     <ScrollView
       horizontal
       ref={scroller}
-      onLayout={showMyColumn}
+      onLayout={({ nativeEvent }) => setRoomWidth(nativeEvent.layout.width)}
       contentContainerStyle={[styles.board, { width }]}
     >
       <View style={styles.fill}>
         <View style={styles.row}>
-          {teamIds.map((teamId) => (
-            <BoardHeading key={teamId} teamId={teamId} />
+          {teamIds.map((teamId, column) => (
+            <BoardHeading key={teamId} teamId={teamId} name={headings[column]} />
           ))}
         </View>
-        <EvenList
-          items={rounds}
-          rowHeight={CELL_HEIGHT}
-          firstRow={firstRound}
-          renderRow={(cells) => (
+        <FlashList
+          ref={list}
+          tabIndex={0}
+          data={rounds}
+          onLoad={showTopRound}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item: cells }) => (
             <View style={styles.row}>
               {cells.map(({ pick, pickNo }, column) => (
                 <BoardCell key={column} pick={pick} pickNo={pickNo} isAwaited={pickNo === awaitedPickNo} />

@@ -12,8 +12,8 @@ import { StyleSheet, View } from 'react-native';
 export const CELL_HEIGHT = 60;
 const MARGIN = 1;
 
-export function BoardHeading({ teamId }: { teamId: string }) {
-  const { myTeamId, teamName, openSheet } = useRoom();
+export function BoardHeading({ teamId, name }: { teamId: string; name?: string }) {
+  const { myTeamId, openSheet } = useRoom();
   const isAuction = useIsAuction();
   const team = useTeam(teamId);
   return (
@@ -21,8 +21,8 @@ export function BoardHeading({ teamId }: { teamId: string }) {
       onPress={() => openSheet({ name: 'team', teamId })}
       style={[styles.box, styles.heading, teamId === myTeamId && styles.marked]}
     >
-      <Line variant="caption" tone="heading" center numberOfLines={isAuction ? 1 : 2}>
-        {teamName(teamId)}
+      <Line variant="caption" tone="heading" center numberOfLines={2}>
+        {name}
       </Line>
       {isAuction && <Line variant="caption" tone="accent" center>{`${team?.budget} left`}</Line>}
     </Tappable>

@@ -14,6 +14,7 @@ import { maximumBid, teamOnClock } from '@fcl/core/draft/teams';
 import type { RoomTeam } from '@fcl/core/protocol/draftRoom';
 import { countOf } from '@fcl/core/text/phrases';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Spending } from './Spending';
 
 export function Teams() {
   const { teams, teamCount, myTeamId, openSheet } = useRoom();
@@ -34,6 +35,7 @@ export function Teams() {
       {teams.map((team, index) => (
         <TeamCard key={team.id} slot={index + 1} {...team} />
       ))}
+      {hasPicks && <Spending />}
       {emptySeats > 0 && (
         <Text variant="detail" center>
           {countOf(emptySeats, 'seat is', 'seats are')} still empty.
