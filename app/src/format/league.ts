@@ -1,5 +1,5 @@
-import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
 import type { LeagueSummary } from '@fcl/core/protocol/leagues';
+import { DRAFT_TYPE_LABELS } from '@fcl/core/protocol/rules/draftRules';
 import { formatDateTime } from './time';
 
 interface Gathering {

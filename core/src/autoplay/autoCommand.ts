@@ -1,9 +1,9 @@
 import { botCommand } from '@fcl/core/bots/botCommand';
 import { temperamentOf } from '@fcl/core/bots/temperament';
+import { finalRaise } from '@fcl/core/draft/answerRtm';
 import { turnCommand } from '@fcl/core/draft/expire';
-import { firstQueuedPlayerId, limitOn } from '@fcl/core/draft/instructions';
+import { firstQueuedPlayerId, limitOn, raiseLimitOf } from '@fcl/core/draft/instructions';
 import type { RoomFacts } from '@fcl/core/draft/room';
-import { maximumBid } from '@fcl/core/draft/teams';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { DraftState, DraftTeam } from '@fcl/core/protocol/draftState';
 
@@ -20,11 +20,9 @@ function instructedCommand(state: DraftState, team: DraftTeam, room: RoomFacts):
   if (!lot.rtm) return ceiling && { type: 'pass', turn };
 
   const { stage, price } = lot.rtm;
-  const limit = stage === 'raise' ? ceiling : (limitOn(own?.matchLimits, lot.playerId) ?? ceiling);
-  if (!limit) return undefined;
-  const amount = Math.min(limit.amount, maximumBid(team));
-  if (stage === 'raise') return amount > price ? { type: 'raise', turn, amount } : { type: 'decline', turn };
-  return { type: amount >= price ? 'match' : 'decline', turn };
+  if (stage === 'raise') return ceiling && finalRaise(state, team, raiseLimitOf(ceiling));
+  const limit = limitOn(own?.matchLimits, lot.playerId) ?? ceiling;
+  return limit && { type: limit.amount >= price ? 'match' : 'decline', turn };
 }
 
 /** The move of a bot, or of a team in auto mode, which follows its manager's instructions first. */

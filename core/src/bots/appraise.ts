@@ -1,5 +1,7 @@
-import { countRoles } from '@fcl/core/draft/advice/projectSquads';
+import { barsOn } from '@fcl/core/draft/eligibility';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import { weightOf } from '@fcl/core/protocol/rules/scoringRules';
+import { tally } from '@fcl/core/rosters/squadRules/tally';
 import { oncePerBotAndPick } from './bot';
 import { survey } from './survey';
 import { weighNeeds } from './weighNeeds';
@@ -25,9 +27,10 @@ export const appraise = oncePerBotAndPick(({ state, pool, team, temperament }): 
   );
   const tilts = state.rules.enabledCategories.map(
     (category, index) =>
-      (needs[index] ?? 1) - 1 + (temperament.favourites.includes(category) ? FAVOURITE_BONUS : 0),
+      weightOf(state.rules.categoryWeights, category) *
+      ((needs[index] ?? 1) - 1 + (temperament.favourites.includes(category) ? FAVOURITE_BONUS : 0)),
   );
-  const roles = countRoles(own.squad.map(({ player }) => player));
+  const { roles } = tally(own.squad.map(({ player }) => player));
   return available
     .map(({ player, value, strengths }) => ({
       player,
@@ -36,4 +39,10 @@ export const appraise = oncePerBotAndPick(({ state, pool, team, temperament }): 
         (player.role ? roles[player.role] * COST_OF_REPEATING_A_ROLE : 0),
     }))
     .sort((a, b) => b.worth - a.worth);
+});
+
+/** Those of them whom the squad rules let this bot take. */
+export const shortlist = oncePerBotAndPick((bot): Appraisal[] => {
+  const { rules } = barsOn(bot.state, bot.pool, bot.team.id);
+  return appraise(bot).filter(({ player }) => !rules.has(player.id));
 });

@@ -1,9 +1,9 @@
-import { countRoles } from '@fcl/core/draft/advice/projectSquads';
 import { squadOf } from '@fcl/core/draft/availablePlayers';
 import { rankPlayers } from '@fcl/core/draft/rankPlayers';
 import { indexPool } from '@fcl/core/draft/room';
 import { player, rankedPool } from '@fcl/core/draft/testing/pools';
 import { auction, openLot, snake } from '@fcl/core/draft/testing/table';
+import { tally } from '@fcl/core/rosters/squadRules/tally';
 import { meanOf } from '@fcl/core/statistics';
 import { expect, test } from 'vitest';
 import { temperamentOf } from './temperament';
@@ -62,7 +62,7 @@ test('with no figures to go on, they still build a mix of roles', () => {
   const players = Array.from({ length: 48 }, (_, index) => player(`p${index}`, { role: roles[index % 4] }));
   const pool = indexPool(rankPlayers(players, ['runs']));
   const state = snake({ bots: 'ABCD', rosterSize: 8, pool }).playOut();
-  expect(countRoles(squadOf(state, pool, 'A'))).toEqual({ bat: 2, bowl: 2, ar: 2, wk: 2 });
+  expect(tally(squadOf(state, pool, 'A')).roles).toEqual({ bat: 2, bowl: 2, ar: 2, wk: 2 });
   expect(auction({ bots: 'ABCD', rosterSize: 12, pool }).playOut().status).toBe('done');
 });
 

@@ -1,9 +1,12 @@
 import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
+import { finalRaise } from '@fcl/core/draft/answerRtm';
+import { legalPlayers } from '@fcl/core/draft/eligibility';
 import { turnCommand } from '@fcl/core/draft/expire';
 import { rtmHolders } from '@fcl/core/draft/hammer';
+import { leastBid } from '@fcl/core/draft/raises';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { Lot, RtmWindow } from '@fcl/core/protocol/draftState';
-import { appraise } from './appraise';
+import { shortlist } from './appraise';
 import type { Bot } from './bot';
 import { priceLimits } from './priceLimits';
 
@@ -14,18 +17,19 @@ const SMALLEST_STRIDE = 0.25;
 const CANDIDATES_PER_CARD = 3;
 
 function isWorthACard(bot: Bot, { playerId, realTeamId }: Lot): boolean {
-  return appraise(bot)
+  return shortlist(bot)
     .filter(({ player }) => player.realTeamId === realTeamId)
     .slice(0, bot.team.rtmLeft * CANDIDATES_PER_CARD)
     .some(({ player }) => player.id === playerId);
 }
 
 function bidOrPass(bot: Bot, lot: Lot, limit: number): DraftCommand {
-  const { turn, teams } = bot.state;
+  const { turn, teams, rules } = bot.state;
   const price = lot.highBid.amount;
+  const least = leastBid(rules, price, bot.team);
   // Whoever will be asked first to match would only raise its own price by bidding.
   const meansToMatch = rtmHolders(teams, lot)[0]?.teamId === bot.team.id && isWorthACard(bot, lot);
-  if (limit <= price || meansToMatch) return { type: 'pass', turn };
+  if (limit < least || meansToMatch) return { type: 'pass', turn };
   // It strides towards the going rate, and past that creeps, so as not to pay its whole limit for nothing.
   const goingRate = Math.min(limit, suggestedPrices(bot.state, bot.pool).get(lot.playerId) ?? 1);
   const raise = Math.max(
@@ -33,13 +37,12 @@ function bidOrPass(bot: Bot, lot: Lot, limit: number): DraftCommand {
     (limit - price) * SMALLEST_STRIDE,
     price * SMALLEST_RAISE,
   );
-  return { type: 'bid', turn, amount: Math.min(limit, price + Math.ceil(raise)) };
+  return { type: 'bid', turn, amount: Math.min(limit, Math.max(least, price + Math.ceil(raise))) };
 }
 
 function answerWindow(bot: Bot, lot: Lot, { stage, price }: RtmWindow, limit: number): DraftCommand {
   const { turn } = bot.state;
-  if (stage === 'raise')
-    return limit > price ? { type: 'raise', turn, amount: limit } : { type: 'decline', turn };
+  if (stage === 'raise') return finalRaise(bot.state, bot.team, limit);
   const isGoodPrice = price <= limit * bot.temperament.loyalty;
   return { type: isGoodPrice && isWorthACard(bot, lot) ? 'match' : 'decline', turn };
 }
@@ -47,7 +50,10 @@ function answerWindow(bot: Bot, lot: Lot, { stage, price }: RtmWindow, limit: nu
 /** What a bot does when the room is waiting for it. */
 export function botCommand(bot: Bot): DraftCommand {
   const { lot } = bot.state;
-  if (!lot) return turnCommand(bot.state, appraise(bot)[0]?.player.id ?? '');
+  if (!lot) {
+    const player = shortlist(bot)[0]?.player ?? legalPlayers(bot.state, bot.pool, bot.team.id)[0];
+    return turnCommand(bot.state, player?.id ?? '');
+  }
   const limit = priceLimits(bot)(lot.playerId);
   return lot.rtm ? answerWindow(bot, lot, lot.rtm, limit) : bidOrPass(bot, lot, limit);
 }

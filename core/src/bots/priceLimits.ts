@@ -1,7 +1,7 @@
 import { priceScale, spareMoney } from '@fcl/core/draft/advice/suggestedPrices';
 import { maximumBid, totalOpenSpots } from '@fcl/core/draft/teams';
 import { sumOf } from '@fcl/core/statistics';
-import { appraise } from './appraise';
+import { appraise, shortlist } from './appraise';
 import { oncePerBotAndPick } from './bot';
 
 /** A squad bought at exactly its worth is only average, so a bot holds out for a discount. */
@@ -20,7 +20,11 @@ export const priceLimits = oncePerBotAndPick((bot) => {
 
   // Money left at the end is lost, so a bot with more than its remaining targets should cost pays over the odds.
   const step = Math.min(CHASES_PER_WIN, spots / team.openSpots);
-  const targets = Array.from({ length: team.openSpots }, (_, spot) => worths[Math.floor(spot * step)] ?? 0);
+  const allowed = shortlist(bot);
+  const targets = Array.from(
+    { length: team.openSpots },
+    (_, spot) => allowed[Math.floor(spot * step)]?.worth ?? 0,
+  );
   const urgency = Math.max(USUAL_SHARE, (spareMoney(team) + team.openSpots) / sumOf(targets.map(priceOf)));
 
   return (playerId: string): number => {

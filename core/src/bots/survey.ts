@@ -1,5 +1,7 @@
 import { oncePerPick } from '@fcl/core/draft/advice/oncePerPick';
+import { scarcity } from '@fcl/core/draft/advice/scarcity';
 import { spareMoney } from '@fcl/core/draft/advice/suggestedPrices';
+import { holdingsOf } from '@fcl/core/draft/availablePlayers';
 import { totalOpenSpots } from '@fcl/core/draft/teams';
 import type { DraftTeam } from '@fcl/core/protocol/draftState';
 import { sumOf } from '@fcl/core/statistics';
@@ -20,12 +22,18 @@ const strengthOf = (reports: readonly Report[], category: number) =>
   reports.reduce((sum, { strengths }) => sum + (strengths[category] ?? 0), 0);
 
 /** Who is left, and how each squad is likely to end up. */
-export const survey = oncePerPick(({ rules, teams, picks }, pool) => {
+export const survey = oncePerPick((state, pool) => {
+  const { rules, teams } = state;
+  const premiumOn = scarcity(state, pool);
   const reports = scout(pool, rules.enabledCategories);
-  const ownerIds = new Map(picks.map(({ playerId, teamId }) => [playerId, teamId]));
+  const ownerIds = new Map(holdingsOf(state).map(({ playerId, teamId }) => [playerId, teamId]));
   const squads = new Map(teams.map(({ id }) => [id, [] as Report[]]));
-  const available: Report[] = [];
-  for (const report of reports) (squads.get(ownerIds.get(report.player.id) ?? '') ?? available).push(report);
+  const left: Report[] = [];
+  for (const report of reports) (squads.get(ownerIds.get(report.player.id) ?? '') ?? left).push(report);
+  const available = left
+    .map((report) => ({ report, premium: premiumOn(report.player) }))
+    .sort((a, b) => b.report.player.value + b.premium - (a.report.player.value + a.premium))
+    .map(({ report, premium }) => ({ ...report, value: report.value + premium }));
 
   // Any team can fill a spot from the fringe. What is better than that goes by spots left or, in an auction, by money.
   const spots = totalOpenSpots(teams);

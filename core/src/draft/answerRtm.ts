@@ -1,9 +1,10 @@
 import type { CommandOf } from '@fcl/core/protocol/draftCommands';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { DraftState, DraftTeam, Lot, RtmWindow } from '@fcl/core/protocol/draftState';
-import { overMaximumRefusal, tooLowRefusal } from './bid';
 import { accept, type Decision, refuse } from './decision';
+import { overMaximumRefusal } from './eligibility';
 import { hammer, sellToWinner } from './hammer';
+import { leastBid, tooLowRefusal } from './raises';
 import { outOfTurnRefusal } from './refusals';
 import { findTeam, maximumBid } from './teams';
 
@@ -14,6 +15,14 @@ export function answerRtm(state: DraftState, team: DraftTeam, answer: Answer, at
   if (!lot?.rtm) return refuse({ code: 'noRtmWindow', message: 'No Right to Match window is open.' });
   const answerOf = lot.rtm.stage === 'raise' ? winnerAnswers : holderAnswers;
   return refuse(outOfTurnRefusal(state, team.id)) ?? answerOf(state, { ...lot, rtm: lot.rtm }, answer, at);
+}
+
+/** A winner who is matched has one raise, so it goes straight to their limit, if the rules let it. */
+export function finalRaise({ rules, lot, turn }: DraftState, winner: DraftTeam, limit: number): Answer {
+  const amount = Math.min(limit, maximumBid(winner));
+  return amount >= leastBid(rules, lot?.rtm?.price ?? 0, winner)
+    ? { type: 'raise', turn, amount }
+    : { type: 'decline', turn };
 }
 
 type HammeredLot = Lot & { rtm: RtmWindow };
@@ -49,7 +58,7 @@ function winnerAnswers(state: DraftState, lot: HammeredLot, answer: Answer, at: 
   const { amount } = answer;
   const holderCanMatch = maximumBid(findTeam(state, holderId)) >= amount;
   return (
-    refuse(tooLowRefusal(price, amount) ?? overMaximumRefusal(winner, amount)) ??
+    refuse(tooLowRefusal(state.rules, price, winner, amount) ?? overMaximumRefusal(winner, amount)) ??
     accept(
       holderCanMatch
         ? { type: 'rtmOpen', at, stage: 'rematch', holderId, price: amount }

@@ -1,16 +1,27 @@
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
-import type { DraftState } from '@fcl/core/protocol/draftState';
+import type { DraftPick, DraftState } from '@fcl/core/protocol/draftState';
+import type { Retention } from '@fcl/core/protocol/rules/retentionRules';
 import type { DraftPool } from './room';
 
-/** Players whom nobody has drafted, best rank first. The player under the hammer is still among them. */
-export function availablePlayers({ picks }: Pick<DraftState, 'picks'>, pool: DraftPool): PoolPlayer[] {
-  const drafted = new Set(picks.map(({ playerId }) => playerId));
-  return pool.players.filter(({ id }) => !drafted.has(id));
+type Progress = Pick<DraftState, 'picks'> & Partial<Pick<DraftState, 'rules'>>;
+
+/** A player on a team, by a pick or by a retention. */
+export type Holding = DraftPick | Retention;
+
+/** Everyone who is on a team: those retained, then those drafted. */
+export const holdingsOf = ({ rules, picks }: Progress): Holding[] => [...(rules?.retentions ?? []), ...picks];
+
+/** Players who are on no team, best rank first. The player under the hammer is still among them. */
+export function availablePlayers(state: Progress, pool: DraftPool): PoolPlayer[] {
+  const held = new Set(holdingsOf(state).map(({ playerId }) => playerId));
+  return pool.players.filter(({ id }) => !held.has(id));
 }
 
-export const isDrafted = ({ picks }: DraftState, playerId: string) =>
-  picks.some((pick) => pick.playerId === playerId);
+export const isDrafted = (state: DraftState, playerId: string) =>
+  holdingsOf(state).some((holding) => holding.playerId === playerId);
 
-/** A team's players, in the order that it drafted them. */
-export const squadOf = ({ picks }: DraftState, pool: DraftPool, teamId: string): PoolPlayer[] =>
-  picks.filter((pick) => pick.teamId === teamId).flatMap(({ playerId }) => pool.byId.get(playerId) ?? []);
+/** A team's players, in the order that it got them. */
+export const squadOf = (state: DraftState, pool: DraftPool, teamId: string): PoolPlayer[] =>
+  holdingsOf(state)
+    .filter((holding) => holding.teamId === teamId)
+    .flatMap(({ playerId }) => pool.byId.get(playerId) ?? []);

@@ -4,6 +4,7 @@ import { startClock } from './clock';
 import { accept, type Decision, refuse } from './decision';
 import { withSetup } from './lobby';
 import type { DraftPool } from './room';
+import { nextTurnTeam } from './takeTurn';
 
 export function begin(state: DraftState, setup: DraftSetup, at: number, pool: DraftPool): Decision {
   if (state.status !== 'pending')
@@ -19,13 +20,8 @@ export function begin(state: DraftState, setup: DraftSetup, at: number, pool: Dr
   return accept({ type: 'start', at, setup: draftSetupSchema.parse(setup) });
 }
 
-export const afterStart = (state: DraftState, { at, setup }: EventOf<'start'>): DraftState =>
-  startClock(
-    {
-      ...withSetup(state, setup),
-      status: 'live',
-      turn: state.turn + 1,
-      turnTeamId: setup.seats[0]?.id ?? null,
-    },
-    at,
-  );
+export function afterStart(state: DraftState, { at, setup }: EventOf<'start'>): DraftState {
+  const seated = withSetup(state, setup);
+  const turnTeamId = nextTurnTeam(seated)?.id ?? null;
+  return startClock({ ...seated, status: 'live', turn: state.turn + 1, turnTeamId }, at);
+}

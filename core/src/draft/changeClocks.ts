@@ -1,4 +1,4 @@
-import type { DraftClocks, DraftState } from '@fcl/core/protocol/draftState';
+import type { DraftPace, DraftState } from '@fcl/core/protocol/draftState';
 import { MINUTE, SECOND } from '@fcl/core/time';
 import { fullClockMs } from './clock';
 import { accept, type Decision, refuse } from './decision';
@@ -7,12 +7,15 @@ import { statusRefusal } from './refusals';
 
 const LONGEST_CLOCK_MINUTES = 15;
 
-export const setClocks = (state: DraftState, clocks: DraftClocks, at: number): Decision =>
+export const setClocks = (state: DraftState, clocks: DraftPace, at: number): Decision =>
   refuse(statusRefusal(state, 'paused')) ?? accept({ type: 'clocksChanged', at, clocks });
 
 /** A frozen clock whose length was changed starts again at the new length; any other keeps what it had. */
-export function afterClocksChanged(state: DraftState, clocks: DraftClocks): DraftState {
-  const next = { ...state, rules: { ...state.rules, ...clocks } };
+export function afterClocksChanged(state: DraftState, clocks: DraftPace): DraftState {
+  const next = {
+    ...state,
+    rules: { ...state.rules, ...clocks, raises: clocks.raises ?? state.rules.raises },
+  };
   return fullClockMs(next) === fullClockMs(state)
     ? next
     : changePause(next, { remainingMs: fullClockMs(next) });

@@ -52,9 +52,9 @@ function play(state: DraftState, actor: Actor, command: Play, now: number, room:
   if (!team) return refuse(NO_SUCH_TEAM);
   switch (command.type) {
     case 'bid':
-      return bid(state, team, command.amount, now);
+      return bid(state, team, command.amount, now, room.pool);
     case 'pass':
-      return pass(state, team, now);
+      return pass(state, team, now, room.pool);
     case 'pick':
     case 'nominate':
       return takeTurn(state, { team, command, madeBy: 'team' }, now, room.pool);

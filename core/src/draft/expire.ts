@@ -3,11 +3,11 @@ import type { CommandOf } from '@fcl/core/protocol/draftCommands';
 import type { MadeBy } from '@fcl/core/protocol/draftEvents';
 import type { DraftState, Lot } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
-import { answerRtm } from './answerRtm';
-import { availablePlayers } from './availablePlayers';
+import { answerRtm, finalRaise } from './answerRtm';
 import { accept, type Decision, refuse } from './decision';
+import { legalPlayers } from './eligibility';
 import { hammer } from './hammer';
-import { firstQueuedPlayerId, limitOn } from './instructions';
+import { firstQueuedPlayerId, limitOn, raiseLimitOf } from './instructions';
 import { MANAGER_PRESENT, NO_SUCH_TEAM, statusRefusal } from './refusals';
 import type { RoomFacts } from './room';
 import { takeTurn } from './takeTurn';
@@ -31,10 +31,14 @@ function takeDefault(state: DraftState, madeBy: MadeBy, at: number, room: RoomFa
   if (lot && !lot.rtm) return accept(hammer(state, lot, at));
   const team = findTeam(state, teamOnClock(state));
   if (!team) return refuse(NO_SUCH_TEAM);
+  if (lot?.rtm?.stage === 'raise') {
+    const ceiling = limitOn(room.instructions.get(team.id)?.ceilings, lot.playerId);
+    return answerRtm(state, team, finalRaise(state, team, ceiling ? raiseLimitOf(ceiling) : 0), at);
+  }
   if (lot)
     return answerRtm(state, team, { type: isWithinMatchLimit(lot, room) ? 'match' : 'decline', turn }, at);
   const playerId =
-    firstQueuedPlayerId(state, team.id, room) ?? availablePlayers(state, room.pool)[0]?.id ?? '';
+    firstQueuedPlayerId(state, team.id, room) ?? legalPlayers(state, room.pool, team.id)[0]?.id ?? '';
   return takeTurn(state, { team, command: turnCommand(state, playerId), madeBy }, at, room.pool);
 }
 

@@ -1,10 +1,12 @@
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { DraftState, DraftTeam, Lot } from '@fcl/core/protocol/draftState';
-import { maximumBid } from './teams';
+import { mostFor } from './eligibility';
 
 /** Whether a team could still outbid the leader and has not passed. */
-export const isContending = (team: DraftTeam, { highBid, passedIds }: Lot) =>
-  team.id !== highBid.teamId && maximumBid(team) > highBid.amount && !passedIds.includes(team.id);
+export const isContending = (team: DraftTeam, lot: Lot) =>
+  team.id !== lot.highBid.teamId &&
+  mostFor(team, lot) > lot.highBid.amount &&
+  !lot.passedIds.includes(team.id);
 
 interface RtmHolder {
   teamId: string;
@@ -21,11 +23,12 @@ export const rtmAskingOrder = <Team extends Pick<DraftTeam, 'loyalRealTeamId'>>(
 /** Who could match the high bid, in the order that they would be asked. */
 export const rtmHolders = (
   teams: readonly DraftTeam[],
-  { realTeamId, highBid }: Pick<Lot, 'realTeamId' | 'highBid'>,
+  { realTeamId, highBid, barredIds }: Pick<Lot, 'realTeamId' | 'highBid' | 'barredIds'>,
 ): RtmHolder[] =>
   rtmAskingOrder(teams, realTeamId)
-    .filter((team) => team.rtmLeft > 0 && team.id !== highBid.teamId && maximumBid(team) >= highBid.amount)
-    .map((team) => ({ teamId: team.id, upTo: maximumBid(team) }));
+    .filter((team) => team.rtmLeft > 0 && team.id !== highBid.teamId)
+    .map((team) => ({ teamId: team.id, upTo: mostFor(team, { barredIds }) }))
+    .filter(({ upTo }) => upTo >= highBid.amount);
 
 export const sellToWinner = ({ playerId, highBid }: Lot, price: number, at: number): DraftEvent => ({
   type: 'pick',

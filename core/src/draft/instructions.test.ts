@@ -64,6 +64,15 @@ describe('a ceiling', () => {
     expect(bidsOf(withCeilings({ B: 50 }, table).step())).toEqual(['B2']);
   });
 
+  test('is withdrawn by its manager’s pass even once outbid, but not by auto mode’s', () => {
+    const table = withCeilings({ B: 5, C: 5 });
+    table.send('D', 'bid', { amount: 40 });
+    table.send('B', 'pass');
+    table.send('C', 'setAuto', { teamId: 'C', on: true });
+    expect(table.step()).toMatchObject([{ type: 'pass', teamId: 'C' }]);
+    expect([...table.room.instructions.values()].map(({ ceilings }) => ceilings.length)).toEqual([0, 1]);
+  });
+
   test('leaves the same log and state as a bid by hand', () => {
     const instructed = withCeilings({ B: 50 });
     instructed.step();
@@ -71,6 +80,41 @@ describe('a ceiling', () => {
     byHand.now = instructed.now;
     byHand.send('B', 'bid', { amount: 2 });
     expect([instructed.log, instructed.state]).toEqual([byHand.log, byHand.state]);
+  });
+});
+
+describe('a ceiling whose player is matched in the final raise style', () => {
+  function matchedAt6(instructions) {
+    const table = auction({ loyalties: { C: 'T' }, rtmStyle: 'finalRaise' });
+    table.instruct('B', instructions);
+    table.hammerAt('B', 'p1', 6);
+    table.send('C', 'match');
+    return table;
+  }
+
+  test.each([
+    ['to its own amount', { ceilings: { p1: 300 } }, 300],
+    ['to its second amount, if it has one', { ceilings: { p1: 300 }, raiseTo: 40 }, 40],
+    ['no further than the maximum bid', { ceilings: { p1: 10 }, raiseTo: 999 }, 994],
+  ])('raises %s, once the raise clock has ended', (_, instructions, price) => {
+    const table = matchedAt6(instructions);
+    table.wait(10_000);
+    expect(table.state.lot.rtm).toMatchObject({ stage: 'raise', price: 6 });
+    table.wait(500);
+    expect(table.state.lot.rtm).toMatchObject({ stage: 'rematch', price });
+  });
+
+  test('lets him go if its second amount does not beat the price', () => {
+    const table = matchedAt6({ ceilings: { p1: 300 }, raiseTo: 6 });
+    table.step();
+    expect(table.lastPick).toMatchObject({ teamId: 'C', price: 6, viaRtm: true });
+  });
+
+  test('raises at once in auto mode', () => {
+    const table = matchedAt6({ ceilings: { p1: 300 }, raiseTo: 40 });
+    table.send('B', 'setAuto', { teamId: 'B', on: true });
+    table.wait(2500);
+    expect(table.state.lot.rtm).toMatchObject({ stage: 'rematch', price: 40 });
   });
 });
 

@@ -1,14 +1,21 @@
-import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
-import type { Instructions, Limit, StoredInstructions } from '@fcl/core/protocol/draftInstructions';
+import type { Ceiling, Instructions, Limit, StoredInstructions } from '@fcl/core/protocol/draftInstructions';
 import type { DraftState } from '@fcl/core/protocol/draftState';
-import { isDrafted } from './availablePlayers';
-import type { DraftPool, RoomFacts } from './room';
+import { takeRefusal } from './eligibility';
+import type { DraftPool, Move, RoomFacts } from './room';
+import { findTeam } from './teams';
 
 export const limitOn = <Kind extends Limit>(limits: readonly Kind[] | undefined, playerId: string) =>
   limits?.find((limit) => limit.playerId === playerId);
 
-export const firstQueuedPlayerId = (state: DraftState, teamId: string, { instructions, pool }: RoomFacts) =>
-  instructions.get(teamId)?.queue.find((playerId) => pool.byId.has(playerId) && !isDrafted(state, playerId));
+export const raiseLimitOf = ({ amount, raiseTo }: Ceiling) => raiseTo ?? amount;
+
+/** The first player in a team's queue whom it may take. */
+export function firstQueuedPlayerId(state: DraftState, teamId: string, { instructions, pool }: RoomFacts) {
+  const team = findTeam(state, teamId);
+  return instructions
+    .get(teamId)
+    ?.queue.find((playerId) => team && !takeRefusal(state, pool, team, playerId));
+}
 
 /**
  * What to keep when a manager saves: each player once, and none from outside the pool.
@@ -20,53 +27,34 @@ export function reviseInstructions(
   pool: DraftPool,
   now: number,
 ): StoredInstructions {
-  const tidy = (limits: Limit[]) =>
-    [...new Map(limits.map(({ playerId, amount }) => [playerId, { playerId, amount }])).values()].filter(
-      ({ playerId }) => pool.byId.has(playerId),
+  const tidy = <Kind extends Limit>(limits: Kind[]) =>
+    [...new Map(limits.map((limit) => [limit.playerId, limit])).values()].filter(({ playerId }) =>
+      pool.byId.has(playerId),
     );
   const earlier = new Map(stored.ceilings.map((ceiling) => [ceiling.playerId, ceiling]));
   return {
     queue: [...new Set(wanted.queue)].filter((playerId) => pool.byId.has(playerId)),
     ceilings: tidy(wanted.ceilings).map((ceiling) => {
       const before = earlier.get(ceiling.playerId);
-      return before?.amount === ceiling.amount ? before : { ...ceiling, setAt: now };
+      return { ...ceiling, setAt: before?.amount === ceiling.amount ? before.setAt : now };
     }),
     matchLimits: tidy(wanted.matchLimits),
   };
 }
 
-/** The players that an event takes off each of a team's lists, lest an undone move be made again at once. */
-function withdrawnBy(
-  event: DraftEvent,
-  teamId: string,
-  { ceilings }: Instructions,
-): Partial<Record<keyof Instructions, string[]>> | null {
-  if (event.type === 'pass' || event.type === 'bidVoided') {
-    // A ceiling that was outbid stays, since it still caps what auto mode would match.
-    const isOutbid = event.type === 'pass' && (limitOn(ceilings, event.playerId)?.amount ?? 0) <= event.price;
-    return event.teamId === teamId && !isOutbid ? { ceilings: [event.playerId] } : null;
-  }
-  if (event.type !== 'revert') return null;
-  const everyone = event.undone.map(({ playerId }) => playerId);
-  const own = event.undone.filter((pick) => pick.teamId === teamId || pick.turnTeamId === teamId);
-  return { queue: own.map(({ playerId }) => playerId), ceilings: everyone, matchLimits: everyone };
-}
-
-/** A team's instructions once an event has happened: the very same object if it changed nothing. */
+/**
+ * A team's instructions after a move: the very same object if it changed nothing. Only their owner changes them,
+ * so a manager's pass withdraws the ceiling on that lot, and auto mode's pass, a void or a revert does not.
+ */
 export function instructionsAfter(
   stored: StoredInstructions,
   teamId: string,
-  event: DraftEvent,
+  { actor, command }: Move,
+  { lot }: Pick<DraftState, 'lot'>,
 ): StoredInstructions {
-  const withdrawn = withdrawnBy(event, teamId, stored);
-  if (!withdrawn) return stored;
-  const kept = {
-    queue: stored.queue.filter((playerId) => !withdrawn.queue?.includes(playerId)),
-    ceilings: stored.ceilings.filter(({ playerId }) => !withdrawn.ceilings?.includes(playerId)),
-    matchLimits: stored.matchLimits.filter(({ playerId }) => !withdrawn.matchLimits?.includes(playerId)),
-  };
-  return countInstructions(kept) === countInstructions(stored) ? stored : kept;
+  const isOwnPass = command.type === 'pass' && actor.role !== 'server' && actor.teamId === teamId;
+  const withdrawn = isOwnPass && lot && limitOn(stored.ceilings, lot.playerId);
+  return withdrawn
+    ? { ...stored, ceilings: stored.ceilings.filter((ceiling) => ceiling !== withdrawn) }
+    : stored;
 }
-
-const countInstructions = ({ queue, ceilings, matchLimits }: Instructions) =>
-  queue.length + ceilings.length + matchLimits.length;

@@ -1,21 +1,17 @@
-import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
-import { AUCTION_BUDGET, BID_SECONDS, RTM_SECONDS } from '@fcl/core/protocol/constants';
-import type { DraftSetup, DraftState } from '@fcl/core/protocol/draftState';
+import { AUCTION_BUDGET } from '@fcl/core/protocol/constants';
+import {
+  type DraftRules,
+  draftRulesSchema,
+  type DraftSetup,
+  type DraftState,
+} from '@fcl/core/protocol/draftState';
+import { sumOf } from '@fcl/core/statistics';
 
 /** The state before any event. Its rules mean nothing until `withSetup` or the start replaces them. */
 export const NEW_DRAFT: DraftState = {
   status: 'pending',
   isMock: false,
-  rules: {
-    draftType: 'snake',
-    rosterSize: 15,
-    rtmCards: 0,
-    rtmStyle: 'match',
-    enabledCategories: [...CATEGORY_IDS],
-    pickSeconds: 60,
-    bidSeconds: BID_SECONDS,
-    rtmSeconds: RTM_SECONDS,
-  },
+  rules: draftRulesSchema.parse({ draftType: 'snake', rosterSize: 15, rtmCards: 0, pickSeconds: 60 }),
   teams: [],
   autoTeamIds: [],
   picks: [],
@@ -28,33 +24,34 @@ export const NEW_DRAFT: DraftState = {
   playedMs: 0,
 };
 
+/** What a team starts with, once its retentions are paid for. */
+export function openingMeans(rules: DraftRules, teamId: string) {
+  const retained = rules.retentions.filter((retention) => retention.teamId === teamId);
+  const cardsUsed = rules.retentionsUseRtm ? retained.length : 0;
+  return {
+    budget: AUCTION_BUDGET - sumOf(retained.map(({ price }) => price ?? 0)),
+    openSpots: rules.rosterSize - retained.length,
+    rtmLeft: rules.draftType === 'auction' ? rules.rtmCards - cardsUsed : 0,
+  };
+}
+
 /** A draft that has not started, under the given rules and with the given teams seated. */
 export function withSetup(
   state: DraftState,
   { rules, seats, isMock = state.isMock }: DraftSetup,
 ): DraftState {
-  const { draftType, rosterSize, rtmCards, rtmStyle, enabledCategories, pickSeconds } = rules;
+  const retentions = rules.retentions.filter(({ teamId }) => seats.some(({ id }) => id === teamId));
   return {
     ...NEW_DRAFT,
     isMock,
     turn: state.turn,
     picks: [],
-    rules: {
-      ...NEW_DRAFT.rules,
-      draftType,
-      rosterSize,
-      rtmCards,
-      rtmStyle,
-      enabledCategories,
-      pickSeconds,
-    },
+    rules: draftRulesSchema.parse({ ...rules, retentions }),
     teams: seats.map(({ id, isBot, loyalRealTeamId }) => ({
       id,
       isBot,
       loyalRealTeamId,
-      budget: AUCTION_BUDGET,
-      openSpots: rosterSize,
-      rtmLeft: draftType === 'auction' ? rtmCards : 0,
+      ...openingMeans(rules, id),
       missedTurns: 0,
     })),
     autoTeamIds: state.autoTeamIds.filter((teamId) => seats.some(({ id }) => id === teamId)),

@@ -3,12 +3,13 @@ import { outOfBiddingRefusal } from './bid';
 import { accept, type Decision, refuse } from './decision';
 import { hammerIfUncontested } from './hammer';
 import { BIDDING_CLOSED } from './refusals';
+import type { DraftPool } from './room';
 
 /** A pass stands until that team bids again, and does not give up its Right to Match. */
-export function pass(state: DraftState, team: DraftTeam, at: number): Decision {
+export function pass(state: DraftState, team: DraftTeam, at: number, pool: DraftPool): Decision {
   const { lot } = state;
   if (!lot) return refuse(BIDDING_CLOSED);
-  const refusal = outOfBiddingRefusal(lot, team);
+  const refusal = outOfBiddingRefusal(state, pool, lot, team);
   if (refusal) return refuse(refusal);
   if (lot.passedIds.includes(team.id)) return accept();
   return accept(

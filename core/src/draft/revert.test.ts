@@ -78,14 +78,14 @@ describe('a revert', () => {
       expect(team).toMatchObject({ budget: 999, openSpots: 5, rtmLeft: 2 });
   });
 
-  test("takes the player from that team's queue, and clears everyone's limits on him", () => {
+  test("leaves everyone's queue and limits as they were", () => {
     const table = threeLotsIn();
     for (const teamId of 'BD')
       table.instruct(teamId, { queue: ['p3', 'p9'], ceilings: { p3: 50, p9: 5 }, matchLimits: { p3: 60 } });
+    const before = structuredClone(table.room.instructions);
     table.send('A', 'revert');
-    const kept = { ceilings: [{ playerId: 'p9' }], matchLimits: [] };
-    expect(table.room.instructions.get('D')).toMatchObject({ queue: ['p9'], ...kept });
-    expect(table.room.instructions.get('B')).toMatchObject({ queue: ['p3', 'p9'], ...kept });
+    table.send('A', 'reset');
+    expect(table.room.instructions).toEqual(before);
   });
 
   test('reopens a finished draft, until a counted match starts or a roster changes', () => {

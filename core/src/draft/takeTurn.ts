@@ -1,14 +1,14 @@
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import type { CommandOf } from '@fcl/core/protocol/draftCommands';
 import type { EventOf, MadeBy } from '@fcl/core/protocol/draftEvents';
 import type { DraftState, DraftTeam, Lot } from '@fcl/core/protocol/draftState';
-import { isDrafted } from './availablePlayers';
-import { overMaximumRefusal } from './bid';
 import { startClock } from './clock';
 import { accept, type Decision, refuse } from './decision';
+import { barredTeamIds, overMaximumRefusal, takeRefusal } from './eligibility';
 import { hammerIfUncontested } from './hammer';
 import { outOfTurnRefusal } from './refusals';
 import type { DraftPool } from './room';
-import { snakePosition } from './snakeOrder';
+import { turnsOf } from './snakeOrder';
 import { changeTeam } from './teams';
 
 interface Turn {
@@ -29,26 +29,31 @@ export function takeTurn(
     const message = isAuction ? 'In an auction, nominate a player.' : 'In a snake draft, pick a player.';
     return refuse({ code: 'wrongDraftType', message });
   }
-  const outOfTurn = outOfTurnRefusal(state, team.id);
-  if (outOfTurn) return refuse(outOfTurn);
-  const player = pool.byId.get(command.playerId);
-  if (!player) return refuse({ code: 'notInPool', message: 'That player is not in this draft.' });
-  if (isDrafted(state, player.id))
-    return refuse({ code: 'playerTaken', message: `${player.name} is already taken.` });
+  const refusal = outOfTurnRefusal(state, team.id) ?? takeRefusal(state, pool, team, command.playerId);
+  if (refusal) return refuse(refusal);
+  const { id: playerId, realTeamId } = pool.byId.get(command.playerId) as PoolPlayer;
 
-  const choice = { at, teamId: team.id, playerId: player.id, madeBy };
+  const choice = { at, teamId: team.id, playerId, madeBy };
   if (command.type === 'pick') return accept({ type: 'pick', ...choice, price: null, viaRtm: false });
   const { amount } = command;
-  const nomination = { type: 'nominate', ...choice, realTeamId: player.realTeamId, amount } as const;
+  const barredIds = barredTeamIds(state, pool, playerId);
+  const nomination = {
+    type: 'nominate',
+    ...choice,
+    realTeamId,
+    amount,
+    ...(barredIds.length > 0 && { barredIds }),
+  } as const;
   return (
     refuse(overMaximumRefusal(team, amount)) ??
     accept(nomination, ...hammerIfUncontested(state, openLot(nomination), at))
   );
 }
 
-const openLot = ({ playerId, realTeamId, teamId, amount }: EventOf<'nominate'>): Lot => ({
+const openLot = ({ playerId, realTeamId, barredIds, teamId, amount }: EventOf<'nominate'>): Lot => ({
   playerId,
   realTeamId,
+  ...(barredIds && { barredIds }),
   highBid: { teamId, amount },
   earlierBids: [],
   bidderIds: [teamId],
@@ -69,11 +74,11 @@ export function afterNomination(state: DraftState, event: EventOf<'nominate'>): 
 }
 
 /** Snake order reverses every round; nomination goes round in slot order, skipping full teams. */
-function nextTurnTeam({ rules, teams, picks, turnTeamId }: DraftState): DraftTeam | undefined {
+export function nextTurnTeam(state: DraftState): DraftTeam | undefined {
+  const { rules, teams, picks, turnTeamId } = state;
+  const placeOf = (teamId?: string | null) => teams.findIndex(({ id }) => id === teamId);
   const from =
-    rules.draftType === 'snake'
-      ? snakePosition(picks.length + 1, teams.length).slot - 1
-      : teams.findIndex(({ id }) => id === turnTeamId) + 1;
+    rules.draftType === 'snake' ? placeOf(turnsOf(state)[picks.length]?.teamId) : placeOf(turnTeamId) + 1;
   return [...teams.slice(from), ...teams.slice(0, from)].find(({ openSpots }) => openSpots > 0);
 }
 

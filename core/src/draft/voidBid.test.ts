@@ -41,13 +41,13 @@ test('after the hammer, it closes the Right to Match window and reopens bidding'
   expect(table.state.lot).toMatchObject({ rtm: null, highBid: { teamId: 'B', amount: 1 } });
 });
 
-test('a ceiling does not make the voided bid again', () => {
+test('a ceiling outlives a voided bid, and bids again on resume', () => {
   const table = pausedAfterBids({ D: 500 });
   table.instruct('D', { ceilings: { p5: 600 } });
   table.send('A', 'voidBid');
   table.send('A', 'resume');
   table.step();
-  expect(table.lastPick).toMatchObject({ teamId: 'B', playerId: 'p5', price: 1 });
+  expect(table.state.lot.highBid).toEqual({ teamId: 'D', amount: 2 });
 });
 
 test('a voided final raise leaves the match standing, and the winner may raise again', () => {

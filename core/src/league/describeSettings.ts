@@ -1,20 +1,13 @@
-import { CATEGORIES, CATEGORY_IDS, type CategoryId } from '@fcl/core/cricket/categories';
+import { RULES } from '@fcl/core/protocol/leagueRules';
 import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
+import type { Rule, Wording } from '@fcl/core/protocol/rules/declare';
 import type { Schedule, SchedulePlan } from '@fcl/core/protocol/schedule';
-import { countOf, listOf } from '@fcl/core/text/phrases';
+import { countOf } from '@fcl/core/text/phrases';
 import { describeThreshold } from '@fcl/core/trades/veto';
 import { isSame, namesIn } from './settings';
 
-export interface SettingNames {
-  team(teamId: string): string;
-  realTeam(realTeamId: string): string;
-  time(instant: number): string;
-}
-type Wording = SettingNames & { teamCount: number };
+export type SettingNames = Omit<Wording, 'votes'>;
 
-export const DRAFT_TYPE_LABELS = { snake: 'Snake', auction: 'Auction' };
-export const RTM_STYLE_LABELS = { match: 'Match', finalRaise: 'Final raise' };
-export const WAIVER_MODE_LABELS = { midnight: 'At midnight', preMatch: 'Before each match' };
 const PLAYOFF_WORDS = { included: 'included', merged: 'in the last period', leftOut: 'left out' };
 const PERIODS_SPELLED_OUT = 4;
 
@@ -30,56 +23,40 @@ function describeCadence(plan: SchedulePlan | null): string {
 export const describeSchedule = ({ plan, periods }: Schedule) =>
   `${countOf(periods.length, 'period')}, ${describeCadence(plan)}`;
 
-function describeCategories(enabled: readonly CategoryId[]): string {
-  const off = CATEGORY_IDS.filter((id) => !enabled.includes(id));
-  const labels = (ids: readonly CategoryId[]) => listOf(ids.map((id) => CATEGORIES[id].label));
-  if (off.length === 0) return 'All nine categories';
-  return off.length < enabled.length ? `All but ${labels(off)}` : `Only ${labels(enabled)}`;
-}
-
 const SETTINGS: {
-  [Name in SettingName]: [label: string, word: (value: LeagueSettings[Name], wording: Wording) => string];
+  [Name in SettingName]: Pick<Rule<never, LeagueSettings[Name]>, 'label' | 'word' | 'wordChange'>;
 } = {
-  name: ['League name', String],
-  teamCount: ['Teams', String],
-  draftType: ['Draft type', (type) => DRAFT_TYPE_LABELS[type]],
-  draftAt: ['Draft date', (instant, { time }) => time(instant)],
-  pickSeconds: ['Pick timer', (seconds) => `${seconds} s`],
-  rosterSize: ['Roster size', String],
-  starters: ['Starters', String],
-  order: [
-    'Draft order',
-    (order, names) => (order ? describeOrder(order, names) : 'Rolled when the draft starts'),
-  ],
-  schedule: [
-    'Schedule',
-    (schedule) =>
+  ...RULES,
+  name: { label: 'League name', word: String },
+  order: {
+    label: 'Draft order',
+    word: (order, names) => (order ? describeOrder(order, names) : 'Rolled when the draft starts'),
+    wordChange: (_, order, names) =>
+      `Draft order${order ? ', arranged by hand' : ''}: ${SETTINGS.order.word(order, names)}.`,
+  },
+  schedule: {
+    label: 'Schedule',
+    word: (schedule) =>
       describeSchedule(schedule) +
       (schedule.plan ? `, play-offs ${PLAYOFF_WORDS[schedule.plan.playoffs]}` : ''),
-  ],
-  timeZone: ['League time zone', (zone) => zone.replace(/_/g, ' ')],
-  enabledCategories: ['Scoring', describeCategories],
-  rtmCards: ['RTM cards per team', String],
-  rtmStyle: ['RTM style', (style) => RTM_STYLE_LABELS[style]],
-  excludedRealTeamIds: [
-    'Excluded franchises',
-    (ids, { realTeam }) => listOf(ids.map(realTeam).sort()) || 'None',
-  ],
-  tradeReviewHours: ['Trade review', (hours) => countOf(hours, 'hour')],
-  vetoThreshold: ['Veto threshold', (threshold, { teamCount }) => describeThreshold(threshold, teamCount)],
-  tradeDeadlineAt: ['Trade deadline', (instant, { time }) => (instant === null ? 'None' : time(instant))],
-  waiverMode: ['Waiver runs', (mode) => WAIVER_MODE_LABELS[mode]],
-  faabBudget: ['Waiver budget (FAAB)', String],
+    wordChange: (from, to, names) =>
+      `Schedule: ${SETTINGS.schedule.word(to, names)}.${describeEditedPeriods(from, to, names)}`,
+  },
 };
 
-export const settingLabel = (name: SettingName) => SETTINGS[name][0];
+export const settingLabel = (name: SettingName) => SETTINGS[name].label;
+
+const wordingOf = <Names extends SettingNames>(names: Names, teamCount: number) => ({
+  ...names,
+  votes: (threshold: number) => describeThreshold(threshold, teamCount),
+});
 
 export function describeSetting<Name extends SettingName>(
   name: Name,
   settings: Partial<LeagueSettings>,
-  wording: Wording,
+  names: SettingNames & { teamCount: number },
 ): string {
-  return SETTINGS[name][1](settings[name] as LeagueSettings[Name], wording);
+  return SETTINGS[name].word(settings[name] as LeagueSettings[Name], wordingOf(names, names.teamCount));
 }
 
 function describeEditedPeriods(from: Schedule, to: Schedule, { time }: SettingNames): string {
@@ -94,15 +71,13 @@ function describeEditedPeriods(from: Schedule, to: Schedule, { time }: SettingNa
 /** A line for each setting that changed. `teamCount` is the count after the change. */
 export function describeChanges(
   { from, to, teamCount }: { from: Partial<LeagueSettings>; to: Partial<LeagueSettings>; teamCount: number },
-  names: SettingNames,
+  names: SettingNames & { player(playerId: string): string },
 ): string {
-  const sentences = namesIn(to).map((name) => {
-    const after = describeSetting(name, to, { ...names, teamCount });
-    if (name === 'order') return `Draft order${to.order ? ', arranged by hand' : ''}: ${after}.`;
-    if (name === 'schedule' && from.schedule && to.schedule)
-      return `Schedule: ${after}.${describeEditedPeriods(from.schedule, to.schedule, names)}`;
-    const before = describeSetting(name, from, { ...names, teamCount: from.teamCount ?? teamCount });
-    return `${settingLabel(name)}: ${after} (was ${before}).`;
-  });
-  return sentences.join('\n');
+  function describeChange<Name extends SettingName>(name: Name): string {
+    const { label, word, wordChange } = SETTINGS[name];
+    const [before, after] = [from[name] as LeagueSettings[Name], to[name] as LeagueSettings[Name]];
+    const [then, now] = [wordingOf(names, from.teamCount ?? teamCount), wordingOf(names, teamCount)];
+    return wordChange?.(before, after, now) ?? `${label}: ${word(after, now)} (was ${word(before, then)}).`;
+  }
+  return namesIn(to).map(describeChange).join('\n');
 }

@@ -1,34 +1,23 @@
+import { draftPaceSchema } from '@fcl/core/protocol/draftState';
+import { RULES } from '@fcl/core/protocol/leagueRules';
 import type { LeagueDetail } from '@fcl/core/protocol/leagues';
 import type { SettingName } from '@fcl/core/protocol/leagueSettings';
+import type { LockMoment } from '@fcl/core/protocol/rules/declare';
 import type { Refusal } from '@fcl/core/refusal';
 
 export type Control = SettingName | 'loyalty';
 export type Progress = Pick<LeagueDetail, 'phase' | 'firstCountedMatchAt' | 'now'>;
-type Moment = 'draft' | 'firstMatch' | 'end' | 'never';
 
 /** The schedule stays open to the end, but each period locks at its own start. */
-export const LOCKS_AT: Record<Control, Moment> = {
-  name: 'never',
-  draftType: 'draft',
-  draftAt: 'draft',
-  pickSeconds: 'draft',
-  teamCount: 'draft',
-  order: 'draft',
-  rosterSize: 'draft',
-  starters: 'draft',
-  rtmCards: 'draft',
-  rtmStyle: 'draft',
-  loyalty: 'draft',
-  excludedRealTeamIds: 'draft',
-  enabledCategories: 'draft',
-  faabBudget: 'firstMatch',
-  waiverMode: 'firstMatch',
-  tradeReviewHours: 'firstMatch',
-  vetoThreshold: 'firstMatch',
-  tradeDeadlineAt: 'firstMatch',
-  timeZone: 'firstMatch',
-  schedule: 'end',
+const CONTROLS: Record<Control, { locksAt: LockMoment }> = {
+  ...RULES,
+  name: { locksAt: 'never' },
+  order: { locksAt: 'draft' },
+  loyalty: { locksAt: 'draft' },
+  schedule: { locksAt: 'end' },
 };
+
+export const locksAt = (control: Control) => CONTROLS[control].locksAt;
 
 const REASONS = {
   draft: 'Locked since the draft started, because every pick depends on it.',
@@ -42,10 +31,10 @@ export const hasPlayStarted = ({ firstCountedMatchAt, now }: Progress) =>
 /** Why a control can no longer be changed; null while it can. */
 export function lockReason(control: Control, progress: Progress): string | null {
   const { phase } = progress;
-  const moment = LOCKS_AT[control];
+  const moment = locksAt(control);
   if (moment === 'never' || phase === 'setup') return null;
   if (phase === 'ended') return REASONS.end;
-  if (control === 'pickSeconds' && phase === 'drafting')
+  if (control in draftPaceSchema.shape && phase === 'drafting')
     return 'The draft is under way: pause it, and change its clocks in the draft room.';
   if (moment === 'draft' || (moment === 'firstMatch' && hasPlayStarted(progress))) return REASONS[moment];
   return null;

@@ -1,7 +1,6 @@
-import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
 import { MIN_TEAMS } from '@fcl/core/protocol/constants';
 import type { Tournament } from '@fcl/core/protocol/cricket';
-import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
+import { INITIAL_RULES, type LeagueRules } from '@fcl/core/protocol/leagueRules';
 import type { NewLeague } from '@fcl/core/protocol/leagues';
 import { fieldsRefusal, type Refusal } from '@fcl/core/refusal';
 import { HOUR } from '@fcl/core/time';
@@ -24,21 +23,14 @@ export function defaultRules(
   realTeams: Squads,
 ): LeagueRules {
   return {
+    ...INITIAL_RULES,
     teamCount,
     draftType,
     draftAt,
     pickSeconds,
     timeZone,
     ...suggestSizes({ teamCount, excludedRealTeamIds: [] }, realTeams),
-    rtmCards: 2,
-    rtmStyle: 'match',
-    excludedRealTeamIds: [],
-    enabledCategories: [...CATEGORY_IDS],
-    faabBudget: 100,
-    waiverMode: 'midnight',
-    tradeReviewHours: 24,
     vetoThreshold: defaultVetoThreshold(teamCount),
-    tradeDeadlineAt: null,
   };
 }
 

@@ -1,6 +1,7 @@
-import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
+import { RULES } from '@fcl/core/protocol/leagueRules';
 import type { LeagueDetail } from '@fcl/core/protocol/leagues';
 import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
+import type { Rules } from '@fcl/core/protocol/rules/declare';
 import { byStart, spanOf } from '@fcl/core/tournament/periods';
 import { resize } from './newLeague';
 import { type Calendar, planPeriods } from './planPeriods';
@@ -51,13 +52,11 @@ export function fitOrder(settings: Partial<LeagueSettings>, teams: Source['teams
 
 /** Puts lists in a standard order, so that equal settings compare as equal. */
 export function tidySettings(settings: Partial<LeagueSettings>): Partial<LeagueSettings> {
-  const { enabledCategories, excludedRealTeamIds, schedule } = settings;
+  const { schedule } = settings;
+  const rules: Partial<Rules> = RULES;
+  const tidied = Object.entries(settings).map(([name, value]) => [name, rules[name]?.tidy?.(value) ?? value]);
   return {
-    ...settings,
-    ...(enabledCategories && {
-      enabledCategories: CATEGORY_IDS.filter((id) => enabledCategories.includes(id)),
-    }),
-    ...(excludedRealTeamIds && { excludedRealTeamIds: [...new Set(excludedRealTeamIds)].sort() }),
+    ...Object.fromEntries(tidied),
     ...(schedule && {
       schedule: { plan: schedule.plan, periods: schedule.periods.map(spanOf).sort(byStart) },
     }),

@@ -4,18 +4,26 @@ import { describeSetting, settingLabel, type SettingNames } from './describeSett
 import { periodsProblem } from './editPeriods';
 import { lockedRefusal, type Progress } from './locks';
 import { draftDateProblem } from './newLeague';
+import type { Field } from './retentions';
 import { differences, isSame, namesIn } from './settings';
 import { poolShortfall, poolSize, type Squads } from './sizes';
+import { squadsProblem } from './squadsProblem';
 
 interface SettingFacts extends Progress {
-  teams: readonly { id: string; faabSpent?: number }[];
+  teams: readonly { id: string; name: string; faabSpent?: number }[];
   realTeams: Squads;
+  /** A screen that has not loaded them leaves squads for the server to judge. */
+  players?: Field['players'];
 }
 
 type Check = (next: LeagueSettings, facts: SettingFacts, current: LeagueSettings) => string | null;
 
-const enoughPlayers: Check = (next, { realTeams }) =>
-  poolShortfall(next, poolSize(realTeams, next.excludedRealTeamIds));
+const possibleSquads: Check = (next, { teams, players }) =>
+  players ? squadsProblem(next, { teams, players }) : null;
+
+const enoughPlayers: Check = (next, facts, current) =>
+  poolShortfall(next, poolSize(facts.realTeams, next.excludedRealTeamIds)) ??
+  possibleSquads(next, facts, current);
 
 /** Each is asked only when its setting changes, so that an old fault never blocks an unrelated save. */
 const CHECKS: Partial<Record<SettingName, Check>> = {
@@ -24,6 +32,11 @@ const CHECKS: Partial<Record<SettingName, Check>> = {
       ? `${facts.teams.length} teams have joined. Remove some under Members first.`
       : enoughPlayers(next, facts, current),
   rosterSize: enoughPlayers,
+  squadRules: possibleSquads,
+  retentions: possibleSquads,
+  retentionsUseRtm: possibleSquads,
+  rtmCards: possibleSquads,
+  draftType: possibleSquads,
   excludedRealTeamIds: (next, facts, current) =>
     next.excludedRealTeamIds.every((id) => facts.realTeams.some((team) => team.id === id))
       ? enoughPlayers(next, facts, current)

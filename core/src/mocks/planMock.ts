@@ -13,6 +13,8 @@ interface MockTeam {
   loyalRealTeamId: string | null;
   /** Bots play all the others. */
   isMine?: boolean;
+  /** In a rehearsal, the league's team that it stands in for, and whose retentions it has. */
+  standsInFor?: string;
 }
 
 export interface MockPlan {
@@ -55,12 +57,13 @@ export function planMock(form: NewMock, realTeams: Squads, random: Random): Mock
  */
 export function planRehearsal(
   rules: LeagueRules,
-  seats: readonly Omit<MockTeam, 'name'>[],
+  seats: readonly (Omit<MockTeam, 'name'> & { id: string })[],
   realTeams: Squads,
   random: Random,
 ): MockPlan {
   const standIns = botTeams(rules, [], realTeams, random);
-  const teams = seats.map(({ loyalRealTeamId, isMine }, index) => ({
+  const teams = seats.map(({ id, loyalRealTeamId, isMine }, index) => ({
+    standsInFor: id,
     loyalRealTeamId,
     isMine,
     name: isMine ? MY_TEAM_NAME : (standIns[index]?.name ?? ''),

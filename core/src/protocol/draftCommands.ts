@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { draftClocksSchema, type DraftSetup } from './draftState';
+import { draftPaceSchema, type DraftSetup } from './draftState';
 import { id, wholeNumber } from './fields';
 
 const turn = z.int().min(0).describe("The state's `turn` that the sender was looking at");
@@ -27,7 +27,7 @@ export const draftCommandSchema = z.discriminatedUnion('type', [
     pickNo: z.int().min(1).optional().describe('Undo this pick and all later ones; the last pick if absent'),
   }),
   command('voidBid', { turn }),
-  command('setClocks', { clocks: draftClocksSchema }),
+  command('setClocks', { clocks: draftPaceSchema }),
   command('addTime', { seconds: wholeNumber(1, 300) }),
   command('actFor', { turn }),
   command('reset', { turn }),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import {
+  barredIdsSchema,
   bidSchema,
-  draftClocksSchema,
+  draftPaceSchema,
   draftPickSchema,
   draftSetupSchema,
   pauseReasonSchema,
@@ -22,7 +23,7 @@ export const draftEventSchema = z.discriminatedUnion('type', [
     ...draftPickSchema.omit({ turnTeamId: true }).shape,
     madeBy: madeBy.optional().describe('Absent for the sale of a lot'),
   }),
-  event('nominate', { ...bidSchema.shape, playerId: id, realTeamId: id, madeBy }),
+  event('nominate', { ...bidSchema.shape, playerId: id, realTeamId: id, barredIds: barredIdsSchema, madeBy }),
   event('bid', bidSchema.shape),
   event('pass', { teamId: id, playerId: id, price: z.int() }),
   event('rtmOpen', rtmWindowSchema.shape),
@@ -34,7 +35,7 @@ export const draftEventSchema = z.discriminatedUnion('type', [
   event('resume', { byCommissioner: z.boolean() }),
   event('revert', { pickNo: z.int(), undone: z.array(draftPickSchema) }),
   event('bidVoided', { ...bidSchema.shape, playerId: id }),
-  event('clocksChanged', { clocks: draftClocksSchema }),
+  event('clocksChanged', { clocks: draftPaceSchema }),
   event('timeAdded', { seconds: z.int() }),
   event('reset', {}),
 ]);

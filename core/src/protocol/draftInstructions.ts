@@ -8,17 +8,24 @@ const tooMany = `List at most ${MOST_PLAYERS} players.`;
 const limitSchema = z.object({ playerId: id, amount: wholeNumber(1, AUCTION_BUDGET) });
 export type Limit = z.infer<typeof limitSchema>;
 
+const ceilingSchema = limitSchema.extend({
+  raiseTo: limitSchema.shape.amount
+    .optional()
+    .describe('The final raise to make if he is matched; the same as `amount` if absent'),
+});
+export type Ceiling = z.infer<typeof ceilingSchema>;
+
 /** A manager's private orders. Only that manager is ever sent them. */
 export const instructionsSchema = z.object({
   queue: z.array(id).max(MOST_PLAYERS, tooMany).describe('Players to pick or nominate, in order'),
-  ceilings: z.array(limitSchema).max(MOST_PLAYERS, tooMany).describe('Bid up to this for a player'),
+  ceilings: z.array(ceilingSchema).max(MOST_PLAYERS, tooMany).describe('Bid up to this for a player'),
   matchLimits: z.array(limitSchema).max(MOST_PLAYERS, tooMany).describe('Use Right to Match up to this'),
 });
 export type Instructions = z.infer<typeof instructionsSchema>;
 
 /** As the server keeps them: each ceiling has the time that it was set, which settles ties. */
 export const storedInstructionsSchema = instructionsSchema.extend({
-  ceilings: z.array(limitSchema.extend({ setAt: instant })),
+  ceilings: z.array(ceilingSchema.extend({ setAt: instant })),
 });
 export type StoredInstructions = z.infer<typeof storedInstructionsSchema>;
 

@@ -1,23 +1,40 @@
 import { z } from 'zod';
+import { BID_SECONDS, RTM_SECONDS } from './constants';
 import { id, instant, wholeNumber } from './fields';
-import { leagueRulesSchema } from './leagueRules';
-
-export const draftRulesSchema = leagueRulesSchema.pick({
-  draftType: true,
-  pickSeconds: true,
-  rosterSize: true,
-  rtmCards: true,
-  rtmStyle: true,
-  enabledCategories: true,
-});
-export type DraftRules = z.infer<typeof draftRulesSchema>;
+import { leagueRulesSchema, RULES } from './leagueRules';
 
 export const draftClocksSchema = z.object({
-  pickSeconds: draftRulesSchema.shape.pickSeconds,
+  pickSeconds: RULES.pickSeconds.schema,
   bidSeconds: wholeNumber(5, 60),
   rtmSeconds: wholeNumber(5, 60),
 });
 export type DraftClocks = z.infer<typeof draftClocksSchema>;
+
+export const draftPaceSchema = draftClocksSchema.extend({
+  raises: RULES.raises.schema.optional().describe('Left as it is if absent'),
+});
+export type DraftPace = z.infer<typeof draftPaceSchema>;
+
+/** The rules that a room plays by. A pause may make its clocks longer than League Settings can. */
+export const draftRulesSchema = leagueRulesSchema
+  .pick({
+    draftType: true,
+    pickSeconds: true,
+    raises: true,
+    rosterSize: true,
+    rtmCards: true,
+    rtmStyle: true,
+    squadRules: true,
+    retentions: true,
+    retentionsUseRtm: true,
+    enabledCategories: true,
+    categoryWeights: true,
+  })
+  .extend({
+    bidSeconds: draftClocksSchema.shape.bidSeconds.default(BID_SECONDS),
+    rtmSeconds: draftClocksSchema.shape.rtmSeconds.default(RTM_SECONDS),
+  });
+export type DraftRules = z.infer<typeof draftRulesSchema>;
 
 const seatSchema = z.object({
   id,
@@ -63,9 +80,15 @@ export const rtmWindowSchema = z.object({
 });
 export type RtmWindow = z.infer<typeof rtmWindowSchema>;
 
+export const barredIdsSchema = z
+  .array(id)
+  .optional()
+  .describe('Teams whose squad rules keep them from this player');
+
 const lotSchema = z.object({
   playerId: id,
   realTeamId: id,
+  barredIds: barredIdsSchema,
   highBid: bidSchema,
   earlierBids: z.array(bidSchema).describe('The last few beaten bids, newest first'),
   bidderIds: z.array(id),
@@ -79,10 +102,10 @@ export const pauseReasonSchema = z.enum(['commissioner', 'outage']);
 export const draftStateSchema = z.object({
   status: z.enum(['pending', 'live', 'paused', 'done']),
   isMock: z.boolean(),
-  rules: draftRulesSchema.extend(draftClocksSchema.shape),
+  rules: draftRulesSchema,
   teams: z.array(draftTeamSchema).describe('In slot order'),
   autoTeamIds: z.array(id),
-  picks: z.array(draftPickSchema).describe('Pick 1 first'),
+  picks: z.array(draftPickSchema).describe('Pick 1 first. Retained players are in the rules, not here'),
   turn: z.int().describe('Names the current pick, lot or Right to Match window; never reused'),
   turnTeamId: id.nullable().describe('Who picks or nominates, or nominated the open lot'),
   lot: lotSchema.nullable(),

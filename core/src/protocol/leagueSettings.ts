@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { MAX_TEAMS } from './constants';
 import { endpoint } from './endpoint';
 import { done, id, leagueParams } from './fields';
-import { leagueRulesSchema } from './leagueRules';
+import { RULES } from './leagueRules';
 import { leagueNameSchema } from './leagues';
+import { shapeOf } from './rules/declare';
 import { scheduleSchema } from './schedule';
 
 const orderSchema = z
@@ -12,7 +13,8 @@ const orderSchema = z
   .nullable()
   .describe('Team ids from the first slot; null while the order is left to be rolled at the start');
 
-export const leagueSettingsSchema = leagueRulesSchema.extend({
+export const leagueSettingsSchema = z.object({
+  ...shapeOf(RULES),
   name: leagueNameSchema,
   order: orderSchema,
   schedule: scheduleSchema,

@@ -73,18 +73,19 @@ test("a ceiling's bid looks like one made by hand", async ({ server }) => {
   expect(Object.keys(byCeiling)).toEqual(Object.keys(byHand));
 });
 
-test('a revert clears the ceilings on that player, and leaves the others', async ({ server }) => {
+test('a revert leaves the ceilings alone, so that one may bid again', async ({ server }) => {
   const draft = await setUpLot(server, { rules: { rtmCards: 0 } });
   const ceilings = draft.pool.players.slice(0, 2).map(({ id }) => ({ playerId: id, amount: 200 }));
   await instruct(draft, 2, { ceilings });
   await draft.waitOut(3 * SECOND);
   await draft.expire();
   for (const type of ['pause', 'revert', 'resume']) await draft.act(1, { type });
-  expect((await instructionsOf(draft, 2)).ceilings).toEqual([ceilings[1]]);
+  expect((await instructionsOf(draft, 2)).ceilings).toEqual(ceilings);
 
   await draft.act(1, { type: 'nominate', playerId: draft.player.id, amount: 5 });
+  await draft.waitOut(3 * SECOND);
   await draft.expire();
-  expect(draft.state().picks).toMatchObject([{ teamId: draft.teamId(1), price: 5 }]);
+  expect(draft.state().picks).toMatchObject([{ teamId: draft.teamId(2), price: 6 }]);
 });
 
 test('a pass withdraws the ceiling on that lot', async ({ server }) => {

@@ -1,4 +1,4 @@
-import { timeZoneSchema } from '@fcl/core/protocol/leagueRules';
+import { timeZoneSchema } from '@fcl/core/protocol/rules/seasonRules';
 import { MINUTE } from '@fcl/core/time';
 import { instantOfWallTime } from '@fcl/core/tournament/leagueTime';
 import { type DateOrder, readDate } from './calendarDates';

@@ -32,11 +32,17 @@ export async function openMock(app: FastifyInstance, { userId, teams, rehearsal,
     loyalRealTeamId,
     ...(isMine ? { id: teamId, userId } : { id: randomUUID(), userId: null }),
   }));
+  const retentions = seats.flatMap(({ id }, index) =>
+    draft.rules.retentions
+      .filter((retention) => retention.teamId === teams[index]?.standsInFor)
+      .map((retention) => ({ ...retention, teamId: id })),
+  );
   const draftId = await db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
     enforce(anotherMockRefusal(await countMocks(tx, userId)));
     const id = await createMockDraft(tx, {
       ...draft,
+      rules: { ...draft.rules, retentions },
       name: `${tournament.name} ${rehearsal ? 'rehearsal' : 'mock'}`,
       teams: seats,
       ownerId: userId,

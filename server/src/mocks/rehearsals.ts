@@ -1,3 +1,4 @@
+import { squadsRefusal } from '@fcl/core/league/squadsProblem';
 import { planRehearsal, rehearsalRefusal } from '@fcl/core/mocks/planMock';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
@@ -5,6 +6,7 @@ import { loadOwnInstructions, saveOwnInstructions } from '@fcl/server/drafts/ins
 import { loadOwnSeat } from '@fcl/server/drafts/seating';
 import { loadDraftId, loadTeams, type League } from '@fcl/server/leagues/league';
 import { enforce, notFound } from '@fcl/server/refused';
+import { loadPlayers } from '@fcl/server/tournaments/players';
 import { loadRealTeams } from '@fcl/server/tournaments/tournament';
 import type { FastifyInstance } from 'fastify';
 import { requireMock } from './loadMocks';
@@ -19,6 +21,7 @@ export async function rehearse(app: FastifyInstance, { id, tournamentId, rules }
   const realTeams = await loadRealTeams(db, tournamentId);
   enforce(rehearsalRefusal(rules, realTeams));
   const teams = (await loadTeams(db, id)).map((team) => ({ ...team, isMine: team.userId === userId }));
+  enforce(squadsRefusal(rules, { teams, players: await loadPlayers(db, tournamentId) }));
   const instructions = await loadOwnInstructions(db, await loadLeagueSeat(db, id, userId));
   return openMock(app, {
     ...planRehearsal(rules, teams, realTeams, Math.random),

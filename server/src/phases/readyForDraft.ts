@@ -3,6 +3,7 @@ import { botTeams } from '@fcl/core/league/botTeams';
 import { resize } from '@fcl/core/league/newLeague';
 import { differences } from '@fcl/core/league/settings';
 import { poolSize } from '@fcl/core/league/sizes';
+import { squadsRefusal } from '@fcl/core/league/squadsProblem';
 import { type EmptySeats, scorelessLeagueRefusal, startRefusal } from '@fcl/core/league/startRefusal';
 import type { CountedRealTeam } from '@fcl/core/protocol/tournaments';
 import type { Db } from '@fcl/server/db/database';
@@ -13,6 +14,7 @@ import { loadPeriods } from '@fcl/server/leagues/periods';
 import { recordRuleActivity } from '@fcl/server/leagues/ruleActivity';
 import { secureRandom } from '@fcl/server/leagues/secureRandom';
 import { enforce } from '@fcl/server/refused';
+import { loadPlayers } from '@fcl/server/tournaments/players';
 import { loadMatches, loadRealTeams } from '@fcl/server/tournaments/tournament';
 
 async function shrink(tx: Db, { id, rules }: League, teamCount: number, now: number): Promise<void> {
@@ -38,6 +40,9 @@ export async function readyLeagueForDraft(tx: Db, league: League, emptySeats: Em
   const realTeams = await loadRealTeams(tx, league.tournamentId);
   const pool = poolSize(realTeams, league.rules.excludedRealTeamIds);
   enforce(startRefusal(league, { teamsJoined: teams.length, pool, emptySeats }));
+  const teamCount = emptySeats === 'shrink' ? teams.length : league.rules.teamCount;
+  const players = await loadPlayers(tx, league.tournamentId);
+  enforce(squadsRefusal({ ...league.rules, teamCount }, { teams, players }));
   const matches = await loadMatches(tx, league.tournamentId);
   enforce(scorelessLeagueRefusal(await loadPeriods(tx, league.id), matches, now));
 

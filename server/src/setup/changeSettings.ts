@@ -18,6 +18,7 @@ import { loadPeriods, savePeriods } from '@fcl/server/leagues/periods';
 import { recordRuleActivity } from '@fcl/server/leagues/ruleActivity';
 import { bookWaiverRun } from '@fcl/server/market/waiverRuns';
 import { enforce } from '@fcl/server/refused';
+import { loadPlayers } from '@fcl/server/tournaments/players';
 import { loadMatches, loadRealTeams } from '@fcl/server/tournaments/tournament';
 
 type Edit = Record<'changes' | 'seen', Partial<LeagueSettings>>;
@@ -38,7 +39,10 @@ export async function changeSettings(tx: Db, league: League, edit: Edit, now: nu
     now,
   });
   const realTeams = await loadRealTeams(tx, league.tournamentId);
-  enforce(settingsRefusal(current, next, { ...(await loadProgress(tx, league, now)), teams, realTeams }));
+  const players = await loadPlayers(tx, league.tournamentId);
+  enforce(
+    settingsRefusal(current, next, { ...(await loadProgress(tx, league, now)), teams, realTeams, players }),
+  );
 
   const { name, order, schedule, ...rules } = next;
   // The name is typed text and may hold a person's own, so it stays out of the log.

@@ -2,7 +2,15 @@ import { removalRefusal } from '@fcl/core/league/membership';
 import type { Db } from '@fcl/server/db/database';
 import { assignSlots } from '@fcl/server/leagues/draftOrder';
 import { keepTeamName } from '@fcl/server/leagues/formerNames';
-import { type League, loadDraftId, loadTeams, type Team, updateTeam } from '@fcl/server/leagues/league';
+import {
+  loadDraftId,
+  loadLeague,
+  loadTeams,
+  type League,
+  type Team,
+  updateLeague,
+  updateTeam,
+} from '@fcl/server/leagues/league';
 import { recordMemberActivity } from '@fcl/server/leagues/memberActivity';
 import { closeMarket } from '@fcl/server/market/closeMarket';
 import { enforce } from '@fcl/server/refused';
@@ -37,6 +45,9 @@ async function takeOut(tx: Db, league: League, team: Team, how: How, now: number
     .values({ id, leagueId, userId: userId ?? author?.userId, name, barredCode: userId && barredCode })
     .execute();
   await tx.deleteFrom('teams').where('id', '=', id).execute();
+  const { rules } = await loadLeague(tx, leagueId);
+  const retentions = rules.retentions.filter(({ teamId }) => teamId !== id);
+  await updateLeague(tx, leagueId, { rules: JSON.stringify({ ...rules, retentions }) });
   await assignSlots(
     tx,
     (await loadTeams(tx, leagueId)).map((other) => other.id),

@@ -9,6 +9,7 @@ import {
   replaceInviteCode,
   setLoyalty,
 } from '@fcl/core/protocol/members';
+import { NO_SQUAD_RULES } from '@fcl/core/protocol/rules/squadRules';
 import { DAY } from '@fcl/core/time';
 import { updateLeague } from '@fcl/server/leagues/league';
 import {
@@ -36,8 +37,16 @@ const AT_DRAFT_START = [
   'rtmCards',
   'rtmStyle',
   'teamCount',
+  'bidSeconds',
+  'rtmSeconds',
+  'raises',
+  'squadRules',
+  'retentions',
+  'retentionsUseRtm',
+  'categoryWeights',
 ];
 const AT_FIRST_MATCH = [
+  'lineupLock',
   'faabBudget',
   'timeZone',
   'tradeDeadlineAt',
@@ -47,7 +56,7 @@ const AT_FIRST_MATCH = [
 ];
 
 /** A valid new value for every setting. */
-const changesFor = (league, { realTeams }) => ({
+const changesFor = (league, { realTeams, players }) => ({
   draftAt: TEST_START + 2 * DAY,
   draftType: 'auction',
   enabledCategories: ['runs'],
@@ -59,6 +68,21 @@ const changesFor = (league, { realTeams }) => ({
   rtmCards: 4,
   rtmStyle: 'finalRaise',
   teamCount: 5,
+  bidSeconds: 8,
+  rtmSeconds: 20,
+  raises: 'stepped',
+  squadRules: { ...NO_SQUAD_RULES, mostOverseas: 3 },
+  retentions: [
+    {
+      teamId: league.teams[0].id,
+      playerId: players.find(({ realTeamId }) => realTeamId !== realTeams[0].id).id,
+      price: 100,
+      round: null,
+    },
+  ],
+  retentionsUseRtm: true,
+  categoryWeights: { runs: 2 },
+  lineupLock: 'period',
   faabBudget: 250,
   timeZone: 'Asia/Kolkata',
   tradeDeadlineAt: TEST_START + 10 * DAY,
@@ -102,14 +126,14 @@ test('before the draft the commissioner can change every setting, and each chang
   const { schedule, ...changes } = changesFor(league, tournament);
   const names = Object.keys(leagueSettingsSchema.shape);
   expect(Object.keys({ schedule, ...changes }).sort()).toEqual(names.sort());
-  const before = await readActivity(league);
+  const [newestBefore] = await readActivity(league);
 
   expect(await refusedSettings(league, tournament, 'none')).toEqual([]);
   expect(settingsOf(await readLeague(league))).toMatchObject({
     ...changes,
     schedule: { plan: schedule.plan },
   });
-  expect(await readActivity(league)).toHaveLength(before.length + names.length);
+  expect((await readActivity(league)).indexOf(newestBefore)).toBe(names.length);
 });
 
 test('every control is refused to a manager', async ({ server }) => {

@@ -4,9 +4,9 @@ import { ListCard } from '@/components/ListCard';
 import { formatDateTime } from '@/format/time';
 import { useServerData } from '@/hooks/useServerData';
 import { leaguesQuery } from '@/services/leagues';
-import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
 import { isFinished } from '@fcl/core/mocks/mockLimit';
 import type { Mock } from '@fcl/core/protocol/mocks';
+import { DRAFT_TYPE_LABELS } from '@fcl/core/protocol/rules/draftRules';
 import { useNavigation } from '@react-navigation/native';
 import { MockActions } from './MockActions';
 

@@ -7,8 +7,8 @@ import { useAction } from '@/hooks/useAction';
 import { useServerData } from '@/hooks/useServerData';
 import { leagueQuery } from '@/services/leagues';
 import { startRehearsal } from '@/services/mocks';
-import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
 import type { LeagueDetail } from '@fcl/core/protocol/leagues';
+import { DRAFT_TYPE_LABELS } from '@fcl/core/protocol/rules/draftRules';
 import { ordinal } from '@fcl/core/text/phrases';
 import { useNavigation } from '@react-navigation/native';
 

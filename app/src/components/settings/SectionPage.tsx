@@ -5,7 +5,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { UnsavedChanges } from '@/components/UnsavedChanges';
-import { type Control, lockReason, LOCKS_AT } from '@fcl/core/league/locks';
+import { type Control, lockReason, locksAt } from '@fcl/core/league/locks';
 import { listOf } from '@fcl/core/text/phrases';
 import type { ComponentProps, ReactNode } from 'react';
 import type { SettingsForm } from './useSettingsForm';
@@ -75,7 +75,7 @@ export function SectionPage({ form, control, children, ...bar }: Props) {
       <Column gap={canEdit ? 'lg' : 'md'}>{children}</Column>
       {!lock && (
         <Text variant="detail" center>
-          {LOCK_NOTES[LOCKS_AT[control]]}
+          {LOCK_NOTES[locksAt(control)]}
         </Text>
       )}
     </Screen>

@@ -6,14 +6,22 @@ import { NumberField, rangeOf } from '@/components/NumberField';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
-import { leagueRulesSchema } from '@fcl/core/protocol/leagueRules';
+import { RULES } from '@fcl/core/protocol/leagueRules';
 import type { LeagueSettings, SettingName } from '@fcl/core/protocol/leagueSettings';
 import type { ComponentProps, ReactNode } from 'react';
 import type { SettingsForm } from './useSettingsForm';
 
 type Control<Value> = FieldProps & { value: Value; onChange: (value: Value) => void };
 type NumberName =
-  'teamCount' | 'pickSeconds' | 'rosterSize' | 'starters' | 'rtmCards' | 'tradeReviewHours' | 'faabBudget';
+  | 'teamCount'
+  | 'pickSeconds'
+  | 'bidSeconds'
+  | 'rtmSeconds'
+  | 'rosterSize'
+  | 'starters'
+  | 'rtmCards'
+  | 'tradeReviewHours'
+  | 'faabBudget';
 
 interface Props<Name extends SettingName> {
   form: SettingsForm;
@@ -50,12 +58,7 @@ export function NumberSetting({
   return (
     <Setting {...setting}>
       {(control) => (
-        <NumberField
-          {...control}
-          {...rangeOf(leagueRulesSchema.shape[setting.name])}
-          unit={unit}
-          step={step}
-        />
+        <NumberField {...control} {...rangeOf(RULES[setting.name].schema)} unit={unit} step={step} />
       )}
     </Setting>
   );

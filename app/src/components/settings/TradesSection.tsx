@@ -4,7 +4,7 @@ import type { LeagueSetup } from '@/components/league/useLeagueSetup';
 import { SelectField } from '@/components/SelectField';
 import { SwitchRow } from '@/components/SwitchRow';
 import { formatTime } from '@/format/time';
-import { WAIVER_MODE_LABELS } from '@fcl/core/league/describeSettings';
+import { WAIVER_MODE_LABELS } from '@fcl/core/protocol/rules/seasonRules';
 import { countOf } from '@fcl/core/text/phrases';
 import { MINUTE } from '@fcl/core/time';
 import { leagueMidnight } from '@fcl/core/tournament/leagueTime';

@@ -4,6 +4,7 @@ import { chanceToPlayAmong, perMatch, SEASON_MATCHES } from '@fcl/core/draft/con
 import type { DraftPool } from '@fcl/core/draft/room';
 import { totalOpenSpots } from '@fcl/core/draft/teams';
 import type { PoolPlayer, Role } from '@fcl/core/protocol/cricket';
+import { tally } from '@fcl/core/rosters/squadRules/tally';
 import { placeOf, rankTeams, type TeamResult } from '@fcl/core/scoring/rankPoints';
 import { oncePerPick } from './oncePerPick';
 
@@ -25,12 +26,6 @@ function seasonProjector(pool: DraftPool) {
   };
 }
 
-export function countRoles(players: readonly PoolPlayer[]): Record<Role, number> {
-  const roles = { bat: 0, bowl: 0, ar: 0, wk: 0 };
-  for (const { role } of players) if (role) roles[role] += 1;
-  return roles;
-}
-
 /**
  * How each team, in slot order, would rank if its players repeated their past. An open spot
  * counts as the average of the players still to go, so that a team is not last merely for picking last.
@@ -41,7 +36,7 @@ export const projectSquads = oncePerPick((state, pool): SquadProjection[] => {
   const squads = state.teams.map(({ id, openSpots }) => {
     const players = squadOf(state, pool, id);
     const totals = sumTotals([project(players, 1), project(stillToGo, openSpots / stillToGo.length)]);
-    return { teamId: id, roles: countRoles(players), totals };
+    return { teamId: id, roles: tally(players).roles, totals };
   });
   const table = rankTeams(
     squads.map(({ totals }) => totals),

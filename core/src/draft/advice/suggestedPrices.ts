@@ -1,8 +1,11 @@
 import { availablePlayers } from '@fcl/core/draft/availablePlayers';
+import { isBarred } from '@fcl/core/draft/eligibility';
 import { maximumBid, totalOpenSpots } from '@fcl/core/draft/teams';
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import type { DraftTeam } from '@fcl/core/protocol/draftState';
 import { sumOf } from '@fcl/core/statistics';
 import { oncePerPick } from './oncePerPick';
+import { scarcity } from './scarcity';
 
 /** What a team can spend beyond the 1 that each of its players must cost. */
 export const spareMoney = (team: DraftTeam) => Math.max(0, maximumBid(team) - 1);
@@ -26,12 +29,19 @@ export function priceScale(
 /** A fair price for each player left, by id, given the money and the players left. */
 export const suggestedPrices = oncePerPick((state, pool): ReadonlyMap<string, number> => {
   const players = availablePlayers(state, pool);
+  const premiumOn = scarcity(state, pool);
+  const worthOf = (player: PoolPlayer) => player.value + premiumOn(player);
   const priceOf = priceScale(
     state.teams,
-    players.map(({ value }) => value),
+    players.map(worthOf).sort((a, b) => b - a),
   );
-  const mostAnyoneCanPay = Math.max(1, ...state.teams.map(maximumBid));
+  const richestFirst = [...state.teams].sort((a, b) => maximumBid(b) - maximumBid(a));
+  const mostAnyoneCanPay = (playerId: string) =>
+    Math.max(1, maximumBid(richestFirst.find(({ id }) => !isBarred(state, pool, id, playerId))));
   return new Map(
-    players.map(({ id, value }) => [id, Math.min(mostAnyoneCanPay, Math.round(priceOf(value)))]),
+    players.map((player) => [
+      player.id,
+      Math.min(mostAnyoneCanPay(player.id), Math.round(priceOf(worthOf(player)))),
+    ]),
   );
 });

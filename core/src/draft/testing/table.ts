@@ -44,13 +44,10 @@ class Table {
   submit(move) {
     const decision = decide(this.state, move, this.now, this.room);
     if (decision.kind === 'refused') return decision.refusal;
-    for (const event of decision.events) {
-      this.state = evolve(this.state, event);
-      this.log.push(event);
-      for (const [teamId, stored] of this.room.instructions) {
-        this.room.instructions.set(teamId, instructionsAfter(stored, teamId, event));
-      }
-    }
+    for (const [teamId, stored] of this.room.instructions)
+      this.room.instructions.set(teamId, instructionsAfter(stored, teamId, move, this.state));
+    this.state = decision.events.reduce(evolve, this.state);
+    this.log.push(...decision.events);
     return decision.events;
   }
 
@@ -65,10 +62,14 @@ class Table {
 
   send = (teamId, type, details = {}) => accepted(this.attempt(teamId, type, details));
 
-  instruct(teamId, { queue = [], ceilings = {}, matchLimits = {} }) {
+  instruct(teamId, { queue = [], ceilings = {}, matchLimits = {}, raiseTo = undefined }) {
     const limits = (amounts) => Object.entries(amounts).map(([playerId, amount]) => ({ playerId, amount }));
     const { instructions, pool } = this.room;
-    const wanted = { queue, ceilings: limits(ceilings), matchLimits: limits(matchLimits) };
+    const wanted = {
+      queue,
+      ceilings: limits(ceilings).map((ceiling) => ({ ...ceiling, raiseTo })),
+      matchLimits: limits(matchLimits),
+    };
     instructions.set(
       teamId,
       reviseInstructions(instructions.get(teamId) ?? NO_INSTRUCTIONS, wanted, pool, ++this.now),

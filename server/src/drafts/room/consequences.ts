@@ -1,10 +1,10 @@
+import { holdingsOf } from '@fcl/core/draft/availablePlayers';
 import { instructionsAfter } from '@fcl/core/draft/instructions';
 import { undoCutoffRefusal } from '@fcl/core/draft/revert';
 import type { Move, RoomFacts } from '@fcl/core/draft/room';
 import { teamOnClock } from '@fcl/core/draft/teams';
 import { hasPlayStarted } from '@fcl/core/league/locks';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
-import type { StoredInstructions } from '@fcl/core/protocol/draftInstructions';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
 import type { Db } from '@fcl/server/db/database';
@@ -32,14 +32,12 @@ export interface Consequences extends Step {
   teamsLosingInstructions: string[];
 }
 
-const instructionsAfterAll = (stored: StoredInstructions, teamId: string, events: DraftEvent[]) =>
-  events.reduce((instructions, event) => instructionsAfter(instructions, teamId, event), stored);
-
 export function consequencesOf(step: Step, { leagueId }: Seating, facts: RoomFacts): Consequences | null {
   const activity = leagueId ? activityOf(step) : [];
   const teamsLosingInstructions = [];
   for (const [teamId, stored] of facts.instructions)
-    if (instructionsAfterAll(stored, teamId, step.events) !== stored) teamsLosingInstructions.push(teamId);
+    if (instructionsAfter(stored, teamId, step.move, step.before) !== stored)
+      teamsLosingInstructions.push(teamId);
   return activity.length + teamsLosingInstructions.length > 0
     ? { ...step, activity, teamsLosingInstructions }
     : null;
@@ -65,14 +63,14 @@ export async function storeConsequences(
   { seating, facts }: { seating: Seating; facts: RoomFacts },
   now: number,
 ): Promise<void> {
-  const { move, events, teamsLosingInstructions } = consequences;
+  const { move, before, teamsLosingInstructions } = consequences;
   const hasLostTheRole =
     league && move.actor.role === 'commissioner' && league.commissionerId !== seating.commissionerId;
   const hasJustEnded = league?.phase === 'ended' && !seating.hasLeagueEnded;
   if (hasLostTheRole || hasJustEnded) throw new Overtaken();
   for (const teamId of teamsLosingInstructions)
     await changeInstructions(tx, { draftId: seating.draftId, teamId }, (stored) =>
-      instructionsAfterAll(stored, teamId, events),
+      instructionsAfter(stored, teamId, move, before),
     );
   if (league) await followInLeague(tx, league, consequences, facts, now);
 }
@@ -90,7 +88,7 @@ async function followInLeague(
     await withdrawRemovedPlayers(tx, league, pool, now);
   }
   if (after.status === 'done') {
-    const ranked = after.picks.map((pick) => ({
+    const ranked = holdingsOf(after).map((pick) => ({
       ...pick,
       rank: pool.byId.get(pick.playerId)?.rank ?? Infinity,
     }));

@@ -9,7 +9,7 @@ import { useLeagueUpdates } from '@/hooks/useLeagueUpdates';
 import { useServerData } from '@/hooks/useServerData';
 import { leagueQuery } from '@/services/leagues';
 import { useDraft } from '@/stores/draft';
-import { DRAFT_TYPE_LABELS } from '@fcl/core/league/describeSettings';
+import { DRAFT_TYPE_LABELS } from '@fcl/core/protocol/rules/draftRules';
 import { ClockFace } from './Clock';
 import { Headline, HeroRow, Strip } from './HeroRows';
 import { useSecondsUntil } from './useSecondsLeft';

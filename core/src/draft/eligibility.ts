@@ -1,0 +1,85 @@
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import type { DraftState, DraftTeam, Lot } from '@fcl/core/protocol/draftState';
+import type { Refusal } from '@fcl/core/refusal';
+import { brokenRule, limitsSquads, squadRefusal } from '@fcl/core/rosters/squadRules/brokenRule';
+import { tally } from '@fcl/core/rosters/squadRules/tally';
+import { countOf } from '@fcl/core/text/phrases';
+import { oncePerPick } from './advice/oncePerPick';
+import { availablePlayers, isDrafted, squadOf } from './availablePlayers';
+import type { DraftPool } from './room';
+import { maximumBid } from './teams';
+
+// Whether a team may take a player in a draft, and the most that it may pay.
+
+export const ROSTER_FULL: Refusal = { code: 'rosterFull', message: 'Your roster is full.' };
+
+interface Bars {
+  /** By player id, the squad rule that keeps each from the team. */
+  rules: ReadonlyMap<string, string>;
+  /** The pool holds no legal player for the team, so it may take anyone and the draft still ends. */
+  haveLapsed: boolean;
+}
+
+const NO_BARS: Bars = { rules: new Map(), haveLapsed: false };
+const LAPSED: Bars = { ...NO_BARS, haveLapsed: true };
+
+const barsByTeam = oncePerPick((state, pool) => {
+  const candidates = availablePlayers(state, pool).map((player) => ({
+    id: player.id,
+    change: tally([player]),
+  }));
+  function barsFor({ id: teamId, openSpots }: DraftTeam): Bars {
+    if (openSpots === 0) return NO_BARS;
+    const squad = tally(squadOf(state, pool, teamId));
+    const rules = new Map<string, string>();
+    for (const { id, change } of candidates) {
+      const rule = brokenRule(state.rules, squad, change);
+      if (rule) rules.set(id, rule);
+    }
+    return rules.size === candidates.length ? LAPSED : { rules, haveLapsed: false };
+  }
+  return new Map(state.teams.map((team) => [team.id, barsFor(team)]));
+});
+
+/** How the squad rules bear on a team's next player. The same object until the next pick. */
+export const barsOn = (state: DraftState, pool: DraftPool, teamId: string): Bars =>
+  (limitsSquads(state.rules.squadRules) && barsByTeam(state, pool).get(teamId)) || NO_BARS;
+
+export const isBarred = (state: DraftState, pool: DraftPool, teamId: string, playerId: string) =>
+  barsOn(state, pool, teamId).rules.has(playerId);
+
+/** The players whom a team may take, best rank first. */
+export function legalPlayers(state: DraftState, pool: DraftPool, teamId: string): PoolPlayer[] {
+  const { rules } = barsOn(state, pool, teamId);
+  return availablePlayers(state, pool).filter(({ id }) => !rules.has(id));
+}
+
+/** Why a team may not take a player, whatever the price. */
+export function takeRefusal(
+  state: DraftState,
+  pool: DraftPool,
+  team: DraftTeam,
+  playerId: string,
+): Refusal | null {
+  const player = pool.byId.get(playerId);
+  if (!player) return { code: 'notInPool', message: 'That player is not in this draft.' };
+  if (isDrafted(state, playerId)) return { code: 'playerTaken', message: `${player.name} is already taken.` };
+  if (team.openSpots === 0) return ROSTER_FULL;
+  return squadRefusal(barsOn(state, pool, team.id).rules.get(playerId));
+}
+
+/** Judged once, as a lot opens: no squad changes until it closes, and a bid then costs no look at the pool. */
+export const barredTeamIds = (state: DraftState, pool: DraftPool, playerId: string) =>
+  state.teams.filter(({ id }) => isBarred(state, pool, id, playerId)).map(({ id }) => id);
+
+/** The most that a team may pay for the player under the hammer: nothing, if it may not take him. */
+export const mostFor = (team: DraftTeam, { barredIds }: Pick<Lot, 'barredIds'>) =>
+  barredIds?.includes(team.id) ? 0 : maximumBid(team);
+
+export function overMaximumRefusal(team: DraftTeam, amount: number): Refusal | null {
+  if (amount <= maximumBid(team)) return null;
+  return {
+    code: 'aboveMaximum',
+    message: `Your maximum bid is ${maximumBid(team)}: you have ${team.budget} left and ${countOf(team.openSpots, 'spot')} to fill.`,
+  };
+}
