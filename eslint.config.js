@@ -31,6 +31,15 @@ const castJson = {
   message: 'Read stored JSON with a decoder, which checks and upgrades it.',
 };
 
+// The compiler refuses whatever is newer than ES2023.
+const notOnHermes = [
+  ...['toSorted', 'toReversed', 'toSpliced', 'with'].map((property) => ({ property })),
+  ...['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((lacking) => ({ ...lacking, message: 'This code runs on phones, where Hermes may lack it.' }));
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'app/android', 'app/ios', 'test-results', 'fcl-data']),
   { ignores: ['app/**'], extends: [js.configs.recommended, typescript.configs.recommended] },
@@ -69,6 +78,11 @@ export default defineConfig(
   {
     files: ['**/*.mjs', 'layers.js'],
     languageOptions: { globals: { console: 'readonly', process: 'readonly', URL: 'readonly' } },
+  },
+  {
+    files: ['{app,core}/src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*', '**/*.web.*', '**/testing/**'],
+    rules: { 'no-restricted-properties': ['error', ...notOnHermes] },
   },
   forbid(['core/**/*.ts'], outside('app', 'server'), impure, wholeLibrary),
   forbid(['server/**/*.ts'], outside('app')),

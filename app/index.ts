@@ -1,3 +1,4 @@
+import './src/format/intlPolyfills';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 

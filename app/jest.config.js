@@ -1,5 +1,5 @@
 const ESM_PACKAGES =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@noble|@shopify|standard-navigation';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@noble|@formatjs|@shopify|standard-navigation';
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

@@ -1,10 +1,10 @@
 import { ApiError, UNREACHABLE } from '@/api/ApiError';
-import { isServerAt } from '@/api/reachability';
 import { serverUrl } from '@/api/serverUrl';
 import { exchangeCode } from '@/services/accounts';
 import { beginSession } from '@/stores/session';
 import { SIGN_IN } from '@fcl/core/protocol/accounts';
 import { AuthRequest, type AuthSessionResult, makeRedirectUri } from 'expo-auth-session';
+import { reachServer } from './reachServer';
 
 export const NOT_FINISHED = { code: 'signInFailed', message: 'Sign-in was not completed.' };
 
@@ -15,7 +15,7 @@ export function createAuthRequest(state?: string): AuthRequest {
 
 /** Checks the server first, so that a failure shows here and not as a browser's error page. */
 export async function findSignInPage() {
-  if (!(await isServerAt(serverUrl()))) throw new ApiError('offline', UNREACHABLE);
+  if (!(await reachServer(serverUrl()))) throw new ApiError('offline', UNREACHABLE);
   return { authorizationEndpoint: serverUrl() + SIGN_IN.pagePath };
 }
 

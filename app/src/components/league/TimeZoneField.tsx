@@ -3,7 +3,6 @@ import { SelectField } from '@/components/SelectField';
 import { deviceTimeZone, formatTime } from '@/format/time';
 import { useServerNow } from '@/hooks/useServerNow';
 import { MINUTE } from '@fcl/core/time';
-import { knownTimeZones } from './knownTimeZones';
 
 /** Listed first, and findable by country. */
 const CRICKET_ZONES: Record<string, string | undefined> = {
@@ -37,7 +36,12 @@ const CRICKET_ZONES: Record<string, string | undefined> = {
 export function TimeZoneField(props: FieldProps & { value: string; onChange: (timeZone: string) => void }) {
   const now = useServerNow(MINUTE);
   const device = deviceTimeZone();
-  const zones = new Set([props.value, device, ...Object.keys(CRICKET_ZONES), ...knownTimeZones()]);
+  const zones = new Set([
+    props.value,
+    device,
+    ...Object.keys(CRICKET_ZONES),
+    ...Intl.supportedValuesOf('timeZone'),
+  ]);
   const choices = [...zones].map((zone) => ({
     value: zone,
     label: zone.replace(/_/g, ' '),

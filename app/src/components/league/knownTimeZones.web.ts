@@ -1,1 +1,0 @@
-export const knownTimeZones = (): string[] => Intl.supportedValuesOf('timeZone');
