@@ -4,6 +4,7 @@ import { DAY, HOUR } from '@fcl/core/time';
 /** A match as a file describes it. */
 export type Listing = Omit<Match, 'id' | 'status'> & { sourceId: string | null };
 export type KnownMatch = Listing & Pick<Match, 'status'>;
+type Dated = Pick<Listing, 'startAt'>;
 type Fit = (listing: Listing, match: KnownMatch) => boolean;
 
 /** Play on one date starts within this long of noon UTC, wherever the ground is. */
@@ -12,11 +13,11 @@ const SAME_DAY_MS = 17 * HOUR;
 /** A match known only by its date starts at 00:00 UTC. */
 export const isDateOnly = (startAt: number) => startAt % DAY === 0;
 
-const likelyStart = ({ startAt }: Listing) => (isDateOnly(startAt) ? startAt + DAY / 2 : startAt);
-const gap = (a: Listing, b: Listing) => Math.abs(likelyStart(a) - likelyStart(b));
+const likelyStart = ({ startAt }: Dated) => (isDateOnly(startAt) ? startAt + DAY / 2 : startAt);
+const gap = (a: Dated, b: Dated) => Math.abs(likelyStart(a) - likelyStart(b));
 const teamsOf = ({ homeId, awayId }: Listing) => [homeId, awayId].filter((id) => id !== null);
 
-export const isSameDay = (a: Listing, b: Listing) => gap(a, b) <= SAME_DAY_MS;
+export const isSameDay = (a: Dated, b: Dated) => gap(a, b) <= SAME_DAY_MS;
 const couldBeSameTeams: Fit = (a, b) => new Set([...teamsOf(a), ...teamsOf(b)]).size <= 2;
 const hasSameTeams: Fit = (a, b) => teamsOf(a).length + teamsOf(b).length === 4 && couldBeSameTeams(a, b);
 const hasSameId: Fit = (a, b) => a.sourceId !== null && a.sourceId === b.sourceId && couldBeSameTeams(a, b);

@@ -3,12 +3,16 @@ import type { PlayingRecord } from '@fcl/core/protocol/cricket';
 import { scorecardOf } from '@fcl/core/scorecard/countFigures';
 import { candidateFinder } from '@fcl/core/tournament/linkNames';
 import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
+import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
 import { changePlayers } from '@fcl/server/operator/changePlayers';
 import { linkWhoeverIsSure } from '@fcl/server/tournaments/automaticLinks';
 import { loadLinks, type Mention, mentionOf, saveLinks } from '@fcl/server/tournaments/links';
 import { loadPlayerRows } from '@fcl/server/tournaments/players';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
+import { gendersOf, ofCompetitions, whichCompetition } from './competitions';
 import type { MatchFile } from './matchFiles';
+import { loadProfile, objectionTo } from './tournamentProfile';
 
 /** Replaces the past totals that rank a pool with those of these matches. Gives how many players now have some. */
 export async function importHistory(context: Context, tournamentId: string, files: MatchFile[]) {
@@ -41,6 +45,29 @@ export async function importHistory(context: Context, tournamentId: string, file
   });
   const ranked = (await loadPlayerRows(db, tournamentId)).filter(({ past }) => past);
   return { matchCount: results.length, rankedCount: ranked.length, playerCount: players.length };
+}
+
+/** A history may draw on many competitions, but only on those of the tournament's own men or women. */
+export async function ownHistory(
+  db: Db,
+  tournament: TournamentRow,
+  given: MatchFile[],
+  competition?: string[],
+): Promise<MatchFile[]> {
+  const files = competition ? ofCompetitions(given, competition) : given;
+  if (files.length === 0) throw whichCompetition(given, 'No match is from that competition.');
+  const profile = await loadProfile(db, tournament);
+  const genders = gendersOf(files);
+  if (genders.length <= 1) {
+    const objection = objectionTo(profile, files, true);
+    if (objection) throw new Error(objection);
+    return files;
+  }
+  const [own, ...others] = genders
+    .map((gender) => files.filter((file) => file.gender === gender))
+    .filter((half) => !objectionTo(profile, half, Boolean(profile.gender)));
+  if (!own || others.length > 0) throw whichCompetition(files, 'These files hold both men and women.');
+  return own;
 }
 
 function totalCareers(results: MatchFile[], teams: TeamDirectory) {

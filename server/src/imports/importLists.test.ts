@@ -14,7 +14,12 @@ test('importing the same lists again changes nothing', async ({ server }) => {
   const cup = await harbourCup(server);
   const before = [await cup.players(), await cup.matches()];
   expect(await cup.importSquads(csv(SQUADS_CSV))).toMatchObject({ added: 0, unlisted: [] });
-  expect(await cup.importFixtures(csv(FIXTURES_CSV))).toEqual({ added: 0, changed: 0, unlisted: [] });
+  expect(await cup.importFixtures(csv(FIXTURES_CSV))).toEqual({
+    added: 0,
+    changed: 0,
+    moved: [],
+    unlisted: [],
+  });
   expect([await cup.players(), await cup.matches()]).toEqual(before);
 });
 
@@ -27,6 +32,7 @@ test('a revised squad list moves, ranks and adds players, and keeps those it lea
     csv('Name,Team,Rank\nAsha Rao,SS,1\nEla Novak,NH,2\nCara Stone,SS,\nDevi Naidoo,SS,'),
   );
   expect(report).toMatchObject({ added: 1, unlisted: ['Bina Patel'] });
+  expect(report.changes).toEqual(['Asha Rao moves from NH to SS.', 'Ela Novak (NH) is new.']);
   const { realTeamId } = await cup.player('Cara Stone');
   expect(await cup.player('Asha Rao')).toMatchObject({ id, realTeamId, role: 'bat', operatorRank: 1 });
 });

@@ -155,7 +155,7 @@ test('the history of someone who has changed team is never guessed, and is kept 
 test('match files find their own tournament, and others start a new one', async ({ server }) => {
   const cup = await harbourCup(server);
   const slugFor = async (...paths) =>
-    (await tournamentOfFiles(server.context, await readMatchFiles(paths))).slug;
+    (await tournamentOfFiles(server.context, await readMatchFiles(paths))).tournament.slug;
   expect(await slugFor(matchFile())).toBe('harbour-cup-2026');
   await cup.importMatches(matchFile());
   expect(await slugFor(matchFile({ info: { match_type: 'ODI' } }))).toBe('harbour-cup-odis-2026');

@@ -1,5 +1,6 @@
+import { listOf } from '@fcl/core/text/phrases';
 import { lettersOf } from '@fcl/core/text/words';
-import { linkNames } from '@fcl/core/tournament/linkNames';
+import { candidateFinder, linkNames } from '@fcl/core/tournament/linkNames';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import type { PlayerRow } from '@fcl/server/db/tables/tournaments';
@@ -44,7 +45,39 @@ export function importSquads(context: Context, tournamentId: string, rows: Squad
     await teams.save(tx);
     await saveRows(tx, 'players', players);
     const teamCount = new Set(players.map(({ realTeamId }) => realTeamId)).size;
-    return { added: listed.length - known.size, teamCount, unlisted, photos };
+    const names = unlisted.map(({ name }) => name);
+    const changes = existing.length > 0 ? describeChanges(listed, known, unlisted, teams) : [];
+    return { added: listed.length - known.size, teamCount, unlisted: names, changes, photos };
+  });
+}
+
+/** What a revised list does to players whom leagues may own. */
+function describeChanges(
+  listed: Listed[],
+  known: Map<Listed, PlayerRow>,
+  unlisted: PlayerRow[],
+  teams: TeamDirectory,
+): string[] {
+  const candidatesFor = candidateFinder(unlisted);
+  return listed.flatMap((row) => {
+    const player = known.get(row);
+    const team = teams.codeOf(row.realTeamIds[0]);
+    if (!player) {
+      const [old] = candidatesFor(row);
+      const doubt = old && ` They may be ${old.name}. If so: fcl player merge "${old.name}" "${row.name}"`;
+      return `${row.name} (${team}) is new.${doubt ?? ''}`;
+    }
+    const changes = [
+      player.name !== row.name && `is now called ${row.name}`,
+      player.realTeamId !== row.realTeamIds[0] && `moves from ${teams.codeOf(player.realTeamId)} to ${team}`,
+      row.role &&
+        player.role &&
+        !player.isRoleInferred &&
+        row.role !== player.role &&
+        `changes role from ${player.role} to ${row.role}`,
+      row.origin && player.origin && row.origin !== player.origin && `now counts as ${row.origin}`,
+    ].filter((change) => typeof change === 'string');
+    return changes.length > 0 ? `${player.name} ${listOf(changes)}.` : [];
   });
 }
 
@@ -70,7 +103,7 @@ function recognise(listed: Listed[], existing: PlayerRow[]) {
   const leftOut = () => [...free].filter((player) => listedTeamIds.has(player.realTeamId));
   const byName = new Map(leftOut().map((player) => [lettersOf(player.name), player]));
   for (const row of open()) take(row, byName.get(lettersOf(row.name)));
-  return { known, unlisted: leftOut().map(({ name }) => name) };
+  return { known, unlisted: leftOut() };
 }
 
 /** Takes each listed source id from whoever else holds it. */

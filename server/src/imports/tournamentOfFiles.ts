@@ -3,17 +3,22 @@ import { DAY } from '@fcl/core/time';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
-import { decodeRecording } from '@fcl/server/feed/recordings';
 import { chooseTournament, onlyOne, OWN_TOURNAMENT } from '@fcl/server/operator/chooseTournament';
 import { requireWithinLimit } from '@fcl/server/tournaments/limits';
 import { createTournament } from '@fcl/server/tournaments/manageTournaments';
-import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { loadTournaments } from '@fcl/server/tournaments/tournament';
-import { loadListedMatches } from './fixtureList';
+import { competitionOf, gendersOf, ofCompetitions, whichCompetition } from './competitions';
 import { type MatchFile, seasonsOf } from './matchFiles';
+import {
+  followsEarlier,
+  isInSeason,
+  loadProfile,
+  objectionTo,
+  ownFiles,
+  type Profile,
+} from './tournamentProfile';
 
 const LONGEST_SEASON_MS = 300 * DAY;
-const LONGEST_POSTPONEMENT_MS = 180 * DAY;
 const SERIES_NAMES: Record<MatchFormat, string> = {
   t20: 'T20s',
   hundred: 'Hundred',
@@ -21,13 +26,58 @@ const SERIES_NAMES: Record<MatchFormat, string> = {
   test: 'Tests',
 };
 
-/** The tournament named, else the one that these matches belong to, else a new one made from them. */
+export interface FileChoice {
+  tournament?: string;
+  competition?: string[];
+}
+
+/** The tournament named, else the one that these matches belong to, else a new one; and those of them that it takes. */
 export async function tournamentOfFiles(
   context: Context,
-  files: MatchFile[],
-  reference?: string,
-): Promise<TournamentRow> {
-  const { db } = context;
+  given: MatchFile[],
+  { tournament: reference, competition }: FileChoice = {},
+): Promise<{ tournament: TournamentRow; files: MatchFile[] }> {
+  const profiles = await loadCandidates(context.db, reference);
+  const files = competition ? ofCompetitions(given, competition) : given;
+  if (competition && files.length === 0) throw whichCompetition(given, 'No match is from that competition.');
+  if (!competition && new Set(files.map(competitionOf)).size > 1) return pickFromMixed(profiles, files);
+  if (gendersOf(files).length > 1) throw whichCompetition(files);
+
+  const last = requireOneSeason(files);
+  const objectionOf = (profile: Profile) => objectionTo(profile, files, Boolean(competition));
+  const [named] = reference ? profiles : [];
+  const objection = named && objectionOf(named);
+  if (objection) throw new Error(objection);
+  const fitting = profiles.filter((profile) => couldHold(profile, files));
+  const found =
+    named?.tournament ?? onlyOne(fitting.filter((one) => !objectionOf(one)).map((one) => one.tournament));
+  if (found) return { tournament: found, files };
+
+  // Squads that are merely spelt otherwise must not lead to a second tournament.
+  const doubted = fitting.find((profile) => !objectionTo(profile, files, true));
+  if (doubted && !doubted.earlier)
+    throw new Error(`${objectionOf(doubted)} If not, create their tournament first.`);
+  return { tournament: await createTournament(context, { ...last, name: freeName(profiles, last) }), files };
+}
+
+async function loadCandidates(db: Db, reference?: string): Promise<Profile[]> {
+  const tournaments = reference
+    ? [await chooseTournament(db, reference, OWN_TOURNAMENT)]
+    : (await loadTournaments(db)).filter(OWN_TOURNAMENT.fits);
+  return Promise.all(tournaments.map((tournament) => loadProfile(db, tournament)));
+}
+
+function pickFromMixed(profiles: Profile[], mixed: MatchFile[]) {
+  const shares = new Map(profiles.map((profile) => [profile.tournament, ownFiles(profile, mixed)]));
+  const tournament = onlyOne([...shares].flatMap(([one, own]) => (own.length > 0 ? one : [])));
+  const files = tournament && shares.get(tournament);
+  if (!tournament || !files) throw whichCompetition(mixed);
+  requireOneSeason(files);
+  return { tournament, files };
+}
+
+/** Gives the last match. */
+function requireOneSeason(files: MatchFile[]): MatchFile {
   const [first, last] = [files[0], files.at(-1)];
   if (!first || !last) throw new Error('There are no matches to import.');
   const isOneEvent = files.every(({ event }) => event === first.event);
@@ -37,45 +87,24 @@ export async function tournamentOfFiles(
     );
   requireWithinLimit('matches', files.length);
   requireWithinLimit('teams', new Set(files.flatMap(({ teams }) => teams)).size);
-  if (reference) return chooseTournament(db, reference, OWN_TOURNAMENT);
-
-  const own = (await loadTournaments(db)).filter(({ kind }) => kind !== 'practice');
-  const fitting: TournamentRow[] = [];
-  const empty: TournamentRow[] = [];
-  for (const tournament of own) {
-    const teams = await TeamDirectory.load(db, tournament.id);
-    if (teams.all.length === 0 && tournament.status !== 'ended') empty.push(tournament);
-    else if (await couldHold(db, tournament, teams, files)) fitting.push(tournament);
-  }
-  // One tour's T20s and ODIs share an event and a season.
-  const isNameTaken = own.some(({ name, season }) => name === last.event && season === last.season);
-  const name = isNameTaken ? `${last.event} ${SERIES_NAMES[last.format]}` : last.event;
-  return onlyOne([...fitting, ...empty]) ?? createTournament(context, { ...last, name });
+  return last;
 }
 
-async function couldHold(
-  db: Db,
-  { id }: TournamentRow,
-  teams: TeamDirectory,
-  files: MatchFile[],
-): Promise<boolean> {
-  const sample = await db
-    .selectFrom('recordings')
-    .innerJoin('matches', 'matches.id', 'matchId')
-    .select('recording')
-    .where('tournamentId', '=', id)
-    .where('recording', 'is not', null)
-    .limit(1)
-    .executeTakeFirst();
-  const earlier = sample?.recording ? decodeRecording(sample.recording) : null;
-  const matches = await loadListedMatches(db, id);
-  const isInSeason = ({ startAt }: MatchFile) =>
-    matches.length === 0 ||
-    matches.some((match) => Math.abs(match.startAt - startAt) < LONGEST_POSTPONEMENT_MS);
-  const inSeason = files.filter(isInSeason);
-  if (earlier)
-    return inSeason.some(({ event, format }) => event === earlier.event && format === earlier.format);
+function couldHold(profile: Profile, files: MatchFile[]): boolean {
+  const { teams, tournament, earlier } = profile;
+  if (teams.all.length === 0) return tournament.status !== 'ended';
+  const inSeason = files.filter((file) => isInSeason(profile, file));
+  if (earlier) return inSeason.some((file) => followsEarlier(profile, file));
   const sides = inSeason.flatMap((file) => file.teams);
-  const knownSides = sides.filter((label) => teams.find(label));
-  return sides.length > 0 && knownSides.length >= sides.length / 2;
+  return sides.length > 0 && sides.filter((label) => teams.find(label)).length >= sides.length / 2;
+}
+
+/** One event and season may cover a tour's T20s and ODIs, or both men and women. */
+function freeName(profiles: Profile[], { event, season, format, gender }: MatchFile): string {
+  const namesake = profiles.find(
+    ({ tournament }) => tournament.name === event && tournament.season === season,
+  );
+  if (!namesake) return event;
+  const isOtherGender = gender && namesake.gender !== gender && namesake.tournament.format === format;
+  return `${event} ${isOtherGender ? { male: 'Men', female: 'Women' }[gender] : SERIES_NAMES[format]}`;
 }

@@ -8,6 +8,7 @@ import { statOf } from './files';
 import { importMatches, importScorecardFile } from './importMatches';
 import { readMatchFiles } from './matchFiles';
 import { describeOutcome } from './outcomes';
+import { loadProfile, objectionTo } from './tournamentProfile';
 
 /** A file is read once it has stopped changing for this long. */
 const SETTLE_MS = 150;
@@ -42,11 +43,19 @@ export async function watchFolder(
   };
 }
 
+async function importMatchFile(context: Context, tournamentId: string, path: string) {
+  const tournament = await loadTournament(context.db, tournamentId);
+  const files = await readMatchFiles([path]);
+  const objection = objectionTo(await loadProfile(context.db, tournament), files);
+  if (objection) throw new Error(objection);
+  return importMatches(context, tournament, files);
+}
+
 async function recordFile(context: Context, tournamentId: string, path: string): Promise<void> {
   const { db, print } = context;
   try {
     const outcomes = /\.json$/i.test(path)
-      ? await importMatches(context, await loadTournament(db, tournamentId), await readMatchFiles([path]))
+      ? await importMatchFile(context, tournamentId, path)
       : await importScorecardFile(context, tournamentId, path);
     const teams = await TeamDirectory.load(db, tournamentId);
     for (const outcome of outcomes) print(`${basename(path)}: ${describeOutcome(outcome, teams)}`);

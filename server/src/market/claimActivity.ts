@@ -12,6 +12,12 @@ export const recordWaiverActivity = activityRecorder('waiver', {
       return `${names.team(teamId)} signed ${names.player(addPlayerId)} for ${bid}${drop}${delay}.`;
     },
   },
+  playerRemoved: {
+    title: 'Player removed',
+    details: { name: z.string() },
+    sentence: ({ name }) =>
+      `${name} was taken off the tournament's list of players. Any bids for them are cancelled, at no cost.`,
+  },
   refunded: {
     title: 'Signing cancelled',
     details: { teamId: id, addPlayerId: id },

@@ -10,7 +10,8 @@ import { findPlayer } from '@fcl/server/tournaments/players';
 import { findMatch, loadTournament } from '@fcl/server/tournaments/tournament';
 import { expect } from 'vitest';
 import { ANY_TOURNAMENT, chooseToEnd, chooseTournament, OWN_TOURNAMENT } from './chooseTournament';
-import { editPlayer, removePlayer } from './playerEdits';
+import { editPlayer } from './playerEdits';
+import { removePlayer } from './removePlayer';
 
 test('a tournament goes live at its first match, and ends a week after its last result', async ({
   server,

@@ -3,8 +3,6 @@ import { lettersOf } from '@fcl/core/text/words';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import type { PlayerRow } from '@fcl/server/db/tables/tournaments';
-import { selectWaitingWins } from '@fcl/server/market/claims';
-import { changeTournament } from '@fcl/server/tournaments/changeTournament';
 import { requireWithinLimit } from '@fcl/server/tournaments/limits';
 import { loadPlayerRows, newPlayer } from '@fcl/server/tournaments/players';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
@@ -55,34 +53,4 @@ async function applyChanges(tx: Db, player: PlayerRow, changes: PlayerChanges): 
     .where('id', '=', player.id)
     .execute();
   if (sourceId) await giveSourceId(tx, player, sourceId);
-}
-
-/** Removes someone who was listed by mistake. Anyone whom a table or a draft relies on stays. */
-export function removePlayer(
-  context: Context,
-  { id, name, tournamentId, sourceId }: PlayerRow,
-): Promise<void> {
-  return changeTournament(context, tournamentId, async (tx) => {
-    const obstacles = {
-      'they have figures in this tournament': tx
-        .selectFrom('lines')
-        .select('playerId')
-        .where('playerId', '=', id),
-      'a league has signed them': tx.selectFrom('rosterSpots').select('id').where('playerId', '=', id),
-      'a team has won them on waivers': selectWaitingWins(tx).where('addPlayerId', '=', id),
-      'a draft is under way': tx
-        .selectFrom('leagues')
-        .select('id')
-        .where('tournamentId', '=', tournamentId)
-        .where('phase', '=', 'drafting'),
-    };
-    for (const [reason, query] of Object.entries(obstacles))
-      if (await query.executeTakeFirst()) throw new Error(`${name} cannot be removed: ${reason}.`);
-    await tx
-      .deleteFrom('playerLinks')
-      .where('tournamentId', '=', tournamentId)
-      .where('sourceId', '=', sourceId ?? '')
-      .execute();
-    await tx.deleteFrom('players').where('id', '=', id).execute();
-  });
 }

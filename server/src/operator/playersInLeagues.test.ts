@@ -1,3 +1,4 @@
+import { listActivity } from '@fcl/core/protocol/activity';
 import { getDraftPool } from '@fcl/core/protocol/draftRoom';
 import { getMarket } from '@fcl/core/protocol/market';
 import { DAY, HOUR } from '@fcl/core/time';
@@ -8,8 +9,10 @@ import { test } from '@fcl/server/testing/serverTest';
 import { addTournament } from '@fcl/server/testing/tournaments';
 import { findPlayer } from '@fcl/server/tournaments/players';
 import { runWaiversNow } from '@fcl/server/waivers/runNow';
-import { expect } from 'vitest';
-import { editPlayer, removePlayer } from './playerEdits';
+import { expect, vi } from 'vitest';
+import { mergePlayers } from './mergePlayers';
+import { editPlayer } from './playerEdits';
+import { removePlayer } from './removePlayer';
 
 const remove = async ({ context, db }, { tournamentId }, playerId) =>
   removePlayer(context, await findPlayer(db, tournamentId, playerId));
@@ -46,6 +49,48 @@ test('a player who is paid for, and waits for a match to end, cannot be removed'
   await runWaiversNow(server.context);
   await expect(remove(server, league, wanted)).rejects.toThrow('a team has won them on waivers');
 });
+
+test('removing a player tells their bidder, and the league without saying who bid', async ({ server }) => {
+  const league = await setUpMarket(server);
+  const { commissioner, params, freeAgentIds } = league;
+  const { name } = await findPlayer(server.db, league.tournamentId, freeAgentIds[0]);
+  await league.bid(commissioner, freeAgentIds[0], 40);
+  const notify = vi.spyOn(server.context.notifier, 'notify');
+  await remove(server, league, freeAgentIds[0]);
+
+  expect(notify.mock.calls).toEqual([[commissioner.id, 'Bid cancelled', expect.stringContaining(name)]]);
+  expect((await league.claimsOf(commissioner)).pending).toEqual([]);
+  expect((await commissioner.call(listActivity, { params })).items[0].message).toBe(
+    `${name} was taken off the tournament's list of players. Any bids for them are cancelled, at no cost.`,
+  );
+});
+
+test.for([false, true])(
+  'a merged player stays with their owner, whichever name is kept',
+  async (isOwnedNewer, { server }) => {
+    const league = await setUpMarket(server);
+    const { commissioner, params, tournamentId } = league;
+    const find = (id) => findPlayer(server.db, tournamentId, id);
+    const [owned, free] = [await find(commissioner.playerIds[0]), await find(league.freeAgentIds[0])];
+    const [older, newer] = (isOwnedNewer ? [free, owned] : [owned, free]).map((one) => ({
+      ...one,
+      sourceId: null,
+    }));
+    await league.bid(commissioner, free.id, 40);
+    await mergePlayers(server.context, older, newer);
+
+    const { players } = await commissioner.call(getMarket, { params });
+    expect(players.filter(({ id }) => id === owned.id || id === free.id)).toMatchObject([
+      { id: owned.id, name: newer.name },
+    ]);
+    await runWaiversNow(server.context);
+    expect((await league.claimsOf(commissioner)).results).toMatchObject([{ state: 'invalid' }]);
+    const rival = { ...(await find(commissioner.playerIds[1])), sourceId: null };
+    await expect(mergePlayers(server.context, await find(owned.id), rival)).rejects.toThrow(
+      'both have been signed',
+    );
+  },
+);
 
 test('an owned player who moves to an excluded franchise can still be dropped or traded', async ({
   server,

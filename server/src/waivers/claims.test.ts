@@ -2,7 +2,7 @@ import { listActivity } from '@fcl/core/protocol/activity';
 import { cancelClaim } from '@fcl/core/protocol/waivers';
 import { DAY } from '@fcl/core/time';
 import { loadLeague } from '@fcl/server/leagues/league';
-import { removePlayer } from '@fcl/server/operator/playerEdits';
+import { removePlayer } from '@fcl/server/operator/removePlayer';
 import { setUpMarket } from '@fcl/server/testing/market';
 import { test } from '@fcl/server/testing/serverTest';
 import { addTournament } from '@fcl/server/testing/tournaments';

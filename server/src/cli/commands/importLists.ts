@@ -1,8 +1,9 @@
 import { countOf, listOf } from '@fcl/core/text/phrases';
+import { DAY } from '@fcl/core/time';
 import { titleOf } from '@fcl/core/tournament/title';
 import { addCommand } from '@fcl/server/cli/addCommand';
 import { type SheetOptions, withSheetOptions, printDryRun } from '@fcl/server/cli/dryRun';
-import { progress, remark } from '@fcl/server/cli/output';
+import { progress, remark, utcText } from '@fcl/server/cli/output';
 import { printAdvice } from '@fcl/server/cli/printAdvice';
 import { withOwnTournament } from '@fcl/server/cli/withTournament';
 import { readFixtureFile } from '@fcl/server/imports/fixtureFile';
@@ -48,10 +49,11 @@ async function loadSquads(
       rows.map(({ name, team, role, origin }) => ({ name, team, role, ...(origin && { origin }) })),
     );
   return withOwnTournament(options, async (context, tournament) => {
-    const { added, teamCount, unlisted, photos } = await importSquads(context, tournament.id, rows);
+    const { added, teamCount, changes, unlisted, photos } = await importSquads(context, tournament.id, rows);
     console.log(
       `${titleOf(tournament)}: read ${countOf(rows.length, 'player')} of ${countOf(teamCount, 'team')}; ${added} new.`,
     );
+    for (const change of changes) console.log(`  ${change}`);
     if (unlisted.length > 0)
       console.log(`Not in this list, and kept until "fcl player remove": ${listOf(unlisted)}.`);
     const failures = await importPhotos(context, tournament.id, {
@@ -78,10 +80,14 @@ async function loadFixtures(path: string, options: SheetOptions & { zone?: strin
     return printDryRun(options, read);
   }
   return withOwnTournament(options, async (context, tournament) => {
-    const { added, changed, unlisted } = await importFixtures(context, tournament.id, rows);
+    const { added, changed, moved, unlisted } = await importFixtures(context, tournament.id, rows);
     console.log(
       `${titleOf(tournament)}: read ${countOf(rows.length, 'fixture')}; ${added} new, ${changed} changed.`,
     );
+    for (const { number, pairing, from, to } of moved)
+      console.log(`  Match ${number}, ${pairing}, moves from ${utcText(from)} to ${utcText(to)}.`);
+    if (moved.some(({ from }) => rows.every(({ startAt }) => from + DAY < startAt)))
+      console.log('If this list is only the rest of the season, import the whole list to undo the move.');
     if (unlisted.length > 0)
       console.log(
         `Not in this list, and kept until "fcl match abandon": match ${listOf(unlisted.map(String))}.`,

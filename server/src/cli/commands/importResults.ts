@@ -1,26 +1,23 @@
-import { countOf } from '@fcl/core/text/phrases';
+import { countOf, listOf } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
 import { addCommand } from '@fcl/server/cli/addCommand';
+import { competitionOption } from '@fcl/server/cli/competitionOption';
 import { printDryRun, type SheetOptions, withSheetOptions } from '@fcl/server/cli/dryRun';
 import { progress } from '@fcl/server/cli/output';
 import { printAdvice } from '@fcl/server/cli/printAdvice';
 import { withContext } from '@fcl/server/cli/withContext';
-import {
-  tournamentOption,
-  type TournamentOptions,
-  withOwnTournament,
-  withTournament,
-} from '@fcl/server/cli/withTournament';
-import { importHistory } from '@fcl/server/imports/importHistory';
+import { tournamentOption, withOwnTournament, withTournament } from '@fcl/server/cli/withTournament';
+import { describeCompetitions } from '@fcl/server/imports/competitions';
+import { importHistory, ownHistory } from '@fcl/server/imports/importHistory';
 import { importMatches, importScorecardFile } from '@fcl/server/imports/importMatches';
-import { readMatchFiles } from '@fcl/server/imports/matchFiles';
+import { type MatchFile, readMatchFiles } from '@fcl/server/imports/matchFiles';
 import { describeOutcome } from '@fcl/server/imports/outcomes';
 import { readScorecardFile } from '@fcl/server/imports/scorecardFile';
-import { tournamentOfFiles } from '@fcl/server/imports/tournamentOfFiles';
+import { type FileChoice, tournamentOfFiles } from '@fcl/server/imports/tournamentOfFiles';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import type { Command } from 'commander';
 
-type SeasonOptions = TournamentOptions & { season?: string[] };
+type SeasonOptions = FileChoice & { season?: string[] };
 
 export function addResultImports(group: Command): void {
   const matches = addCommand(
@@ -39,6 +36,7 @@ export function addResultImports(group: Command): void {
   for (const command of [matches, history]) {
     command
       .option('--season <seasons>', 'only these seasons, separated by commas', (list) => list.split(','))
+      .addOption(competitionOption())
       .addOption(tournamentOption());
   }
   const typed = addCommand(
@@ -54,10 +52,15 @@ const countMatches = (count: number) => countOf(count, 'match', 'matches');
 const read = (paths: string[], { season }: SeasonOptions) =>
   readMatchFiles(paths, { seasons: season, onProgress: progress('Reading matches') });
 
+function printPassedOver(given: MatchFile[], taken: MatchFile[]): void {
+  const others = given.filter((file) => !taken.includes(file));
+  if (others.length > 0) console.log(`Passed over ${listOf(describeCompetitions(others))}.`);
+}
+
 async function loadMatchFiles(paths: string[], options: SeasonOptions): Promise<void> {
-  const files = await read(paths, options);
+  const given = await read(paths, options);
   return withContext(async (context) => {
-    const tournament = await tournamentOfFiles(context, files, options.tournament);
+    const { tournament, files } = await tournamentOfFiles(context, given, options);
     const outcomes = await importMatches(context, tournament, files, progress('Recording matches'));
     const taken = { recorded: 'recorded', repeated: 'unchanged', held: 'held back for the replay' };
     const counts = Object.entries(taken).flatMap(([wanted, words]) => {
@@ -65,6 +68,7 @@ async function loadMatchFiles(paths: string[], options: SeasonOptions): Promise<
       return count > 0 ? `; ${count} ${words}` : [];
     });
     console.log(`${titleOf(tournament)}: read ${countMatches(files.length)}${counts.join('')}.`);
+    printPassedOver(given, files);
     const teams = await TeamDirectory.load(context.db, tournament.id);
     for (const outcome of outcomes)
       if (!(outcome.verdict in taken)) console.log(describeOutcome(outcome, teams));
@@ -74,14 +78,13 @@ async function loadMatchFiles(paths: string[], options: SeasonOptions): Promise<
 
 function loadHistory(paths: string[], options: SeasonOptions): Promise<void> {
   return withOwnTournament(options, async (context, tournament) => {
-    const { matchCount, rankedCount, playerCount } = await importHistory(
-      context,
-      tournament.id,
-      await read(paths, options),
-    );
+    const given = await read(paths, options);
+    const files = await ownHistory(context.db, tournament, given, options.competition);
+    const { matchCount, rankedCount, playerCount } = await importHistory(context, tournament.id, files);
     console.log(
       `${titleOf(tournament)}: ${rankedCount} of ${playerCount} players have figures from ${countMatches(matchCount)}.`,
     );
+    printPassedOver(given, files);
     await printAdvice(context, tournament.id);
   });
 }

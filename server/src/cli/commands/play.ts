@@ -2,15 +2,16 @@ import { countOf } from '@fcl/core/text/phrases';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
 import { titleOf } from '@fcl/core/tournament/title';
 import { addCommand } from '@fcl/server/cli/addCommand';
+import { competitionOption } from '@fcl/server/cli/competitionOption';
 import { progress, remark, statusLine, utcText } from '@fcl/server/cli/output';
 import { withContext } from '@fcl/server/cli/withContext';
-import { tournamentFlag, tournamentOption, type TournamentOptions } from '@fcl/server/cli/withTournament';
+import { tournamentFlag, tournamentOption } from '@fcl/server/cli/withTournament';
 import type { Context } from '@fcl/server/context';
 import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
 import { keepRecording } from '@fcl/server/imports/importMatches';
 import { readMatchFiles } from '@fcl/server/imports/matchFiles';
 import { placeMatchFiles } from '@fcl/server/imports/placeMatchFiles';
-import { tournamentOfFiles } from '@fcl/server/imports/tournamentOfFiles';
+import { type FileChoice, tournamentOfFiles } from '@fcl/server/imports/tournamentOfFiles';
 import { countReader, readSpeed } from '@fcl/server/imports/values';
 import { chooseTournament, type Need } from '@fcl/server/operator/chooseTournament';
 import { listDoubtfulLinks } from '@fcl/server/operator/manualLinks';
@@ -21,7 +22,7 @@ import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { findMatch, loadTournaments, type StoredMatch } from '@fcl/server/tournaments/tournament';
 import type { Command } from 'commander';
 
-type PlayOptions = TournamentOptions & { speed: string; count?: number; all?: boolean };
+type PlayOptions = FileChoice & { speed: string; count?: number; all?: boolean };
 
 const SHIFT_FIRST = 'Run "fcl tournament shift" first, so that a league can draft and score its matches.';
 const REPLAY: Need = {
@@ -42,7 +43,7 @@ export function addPlayCommands(program: Command): void {
     'fcl replay --all --speed max',
     'fcl replay 1473438.json',
   );
-  withPace(replayCommand, '60').action(replay);
+  withPace(replayCommand, '60').addOption(competitionOption()).action(replay);
   const practice = addCommand(program, 'practice', 'move the Practice Cup along');
   const next = addCommand(
     practice,
@@ -89,8 +90,8 @@ function replay(paths: string[], options: PlayOptions): Promise<void> {
 }
 
 async function replayFiles(context: Context, paths: string[], options: PlayOptions): Promise<void> {
-  const files = (await readMatchFiles(paths, { onProgress: progress('Reading matches') })).filter(isFinished);
-  const tournament = await tournamentOfFiles(context, files, options.tournament);
+  const given = (await readMatchFiles(paths, { onProgress: progress('Reading matches') })).filter(isFinished);
+  const { tournament, files } = await tournamentOfFiles(context, given, options);
   const unplayed = (await placeMatchFiles(context, tournament.id, files)).filter(
     ({ match }) => !isFinished(match),
   );

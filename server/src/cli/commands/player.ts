@@ -1,5 +1,6 @@
 import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
 import type { Origin } from '@fcl/core/protocol/cricket';
+import { countOf } from '@fcl/core/text/phrases';
 import { matchesSearch } from '@fcl/core/text/search';
 import { addCommand } from '@fcl/server/cli/addCommand';
 import { printTable } from '@fcl/server/cli/output';
@@ -8,7 +9,9 @@ import type { Context } from '@fcl/server/context';
 import { messageOf } from '@fcl/server/errorMessages';
 import { copyPhoto } from '@fcl/server/imports/photos';
 import { readGivenOrigin, readGivenRole, readName, readRank, readSourceId } from '@fcl/server/imports/values';
-import { addPlayer, editPlayer, type PlayerChanges, removePlayer } from '@fcl/server/operator/playerEdits';
+import { mergePlayers } from '@fcl/server/operator/mergePlayers';
+import { addPlayer, editPlayer, type PlayerChanges } from '@fcl/server/operator/playerEdits';
+import { removePlayer } from '@fcl/server/operator/removePlayer';
 import { findPlayer, loadPlayerRows } from '@fcl/server/tournaments/players';
 import { loadPool } from '@fcl/server/tournaments/pool';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
@@ -53,6 +56,14 @@ export function addPlayerCommand(program: Command): void {
   addCommand(group, 'remove <player>', 'remove someone listed by mistake', 'fcl player remove "Asha Rao"')
     .addOption(tournamentOption())
     .action(remove);
+  addCommand(
+    group,
+    'merge <old> <new>',
+    'make two entries one player, under the second name',
+    'fcl player merge "Meg Stone" "Megan Stone"',
+  )
+    .addOption(tournamentOption())
+    .action(merge);
 }
 
 function withDetails(command: Command): Command {
@@ -110,8 +121,18 @@ function edit(reference: string, options: PlayerOptions): Promise<void> {
 function remove(reference: string, options: TournamentOptions): Promise<void> {
   return withTournament(options, async (context, { id }) => {
     const player = await findPlayer(context.db, id, reference);
-    await removePlayer(context, player);
-    console.log(`Removed ${player.name}.`);
+    const bidders = await removePlayer(context, player);
+    const told = bidders > 0 ? `, and told ${countOf(bidders, 'manager')} whose bid is cancelled` : '';
+    console.log(`Removed ${player.name}${told}.`);
+  });
+}
+
+function merge(oldName: string, newName: string, options: TournamentOptions): Promise<void> {
+  return withTournament(options, async (context, { id }) => {
+    const older = await findPlayer(context.db, id, oldName);
+    const newer = await findPlayer(context.db, id, newName);
+    await mergePlayers(context, older, newer);
+    console.log(`${older.name} is now ${newer.name}, with the figures of both.`);
   });
 }
 
