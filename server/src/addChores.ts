@@ -2,12 +2,10 @@ import type { FastifyInstance } from 'fastify';
 import { forgetExpiredChore } from './accounts/forgetExpired';
 import { followFixturesChore } from './fixtures/followFixtures';
 import { endLeaguesChore } from './phases/endLeagues';
+import { recheckTitlesChore } from './phases/recheckTitles';
 import { ensurePracticeCup } from './practice/practiceCup';
 import { selfPlayChore } from './practice/selfPlay';
 import { advanceTournaments } from './tournaments/advanceTournaments';
-import { settleDueTrades } from './trades/settle';
-import { runDueWaivers } from './waivers/run';
-import { completeFreedSignings } from './waivers/signings';
 
 /** What the passing of time brings about: first in the cricket, then in the leagues that follow it. */
 export function addChores({ chores, context }: FastifyInstance): void {
@@ -16,8 +14,7 @@ export function addChores({ chores, context }: FastifyInstance): void {
   chores.add('advance tournaments', () => advanceTournaments(context));
   chores.add('start the next Practice Cup', () => ensurePracticeCup(context));
   chores.add('follow fixtures', followFixturesChore(context));
-  chores.add('run waivers', () => runDueWaivers(context));
-  chores.add('complete signings', () => completeFreedSignings(context));
-  chores.add('settle trades', () => settleDueTrades(context));
+  chores.add('run waivers and settle trades', () => context.catchUp({}));
   chores.add('end leagues', endLeaguesChore(context));
+  chores.add('recheck titles', recheckTitlesChore(context));
 }

@@ -1,9 +1,14 @@
-import { prepareUpgrade } from './backup/prepareUpgrade';
-import { type Clock, systemClock } from './clock';
-import { type Db, openDatabase } from './db/database';
-import { consoleNotifier, type Notifier } from './notifier';
+import type { Clock } from './clock';
+import type { Db } from './db/database';
+import type { Notifier } from './notifier';
 import type { Settings } from './settings';
-import { type Bus, openBus } from './signals/bus';
+import type { Bus } from './signals/bus';
+
+/** One league, those of one tournament, or all. */
+export interface Leagues {
+  leagueId?: string;
+  tournamentId?: string;
+}
 
 /** What every feature needs from the outside world. */
 export interface Context {
@@ -14,28 +19,7 @@ export interface Context {
   notifier: Notifier;
   /** Writes a line for the host to read. */
   print(line: string): void;
+  /** Does whatever has fallen due in these leagues. A change calls it first, outside its transaction. */
+  catchUp(among: Leagues): Promise<void>;
   close(): Promise<void>;
-}
-
-export async function openContext(
-  settings: Settings,
-  role: 'server' | 'command',
-  standIns: Partial<Pick<Context, 'db' | 'clock' | 'notifier' | 'print'>> = {},
-): Promise<Context> {
-  if (!standIns.db) await prepareUpgrade(settings);
-  const db = standIns.db ?? (await openDatabase(settings));
-  const bus = await openBus(db, settings.databaseUrl, role);
-  return {
-    settings,
-    db,
-    bus,
-    clock: systemClock,
-    notifier: consoleNotifier,
-    print: console.log,
-    ...standIns,
-    async close() {
-      await bus.close();
-      await db.destroy();
-    },
-  };
 }

@@ -56,6 +56,8 @@ const BALL_MS: Record<MatchFormat, number> = {
 export const ballsPlayedIn = (elapsedMs: number, format: MatchFormat) =>
   Math.floor(elapsedMs / BALL_MS[format]);
 
+export const timeToPlay = (balls: number, format: MatchFormat) => balls * BALL_MS[format];
+
 export const ballCount = ({ innings }: Recording) => sumOf(innings.map(({ balls }) => balls.length));
 
 /** The match as it stood, still live, after its first `count` deliveries. */

@@ -2,8 +2,9 @@ import type { Match } from '@fcl/core/protocol/cricket';
 import type { LeaguePhase } from '@fcl/core/protocol/leagueRules';
 import type { Standings } from '@fcl/core/protocol/scoring';
 import { listOf } from '@fcl/core/text/phrases';
+import { isFinished } from '@fcl/core/tournament/lifecycle';
 import { type Moment, periodMatches, periodStatus } from './periods';
-import type { Season } from './season';
+import type { ScoredMatch, Season } from './season';
 
 /** A league ends when its last period is settled or, if it never finished a draft, with its tournament. */
 export function shouldEndLeague(
@@ -16,6 +17,17 @@ export function shouldEndLeague(
   const last = season.periods.at(-1);
   if (phase !== 'season' || !last) return moment.isOver;
   return periodStatus(last, periodMatches(season, last, matches), moment) === 'settled';
+}
+
+/** When the last period was settled, or will be; infinite while one of its matches has no result. */
+export function lastPeriodSettlesAt(
+  season: Pick<Season, 'periods' | 'draftEndedAt'>,
+  matches: readonly ScoredMatch[],
+): number {
+  const last = season.periods.at(-1);
+  const ownMatches = last ? periodMatches(season, last, matches) : [];
+  if (!last || !ownMatches.every(isFinished)) return Infinity;
+  return Math.max(last.endAt, ...ownMatches.map(({ resultAt }) => resultAt ?? 0));
 }
 
 /** Level totals share the title. A league in which nothing was scored has no winner. */

@@ -12,8 +12,10 @@ export interface Moment {
   isOver: boolean;
 }
 
+type Timed = Pick<Match, 'startAt' | 'status'>;
+
 /** The matches that score in a period, or will: those that start in it, after the draft. */
-export function periodMatches<Fixture extends Match>(
+export function periodMatches<Fixture extends Timed>(
   { draftEndedAt }: Pick<Season, 'draftEndedAt'>,
   period: Period,
   matches: readonly Fixture[],
@@ -22,6 +24,19 @@ export function periodMatches<Fixture extends Match>(
     ({ startAt, status }) =>
       holds(period, startAt) && (draftEndedAt === null ? status === 'scheduled' : startAt > draftEndedAt),
   );
+}
+
+/** When the first match that scores starts, or started. Null until the draft has ended. */
+export function firstCountedMatchAt(
+  season: Pick<Season, 'periods' | 'draftEndedAt'>,
+  matches: readonly Timed[],
+): number | null {
+  if (season.draftEndedAt === null) return null;
+  const starts = season.periods
+    .flatMap((period) => periodMatches(season, period, matches))
+    .filter(({ status }) => status !== 'abandoned')
+    .map(({ startAt }) => startAt);
+  return starts.length > 0 ? Math.min(...starts) : null;
 }
 
 /** A period is settled once its time is up and each of its own matches has a result. */

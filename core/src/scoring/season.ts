@@ -29,15 +29,21 @@ export interface PlayerLine extends Figures {
 export interface ScoredMatch extends MatchScore {
   /** By player. Empty unless the match has figures that count. */
   totals: ReadonlyMap<string, Totals>;
+  /** When its result came in. */
+  resultAt: number | null;
 }
 
 export const isCounted = ({ status }: Pick<Match, 'status'>) => status === 'live' || status === 'done';
 
-export function scoreMatch(match: MatchScore, lines: readonly PlayerLine[]): ScoredMatch {
+export function scoreMatch(
+  match: MatchScore,
+  lines: readonly PlayerLine[],
+  resultAt: number | null = null,
+): ScoredMatch {
   const totals = new Map<string, Totals>();
   for (const line of isCounted(match) ? lines : []) {
     const earlier = totals.get(line.playerId);
     totals.set(line.playerId, sumTotals([inningsTotals(line), ...(earlier ? [earlier] : [])]));
   }
-  return { ...match, totals };
+  return { ...match, totals, resultAt };
 }

@@ -51,6 +51,6 @@ export function periodTableOf(season: Season, period: Period, matches: readonly 
     periodId: period.id,
     categories: [...season.categories],
     rows: inPlaces(rows),
-    matches: ownMatches.map(({ totals, ...match }) => match),
+    matches: ownMatches.map(({ totals, resultAt, ...match }) => match),
   };
 }

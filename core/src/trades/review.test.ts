@@ -80,3 +80,12 @@ test("a veto can be overridden until the review's end, if the players are still 
   const deals = [tradeDeal(testOffer({ id: 'later', toTeamId: 'C', get: ['c1'] }))];
   expect(overrideRefusal({ ...market, deals }, vetoed, 'approve', 0).code).toBe('playerCommitted');
 });
+
+test('at completion only the drops still needed happen, in the order named', () => {
+  const roomy = testMarket({ rosterSize: 4 });
+  const oneForThree = { ...trade, get: ['b1', 'b2', 'b3'], fromDrops: ['a3', 'a2'] };
+  const dropsIn = (within, locked = []) => advanceTrade(within, oneForThree, new Set(locked), END);
+  expect(dropsIn(market)).toMatchObject({ state: 'done', fromDrops: ['a3', 'a2'] });
+  expect(dropsIn(roomy, ['a2'])).toMatchObject({ state: 'done', fromDrops: ['a3'] });
+  expect(dropsIn(roomy, ['a3'])).toMatchObject({ state: 'accepted', fromDrops: ['a3', 'a2'] });
+});

@@ -3,7 +3,7 @@ import type { Market } from '@fcl/core/protocol/market';
 import type { Ruling, Trade } from '@fcl/core/protocol/trades';
 import type { Refusal } from '@fcl/core/refusal';
 import { HOUR } from '@fcl/core/time';
-import { isParty, termsRefusal, tradeDeal } from './terms';
+import { isParty, termsRefusal, tradeDeal, withNeededDrops } from './terms';
 import { vetoesNeeded } from './veto';
 
 /** A review keeps the hours and the threshold that it opened with, whatever becomes of the rules. */
@@ -69,8 +69,9 @@ export function advanceTrade(
   const hasPassed = trade.state === 'accepted';
   if (!hasPassed && (trade.state !== 'inReview' || isWithinWindow(trade, now))) return trade;
   if (trade.ruling?.verdict === 'veto') return { ...trade, state: 'vetoed' };
-  if (termsRefusal(market, trade))
+  const completed = withNeededDrops(market, trade);
+  if (termsRefusal(market, completed))
     return { ...trade, state: 'cancelled', cancelReason: 'The rosters no longer allow it.' };
-  if (!involvesAny(tradeDeal(trade), lockedPlayerIds)) return { ...trade, state: 'done' };
+  if (!involvesAny(tradeDeal(completed), lockedPlayerIds)) return { ...completed, state: 'done' };
   return hasPassed ? trade : { ...trade, state: 'accepted' };
 }

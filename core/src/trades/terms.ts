@@ -63,9 +63,28 @@ function rosterRoomRefusal(market: Market, side: Side): Refusal | null {
 export const sideRefusal = (market: Market, side: Side) =>
   playersRefusal(market, side) ?? rosterRoomRefusal(market, side);
 
+const withoutDeal = (market: Market, dealId: string): Market => ({
+  ...market,
+  deals: market.deals.filter(({ id }) => id !== dealId),
+});
+
 /** Whether the trade could be carried out now, its own hold on its players aside. */
 export function termsRefusal(market: Market, trade: Terms & { id: string }): Refusal | null {
-  const others = { ...market, deals: market.deals.filter(({ id }) => id !== trade.id) };
+  const others = withoutDeal(market, trade.id);
   const [proposer, receiver] = sidesOf(trade);
   return sideRefusal(others, proposer) ?? sideRefusal(others, receiver);
+}
+
+/** The trade with only as many of each team's drops, in the order named, as it needs now. */
+export function withNeededDrops<Agreed extends Terms & { id: string }>(
+  market: Market,
+  trade: Agreed,
+): Agreed {
+  const others = withoutDeal(market, trade.id);
+  function needed(side: Side): string[] {
+    const shorter = side.drops.map((_, count) => side.drops.slice(0, count));
+    return shorter.find((drops) => !sideRefusal(others, { ...side, drops })) ?? side.drops;
+  }
+  const [proposer, receiver] = sidesOf(trade);
+  return { ...trade, fromDrops: needed(proposer), toDrops: needed(receiver) };
 }

@@ -7,7 +7,7 @@ import { formatISO } from 'date-fns/formatISO';
 
 export const RUN_BEFORE_MATCH_MS = 60 * MINUTE;
 
-type Fixture = Pick<Match, 'startAt' | 'status'>;
+type Fixture = Pick<Match, 'startAt' | 'status'> & { resultAt?: number | null };
 
 /** The runs that are behind a league. Neither mark ever moves back, so a clock that does repeats no run. */
 export interface RunsPassed {
@@ -29,8 +29,30 @@ export function nextMidnight(timeZone: string, { lastDate }: RunsPassed, now: nu
   return midnight;
 }
 
-const startsOf = (matches: readonly Fixture[]) =>
-  matches.filter(({ status }) => status !== 'abandoned').map(({ startAt }) => startAt);
+/** A match that was called off before its run has none. */
+const hasRun = ({ status, startAt, resultAt }: Fixture) =>
+  status !== 'abandoned' || (resultAt ?? 0) > startAt - RUN_BEFORE_MATCH_MS;
+
+const startsOf = (matches: readonly Fixture[]) => matches.filter(hasRun).map(({ startAt }) => startAt);
+
+const runBeforeMatchAfter = (matches: readonly Fixture[], lastStart: number) =>
+  Math.min(...startsOf(matches).filter((start) => start > lastStart)) - RUN_BEFORE_MATCH_MS;
+
+/** The run that a league's pending claims await. */
+export interface Booking extends Pick<RunsPassed, 'lastMatchStart'> {
+  /** Null while no claim is pending. */
+  awaits: LeagueRules['waiverMode'] | null;
+  midnightAt?: number;
+}
+
+/** When the booked run is due, which may be past; infinite if there is none to come. */
+export function bookedRunAt(
+  { awaits, midnightAt, lastMatchStart }: Booking,
+  matches: readonly Fixture[],
+): number {
+  if (awaits === 'preMatch') return runBeforeMatchAfter(matches, lastMatchStart);
+  return (awaits && midnightAt) ?? Infinity;
+}
 
 /** The latest match start whose run time has come. */
 export const lastMatchStart = (matches: readonly Fixture[], passed: RunsPassed, now: number) =>
@@ -43,12 +65,11 @@ export function nextRunAt(
   now: number,
 ): number | null {
   if (waiverMode === 'midnight') return nextMidnight(timeZone, passed, now);
-  const last = lastMatchStart(matches, passed, now);
-  const coming = startsOf(matches).filter((start) => start > last);
-  return coming.length > 0 ? Math.min(...coming) - RUN_BEFORE_MATCH_MS : null;
+  const runAt = runBeforeMatchAfter(matches, lastMatchStart(matches, passed, now));
+  return runAt === Infinity ? null : runAt;
 }
 
-/** One run stands for all whose time has come, so downtime is made up once. */
+/** A run decides every pending claim, so it stands for all whose time has come. */
 export function afterRun(
   timeZone: string,
   matches: readonly Fixture[],

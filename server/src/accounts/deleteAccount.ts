@@ -6,7 +6,10 @@ import { forgetAttempts } from '@fcl/server/sessions/guesses';
 import { sql } from 'kysely';
 
 /** Erases a user. Their sessions and mock drafts go with their row; their teams stay, unmanaged. */
-export async function deleteAccount({ db, bus, clock, settings }: Context, userId: string): Promise<void> {
+export async function deleteAccount(context: Context, userId: string): Promise<void> {
+  const { db, bus, clock, settings } = context;
+  for (const seat of await db.selectFrom('teams').select('leagueId').where('userId', '=', userId).execute())
+    await context.catchUp(seat);
   const leagueIds = await db.transaction().execute(async (tx) => {
     const changedLeagueIds = await releaseTeamsOf(tx, userId, clock.now());
     const user = await tx.deleteFrom('users').where('id', '=', userId).returning('email').executeTakeFirst();

@@ -1,4 +1,5 @@
-import { type Context, openContext } from '@fcl/server/context';
+import { type Context } from '@fcl/server/context';
+import { openContext } from '@fcl/server/openContext';
 import { readSettings } from '@fcl/server/settings';
 
 /** Opens the server's database for the length of one command. */

@@ -9,6 +9,7 @@ import * as signals from './migrations/007-signals';
 import * as mocks from './migrations/008-mocks';
 import * as origins from './migrations/009-origins';
 import * as seats from './migrations/010-seats';
+import * as dueWork from './migrations/011-dueWork';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '008-mocks': mocks,
   '009-origins': origins,
   '010-seats': seats,
+  '011-dueWork': dueWork,
 };
 
 export const LATEST_MIGRATION = Object.keys(MIGRATIONS).reduce((a, b) => (a > b ? a : b));

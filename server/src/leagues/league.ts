@@ -63,11 +63,15 @@ export async function updateTeam(tx: Db, teamId: string, columns: Partial<Team>)
 }
 
 /** Updating the league's row first makes its transactions take turns, on either database. */
-export async function lockLeague(tx: Db, leagueId: string, { isSecret = false } = {}): Promise<League> {
+export async function lockLeague(
+  tx: Db,
+  leagueId: string,
+  { isSecret, changedAt }: { isSecret?: boolean; changedAt?: number } = {},
+): Promise<League> {
   return parseLeague(
     await tx
       .updateTable('leagues')
-      .set((eb) => ({ version: eb('version', '+', isSecret ? 0 : 1) }))
+      .set((eb) => ({ version: eb('version', '+', isSecret ? 0 : 1), changedAt }))
       .where('id', '=', leagueId)
       .returningAll()
       .executeTakeFirst(),
@@ -75,19 +79,23 @@ export async function lockLeague(tx: Db, leagueId: string, { isSecret = false } 
 }
 
 /**
- * Runs `change` alone on the league, then tells open screens which topics to read again. A change with none is secret.
- * Inside it, query only through `tx`.
+ * Does whatever has fallen due, runs `change` alone on the league, then tells open screens which topics to read again.
+ * A change with none is secret. Inside it, query only through `tx`.
  */
 export async function changeLeague<Result>(
-  { db, bus, clock }: Context,
+  context: Context,
   leagueId: string,
   change: (tx: Db, league: League, now: number) => Promise<Result>,
   topics: LeagueTopic[] = ['league'],
 ): Promise<Result> {
+  const { db, bus, clock } = context;
   const isSecret = topics.length === 0;
+  await context.catchUp({ leagueId });
   const result = await db
     .transaction()
-    .execute(async (tx) => change(tx, await lockLeague(tx, leagueId, { isSecret }), clock.now()));
+    .execute(async (tx) =>
+      change(tx, await lockLeague(tx, leagueId, { isSecret, changedAt: clock.now() }), clock.now()),
+    );
   if (!isSecret) bus.publish('leagueChanged', { leagueId, topics });
   return result;
 }

@@ -1,5 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { Period, Span } from '@fcl/core/protocol/schedule';
+import { firstCountedMatchAt } from '@fcl/core/scoring/periods';
 import type { Fixture } from '@fcl/core/tournament/periods';
 import type { Db } from '@fcl/server/db/database';
 import type { League } from './league';
@@ -32,21 +33,11 @@ export function fixturesKeyOf(matches: readonly Fixture[]): string {
   return hash('sha256', fixtures.sort().join()).slice(0, 16);
 }
 
-/** When the first match that scores starts, or started. Null until the draft has ended. */
-export async function firstCountedMatchAt(db: Db, league: League): Promise<number | null> {
-  if (league.draftEndedAt === null) return null;
-  const match = await db
+export async function loadFirstCountedMatchAt(db: Db, { id, tournamentId, draftEndedAt }: League) {
+  const matches = await db
     .selectFrom('matches')
-    .innerJoin('periods', (join) =>
-      join.onRef('periods.startAt', '<=', 'matches.startAt').onRef('periods.endAt', '>', 'matches.startAt'),
-    )
-    .select('matches.startAt')
-    .where('periods.leagueId', '=', league.id)
-    .where('matches.tournamentId', '=', league.tournamentId)
-    .where('matches.startAt', '>', league.draftEndedAt)
-    .where('matches.status', '!=', 'abandoned')
-    .orderBy('matches.startAt')
-    .limit(1)
-    .executeTakeFirst();
-  return match?.startAt ?? null;
+    .select(['startAt', 'status'])
+    .where('tournamentId', '=', tournamentId)
+    .execute();
+  return firstCountedMatchAt({ draftEndedAt, periods: await loadPeriods(db, id) }, matches);
 }

@@ -6,6 +6,7 @@ import { test } from '@fcl/server/testing/serverTest';
 import { TEST_START } from '@fcl/server/testing/testServer';
 import { addTournament } from '@fcl/server/testing/tournaments';
 import { changeTournament } from '@fcl/server/tournaments/changeTournament';
+import { updateMatch } from '@fcl/server/tournaments/matchEdits';
 import { expect } from 'vitest';
 
 /** A league whose matches start this many hours after noon UTC, with one manager who has room to keep bidding. */
@@ -25,7 +26,7 @@ async function setUp(server, rules, hours = [200]) {
     },
     changeFirstMatch: (changes) =>
       changeTournament(server.context, tournament.id, (tx) =>
-        tx.updateTable('matches').set(changes).where('id', '=', tournament.matches[0].id).execute(),
+        updateMatch(tx, tournament.matches[0].id, changes),
       ),
   };
 }
@@ -39,14 +40,13 @@ test("waivers run at the league's midnight, once a date", async ({ server }) => 
   expect([await isDecidedAfter(DAY - 1), await isDecidedAfter(1)]).toEqual([false, true]);
 });
 
-test('runs missed in downtime are made up once', async ({ server }) => {
-  const { claim, isDecidedAfter } = await setUp(server);
+test('a claim placed on waking is too late for the runs missed in downtime', async ({ server }) => {
+  const { claim, isDecidedAfter, claimsOf, commissioner } = await setUp(server);
   await claim();
   server.clock.advance(3 * DAY);
-  await claim();
-  expect(await isDecidedAfter(0)).toBe(true);
-  await claim();
-  expect(await isDecidedAfter(HOUR)).toBe(false);
+  const late = await claim();
+  expect((await claimsOf(commissioner)).pending).toMatchObject([{ id: late.id }]);
+  expect([await isDecidedAfter(12 * HOUR - 1), await isDecidedAfter(1)]).toEqual([false, true]);
 });
 
 test('a server clock set back across midnight repeats no run', async ({ server }) => {

@@ -1,14 +1,15 @@
 import {
   afterRun,
+  bookedRunAt,
   lastMatchStart,
   nextMidnight,
   nextRunAt,
   NO_RUNS,
-  RUN_BEFORE_MATCH_MS,
 } from '@fcl/core/waivers/runTimes';
 import type { Db } from '@fcl/server/db/database';
 import type { WaiverTables } from '@fcl/server/db/tables/waivers';
 import type { League } from '@fcl/server/leagues/league';
+import { loadResults } from '@fcl/server/tournaments/results';
 import { selectPendingClaims } from './claims';
 
 type Schedule = WaiverTables['waiverSchedules'];
@@ -31,13 +32,7 @@ async function saveSchedule(tx: Db, schedule: Schedule): Promise<void> {
 }
 
 const loadFixtures = async (db: Db, { tournamentId, rules }: League) =>
-  rules.waiverMode === 'preMatch'
-    ? db
-        .selectFrom('matches')
-        .select(['startAt', 'status'])
-        .where('tournamentId', '=', tournamentId)
-        .execute()
-    : [];
+  rules.waiverMode === 'preMatch' ? (await loadResults(db, tournamentId)).matches : [];
 
 /** The same for everyone, whether or not a claim is pending. */
 export async function loadNextRunAt(db: Db, league: League, now: number): Promise<number | null> {
@@ -45,33 +40,17 @@ export async function loadNextRunAt(db: Db, league: League, now: number): Promis
   return nextRunAt(league.rules, await loadFixtures(db, league), await loadSchedule(db, league.id), now);
 }
 
-/** Leagues with a pending claim whose run time has come. Fixtures are read afresh, so runs follow moved matches. */
-export async function findDueRuns(db: Db, now: number, leagueId?: string): Promise<string[]> {
-  const schedules = db
-    .selectFrom('waiverSchedules')
-    .select('leagueId')
-    .$call((query) => (leagueId ? query.where('leagueId', '=', leagueId) : query));
-  const beforeMatch = schedules.where('awaits', '=', 'preMatch').where(({ exists, selectFrom }) =>
-    exists(
-      selectFrom('leagues')
-        .innerJoin('matches', 'matches.tournamentId', 'leagues.tournamentId')
-        .select('matches.id')
-        .whereRef('leagues.id', '=', 'waiverSchedules.leagueId')
-        .whereRef('matches.startAt', '>', 'waiverSchedules.lastMatchStart')
-        .where('matches.startAt', '<=', now + RUN_BEFORE_MATCH_MS)
-        .where('matches.status', '!=', 'abandoned'),
-    ),
+export async function loadBookedRunAt(db: Db, { id, tournamentId }: League): Promise<number> {
+  const schedule = await loadSchedule(db, id);
+  return bookedRunAt(
+    schedule,
+    schedule.awaits === 'preMatch' ? (await loadResults(db, tournamentId)).matches : [],
   );
-  const atMidnight = schedules.where('awaits', '=', 'midnight').where('midnightAt', '<=', now);
-  return (await atMidnight.unionAll(beforeMatch).execute()).map((row) => row.leagueId);
 }
-
-export const isRunDue = async (db: Db, leagueId: string, now: number) =>
-  (await findDueRuns(db, now, leagueId)).length > 0;
 
 /** Books the next run if any claim is pending. Call it when a claim is placed or the waiver mode or zone changes. */
 export async function bookWaiverRun(tx: Db, league: League, now: number): Promise<void> {
-  if (!(await hasPendingClaim(tx, league.id)) || (await isRunDue(tx, league.id, now))) return;
+  if (!(await hasPendingClaim(tx, league.id)) || (await loadBookedRunAt(tx, league)) <= now) return;
   const schedule = await loadSchedule(tx, league.id);
   await saveSchedule(tx, {
     ...schedule,

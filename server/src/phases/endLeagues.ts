@@ -1,29 +1,19 @@
 import { setImmediate } from 'node:timers/promises';
-import { id } from '@fcl/core/protocol/fields';
-import { describeTitle, shouldEndLeague, winnerIdsOf } from '@fcl/core/scoring/leagueEnd';
+import { shouldEndLeague, winnerIdsOf } from '@fcl/core/scoring/leagueEnd';
 import { SECOND } from '@fcl/core/time';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import { catchUpWithFixtures } from '@fcl/server/fixtures/followFixtures';
-import { activityRecorder } from '@fcl/server/leagues/activity';
 import { forEachLeague } from '@fcl/server/leagues/forEachLeague';
 import { changeLeague, type League, loadLeague, updateLeague } from '@fcl/server/leagues/league';
 import { closeMarket } from '@fcl/server/market/closeMarket';
 import { loadSeason } from '@fcl/server/scoring/season';
 import { loadStandings } from '@fcl/server/scoring/standings';
 import { loadResults } from '@fcl/server/tournaments/results';
-import { z } from 'zod';
+import { recordSeasonActivity } from './seasonActivity';
 
 const SWEEP_EVERY_MS = 30 * SECOND;
 const LEAGUES_PER_PAGE = 100;
-
-const recordSeasonActivity = activityRecorder('season', {
-  ended: {
-    title: 'League ended',
-    details: { winnerIds: z.array(id) },
-    sentence: ({ winnerIds }, names) => describeTitle(winnerIds.map((teamId) => names.team(teamId))),
-  },
-});
 
 /** The chore that ends each league once its last period is settled. */
 export function endLeaguesChore(context: Context): () => Promise<void> {
@@ -79,8 +69,7 @@ async function isDueToEnd(db: Db, league: League, now: number): Promise<boolean>
 }
 
 function endLeague(context: Context, leagueId: string): Promise<void> {
-  return changeLeague(context, leagueId, async (tx, league) => {
-    const now = context.clock.now();
+  return changeLeague(context, leagueId, async (tx, league, now) => {
     // A final that has just been postponed may yet lengthen the schedule.
     await catchUpWithFixtures(tx, league, (await loadResults(tx, league.tournamentId)).matches, now);
     if (!(await isDueToEnd(tx, league, now))) return;

@@ -1,10 +1,10 @@
 import { isFinished } from '@fcl/core/tournament/lifecycle';
 import type { Context } from '@fcl/server/context';
 import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
+import { bringForward } from '@fcl/server/dueWork/bringForward';
 import { skipTheWait, startEarly } from '@fcl/server/fixtures/moveTime';
 import { letOthersWrite } from '@fcl/server/tournaments/changeTournament';
 import { loadMatches, type StoredMatch } from '@fcl/server/tournaments/tournament';
-import { runWaiversAheadOf } from '@fcl/server/waivers/run';
 import { Playback } from './playback';
 
 const TICK_MS = 200;
@@ -38,7 +38,7 @@ export async function playNow(
   const waiting = await matchesToPlay(context, tournament.id);
   const match = waiting.find(({ id }) => id === matchId);
   if (!match) return;
-  await runWaiversAheadOf(context, match);
+  await bringForward(context, tournament.id, match.startAt);
   await letOthersWrite();
   const movesSeason = tournament.kind !== 'real' && match.startAt === waiting[0]?.startAt;
   await (movesSeason ? skipTheWait(context, tournament.id) : startEarly(context, match));
@@ -50,5 +50,7 @@ export async function playNow(
     await onTick?.();
     await new Promise<void>((resolve) => clock.after(TICK_MS, resolve));
   }
-  if (movesSeason && waiting.length === 1) await skipTheWait(context, tournament.id);
+  if (!movesSeason || waiting.length > 1) return;
+  await bringForward(context, tournament.id, Infinity);
+  await skipTheWait(context, tournament.id);
 }

@@ -1,6 +1,12 @@
 import type { MatchFormat } from '@fcl/core/protocol/cricket';
 import { scorecardOf } from '@fcl/core/scorecard/countFigures';
-import { ballCount, ballsPlayedIn, type Recording, recordingAfter } from '@fcl/core/scorecard/recording';
+import {
+  ballCount,
+  ballsPlayedIn,
+  type Recording,
+  recordingAfter,
+  timeToPlay,
+} from '@fcl/core/scorecard/recording';
 import { LONGEST_MATCH_MS } from '@fcl/core/tournament/formats';
 import type { Context } from '@fcl/server/context';
 import type { MatchRow } from '@fcl/server/db/tables/tournaments';
@@ -50,14 +56,20 @@ export class Playback {
     return this.recording !== null;
   }
 
-  /** Records the match as it stood this long after its start. Answers whether it is over. */
-  async showAt(elapsedMs: number): Promise<boolean> {
+  /**
+   * Records the match as it stood this long after its start. Answers whether it is over.
+   * Given `startedAt`, the result dates from when play ended, however much later it is recorded.
+   */
+  async showAt(elapsedMs: number, startedAt?: number): Promise<boolean> {
     const { context, match, recording } = this;
-    const balls = ballsPlayedIn(elapsedMs, this.format);
-    if (recording ? balls >= ballCount(recording) : elapsedMs >= LONGEST_MATCH_MS[this.format]) {
-      await this.finish();
+    const lengthMs = recording
+      ? timeToPlay(ballCount(recording), this.format)
+      : LONGEST_MATCH_MS[this.format];
+    if (elapsedMs >= lengthMs) {
+      await this.finish(startedAt === undefined ? context.clock.now() : startedAt + lengthMs);
       return true;
     }
+    const balls = ballsPlayedIn(elapsedMs, this.format);
     if (recording && balls > this.shownBalls) {
       const soFar = scorecardOf(recordingAfter(recording, balls));
       await recordScorecard(context, match.id, { ...soFar, revision: balls }, 'playback');
@@ -66,8 +78,9 @@ export class Playback {
     return false;
   }
 
-  private async finish(): Promise<void> {
-    const { context, match, recording, heldReport } = this;
+  private async finish(endedAt: number): Promise<void> {
+    const { match, recording, heldReport } = this;
+    const context = { ...this.context, clock: { ...this.context.clock, now: () => endedAt } };
     const revision = Number.MAX_SAFE_INTEGER;
     if (heldReport) {
       await recordReport(context, match, { ...heldReport, source: 'playback', revision });
@@ -77,6 +90,6 @@ export class Playback {
       const status = recording?.status === 'done' ? 'done' : 'abandoned';
       await recordScorecard(context, match.id, { ...scorecard, status, revision }, 'playback');
     }
-    await inferRoles(context, match.tournamentId);
+    await inferRoles(this.context, match.tournamentId);
   }
 }

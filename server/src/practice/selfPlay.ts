@@ -1,9 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Context } from '@fcl/server/context';
+import type { Context, Leagues } from '@fcl/server/context';
 import { Playback } from './playback';
 
 /** A chore that plays practice and replayed matches at the pace of real ones. Real tournaments are never touched. */
-export function selfPlayChore(context: Context): () => Promise<void> {
+export function selfPlayChore(
+  context: Context,
+  { leagueId, tournamentId }: Leagues = {},
+): () => Promise<void> {
   let underWay = new Map<string, Playback>();
   return async () => {
     const now = context.clock.now();
@@ -17,6 +20,19 @@ export function selfPlayChore(context: Context): () => Promise<void> {
           .where('kind', '!=', 'real')
           .where('tournaments.status', '!=', 'ended'),
       )
+      .$call((query) => (tournamentId ? query.where('tournamentId', '=', tournamentId) : query))
+      .$call((query) =>
+        leagueId
+          ? query.where(
+              'tournamentId',
+              '=',
+              context.db
+                .selectFrom('leagues')
+                .select('leagues.tournamentId')
+                .where('leagues.id', '=', leagueId),
+            )
+          : query,
+      )
       .where('startAt', '<=', now)
       .where('status', 'in', ['scheduled', 'live'])
       // A match that the operator feeds or types is theirs to finish.
@@ -27,10 +43,13 @@ export function selfPlayChore(context: Context): () => Promise<void> {
     const stillPlaying = new Map<string, Playback>();
     for (const match of due) {
       const playback = underWay.get(match.id) ?? (await Playback.open(context, match));
-      if (!(await playback.showAt(now - match.startAt))) stillPlaying.set(match.id, playback);
+      if (!(await playback.showAt(now - match.startAt, match.startAt))) stillPlaying.set(match.id, playback);
       // After downtime many are due at once, and drafts must not wait for them.
       await setImmediate();
     }
     underWay = stillPlaying;
   };
 }
+
+/** Brings these leagues' matches up to now, once. */
+export const playDueMatches = (context: Context, among: Leagues) => selfPlayChore(context, among)();

@@ -1,4 +1,5 @@
 import type { ScoreMessage, Standings } from '@fcl/core/protocol/scoring';
+import { resultsAsOf } from '@fcl/core/scoring/asOf';
 import { currentPeriod, type Moment } from '@fcl/core/scoring/periods';
 import type { ScoredMatch, Season } from '@fcl/core/scoring/season';
 import { type PeriodPoints, periodTableOf, pointsInPeriod, standingsOf } from '@fcl/core/scoring/standings';
@@ -38,6 +39,13 @@ export async function loadStandings(db: Db, league: League, now: number): Promis
     momentOf(league, results, now),
     rememberedPoints,
   );
+}
+
+/** From the matches that had finished by then. */
+export async function loadStandingsAsOf(db: Db, league: League, instant: number): Promise<Standings> {
+  const { matches } = await loadResults(db, league.tournamentId);
+  const moment = { now: instant, isOver: false };
+  return standingsOf(await loadSeason(db, league), resultsAsOf(matches, instant), moment);
 }
 
 /** The current period's table, and standings that take that period's points from it. */

@@ -5,7 +5,7 @@ import type { Db } from '@fcl/server/db/database';
 import { originForFriends } from '@fcl/server/lanAddresses';
 import { loadDraftId, loadTeams, parseLeague, schedulePlanOf, type League } from '@fcl/server/leagues/league';
 import type { Membership } from '@fcl/server/leagues/membership';
-import { firstCountedMatchAt, loadPeriods } from '@fcl/server/leagues/periods';
+import { loadFirstCountedMatchAt, loadPeriods } from '@fcl/server/leagues/periods';
 import { loadStandings } from '@fcl/server/scoring/standings';
 import { loadTournament } from '@fcl/server/tournaments/tournament';
 
@@ -78,7 +78,7 @@ export async function describeLeague(
     })),
     periods: await loadPeriods(db, league.id),
     schedulePlan: schedulePlanOf(league),
-    firstCountedMatchAt: await firstCountedMatchAt(db, league),
+    firstCountedMatchAt: await loadFirstCountedMatchAt(db, league),
     now: clock.now(),
   };
 }

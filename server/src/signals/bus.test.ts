@@ -1,5 +1,5 @@
-import { openContext } from '@fcl/server/context';
 import { log } from '@fcl/server/log';
+import { openContext } from '@fcl/server/openContext';
 import { ON_POSTGRES, test } from '@fcl/server/testing/cluster';
 import { eventually } from '@fcl/server/testing/eventually';
 import { expect, vi } from 'vitest';

@@ -3,6 +3,7 @@ import { tournamentDates, tournamentStatus } from '@fcl/core/tournament/lifecycl
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
+import { logFailure } from '@fcl/server/log';
 
 type Version = 'poolVersion' | 'matchesVersion';
 
@@ -43,12 +44,18 @@ export async function refreshStatus(tx: Db, tournamentId: string, now: number): 
   });
 }
 
+/** What fell due is decided on the fixtures and figures of its time. One league's failure stops no tournament. */
+export const catchUpLeagues = (context: Context, tournamentId: string) =>
+  context.catchUp({ tournamentId }).catch((error: unknown) => logFailure('Catching up with leagues', error));
+
 /** Runs `change` alone on the tournament, then tells every server. Inside it, query only through `tx`. */
 export async function changeTournament<Result>(
-  { db, bus, clock }: Context,
+  context: Context,
   tournamentId: string,
   change: (tx: Db, tournament: TournamentRow) => Promise<Result>,
 ): Promise<Result> {
+  const { db, bus, clock } = context;
+  await catchUpLeagues(context, tournamentId);
   const result = await db.transaction().execute(async (tx) => {
     const changed = await change(tx, await lockTournament(tx, tournamentId, 'poolVersion', 'matchesVersion'));
     await refreshStatus(tx, tournamentId, clock.now());

@@ -9,6 +9,8 @@ import { loadMatches, loadTournament } from './tournament';
 export interface Results {
   format: MatchFormat;
   hasEnded: boolean;
+  /** When it ends by itself. */
+  closesAt: number | null;
   /** In order of start. A match stays the same object until it changes. */
   matches: readonly ScoredMatch[];
 }
@@ -21,13 +23,13 @@ const heldByTournament = new LRUCache<string, { matchesVersion: number; matches:
 
 /** Checks stored versions on each call, so it is right whichever process wrote last. */
 export async function loadResults(db: Db, tournamentId: string): Promise<Results> {
-  const { format, status, matchesVersion } = await loadTournament(db, tournamentId);
+  const { format, status, closesAt, matchesVersion } = await loadTournament(db, tournamentId);
   let held = heldByTournament.get(tournamentId);
   if (held?.matchesVersion !== matchesVersion) {
     held = { matchesVersion, matches: await readMatches(db, tournamentId, held?.matches) };
     heldByTournament.set(tournamentId, held);
   }
-  return { format, hasEnded: status === 'ended', matches: [...held.matches.values()] };
+  return { format, hasEnded: status === 'ended', closesAt, matches: [...held.matches.values()] };
 }
 
 // A version is read before the rows that it stands for, so a write in between only causes another read.
@@ -41,7 +43,11 @@ async function readMatches(
     const key = `${stored.id}@${stored.version}`;
     const match =
       known?.get(key) ??
-      scoreMatch(matchScoreSchema.parse(stored), isCounted(stored) ? await loadLines(db, stored.id) : []);
+      scoreMatch(
+        matchScoreSchema.parse(stored),
+        isCounted(stored) ? await loadLines(db, stored.id) : [],
+        stored.resultAt,
+      );
     matches.set(key, match);
   }
   return matches;

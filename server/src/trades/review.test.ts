@@ -135,3 +135,18 @@ test('changed trade rules govern later trades, not one already in review', async
   });
   expect(await agree(c, d)).toMatchObject({ vetoesNeeded: 4, reviewEndsAt: server.clock.now() + HOUR });
 });
+
+test('a named drop does not happen once another trade has opened a spot', async ({ server }) => {
+  const league = await setUpMarket(server, { rules: { tradeReviewHours: 2 } });
+  const [me, second, third] = league.managers;
+  const twoForOne = { give: me.playerIds.slice(0, 2), get: [third.playerIds[0]] };
+  await league.agree(me, third, twoForOne, [third.playerIds[4]]);
+  await server.advance(HOUR);
+  const oneForTwo = { give: [me.playerIds[2]], get: second.playerIds.slice(0, 2), drops: [me.playerIds[4]] };
+  const trade = await league.agree(me, second, oneForTwo);
+  await server.advance(2 * HOUR);
+
+  expect(await league.readTrade(trade)).toMatchObject({ state: 'done', fromDrops: [] });
+  const { playerIds } = await league.teamOf(me);
+  expect([playerIds.length, playerIds.includes(me.playerIds[4])]).toEqual([5, true]);
+});

@@ -7,6 +7,7 @@ import type { Team } from '@fcl/server/leagues/league';
 import { loadMarket } from '@fcl/server/market/market';
 import { recordTradeActivity } from '@fcl/server/market/tradeActivity';
 import { enforce } from '@fcl/server/refused';
+import { lockedPlayerIds } from '@fcl/server/rosters/locks';
 import type { TradeChange } from './changeTrades';
 import { settle } from './settle';
 import { loadVotes } from './views';
@@ -42,5 +43,5 @@ export async function override(
   const ruled = afterOverride(trade, ruling, now);
   await save(ruled, 'ruled');
   await recordTradeActivity(tx, league.id, now, { kind: 'ruled', trade, ruling });
-  await settle(change, ruled);
+  await settle(change, ruled, await lockedPlayerIds(tx, league.tournamentId, now));
 }

@@ -1,52 +1,24 @@
 import { involvesAny } from '@fcl/core/market/market';
 import { claimDeal } from '@fcl/core/waivers/claim';
 import { decideClaims, type Decision, turnedOnTie, winnersOf } from '@fcl/core/waivers/decideClaims';
-import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import { forEachLeague } from '@fcl/server/leagues/forEachLeague';
-import { changeLeague, type League } from '@fcl/server/leagues/league';
+import type { League } from '@fcl/server/leagues/league';
 import { recordWaiverActivity } from '@fcl/server/market/claimActivity';
 import { chargeBudget, selectPendingClaims } from '@fcl/server/market/claims';
 import { loadMarket } from '@fcl/server/market/market';
-import { findDueRuns, isRunDue, recordRun } from '@fcl/server/market/waiverRuns';
-import { lockedPlayerIds } from '@fcl/server/rosters/locks';
-import { loadStandings } from '@fcl/server/scoring/standings';
+import { recordRun } from '@fcl/server/market/waiverRuns';
+import { loadStandingsAsOf } from '@fcl/server/scoring/standings';
 import { loadPool } from '@fcl/server/tournaments/pool';
 import { completeSignings } from './signings';
 
-export async function runDueWaivers(context: Context): Promise<void> {
-  const { db, clock } = context;
-  await forEachLeague(await findDueRuns(db, clock.now()), (leagueId) =>
-    changeLeague(context, leagueId, async (tx, league) => {
-      // Another process may have got here first.
-      if (await isRunDue(tx, leagueId, clock.now())) await runWaivers(tx, league, clock.now());
-    }),
-  );
-}
-
-/** A match that is about to be played ahead of its time brings forward the runs that were to come before it. */
-export async function runWaiversAheadOf(
-  context: Context,
-  match: { tournamentId: string; startAt: number },
-): Promise<void> {
-  const awaiting = await context.db
-    .selectFrom('waiverSchedules')
-    .innerJoin('leagues', 'leagues.id', 'waiverSchedules.leagueId')
-    .select('leagues.id')
-    .where('tournamentId', '=', match.tournamentId)
-    .where('awaits', '=', 'preMatch')
-    .where('lastMatchStart', '<', match.startAt)
-    .execute();
-  const leagueIds = awaiting.map(({ id }) => id);
-  await forEachLeague(leagueIds, (leagueId) =>
-    changeLeague(context, leagueId, (tx, league) => runWaivers(tx, league, context.clock.now())),
-  );
-}
-
 /** Decides every pending claim, charges the winners, and moves the players who are not in a live match. */
-export async function runWaivers(tx: Db, league: League, now: number): Promise<Decision[]> {
+export async function runWaivers(
+  tx: Db,
+  league: League,
+  locked: ReadonlySet<string>,
+  now: number,
+): Promise<Decision[]> {
   const decisions = await decidePendingClaims(tx, league, now);
-  const locked = await lockedPlayerIds(tx, league.tournamentId, now);
   for (const claim of winnersOf(decisions)) {
     const { teamId, addPlayerId, dropPlayerId, bid } = claim;
     const signing = { teamId, addPlayerId, dropPlayerId, bid };
@@ -68,7 +40,7 @@ async function decidePendingClaims(tx: Db, league: League, now: number): Promise
   // Working out the standings costs as much as the rest of a run, so it is done only for a tie.
   let decisions = decideClaims(market, claims, new Map(), isInPool);
   if (turnedOnTie(decisions)) {
-    const { rows } = await loadStandings(tx, league, now);
+    const { rows } = await loadStandingsAsOf(tx, league, now);
     const pointsByTeam = new Map(rows.map(({ teamId, points }) => [teamId, points]));
     decisions = decideClaims(market, claims, pointsByTeam, isInPool);
   }

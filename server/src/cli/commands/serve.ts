@@ -1,9 +1,9 @@
 import type { AddressInfo } from 'node:net';
 import { dailyBackupChore } from '@fcl/server/backup/automaticBackups';
-import { openContext } from '@fcl/server/context';
 import { outliveConsole } from '@fcl/server/hosting/outliveConsole';
 import { lockDataFolder } from '@fcl/server/hosting/serverLock';
 import { ALL_ADDRESSES, lanAddresses } from '@fcl/server/lanAddresses';
+import { openContext } from '@fcl/server/openContext';
 import { readSettings } from '@fcl/server/settings';
 import type { Command } from 'commander';
 import QRCode from 'qrcode';

@@ -25,6 +25,10 @@ export interface LeagueTables {
     createdAt: number;
     /** Rises with every change to anything in the league. */
     version: Generated<number>;
+    /** The time of its latest change, secret ones included. */
+    changedAt: Generated<number>;
+    /** The `matchesVersion` of its tournament when its winner was last checked. */
+    titleVersion: Generated<number>;
   };
   teams: {
     id: string;
