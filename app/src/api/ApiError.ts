@@ -19,3 +19,10 @@ export const UNREACHABLE = {
   code: 'offline',
   message: 'The server cannot be reached. Check your connection and try again.',
 };
+
+/** A change that got no answer may have been stored all the same. */
+export const UNCONFIRMED = {
+  code: 'unconfirmed',
+  message:
+    'No answer came from the server, so that may or may not have been saved. It is safe to send again.',
+};

@@ -89,3 +89,17 @@ test('the app finds its own way back online, asking only our server and only whi
   expect(fakeHttp.requests.map(({ url }) => url)).toEqual(['https://cricket.test/health']);
   stop();
 });
+
+test('a change whose answer was lost is asked about again under its key, and then counts as done', async () => {
+  const answers = ['unreachable', OK];
+  Object.defineProperty(fakeHttp.answers, 'PUT /me', { get: () => answers.shift() });
+  expect(await call(putMe, { body: { displayName: 'Lost' } })).toEqual(OK.data);
+  const [first, second] = fakeHttp.requests.map(({ headers }) => headers['Idempotency-Key']);
+  expect(second).toBe(first);
+});
+
+test('a change that is never answered is not reported as failed', async () => {
+  await expect(call(putMe, { body: { displayName: 'Never' } })).rejects.toMatchObject({
+    code: 'unconfirmed',
+  });
+});

@@ -1,5 +1,5 @@
 import { STILL_WORKING } from '@fcl/core/protocol/endpoint';
-import type { ApiError } from './ApiError';
+import { ApiError, UNCONFIRMED } from './ApiError';
 import { newRequestId } from './requestId';
 
 /** The keys of changes that were sent, and may or may not have happened. */
@@ -13,13 +13,17 @@ export async function withRetryKey<Answer>(
   const key = inDoubt.get(change) ?? newRequestId();
   inDoubt.delete(change);
   try {
-    const answer = await send(key);
+    // A lost answer is asked for again at once. After a slow one the user has waited enough.
+    const answer = await send(key).catch((error: ApiError) => {
+      if (error.kind !== 'offline') throw error;
+      return send(key);
+    });
     // The user has moved on: the same change, made later, is meant afresh.
     inDoubt.clear();
     return answer;
   } catch (error) {
     const { kind, code } = error as ApiError;
     if (kind !== 'refused' || code === STILL_WORKING.code) inDoubt.set(change, key);
-    throw error;
+    throw kind === 'offline' || kind === 'slow' ? new ApiError(kind, UNCONFIRMED) : error;
   }
 }

@@ -151,3 +151,15 @@ describe.each([420_000, -420_000])('fault 7: with the server %d ms ahead of the 
     expect(Math.abs(serverNow() - serverTime())).toBeLessThanOrEqual(20);
   });
 });
+
+test('being removed is not being offline', async () => {
+  connect().drop(CLOSE_CODES.accessChanged);
+  expect(useConnection.getState().socket).toBe(true);
+
+  await jest.advanceTimersByTimeAsync(1000);
+  FakeSocket.latest.drop();
+  await jest.advanceTimersByTimeAsync(1000);
+  FakeSocket.latest.accept();
+  FakeSocket.latest.deliver({ type: 'refused', draftId: 'draft', code: 'notFound' });
+  expect(useConnection.getState().socket).toBe(true);
+});

@@ -97,8 +97,9 @@ function deliver(message: ServerMessage): void {
   if (message.type === 'accepted') settle(message.id, null);
   else if (message.type === 'refused' && message.id) settle(message.id, message);
   else for (const { onMessage } of subscriptionsTo(message)) onMessage(message);
-  if (message.type !== 'state' && message.type !== 'watching') return;
-  // An open line is not enough: the app is back online once it has caught up.
+  // An open line is not enough: the app is back online once it has caught up, or learnt that it is shut out.
+  const isShutOut = message.type === 'refused' && message.code === 'notFound';
+  if (message.type !== 'state' && message.type !== 'watching' && !isShutOut) return;
   failures = 0;
   setReachable('socket', true);
 }
@@ -109,7 +110,7 @@ function retry(closeCode?: number): void {
   // The random part keeps a restarted server from meeting every phone at once.
   const delayMs = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++) * (1 - Math.random() / 2);
   retryTimer = setTimeout(connect, delayMs);
-  setReachable('socket', false);
+  if (closeCode !== CLOSE_CODES.accessChanged) setReachable('socket', false);
 }
 
 useConnection.subscribe(({ network }, before) => {

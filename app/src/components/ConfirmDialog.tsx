@@ -49,17 +49,17 @@ export function ConfirmDialog({
   );
 }
 
-/** A button that asks before it acts. */
+/** A button that asks before it acts. It does what it stood for when it asked, whatever has changed since. */
 export function ConfirmButton({ question, onPress, ...button }: ButtonProps & { question: Question }) {
-  const [isAsking, setIsAsking] = useState(false);
+  const [asked, setAsked] = useState<{ act: () => void } | null>(null);
   const confirm = () => {
-    setIsAsking(false);
-    onPress();
+    setAsked(null);
+    asked?.act();
   };
   return (
     <>
-      <Button {...button} onPress={() => setIsAsking(true)} />
-      {isAsking && <ConfirmDialog {...question} onConfirm={confirm} onCancel={() => setIsAsking(false)} />}
+      <Button {...button} onPress={() => setAsked({ act: onPress })} />
+      {asked && <ConfirmDialog {...question} onConfirm={confirm} onCancel={() => setAsked(null)} />}
     </>
   );
 }

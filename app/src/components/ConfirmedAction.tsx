@@ -10,10 +10,10 @@ interface Props extends Omit<ComponentProps<typeof ConfirmButton>, 'onPress' | '
 
 /** A button that asks, makes a change on the server, and shows beneath it why if that fails. */
 export function ConfirmedAction({ send, onDone, ...button }: Props) {
-  const action = useAction(send, onDone);
+  const action = useAction((asked: Props['send']) => asked(), onDone);
   return (
     <>
-      <ConfirmButton {...button} online busy={action.isBusy} onPress={action.run} />
+      <ConfirmButton {...button} online busy={action.isBusy} onPress={() => action.run(send)} />
       <Notice message={action.error?.message} />
     </>
   );

@@ -1,7 +1,15 @@
 import { useUnloadWarning } from '@/hooks/useUnloadWarning';
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import { useState } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
+
+/** Goes Home without a question, because whatever was being edited no longer exists. */
+export const ABANDON_TO_HOME = { ...StackActions.popToTop(), payload: { isFinal: true } };
 
 /** Asks before its screen is left with changes that were not saved. */
 export function UnsavedChanges({ form }: { form: { isDirty: boolean; isBusy: boolean } }) {
@@ -9,7 +17,9 @@ export function UnsavedChanges({ form }: { form: { isDirty: boolean; isBusy: boo
   const [exit, setExit] = useState<NavigationAction | null>(null);
   // A form is still busy when its save leads on to the next screen.
   const isAtRisk = form.isDirty && !form.isBusy;
-  usePreventRemove(isAtRisk, ({ data }) => setExit(data.action));
+  usePreventRemove(isAtRisk, ({ data: { action } }) =>
+    action.payload === ABANDON_TO_HOME.payload ? navigation.dispatch(action) : setExit(action),
+  );
   useUnloadWarning(isAtRisk);
 
   if (!exit) return null;

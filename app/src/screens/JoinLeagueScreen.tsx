@@ -9,6 +9,18 @@ export function JoinLeagueScreen({ navigation, route }: ScreenProps<'JoinLeague'
   const [invite, setInvite] = useState<Invite | null>(null);
 
   const openLeague = (leagueId: string) => navigation.replace('LeagueHome', { leagueId });
+  const enter = (leagueId: string) => {
+    const draftId = invite?.seat?.liveDraftId;
+    if (!draftId) return openLeague(leagueId);
+    navigation.reset({
+      index: 2,
+      routes: [
+        { name: 'Home' },
+        { name: 'LeagueHome', params: { leagueId } },
+        { name: 'DraftRoom', params: { draftId } },
+      ],
+    });
+  };
   const accept = (found: Invite) => {
     if (found.joinedLeagueId) return openLeague(found.joinedLeagueId);
     setInvite(found);
@@ -21,7 +33,7 @@ export function JoinLeagueScreen({ navigation, route }: ScreenProps<'JoinLeague'
       {invite?.code === linkedCode ? (
         <TeamNameForm
           invite={invite}
-          onJoined={openLeague}
+          onJoined={enter}
           onChangeCode={() => navigation.setParams({ code: undefined })}
         />
       ) : (

@@ -4,6 +4,7 @@ import { listAttention } from '@fcl/core/protocol/attention';
 import type { LeagueTopic } from '@fcl/core/protocol/leagueTopics';
 import { getMarket } from '@fcl/core/protocol/market';
 import { getLeaguePlayers, getPlayerDetail, getSquad } from '@fcl/core/protocol/rosters';
+import { getTournament } from '@fcl/core/protocol/tournaments';
 import { listTrades } from '@fcl/core/protocol/trades';
 import { listClaims } from '@fcl/core/protocol/waivers';
 import { WITH_FIGURES } from './scoring';
@@ -19,6 +20,8 @@ const READS_OF: Partial<Record<LeagueTopic, { path: string }[]>> = {
 };
 
 export function reloadLeague(leagueId: string, topics: readonly LeagueTopic[] = ['league']): void {
+  // Fixtures that move change every league on them, and its screens count matches from the tournament.
+  if (topics.includes('league')) void queryClient.invalidateQueries({ queryKey: [null, getTournament.path] });
   void queryClient.invalidateQueries({
     queryKey: [leagueId],
     predicate: ({ queryKey }) =>

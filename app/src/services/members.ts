@@ -8,8 +8,22 @@ export const setLoyalty = (leagueId: string, team: LeagueTeam, realTeamId: strin
     body: { realTeamId, seen: team.loyalRealTeamId },
   });
 
-export const renameTeam = (leagueId: string, teamName: string) =>
-  call(api.renameTeam, { params: { leagueId }, body: { teamName } });
+export type Renaming = { teamName: string; seen?: string };
+
+export const renameTeam = (leagueId: string, body: Renaming) =>
+  call(api.renameTeam, { params: { leagueId }, body });
+
+export const renameSeat = (leagueId: string, teamId: string, body: Renaming) =>
+  call(api.renameSeat, { params: { leagueId, teamId }, body });
+
+export const addSeat = (leagueId: string, teamName: string) =>
+  call(api.addSeat, { params: { leagueId }, body: { teamName } });
+
+export const makeSeatCode = (leagueId: string, teamId: string) =>
+  call(api.makeSeatCode, { params: { leagueId, teamId } });
+
+export const setCare = (leagueId: string, teamId: string, on: boolean) =>
+  call(api.setCare, { params: { leagueId, teamId }, body: { on } });
 
 export const leaveLeague = (leagueId: string) => call(api.leaveLeague, { params: { leagueId } });
 

@@ -1,5 +1,6 @@
 import type { Me } from '@fcl/core/protocol/accounts';
 import { foldText } from '@fcl/core/text/search';
+import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import { Refused } from '@fcl/server/refused';
 import type { Session } from '@fcl/server/sessions/sessions';
@@ -23,7 +24,7 @@ export async function loadMe(db: Db, session: Session): Promise<Me> {
   return { ...user, consoleSignIns: await unseenConsoleSignIns(db, session) };
 }
 
-export async function rename(db: Db, userId: string, displayName: string): Promise<void> {
+export async function rename({ db, bus }: Context, userId: string, displayName: string): Promise<void> {
   const nameKey = nameKeyOf(displayName);
   try {
     await db.updateTable('users').set({ displayName, nameKey }).where('id', '=', userId).execute();
@@ -37,4 +38,6 @@ export async function rename(db: Db, userId: string, displayName: string): Promi
     if (!holder || holder.id === userId) throw error;
     throw new Refused(409, { code: 'nameTaken', message: TAKEN, fields: { displayName: TAKEN } });
   }
+  const teams = await db.selectFrom('teams').select('leagueId').where('userId', '=', userId).execute();
+  for (const { leagueId } of teams) bus.publish('leagueChanged', { leagueId });
 }

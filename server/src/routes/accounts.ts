@@ -41,7 +41,7 @@ export async function accountRoutes(app: FastifyInstance): Promise<void> {
   route(app, getMe, (session) => loadMe(db, session));
 
   route(app, putMe, async ({ body, ...session }) => {
-    await rename(db, session.userId, body.displayName);
+    await rename(context, session.userId, body.displayName);
     return loadMe(db, session);
   });
 

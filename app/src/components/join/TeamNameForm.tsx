@@ -20,8 +20,9 @@ interface Props {
 const schema = api.joinLeague.body.pick({ teamName: true });
 
 export function TeamNameForm({ invite, onJoined, onChangeCode }: Props) {
+  const { seat } = invite;
   const form = useForm({
-    initial: { teamName: '' },
+    initial: { teamName: seat?.teamName ?? '' },
     schema,
     send: ({ teamName }) => joinLeague({ code: invite.code, teamName }),
     onDone: ({ leagueId }) => onJoined(leagueId),
@@ -29,17 +30,21 @@ export function TeamNameForm({ invite, onJoined, onChangeCode }: Props) {
   return (
     <>
       <ListCard hero title={invite.name} subline={titleOf(invite.tournament)}>
-        <Text variant="detail">{describeGathering(invite)}</Text>
+        <Text variant="detail">
+          {seat
+            ? `${seat.teamName} is yours to take over, with its budget and squad.`
+            : describeGathering(invite)}
+        </Text>
       </ListCard>
       <TextField
         label="Team name"
         autoCapitalize="words"
-        autoFocus
+        autoFocus={!seat}
         onSubmitEditing={form.submit}
         {...form.text('teamName')}
       />
       <Notice message={form.message} />
-      <Button online label="Join" busy={form.isBusy} onPress={form.submit} />
+      <Button online label={seat ? 'Take over the team' : 'Join'} busy={form.isBusy} onPress={form.submit} />
       <Button kind="quiet" compact label="Use another code" onPress={onChangeCode} />
       <UnsavedChanges form={form} />
     </>

@@ -1,4 +1,3 @@
-import { serverUrl } from '@/api/serverUrl';
 import { Card } from '@/components/Card';
 import { ConfirmedAction } from '@/components/ConfirmedAction';
 import { Column, Row } from '@/components/Layout';
@@ -9,17 +8,15 @@ import { replaceInviteCode } from '@/services/members';
 import type { LeagueDetail } from '@fcl/core/protocol/leagues';
 import { countOf } from '@fcl/core/text/phrases';
 import { StyleSheet } from 'react-native';
-
-const OWN_COMPUTER = /^https?:\/\/(localhost|127\.0\.0\.1)(:|$)/;
+import { joinLink } from './joinLink';
 
 /** The invite code and link, for the commissioner, while teams can still join. */
 export function InviteCard({ league, replaceable }: { league: LeagueDetail; replaceable?: boolean }) {
-  const { inviteCode, inviteOrigin, phase, rules, teams } = league;
+  const { inviteCode, phase, rules, teams } = league;
   if (!inviteCode || phase !== 'setup') return null;
 
   const open = rules.teamCount - teams.length;
-  const origin = (OWN_COMPUTER.test(serverUrl()) && inviteOrigin) || serverUrl();
-  const link = `${origin}/join/${inviteCode}`;
+  const link = joinLink(league, inviteCode);
 
   return (
     <Card>

@@ -52,8 +52,10 @@ function LoyaltySheet({ setup: { league, cricket }, team, ...handlers }: SheetPr
 /** A team's loyal franchise. Its manager and the commissioner can tap it to choose, which saves at once. */
 export function LoyaltyRow({ setup, team, title }: Props & { title: string }) {
   const { league } = setup;
-  const [isChoosing, setIsChoosing] = useState(false);
-  const choose = useAction((realTeamId: string | null) => setLoyalty(league.id, team, realTeamId));
+  const [seen, setSeen] = useState<LeagueTeam | null>(null);
+  const choose = useAction((choice: { from: LeagueTeam; realTeamId: string | null }) =>
+    setLoyalty(league.id, choice.from, choice.realTeamId),
+  );
   const isOnline = useIsOnline();
   const canChoose =
     isOnline && (league.isCommissioner || team.id === league.myTeamId) && !lockReason('loyalty', league);
@@ -68,11 +70,16 @@ export function LoyaltyRow({ setup, team, title }: Props & { title: string }) {
         title={title}
         detail={team.loyalRealTeamId ? realTeam(team.loyalRealTeamId) : none}
         trailing={canChoose && !team.loyalRealTeamId && <Badge label="Choose" mood="attention" />}
-        onPress={canChoose ? () => setIsChoosing(true) : undefined}
+        onPress={canChoose ? () => setSeen(team) : undefined}
       />
       <Notice message={choose.error?.message} />
-      {isChoosing && (
-        <LoyaltySheet setup={setup} team={team} onChange={choose.run} onClose={() => setIsChoosing(false)} />
+      {seen && (
+        <LoyaltySheet
+          setup={setup}
+          team={team}
+          onChange={(realTeamId) => choose.run({ from: seen, realTeamId })}
+          onClose={() => setSeen(null)}
+        />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import { ConfirmedAction } from '@/components/ConfirmedAction';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { ABANDON_TO_HOME } from '@/components/UnsavedChanges';
+import { useNavigation } from '@react-navigation/native';
 
 interface Props {
   label: string;
@@ -14,7 +15,7 @@ export function ExitButton({ label, exit, ...question }: Props) {
   const navigation = useNavigation();
   const exitToHome = async () => {
     await exit();
-    navigation.dispatch(StackActions.popToTop());
+    navigation.dispatch(ABANDON_TO_HOME);
   };
   return (
     <ConfirmedAction

@@ -11,10 +11,6 @@ import { useSettingsForm } from './useSettingsForm';
 export function LeagueSection(setup: LeagueSetup) {
   const { league } = setup;
   const form = useSettingsForm(setup);
-  const exit = () => {
-    form.reset();
-    return deleteLeague(league.id);
-  };
   return (
     <SectionPage form={form} control="name">
       <Setting form={form} name="name">
@@ -29,7 +25,7 @@ export function LeagueSection(setup: LeagueSetup) {
         >
           <ExitButton
             label="Delete league"
-            exit={exit}
+            exit={() => deleteLeague(league.id)}
             title={`Delete ${league.name}?`}
             message={`This deletes ${countOf(league.teams.length, 'team')}, the draft and the standings, for everyone. It cannot be undone.`}
             confirmLabel="Delete"

@@ -3,9 +3,12 @@ import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Notice } from '@/components/Notice';
 import { GroupRow } from '@/components/RowGroup';
+import { CareSwitch } from '@/components/seats/CareSwitch';
+import { RenameTeamForm } from '@/components/seats/RenameTeamForm';
+import { SeatLink } from '@/components/seats/SeatLink';
 import { Sheet } from '@/components/Sheet';
 import { SheetSequence } from '@/components/SheetWindow';
-import { Text } from '@/components/Text';
+import { dotted } from '@/format/dotted';
 import { useAction } from '@/hooks/useAction';
 import { handOverLeague, removeTeam } from '@/services/members';
 import { removalRefusal } from '@fcl/core/league/membership';
@@ -16,6 +19,8 @@ export function MemberRow({ league, team }: { league: LeagueDetail; team: League
   const [step, setStep] = useState<'menu' | 'handOver' | 'remove' | null>(null);
   const action = useAction((act: typeof removeTeam) => act(league.id, team.id));
   const cannotRemove = removalRefusal(league.phase, team);
+  const doesTeamStay = league.phase !== 'setup';
+  const isDraftToCome = league.draftEndedAt === null;
 
   const close = () => setStep(null);
   const confirm = (act: typeof removeTeam) => () => {
@@ -27,7 +32,10 @@ export function MemberRow({ league, team }: { league: LeagueDetail; team: League
     <>
       <GroupRow
         title={team.id === league.myTeamId ? `${team.name} (you)` : team.name}
-        detail={team.managerName ?? 'No manager'}
+        detail={dotted(
+          team.managerName ?? 'No manager',
+          isDraftToCome && team.isInCare && 'The commissioner drafts',
+        )}
         trailing={team.isCommissioner && <Badge label="Commissioner" mood="attention" />}
         onPress={league.isCommissioner && !team.isCommissioner ? () => setStep('menu') : undefined}
       />
@@ -36,7 +44,7 @@ export function MemberRow({ league, team }: { league: LeagueDetail; team: League
         <SheetSequence onClose={close}>
           {step === 'menu' && (
             <Sheet title={team.name} onClose={close}>
-              {team.isManaged && (
+              {team.isManaged ? (
                 <Button
                   online
                   kind="secondary"
@@ -44,15 +52,19 @@ export function MemberRow({ league, team }: { league: LeagueDetail; team: League
                   label="Make commissioner"
                   onPress={() => setStep('handOver')}
                 />
-              )}
-              {cannotRemove ? (
-                <Text variant="detail">{cannotRemove.message}</Text>
               ) : (
+                <>
+                  {league.phase !== 'ended' && <SeatLink league={league} team={team} />}
+                  {isDraftToCome && <CareSwitch leagueId={league.id} team={team} />}
+                  <RenameTeamForm league={league} team={team} />
+                </>
+              )}
+              {!cannotRemove && (
                 <Button
                   online
                   kind="danger"
                   icon="person-remove-outline"
-                  label="Remove from league"
+                  label={doesTeamStay ? 'Remove its manager' : 'Remove from league'}
                   onPress={() => setStep('remove')}
                 />
               )}
@@ -70,8 +82,12 @@ export function MemberRow({ league, team }: { league: LeagueDetail; team: League
           {step === 'remove' && (
             <ConfirmDialog
               destructive
-              title={`Remove ${team.name}?`}
-              message={`Its place opens up.${team.isManaged ? ' Its manager can come back only with a new invite code.' : ''}`}
+              title={`Remove ${doesTeamStay ? team.managerName : team.name}?`}
+              message={
+                doesTeamStay
+                  ? `${team.name} stays, and you can hand it to someone else. Their queue, limits, pending bids and offers are deleted.`
+                  : `Its place opens up.${team.isManaged ? ' Its manager can come back only with a new invite code.' : ''}`
+              }
               confirmLabel="Remove"
               onConfirm={confirm(removeTeam)}
               onCancel={close}

@@ -3,23 +3,28 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import type { LeagueSetup } from '@/components/league/useLeagueSetup';
 import { ListCard } from '@/components/ListCard';
-import { ChoiceSheet } from '@/components/SelectField';
 import { Text } from '@/components/Text';
-import { formatPeriod, formatPeriodStart } from '@/format/period';
-import { mergeWithNext, splitPeriod, splitPoints } from '@fcl/core/league/editPeriods';
+import { formatPeriod } from '@/format/period';
+import { mergeWithNext } from '@fcl/core/league/editPeriods';
 import { includedFranchises } from '@fcl/core/league/sizes';
 import type { Match, RealTeam } from '@fcl/core/protocol/cricket';
 import type { Span } from '@fcl/core/protocol/schedule';
 import { countOf } from '@fcl/core/text/phrases';
 import { hasBegun, matchesIn } from '@fcl/core/tournament/periods';
-import { useState } from 'react';
-import { PeriodDatesSheet, type PeriodPlace, type PeriodSheetProps } from './PeriodDatesSheet';
+import { type PeriodPlace } from './PeriodDatesSheet';
+
+export type PeriodSheetName = 'dates' | 'split';
+
+interface Editor {
+  onEdit: (periods: Span[]) => void;
+  onOpen: (sheet: PeriodSheetName, place: PeriodPlace) => void;
+}
 
 interface Props {
   place: PeriodPlace;
   setup: LeagueSetup;
   /** Given to whoever may edit the schedule. */
-  onEdit?: (periods: Span[]) => void;
+  editor?: Editor;
 }
 
 function FranchiseCounts({ franchises, matches }: { franchises: RealTeam[]; matches: Match[] }) {
@@ -35,40 +40,20 @@ function FranchiseCounts({ franchises, matches }: { franchises: RealTeam[]; matc
   );
 }
 
-function SplitSheet({ place, onEdit, onClose }: PeriodSheetProps) {
-  const { period, index, periods, matches, timeZone } = place;
-  const splits = splitPoints(period, matches, timeZone).map(({ at, before, after }) => ({
-    value: at,
-    label: `New period from ${formatPeriodStart(at, timeZone)}`,
-    detail: `${countOf(before, 'match', 'matches')}, then ${after}`,
-  }));
-  return (
-    <ChoiceSheet
-      label={`Split period ${index + 1}`}
-      choices={splits}
-      value={NaN}
-      onChange={(at) => onEdit(splitPeriod(periods, at))}
-      onClose={onClose}
-    />
-  );
-}
-
-function PeriodActions({ place, onEdit }: Omit<PeriodSheetProps, 'onClose'>) {
+function PeriodActions({ place, onEdit, onOpen }: Editor & { place: PeriodPlace }) {
   const { period, index, periods, matches } = place;
-  const [sheet, setSheet] = useState<'dates' | 'split' | null>(null);
   const name = `period ${index + 1}`;
   const startTimes = new Set(matchesIn(period, matches).map((match) => match.startAt));
   const action = { compact: true, grow: true, kind: 'secondary' } as const;
-  const close = () => setSheet(null);
   return (
     <Row>
-      <Button {...action} label="Dates" spoken={`Dates of ${name}`} onPress={() => setSheet('dates')} />
+      <Button {...action} label="Dates" spoken={`Dates of ${name}`} onPress={() => onOpen('dates', place)} />
       <Button
         {...action}
         label="Split"
         spoken={`Split ${name}`}
         disabled={startTimes.size < 2}
-        onPress={() => setSheet('split')}
+        onPress={() => onOpen('split', place)}
       />
       {index + 1 < periods.length && (
         <Button
@@ -78,13 +63,11 @@ function PeriodActions({ place, onEdit }: Omit<PeriodSheetProps, 'onClose'>) {
           onPress={() => onEdit(mergeWithNext(periods, index))}
         />
       )}
-      {sheet === 'dates' && <PeriodDatesSheet place={place} onEdit={onEdit} onClose={close} />}
-      {sheet === 'split' && <SplitSheet place={place} onEdit={onEdit} onClose={close} />}
     </Row>
   );
 }
 
-export function PeriodCard({ place, setup: { league, cricket }, onEdit }: Props) {
+export function PeriodCard({ place, setup: { league, cricket }, editor }: Props) {
   const { period, index, timeZone, now } = place;
   const matches = matchesIn(period, cricket.matches);
   const isEmpty = matches.length === 0;
@@ -108,8 +91,8 @@ export function PeriodCard({ place, setup: { league, cricket }, onEdit }: Props)
           matches={matches}
         />
       )}
-      {onEdit && isLocked && <Text variant="detail">Locked, because it has begun.</Text>}
-      {onEdit && !isLocked && <PeriodActions place={place} onEdit={onEdit} />}
+      {editor && isLocked && <Text variant="detail">Locked, because it has begun.</Text>}
+      {editor && !isLocked && <PeriodActions place={place} {...editor} />}
     </ListCard>
   );
 }

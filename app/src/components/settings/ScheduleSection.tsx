@@ -10,11 +10,15 @@ import { describeSchedule } from '@fcl/core/league/describeSettings';
 import { describeUncovered, uncoveredMatches } from '@fcl/core/league/followFixtures';
 import { lockReason } from '@fcl/core/league/locks';
 import { DEFAULT_PLAN } from '@fcl/core/league/planPeriods';
+import type { LeagueSettings } from '@fcl/core/protocol/leagueSettings';
 import { MAX_MATCHES_PER_PERIOD, type SchedulePlan, type Span } from '@fcl/core/protocol/schedule';
 import { matchesIn } from '@fcl/core/tournament/periods';
-import { PeriodCard } from './PeriodCard';
+import { useState } from 'react';
+import { PeriodCard, type PeriodSheetName } from './PeriodCard';
+import { PeriodDatesSheet, type PeriodPlace } from './PeriodDatesSheet';
 import { SectionPage } from './SectionPage';
 import { Setting } from './Setting';
+import { SplitPeriodSheet } from './SplitPeriodSheet';
 import { type SettingsForm, useSettingsForm } from './useSettingsForm';
 
 const CADENCES = { weekly: 'Weekly', matches: 'By matches', whole: 'Just one' };
@@ -29,6 +33,15 @@ const PLAYOFF_HINTS = {
   merged: 'They join the last period, so that a few franchises do not decide one alone.',
   leftOut: 'They do not score: the league ends with the group stage.',
 };
+
+const SHEETS = { dates: PeriodDatesSheet, split: SplitPeriodSheet };
+
+/** A sheet keeps the schedule that it opened on, so that a change made elsewhere is shown and not undone. */
+interface OpenSheet {
+  Sheet: (typeof SHEETS)[PeriodSheetName];
+  place: PeriodPlace;
+  saved: LeagueSettings;
+}
 
 function PlanFields({ form }: { form: SettingsForm }) {
   const { plan } = form.values.schedule;
@@ -72,6 +85,7 @@ export function ScheduleSection(setup: LeagueSetup) {
   const { league, cricket } = setup;
   const form = useSettingsForm(setup);
   const { schedule, timeZone } = form.preview;
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   const uncovered = uncoveredMatches(schedule, cricket.matches, league.now);
   const gap =
@@ -81,7 +95,13 @@ export function ScheduleSection(setup: LeagueSetup) {
   const range = [...new Set([Math.min(...sizes), Math.max(...sizes)])].join(' to ');
   const effect = sizes.length > 0 ? `${describeSchedule(schedule)}. Matches in each: ${range}.` : undefined;
   const zoneHint = lockReason('timeZone', league) ?? 'Periods and midnight waivers keep to this clock.';
-  const edit = (periods: Span[]) => form.set({ schedule: { plan: null, periods } });
+  const edit = (periods: Span[], madeFrom?: LeagueSettings) =>
+    form.set({ schedule: { plan: null, periods } }, madeFrom);
+  const editor = {
+    onEdit: edit,
+    onOpen: (name: PeriodSheetName, place: PeriodPlace) =>
+      setSheet({ Sheet: SHEETS[name], place, saved: form.saved }),
+  };
 
   return (
     <SectionPage form={form} control="schedule" effect={effect}>
@@ -112,10 +132,17 @@ export function ScheduleSection(setup: LeagueSetup) {
               matches: cricket.matches,
             }}
             setup={setup}
-            onEdit={form.canEdit('schedule') ? edit : undefined}
+            editor={form.canEdit('schedule') ? editor : undefined}
           />
         ))}
       </Section>
+      {sheet && (
+        <sheet.Sheet
+          place={sheet.place}
+          onEdit={(periods) => edit(periods, sheet.saved)}
+          onClose={() => setSheet(null)}
+        />
+      )}
     </SectionPage>
   );
 }

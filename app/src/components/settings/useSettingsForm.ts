@@ -1,3 +1,4 @@
+import { UNCONFIRMED } from '@/api/ApiError';
 import { type LeagueSetup, wordingFor } from '@/components/league/useLeagueSetup';
 import { useForm } from '@/hooks/useForm';
 import { saveSettings } from '@/services/leagueSettings';
@@ -25,8 +26,13 @@ export function useSettingsForm(setup: LeagueSetup) {
   const { league, cricket } = setup;
   const facts = { ...league, ...cricket };
   const saved = settingsOf(league);
-  const changesIn = ({ seen, ...touched }: typeof UNTOUCHED) =>
+  const canEdit = (control: Control) => league.isCommissioner && !lockReason(control, league);
+  const editsIn = ({ seen, ...touched }: typeof UNTOUCHED) =>
     fitOrder(differences(seen, tidySettings(touched)).to, league.teams);
+  const changesIn = (edit: typeof UNTOUCHED) => {
+    const edits = editsIn(edit);
+    return pickSettings(edits, namesIn(edits).filter(canEdit));
+  };
 
   const form = useForm({
     initial: UNTOUCHED,
@@ -50,13 +56,17 @@ export function useSettingsForm(setup: LeagueSetup) {
   const errors = { ...settingsRefusal(saved, preview, facts)?.fields, ...form.errors };
   const replacing = namesIn(differences(saved, changes).to);
   const seen = fitOrder(form.values.seen, league.teams);
+  const isDirty = namesIn(differences(saved, values).to).length > 0;
+  // A save that got no answer shows itself in the reloaded settings.
+  const hasArrived = form.serverError?.code === UNCONFIRMED.code && !isDirty;
+  const dropped = namesIn(differences(saved, editsIn(form.values)).to).filter((name) => !canEdit(name));
 
   // Setting the well-formed values again clears their old errors, which an edit to another field may have mended.
-  const set = (edits: Changes) =>
+  const set = (edits: Changes, madeFrom = saved) =>
     form.set({
       ...wellFormed,
       ...edits,
-      seen: { ...seen, ...pickSettings(saved, namesIn(edits)), ...pickSettings(seen, replacing) },
+      seen: { ...seen, ...pickSettings(madeFrom, namesIn(edits)), ...pickSettings(seen, replacing) },
     });
 
   return {
@@ -72,12 +82,14 @@ export function useSettingsForm(setup: LeagueSetup) {
       .filter((name) => errors[name])
       .map(settingLabel),
     /** A failure that belongs to no field. */
-    message: form.serverError?.code === 'changedElsewhere' ? undefined : form.message,
+    message: hasArrived || form.serverError?.code === 'changedElsewhere' ? undefined : form.message,
     conflict: form.isBusy ? null : overwriteRefusal(saved, { replacing, seen }, wordingFor(setup)),
-    isDirty: namesIn(differences(saved, values).to).length > 0,
+    /** The labels of the settings whose unsaved edit was overtaken by a lock. */
+    dropped: dropped.map(settingLabel),
+    isDirty,
     isBusy: form.isBusy,
-    isSaved: form.isSaved,
-    canEdit: (control: Control) => league.isCommissioner && !lockReason(control, league),
+    isSaved: form.isSaved || hasArrived,
+    canEdit,
     describe: (name: api.SettingName) => describeSetting(name, saved, wordingFor(setup)),
     field: <Name extends api.SettingName>(name: Name) => ({
       label: settingLabel(name),
@@ -85,6 +97,7 @@ export function useSettingsForm(setup: LeagueSetup) {
       error: errors[name],
       onChange: (value: api.LeagueSettings[Name]) => set({ [name]: value }),
     }),
+    /** An edit that began earlier, as in a sheet, names the settings that it was made from. */
     set,
     submit: form.submit,
     reset: form.reset,
