@@ -1,11 +1,12 @@
 import { prepareUpgrade } from './backup/prepareUpgrade';
 import { catchUp } from './catchUp';
-import { systemClock } from './clock';
+import { SteadyClock } from './clock';
 import type { Context } from './context';
 import { openDatabase } from './db/database';
 import { consoleNotifier } from './notifier';
 import type { Settings } from './settings';
 import { openBus } from './signals/bus';
+import { keepMarking, resumeFromMark } from './signals/clockMark';
 
 export async function openContext(
   settings: Settings,
@@ -15,11 +16,14 @@ export async function openContext(
   if (!standIns.db) await prepareUpgrade(settings);
   const db = standIns.db ?? (await openDatabase(settings));
   const bus = await openBus(db, settings.databaseUrl, role);
+  const clock = new SteadyClock();
+  resumeFromMark(clock, settings.dataDir);
+  const stopMarking = role === 'server' ? keepMarking(clock, settings.dataDir) : undefined;
   return {
     settings,
     db,
     bus,
-    clock: systemClock,
+    clock,
     notifier: consoleNotifier,
     print: console.log,
     ...standIns,
@@ -27,6 +31,7 @@ export async function openContext(
       return catchUp(this, among);
     },
     async close() {
+      stopMarking?.();
       await bus.close();
       await db.destroy();
     },

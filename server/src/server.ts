@@ -1,16 +1,13 @@
 import swagger from '@fastify/swagger';
-import { endpoint } from '@fcl/core/protocol/endpoint';
-import { DONE, done } from '@fcl/core/protocol/fields';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import { addChores } from './addChores';
 import { Chores } from './chores';
 import type { Context } from './context';
 import manifest from '../../package.json' with { type: 'json' };
 import { answerError } from './http/answerError';
 import { guardRequests, guardOptions } from './http/guards';
-import { route, SECURITY_SCHEMES } from './http/route';
+import { SECURITY_SCHEMES } from './http/route';
 import { serveWebApp } from './http/webApp';
 import { ensurePracticeCup } from './practice/practiceCup';
 import { accountRoutes } from './routes/accounts';
@@ -18,6 +15,7 @@ import { calendarRoute } from './routes/calendar';
 import { commissionerRoutes } from './routes/commissioner';
 import { draftRoutes } from './routes/drafts';
 import { feedRoutes } from './routes/feed';
+import { healthRoute } from './routes/health';
 import { leagueRoutes } from './routes/leagues';
 import { marketRoutes } from './routes/market';
 import { mockRoutes } from './routes/mocks';
@@ -43,6 +41,7 @@ type Feature = (app: FastifyInstance) => void | Promise<void>;
 const FEATURES: Feature[] = [
   guardRequests,
   serveSocket,
+  healthRoute,
   accountRoutes,
   tournamentRoutes,
   photoRoute,
@@ -62,14 +61,6 @@ const FEATURES: Feature[] = [
   addChores,
   serveWebApp,
 ];
-
-const getHealth = endpoint({
-  method: 'GET',
-  path: '/health',
-  summary: 'Whether the server and its database answer',
-  access: 'public',
-  response: done,
-});
 
 /** The API, the socket and the web app. Closing the server closes its context. */
 export async function buildServer(context: Context): Promise<FastifyInstance> {
@@ -92,10 +83,6 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
   });
   for (const feature of FEATURES) await feature(app);
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
-  route(app, getHealth, async () => {
-    await sql`select 1`.execute(context.db);
-    return DONE;
-  });
   await ensurePracticeCup(context);
   return app;
 }

@@ -17,8 +17,10 @@ export function reportServer(didAnswer: boolean): void {
 }
 
 export async function isServerAt(url: string): Promise<boolean> {
-  const answer = await axios.get(`${url}/health`, { timeout: PROBE_PATIENCE_MS }).catch(() => null);
-  return done.safeParse(answer?.data).success;
+  const options = { timeout: PROBE_PATIENCE_MS, validateStatus: null };
+  const answer = await axios.get(`${url}/health`, options).catch(() => null);
+  // A server that cannot store anything can still be read.
+  return done.safeParse(answer?.data).success || answer?.data?.code === 'unavailable';
 }
 
 export const probeServer = async () => reportServer(await isServerAt(serverUrl()));

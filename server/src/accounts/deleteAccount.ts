@@ -1,5 +1,4 @@
 import type { Context } from '@fcl/server/context';
-import type { Db } from '@fcl/server/db/database';
 import { forgetAnswers } from '@fcl/server/http/actOnce';
 import { releaseTeamsOf } from '@fcl/server/phases/releaseTeams';
 import { forgetAttempts } from '@fcl/server/sessions/guesses';
@@ -22,15 +21,6 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   });
   bus.publish('accessRevoked', { userId });
   for (const leagueId of leagueIds) bus.publish('leagueChanged', { leagueId });
-  if (!settings.databaseUrl) await emptyWriteAheadLog(db);
-}
-
-/** SQLite's log still holds the old pages. It is emptied without waiting, as a backup may be reading it. */
-function emptyWriteAheadLog(db: Db): Promise<void> {
-  return db.connection().execute(async (connection) => {
-    const pragma = (text: string) => sql<{ timeout: number }>`pragma ${sql.raw(text)}`.execute(connection);
-    const [usual] = (await pragma('busy_timeout')).rows;
-    await pragma('busy_timeout = 0');
-    await pragma('wal_checkpoint(truncate)').finally(() => pragma(`busy_timeout = ${usual?.timeout}`));
-  });
+  // SQLite's log still holds the old pages. This does not wait for a backup that is reading it.
+  if (!settings.databaseUrl) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

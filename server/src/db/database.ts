@@ -29,7 +29,7 @@ export function inDataDir(dataDir: string, name: string): string {
 
 export function connectSqlite(file: string): Promise<Db> {
   const db: Db = new Kysely({
-    dialect: new SharedSqliteDialect(new Sqlite(file, { timeout: 10_000 })),
+    dialect: new SharedSqliteDialect(new Sqlite(file, { timeout: 0 })),
   });
   return prepare(db, async () => {
     await refuseNewerDatabase(db);

@@ -25,9 +25,10 @@ export class Rooms {
     this.services = {
       context,
       committer: new Committer(context.db),
-      downtime: new DowntimeWatch(context, (downMs) =>
-        this.byDraftId.forEach((room) => room.post({ type: 'downtime', downMs })),
-      ),
+      downtime: new DowntimeWatch(context, {
+        onDowntime: (downMs) => this.byDraftId.forEach((room) => room.post({ type: 'downtime', downMs })),
+        onLockedOut: () => this.byDraftId.forEach((room) => room.isLoaded && room.sequencer.answerReads()),
+      }),
       others: this.cluster.peers,
     };
     this.followSignals();

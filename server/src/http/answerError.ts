@@ -1,4 +1,5 @@
 import type { Refusal } from '@fcl/core/refusal';
+import { isLockError } from '@fcl/server/db/sqliteDriver';
 import { logFailure } from '@fcl/server/log';
 import { Refused, TooMany } from '@fcl/server/refused';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
@@ -17,6 +18,11 @@ export function toRefused(error: FastifyError, request: FastifyRequest): Refused
   if (hasZodFastifySchemaValidationErrors(error))
     return new Refused(400, describeInvalidFields(error.validation));
   if (statusCode < 500) return new Refused(statusCode, { code: 'badRequest', message });
+  if (isLockError(error))
+    return new Refused(503, {
+      code: 'unavailable',
+      message: 'The server is busy, and nothing was saved. Try again.',
+    });
   logFailure(`${request.method} ${request.routeOptions.url} failed`, error);
   return new Refused(500, { code: 'serverError', message: 'The server had a problem. Please try again.' });
 }

@@ -1,4 +1,7 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
 import type { Context } from '@fcl/server/context';
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 
 type Host = Pick<Context, 'db' | 'settings'>;
@@ -23,4 +26,18 @@ export async function dropListeners({ db }: Host): Promise<number> {
     select pg_terminate_backend(pid, 5000) from pg_stat_activity
     where datname = current_database() and application_name = 'fcl_signals'`.execute(db);
   return rows.length;
+}
+
+/** Takes SQLite's write lock, as a suspended `fcl` would hold it. Gives the function that lets go. */
+export function holdWriteLock({ settings }: Host): () => void {
+  const other = new Sqlite(join(settings.dataDir, 'fcl.sqlite'));
+  other.exec('begin immediate');
+  return () => void other.close();
+}
+
+/** Lets a process write no more to any file, as on a full disk. Needs Linux. Gives the function that mends it. */
+export function fillDisk(pid: number): () => void {
+  const limitFiles = (bytes: string) => void execFileSync('prlimit', [`--pid=${pid}`, `--fsize=${bytes}:`]);
+  limitFiles('0');
+  return () => limitFiles('unlimited');
 }

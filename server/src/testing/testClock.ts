@@ -16,6 +16,7 @@ export class TestClock implements Clock {
 
   now = () => (this.frozenAt ?? Date.now()) + this.skippedMs;
   realNow = () => this.stalledMs;
+  notBefore = () => undefined;
 
   after(delayMs: number, action: () => void) {
     const timer = { dueAt: this.now() + delayMs, action };

@@ -30,7 +30,10 @@ export class Peers implements OtherProcesses {
     private readonly context: Context,
     private readonly listener: PeerListener,
   ) {
-    context.bus.subscribe('processAlive', ({ processId }) => this.hear(processId));
+    context.bus.subscribe('processAlive', ({ processId, now }) => {
+      context.clock.notBefore(now);
+      this.hear(processId);
+    });
     context.bus.subscribe('roomPresence', ({ processId }) => this.hear(processId));
     context.bus.subscribe('roomCarried', ({ questionId }) => this.questions.get(questionId)?.(true));
   }
@@ -80,7 +83,7 @@ export class Peers implements OtherProcesses {
   }
 
   private beat(): void {
-    this.context.bus.tellOthers('processAlive', { processId: this.processId });
+    this.context.bus.tellOthers('processAlive', { processId: this.processId, now: this.context.clock.now() });
     for (const [processId, peer] of this.processes) {
       if (!this.isQuiet(processId)) continue;
       if (!peer.wasQuiet) this.listener.onQuiet(processId);

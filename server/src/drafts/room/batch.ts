@@ -32,7 +32,7 @@ export class Batch {
   }
 
   takeServerMove(move: Move, now: number): this {
-    const events = eventsOf(decide(this.state, move, now, this.room.facts));
+    const events = eventsOf(decide(this.state, move, this.notBeforeClock(now), this.room.facts));
     if (events.length === 0) throw new Error(`The server's own "${move.command.type}" came to nothing.`);
     this.add(move, { events });
     return this;
@@ -52,7 +52,7 @@ export class Batch {
     if (this.isRepeat(actor.teamId, commandId)) return this.answer(submission, null);
     if (this.room.seating.hasLeagueEnded) return this.answer(submission, LEAGUE_ENDED);
     // Judged as of its arrival, so that a queue in the server makes nobody late.
-    const at = Math.max(submission.at, this.state.clock?.startedAt ?? 0);
+    const at = this.notBeforeClock(submission.at);
     const move = { actor, command };
     const decision =
       refuse(tooManyCommandsRefusal(this.room.history.countCommandsOf(actor.teamId))) ??
@@ -63,6 +63,10 @@ export class Batch {
       (events.length === 0 || this.add(move, { teamId: actor.teamId, commandId, events })) &&
       this.answer(submission, null)
     );
+  }
+
+  private notBeforeClock(at: number): number {
+    return Math.max(at, this.state.clock?.startedAt ?? 0);
   }
 
   private isRepeat(teamId: string, commandId: string): boolean {

@@ -3,10 +3,8 @@ import { type Move, SERVER } from '@fcl/core/draft/room';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { SECOND } from '@fcl/core/time';
 import type { Audience } from './audience';
+import { ALWAYS_AN_OUTAGE_MS } from './downtimeWatch';
 import type { OtherProcesses } from './services';
-
-/** Shorter downtime stops only a clock that it ran out, or all but. */
-const ALWAYS_AN_OUTAGE_MS = 5 * SECOND;
 
 export const OUTAGE_PAUSE: Move = { actor: SERVER, command: { type: 'outage' } };
 

@@ -44,6 +44,10 @@ export class Room {
     return this.history.state;
   }
 
+  get isLoaded(): boolean {
+    return this.facts.pool !== EMPTY_POOL;
+  }
+
   get isUnused(): boolean {
     return this.audience.teamIds.size === 0 && this.sequencer.isIdle && !this.sequencer.hasMovePlanned;
   }

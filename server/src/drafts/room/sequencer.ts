@@ -68,6 +68,11 @@ export class Sequencer {
     this.startSoon();
   }
 
+  /** While nothing can be written nothing can change, so reads need not wait behind the writes. */
+  answerReads(): void {
+    for (const read of this.mailbox.all('read')) this.mailbox.finish(read);
+  }
+
   /** Whoever woke the room finishes first, and may post more. */
   private startSoon(): void {
     queueMicrotask(() => void this.run());
