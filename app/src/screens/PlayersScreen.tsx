@@ -1,3 +1,4 @@
+import { useLeagueSetup } from '@/components/league/useLeagueSetup';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
@@ -22,13 +23,14 @@ export function PlayersScreen({ leagueId }: LeagueTabProps) {
   const [filter, setFilter] = useState(EVERY_PLAYER);
   const [isRefreshing, startRefresh] = useTransition();
   const query = useServerData(leaguePlayersQuery(leagueId));
+  const realTeams = useLeagueSetup(leagueId).data?.cricket.realTeams ?? [];
 
   return (
     <SeasonScreen leagueId={leagueId} surface="light" layout="list">
       <Loaded query={query}>
         {(players) => (
           <FlatList
-            data={findPlayers(players, filter)}
+            data={findPlayers(players, realTeams, filter)}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <FoundPlayer player={item} sortBy={filter.sortBy} />}
             keyboardShouldPersistTaps="handled"

@@ -7,7 +7,7 @@ export type SheetChoice =
   | { name: 'player'; playerId: string }
   | { name: 'team'; teamId: string }
   | { name: 'rewind'; pickNo: number }
-  | { name: 'menu' | 'filters' | 'start' | 'tools' | 'clocks' };
+  | { name: 'menu' | 'filters' | 'pastePlan' | 'start' | 'tools' | 'clocks' };
 
 export interface DraftView {
   /** Latest first. A wide screen has several groups of panels, and each shows its latest. */

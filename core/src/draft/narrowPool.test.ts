@@ -9,7 +9,7 @@ const POOL = [
   { name: 'New Face', rank: 2, role: 'bowl', realTeamId: 'kkr', past: null },
   { name: 'One Maiden', rank: 3, role: 'bat', realTeamId: 'mi', past: bowled(6, 0) },
   { name: 'Jasprit Bumrah', rank: 4, role: 'bowl', realTeamId: 'mi', past: bowled(60, 60) },
-];
+].map((player) => ({ ...player, id: player.name }));
 
 test.each([
   ['a search ignores case, accents and word order', { search: 'RUSS andre' }, [1]],
@@ -20,5 +20,13 @@ test.each([
     [4, 1, 2, 3],
   ],
 ])('%s', (_, filter, ranks) => {
-  expect(narrowPool(POOL, { ...NO_FILTER, ...filter }).map(({ rank }) => rank)).toEqual(ranks);
+  expect(narrowPool(POOL, [], { ...NO_FILTER, ...filter }).map(({ rank }) => rank)).toEqual(ranks);
+});
+
+test("a part-timer's few cheap overs do not top Economy", () => {
+  const pool = [
+    { name: 'Part Timer', rank: 1, past: bowled(30, 20) },
+    { name: 'Spearhead', rank: 2, past: bowled(600, 660) },
+  ];
+  expect(narrowPool(pool, [], { ...NO_FILTER, sortBy: 'economy' }).map(({ rank }) => rank)).toEqual([2, 1]);
 });

@@ -25,8 +25,8 @@ const PLAYERS = [
     teamId: 'B',
     season: totals({ ballsBowled: 24, runsConceded: 20 }),
   },
-];
-const namesFound = (filter) => findPlayers(PLAYERS, { ...EVERY_PLAYER, ...filter }).map(({ name }) => name);
+].map((player) => ({ ...player, id: player.name }));
+const namesFound = (filter) => findPlayers(PLAYERS, [], { ...EVERY_PLAYER, ...filter }).map(({ name }) => name);
 
 test('filters narrow the pool together', () => {
   expect(namesFound({ search: 'ZOE' })).toEqual(['Zoë']);

@@ -1,5 +1,6 @@
+import type { RealTeam } from '@fcl/core/protocol/cricket';
 import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
-import { NO_FILTER, passesFilter, type PoolFilter } from '@fcl/core/tournament/poolFilter';
+import { NO_FILTER, filterPlayers, type PoolFilter } from '@fcl/core/tournament/poolFilter';
 import { bestFirst } from './rankPoints';
 
 export interface PlayerFilter extends PoolFilter {
@@ -8,10 +9,8 @@ export interface PlayerFilter extends PoolFilter {
 
 export const EVERY_PLAYER: PlayerFilter = { ...NO_FILTER, freeAgentsOnly: false };
 
-export function findPlayers(players: readonly LeaguePlayer[], filter: PlayerFilter): LeaguePlayer[] {
+export function findPlayers(players: readonly LeaguePlayer[], realTeams: readonly RealTeam[], filter: PlayerFilter): LeaguePlayer[] {
   const { freeAgentsOnly, sortBy } = filter;
-  const found = players.filter(
-    (player) => (!freeAgentsOnly || player.teamId === null) && passesFilter(player, filter),
-  );
+  const found = filterPlayers(players, realTeams, filter).filter(({ teamId }) => !freeAgentsOnly || teamId === null);
   return sortBy ? found.sort((a, b) => bestFirst(sortBy, a.season, b.season)) : found;
 }

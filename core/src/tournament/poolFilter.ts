@@ -1,6 +1,6 @@
+import { type Searchable, searchPlayers } from './searchPlayers';
 import type { CategoryId } from '@fcl/core/cricket/categories';
-import type { Player, Role } from '@fcl/core/protocol/cricket';
-import { matchesSearch } from '@fcl/core/text/search';
+import type { Player, RealTeam, Role } from '@fcl/core/protocol/cricket';
 
 export interface PoolFilter {
   search: string;
@@ -12,10 +12,12 @@ export interface PoolFilter {
 
 export const NO_FILTER: PoolFilter = { search: '', role: null, realTeamId: null, sortBy: null };
 
-export const passesFilter = (
-  player: Pick<Player, 'name' | 'role' | 'realTeamId'>,
+/** The search is over the whole list, so that a name which a filter hides is not taken for a typo. */
+export const filterPlayers = <Listed extends Searchable & Pick<Player, 'role'>>(
+  players: readonly Listed[],
+  realTeams: readonly RealTeam[],
   { search, role, realTeamId }: PoolFilter,
 ) =>
-  (!role || player.role === role) &&
-  (!realTeamId || player.realTeamId === realTeamId) &&
-  (!search || matchesSearch(player.name, search));
+  searchPlayers(players, realTeams, search).filter(
+    (player) => (!role || player.role === role) && (!realTeamId || player.realTeamId === realTeamId),
+  );

@@ -1,49 +1,56 @@
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
 import { usePalette } from '@/theme/surface';
 import { space } from '@/theme/tokens';
 import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
-import { StyleSheet, View } from 'react-native';
+import { formatCategory } from '@fcl/core/cricket/categoryValue';
+import type { PlayingRecord } from '@fcl/core/protocol/cricket';
+import { countOf } from '@fcl/core/text/phrases';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Line } from './Line';
 import { useRules } from './selectors';
 
-interface Props {
-  figureFor: (category: CategoryId, index: number) => string;
-  oneRow?: boolean;
+function explain(category: CategoryId, past: PlayingRecord): string {
+  const { label, definition, rate } = CATEGORIES[category];
+  return `${label}: ${definition}${rate ? ` From ${countOf(rate.balls(past), 'ball')}.` : ''}`;
 }
 
-/** A small tile for each category that this draft counts. */
-export function CategoryTiles({ figureFor, oneRow }: Props) {
-  const { card, border } = usePalette();
+/** A player's past in each category that this draft counts. A tap on one says what it means. */
+export function CategoryTiles({ past }: { past: PlayingRecord }) {
+  const { card, border, accent } = usePalette();
+  const [asked, setAsked] = useState<CategoryId>();
   return (
-    <Row wrap={!oneRow} gap="xs">
-      {useRules().enabledCategories.map((category, index) => {
-        const figure = figureFor(category, index);
-        const { label, shortLabel } = CATEGORIES[category];
-        return (
-          <View
-            key={category}
-            accessible
-            role="group"
-            aria-label={`${label}: ${figure}`}
-            style={[styles.tile, { backgroundColor: card, borderColor: border }]}
-          >
-            <Line variant="label">{figure}</Line>
-            <Line variant="caption">{shortLabel}</Line>
-          </View>
-        );
-      })}
-    </Row>
+    <Column gap="xs">
+      <Row wrap gap="xs" style={styles.tiles}>
+        {useRules().enabledCategories.map((category) => {
+          const figure = formatCategory(category, past);
+          const { label, shortLabel, rate } = CATEGORIES[category];
+          const balls = rate?.balls(past);
+          return (
+            <Tappable
+              key={category}
+              aria-label={`${label}: ${figure}`}
+              onPress={() => setAsked(category)}
+              style={[styles.tile, { backgroundColor: card, borderColor: category === asked ? accent : border }]}
+            >
+              <Line variant="label">{figure}</Line>
+              <Line variant="caption">{balls ? `${shortLabel} · ${countOf(balls, 'ball')}` : shortLabel}</Line>
+            </Tappable>
+          );
+        })}
+      </Row>
+      <Text variant="detail" aria-live="polite" style={styles.meaning}>
+        {asked ? explain(asked, past) : 'Tap a figure for its meaning.'}
+      </Text>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: '18%',
-    alignItems: 'center',
-    paddingVertical: space.xs,
-    borderRadius: space.sm,
-    borderWidth: 1,
-  },
+  tiles: { alignItems: 'stretch' },
+  tile: { flexGrow: 1, minWidth: 52, alignItems: 'center', paddingHorizontal: space.xs, borderRadius: space.sm, borderWidth: 1 },
+  // Two lines, so that nothing below moves when a meaning appears.
+  meaning: { minHeight: 38 },
 });

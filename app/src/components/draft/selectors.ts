@@ -1,3 +1,5 @@
+import { holdingsOf } from '@fcl/core/draft/availablePlayers';
+import { useMemo } from 'react';
 import { useIsOnline } from '@/stores/connection';
 import { type LiveDraft, useDraft } from '@/stores/draft';
 import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
@@ -18,6 +20,12 @@ export const useIsAuction = () => useDraft(({ state }) => state.rules.draftType 
 export const useTeam = (teamId: string) => useDraft(({ state }) => findTeam(state, teamId));
 export const useMyTeam = () => useTeam(useRoom().myTeamId);
 export const useIsOnAuto = (teamId: string) => useDraft(({ state }) => state.autoTeamIds.includes(teamId));
+
+/** By player id: whoever is on a team. */
+export function useHoldings() {
+  const [picks, rules] = [usePicks(), useRules()];
+  return useMemo(() => new Map(holdingsOf({ picks, rules }).map((held) => [held.playerId, held])), [picks, rules]);
+}
 
 /** Whether the room is waiting for this user alone: to pick, to nominate or to answer a Right to Match. */
 export function useIsMyTurn(): boolean {

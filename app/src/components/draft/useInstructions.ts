@@ -61,10 +61,6 @@ export const setQueued =
     queue: isQueued ? [...new Set([...queue, playerId])] : queue.filter((id) => id !== playerId),
   });
 
-export const swapQueued =
-  (oneId: string, otherId: string): InstructionsChange =>
-  ({ queue }) => ({ queue: queue.map((id) => (id === oneId ? otherId : id === otherId ? oneId : id)) });
-
 export type LimitList = 'ceilings' | 'matchLimits';
 
 /** A null amount clears the limit. */

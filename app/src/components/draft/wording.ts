@@ -1,3 +1,5 @@
+import type { Holding } from '@fcl/core/draft/availablePlayers';
+import { countOf } from '@fcl/core/text/phrases';
 import { dotted } from '@/format/dotted';
 import type { LiveDraft } from '@/stores/draft';
 import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
@@ -26,8 +28,9 @@ function roleShownBy({ runs, wickets }: PlayingRecord, role: Role | null): Role 
 /** A player's past in one category, or else in the two that say most about his role. */
 export function describePast({ role, past }: PoolPlayer, category: CategoryId | null): string {
   if (!past) return 'No past figures';
+  const balls = category && CATEGORIES[category].rate?.balls(past);
   const shown = category ? [category] : TELLING_CATEGORIES[roleShownBy(past, role)];
-  return dotted(...shown.map((id) => `${formatCategory(id, past)} ${CATEGORIES[id].shortLabel}`));
+  return dotted(...shown.map((id) => `${formatCategory(id, past)} ${CATEGORIES[id].shortLabel}`), typeof balls === 'number' && countOf(balls, 'ball'));
 }
 
 export function describeLimits({ ceilings, matchLimits }: Instructions, playerId: string): string {
@@ -39,3 +42,6 @@ export function describeAttendance({ state, presentTeamIds }: LiveDraft): string
   const managed = state.teams.filter(({ isBot }) => !isBot);
   return `${managed.filter(({ id }) => presentTeamIds.has(id)).length} of ${managed.length} here`;
 }
+
+export const describeHolding = ({ price }: Holding, buyer: string) =>
+  price === null ? `Drafted by ${buyer}` : `Sold for ${price} to ${buyer}`;

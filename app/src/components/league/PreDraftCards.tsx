@@ -1,3 +1,4 @@
+import { CalendarButton } from '@/components/share/CalendarButton';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
@@ -67,6 +68,7 @@ function DraftCard({ league: { id: leagueId, draftId, phase, rules } }: { league
         />
         <Button grow compact label="Enter draft room" onPress={enterRoom} />
       </Row>
+      <CalendarButton leagueId={leagueId} />
     </ListCard>
   );
 }

@@ -1,6 +1,6 @@
 import { player } from '@fcl/core/draft/testing/pools';
 import { expect, test } from 'vitest';
-import { readPlan } from './readPlan';
+import { planTooLarge, readPlan } from './readPlan';
 
 const FRANCHISES = [
   { id: 'n', name: 'Northland', shortCode: 'NOR' },
@@ -51,3 +51,8 @@ test.each(['Quill 12.5', 'Quill\t1,5', 'Quill,1,5', 'Quill 0', 'Quill 1000', 'Qu
     ]);
   },
 );
+
+test('a list past the limit is refused with the limit', () => {
+  expect(planTooLarge('Rao\n'.repeat(500))).toBeNull();
+  expect(planTooLarge('Rao\n'.repeat(501))).toContain('500 rows');
+});

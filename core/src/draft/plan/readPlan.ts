@@ -1,10 +1,11 @@
 import { AUCTION_BUDGET } from '@fcl/core/protocol/constants';
 import type { PoolPlayer, RealTeam } from '@fcl/core/protocol/cricket';
-import { type PastedRow, pastedRows } from '@fcl/core/text/pastedRows';
+import { type PastedRow, pastedRows, pasteTooLong } from '@fcl/core/text/pastedRows';
 import { lettersOf } from '@fcl/core/text/words';
 import { playersNamed } from '@fcl/core/tournament/playersNamed';
 
-export const MOST_PLAN_ROWS = 500;
+const MOST_CELLS = 5000;
+const MOST_ROWS = 500;
 const PRICE_HEADING = /^(my)?(price|limit|max|maximum|maxbid|bid|bidupto|upto|ceiling|budget|value)$/;
 const NAME_HEADING = /^(player|players|name|playername)$/;
 const LIST_MARK = /^(\d+[.)]\s*|\d+\s+(?=\p{L})|[-–•*]\s*)/u;
@@ -42,13 +43,24 @@ function readLimit(amounts: string[]): Pick<PlanLine, 'limit' | 'priceFault'> {
 const columnOf = (heading: RegExp, row: PastedRow | undefined) =>
   row?.cells.findIndex((cell) => heading.test(lettersOf(cell))) ?? -1;
 
+/** Why a text is too large to be a plan; null if it is not. */
+export function planTooLarge(text: string): string | null {
+  const tooLong = pasteTooLong(text);
+  if (tooLong) return tooLong;
+  const rows = pastedRows(text);
+  const isTooLarge = rows.length > MOST_ROWS || rows.flatMap(({ cells }) => cells).length > MOST_CELLS;
+  return isTooLarge ? `That is too large. Paste at most ${MOST_ROWS} rows and ${MOST_CELLS} cells.` : null;
+}
+
 /** A list of names with optional prices, from a spreadsheet or a note. Nothing is guessed. */
 export function readPlan(
   text: string,
   pool: readonly PoolPlayer[],
   realTeams: readonly RealTeam[],
 ): PlanLine[] {
-  const named = playersNamed(pool);
+  const fits = playersNamed(pool);
+  const known = new Map<string, PoolPlayer[]>();
+  const named = (name: string) => known.get(name) ?? known.set(name, AMOUNT.test(name) ? [] : fits(name)).get(name) ?? [];
   const franchiseOf = (part: string) =>
     realTeams.find(({ name, shortCode }) => [name, shortCode].map(lettersOf).includes(lettersOf(part)));
 

@@ -1,12 +1,11 @@
 import { CategoryTiles } from '@/components/draft/CategoryTiles';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsWide } from '@/hooks/useIsWide';
-import { formatCategory } from '@fcl/core/cricket/categoryValue';
 import { memo } from 'react';
 
 /** A wide screen has room for a player's figures beside the buttons; on a phone they are a tap away. */
 export const PastFigures = memo(function PastFigures({ playerId }: { playerId: string }) {
   const past = useRoom().pool.byId.get(playerId)?.past;
   if (!useIsWide() || !past) return null;
-  return <CategoryTiles oneRow figureFor={(category) => formatCategory(category, past)} />;
+  return <CategoryTiles past={past} />;
 });

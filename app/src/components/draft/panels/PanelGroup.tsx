@@ -8,7 +8,7 @@ import { ScrollView } from 'react-native';
 import { Board } from './Board';
 import { History } from './History';
 import { Pool } from './Pool';
-import { Queue } from './Queue';
+import { Queue } from '@/components/draft/plan/Queue';
 import { Teams } from './Teams';
 
 const PANELS = { Pool, Board, Teams, Queue, History, Squad: MySquad };

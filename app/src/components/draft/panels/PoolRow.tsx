@@ -1,8 +1,9 @@
+import type { Holding } from '@fcl/core/draft/availablePlayers';
 import { Avatar } from '@/components/Avatar';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { type InstructionsChange, setQueued } from '@/components/draft/useInstructions';
-import { describePast } from '@/components/draft/wording';
+import { describeHolding, describePast } from '@/components/draft/wording';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { roleLabel } from '@/format/cricket';
@@ -14,7 +15,7 @@ import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-export const POOL_ROW_HEIGHT = 52;
+export const POOL_ROW_HEIGHT = 46;
 
 interface Props {
   player: PoolPlayer;
@@ -23,6 +24,8 @@ interface Props {
   sortBy: CategoryId | null;
   /** The suggested price, in an auction. */
   price: number | undefined;
+  /** Set once he is on a team. */
+  holding: Holding | undefined;
   isQueued: boolean;
   onChangeInstructions: (change: InstructionsChange) => void;
 }
@@ -32,10 +35,11 @@ export const PoolRow = memo(function PoolRow({
   place,
   sortBy,
   price,
+  holding,
   isQueued,
   onChangeInstructions,
 }: Props) {
-  const { franchise, openSheet } = useRoom();
+  const { franchise, teamOrYou, openSheet } = useRoom();
   const { id, name, rank, role, realTeamId } = player;
   const isOnline = useIsOnline();
   const means = `${place} ${id}`;
@@ -46,7 +50,7 @@ export const PoolRow = memo(function PoolRow({
         onPress={() => openSheet({ name: 'player', playerId: id })}
         style={styles.player}
       >
-        <Avatar player={player} size={36} />
+        <Avatar player={player} size={34} />
         <View style={styles.lines}>
           <View style={styles.line}>
             <Line variant="label">{name}</Line>
@@ -55,20 +59,20 @@ export const PoolRow = memo(function PoolRow({
             )}
           </View>
           <View style={styles.line}>
-            <Line variant="caption" style={styles.plain}>
-              {dotted(`#${rank} ${roleLabel(role)}`, franchise(realTeamId))}
+            <Line variant="caption" style={[styles.plain, holding && styles.figure]}>
+              {dotted(!holding && `${player.past ? `#${rank} ` : ''}${roleLabel(role)}`, franchise(realTeamId))}
             </Line>
             <Line
               variant="caption"
-              tone={sortBy ? 'accent' : 'muted'}
-              style={[styles.figure, !sortBy && styles.plain]}
+              tone={sortBy || holding ? 'accent' : 'muted'}
+              style={!holding && [styles.figure, !sortBy && styles.plain]}
             >
-              {describePast(player, sortBy)}
+              {holding ? describeHolding(holding, teamOrYou(holding.teamId, 'you')) : describePast(player, sortBy)}
             </Line>
           </View>
         </View>
       </Tappable>
-      <Tappable
+      {!holding && (<Tappable
         style={styles.star}
         aria-label={isQueued ? `Remove ${name} from your queue` : `Queue ${name}`}
         means={means}
@@ -76,7 +80,7 @@ export const PoolRow = memo(function PoolRow({
         onPress={() => onChangeInstructions(setQueued(id, !isQueued))}
       >
         <Icon name={isQueued ? 'star' : 'star-outline'} tone={isQueued ? 'accent' : 'muted'} />
-      </Tappable>
+      </Tappable>)}
     </View>
   );
 });

@@ -1,18 +1,10 @@
+import { useTypedLimit } from '@/components/draft/useTypedLimit';
 import { Button } from '@/components/Button';
-import {
-  type LimitList,
-  setLimit,
-  useChangeInstructions,
-  useInstructions,
-} from '@/components/draft/useInstructions';
+import { type LimitList } from '@/components/draft/useInstructions';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { TextBox } from '@/components/TextField';
-import { typedWholeNumber } from '@/format/typedNumber';
-import { useDraft } from '@/stores/draft';
-import { limitOn } from '@fcl/core/draft/instructions';
-import { instructionsSchema } from '@fcl/core/protocol/draftInstructions';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 interface Props {
@@ -23,40 +15,21 @@ interface Props {
 }
 
 export function LimitField({ list, playerId, label, hint }: Props) {
-  const saved = String(limitOn(useInstructions()[list], playerId)?.amount ?? '');
-  const change = useChangeInstructions();
-  const refuse = useDraft((draft) => draft.refuse);
-  const [typed, setTyped] = useState<string>();
+  const limit = useTypedLimit(list, playerId, label);
+  const { saved, text, clear } = limit;
   const [error, setError] = useState<string>();
-  const text = typed ?? saved;
   const isClearing = saved !== '' && (text === saved || text === '');
 
-  const amount = instructionsSchema.shape[list].element.shape.amount.safeParse(typedWholeNumber(text));
-  const fault = amount.error?.issues[0]?.message;
-
-  function type(next?: string) {
-    setTyped(next);
+  function type(next: string) {
+    limit.type(next);
     setError(undefined);
   }
 
   function save() {
-    if (!amount.success) return setError(fault);
-    type();
-    change(setLimit(list, playerId, amount.data));
+    if (limit.fault) return setError(limit.fault);
+    limit.keep();
     Keyboard.dismiss();
   }
-
-  function clear() {
-    type();
-    change(setLimit(list, playerId, null));
-  }
-
-  const keepWhatWasTyped = useEffectEvent(() => {
-    if (text === saved) return;
-    if (text === '' || amount.success) change(setLimit(list, playerId, amount.data ?? null));
-    else refuse(`“${label} ${text}” was not saved. ${fault}`);
-  });
-  useEffect(() => () => keepWhatWasTyped(), []);
 
   return (
     <Row>

@@ -1,3 +1,4 @@
+import { PastePlanSheet } from '@/components/draft/plan/PastePlanSheet';
 import { useRoom, useView } from '@/components/draft/roomContext';
 import { Squad } from '@/components/draft/Squad';
 import { SheetSequence } from '@/components/SheetWindow';
@@ -14,6 +15,7 @@ import { ToolsSheet } from './ToolsSheet';
 const PLAIN_SHEETS = {
   menu: MenuSheet,
   filters: FilterSheet,
+  pastePlan: PastePlanSheet,
   start: StartSheet,
   tools: ToolsSheet,
   clocks: ClocksSheet,

@@ -15,7 +15,6 @@ import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { roleLabel } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
-import { formatCategory } from '@fcl/core/cricket/categoryValue';
 import { countOf } from '@fcl/core/text/phrases';
 import { LimitField } from './LimitField';
 import { RoomSheet } from './RoomSheet';
@@ -51,7 +50,7 @@ export function PlayerSheet({ playerId }: { playerId: string }) {
             {dotted(`Rank ${rank}`, fate, suggested !== undefined && `Suggested ${suggested}`)}
           </Text>
           <Text variant="caption">
-            {past ? countOf(past.matches, 'past match', 'past matches') : 'No past figures'}
+            {past ? countOf(past.matches, 'past match', 'past matches') : 'No past figures, so his rank says little'}
           </Text>
         </Column>
         {canPlan && (
@@ -66,7 +65,7 @@ export function PlayerSheet({ playerId }: { playerId: string }) {
           />
         )}
       </Row>
-      {past && <CategoryTiles figureFor={(category) => formatCategory(category, past)} />}
+      {past && <CategoryTiles past={past} />}
       {canPlan && suggested !== undefined && (
         <LimitField
           list="ceilings"

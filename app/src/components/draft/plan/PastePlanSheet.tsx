@@ -1,0 +1,103 @@
+import { Button } from '@/components/Button';
+import { Chips } from '@/components/Chips';
+import { useRoom } from '@/components/draft/roomContext';
+import { useHoldings, useIsAuction } from '@/components/draft/selectors';
+import { RoomSheet } from '@/components/draft/sheets/RoomSheet';
+import { useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
+import { Column } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { dotted } from '@/format/dotted';
+import { space } from '@/theme/tokens';
+import { addToPlan } from '@fcl/core/draft/plan/editPlan';
+import { type PlanLine, planTooLarge, readPlan } from '@fcl/core/draft/plan/readPlan';
+import { instructionsSchema } from '@fcl/core/protocol/draftInstructions';
+import { countOf } from '@fcl/core/text/phrases';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+export function PastePlanSheet() {
+  const { pool, realTeams, closeSheet, playerName } = useRoom();
+  const isAuction = useIsAuction();
+  const holdings = useHoldings();
+  const instructions = useInstructions();
+  const change = useChangeInstructions();
+  const [text, setText] = useState('');
+  const [chosenIds, setChosenIds] = useState<ReadonlyMap<string, string>>(new Map());
+  const readText = useDeferredValue(text);
+  const { tooLarge, lines } = useMemo(() => {
+    const tooLarge = planTooLarge(readText);
+    return { tooLarge, lines: tooLarge ? [] : readPlan(readText, pool.players, realTeams) };
+  }, [readText, pool, realTeams]);
+
+  const playerIdOf = ({ players, text }: PlanLine) => (players.length === 1 ? players[0]?.id : chosenIds.get(text));
+  function doubtAbout(line: PlanLine): string | null {
+    if (line.players.length === 0) return 'Nobody in this draft has that name.';
+    if (holdings.has(playerIdOf(line) ?? '')) return 'He is drafted already.';
+    if (isAuction && line.priceFault) return `${line.priceFault} He gets no limit.`;
+    return line.players.length > 1 ? 'Which one?' : null;
+  }
+  const entries = lines.flatMap((line) => {
+    const playerId = playerIdOf(line);
+    return playerId && !holdings.has(playerId) ? { playerId, limit: isAuction ? line.limit : null } : [];
+  });
+  const tooMany = instructionsSchema.safeParse({ ...instructions, ...addToPlan(instructions, entries) }).error;
+
+  function add() {
+    change((current) => addToPlan(current, entries));
+    closeSheet();
+  }
+
+  const footer = (
+    <Button online label={`Add ${countOf(entries.length, 'player')}`} disabled={entries.length === 0 || !!tooMany} means={JSON.stringify(entries)} onPress={add} />
+  );
+  return (
+    <RoomSheet title="Paste a list" footer={footer}>
+      <TextField
+        multiline
+        label={isAuction ? 'Names, with a limit if you like' : 'Names, best first'}
+        placeholder={isAuction ? 'Bumrah 120\nShubman Gill' : 'Bumrah\nShubman Gill'}
+        error={tooLarge ?? tooMany?.issues[0]?.message}
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+        style={styles.box}
+      />
+      {lines.map((line, index) => {
+        const doubt = doubtAbout(line);
+        return doubt && <Doubt key={index} line={line} doubt={doubt} chosenId={chosenIds.get(line.text)} onChoose={(id) => setChosenIds(new Map(chosenIds).set(line.text, id))} />;
+      })}
+      {entries.length > 0 && (
+        <Text variant="detail" tone="good">
+          {entries.map(({ playerId, limit }) => dotted(playerName(playerId), limit !== null && `up to ${limit}`)).join('\n')}
+        </Text>
+      )}
+    </RoomSheet>
+  );
+}
+
+interface DoubtProps {
+  line: PlanLine;
+  doubt: string;
+  chosenId: string | undefined;
+  onChoose: (playerId: string) => void;
+}
+
+function Doubt({ line: { text, players }, doubt, chosenId, onChoose }: DoubtProps) {
+  const { franchise } = useRoom();
+  return (
+    <Column gap="xs">
+      <Text variant="detail" tone="bad" numberOfLines={3}>{`“${text}”: ${doubt}`}</Text>
+      {players.length > 1 && (
+        <Chips
+          label={text}
+          choices={players.map(({ id, name, realTeamId }) => ({ value: id, label: dotted(name, franchise(realTeamId)) }))}
+          value={chosenId}
+          onChange={(id) => id && onChoose(id)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ box: { height: 110, paddingVertical: space.sm, textAlignVertical: 'top' } });
