@@ -20,12 +20,16 @@ test('a plan is pasted, priced and reordered on one screen', async ({ server, op
 
   await test.step('doubtful lines are shown, and never guessed', async () => {
     await tap(queue, 'Paste a list');
-    await sheet(page).getByRole('textbox').fill('1. Bumrah - 120\nV Kohli\nPandya 80\nDon Bradman 500\nM.S. Dhoni 12.5');
+    await sheet(page)
+      .getByRole('textbox')
+      .fill('1. Bumrah - 120\nV Kohli\nPandya 80\nDon Bradman 500\nM.S. Dhoni 12.5');
     await expect(sheet(page)).toContainText('“Don Bradman 500”: Nobody in this draft has that name.');
     await expect(sheet(page)).toContainText('12.5 is not a whole number');
     await expect(button(page, 'Add 3 players')).toBeEnabled();
     await capture(page, 'plan-paste');
-    await sheet(page).getByRole('radio', { name: /^Hardik Pandya/ }).click();
+    await sheet(page)
+      .getByRole('radio', { name: /^Hardik Pandya/ })
+      .click();
     await tap(page, 'Add 4 players');
     await expect.poll(saved).toEqual([
       ['Jasprit Bumrah', 120],
@@ -40,7 +44,9 @@ test('a plan is pasted, priced and reordered on one screen', async ({ server, op
     await page.keyboard.press('Enter');
     await expect(queue).toContainText('Limits 1100 of 999, 101 over');
     await tap(queue, /^Fill prices/);
-    await expect.poll(async () => (await saved()).map(([, limit]) => limit)).toEqual([120, 900, 80, expect.any(Number)]);
+    await expect
+      .poll(async () => (await saved()).map(([, limit]) => limit))
+      .toEqual([120, 900, 80, expect.any(Number)]);
     await capture(page, 'plan');
   });
 

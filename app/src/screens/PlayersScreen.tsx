@@ -1,7 +1,7 @@
-import { useLeagueSetup } from '@/components/league/useLeagueSetup';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
+import { useLeagueSetup } from '@/components/league/useLeagueSetup';
 import { Loaded } from '@/components/Loaded';
 import { LeaguePlayerRow } from '@/components/season/LeaguePlayerRow';
 import { useLeagueView } from '@/components/season/leagueView';

@@ -13,7 +13,11 @@ function qualifiedRecords(players: readonly PoolPlayer[], category: CategoryId) 
   return (player: PoolPlayer) => (ballsOf(player) >= least ? player.past : null);
 }
 
-export function narrowPool(players: readonly PoolPlayer[], realTeams: readonly RealTeam[], filter: PoolFilter): PoolPlayer[] {
+export function narrowPool(
+  players: readonly PoolPlayer[],
+  realTeams: readonly RealTeam[],
+  filter: PoolFilter,
+): PoolPlayer[] {
   const { sortBy } = filter;
   const found = filterPlayers(players, realTeams, filter);
   if (!sortBy) return found;

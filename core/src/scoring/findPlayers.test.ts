@@ -26,7 +26,8 @@ const PLAYERS = [
     season: totals({ ballsBowled: 24, runsConceded: 20 }),
   },
 ].map((player) => ({ ...player, id: player.name }));
-const namesFound = (filter) => findPlayers(PLAYERS, [], { ...EVERY_PLAYER, ...filter }).map(({ name }) => name);
+const namesFound = (filter) =>
+  findPlayers(PLAYERS, [], { ...EVERY_PLAYER, ...filter }).map(({ name }) => name);
 
 test('filters narrow the pool together', () => {
   expect(namesFound({ search: 'ZOE' })).toEqual(['Zoë']);

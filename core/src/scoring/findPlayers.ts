@@ -9,8 +9,14 @@ export interface PlayerFilter extends PoolFilter {
 
 export const EVERY_PLAYER: PlayerFilter = { ...NO_FILTER, freeAgentsOnly: false };
 
-export function findPlayers(players: readonly LeaguePlayer[], realTeams: readonly RealTeam[], filter: PlayerFilter): LeaguePlayer[] {
+export function findPlayers(
+  players: readonly LeaguePlayer[],
+  realTeams: readonly RealTeam[],
+  filter: PlayerFilter,
+): LeaguePlayer[] {
   const { freeAgentsOnly, sortBy } = filter;
-  const found = filterPlayers(players, realTeams, filter).filter(({ teamId }) => !freeAgentsOnly || teamId === null);
+  const found = filterPlayers(players, realTeams, filter).filter(
+    ({ teamId }) => !freeAgentsOnly || teamId === null,
+  );
   return sortBy ? found.sort((a, b) => bestFirst(sortBy, a.season, b.season)) : found;
 }

@@ -1,6 +1,6 @@
-import { type Searchable, searchPlayers } from './searchPlayers';
 import type { CategoryId } from '@fcl/core/cricket/categories';
 import type { Player, RealTeam, Role } from '@fcl/core/protocol/cricket';
+import { type Searchable, searchPlayers } from './searchPlayers';
 
 export interface PoolFilter {
   search: string;

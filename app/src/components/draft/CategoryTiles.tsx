@@ -33,10 +33,15 @@ export function CategoryTiles({ past }: { past: PlayingRecord }) {
               key={category}
               aria-label={`${label}: ${figure}`}
               onPress={() => setAsked(category)}
-              style={[styles.tile, { backgroundColor: card, borderColor: category === asked ? accent : border }]}
+              style={[
+                styles.tile,
+                { backgroundColor: card, borderColor: category === asked ? accent : border },
+              ]}
             >
               <Line variant="label">{figure}</Line>
-              <Line variant="caption">{balls ? `${shortLabel} · ${countOf(balls, 'ball')}` : shortLabel}</Line>
+              <Line variant="caption">
+                {balls ? `${shortLabel} · ${countOf(balls, 'ball')}` : shortLabel}
+              </Line>
             </Tappable>
           );
         })}
@@ -50,7 +55,14 @@ export function CategoryTiles({ past }: { past: PlayingRecord }) {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, minWidth: 52, alignItems: 'center', paddingHorizontal: space.xs, borderRadius: space.sm, borderWidth: 1 },
+  tile: {
+    flexGrow: 1,
+    minWidth: 52,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: space.sm,
+    borderWidth: 1,
+  },
   // Two lines, so that nothing below moves when a meaning appears.
   meaning: { minHeight: 38 },
 });

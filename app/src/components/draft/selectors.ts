@@ -1,11 +1,11 @@
-import { holdingsOf } from '@fcl/core/draft/availablePlayers';
-import { useMemo } from 'react';
 import { useIsOnline } from '@/stores/connection';
 import { type LiveDraft, useDraft } from '@/stores/draft';
 import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
+import { holdingsOf } from '@fcl/core/draft/availablePlayers';
 import { decide } from '@fcl/core/draft/decide';
 import { findTeam, teamOnClock } from '@fcl/core/draft/teams';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import { useMemo } from 'react';
 import { type RoomSetting, useRoom } from './roomContext';
 
 export const useStatus = () => useDraft(({ state }) => state.status);
@@ -24,7 +24,10 @@ export const useIsOnAuto = (teamId: string) => useDraft(({ state }) => state.aut
 /** By player id: whoever is on a team. */
 export function useHoldings() {
   const [picks, rules] = [usePicks(), useRules()];
-  return useMemo(() => new Map(holdingsOf({ picks, rules }).map((held) => [held.playerId, held])), [picks, rules]);
+  return useMemo(
+    () => new Map(holdingsOf({ picks, rules }).map((held) => [held.playerId, held])),
+    [picks, rules],
+  );
 }
 
 /** Whether the room is waiting for this user alone: to pick, to nominate or to answer a Right to Match. */

@@ -1,12 +1,12 @@
-import type { Holding } from '@fcl/core/draft/availablePlayers';
-import { countOf } from '@fcl/core/text/phrases';
 import { dotted } from '@/format/dotted';
 import type { LiveDraft } from '@/stores/draft';
 import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
 import { formatCategory } from '@fcl/core/cricket/categoryValue';
+import type { Holding } from '@fcl/core/draft/availablePlayers';
 import { limitOn } from '@fcl/core/draft/instructions';
 import type { PlayingRecord, PoolPlayer, Role } from '@fcl/core/protocol/cricket';
 import type { Instructions } from '@fcl/core/protocol/draftInstructions';
+import { countOf } from '@fcl/core/text/phrases';
 
 const TELLING_CATEGORIES: Record<Role, CategoryId[]> = {
   bat: ['runs', 'strikeRate'],
@@ -30,7 +30,10 @@ export function describePast({ role, past }: PoolPlayer, category: CategoryId | 
   if (!past) return 'No past figures';
   const balls = category && CATEGORIES[category].rate?.balls(past);
   const shown = category ? [category] : TELLING_CATEGORIES[roleShownBy(past, role)];
-  return dotted(...shown.map((id) => `${formatCategory(id, past)} ${CATEGORIES[id].shortLabel}`), typeof balls === 'number' && countOf(balls, 'ball'));
+  return dotted(
+    ...shown.map((id) => `${formatCategory(id, past)} ${CATEGORIES[id].shortLabel}`),
+    typeof balls === 'number' && countOf(balls, 'ball'),
+  );
 }
 
 export function describeLimits({ ceilings, matchLimits }: Instructions, playerId: string): string {

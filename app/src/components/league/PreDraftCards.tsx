@@ -1,9 +1,9 @@
-import { CalendarButton } from '@/components/share/CalendarButton';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { ListCard } from '@/components/ListCard';
 import { RowGroup } from '@/components/RowGroup';
+import { CalendarButton } from '@/components/share/CalendarButton';
 import { formatWithLeagueTime } from '@/format/time';
 import { useServerNow } from '@/hooks/useServerNow';
 import { hasPlayStarted } from '@fcl/core/league/locks';

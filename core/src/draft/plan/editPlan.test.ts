@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
 import { addToPlan, missingLimits, moveInQueue } from './editPlan';
 
-const PLAN = { queue: ['a', 'b', 'sold'], ceilings: [{ playerId: 'a', amount: 40, raiseTo: 60 }], matchLimits: [] };
+const PLAN = {
+  queue: ['a', 'b', 'sold'],
+  ceilings: [{ playerId: 'a', amount: 40, raiseTo: 60 }],
+  matchLimits: [],
+};
 
 test("a moved player takes the other's place, and one who has left the queue moves nothing", () => {
   expect(moveInQueue(['a', 'b', 'c'], 'a', 'c')).toEqual(['b', 'c', 'a']);
@@ -10,10 +14,18 @@ test("a moved player takes the other's place, and one who has left the queue mov
 });
 
 test('a pasted list keeps the places and limits that it does not name', () => {
-  const entries = [{ playerId: 'c', limit: 9 }, { playerId: 'a', limit: null }];
-  expect(addToPlan(PLAN, entries)).toEqual({ queue: ['a', 'b', 'sold', 'c'], ceilings: [...PLAN.ceilings, { playerId: 'c', amount: 9 }] });
+  const entries = [
+    { playerId: 'c', limit: 9 },
+    { playerId: 'a', limit: null },
+  ];
+  expect(addToPlan(PLAN, entries)).toEqual({
+    queue: ['a', 'b', 'sold', 'c'],
+    ceilings: [...PLAN.ceilings, { playerId: 'c', amount: 9 }],
+  });
 });
 
 test('filling from suggested prices never replaces a limit', () => {
-  expect(missingLimits(PLAN, new Map(Object.entries({ a: 100, b: 70, c: 5 })))).toEqual([{ playerId: 'b', limit: 70 }]);
+  expect(missingLimits(PLAN, new Map(Object.entries({ a: 100, b: 70, c: 5 })))).toEqual([
+    { playerId: 'b', limit: 70 },
+  ]);
 });

@@ -18,12 +18,19 @@ export function moveInQueue(queue: readonly string[], playerId: string, placeOfI
 export function addToPlan({ queue, ceilings }: Instructions, entries: readonly PlanEntry[]) {
   const byPlayer = new Map(ceilings.map((ceiling) => [ceiling.playerId, ceiling]));
   for (const { playerId, limit } of entries)
-    if (limit !== null && limit !== byPlayer.get(playerId)?.amount) byPlayer.set(playerId, { playerId, amount: limit });
-  return { queue: [...new Set([...queue, ...entries.map(({ playerId }) => playerId)])], ceilings: [...byPlayer.values()] };
+    if (limit !== null && limit !== byPlayer.get(playerId)?.amount)
+      byPlayer.set(playerId, { playerId, amount: limit });
+  return {
+    queue: [...new Set([...queue, ...entries.map(({ playerId }) => playerId)])],
+    ceilings: [...byPlayer.values()],
+  };
 }
 
 /** A suggested price for each queued player who is still to be sold and has no limit. */
-export const missingLimits = ({ queue, ceilings }: Instructions, prices: ReadonlyMap<string, number>): PlanEntry[] =>
+export const missingLimits = (
+  { queue, ceilings }: Instructions,
+  prices: ReadonlyMap<string, number>,
+): PlanEntry[] =>
   queue.flatMap((playerId) => {
     const limit = prices.get(playerId);
     return limit === undefined || limitOn(ceilings, playerId) ? [] : { playerId, limit };

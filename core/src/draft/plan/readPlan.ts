@@ -60,7 +60,8 @@ export function readPlan(
 ): PlanLine[] {
   const fits = playersNamed(pool);
   const known = new Map<string, PoolPlayer[]>();
-  const named = (name: string) => known.get(name) ?? known.set(name, AMOUNT.test(name) ? [] : fits(name)).get(name) ?? [];
+  const named = (name: string) =>
+    known.get(name) ?? known.set(name, AMOUNT.test(name) ? [] : fits(name)).get(name) ?? [];
   const franchiseOf = (part: string) =>
     realTeams.find(({ name, shortCode }) => [name, shortCode].map(lettersOf).includes(lettersOf(part)));
 

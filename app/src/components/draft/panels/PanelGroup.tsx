@@ -1,3 +1,4 @@
+import { Queue } from '@/components/draft/plan/Queue';
 import { useRoom, useView } from '@/components/draft/roomContext';
 import { Squad } from '@/components/draft/Squad';
 import { Column } from '@/components/Layout';
@@ -8,7 +9,6 @@ import { ScrollView } from 'react-native';
 import { Board } from './Board';
 import { History } from './History';
 import { Pool } from './Pool';
-import { Queue } from '@/components/draft/plan/Queue';
 import { Teams } from './Teams';
 
 const PANELS = { Pool, Board, Teams, Queue, History, Squad: MySquad };

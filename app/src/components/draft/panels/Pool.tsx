@@ -26,7 +26,11 @@ export function Pool() {
     <>
       <Row>
         <Search />
-        <IconButton icon="options-outline" label="Filter and sort" onPress={() => openSheet({ name: 'filters' })} />
+        <IconButton
+          icon="options-outline"
+          label="Filter and sort"
+          onPress={() => openSheet({ name: 'filters' })}
+        />
       </Row>
       <Narrowing />
       <Results />
@@ -37,15 +41,25 @@ export function Pool() {
 function Search() {
   const { filterPool } = useRoom();
   const value = useView(({ filter }) => filter.search);
-  return <SearchBox grow label="Search players" value={value} onChange={(search) => filterPool({ search })} />;
+  return (
+    <SearchBox grow label="Search players" value={value} onChange={(search) => filterPool({ search })} />
+  );
 }
 
 function Narrowing() {
   const { franchise } = useRoom();
   const narrowing = useView(({ filter: { role, realTeamId, sortBy } }) =>
-    dotted(role && `${ROLE_LABELS[role]}s`, franchise(realTeamId), sortBy && `By ${CATEGORIES[sortBy].label}`),
+    dotted(
+      role && `${ROLE_LABELS[role]}s`,
+      franchise(realTeamId),
+      sortBy && `By ${CATEGORIES[sortBy].label}`,
+    ),
   );
-  return narrowing === '' ? null : <Text variant="caption" tone="accent">{narrowing}</Text>;
+  return narrowing === '' ? null : (
+    <Text variant="caption" tone="accent">
+      {narrowing}
+    </Text>
+  );
 }
 
 function Results() {
@@ -58,7 +72,8 @@ function Results() {
   const list = useRef<FlashListRef<PoolPlayer>>(null);
   useEffect(() => {
     // Scrolling makes a browser lay the page out, so a list that is at its top is left alone.
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToOffset({ offset: 0, animated: false });
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
 
   const fitting = narrowPool(pool.players, realTeams, filter);
@@ -67,7 +82,10 @@ function Results() {
 
   if (found.length === 0) {
     const hidden = narrowPool(pool.players, realTeams, { ...NO_FILTER, search: filter.search }).length;
-    const hint = hidden > 0 ? `Your filter hides ${countOf(hidden, 'player')}.` : 'Nobody in this draft has that name. Check the spelling.';
+    const hint =
+      hidden > 0
+        ? `Your filter hides ${countOf(hidden, 'player')}.`
+        : 'Nobody in this draft has that name. Check the spelling.';
     return (
       <EmptyState icon="search-outline" title="Nobody left matches" hint={hint}>
         <Button compact kind="secondary" label="Show everyone" onPress={() => filterPool(NO_FILTER)} />

@@ -1,4 +1,3 @@
-import type { Holding } from '@fcl/core/draft/availablePlayers';
 import { Avatar } from '@/components/Avatar';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
@@ -11,6 +10,7 @@ import { dotted } from '@/format/dotted';
 import { useIsOnline } from '@/stores/connection';
 import { colors, fonts, space } from '@/theme/tokens';
 import type { CategoryId } from '@fcl/core/cricket/categories';
+import type { Holding } from '@fcl/core/draft/availablePlayers';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -60,27 +60,34 @@ export const PoolRow = memo(function PoolRow({
           </View>
           <View style={styles.line}>
             <Line variant="caption" style={[styles.plain, holding && styles.figure]}>
-              {dotted(!holding && `${player.past ? `#${rank} ` : ''}${roleLabel(role)}`, franchise(realTeamId))}
+              {dotted(
+                !holding && `${player.past ? `#${rank} ` : ''}${roleLabel(role)}`,
+                franchise(realTeamId),
+              )}
             </Line>
             <Line
               variant="caption"
               tone={sortBy || holding ? 'accent' : 'muted'}
               style={!holding && [styles.figure, !sortBy && styles.plain]}
             >
-              {holding ? describeHolding(holding, teamOrYou(holding.teamId, 'you')) : describePast(player, sortBy)}
+              {holding
+                ? describeHolding(holding, teamOrYou(holding.teamId, 'you'))
+                : describePast(player, sortBy)}
             </Line>
           </View>
         </View>
       </Tappable>
-      {!holding && (<Tappable
-        style={styles.star}
-        aria-label={isQueued ? `Remove ${name} from your queue` : `Queue ${name}`}
-        means={means}
-        disabled={!isOnline}
-        onPress={() => onChangeInstructions(setQueued(id, !isQueued))}
-      >
-        <Icon name={isQueued ? 'star' : 'star-outline'} tone={isQueued ? 'accent' : 'muted'} />
-      </Tappable>)}
+      {!holding && (
+        <Tappable
+          style={styles.star}
+          aria-label={isQueued ? `Remove ${name} from your queue` : `Queue ${name}`}
+          means={means}
+          disabled={!isOnline}
+          onPress={() => onChangeInstructions(setQueued(id, !isQueued))}
+        >
+          <Icon name={isQueued ? 'star' : 'star-outline'} tone={isQueued ? 'accent' : 'muted'} />
+        </Tappable>
+      )}
     </View>
   );
 });

@@ -7,7 +7,8 @@ import { type GestureResponderEvent, Platform, ScrollView, StyleSheet, View } fr
 export const ROW_HEIGHT = 48;
 const EDGE_SCROLL = { everyMs: 30, by: 10 };
 // A browser would scroll the list, or select text, under the finger.
-const HOLDS_THE_FINGER = Platform.OS === 'web' && ({ touchAction: 'none', userSelect: 'none', cursor: 'grab' } as object);
+const HOLDS_THE_FINGER =
+  Platform.OS === 'web' && ({ touchAction: 'none', userSelect: 'none', cursor: 'grab' } as object);
 
 interface Props {
   ids: string[];
@@ -33,7 +34,10 @@ export function DragList({ ids, onMove, renderRow, header, children }: Props) {
   const [drag, setDrag] = useState<Drag | null>(null);
 
   const from = drag ? ids.indexOf(drag.id) : -1;
-  const heldAt = drag && from >= 0 ? clamp(from * ROW_HEIGHT + drag.moved + drag.scrolled, (ids.length - 1) * ROW_HEIGHT) : 0;
+  const heldAt =
+    drag && from >= 0
+      ? clamp(from * ROW_HEIGHT + drag.moved + drag.scrolled, (ids.length - 1) * ROW_HEIGHT)
+      : 0;
   const to = from < 0 ? -1 : Math.round(heldAt / ROW_HEIGHT);
 
   const scrollAtEdge = useEffectEvent(() => {
@@ -85,9 +89,18 @@ export function DragList({ ids, onMove, renderRow, header, children }: Props) {
       onLayout={({ nativeEvent }) => (frame.current.height = nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => (frame.current.offset = nativeEvent.contentOffset.y)}
     >
-      <View onLayout={({ nativeEvent }) => (frame.current.rowsTop = nativeEvent.layout.height)}>{header}</View>
+      <View onLayout={({ nativeEvent }) => (frame.current.rowsTop = nativeEvent.layout.height)}>
+        {header}
+      </View>
       {ids.map((id, place) => (
-        <View key={id} style={[styles.row, place === from && styles.held, isDragging && { transform: [{ translateY: shiftOf(place) }] }]}>
+        <View
+          key={id}
+          style={[
+            styles.row,
+            place === from && styles.held,
+            isDragging && { transform: [{ translateY: shiftOf(place) }] },
+          ]}
+        >
           <View aria-hidden testID="drag handle" style={[styles.handle, HOLDS_THE_FINGER]} {...handleOf(id)}>
             <Icon name="reorder-two-outline" tone="muted" />
           </View>

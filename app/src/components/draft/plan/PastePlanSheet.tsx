@@ -30,7 +30,8 @@ export function PastePlanSheet() {
     return { tooLarge, lines: tooLarge ? [] : readPlan(readText, pool.players, realTeams) };
   }, [readText, pool, realTeams]);
 
-  const playerIdOf = ({ players, text }: PlanLine) => (players.length === 1 ? players[0]?.id : chosenIds.get(text));
+  const playerIdOf = ({ players, text }: PlanLine) =>
+    players.length === 1 ? players[0]?.id : chosenIds.get(text);
   function doubtAbout(line: PlanLine): string | null {
     if (line.players.length === 0) return 'Nobody in this draft has that name.';
     if (holdings.has(playerIdOf(line) ?? '')) return 'He is drafted already.';
@@ -41,7 +42,10 @@ export function PastePlanSheet() {
     const playerId = playerIdOf(line);
     return playerId && !holdings.has(playerId) ? { playerId, limit: isAuction ? line.limit : null } : [];
   });
-  const tooMany = instructionsSchema.safeParse({ ...instructions, ...addToPlan(instructions, entries) }).error;
+  const tooMany = instructionsSchema.safeParse({
+    ...instructions,
+    ...addToPlan(instructions, entries),
+  }).error;
 
   function add() {
     change((current) => addToPlan(current, entries));
@@ -49,7 +53,13 @@ export function PastePlanSheet() {
   }
 
   const footer = (
-    <Button online label={`Add ${countOf(entries.length, 'player')}`} disabled={entries.length === 0 || !!tooMany} means={JSON.stringify(entries)} onPress={add} />
+    <Button
+      online
+      label={`Add ${countOf(entries.length, 'player')}`}
+      disabled={entries.length === 0 || !!tooMany}
+      means={JSON.stringify(entries)}
+      onPress={add}
+    />
   );
   return (
     <RoomSheet title="Paste a list" footer={footer}>
@@ -65,11 +75,23 @@ export function PastePlanSheet() {
       />
       {lines.map((line, index) => {
         const doubt = doubtAbout(line);
-        return doubt && <Doubt key={index} line={line} doubt={doubt} chosenId={chosenIds.get(line.text)} onChoose={(id) => setChosenIds(new Map(chosenIds).set(line.text, id))} />;
+        return (
+          doubt && (
+            <Doubt
+              key={index}
+              line={line}
+              doubt={doubt}
+              chosenId={chosenIds.get(line.text)}
+              onChoose={(id) => setChosenIds(new Map(chosenIds).set(line.text, id))}
+            />
+          )
+        );
       })}
       {entries.length > 0 && (
         <Text variant="detail" tone="good">
-          {entries.map(({ playerId, limit }) => dotted(playerName(playerId), limit !== null && `up to ${limit}`)).join('\n')}
+          {entries
+            .map(({ playerId, limit }) => dotted(playerName(playerId), limit !== null && `up to ${limit}`))
+            .join('\n')}
         </Text>
       )}
     </RoomSheet>
@@ -91,7 +113,10 @@ function Doubt({ line: { text, players }, doubt, chosenId, onChoose }: DoubtProp
       {players.length > 1 && (
         <Chips
           label={text}
-          choices={players.map(({ id, name, realTeamId }) => ({ value: id, label: dotted(name, franchise(realTeamId)) }))}
+          choices={players.map(({ id, name, realTeamId }) => ({
+            value: id,
+            label: dotted(name, franchise(realTeamId)),
+          }))}
           value={chosenId}
           onChange={(id) => id && onChoose(id)}
         />
@@ -100,4 +125,6 @@ function Doubt({ line: { text, players }, doubt, chosenId, onChoose }: DoubtProp
   );
 }
 
-const styles = StyleSheet.create({ box: { height: 110, paddingVertical: space.sm, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({
+  box: { height: 110, paddingVertical: space.sm, textAlignVertical: 'top' },
+});

@@ -52,7 +52,12 @@ export const PlanRow = memo(function PlanRow({ playerId, place, isQueued, aboveI
       <Tappable means={means} onPress={() => openSheet({ name: 'player', playerId })} style={styles.player}>
         <Line variant="label">{name}</Line>
         <Line variant="caption">
-          {dotted(matchLimit && `Match to ${matchLimit.amount}`, suggested !== undefined && `~${suggested}`, franchise(realTeamId), roleLabel(role))}
+          {dotted(
+            matchLimit && `Match to ${matchLimit.amount}`,
+            suggested !== undefined && `~${suggested}`,
+            franchise(realTeamId),
+            roleLabel(role),
+          )}
         </Line>
       </Tappable>
       {isAuction && <LimitBox playerId={playerId} label={`${name}: bid up to`} disabled={!isOnline} />}

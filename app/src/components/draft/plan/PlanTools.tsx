@@ -35,7 +35,14 @@ export function PlanTools() {
   const missing = prices ? missingLimits(instructions, prices) : [];
   return (
     <Row style={styles.tools}>
-      <Button compact online grow={!prices} kind="secondary" label="Paste a list" onPress={() => openSheet({ name: 'pastePlan' })} />
+      <Button
+        compact
+        online
+        grow={!prices}
+        kind="secondary"
+        label="Paste a list"
+        onPress={() => openSheet({ name: 'pastePlan' })}
+      />
       {prices && (
         <Button
           compact

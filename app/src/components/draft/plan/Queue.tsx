@@ -21,7 +21,8 @@ export function Queue() {
   const verb = useIsAuction() ? 'nominated' : 'picked';
   const holdings = useHoldings();
   const move = useCallback(
-    (playerId: string, placeOfId: string) => change(({ queue }) => ({ queue: moveInQueue(queue, playerId, placeOfId) })),
+    (playerId: string, placeOfId: string) =>
+      change(({ queue }) => ({ queue: moveInQueue(queue, playerId, placeOfId) })),
     [change],
   );
 
@@ -33,10 +34,20 @@ export function Queue() {
   if (queuedIds.length + otherIds.length === 0) {
     return (
       <ScrollView>
-        <EmptyState icon="star-outline" title="Your queue is empty" hint={`Star the players you want. If your time runs out, the first is ${verb}.`}>
+        <EmptyState
+          icon="star-outline"
+          title="Your queue is empty"
+          hint={`Star the players you want. If your time runs out, the first is ${verb}.`}
+        >
           <Row wrap>
             <Button compact kind="secondary" label="Find players" onPress={() => showPanel('Pool')} />
-            <Button compact online kind="secondary" label="Paste a list" onPress={() => openSheet({ name: 'pastePlan' })} />
+            <Button
+              compact
+              online
+              kind="secondary"
+              label="Paste a list"
+              onPress={() => openSheet({ name: 'pastePlan' })}
+            />
           </Row>
         </EmptyState>
       </ScrollView>
@@ -51,7 +62,14 @@ export function Queue() {
         onMove={move}
         header={<PlanTools />}
         renderRow={(playerId, place) => (
-          <PlanRow playerId={playerId} place={place} isQueued aboveId={queuedIds[place - 1]} belowId={queuedIds[place + 1]} onMove={move} />
+          <PlanRow
+            playerId={playerId}
+            place={place}
+            isQueued
+            aboveId={queuedIds[place - 1]}
+            belowId={queuedIds[place + 1]}
+            onMove={move}
+          />
         )}
       >
         {otherIds.map((playerId, index) => (

@@ -1,6 +1,6 @@
-import { useTypedLimit } from '@/components/draft/useTypedLimit';
 import { Button } from '@/components/Button';
 import { type LimitList } from '@/components/draft/useInstructions';
+import { useTypedLimit } from '@/components/draft/useTypedLimit';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { TextBox } from '@/components/TextField';

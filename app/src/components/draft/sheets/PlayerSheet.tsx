@@ -50,7 +50,9 @@ export function PlayerSheet({ playerId }: { playerId: string }) {
             {dotted(`Rank ${rank}`, fate, suggested !== undefined && `Suggested ${suggested}`)}
           </Text>
           <Text variant="caption">
-            {past ? countOf(past.matches, 'past match', 'past matches') : 'No past figures, so his rank says little'}
+            {past
+              ? countOf(past.matches, 'past match', 'past matches')
+              : 'No past figures, so his rank says little'}
           </Text>
         </Column>
         {canPlan && (
