@@ -7,6 +7,7 @@ import { queryClient } from './api/cache';
 import { CrashGuard } from './components/CrashGuard';
 import { GestureRoot } from './components/GestureRoot';
 import { useBundledFonts } from './hooks/useBundledFonts';
+import { useKeyboardFit } from './hooks/useIsKeyboardOpen';
 import { useSpaceKey } from './hooks/useSpaceKey';
 import { useStartUp } from './hooks/useStartUp';
 import { SessionGate } from './navigation/SessionGate';
@@ -18,6 +19,7 @@ export function App() {
   const { isDone, signInError } = useStartUp();
   const isReady = isDone && areFontsReady;
 
+  useKeyboardFit();
   useSpaceKey();
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -5,12 +5,12 @@ const SIZES = [
   { width: 1280, height: 800 },
 ];
 
-/** With SCREENSHOT_DIR set, saves the screen there at phone and desktop size. */
-export async function capture(page, name) {
+/** With SCREENSHOT_DIR set, saves the screen there at phone and desktop size, or only as it is. */
+export async function capture(page, name, { asIs = false } = {}) {
   const dir = process.env.SCREENSHOT_DIR;
   if (!dir) return;
   const original = page.viewportSize();
-  for (const size of SIZES) {
+  for (const size of asIs ? [original] : SIZES) {
     await page.setViewportSize(size);
     await page.waitForTimeout(250);
     await page.screenshot({ path: join(dir, `${name}-${size.width}.png`) });

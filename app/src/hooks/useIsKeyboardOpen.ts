@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 function subscribe(onChange: () => void) {
   const listeners = [
@@ -10,3 +10,8 @@ function subscribe(onChange: () => void) {
 }
 
 export const useIsKeyboardOpen = () => useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+
+export const useHeightWithoutKeyboard = () => useWindowDimensions().height;
+
+/** `Screen` and `Sheet` already avoid a phone's keyboard. */
+export function useKeyboardFit(): void {}

@@ -1,6 +1,7 @@
 import { AttentionCards } from '@/components/AttentionCards';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
+import { HomeScreenOffer } from '@/components/league/HomeScreenOffer';
 import { PreDraftCards } from '@/components/league/PreDraftCards';
 import { ListCard } from '@/components/ListCard';
 import { Loaded } from '@/components/Loaded';
@@ -47,6 +48,7 @@ function LeagueTable({ standings }: { standings: Standings }) {
   return (
     <>
       {phase === 'season' && <AttentionCards leagueId={league.id} />}
+      {phase !== 'drafting' && phase !== 'ended' && <HomeScreenOffer />}
       {phase === 'ended' && (
         <ListCard
           highlighted

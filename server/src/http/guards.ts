@@ -29,6 +29,8 @@ export async function guardRequests(app: FastifyInstance): Promise<void> {
         // React Native for Web writes its style sheet at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
+        // The video that keeps a screen awake on plain http.
+        mediaSrc: ["'self'", 'data:'],
         // Browsers also hold the redirect that answers a form to this list.
         formAction: ["'self'", ...[SIGN_IN.phoneReturnUrl, ...signInRedirects].map(policySourceOf)],
         baseUri: ["'none'"],

@@ -1,8 +1,7 @@
 import { Column, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { OnMissedTap } from '@/components/taps/useTapGuard';
-import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useScreenShape } from '@/hooks/useIsWide';
 import { type DraftStore, DraftStoreContext } from '@/stores/draft';
 import { createDraftView } from '@/stores/draftView';
 import { space } from '@/theme/tokens';
@@ -14,11 +13,12 @@ import { StyleSheet, View } from 'react-native';
 import { Dock } from './dock/Dock';
 import { Cues } from './feedback/Cues';
 import { MISSED_TAP } from './feedback/describeRefusal';
+import { DeviceNote } from './feedback/DeviceNote';
 import { News } from './feedback/News';
 import { Hero } from './hero/Hero';
-import { Ticker } from './hero/Ticker';
 import { MockControls } from './MockControls';
 import { PanelGroup } from './panels/PanelGroup';
+import { SidewaysLayout, UprightLayout } from './PhoneLayout';
 import { namesIn, RoomContext } from './roomContext';
 import { OpenSheet } from './sheets/OpenSheet';
 import { TopBar } from './TopBar';
@@ -29,9 +29,11 @@ interface Props {
   store: DraftStore;
 }
 
+const LAYOUTS = { upright: UprightLayout, sideways: SidewaysLayout, wide: WideLayout };
+
 /** The room's frame. It reads nothing that moves: each part selects its own slice of the draft. */
 export const Room = memo(function Room({ info, players, store }: Props) {
-  const isWide = useIsWide();
+  const Layout = LAYOUTS[useScreenShape()];
   const [view] = useState(createDraftView);
   const pool = useMemo(() => indexPool(players), [players]);
   const room = useMemo(() => ({ ...info, ...namesIn(info, pool), ...view, pool }), [info, pool, view]);
@@ -45,8 +47,7 @@ export const Room = memo(function Room({ info, players, store }: Props) {
       <RoomContext value={room}>
         <OnMissedTap value={reportMissedTap}>
           <Screen surface="dark" layout="bare">
-            <TopBar />
-            {isWide ? <WideLayout /> : <PhoneLayout />}
+            <Layout />
           </Screen>
           <OpenSheet />
         </OnMissedTap>
@@ -56,48 +57,35 @@ export const Room = memo(function Room({ info, players, store }: Props) {
   );
 });
 
-/** A keyboard takes half of a phone, so the hero folds to a line and leaves a search room for its results. */
-function PhoneLayout() {
-  const isTyping = useIsKeyboardOpen();
+function WideLayout() {
   return (
     <>
-      <Column grow style={styles.phone}>
-        {isTyping ? <Ticker /> : <Hero />}
-        {!isTyping && <MockControls />}
-        <PanelGroup panels={['Pool', 'Board', 'Teams', 'Queue', 'History']} isBare={isTyping} />
+      <TopBar />
+      <Column grow gap="md" style={styles.wide}>
+        <Row gap="md" style={styles.stretch}>
+          <Hero grow />
+          <View style={styles.dock}>
+            <Dock />
+          </View>
+        </Row>
+        <Row grow gap="md" style={styles.stretch}>
+          <View style={styles.pool}>
+            <PanelGroup panels={['Pool', 'Queue']} />
+          </View>
+          <PanelGroup panels={['Board', 'History']} />
+          <View style={styles.teams}>
+            <PanelGroup panels={['Teams', 'Squad']} />
+            <MockControls />
+          </View>
+        </Row>
+        <DeviceNote />
         <News />
       </Column>
-      <Dock />
     </>
   );
 }
 
-function WideLayout() {
-  return (
-    <Column grow gap="md" style={styles.wide}>
-      <Row gap="md" style={styles.stretch}>
-        <Hero grow />
-        <View style={styles.dock}>
-          <Dock />
-        </View>
-      </Row>
-      <Row grow gap="md" style={styles.stretch}>
-        <View style={styles.pool}>
-          <PanelGroup panels={['Pool', 'Queue']} />
-        </View>
-        <PanelGroup panels={['Board', 'History']} />
-        <View style={styles.teams}>
-          <PanelGroup panels={['Teams', 'Squad']} />
-          <MockControls />
-        </View>
-      </Row>
-      <News />
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({
-  phone: { paddingHorizontal: space.sm, overflow: 'hidden' },
   wide: { padding: space.md, paddingTop: 0 },
   stretch: { alignItems: 'stretch' },
   dock: { width: '42%' },

@@ -3,6 +3,7 @@ import { useRoom, useView } from '@/components/draft/roomContext';
 import { refusalOf, useRefusalOf, useSuggestedPrices, useTurn } from '@/components/draft/selectors';
 import { Row } from '@/components/Layout';
 import { typedWholeNumber } from '@/format/typedNumber';
+import { useScreenShape } from '@/hooks/useIsWide';
 import { useDraftStore } from '@/stores/draft';
 import { isLargeJump } from '@fcl/core/draft/advice/isLargeJump';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
@@ -35,7 +36,7 @@ export function AmountControls({ playerId, price, raises = [], labelFor, command
   const { fieldLabel, caption, hotkey, children, onAccepted } = props;
   const room = useRoom();
   const store = useDraftStore();
-  const isNarrow = useWindowDimensions().width < TWO_RAISES_WIDTH;
+  const isNarrow = useWindowDimensions().width / (useScreenShape() === 'sideways' ? 2 : 1) < TWO_RAISES_WIDTH;
   const suggested = useSuggestedPrices()?.get(playerId) ?? 0;
   const least = price + 1;
   const isLeastRefused = useRefusalOf(commandFor(least)) !== null;

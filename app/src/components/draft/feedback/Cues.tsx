@@ -2,8 +2,9 @@ import { useRoom } from '@/components/draft/roomContext';
 import { useStatus } from '@/components/draft/selectors';
 import { useDraftSound } from '@/stores/draftSound';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Announcer } from './Announcer';
+import { CueFlash, flash } from './CueFlash';
 import { type Cue, cueFor } from './cueFor';
 import { describeEvent } from './describeEvent';
 import { useDraftChange } from './useDraftChange';
@@ -19,17 +20,19 @@ const CUES: Record<Cue, { words: string; buzz: NotificationFeedbackType }> = {
   match: { words: 'Answer now.', buzz: NotificationFeedbackType.Error },
 };
 
-/** All that the room does without drawing: it sounds, vibrates, speaks and keeps the screen on. */
+/** How the room calls for attention: it lights up, sounds, vibrates, speaks and keeps the screen on. */
 export function Cues() {
   const room = useRoom();
   const [speech, setSpeech] = useState('');
   const play = { turn: useSound(turnSound), outbid: useSound(outbidSound), match: useSound(matchSound) };
   useStayAwake(useStatus() !== 'done');
+  useEffect(() => () => flash(null), []);
 
   useDraftChange(({ state, lastEvent }, before) => {
     const isOnAuto = state.autoTeamIds.includes(room.myTeamId);
     const cue = isOnAuto ? null : cueFor(before.state, state, room.myTeamId);
-    // A device that cannot vibrate, or may not yet play, still shows the turn.
+    const leads = state.lot?.highBid.teamId === room.myTeamId;
+    if (cue || leads || state.turn !== before.state.turn) flash(cue);
     if (cue)
       void Promise.allSettled([
         notificationAsync(CUES[cue].buzz),
@@ -42,5 +45,10 @@ export function Cues() {
     if (sentences.length > 0) setSpeech(sentences.join(' '));
   });
 
-  return <Announcer text={speech} />;
+  return (
+    <>
+      <Announcer text={speech} />
+      <CueFlash />
+    </>
+  );
 }

@@ -9,3 +9,5 @@ export function useSound(asset: number): () => Promise<void> {
     player.play();
   };
 }
+
+export const useSoundNeedsTap = (): boolean => false;

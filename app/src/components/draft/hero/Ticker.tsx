@@ -1,3 +1,4 @@
+import { useFlash } from '@/components/draft/feedback/CueFlash';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsMyTurn, useMyTeam } from '@/components/draft/selectors';
@@ -17,12 +18,19 @@ export function Ticker() {
   const maximum = maximumBid(useMyTeam());
   const isMyTurn = useIsMyTurn();
   const seconds = useSecondsLeft();
+  const { look } = useFlash();
   if (seconds === null) return null;
 
   const turn = isMyTurn ? 'Your turn' : `${teamName(turnTeamId)} is on the clock`;
   const color = isMyTurn ? colors.brightGold : colors.white;
   return (
     <Row style={styles.ticker}>
+      {/* A sheet hides the room's own flash. */}
+      {look && (
+        <Line variant="label" color={look.color} aria-hidden>
+          {look.word}
+        </Line>
+      )}
       <Line variant="caption" color={color} grow>
         {lot
           ? dotted(

@@ -1,0 +1,4 @@
+/** The phone app is on the Home Screen already. */
+export function HomeScreenOffer() {
+  return null;
+}
