@@ -18,12 +18,14 @@ interface Props {
   /** These stay in view while the content scrolls. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** Floats at the top of the screen, above the sheet, and moves nothing. */
+  overlay?: ReactNode;
 }
 
 /** A bottom sheet on a phone, a dialog on a wide screen. It is open while it is rendered. */
-export function Sheet({ title, onClose, children, header, footer }: Props) {
+export function Sheet({ title, onClose, children, header, footer, overlay }: Props) {
   const isWide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const scrim = useTapGuard({ onPress: onClose });
   useLayoutEffect(() => noteUncovering, []);
   return (
@@ -47,6 +49,7 @@ export function Sheet({ title, onClose, children, header, footer }: Props) {
             </ScrollView>
             {footer ? <Column style={[styles.content, styles.footer]}>{footer}</Column> : null}
           </View>
+          {overlay ? <View style={[styles.overlay, { top: top + space.sm }]}>{overlay}</View> : null}
           {/* Last, since a browser's focus starts on whatever comes first. */}
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} {...scrim} />
         </KeyboardAvoidingView>
@@ -68,6 +71,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.pill,
     backgroundColor: colors.lavender,
   },
+  overlay: { position: 'absolute', zIndex: 2, width: '96%', maxWidth: 480, pointerEvents: 'none' },
   dialog: { borderRadius: radius.pill },
   titleRow: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
   footer: { paddingTop: space.xs },

@@ -1,3 +1,4 @@
+import { useClosedByBack } from '@/navigation/backClosesSheets';
 import { createContext, type ReactNode, use } from 'react';
 import { Modal, Platform } from 'react-native';
 
@@ -10,6 +11,7 @@ const IsInSequence = createContext(false);
 
 /** The layer above the screen in which a sheet is drawn. */
 export function SheetWindow({ title, onClose, children }: Props & { title?: string }) {
+  useClosedByBack(onClose);
   if (use(IsInSequence)) return <IsInSequence value={false}>{children}</IsInSequence>;
   return (
     <Modal

@@ -8,12 +8,14 @@ import { navigationTheme } from '@/theme/navigationTheme';
 import { NavigationContainer } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useBackClosesSheets } from './backClosesSheets';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
 
 export function SignedInApp() {
   const isNamed = useQuery({ ...meQuery(), select: (me) => me.displayName !== null });
   useEffect(keepAppOffline, []);
+  useBackClosesSheets(isNamed.data === true);
   if (isNamed.data) {
     return (
       <NavigationContainer linking={linking} theme={navigationTheme}>

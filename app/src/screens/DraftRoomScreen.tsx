@@ -3,6 +3,7 @@ import { Room } from '@/components/draft/Room';
 import { useRoomConnection } from '@/components/draft/useRoomConnection';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
+import { useLeaveIfDiscarded } from '@/components/mock/discardedMocks';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Spinner } from '@/components/Spinner';
@@ -22,6 +23,7 @@ export function DraftRoomScreen({ route, navigation }: ScreenProps<'DraftRoom'>)
   const room = useServerData(draftRoomQuery(draftId));
   const pool = useServerData(draftPoolQuery(draftId));
   useRoomConnection(draftId, store);
+  useLeaveIfDiscarded(draftId);
 
   // The room brings a slimmer header of its own, which leaves more of a small phone to the pool.
   const isOpen = hasState && !shutOutReason && room.data !== undefined && pool.data !== undefined;

@@ -10,11 +10,16 @@ import type { ScreenProps } from '@/navigation/routes';
 import { mocksQuery } from '@/services/mocks';
 import { tournamentsQuery } from '@/services/tournaments';
 import { MAX_MOCKS } from '@fcl/core/mocks/mockLimit';
+import { SECOND } from '@fcl/core/time';
 import { isActive } from '@fcl/core/tournament/lifecycle';
 
 export function MockDraftScreen({ route }: ScreenProps<'MockDraft'>) {
   const leagueId = route.params?.leagueId;
-  const mocks = useServerData(mocksQuery());
+  const mocks = useServerData({
+    ...mocksQuery(),
+    // The bots play on after their mock is left, until it is its owner's turn.
+    refetchInterval: ({ state }) => state.data?.some(({ isRunning }) => isRunning) === true && SECOND,
+  });
   const limitHint = `You can have ${MAX_MOCKS}. Past that, the oldest finished mock that you did not keep makes way.`;
 
   return (

@@ -13,6 +13,8 @@ export const draftRoomQuery = (draftId: string) => serverQuery(drafts.getDraftRo
 export const draftStateQuery = (draftId: string) =>
   serverQuery(drafts.getDraftState, { params: { draftId } });
 
+export const rulingsQuery = (draftId: string) => serverQuery(drafts.getRulings, { params: { draftId } });
+
 /** Every mock has a pool of its own, and keeping them all would fill the device's cache. */
 export const draftPoolQuery = (draftId: string) => ({
   ...serverQuery(drafts.getDraftPool, { params: { draftId } }),

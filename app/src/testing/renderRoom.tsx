@@ -8,7 +8,7 @@ import { evolve } from '@fcl/core/draft/evolve';
 import { NEW_DRAFT } from '@fcl/core/draft/lobby';
 import { indexPool } from '@fcl/core/draft/room';
 import { NO_INSTRUCTIONS } from '@fcl/core/protocol/draftInstructions';
-import { getDraftPool, getDraftRoom, putInstructions } from '@fcl/core/protocol/draftRoom';
+import { getDraftPool, getDraftRoom, getRulings, putInstructions } from '@fcl/core/protocol/draftRoom';
 import { act } from '@testing-library/react-native';
 import { FakeSocket } from './fakeSocket';
 import { renderScreen } from './renderScreen';
@@ -82,6 +82,7 @@ export async function renderRoom(rules = {}) {
   };
   jest.spyOn(client, 'call').mockImplementation(async (endpoint, { body }) => {
     if (endpoint === putInstructions) return server.save(body);
+    if (endpoint === getRulings) return [];
     return endpoint === getDraftRoom ? ROOM : endpoint === getDraftPool ? PLAYERS : server.instructions;
   });
   const seats = TEAMS.map((id) => ({ id, isBot: false, loyalRealTeamId: id === 'Mine' ? 'csk' : null }));

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { poolPlayerSchema, realTeamSchema } from './cricket';
+import { draftEventSchema } from './draftEvents';
 import { instructionsSchema } from './draftInstructions';
 import { draftStateSchema } from './draftState';
 import { endpoint } from './endpoint';
@@ -47,6 +48,21 @@ export const getDraftState = endpoint({
   access: 'user',
   params: draftParams,
   response: z.object({ seq: z.int(), state: draftStateSchema }),
+});
+
+const rulingSchema = z.object({
+  event: draftEventSchema,
+  afterPicks: z.int().describe('How many picks stood once it was made'),
+});
+export type Ruling = z.infer<typeof rulingSchema>;
+
+export const getRulings = endpoint({
+  method: 'GET',
+  path: '/drafts/:draftId/rulings',
+  summary: "A draft's pauses, rewinds and other rulings, oldest first",
+  access: 'user',
+  params: draftParams,
+  response: z.array(rulingSchema),
 });
 
 export const getDraftPool = endpoint({

@@ -13,6 +13,7 @@ const mockSchema = z.object({
   createdAt: instant,
   picksMade: z.int(),
   picksLeft: z.int(),
+  isRunning: z.boolean().describe('Neither paused nor finished, so its counts may be about to change'),
   isKept: z.boolean(),
   rehearsedLeagueId: id.nullable(),
 });

@@ -70,6 +70,7 @@ const ROUTES = {
   'GET /drafts/:draftId': [MEMBERS],
   'GET /drafts/:draftId/pool': [MEMBERS],
   'GET /drafts/:draftId/state': [MEMBERS],
+  'GET /drafts/:draftId/rulings': [MEMBERS],
   'GET /drafts/:draftId/results': [MEMBERS],
   'GET /drafts/:draftId/instructions': [MEMBERS],
   'PUT /drafts/:draftId/instructions': [MEMBERS, () => ({ queue: [], ceilings: [], matchLimits: [] })],

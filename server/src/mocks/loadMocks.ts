@@ -7,18 +7,21 @@ import { decodeMockSeating } from '@fcl/server/drafts/seating';
 import { notFound } from '@fcl/server/refused';
 import { LRUCache } from 'lru-cache';
 
-/** By draft and last log row, so that an entry can never be stale. */
-const pickCounts = new LRUCache<string, number>({ max: 10_000 });
+type Progress = Pick<Mock, 'picksMade' | 'isRunning'>;
 
-async function countPicks(db: Db, draftId: string, lastSeq: number | null): Promise<number> {
+/** By draft and last log row, so that an entry can never be stale. */
+const knownProgress = new LRUCache<string, Progress>({ max: 10_000 });
+
+async function readProgress(db: Db, draftId: string, lastSeq: number | null): Promise<Progress> {
   const key = `${draftId}:${lastSeq}`;
-  const known = pickCounts.get(key);
-  if (known !== undefined) return known;
+  const known = knownProgress.get(key);
+  if (known) return known;
   await yieldToRooms();
   const history = new History(draftId);
   history.addRows(await readLog(db, draftId, 0));
-  pickCounts.set(key, history.state.picks.length);
-  return history.state.picks.length;
+  const progress = { picksMade: history.state.picks.length, isRunning: history.state.status === 'live' };
+  knownProgress.set(key, progress);
+  return progress;
 }
 
 const mocksOf = (db: Db, userId: string) =>
@@ -44,9 +47,9 @@ export async function loadMocks(db: Db, userId: string): Promise<Mock[]> {
   const mocks: Mock[] = [];
   for (const { mockSeating, lastSeq, isKept, ...row } of rows) {
     const { name, rules, teams } = decodeMockSeating(String(mockSeating));
-    const picksMade = await countPicks(db, row.draftId, lastSeq);
-    const picksLeft = teams.length * rules.rosterSize - picksMade;
-    mocks.push({ ...row, name, draftType: rules.draftType, isKept: isKept === 1, picksMade, picksLeft });
+    const progress = await readProgress(db, row.draftId, lastSeq);
+    const picksLeft = teams.length * rules.rosterSize - progress.picksMade;
+    mocks.push({ ...row, ...progress, name, draftType: rules.draftType, isKept: isKept === 1, picksLeft });
   }
   return mocks;
 }

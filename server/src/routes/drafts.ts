@@ -3,6 +3,7 @@ import {
   getDraftRoom,
   getDraftState,
   getInstructions,
+  getRulings,
   putInstructions,
   startDraft,
 } from '@fcl/core/protocol/draftRoom';
@@ -31,6 +32,10 @@ export function draftRoutes(app: FastifyInstance): void {
 
   route(app, getDraftState, ({ params, userId }) =>
     app.rooms.visit(params.draftId, userId, ({ history: { seq, state } }) => ({ seq, state })),
+  );
+
+  route(app, getRulings, ({ params, userId }) =>
+    app.rooms.visit(params.draftId, userId, ({ history }) => history.rulings),
   );
 
   route(app, startDraft, async ({ params, userId, body }) => {

@@ -1,6 +1,8 @@
 import { subscribe } from '@/api/socket';
-import { draftPoolQuery, draftRoomQuery, instructionsQuery } from '@/services/drafts';
+import { draftPoolQuery, draftRoomQuery, instructionsQuery, rulingsQuery } from '@/services/drafts';
 import type { DraftStore } from '@/stores/draft';
+import { isRuling } from '@fcl/core/draft/rulings';
+import { isEventMessage } from '@fcl/core/protocol/socket';
 import { useFocusEffect } from '@react-navigation/native';
 import { type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -20,6 +22,8 @@ export function useRoomConnection(draftId: string, store: DraftStore): void {
         store.getState().receive(message);
         if (message.type === 'state' || message.type === 'instructionsChanged')
           reload(instructionsQuery(draftId));
+        if (mayHaveMissedNews || (isEventMessage(message) && isRuling(message)))
+          reload(rulingsQuery(draftId));
         if (mayHaveMissedNews || message.type === 'roomChanged') {
           reload(draftRoomQuery(draftId));
           reload(draftPoolQuery(draftId));

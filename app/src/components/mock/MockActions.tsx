@@ -7,6 +7,7 @@ import { copyInstructionsBack, discardMock, keepMock } from '@/services/mocks';
 import { isFinished } from '@fcl/core/mocks/mockLimit';
 import type { Mock } from '@fcl/core/protocol/mocks';
 import type { ReactNode } from 'react';
+import { noteDiscarded } from './discardedMocks';
 
 interface Props {
   mock: Mock;
@@ -21,7 +22,11 @@ const LOOK = { kind: 'secondary', compact: true, online: true } as const;
 export function MockActions({ mock, onDiscarded, children }: Props) {
   const { draftId, isKept, rehearsedLeagueId } = mock;
   const keep = useAction(() => keepMock(draftId));
-  const discard = useAction(() => discardMock(draftId).then(onDiscarded));
+  const discard = useAction(async () => {
+    await discardMock(draftId);
+    onDiscarded?.();
+    noteDiscarded(draftId);
+  });
   const copyBack = useAction(() => copyInstructionsBack(draftId));
 
   return (

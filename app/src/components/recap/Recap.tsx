@@ -44,9 +44,6 @@ export function Recap({
 
   return (
     <>
-      {state.status !== 'done' && (
-        <Notice mood="attention" message="The draft has not finished. This is how it stands." />
-      )}
       <RecapHero
         room={room}
         projected={canProject ? recap.squads : []}

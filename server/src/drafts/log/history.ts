@@ -1,12 +1,15 @@
 import { evolve } from '@fcl/core/draft/evolve';
 import { NEW_DRAFT } from '@fcl/core/draft/lobby';
+import { isRuling } from '@fcl/core/draft/rulings';
+import type { Ruling } from '@fcl/core/protocol/draftRoom';
 import type { EventMessage } from '@fcl/core/protocol/socket';
 import { decodeEntries, type LogEntry, type LogRow } from './log';
 
-/** A draft's stored log, folded: its state, and which commands it has already obeyed. */
+/** A draft's stored log, folded: its state, its rulings, and which commands it has already obeyed. */
 export class History {
   seq = 0;
   state = NEW_DRAFT;
+  readonly rulings: Ruling[] = [];
   /** By team, so that nobody can use up another's ids. */
   private readonly commandIds = new Map<string, Set<string>>();
 
@@ -38,7 +41,10 @@ export class History {
     for (const { teamId, commandId, events } of entries) {
       if (teamId && commandId)
         this.commandIds.set(teamId, (this.commandIds.get(teamId) ?? new Set<string>()).add(commandId));
-      for (const event of events) messages.push({ draftId: this.draftId, seq: ++this.seq, ...event });
+      for (const event of events) {
+        messages.push({ draftId: this.draftId, seq: ++this.seq, ...event });
+        if (isRuling(event)) this.rulings.push({ event, afterPicks: after.picks.length });
+      }
     }
     return messages;
   }

@@ -1,6 +1,6 @@
 import type { RoomNames } from '@/components/draft/roomContext';
 import type { DraftEvent, EventOf, MadeBy } from '@fcl/core/protocol/draftEvents';
-import type { DraftState, RtmWindow } from '@fcl/core/protocol/draftState';
+import type { DraftPick, DraftState, RtmWindow } from '@fcl/core/protocol/draftState';
 import { countOf, listOf } from '@fcl/core/text/phrases';
 
 export interface Report {
@@ -33,7 +33,9 @@ export function describeEvent(event: DraftEvent, names: RoomNames): Report | nul
     case 'botSeated':
       return notice(`${teamName(event.teamId)} has no manager now, so a bot drafts for it.`);
     case 'pause':
-      return event.reason === 'outage' ? spoken('The draft is paused.') : ruling('paused the draft');
+      return event.reason === 'outage'
+        ? spoken('The server was away, so the draft was paused.')
+        : ruling('paused the draft');
     case 'resumeScheduled':
       return spoken('The draft resumes in a minute.');
     case 'hold':
@@ -86,14 +88,16 @@ export function describeRtmWindow({ stage, holderId, price }: RtmWindow, { teamO
   }[stage];
 }
 
+const isSamePick = (one: DraftPick, other: DraftPick | undefined) =>
+  one.playerId === other?.playerId && one.teamId === other.teamId && one.price === other.price;
+
 /** What a snapshot holds that this device had not seen, or null if no player moved. */
 export function describeAbsence(
   before: DraftState,
   after: DraftState,
   names: RoomNames & { myTeamId: string },
 ): string | null {
-  // A snapshot keeps the identity of every pick that it did not change.
-  const firstChanged = before.picks.findIndex((pick, index) => pick !== after.picks[index]);
+  const firstChanged = before.picks.findIndex((pick, index) => !isSamePick(pick, after.picks[index]));
   const kept = firstChanged === -1 ? before.picks.length : firstChanged;
   const [undone, made] = [before.picks.slice(kept), after.picks.slice(kept)];
   if (undone.length + made.length === 0) return null;

@@ -1,5 +1,6 @@
 import { Hint } from '@/components/draft/dock/Hint';
 import { RtmPrompt } from '@/components/draft/dock/RtmPrompt';
+import { LatestReport } from '@/components/draft/feedback/LatestReport';
 import { Ticker } from '@/components/draft/hero/Ticker';
 import { useRoom } from '@/components/draft/roomContext';
 import { useHasLot, useIsLive, useIsMyTurn, useSend } from '@/components/draft/selectors';
@@ -15,7 +16,7 @@ interface Props {
   footer?: ReactNode;
 }
 
-/** A sheet covers the room, so it carries the running clock, and a Right to Match can be answered in it. */
+/** A sheet covers the room, so it carries the running clock and the news, and a Right to Match can be answered in it. */
 export function RoomSheet({ title, children, footer }: Props) {
   const { closeSheet } = useRoom();
   const isLive = useIsLive();
@@ -28,6 +29,7 @@ export function RoomSheet({ title, children, footer }: Props) {
     <Sheet
       title={title}
       onClose={closeSheet}
+      overlay={<LatestReport />}
       header={isLive && <Ticker />}
       footer={isMyRtm ? <RtmPrompt /> : footer || <Hint />}
     >
