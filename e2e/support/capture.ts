@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 
 const SIZES = [
+  { width: 320, height: 568 },
   { width: 360, height: 640 },
   { width: 1280, height: 800 },
 ];

@@ -1,27 +1,18 @@
-import { Column, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { OnMissedTap } from '@/components/taps/useTapGuard';
 import { useScreenShape } from '@/hooks/useIsWide';
 import { type DraftStore, DraftStoreContext } from '@/stores/draft';
 import { createDraftView } from '@/stores/draftView';
-import { space } from '@/theme/tokens';
 import { indexPool } from '@fcl/core/draft/room';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
 import { memo, useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Dock } from './dock/Dock';
 import { Cues } from './feedback/Cues';
 import { MISSED_TAP } from './feedback/describeRefusal';
-import { DeviceNote } from './feedback/DeviceNote';
-import { News } from './feedback/News';
-import { Hero } from './hero/Hero';
-import { MockControls } from './MockControls';
-import { PanelGroup } from './panels/PanelGroup';
 import { SidewaysLayout, UprightLayout } from './PhoneLayout';
 import { namesIn, RoomContext } from './roomContext';
 import { OpenSheet } from './sheets/OpenSheet';
-import { TopBar } from './TopBar';
+import { WideLayout } from './WideLayout';
 
 interface Props {
   info: DraftRoom;
@@ -55,40 +46,4 @@ export const Room = memo(function Room({ info, players, store }: Props) {
       </RoomContext>
     </DraftStoreContext>
   );
-});
-
-function WideLayout() {
-  return (
-    <>
-      <TopBar />
-      <Column grow gap="md" style={styles.wide}>
-        <Row gap="md" style={styles.stretch}>
-          <Hero grow />
-          <View style={styles.dock}>
-            <Dock />
-          </View>
-        </Row>
-        <Row grow gap="md" style={styles.stretch}>
-          <View style={styles.pool}>
-            <PanelGroup panels={['Pool', 'Queue']} />
-          </View>
-          <PanelGroup panels={['Board', 'History']} />
-          <View style={styles.teams}>
-            <PanelGroup panels={['Teams', 'Squad']} />
-            <MockControls />
-          </View>
-        </Row>
-        <DeviceNote />
-        <News />
-      </Column>
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  wide: { padding: space.md, paddingTop: 0 },
-  stretch: { alignItems: 'stretch' },
-  dock: { width: '42%' },
-  pool: { width: '30%', minWidth: 320 },
-  teams: { gap: space.sm, width: '24%', minWidth: 260 },
 });
