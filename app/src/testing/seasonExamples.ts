@@ -1,4 +1,5 @@
 import { useSession } from '@/stores/session';
+import { INITIAL_RULES } from '@fcl/core/protocol/leagueRules';
 import { standingsOf } from '@fcl/core/scoring/standings';
 import { onDay, season, totals } from '@fcl/core/scoring/testing/examples';
 import { fakeHttp } from './fakeHttp';
@@ -33,7 +34,13 @@ export function answerForSeason(changes = {}, matches = []) {
     tournament,
     myTeamId: 'A',
     teams: season().teams.map(({ id }) => ({ id, name: `Team ${id}`, managerName: id, isManaged: true })),
-    rules: { teamCount: 4, starters: 2, enabledCategories: ['runs'], excludedRealTeamIds: [] },
+    rules: {
+      ...INITIAL_RULES,
+      teamCount: 4,
+      starters: 2,
+      enabledCategories: ['runs'],
+      excludedRealTeamIds: [],
+    },
     ...changes,
   };
   useSession.setState({ serverAddress: 'http://localhost' });

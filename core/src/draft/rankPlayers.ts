@@ -1,5 +1,6 @@
 import type { CategoryId } from '@fcl/core/cricket/categories';
 import type { Player, PlayingRecord, PoolPlayer, Role } from '@fcl/core/protocol/cricket';
+import { type CategoryWeights, weightOf } from '@fcl/core/protocol/rules/scoringRules';
 import { sumOf } from '@fcl/core/statistics';
 import { contributions } from './contributions';
 
@@ -24,11 +25,14 @@ const bestFirst = (a: ValuedPlayer, b: ValuedPlayer) =>
 export function rankPlayers(
   players: readonly UnrankedPlayer[],
   enabledCategories: readonly CategoryId[],
+  weights: CategoryWeights = {},
 ): PoolPlayer[] {
   const values = contributions(
     players.map(({ past }) => past),
     enabledCategories,
-  ).map(sumOf);
+  ).map((row) =>
+    sumOf(enabledCategories.map((category, index) => weightOf(weights, category) * (row[index] ?? 0))),
+  );
   // Whoever the operator ranks third is worth what the figures give the third best.
   const valuesByPlace = [...values].sort((a, b) => b - a);
   const hasOnlyRanks =

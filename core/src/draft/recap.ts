@@ -5,13 +5,17 @@ import { projectSquads, type SquadProjection } from './advice/projectSquads';
 import { suggestedPrices } from './advice/suggestedPrices';
 import { withSetup } from './lobby';
 import type { DraftPool } from './room';
+import { turnsOf } from './snakeOrder';
 
 const HIGHLIGHTS = 5;
 
-export interface Signing extends DraftPick {
-  pickNo: number;
+export interface Signing extends Omit<DraftPick, 'turnTeamId'> {
+  /** Null for a retention. */
+  pickNo: number | null;
+  /** Null in an auction. */
+  round: number | null;
   player: PoolPlayer;
-  /** The price suggested before the first lot; null in a snake draft. */
+  /** The price suggested before the first lot; null in a snake draft, and for a retention. */
   listPrice: number | null;
   /** How far under the list price he went or, in a snake draft, how many picks after his rank. */
   saving: number;
@@ -30,20 +34,29 @@ export interface Recap {
   dearest: Signing[];
 }
 
-/** Every pick, in order, beside what was expected of it. */
+/** The retentions and then every pick, in order, beside what was expected of it. */
 export function listSignings(state: DraftState, pool: DraftPool): Signing[] {
   const listPrices = suggestedPrices(withSetup(state, { rules: state.rules, seats: state.teams }), pool);
-  return state.picks.flatMap((pick, index) => {
+  const turns = state.rules.draftType === 'snake' ? turnsOf(state) : [];
+  const retained = state.rules.retentions.flatMap((retention) => {
+    const player = pool.byId.get(retention.playerId);
+    return player ? { ...retention, player, viaRtm: false, pickNo: null, listPrice: null, saving: 0 } : [];
+  });
+  const drafted = state.picks.flatMap((pick, index) => {
     const player = pool.byId.get(pick.playerId);
     if (!player) return [];
     const pickNo = index + 1;
     const listPrice = listPrices.get(player.id) ?? 1;
     const value =
       pick.price === null
-        ? { listPrice: null, saving: pickNo - player.rank }
+        ? {
+            listPrice: null,
+            saving: pickNo - player.rank + retained.filter((kept) => kept.player.rank < player.rank).length,
+          }
         : { listPrice, saving: listPrice - pick.price };
-    return { ...pick, pickNo, player, ...value };
+    return { ...pick, pickNo, round: turns[index]?.round ?? null, player, ...value };
   });
+  return [...retained, ...drafted];
 }
 
 const topBy = (signings: readonly Signing[], measure: (signing: Signing) => number) =>

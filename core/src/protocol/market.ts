@@ -28,6 +28,7 @@ const marketSchema = z.object({
   rules: leagueRulesSchema.pick({
     teamCount: true,
     rosterSize: true,
+    squadRules: true,
     waiverMode: true,
     tradeReviewHours: true,
     vetoThreshold: true,
@@ -35,6 +36,8 @@ const marketSchema = z.object({
   }),
   teams: z.array(marketTeamSchema),
   deals: z.array(dealSchema),
+  /** Needed only where there are squad rules. */
+  players: z.array(playerSchema),
 });
 /** All that the waiver and trade rules ask of a league. It is public: no pending claim leaves a mark on it. */
 export type Market = z.infer<typeof marketSchema>;

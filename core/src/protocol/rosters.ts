@@ -21,7 +21,14 @@ const rosterPlayerSchema = leaguePlayerSchema.extend({
 });
 export type RosterPlayer = z.infer<typeof rosterPlayerSchema>;
 
-const squadSchema = z.object({ players: z.array(rosterPlayerSchema), canSetLineup: z.boolean() });
+const squadSchema = z.object({
+  players: z.array(rosterPlayerSchema),
+  canSetLineup: z.boolean(),
+  lockedLineup: z
+    .object({ starterIds: z.array(id), nextPeriodAt: instant.nullable() })
+    .nullable()
+    .describe('Under a lock by period: who scores until `isStarting` takes over, at the next period'),
+});
 export type Squad = z.infer<typeof squadSchema>;
 
 const ghostScoreSchema = teamSpan.extend({ record: recordSchema });

@@ -1,3 +1,4 @@
+import { INITIAL_RULES } from '@fcl/core/protocol/leagueRules';
 import { describe, expect, test } from 'vitest';
 import { defaultLineup, lineupAfterMove, lineupRefusal, lineupRightsRefusal } from './lineup';
 
@@ -34,7 +35,7 @@ describe('a lineup of at most two', () => {
     ['cannot start a locked reserve', 'ac', 'playerLocked'],
     ['cannot hold someone from outside the roster', 'ax', 'notOnRoster'],
   ])('%s', (_, starterIds, code) => {
-    expect(lineupRefusal(roster, [...starterIds], 2)?.code).toBe(code);
+    expect(lineupRefusal(roster, [...starterIds], { ...INITIAL_RULES, starters: 2 })?.code).toBe(code);
   });
 });
 

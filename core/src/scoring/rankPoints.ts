@@ -1,6 +1,7 @@
 import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
 import { categoryValue, meetsMinimum } from '@fcl/core/cricket/categoryValue';
 import type { Totals } from '@fcl/core/cricket/figures';
+import { type CategoryWeights, weightOf } from '@fcl/core/protocol/rules/scoringRules';
 import type { CategoryResult } from '@fcl/core/protocol/scoring';
 
 export interface TeamResult {
@@ -31,7 +32,7 @@ export const bestFirst = (category: CategoryId, a: Totals | null, b: Totals | nu
   compareFractions(fractionOf(category, b), fractionOf(category, a));
 
 /** Each team's result in one category, in the order of the teams given. */
-export function rankCategory(category: CategoryId, teams: readonly Totals[]): CategoryResult[] {
+export function rankCategory(category: CategoryId, teams: readonly Totals[], weight = 1): CategoryResult[] {
   const entries = teams.map((totals) => ({ totals, fraction: fractionOf(category, totals) }));
   return entries.map(({ totals, fraction }) => {
     // Half a place for each level team; the team is level with itself, which makes the best rank 1.
@@ -44,16 +45,20 @@ export function rankCategory(category: CategoryId, teams: readonly Totals[]): Ca
       value: categoryValue(category, totals),
       meetsMinimum: fraction !== null,
       rank,
-      points: teams.length - rank + 1,
+      points: (teams.length - rank + 1) * weight,
     };
   });
 }
 
 /** Each team's results over several categories and their sum, in the order of the teams given. */
-export function rankTeams(teams: readonly Totals[], categories: readonly CategoryId[]): TeamResult[] {
+export function rankTeams(
+  teams: readonly Totals[],
+  categories: readonly CategoryId[],
+  weights: CategoryWeights = {},
+): TeamResult[] {
   const ranked = teams.map((): TeamResult => ({ results: [], points: 0 }));
   for (const category of categories) {
-    rankCategory(category, teams).forEach((result, index) => {
+    rankCategory(category, teams, weightOf(weights, category)).forEach((result, index) => {
       const team = ranked[index] as TeamResult;
       team.results.push(result);
       team.points += result.points;

@@ -28,5 +28,5 @@ export function scorePeriod(season: Season, ownMatches: readonly ScoredMatch[]):
   const teamTotals = season.teams.map((team) =>
     sumTotals(contributionsOf(team, counted).map(({ totals }) => totals)),
   );
-  return rankTeams(teamTotals, season.categories);
+  return rankTeams(teamTotals, season.categories, season.weights);
 }

@@ -1,6 +1,7 @@
 import type { CategoryId } from '@fcl/core/cricket/categories';
 import { type Figures, inningsTotals, sumTotals, type Totals } from '@fcl/core/cricket/figures';
 import type { Match } from '@fcl/core/protocol/cricket';
+import type { CategoryWeights } from '@fcl/core/protocol/rules/scoringRules';
 import type { Period } from '@fcl/core/protocol/schedule';
 import type { MatchScore } from '@fcl/core/protocol/scoring';
 import type { LineupSpot } from '@fcl/core/rosters/spots';
@@ -17,6 +18,7 @@ export interface Season {
   /** In order of start. */
   periods: readonly Period[];
   categories: readonly CategoryId[];
+  weights?: CategoryWeights;
   draftEndedAt: number | null;
 }
 

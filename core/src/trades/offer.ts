@@ -2,7 +2,7 @@ import { marketClosedRefusal, unmanagedRefusal } from '@fcl/core/market/market';
 import type { Market } from '@fcl/core/protocol/market';
 import type { Offer, Trade } from '@fcl/core/protocol/trades';
 import type { Refusal } from '@fcl/core/refusal';
-import { dropsNeeded, playersRefusal, type Side, sideRefusal, sidesOf, type Terms } from './terms';
+import { dropsNeeded, unansweredSideRefusal, type Side, sideRefusal, sidesOf, type Terms } from './terms';
 
 export const MOST_OPEN_OFFERS = 20;
 
@@ -53,7 +53,7 @@ export function offerRefusal(market: Market, terms: Terms, now: number): Refusal
   if (terms.give.length === 0 || terms.get.length === 0)
     return { code: 'oneSided', message: 'Choose at least one player from each team.' };
   const [proposer, receiver] = sidesOf(terms);
-  return ownSideRefusal(market, proposer) ?? playersRefusal(market, receiver);
+  return ownSideRefusal(market, proposer) ?? unansweredSideRefusal(market, receiver);
 }
 
 /** Whether an offer may join the ones that its team already has open. */
@@ -79,7 +79,7 @@ export function lapsedOfferRefusal(market: Market, offer: Trade, now: number): R
     offerClosedRefusal(offer) ??
     tradingClosedRefusal(market, now) ??
     sideRefusal(market, proposer) ??
-    playersRefusal(market, receiver)
+    unansweredSideRefusal(market, receiver)
   );
 }
 

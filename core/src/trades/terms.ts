@@ -2,6 +2,8 @@ import { dealFor, openSpots, teamOf } from '@fcl/core/market/market';
 import type { Deal, Market } from '@fcl/core/protocol/market';
 import type { Trade } from '@fcl/core/protocol/trades';
 import type { Refusal } from '@fcl/core/refusal';
+import { squadRefusal } from '@fcl/core/rosters/squadRules/brokenRule';
+import { ruleBrokenBy } from '@fcl/core/rosters/squadRules/marketMove';
 import { countOf } from '@fcl/core/text/phrases';
 
 export type Terms = Pick<Trade, 'fromTeamId' | 'toTeamId' | 'give' | 'get' | 'fromDrops' | 'toDrops'>;
@@ -60,8 +62,17 @@ function rosterRoomRefusal(market: Market, side: Side): Refusal | null {
   return { code: 'dropsNeeded', message: `${name} must drop ${countOf(needed, 'player')} to make room.` };
 }
 
+function sideSquadRefusal(market: Market, { teamId, sends, receives, drops }: Side): Refusal | null {
+  const rule = ruleBrokenBy(market, { teamId, incoming: receives, outgoing: [...sends, ...drops] });
+  return squadRefusal(rule, teamOf(market, teamId).name);
+}
+
 export const sideRefusal = (market: Market, side: Side) =>
-  playersRefusal(market, side) ?? rosterRoomRefusal(market, side);
+  playersRefusal(market, side) ?? rosterRoomRefusal(market, side) ?? sideSquadRefusal(market, side);
+
+/** For a team that has yet to name its drops, which may be what keeps it within the squad rules. */
+export const unansweredSideRefusal = (market: Market, side: Side) =>
+  dropsNeeded(market, side) > 0 ? playersRefusal(market, side) : sideRefusal(market, side);
 
 const withoutDeal = (market: Market, dealId: string): Market => ({
   ...market,

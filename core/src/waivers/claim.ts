@@ -9,6 +9,8 @@ import {
 import type { Deal, Market } from '@fcl/core/protocol/market';
 import type { ClaimTerms } from '@fcl/core/protocol/waivers';
 import type { Refusal } from '@fcl/core/refusal';
+import { squadRefusal } from '@fcl/core/rosters/squadRules/brokenRule';
+import { ruleBrokenBy } from '@fcl/core/rosters/squadRules/marketMove';
 
 export const MOST_PENDING_CLAIMS = 30;
 
@@ -55,12 +57,14 @@ export function claimRefusal(
   return meansRefusal(market, teamId, claim);
 }
 
-/** Whether the team has the room and the budget. Asked when a claim is placed, and again at its turn in the run. */
+/** Whether the team has the room and the budget, and stays within the squad rules. Asked when a claim is placed, and again at its turn in the run. */
 export function meansRefusal(market: Market, teamId: string, claim: ClaimTerms): Refusal | null {
   const { faabLeft } = teamOf(market, teamId);
+  const outgoing = claim.dropPlayerId ? [claim.dropPlayerId] : [];
   const isAffordable = Number.isInteger(claim.bid) && claim.bid >= 0 && claim.bid <= faabLeft;
   return (
     dropRefusal(market, teamId, claim.dropPlayerId) ??
+    squadRefusal(ruleBrokenBy(market, { teamId, incoming: [claim.addPlayerId], outgoing })) ??
     (isAffordable
       ? null
       : refuse('bid', 'overBudget', `A bid must be from 0 to ${faabLeft}, the budget left.`))

@@ -10,6 +10,7 @@ import * as mocks from './migrations/008-mocks';
 import * as origins from './migrations/009-origins';
 import * as seats from './migrations/010-seats';
 import * as dueWork from './migrations/011-dueWork';
+import * as substitutions from './migrations/012-substitutions';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   '009-origins': origins,
   '010-seats': seats,
   '011-dueWork': dueWork,
+  '012-substitutions': substitutions,
 };
 
 export const LATEST_MIGRATION = Object.keys(MIGRATIONS).reduce((a, b) => (a > b ? a : b));

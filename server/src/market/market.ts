@@ -1,13 +1,16 @@
 import type { Market } from '@fcl/core/protocol/market';
+import { limitsSquads } from '@fcl/core/rosters/squadRules/brokenRule';
 import { tradeDeal } from '@fcl/core/trades/terms';
 import { claimDeal } from '@fcl/core/waivers/claim';
 import type { Db } from '@fcl/server/db/database';
 import { type League, loadTeams } from '@fcl/server/leagues/league';
+import { loadLeaguePool } from '@fcl/server/rosters/leaguePool';
 import { loadRosters } from '@fcl/server/rosters/rosters';
 import { selectWaitingWins } from './claims';
 import { AGREED, loadTrades } from './trades';
 
-export async function loadMarket(db: Db, { id: leagueId, phase, rules }: League): Promise<Market> {
+export async function loadMarket(db: Db, league: League): Promise<Market> {
+  const { id: leagueId, phase, rules } = league;
   const teams = await loadTeams(db, leagueId);
   const rosters = await loadRosters(db, leagueId);
   const wins = await selectWaitingWins(db).where('leagueId', '=', leagueId).execute();
@@ -24,5 +27,8 @@ export async function loadMarket(db: Db, { id: leagueId, phase, rules }: League)
       playerIds: rosters.get(id) ?? [],
     })),
     deals: [...wins.map(claimDeal), ...trades.map(tradeDeal)],
+    players: limitsSquads(rules.squadRules)
+      ? await loadLeaguePool(db, league, [...rosters.values()].flat())
+      : [],
   };
 }

@@ -3,6 +3,7 @@ import { defaultLineup } from '@fcl/core/rosters/lineup';
 import type { Db } from '@fcl/server/db/database';
 import { type League, updateLeague } from '@fcl/server/leagues/league';
 import { closeMarket } from '@fcl/server/market/closeMarket';
+import { loadOverseasLimit } from '@fcl/server/rosters/lineups';
 
 export interface DraftedPlayer {
   teamId: string;
@@ -25,8 +26,13 @@ export async function fillRosters(
     playerId,
     fromAt: now,
   });
+  const overseas = await loadOverseasLimit(
+    tx,
+    league.rules,
+    picks.map(({ playerId }) => playerId),
+  );
   const lineupSpots = [...groupBy(picks, ({ teamId }) => teamId)].flatMap(([teamId, squad]) =>
-    defaultLineup(squad, league.rules.starters).map((playerId) => spotOf(teamId, playerId)),
+    defaultLineup(squad, league.rules.starters, overseas).map((playerId) => spotOf(teamId, playerId)),
   );
   await tx
     .insertInto('rosterSpots')

@@ -1,6 +1,5 @@
 import { listSignings } from '@fcl/core/draft/recap';
 import type { DraftPool } from '@fcl/core/draft/room';
-import { snakePosition } from '@fcl/core/draft/snakeOrder';
 import type { RealTeam } from '@fcl/core/protocol/cricket';
 import type { CsvFile } from '@fcl/core/protocol/draftResults';
 import type { DraftState } from '@fcl/core/protocol/draftState';
@@ -27,17 +26,17 @@ export function resultsCsv(
     'Rank',
     ...(isAuction ? ['Price', 'List price', 'Right to Match'] : ['Round']),
   ];
-  const data = listSignings(state, pool).map(({ pickNo, teamId, player, price, listPrice, viaRtm }) => [
-    pickNo,
-    names.get(teamId),
-    player.name,
-    player.role,
-    names.get(player.realTeamId),
-    player.rank,
-    ...(isAuction
-      ? [price, listPrice, viaRtm ? 'yes' : 'no']
-      : [snakePosition(pickNo, state.teams.length).round]),
-  ]);
+  const data = listSignings(state, pool).map(
+    ({ pickNo, round, teamId, player, price, listPrice, viaRtm }) => [
+      pickNo ?? 'Retained',
+      names.get(teamId),
+      player.name,
+      player.role,
+      names.get(player.realTeamId),
+      player.rank,
+      ...(isAuction ? [price, listPrice, viaRtm ? 'yes' : 'no'] : [round]),
+    ],
+  );
   const words = seating.name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   return {
     fileName: `${[...words, 'draft'].join('-').toLowerCase()}.csv`,

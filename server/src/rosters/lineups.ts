@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
+import { overseasLimitOf } from '@fcl/core/rosters/lineup';
 import type { Db } from '@fcl/server/db/database';
 
 export async function loadStarterIds(db: Db, teamId: string): Promise<string[]> {
@@ -44,4 +46,10 @@ export async function writeLineup(
       .values(promoted.map((playerId) => ({ id: randomUUID(), teamId, playerId, fromAt: now })))
       .execute();
   }
+}
+
+export async function loadOverseasLimit(db: Db, rules: LeagueRules, playerIds: string[]) {
+  const isLimited = rules.squadRules.mostOverseasStarters !== null && playerIds.length > 0;
+  const players = db.selectFrom('players').select(['id', 'origin']).where('id', 'in', playerIds);
+  return overseasLimitOf(rules, isLimited ? await players.execute() : []);
 }

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { lineupAfterMove } from '@fcl/core/rosters/lineup';
 import type { Db } from '@fcl/server/db/database';
 import type { League } from '@fcl/server/leagues/league';
-import { loadStarterIds, writeLineup } from './lineups';
+import { loadOverseasLimit, loadStarterIds, writeLineup } from './lineups';
+import { loadLockedLineup, writeSubstitution } from './periodLock';
 
 /** From nobody is a waiver signing, to nobody is a drop, and between teams is a trade. */
 export interface PlayerMove {
@@ -14,7 +15,7 @@ export interface PlayerMove {
 /** Makes the moves together, keeping roster and lineup history. The caller has checked sizes and locks. */
 export async function movePlayers(
   tx: Db,
-  league: Pick<League, 'id' | 'rules'>,
+  league: League,
   moves: readonly PlayerMove[],
   now: number,
 ): Promise<void> {
@@ -23,13 +24,13 @@ export async function movePlayers(
     if (teamId === null) continue;
     const outgoing = moves.filter((move) => move.fromTeamId === teamId).map((move) => move.playerId);
     const incoming = moves.filter((move) => move.toTeamId === teamId).map((move) => move.playerId);
-    const starterIds = await loadStarterIds(tx, teamId);
-    await writeLineup(
-      tx,
-      teamId,
-      lineupAfterMove(starterIds, { outgoing, incoming }, league.rules.starters),
-      now,
-    );
+    const after = async (starterIds: string[]) => {
+      const overseas = await loadOverseasLimit(tx, league.rules, [...starterIds, ...incoming]);
+      return lineupAfterMove(starterIds, { outgoing, incoming }, league.rules.starters, overseas);
+    };
+    const locked = await loadLockedLineup(tx, league, teamId, now);
+    if (locked) await writeSubstitution(tx, teamId, { at: now, starterIds: await after(locked.starterIds) });
+    await writeLineup(tx, teamId, await after(await loadStarterIds(tx, teamId)), now);
   }
 }
 

@@ -10,6 +10,7 @@ import { loadTeam, type League } from '@fcl/server/leagues/league';
 import { loadResults } from '@fcl/server/tournaments/results';
 import { loadLeaguePool } from './leaguePool';
 import { selectLineupSpots } from './lineups';
+import { loadLockedLineup } from './periodLock';
 import { loadOwners } from './rosters';
 
 /** A league's pool, with the means to say where any of its players stands. */
@@ -58,6 +59,7 @@ export async function loadSquad(
   return {
     players: pool.filter(({ id }) => owners.get(id) === teamId).map(describe),
     canSetLineup: lineupRightsRefusal(league, team, userId) === null,
+    lockedLineup: await loadLockedLineup(db, league, teamId, now),
   };
 }
 

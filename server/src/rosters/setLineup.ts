@@ -21,7 +21,7 @@ export function setLineup(
   async function change(tx: Db, league: League, now: number) {
     enforce(lineupRightsRefusal(league, await loadTeam(tx, leagueId, teamId), userId));
     const { players } = await loadSquad(tx, league, teamId, userId, now);
-    enforce(lineupRefusal(players, starterIds, league.rules.starters));
+    enforce(lineupRefusal(players, starterIds, league.rules));
     enforce(lineupPaceRefusal(await countPromotionsSince(tx, teamId, now - DAY)));
     await writeLineup(tx, teamId, starterIds, now);
   }

@@ -1,6 +1,7 @@
 import type { CategoryId } from '@fcl/core/cricket/categories';
 import { rankPlayers } from '@fcl/core/draft/rankPlayers';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import type { CategoryWeights } from '@fcl/core/protocol/rules/scoringRules';
 import type { Db } from '@fcl/server/db/database';
 import { LRUCache } from 'lru-cache';
 import { loadPlayers } from './players';
@@ -9,6 +10,7 @@ import { loadTournament } from './tournament';
 interface PoolRules {
   excludedRealTeamIds: readonly string[];
   enabledCategories: readonly CategoryId[];
+  categoryWeights?: CategoryWeights;
 }
 
 const pools = new LRUCache<string, PoolPlayer[]>({ max: 200 });
@@ -17,15 +19,21 @@ const pools = new LRUCache<string, PoolPlayer[]>({ max: 200 });
 export async function loadPool(
   db: Db,
   tournamentId: string,
-  { excludedRealTeamIds, enabledCategories }: PoolRules,
+  { excludedRealTeamIds, enabledCategories, categoryWeights = {} }: PoolRules,
 ): Promise<PoolPlayer[]> {
   const { poolVersion } = await loadTournament(db, tournamentId);
-  const key = JSON.stringify([tournamentId, poolVersion, excludedRealTeamIds, enabledCategories]);
+  const key = JSON.stringify([
+    tournamentId,
+    poolVersion,
+    excludedRealTeamIds,
+    enabledCategories,
+    categoryWeights,
+  ]);
   const cached = pools.get(key);
   if (cached) return cached;
   const players = await loadPlayers(db, tournamentId);
   const allowed = players.filter((player) => !excludedRealTeamIds.includes(player.realTeamId));
-  const pool = rankPlayers(allowed, enabledCategories);
+  const pool = rankPlayers(allowed, enabledCategories, categoryWeights);
   pools.set(key, pool);
   return pool;
 }

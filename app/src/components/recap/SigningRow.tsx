@@ -14,7 +14,7 @@ interface Props {
 export const describeExpectation = ({ listPrice, player }: Signing) =>
   listPrice === null ? `rank\u00A0${player.rank}` : `worth\u00A0${listPrice}`;
 
-export function SigningRow({ signing: { player, price, pickNo, viaRtm }, names, note }: Props) {
+export function SigningRow({ signing: { player, price, pickNo, round, viaRtm }, names, note }: Props) {
   return (
     <PlayerRow
       player={player}
@@ -23,8 +23,9 @@ export function SigningRow({ signing: { player, price, pickNo, viaRtm }, names, 
       trailing={
         <>
           {viaRtm && <Badge label="RTM" mood="attention" />}
+          {pickNo === null && <Badge label="Retained" />}
           <Text variant={price === null ? 'label' : 'cardTitle'} tone="accent" figures>
-            {price ?? `Pick ${pickNo}`}
+            {price ?? (pickNo === null ? `Round ${round}` : `Pick ${pickNo}`)}
           </Text>
         </>
       }

@@ -5,10 +5,12 @@ import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { ChoiceSheet } from '@/components/SelectField';
 import { roleLabel } from '@/format/cricket';
+import { dotted } from '@/format/dotted';
 import { formatLine } from '@/format/scoring';
 import { formatDateTime } from '@/format/time';
 import { useAction } from '@/hooks/useAction';
 import { saveLineup } from '@/services/rosters';
+import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
 import type { RosterPlayer, Squad } from '@fcl/core/protocol/rosters';
 import { lineupRefusal, starterIdsOf } from '@fcl/core/rosters/lineup';
 import { countOf } from '@fcl/core/text/phrases';
@@ -25,17 +27,41 @@ function describeNextMatch(player: RosterPlayer, { league, versus }: LeagueView)
   return `${versus(nextMatch, player)} ${isLocked ? progress : start}`;
 }
 
-export function Lineup({ teamId, squad: { players, canSetLineup } }: { teamId: string; squad: Squad }) {
+function describeLineupRules({
+  lineupLock,
+  squadRules: { mostOverseasStarters: most },
+}: LeagueRules): string {
+  const overseas = most === null ? '' : `, and at most ${most} from overseas`;
+  const lock =
+    lineupLock === 'match'
+      ? 'Each player locks when their match starts.'
+      : 'The lineup locks as each period starts.';
+  return `Only starters score${overseas}. ${lock}`;
+}
+
+const describeLock = ({ nextPeriodAt }: { nextPeriodAt: number | null }) =>
+  nextPeriodAt === null
+    ? 'This is the last period, and its lineup is locked.'
+    : `This period’s lineup is locked. Changes take effect on ${formatDateTime(nextPeriodAt)}.`;
+
+export function Lineup({
+  teamId,
+  squad: { players, canSetLineup, lockedLineup },
+}: {
+  teamId: string;
+  squad: Squad;
+}) {
   const view = useLeagueView();
   const [moving, setMoving] = useState<RosterPlayer>();
   const [isSwapping, setIsSwapping] = useState(false);
   const save = useAction((starterIds: string[]) => saveLineup(view.leagueId, teamId, starterIds));
 
-  const { starters } = view.league.rules;
+  const { rules } = view.league;
+  const { starters, lineupLock } = rules;
   const starting = players.filter((player) => player.isStarting);
   const bench = players.filter((player) => !player.isStarting);
   const openPlaces = starters - starting.length;
-  const isAllowed = (starterIds: string[]) => lineupRefusal(players, starterIds, starters) === null;
+  const isAllowed = (starterIds: string[]) => lineupRefusal(players, starterIds, rules) === null;
   const toggled = (...playerIds: string[]) =>
     starterIdsOf(
       players.map((player) => ({
@@ -56,11 +82,15 @@ export function Lineup({ teamId, squad: { players, canSetLineup } }: { teamId: s
 
   const renderPlayer = (player: RosterPlayer) => {
     const verb = player.isStarting ? 'Bench' : 'Start';
+    const isLocked = player.isLocked && lineupLock === 'match';
+    const scoresNow = lockedLineup?.starterIds.includes(player.id) ?? player.isStarting;
+    const waiting =
+      scoresNow !== player.isStarting && (scoresNow ? 'Scores this period' : 'Starts next period');
     return (
       <Column key={player.id} gap="xs">
-        <LeaguePlayerRow player={player} footnote={describeNextMatch(player, view)}>
-          {canSetLineup && player.isLocked && <Badge label="Locked" />}
-          {canSetLineup && !player.isLocked && (
+        <LeaguePlayerRow player={player} footnote={dotted(waiting, describeNextMatch(player, view))}>
+          {canSetLineup && isLocked && <Badge label="Locked" />}
+          {canSetLineup && !isLocked && (
             <Button
               label={verb}
               spoken={`${verb} ${player.name}`}
@@ -80,9 +110,12 @@ export function Lineup({ teamId, squad: { players, canSetLineup } }: { teamId: s
   return (
     <>
       {!refusedId && <Notice message={save.error?.message} />}
+      {lockedLineup && (
+        <Notice mood="neutral" icon="lock-closed-outline" message={describeLock(lockedLineup)} />
+      )}
       <Section
         title="Starting"
-        hint={canSetLineup ? 'Only starters score. Each player locks when their match starts.' : undefined}
+        hint={canSetLineup ? describeLineupRules(rules) : undefined}
         trailing={
           <Badge label={`${starting.length} of ${starters}`} mood={openPlaces > 0 ? 'attention' : 'good'} />
         }

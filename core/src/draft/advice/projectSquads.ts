@@ -41,6 +41,7 @@ export const projectSquads = oncePerPick((state, pool): SquadProjection[] => {
   const table = rankTeams(
     squads.map(({ totals }) => totals),
     state.rules.enabledCategories,
+    state.rules.categoryWeights,
   );
   const allPoints = table.map(({ points }) => points);
   return squads.map(({ teamId, roles }, index) => {

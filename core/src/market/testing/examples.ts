@@ -1,4 +1,5 @@
 import type { Market } from '@fcl/core/protocol/market';
+import { NO_SQUAD_RULES } from '@fcl/core/protocol/rules/squadRules';
 import type { Trade } from '@fcl/core/protocol/trades';
 import { newOffer, termsOfOffer } from '@fcl/core/trades/offer';
 
@@ -9,6 +10,7 @@ export function testMarket(rules: Partial<Market['rules']> = {}): Market {
     rules: {
       teamCount: 6,
       rosterSize: 3,
+      squadRules: NO_SQUAD_RULES,
       waiverMode: 'midnight',
       tradeReviewHours: 24,
       vetoThreshold: 0.5,
@@ -24,6 +26,7 @@ export function testMarket(rules: Partial<Market['rules']> = {}): Market {
       playerIds: [1, 2, 3].map((number) => `${id.toLowerCase()}${number}`),
     })),
     deals: [],
+    players: [],
   };
 }
 

@@ -49,5 +49,10 @@ export function brokenRule({ squadRules, rosterSize }: Limits, squad: Tally, cha
   return isCrowdedOut ? `room must be kept for ${describeNeeds(squadRules, squad)}` : null;
 }
 
-export const squadRefusal = (rule: string | null | undefined, whose = 'the'): Refusal | null =>
-  rule ? { code: 'squadRule', message: `That would break ${whose} squad rules: ${rule}.` } : null;
+export const squadRefusal = (rule: string | null | undefined, teamName?: string): Refusal | null =>
+  rule
+    ? {
+        code: 'squadRule',
+        message: `That would break the squad rules${teamName ? ` for ${teamName}` : ''}: ${rule}.`,
+      }
+    : null;

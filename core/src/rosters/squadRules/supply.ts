@@ -38,6 +38,7 @@ export function contradiction({ squadRules: { roles }, rosterSize }: Limits): st
 /**
  * Says, with the numbers, that the players left cannot complete all these squads; null if they can.
  * Each set of roles has to supply both its own leasts and the spots that the other roles' mosts leave open.
+ * It counts all squads together, so a rare pool passes that cannot be dealt out; the rules then lapse for a pick.
  */
 export function supplyProblem(
   limits: Limits,
