@@ -4,7 +4,7 @@ import { matchSchema } from './cricket';
 import { endpoint } from './endpoint';
 import { id, typedText, wholeNumber } from './fields';
 
-const MAX_LINES = 200;
+export const MAX_LINES = 200;
 export const MAX_INNINGS = 4;
 
 const name = typedText(1, 80);

@@ -1,4 +1,4 @@
-import { FIGURE_NAMES, type Figures } from '@fcl/core/cricket/figures';
+import { FIGURE_NAMES, type Figures, zeroFigures } from '@fcl/core/cricket/figures';
 import { MAX_INNINGS } from '@fcl/core/protocol/feed';
 import { hasFigures } from './countFigures';
 import type { Report } from './judgeReport';
@@ -44,7 +44,12 @@ export function completeLines(
     lines.set(placeOf(line), merged);
   }
   const named = new Set(given.map(placeOf));
-  return [...lines.values()].filter((line) => hasFigures(line) || named.has(placeOf(line)));
+  return (
+    [...lines.values()]
+      .filter((line) => hasFigures(line) || named.has(placeOf(line)))
+      // With their fields in one order, since a report's print is taken from its JSON.
+      .map(({ key, innings, ...given }) => ({ key, innings, ...zeroFigures(), ...given }))
+  );
 }
 
 /** A card that names no innings revises the one that has its players. With none of them, it is the other side's. */

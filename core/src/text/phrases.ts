@@ -9,3 +9,7 @@ export function ordinal(place: number): string {
 // Hermes has no Intl.ListFormat.
 export const listOf = (items: readonly string[]) =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+
+/** A list that may be long: its first few, and how many more there are. */
+export const someOf = (items: readonly string[], shown = 8) =>
+  listOf(items.length > shown + 1 ? [...items.slice(0, shown), `${items.length - shown} more`] : items);

@@ -6,8 +6,8 @@ import { lettersOf } from '@fcl/core/text/words';
 const SPELLINGS: [Role, RegExp][] = [
   ['wk', /keep|^wk|wk$/],
   ['ar', /round|^(ar|all|alr)$/],
-  ['bat', /bat|open|order/],
-  ['bowl', /bowl|spin|pace|seam|fast|^bwl$/],
+  ['bat', /bat|open|order|^bt$/],
+  ['bowl', /bowl|spin|pace|seam|fast|^(bwl?|bow)$/],
 ];
 
 /** The role that a squad list means by this text, if any. */

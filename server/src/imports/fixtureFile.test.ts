@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { readFixtureFile } from './fixtureFile';
 
 const read = async (content, { name = 'fixtures.csv', zone } = {}) =>
-  (await readFixtureFile(scratchFile(name, content), zone)).rows;
+  (await readFixtureFile(scratchFile(name, content), { zone })).rows;
 const startsOf = async (...given) =>
   (await read(...given)).map(({ startAt }) => new Date(startAt).toISOString().slice(0, 16));
 const onDates = (...dates) => ['Date,Home,Away', ...dates.map((date) => `"${date}",Hawks,Stars`)].join('\n');

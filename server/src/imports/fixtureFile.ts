@@ -1,9 +1,11 @@
 import { basename } from 'node:path';
 import { PLAYOFF_STAGE } from '@fcl/core/scorecard/cricsheet';
+import { countOf, someOf } from '@fcl/core/text/phrases';
 import { lettersOf } from '@fcl/core/text/words';
 import { at } from '@fcl/server/errorMessages';
 import { dateOrderOf, readDate } from './calendarDates';
-import { type Layout, readSheet, type Sheet } from './sheet';
+import type { Layout } from './sheets/columns';
+import { readSheet, type Sheet, type SheetOptions } from './sheets/sheet';
 import { readStart, splitDateTime, ZONE_NAMES, zoneMentionedIn } from './startTimes';
 import { readSourceId, readTeam } from './values';
 
@@ -19,13 +21,20 @@ export interface FixtureRow {
 
 const ZONE = `(in)?(${ZONE_NAMES}|local)?`;
 const HEADINGS = {
-  home: ['home(team|side)?', 'team(a|1|one)|hosts?'],
-  away: ['away(team|side)?', 'team(b|2|two)|visit(ors?|ingteam)|opponent'],
-  pairing: ['fixture|teams|matchup|matchdetails', 'match|game'],
-  date: [`(match|start)?date((and)?time)?${ZONE}`, `starts?(at)?${ZONE}|when`],
+  home: ['home(team|side)?(name)?', '(team|side)(a|1|one)(name)?|hosts?|(1st|first)team'],
+  away: [
+    'away(team|side)?(name)?',
+    '(team|side)(b|2|two)(name)?|visit(ors?|ingteam)|opponents?|opposition|(2nd|second)team',
+  ],
+  pairing: [
+    'fixtures?|teams|matchup|match(details|name|title|between)',
+    'match(es)?|game',
+    'title|subject|summary',
+  ],
+  date: [`(match|start|day(and)?)?date((and)?(time|day))?${ZONE}`, `starts?(at)?${ZONE}|when`],
   time: [`(match|start|local)?time${ZONE}`, `starts?${ZONE}|${ZONE_NAMES}`],
   zone: ['(time)?zone'],
-  stage: ['stage', 'round(number|no)?', 'phase|matchtype'],
+  stage: ['stage', 'round(number|no)?', 'phase|match(type|desc(ription)?)'],
   label: ['(match|game)(number|no)', 'match|game|no'],
   sourceId: ['(match)?sourceid|cricsheet(id)?'],
 };
@@ -40,6 +49,9 @@ const LAYOUT: Layout<Column> = {
       !(has('home') && has('away')) &&
       'the two teams ("Home" and "Away", or "Match" as in "CSK v MI")',
   ],
+  settle(places) {
+    if (places.has('home') && places.has('away')) places.delete('pairing');
+  },
 };
 
 const VERSUS = / (?:vs?\.?|v\/s|versus) /i;
@@ -48,18 +60,22 @@ const UNKNOWN_TEAM =
 
 export async function readFixtureFile(
   path: string,
-  givenZone?: string,
-): Promise<{ rows: FixtureRow[]; notes: string[] }> {
-  const sheet = await readSheet(path, LAYOUT);
+  { zone: givenZone, column }: SheetOptions & { zone?: string } = {},
+): Promise<{ rows: FixtureRow[]; reading: string; notes: string[] }> {
+  const sheet = await readSheet(path, LAYOUT, { column });
   const foundZone = givenZone ? undefined : zoneOfFile(path, sheet);
   const order = at(path, () => dateOrderOf(sheet.rows.map(({ cells }) => whenOf(cells).date)));
+  const passedOver: number[] = [];
   const seen = new Map<string, number>();
 
   const rows = sheet.mapRows(({ number, cells }): FixtureRow | null => {
     const when = whenOf(cells);
     const hasTeams = cells.home || cells.away || VERSUS.test(cells.pairing);
     // A legend or a heading between the matches.
-    if (!hasTeams && readDate(when.date, order) === null) return null;
+    if (!hasTeams && readDate(when.date, order) === null) {
+      passedOver.push(number);
+      return null;
+    }
     const [home = null, away = null] = sidesOf(cells, sheet).map((side) =>
       UNKNOWN_TEAM.test(side) ? null : readTeam(side),
     );
@@ -84,8 +100,19 @@ export async function readFixtureFile(
   const zoneNotes = foundZone
     ? [`Times are read as ${foundZone}, which the file names. Add --zone if that is wrong.`]
     : [];
-  return { rows, notes: [...sheet.notes, ...zoneNotes] };
+  return {
+    rows,
+    reading: sheet.reading,
+    notes: [...sheet.notes, ...passedOverNotes(passedOver), ...zoneNotes],
+  };
 }
+
+const passedOverNotes = (numbers: number[]) =>
+  numbers.length > 0
+    ? [
+        `Passed over ${countOf(numbers.length, 'row')} with no teams and no date: ${someOf(numbers.map(String))}.`,
+      ]
+    : [];
 
 function zoneOfFile(path: string, { headings, title }: Sheet<Column>): string | undefined {
   return [headings.time, headings.date, title, basename(path)]

@@ -1,21 +1,16 @@
-import type { Receipt, Scorecard } from '@fcl/core/protocol/feed';
+import type { Receipt } from '@fcl/core/protocol/feed';
 import { scorecardOf } from '@fcl/core/scorecard/countFigures';
 import { isFinished } from '@fcl/core/tournament/lifecycle';
 import type { Context } from '@fcl/server/context';
 import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
-import { at } from '@fcl/server/errorMessages';
 import { rewriteStaleLines } from '@fcl/server/feed/lines';
 import { receiveScorecard } from '@fcl/server/feed/receiveScorecard';
-import { toReport } from '@fcl/server/feed/report';
 import { letOthersWrite } from '@fcl/server/tournaments/changeTournament';
 import { inferRoles } from '@fcl/server/tournaments/inferRoles';
 import { saveRows } from '@fcl/server/tournaments/saveRows';
-import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
-import { findMatch, type StoredMatch } from '@fcl/server/tournaments/tournament';
-import { statOf } from './files';
+import type { StoredMatch } from '@fcl/server/tournaments/tournament';
 import type { MatchFile, OnProgress } from './matchFiles';
 import { type PlacedMatch, placeMatchFiles } from './placeMatchFiles';
-import { readScorecardFile } from './scorecardFile';
 
 export interface Outcome {
   match: StoredMatch;
@@ -75,31 +70,4 @@ export function keepRecording({ db }: Context, { match, recording }: PlacedMatch
   return saveRows(db, 'recordings', [
     { matchId: match.id, recording: JSON.stringify(recording), heldReport: null },
   ]);
-}
-
-/** Records a scorecard typed in a spreadsheet. Its revision is the time at which it was saved. */
-export async function importScorecardFile(
-  context: Context,
-  tournamentId: string,
-  path: string,
-): Promise<Outcome[]> {
-  const revision = Math.round((await statOf(path)).mtimeMs);
-  const teams = await TeamDirectory.load(context.db, tournamentId);
-  const checked: { match: StoredMatch; scorecard: Scorecard }[] = [];
-  for (const [reference, scorecard] of await readScorecardFile(path)) {
-    const match = await findMatch(context.db, tournamentId, reference);
-    // A fault in one of the file's matches stops them all.
-    at(`${path}, match ${reference}`, () => toReport(scorecard, 'sheet', match, teams));
-    checked.push({ match, scorecard });
-  }
-  const outcomes: Outcome[] = [];
-  for (const { match, scorecard } of checked) {
-    await letOthersWrite();
-    outcomes.push({
-      match,
-      ...(await receiveScorecard(context, match, { ...scorecard, revision }, 'sheet')),
-    });
-  }
-  if (checked.some(({ scorecard }) => isFinished(scorecard))) await inferRoles(context, tournamentId);
-  return outcomes;
 }

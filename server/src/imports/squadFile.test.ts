@@ -82,7 +82,11 @@ test('an unknown role and a name in two teams stop nothing, and are remarked on'
 
 test.each([
   ['Name,Role\nZoë Rao,bat', 'has no column for the team'],
-  ['Name,Team\nZoë Rao,Hawks\nMeg Stone,', 'row 3: The team is missing.'],
+  ['Name,Team\nZoë Rao,Hawks\nMeg Stone,\nEla Novak,Stars\nIda Lark,', 'named on its first row only'],
+  [
+    'Name,Team,Rank\n,Hawks,1\nMeg Stone,Stars,x\n,Stars,2',
+    /row 2: The name is missing. .And 1 more.*\n.*row 3: The rank/,
+  ],
   ['Name,Team\nZoë Rao,Hawks\nzoe rao,HAWKS', 'row 3: zoe rao of HAWKS is also in row 2.'],
   ['Name,Team,Rank\nZoë Rao,Hawks,first', 'row 2: The rank "first" is not valid.'],
   ['Name,Team\n"Zoë Rao,Hawks\nMeg Stone,Stars\n', 'row 2: A quotation mark is never closed.'],

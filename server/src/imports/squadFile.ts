@@ -1,9 +1,11 @@
 import { groupBy } from '@fcl/core/groupBy';
 import type { Origin, Role } from '@fcl/core/protocol/cricket';
-import { listOf } from '@fcl/core/text/phrases';
+import { countOf, listOf, someOf } from '@fcl/core/text/phrases';
 import { lettersOf } from '@fcl/core/text/words';
 import { readRole } from '@fcl/core/tournament/roles';
-import { type Layout, readSheet } from './sheet';
+import { at } from '@fcl/server/errorMessages';
+import type { Layout } from './sheets/columns';
+import { readSheet, type SheetOptions, type SheetRow } from './sheets/sheet';
 import { originReader } from './squadOrigins';
 import { readName, readRank, readSourceId, readTeam, readTeamCode } from './values';
 
@@ -21,13 +23,18 @@ export interface SquadRow {
 }
 
 export const PLAYER_HEADINGS = {
-  name: ['players?(full)?name|nameof(the)?player', 'fullname', 'players?|cricketer', 'name'],
-  team: ['(team|franchise|squad|club)(name)?', '(ipl|current|national)team|side', 'country|nation'],
+  name: ['players?(full)?name|nameof(the)?player', 'fullname', 'players?|cricketer', 'names?'],
+  team: [
+    '(team|franchise|squad|club)(name)?',
+    'sold(to|team)|(bought|purchased|retained|won)by|(winning|buying|new)(team|franchise)|buyer',
+    '(ipl|current|national|players?)(team|franchise)(name)?|side|teams',
+    'country|nation',
+  ],
   // A bare "id" is nearly always a row number or another site's.
   sourceId: ['(player)?sourceid|cricsheet(id)?', 'identifier'],
 };
 /** Marks that lists put after a name: captain, keeper, overseas, not out. */
-export const NAME_MARKS = /\s*(\((v?c|wk|capt(ain)?|[\s,/&.])+\)|[*†✈]\ufe0f?)/giu;
+export const NAME_MARKS = /\s*(\((v?c|wk|w|capt(ain)?|[\s,/&.+])+\)|[*†✈]\ufe0f?)/giu;
 
 const HEADINGS = {
   ...PLAYER_HEADINGS,
@@ -35,10 +42,10 @@ const HEADINGS = {
   lastName: ['lastname|surname|familyname'],
   teamCode: ['(short|team)code|(team)?abbr(eviation)?'],
   role: [
-    '(playing|player|primary)?role',
-    'special(i?ty|ism|i[sz]ation)|skill',
+    '(playing|player|primary|main)?roles?',
+    'special(i?ty|ism|i[sz]ation)|(primary)?skills?(et)?|designation|discipline',
     'position|(player)?type',
-    'category',
+    '(player)?(category|class)',
   ],
   overseas: [
     '(is)?(overseas|foreign)(player|status)?|(indian|domestic|local)(or)?(overseas|foreign)|overseas(or)?indian',
@@ -55,46 +62,90 @@ const LAYOUT: Layout<keyof typeof HEADINGS> = {
     !has('name') && !(has('firstName') && has('lastName')) && 'the player ("Name" or "Player")',
     !has('team') && !has('teamCode') && 'the team ("Team", "Franchise" or "Country")',
   ],
+  settle(places) {
+    // A side of countries has nobody from overseas.
+    if (places.get('overseas') === places.get('team')) places.delete('overseas');
+  },
 };
+
+type Row = SheetRow<keyof typeof HEADINGS>;
+
+const NO_TEAM = /^(|none|noteam|tb[acd]|freeagent|released|withdrawn|unassigned)$/;
+const isUnsold = ({ all }: Row) => all.some((cell) => /^(un|not)[ -]?sold$/i.test(cell));
+const hasTeam = (row: Row) =>
+  !NO_TEAM.test(lettersOf(row.cells.team || row.cells.teamCode)) && !isUnsold(row);
+const nameOf = ({ cells }: Row) => cells.name || `${cells.firstName} ${cells.lastName}`.trim();
 
 export async function readSquadFile(
   path: string,
-  { homeCountry }: { homeCountry?: string[] } = {},
-): Promise<{ rows: SquadRow[]; notes: string[] }> {
-  const sheet = await readSheet(path, LAYOUT);
-  const originCell = (cells: Record<keyof typeof HEADINGS, string>) =>
+  { homeCountry, column }: SheetOptions & { homeCountry?: string[] } = {},
+): Promise<{ rows: SquadRow[]; reading: string; notes: string[] }> {
+  const sheet = await readSheet(path, LAYOUT, { column });
+  at(path, () => requireUnmergedTeams(sheet.rows));
+  const originCell = ({ cells }: Row) =>
     sheet.headings.overseas ? cells.overseas : (/✈/.exec(cells.name)?.[0] ?? '');
-  const isCountryTheTeam = sheet.headings.overseas === sheet.headings.team && !homeCountry;
-  const origins = originReader(
-    isCountryTheTeam ? [] : sheet.rows.map(({ cells }) => originCell(cells)),
-    homeCountry,
-  );
-  const notes = [...sheet.notes, ...origins.notes];
+  const origins = originReader(sheet.rows.filter(hasTeam).map(originCell), homeCountry);
   const seen = new Map<string, number>();
-  const rows = sheet.mapRows(({ number, cells }): SquadRow => {
-    const listedName = cells.name || `${cells.firstName} ${cells.lastName}`.trim();
+  const rows = sheet.mapRows((listed): SquadRow | null => {
+    if (!hasTeam(listed)) return null;
+    const { number, cells } = listed;
     const row = {
       row: number,
-      name: readName(listedName.replace(NAME_MARKS, '')),
+      name: readName(nameOf(listed).replace(NAME_MARKS, '')),
       team: readTeam(cells.team || cells.teamCode),
       teamCode: cells.teamCode ? readTeamCode(cells.teamCode) : undefined,
-      role: readRole(cells.role) ?? (/\bwk\b|†/i.test(listedName) ? 'wk' : null),
-      origin: origins.read(originCell(cells)),
+      role: readRole(cells.role) ?? (/\bwk\b|†/i.test(nameOf(listed)) ? 'wk' : null),
+      origin: origins.read(originCell(listed)),
       rank: cells.rank ? readRank(cells.rank) : sheet.headings.rank ? null : undefined,
       sourceId: cells.sourceId ? readSourceId(cells.sourceId) : undefined,
       photo: cells.photo || undefined,
     };
-    if (cells.role && !row.role)
-      notes.push(`Row ${number}: "${cells.role}" is not a role, so it is left blank.`);
-
     const identity = row.sourceId ?? `${lettersOf(row.name)} ${lettersOf(row.team)}`;
     const repeated = row.sourceId ? `The source id ${row.sourceId}` : `${row.name} of ${row.team}`;
     if (seen.has(identity)) throw new Error(`${repeated} is also in row ${seen.get(identity)}.`);
     seen.set(identity, number);
     return row;
   });
-  if (rows.length === 0) throw new Error(`${path} has no players under its header.`);
-  return { rows, notes: [...notes, ...namesakeNotes(rows)] };
+  if (rows.length === 0)
+    throw new Error(`${path} has no players with a team under its header. ${sheet.reading}`);
+  const notes = [
+    ...sheet.notes,
+    ...origins.notes,
+    ...teamlessNotes(sheet.rows),
+    ...roleNotes(sheet.rows),
+    ...namesakeNotes(rows),
+  ];
+  return { rows, reading: sheet.reading, notes };
+}
+
+/** Merged cells name each team once, on its first row, and would pass for a list of the unsold. */
+function requireUnmergedTeams(rows: Row[]): void {
+  const named = rows.filter(hasTeam);
+  const isMerged =
+    named.length > 1 &&
+    new Set(named.map(({ cells }) => cells.team)).size === named.length &&
+    rows.every((row, index) => !isUnsold(row) && !(hasTeam(row) && hasTeam(rows[index + 1] ?? row)));
+  if (isMerged)
+    throw new Error(
+      "Each team is named on its first row only. Fill the team's name down to all of its players.",
+    );
+}
+
+function teamlessNotes(rows: Row[]): string[] {
+  const teamless = rows
+    .filter((row) => !hasTeam(row))
+    .map((row) => `${nameOf(row)} (row ${row.number})`.trim());
+  return teamless.length > 0
+    ? [`Passed over ${countOf(teamless.length, 'row')} without a team: ${someOf(teamless)}.`]
+    : [];
+}
+
+function roleNotes(rows: Row[]): string[] {
+  const unread = rows.filter((row) => hasTeam(row) && row.cells.role && !readRole(row.cells.role));
+  return [...groupBy(unread, ({ cells }) => cells.role)].map(([text, alike]) => {
+    const place = `${alike.length > 1 ? 'Rows' : 'Row'} ${someOf(alike.map(({ number }) => String(number)))}`;
+    return `${place}: "${text}" is not a role, so it is left blank.`;
+  });
 }
 
 function namesakeNotes(rows: SquadRow[]): string[] {

@@ -5,9 +5,11 @@ import { messageOf } from '@fcl/server/errorMessages';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { loadTournament } from '@fcl/server/tournaments/tournament';
 import { statOf } from './files';
-import { importMatches, importScorecardFile } from './importMatches';
+import { importMatches } from './importMatches';
 import { readMatchFiles } from './matchFiles';
 import { describeOutcome } from './outcomes';
+import { importScorecardFile } from './scorecards/importScorecards';
+import type { SheetOptions } from './sheets/sheet';
 import { loadProfile, objectionTo } from './tournamentProfile';
 
 /** A file is read once it has stopped changing for this long. */
@@ -20,6 +22,7 @@ export async function watchFolder(
   context: Context,
   tournamentId: string,
   folder: string,
+  options: SheetOptions = {},
 ): Promise<() => Promise<void>> {
   await statOf(folder);
   const { watch } = await import('chokidar');
@@ -27,10 +30,11 @@ export async function watchFolder(
     depth: 0,
     awaitWriteFinish: { stabilityThreshold: SETTLE_MS, pollInterval: SETTLE_MS / 3 },
   });
+  const said = new Set<string>();
   let reading = Promise.resolve();
   const enqueue = (path: string) => {
     if (SCORE_FILE.test(basename(path)))
-      reading = reading.then(() => recordFile(context, tournamentId, path));
+      reading = reading.then(() => recordFile(context, tournamentId, path, options, said));
   };
   watcher
     .on('add', enqueue)
@@ -51,12 +55,20 @@ async function importMatchFile(context: Context, tournamentId: string, path: str
   return importMatches(context, tournament, files);
 }
 
-async function recordFile(context: Context, tournamentId: string, path: string): Promise<void> {
+async function recordFile(
+  context: Context,
+  tournamentId: string,
+  path: string,
+  options: SheetOptions,
+  said: Set<string>,
+): Promise<void> {
   const { db, print } = context;
   try {
-    const outcomes = /\.json$/i.test(path)
-      ? await importMatchFile(context, tournamentId, path)
-      : await importScorecardFile(context, tournamentId, path);
+    const { outcomes, notes } = /\.json$/i.test(path)
+      ? { outcomes: await importMatchFile(context, tournamentId, path), notes: [] }
+      : await importScorecardFile(context, tournamentId, path, options);
+    for (const note of notes.filter((one) => !said.has(one))) print(`${basename(path)}: ${note}`);
+    for (const note of notes) said.add(note);
     const teams = await TeamDirectory.load(db, tournamentId);
     for (const outcome of outcomes) print(`${basename(path)}: ${describeOutcome(outcome, teams)}`);
   } catch (error) {

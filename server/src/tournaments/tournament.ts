@@ -57,9 +57,11 @@ export async function loadMatches(db: Db, tournamentId: string): Promise<StoredM
   }));
 }
 
+export const findMatch = async (db: Db, tournamentId: string, reference: string) =>
+  matchCalled(await loadMatches(db, tournamentId), reference);
+
 /** The match with this number, source id or id. */
-export async function findMatch(db: Db, tournamentId: string, reference: string): Promise<StoredMatch> {
-  const matches = await loadMatches(db, tournamentId);
+export function matchCalled(matches: StoredMatch[], reference: string): StoredMatch {
   const match =
     matches.find(({ number }) => String(number) === reference) ??
     matches.find(({ id, sourceId }) => reference === id || reference === sourceId);

@@ -1,5 +1,6 @@
 import { titleOf } from '@fcl/core/tournament/title';
 import { addCommand } from '@fcl/server/cli/addCommand';
+import { columnOption, type ImportOptions } from '@fcl/server/cli/dryRun';
 import { remark } from '@fcl/server/cli/output';
 import { tournamentOption, type TournamentOptions, withTournament } from '@fcl/server/cli/withTournament';
 import { issueFeedToken, revokeFeedToken } from '@fcl/server/feed/tokens';
@@ -13,6 +14,7 @@ export function addFeedCommands(program: Command): void {
     'record Cricsheet JSON and typed scorecards in a folder as they change',
     'fcl watch ./scores',
   )
+    .addOption(columnOption())
     .addOption(tournamentOption())
     .addHelpText('after', SCORECARD_HELP)
     .action(watch);
@@ -36,9 +38,9 @@ A typed scorecard, such as match-12.csv (the number is from "fcl match list"):
   1,Asha Rao,41,28,5,1,,,,,,,,live
   1,Meg Stone,,,,,3.4,22,2,11,1,,,`;
 
-function watch(folder: string, options: TournamentOptions): Promise<void> {
+function watch(folder: string, options: ImportOptions): Promise<void> {
   return withTournament(options, async (context, tournament) => {
-    const stop = await watchFolder(context, tournament.id, folder);
+    const stop = await watchFolder(context, tournament.id, folder, options);
     console.log(`Watching ${folder} for ${titleOf(tournament)}. Press Ctrl+C to stop.`);
     await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
     await stop();

@@ -2,7 +2,7 @@ import { countOf, listOf } from '@fcl/core/text/phrases';
 import { DAY } from '@fcl/core/time';
 import { titleOf } from '@fcl/core/tournament/title';
 import { addCommand } from '@fcl/server/cli/addCommand';
-import { type SheetOptions, withSheetOptions, printDryRun } from '@fcl/server/cli/dryRun';
+import { type ImportOptions, withSheetOptions, printDryRun } from '@fcl/server/cli/dryRun';
 import { progress, remark, utcText } from '@fcl/server/cli/output';
 import { printAdvice } from '@fcl/server/cli/printAdvice';
 import { withOwnTournament } from '@fcl/server/cli/withTournament';
@@ -39,10 +39,10 @@ export function addListImports(group: Command): void {
 
 async function loadSquads(
   listPath: string,
-  options: SheetOptions & { homeCountry?: string[] },
+  options: ImportOptions & { homeCountry?: string[] },
 ): Promise<void> {
-  const { rows, notes } = await readSquadFile(listPath, options);
-  remark(...notes);
+  const { rows, reading, notes } = await readSquadFile(listPath, options);
+  remark(reading, ...notes);
   if (options.dryRun)
     return printDryRun(
       options,
@@ -68,9 +68,9 @@ async function loadSquads(
   });
 }
 
-async function loadFixtures(path: string, options: SheetOptions & { zone?: string }): Promise<void> {
-  const { rows, notes } = await readFixtureFile(path, options.zone);
-  remark(...notes);
+async function loadFixtures(path: string, options: ImportOptions & { zone?: string }): Promise<void> {
+  const { rows, reading, notes } = await readFixtureFile(path, options);
+  remark(reading, ...notes);
   if (options.dryRun) {
     const read = rows.map(({ home, away, startAt }) => ({
       home,

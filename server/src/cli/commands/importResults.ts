@@ -2,17 +2,23 @@ import { countOf, listOf } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
 import { addCommand } from '@fcl/server/cli/addCommand';
 import { competitionOption } from '@fcl/server/cli/competitionOption';
-import { printDryRun, type SheetOptions, withSheetOptions } from '@fcl/server/cli/dryRun';
-import { progress } from '@fcl/server/cli/output';
+import { printDryRun, type ImportOptions, withSheetOptions } from '@fcl/server/cli/dryRun';
+import { progress, remark } from '@fcl/server/cli/output';
 import { printAdvice } from '@fcl/server/cli/printAdvice';
 import { withContext } from '@fcl/server/cli/withContext';
 import { tournamentOption, withOwnTournament, withTournament } from '@fcl/server/cli/withTournament';
 import { describeCompetitions } from '@fcl/server/imports/competitions';
 import { importHistory, ownHistory } from '@fcl/server/imports/importHistory';
-import { importMatches, importScorecardFile } from '@fcl/server/imports/importMatches';
+import { importMatches } from '@fcl/server/imports/importMatches';
 import { type MatchFile, readMatchFiles } from '@fcl/server/imports/matchFiles';
 import { describeOutcome } from '@fcl/server/imports/outcomes';
-import { readScorecardFile } from '@fcl/server/imports/scorecardFile';
+import { importScorecardFile, WHICH_MATCH } from '@fcl/server/imports/scorecards/importScorecards';
+import { lackingFigures } from '@fcl/server/imports/scorecards/lackingFigures';
+import {
+  readScorecardFile,
+  readStatus,
+  type ScorecardOptions,
+} from '@fcl/server/imports/scorecards/scorecardFile';
 import { type FileChoice, tournamentOfFiles } from '@fcl/server/imports/tournamentOfFiles';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import type { Command } from 'commander';
@@ -42,9 +48,12 @@ export function addResultImports(group: Command): void {
   const typed = addCommand(
     group,
     'scorecard <file>',
-    'record a scorecard typed in a spreadsheet',
+    "record a scorecard from a spreadsheet or a site's export; batting and bowling may come in separate files",
     'fcl import scorecard match-12.csv',
-  );
+    'fcl import scorecard export.csv --match 12 --status done',
+  )
+    .option('--match <match>', "the match's number, if the file does not say")
+    .option('--status <status>', 'live, done or abandoned, if the file does not say', readStatus);
   withSheetOptions(typed).action(loadScorecard);
 }
 
@@ -89,9 +98,16 @@ function loadHistory(paths: string[], options: SeasonOptions): Promise<void> {
   });
 }
 
-async function loadScorecard(path: string, options: SheetOptions): Promise<void> {
+async function loadScorecard(path: string, options: ImportOptions & ScorecardOptions): Promise<void> {
   if (options.dryRun) {
-    const rows = [...(await readScorecardFile(path))].flatMap(([match, { status, lines }]) =>
+    const { scorecards, readings, notes } = await readScorecardFile(path, options);
+    remark(
+      ...readings,
+      ...notes,
+      ...lackingFigures(scorecards.values()),
+      ...(scorecards.has('') ? [WHICH_MATCH] : []),
+    );
+    const rows = [...scorecards].flatMap(([match, { status, lines }]) =>
       lines.map(({ name = null, team = null, sourceId = null, playerId, ...figures }) => ({
         match,
         status,
@@ -105,7 +121,8 @@ async function loadScorecard(path: string, options: SheetOptions): Promise<void>
   }
   return withTournament(options, async (context, { id }) => {
     const teams = await TeamDirectory.load(context.db, id);
-    for (const outcome of await importScorecardFile(context, id, path))
-      console.log(describeOutcome(outcome, teams));
+    const { outcomes, notes } = await importScorecardFile(context, id, path, options);
+    remark(...notes);
+    for (const outcome of outcomes) console.log(describeOutcome(outcome, teams));
   });
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { readScorecardFile } from './scorecardFile';
 
 const read = async (content, name = 'match-12.csv') =>
-  Object.fromEntries(await readScorecardFile(scratchFile(name, content)));
+  Object.fromEntries((await readScorecardFile(scratchFile(name, content))).scorecards);
 
 test('a scorecard is read as a scorer would type it', async () => {
   const scorecards = await read(`Inns;Player;R;B;4s;Overs;Conceded;W;Status
@@ -34,7 +34,7 @@ test.each([
   ['Player,Runs,Balls\nAsha,41,28\nMeg,1', 'row 3: The row has fewer cells than the header'],
   ['Player,Runs,6s\nAsha,5,1', 'row 2: The boundaries come to more than the runs.'],
   ['Player,Overs,Conceded\nMeg,3.7,20', 'row 2: "3.7" is not a number of overs'],
-  ['Player,O,R,W\nMeg,4,22,2', "has no column for the bowlers' runs"],
+  ['Player,R,O,W\nMeg,22,4,2', "has no column for the bowlers' runs"],
   ['Player,Runs,Status\nAsha,5,tea', 'row 2: The status "tea"'],
 ])('faulty scorecard %# is refused with its cause', async (content, message) => {
   await expect(read(content)).rejects.toThrow(message);

@@ -1,8 +1,8 @@
 import { MINUTE } from '@fcl/core/time';
 import { at } from '@fcl/server/errorMessages';
+import { decodeText, MB, readBytes, requireSize, unpackedSize, zipEntries } from '@fcl/server/imports/files';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import { decodeText, MB, readBytes, requireSize, unpackedSize, zipEntries } from './files';
 
 const MAX_FILE_BYTES = 5 * MB;
 const MAX_UNPACKED_BYTES = 30 * MB;

@@ -1,0 +1,86 @@
+import { listOf } from '@fcl/core/text/phrases';
+import type { Grid } from '@fcl/server/imports/sheets/grids';
+import { filledCount, type Header, readHeaders } from '@fcl/server/imports/sheets/headers';
+import { type SheetOptions, type Table, tableUnder } from '@fcl/server/imports/sheets/sheet';
+import { type Column, kindOf, LAYOUT } from './layout';
+
+/** What sites put after a card, up to the next one. */
+const AFTER_THE_CARD =
+  /^(fall of wickets?|fow|power ?plays?|partnerships?|did not bat|yet to bat|match (info|notes))\b/i;
+const NOT_A_PLAYER = /^(extras|totals?|byes)\b|\b(innings|batting|bowling|won by|match (tied|drawn))\b/i;
+const RESULT = /\bwon by\b|\bmatch (tied|drawn)\b/i;
+
+/** One card of a scorecard, under a header of its own. */
+export interface Block extends Table<Column> {
+  kind: ReturnType<typeof kindOf>;
+  sheetName?: string;
+  /** Nothing follows its last row, so that row may be half written. */
+  endsFile: boolean;
+}
+
+/** "match-12", "Match 12 bowling" or "12". */
+export const matchNamedBy = (name = '') =>
+  /^(?:(?:match|game)[ _#-]*0*(\d+)(?!\d)|0*(\d+)$)/i.exec(name)?.slice(1).join('');
+
+const firstCell = (row: string[]) => row.find(Boolean) ?? '';
+const kindOfHeader = ({ places }: Header<Column>) => kindOf((column) => places.has(column));
+
+/** A file's cards, stacked in one sheet or spread over several, and the result if it states one. */
+export async function readBlocks(path: string, { column }: SheetOptions) {
+  const all = await readHeaders(path, LAYOUT, { column, isStacked: true });
+  const unwanted = [...new Set(all.map(({ grid }) => grid))].filter((grid) => !isWanted(grid, all));
+  const headers = all.filter(({ grid }) => !unwanted.includes(grid));
+  const unread = unwanted.map(({ sheetName }) => `"${sheetName}"`);
+  const notes =
+    unread.length > 0
+      ? [`Did not read the sheet ${listOf(unread)}. Name one such as "Match 12" to have it read.`]
+      : [];
+
+  const blocks = headers.flatMap((header, index): Block | [] => {
+    const { grid, start } = header;
+    const above = grid.rows.slice(Math.max(0, start - 3), start).findLast((row) => row.some(Boolean));
+    if (/super over/i.test(String(above))) {
+      notes.push(`Passed over the super over at row ${start + 1}, which counts for nothing.`);
+      return [];
+    }
+    const next = headers[index + 1]?.grid === grid ? headers[index + 1]?.start : undefined;
+    const { rows, ...table } = tableUnder(path, LAYOUT, header, next);
+    const cut = rows.findIndex((row) => AFTER_THE_CARD.test(firstCell(row.all)));
+    const [label, ...skipped] = cut < 0 ? [] : rows.splice(cut);
+    const tabled = skipped.filter((row) => filledCount(row.all) > 1);
+    if (label && tabled.length > 0)
+      notes.push(
+        `Passed over rows ${label.number} to ${tabled.at(-1)?.number}, under "${firstCell(label.all).slice(0, 20)}".`,
+      );
+    return {
+      ...table,
+      rows: rows.filter(({ cells, all }) => !NOT_A_PLAYER.test(cells.name || firstCell(all))),
+      kind: kindOfHeader(header),
+      sheetName: grid.sheetName,
+      endsFile: next === undefined && cut < 0,
+    };
+  });
+  const result = all[0].grid.rows.find((row) => filledCount(row) === 1 && RESULT.test(firstCell(row)));
+  return { blocks, notes, result: result && firstCell(result) };
+}
+
+/** The first sheet, any named for a match or an innings, and any that adds a kind of card. Others may be summaries. */
+function isWanted(grid: Grid, all: Header<Column>[]): boolean {
+  const earlier = all
+    .slice(
+      0,
+      all.findIndex((header) => header.grid === grid),
+    )
+    .map(kindOfHeader);
+  const isNew = (kind: Block['kind']) =>
+    !earlier.includes(kind) && (kind === 'fielding' || (kind !== 'both' && !earlier.includes('both')));
+  return (
+    earlier.length === 0 ||
+    Boolean(matchNamedBy(grid.sheetName)) ||
+    /\binn(ing)?s?\b/i.test(grid.sheetName ?? '') ||
+    all
+      .filter((header) => header.grid === grid)
+      .map(kindOfHeader)
+      .every(isNew)
+  );
+}

@@ -1,0 +1,110 @@
+import { listOf } from '@fcl/core/text/phrases';
+import {
+  type ColumnChoices,
+  type Heading,
+  headingOf,
+  type Layout,
+  placeColumns,
+  type Places,
+  resolveChoices,
+} from './columns';
+import { type Grid, MAX_ROWS, readGrids } from './grids';
+
+const MAX_TITLE_ROWS = 30;
+const MAX_COLUMNS = 702;
+const NUMBER = /^\d+([.,]\d+)?$/;
+
+export interface Header<Column> {
+  grid: Grid;
+  /** The index of its first row, and of the first row under it. */
+  start: number;
+  end: number;
+  headings: Heading[];
+  places: Places<Column>;
+  missing: string[];
+}
+
+export const filledCount = (row: string[]) => row.filter(Boolean).length;
+const fewestMissingFirst = (a: Header<unknown>, b: Header<unknown>) => a.missing.length - b.missing.length;
+const betterFirst = (a: Header<unknown>, b: Header<unknown>) =>
+  fewestMissingFirst(a, b) || b.places.size - a.places.size;
+
+/**
+ * The first header of each sheet that has the needed columns, or with `isStacked` all of them. Throws, naming
+ * what is lacking, if there is none.
+ */
+export async function readHeaders<Column extends string>(
+  path: string,
+  layout: Layout<Column>,
+  { column, isStacked }: { column?: ColumnChoices; isStacked?: boolean },
+): Promise<[Header<Column>, ...Header<Column>[]]> {
+  const choices = resolveChoices(layout, column);
+  const headerAt = headerReader(layout, choices);
+  const firsts = (await readGrids(path))
+    .flatMap((grid) => {
+      const candidates = grid.rows
+        .slice(0, MAX_TITLE_ROWS)
+        .flatMap((row, index) => (row.some(Boolean) ? headerAt(grid, index) : []));
+      return candidates.sort(fewestMissingFirst)[0] ?? [];
+    })
+    .sort(fewestMissingFirst);
+  const [best] = firsts;
+  if (!best) throw new Error(`${path} is empty.`);
+  const textOf = ({ start, headings }: Header<Column>) =>
+    `Row ${start + 1} reads: ${headings
+      .flatMap(({ text }) => text || [])
+      .join(', ')
+      .slice(0, 200)}`;
+  if (best.missing.length > 0)
+    throw new Error(
+      `${path} has no column for ${listOf(best.missing)}. ${textOf(best)}\nTo name a column, add an option such as --column name=HEADING.`,
+    );
+  if (best.grid.rows.length > MAX_ROWS)
+    throw new Error(`${path} has more than the limit of ${MAX_ROWS} rows.`);
+
+  const sheets = firsts.filter(
+    (first) => first === best || (first.grid.sheetName && first.missing.length === 0),
+  );
+  const headers = isStacked ? sheets.flatMap((first) => stackedUnder(first, headerAt)) : sheets;
+  for (const [name, heading] of choices)
+    if (heading && !headers.some(({ places }) => places.has(name)))
+      throw new Error(`${path} has no column headed "${heading}". ${textOf(best)}`);
+  return [best, ...headers.slice(1)];
+}
+
+function stackedUnder<Column>(
+  first: Header<Column>,
+  headerAt: (grid: Grid, index: number) => Header<Column>,
+) {
+  const headers = [first];
+  for (const [index, row] of first.grid.rows.entries()) {
+    if (index < (headers.at(-1) ?? first).end || !couldBeHeading(row) || filledCount(row) < 2) continue;
+    const header = headerAt(first.grid, index);
+    if (header.missing.length === 0) headers.push(header);
+  }
+  return headers;
+}
+
+const couldBeHeading = (row: string[]) => row.some(Boolean) && !row.some((cell) => NUMBER.test(cell));
+
+/** Reads a row as a header, together with the row under it if the two say more than either alone. */
+function headerReader<Column extends string>(layout: Layout<Column>, choices: Map<Column, string>) {
+  function read(grid: Grid, start: number, end: number): Header<Column> {
+    const [upper = [], lower = []] = grid.rows.slice(start, end);
+    const length = Math.min(MAX_COLUMNS, Math.max(upper.length, lower.length));
+    const headings = Array.from({ length }, (_, place) => headingOf(upper[place] ?? '', lower[place]));
+    const places = placeColumns(headings, layout, choices);
+    const missing = layout.missing((column) => places.has(column)).filter((text) => text !== false);
+    return { grid, start, end, headings, places, missing };
+  }
+  return (grid: Grid, index: number): Header<Column> => {
+    const single = read(grid, index, index + 1);
+    if (filledCount(grid.rows[index] ?? []) < 2 || !couldBeHeading(grid.rows[index + 1] ?? [])) return single;
+    const double = read(grid, index, index + 2);
+    const isDouble =
+      double.missing.length === 0 &&
+      betterFirst(double, single) <= 0 &&
+      betterFirst(double, read(grid, index + 1, index + 2)) < 0;
+    return isDouble ? double : single;
+  };
+}
