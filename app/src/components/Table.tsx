@@ -1,9 +1,12 @@
 import { distinctNames } from '@/format/distinctNames';
 import { usePalette } from '@/theme/surface';
 import { colors, space } from '@/theme/tokens';
-import { Fragment } from 'react';
+import { sumOf } from '@fcl/core/statistics';
+import { listOf } from '@fcl/core/text/phrases';
+import { Fragment, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
+import { Column } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -45,6 +48,7 @@ const ROWS_PER_HEADING = 6;
 export function Table({ nameLabel, columns, rows }: Props) {
   const { border } = usePalette();
   const { fontScale } = useWindowDimensions();
+  const [shownWidth, setShownWidth] = useState(Infinity);
   const headLook = [styles.line, { height: 36 * fontScale, backgroundColor: border }];
   const lineLook = ({ highlighted }: TableRow) => [
     styles.line,
@@ -58,56 +62,69 @@ export function Table({ nameLabel, columns, rows }: Props) {
     NAME_LETTERS,
   );
   const isHeaded = (line: number) => line === 0 || (line % ROWS_PER_HEADING === 0 && line < rows.length - 1);
+  const hidden = columns.filter((_, index) => sumOf(widths.slice(0, index + 1)) > shownWidth + 1);
 
   return (
-    <Card style={styles.table}>
-      <View style={styles.names}>
-        {rows.map((row, line) => (
-          <Fragment key={row.key}>
-            {isHeaded(line) && (
-              <View style={[headLook, styles.nameLine]}>
-                <Text variant="caption">{nameLabel}</Text>
-              </View>
-            )}
-            <View style={[lineLook(row), styles.nameLine]}>
-              <Cell cell={{ ...row.name, text: names[line] ?? '' }} />
-            </View>
-          </Fragment>
-        ))}
-      </View>
-      <ScrollView horizontal tabIndex={0} style={styles.figures}>
-        <View>
+    <Column gap="xs">
+      {hidden.length > 0 && (
+        <Text variant="caption" aria-hidden style={styles.right}>
+          Scroll sideways for {listOf(hidden.map(({ label }) => label))}
+        </Text>
+      )}
+      <Card style={styles.table}>
+        <View style={styles.names}>
           {rows.map((row, line) => (
             <Fragment key={row.key}>
               {isHeaded(line) && (
-                <View aria-hidden style={[headLook, styles.figureLine]}>
-                  {columns.map(({ label }, index) => (
-                    <Text
-                      key={index}
-                      variant="caption"
-                      numberOfLines={1}
-                      style={[styles.right, { width: widths[index] }]}
-                    >
-                      {label}
-                    </Text>
-                  ))}
+                <View style={[headLook, styles.nameLine]}>
+                  <Text variant="caption">{nameLabel}</Text>
                 </View>
               )}
-              <View style={[lineLook(row), styles.figureLine]}>
-                {columns.map(({ label, spoken = label }, index) => (
-                  <Cell
-                    key={index}
-                    cell={row.cells[index] ?? { text: '' }}
-                    width={widths[index]}
-                    subject={`${row.name.text}, ${spoken}`}
-                  />
-                ))}
+              <View style={[lineLook(row), styles.nameLine]}>
+                <Cell cell={{ ...row.name, text: names[line] ?? '' }} />
               </View>
             </Fragment>
           ))}
         </View>
-      </ScrollView>
-    </Card>
+        <ScrollView
+          horizontal
+          tabIndex={0}
+          style={styles.figures}
+          onLayout={({ nativeEvent: { layout } }) => setShownWidth(layout.width || Infinity)}
+        >
+          <View>
+            {rows.map((row, line) => (
+              <Fragment key={row.key}>
+                {isHeaded(line) && (
+                  <View aria-hidden style={[headLook, styles.figureLine]}>
+                    {columns.map(({ label }, index) => (
+                      <Text
+                        key={index}
+                        variant="caption"
+                        numberOfLines={1}
+                        style={[styles.right, { width: widths[index] }]}
+                      >
+                        {label}
+                      </Text>
+                    ))}
+                  </View>
+                )}
+                <View style={[lineLook(row), styles.figureLine]}>
+                  {columns.map(({ label, spoken = label }, index) => (
+                    <Cell
+                      key={index}
+                      cell={row.cells[index] ?? { text: '' }}
+                      width={widths[index]}
+                      subject={`${row.name.text}, ${spoken}`}
+                    />
+                  ))}
+                </View>
+              </Fragment>
+            ))}
+          </View>
+        </ScrollView>
+      </Card>
+    </Column>
   );
 }
 

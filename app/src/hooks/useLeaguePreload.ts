@@ -1,5 +1,9 @@
+import { activityQuery } from '@/services/activity';
+import { marketQuery } from '@/services/market';
 import { leaguePlayersQuery, squadQuery } from '@/services/rosters';
 import { matchupsQuery } from '@/services/scoring';
+import { tradesQuery } from '@/services/trades';
+import { claimsQuery } from '@/services/waivers';
 import type { LeagueDetail } from '@fcl/core/protocol/leagues';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -12,11 +16,15 @@ export function useLeaguePreload(league: LeagueDetail | undefined): void {
   const queryClient = useQueryClient();
   const { id, myTeamId, phase } = league ?? {};
   useEffect(() => {
-    if (!id || !myTeamId || phase !== 'season') return;
+    if (!id || !myTeamId || (phase !== 'season' && phase !== 'ended')) return;
     const timer = setTimeout(() => {
       void queryClient.prefetchQuery(squadQuery(id, myTeamId));
       void queryClient.prefetchQuery(matchupsQuery(id));
       void queryClient.prefetchQuery(leaguePlayersQuery(id));
+      void queryClient.prefetchQuery(marketQuery(id));
+      void queryClient.prefetchQuery(tradesQuery(id));
+      void queryClient.prefetchQuery(claimsQuery(id));
+      void queryClient.prefetchInfiniteQuery(activityQuery(id));
     }, DELAY_MS);
     return () => clearTimeout(timer);
   }, [queryClient, id, myTeamId, phase]);

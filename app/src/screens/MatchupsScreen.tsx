@@ -3,6 +3,7 @@ import { Loaded } from '@/components/Loaded';
 import { CategoryTable } from '@/components/season/CategoryTable';
 import { useLeagueView } from '@/components/season/leagueView';
 import { MatchCard } from '@/components/season/MatchCard';
+import { MissingResultsNotice } from '@/components/season/MissingResultsNotice';
 import { PeriodStepper } from '@/components/season/PeriodStepper';
 import { SeasonScreen } from '@/components/season/SeasonScreen';
 import { Section } from '@/components/Section';
@@ -15,7 +16,7 @@ import { useState } from 'react';
 
 export function MatchupsScreen({ leagueId }: LeagueTabProps) {
   const [chosenId, setChosenId] = useState<string>();
-  const periods = useServerData(standingsQuery(leagueId)).data?.periods ?? [];
+  const { periods = [], missing } = useServerData(standingsQuery(leagueId)).data ?? {};
   // The commissioner may have removed the chosen period since.
   const periodId = periods.find(({ id }) => id === chosenId)?.id;
   const query = useServerData(matchupsQuery(leagueId, periodId));
@@ -27,6 +28,7 @@ export function MatchupsScreen({ leagueId }: LeagueTabProps) {
         periodId={periodId ?? query.data?.table?.periodId}
         onChange={setChosenId}
       />
+      <MissingResultsNotice missing={missing} />
       <Loaded query={query}>
         {({ table }) =>
           table ? (

@@ -26,9 +26,11 @@ export function ScorecardScreen({ route: { params } }: ScreenProps<'Scorecard'>)
 function Scorecard({ match, lines, isInSchedule }: LeagueScorecard) {
   const { league, franchiseName } = useLeagueView();
   const [chosen, setChosen] = useState<number>();
+  // Someone who has been following the play stays with the latest innings when the result comes.
+  const [isFollowing] = useState(match.status !== 'done');
 
   const played = [...new Set(lines.map(({ innings }) => innings))];
-  const shown = played.find((innings) => innings === chosen) ?? played.at(match.status === 'live' ? -1 : 0);
+  const shown = played.find((innings) => innings === chosen) ?? played.at(isFollowing ? -1 : 0);
   const excluded = league.rules.excludedRealTeamIds.filter(
     (id) => id === match.homeId || id === match.awayId,
   );

@@ -7,6 +7,7 @@ import { ListCard } from '@/components/ListCard';
 import { Loaded } from '@/components/Loaded';
 import { Leaderboard } from '@/components/season/Leaderboard';
 import { useLeagueView } from '@/components/season/leagueView';
+import { MissingResultsNotice } from '@/components/season/MissingResultsNotice';
 import { PointsByPeriod } from '@/components/season/PointsByPeriod';
 import { SeasonScreen } from '@/components/season/SeasonScreen';
 import { Section } from '@/components/Section';
@@ -17,7 +18,7 @@ import { formatDay } from '@/format/time';
 import { useServerData } from '@/hooks/useServerData';
 import type { LeagueTabProps } from '@/navigation/routes';
 import { standingsQuery } from '@/services/scoring';
-import type { Standings } from '@fcl/core/protocol/scoring';
+import type { LeagueTable, Standings } from '@fcl/core/protocol/scoring';
 import { describeTitle, winnerIdsOf } from '@fcl/core/scoring/leagueEnd';
 import { listOf } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
@@ -27,21 +28,23 @@ export function StandingsScreen({ leagueId }: LeagueTabProps) {
   return (
     <SeasonScreen leagueId={leagueId} surface="dark">
       <PreDraftCards leagueId={leagueId} />
-      <Loaded query={query}>{(standings) => <LeagueTable standings={standings} />}</Loaded>
+      <Loaded query={query}>{(standings) => <StandingsTable standings={standings} />}</Loaded>
     </SeasonScreen>
   );
 }
 
-function LeagueTable({ standings }: { standings: Standings }) {
+function StandingsTable({ standings }: { standings: LeagueTable }) {
   const { league, teamName } = useLeagueView();
   const { phase, tournament, teams, rules } = league;
-  const isProvisional = standings.periods.some(({ status }) => status === 'provisional');
+  const isProvisional =
+    Boolean(standings.missing) || standings.periods.some(({ status }) => status === 'provisional');
+  const provisional = <Badge label="Provisional" mood="attention" />;
   const seats = <Badge label={`${teams.length} of ${rules.teamCount} teams`} />;
   const badge = {
     setup: seats,
     drafting: seats,
-    season: isProvisional && <Badge label="Provisional" mood="attention" />,
-    ended: <Badge label="Final" mood="good" />,
+    season: isProvisional && provisional,
+    ended: standings.missing ? provisional : <Badge label="Final" mood="good" />,
   }[phase];
   const hint = dotted(titleOf(tournament), phase === 'season' && describeProgress(standings));
 
@@ -57,13 +60,17 @@ function LeagueTable({ standings }: { standings: Standings }) {
           subline="The league has ended"
         />
       )}
+      <MissingResultsNotice missing={standings.missing} />
       <Section title="Standings" trailing={badge} hint={hint}>
         <Leaderboard standings={standings} />
         {standings.rows.some(({ points }) => points > 0) && (
           <ShareButton
             what="standings"
             text={standingsMessage(
-              dotted(league.name, phase === 'ended' ? 'Final' : describeProgress(standings)),
+              dotted(
+                league.name,
+                phase === 'ended' && !standings.missing ? 'Final' : describeProgress(standings),
+              ),
               standings,
               teamName,
             )}

@@ -6,11 +6,17 @@ import {
   getMatchups,
   getScorecard,
   getStandings,
+  getUncountedLines,
   type ScoreMessage,
 } from '@fcl/core/protocol/scoring';
+import { MINUTE } from '@fcl/core/time';
 import { matchQuery, type Query } from '@tanstack/react-query';
 
-export const standingsQuery = (leagueId: string) => serverQuery(getStandings, { params: { leagueId } });
+// A result falls overdue by the clock, which no message announces.
+export const standingsQuery = (leagueId: string) => ({
+  ...serverQuery(getStandings, { params: { leagueId } }),
+  refetchInterval: 5 * MINUTE,
+});
 
 /** Without a period, the current one. */
 export const matchupsQuery = (leagueId: string, periodId?: string) =>
@@ -19,6 +25,9 @@ export const matchupsQuery = (leagueId: string, periodId?: string) =>
 export const contributionsQuery = (leagueId: string, periodId: string, teamId: string) =>
   serverQuery(getContributions, { params: { leagueId, periodId, teamId } });
 
+export const uncountedLinesQuery = (leagueId: string, periodId: string, teamId: string) =>
+  serverQuery(getUncountedLines, { params: { leagueId, periodId, teamId } });
+
 export const scorecardQuery = (leagueId: string, matchId: string) =>
   serverQuery(getScorecard, { params: { leagueId, matchId } });
 
@@ -26,6 +35,7 @@ export const WITH_FIGURES = [
   getStandings,
   getMatchups,
   getContributions,
+  getUncountedLines,
   getScorecard,
   getLeaguePlayers,
   getPlayerDetail,

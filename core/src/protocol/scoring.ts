@@ -25,6 +25,18 @@ const standingsSchema = z.object({
 });
 export type Standings = z.infer<typeof standingsSchema>;
 
+const missingResultsSchema = z.object({
+  matchNumbers: z.array(z.int()).describe('The matches that should have a result by now'),
+  playerCount: z.int().describe('The names with figures that are not yet linked to a player'),
+  tournament: z.string().describe('Its name in fcl commands'),
+});
+export type MissingResults = z.infer<typeof missingResultsSchema>;
+
+const leagueTableSchema = standingsSchema.extend({
+  missing: missingResultsSchema.nullable().describe('What the table still waits for'),
+});
+export type LeagueTable = z.infer<typeof leagueTableSchema>;
+
 const categoryResultSchema = z.object({
   value: z.number().nullable().describe('Null for a rate over no balls'),
   meetsMinimum: z.boolean(),
@@ -63,7 +75,7 @@ export type LeagueScorecard = z.infer<typeof scorecardSchema>;
 export const scoreMessageSchema = z.object({
   type: z.literal('score'),
   leagueId: id,
-  standings: standingsSchema,
+  standings: leagueTableSchema,
   table: periodTableSchema.nullable().describe('That of the current period'),
 });
 export type ScoreMessage = z.infer<typeof scoreMessageSchema>;
@@ -74,7 +86,7 @@ export const getStandings = endpoint({
   summary: 'The league table, best first, with the points of each period',
   access: 'manager',
   params: leagueParams,
-  response: standingsSchema,
+  response: leagueTableSchema,
 });
 
 export const getMatchups = endpoint({
@@ -94,6 +106,25 @@ export const getContributions = endpoint({
   access: 'manager',
   params: leagueParams.extend({ periodId: id, teamId: id }),
   response: z.array(z.object({ player: playerSchema, matchId: id, totals: totalsSchema })),
+});
+
+const uncountedReasonSchema = z.enum(['benched', 'notYetOwned', 'abandoned']);
+export type UncountedReason = z.infer<typeof uncountedReasonSchema>;
+
+export const getUncountedLines = endpoint({
+  method: 'GET',
+  path: '/leagues/:leagueId/periods/:periodId/teams/:teamId/uncounted',
+  summary: 'What a team’s players did in a period that did not score for it, and why',
+  access: 'manager',
+  params: getContributions.params,
+  response: z.array(
+    z.object({
+      player: playerSchema,
+      match: matchSchema,
+      totals: totalsSchema,
+      reason: uncountedReasonSchema,
+    }),
+  ),
 });
 
 export const getScorecard = endpoint({

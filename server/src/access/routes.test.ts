@@ -90,6 +90,7 @@ const ROUTES = {
   'GET /leagues/:leagueId/standings': [MEMBERS],
   'GET /leagues/:leagueId/matchups': [MEMBERS],
   'GET /leagues/:leagueId/periods/:periodId/teams/:teamId': [MEMBERS],
+  'GET /leagues/:leagueId/periods/:periodId/teams/:teamId/uncounted': [MEMBERS],
   'GET /leagues/:leagueId/matches/:matchId': [MEMBERS],
   'GET /leagues/:leagueId/players': [MEMBERS],
   'GET /leagues/:leagueId/players/:playerId': [MEMBERS],

@@ -28,6 +28,21 @@ function linesOf(matchId: string, report: Report, playerIds: Map<string, string>
   return [...lines.values()];
 }
 
+/** What was played of a match, as far as its scorecard tells, even if it was then abandoned. */
+export async function loadLinesPlayed(db: Db, tournamentId: string, matchId: string): Promise<Line[]> {
+  const row = await db
+    .selectFrom('scorecards')
+    .select('report')
+    .where('matchId', '=', matchId)
+    .executeTakeFirst();
+  if (!row) return [];
+  return linesOf(
+    matchId,
+    { ...parseReport(row.report), status: 'done' },
+    await loadPlayerIds(db, tournamentId),
+  );
+}
+
 export async function replaceLines(
   tx: Db,
   matchId: string,

@@ -6,7 +6,7 @@ import type { Db } from '@fcl/server/db/database';
 import { decoder } from '@fcl/server/db/decoder';
 import type { MatchRow } from '@fcl/server/db/tables/tournaments';
 import { noteAppearances } from '@fcl/server/tournaments/automaticLinks';
-import { lockTournament, refreshStatus } from '@fcl/server/tournaments/changeTournament';
+import { catchUpLeagues, lockTournament, refreshStatus } from '@fcl/server/tournaments/changeTournament';
 import { loadPlayerIds } from '@fcl/server/tournaments/links';
 import { updateMatch } from '@fcl/server/tournaments/matchEdits';
 import { saveRows } from '@fcl/server/tournaments/saveRows';
@@ -36,6 +36,8 @@ export async function recordScorecard(
   source: ReportSource = 'feed',
 ): Promise<Receipt> {
   const match = await loadMatchRow(context.db, matchId);
+  // A correction must not reach a waiver run that fell due before it.
+  if (match.resultAt !== null && source !== 'playback') await catchUpLeagues(context, match.tournamentId);
   const teams = await TeamDirectory.load(context.db, match.tournamentId);
   return recordReport(context, match, toReport(scorecard, source, match, teams), scorecard.scope);
 }

@@ -36,6 +36,7 @@ export async function cancelOpenTrades(
           .execute();
     } else if (trade.state !== 'vetoed') await callOff(tx, leagueId, trade, reason, now);
     // Ending its window keeps an override from reviving it.
-    else if (isWithinWindow(trade, now)) await saveTrade(tx, leagueId, { ...trade, reviewEndsAt: now }, now);
+    else if (isWithinWindow(trade, now))
+      await saveTrade(tx, leagueId, { ...trade, reviewEndsAt: now }, trade.updatedAt);
   }
 }

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Watchers } from '@fcl/server/connections/watchers';
 import type { Context } from '@fcl/server/context';
+import { findMissingResults } from '@fcl/server/feed/missingResults';
 import { parseLeague } from '@fcl/server/leagues/league';
 import { logFailure } from '@fcl/server/log';
 import { loadResults } from '@fcl/server/tournaments/results';
@@ -45,11 +46,12 @@ export class ScorePusher {
     const { db, clock } = this.context;
     const waiting = this.watchers.leagueIds(tournamentId);
     if (waiting.length === 0) return;
+    const gaps = await findMissingResults(db, tournamentId, clock.now());
     const results = await loadResults(db, tournamentId);
     while (waiting.length > 0) {
       const batch = waiting.splice(0, LEAGUES_PER_QUERY);
       for (const row of await db.selectFrom('leagues').selectAll().where('id', 'in', batch).execute()) {
-        this.watchers.send(row.id, await loadScoreMessage(db, parseLeague(row), results, clock.now()));
+        this.watchers.send(row.id, await loadScoreMessage(db, parseLeague(row), results, gaps, clock.now()));
         // Bids and requests get their turn after each league.
         await setImmediate();
       }

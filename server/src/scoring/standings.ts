@@ -1,9 +1,11 @@
-import type { ScoreMessage, Standings } from '@fcl/core/protocol/scoring';
+import type { LeagueTable, ScoreMessage, Standings } from '@fcl/core/protocol/scoring';
 import { resultsAsOf } from '@fcl/core/scoring/asOf';
+import { missingResultsIn, type ResultGap } from '@fcl/core/scoring/missingResults';
 import { currentPeriod, type Moment } from '@fcl/core/scoring/periods';
 import type { ScoredMatch, Season } from '@fcl/core/scoring/season';
 import { type PeriodPoints, periodTableOf, pointsInPeriod, standingsOf } from '@fcl/core/scoring/standings';
 import type { Db } from '@fcl/server/db/database';
+import { findMissingResults } from '@fcl/server/feed/missingResults';
 import type { League } from '@fcl/server/leagues/league';
 import { loadResults, type Results } from '@fcl/server/tournaments/results';
 import { loadSeason } from './season';
@@ -41,6 +43,20 @@ export async function loadStandings(db: Db, league: League, now: number): Promis
   );
 }
 
+function missingOf({ rules }: League, season: Season, { slug }: Results, gaps: readonly ResultGap[]) {
+  const missing = missingResultsIn(season, rules.excludedRealTeamIds, gaps);
+  return missing && { ...missing, tournament: slug };
+}
+
+/** The standings as managers see them, with what they still wait for. */
+export async function loadLeagueTable(db: Db, league: League, now: number): Promise<LeagueTable> {
+  const gaps = await findMissingResults(db, league.tournamentId, now);
+  const results = await loadResults(db, league.tournamentId);
+  const season = await loadSeason(db, league);
+  const standings = standingsOf(season, results.matches, momentOf(league, results, now), rememberedPoints);
+  return { ...standings, missing: missingOf(league, season, results, gaps) };
+}
+
 /** From the matches that had finished by then. */
 export async function loadStandingsAsOf(db: Db, league: League, instant: number): Promise<Standings> {
   const { matches } = await loadResults(db, league.tournamentId);
@@ -53,6 +69,7 @@ export async function loadScoreMessage(
   db: Db,
   league: League,
   results: Results,
+  gaps: readonly ResultGap[],
   now: number,
 ): Promise<ScoreMessage> {
   const season = await loadSeason(db, league);
@@ -63,5 +80,10 @@ export async function loadScoreMessage(
       ? season.teams.map(({ id }) => table.rows.find(({ teamId }) => teamId === id)?.points ?? 0)
       : rememberedPoints(season, matches, periodId);
   const standings = standingsOf(season, results.matches, momentOf(league, results, now), pointsIn);
-  return { type: 'score', leagueId: league.id, standings, table };
+  return {
+    type: 'score',
+    leagueId: league.id,
+    standings: { ...standings, missing: missingOf(league, season, results, gaps) },
+    table,
+  };
 }

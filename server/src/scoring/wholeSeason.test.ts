@@ -15,7 +15,7 @@ import { describe, expect } from 'vitest';
 
 async function replayOf(server, archive) {
   const files = await readMatchFiles([sharedData(`cricsheet/${archive}.zip`)]);
-  const tournament = await tournamentOfFiles(server.context, files);
+  const { tournament } = await tournamentOfFiles(server.context, files);
   await importMatches(server.context, tournament, files);
   await shiftTournament(server.context, tournament.id, server.clock.now() + DAY);
   return describeTournament(server, tournament.id);

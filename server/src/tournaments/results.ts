@@ -7,6 +7,7 @@ import { loadMatches, loadTournament } from './tournament';
 
 /** A tournament's figures so far, held once for all of its leagues. */
 export interface Results {
+  slug: string;
   format: MatchFormat;
   hasEnded: boolean;
   /** When it ends by itself. */
@@ -23,13 +24,13 @@ const heldByTournament = new LRUCache<string, { matchesVersion: number; matches:
 
 /** Checks stored versions on each call, so it is right whichever process wrote last. */
 export async function loadResults(db: Db, tournamentId: string): Promise<Results> {
-  const { format, status, closesAt, matchesVersion } = await loadTournament(db, tournamentId);
+  const { slug, format, status, closesAt, matchesVersion } = await loadTournament(db, tournamentId);
   let held = heldByTournament.get(tournamentId);
   if (held?.matchesVersion !== matchesVersion) {
     held = { matchesVersion, matches: await readMatches(db, tournamentId, held?.matches) };
     heldByTournament.set(tournamentId, held);
   }
-  return { format, hasEnded: status === 'ended', closesAt, matches: [...held.matches.values()] };
+  return { slug, format, hasEnded: status === 'ended', closesAt, matches: [...held.matches.values()] };
 }
 
 // A version is read before the rows that it stands for, so a write in between only causes another read.
