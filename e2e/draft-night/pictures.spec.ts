@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
+import { findTeam, maximumBid } from '@fcl/core/draft/teams';
 import { DAY } from '@fcl/core/time';
 import { setUpLobby } from '@fcl/server/testing/drafts';
 import { batted, setUpSeason } from '@fcl/server/testing/seasons';
@@ -19,8 +20,12 @@ async function sell(draft, lots) {
     const amount = Math.ceil(
       suggestedPrices(draft.state(), draft.pool).get(playerId) * (0.5 + (sold % 7) / 12),
     );
-    await draft.act(draft.slotOnTurn(), { type: 'nominate', playerId, amount });
-    await draft.expire();
+    await draft.act(draft.slotOnTurn(), {
+      type: 'nominate',
+      playerId,
+      amount: Math.min(amount, maximumBid(findTeam(draft.state(), draft.state().turnTeamId))),
+    });
+    while (draft.state().lot) await draft.expire();
   }
 }
 
