@@ -1,4 +1,4 @@
-import { setReachable, useConnection } from '@/stores/connection';
+import { setReachable, useConnection, useIsLineDoubted } from '@/stores/connection';
 import { endSession, useSession } from '@/stores/session';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import { type ClientMessage, CLOSE_CODES, type ServerMessage } from '@fcl/core/protocol/socket';
@@ -23,6 +23,8 @@ type Topic = { draftId: string } | { leagueId: string };
 interface Subscription {
   topic: Topic;
   onMessage: (message: ServerMessage) => void;
+  /** Whether a dead line must be noticed within seconds. */
+  isUrgent?: () => boolean;
 }
 
 const subscriptions = new Set<Subscription>();
@@ -47,8 +49,12 @@ export function resync(topic: Topic): void {
 }
 
 /** Follows a room or a league, across reconnections. The socket is open only while something is followed. */
-export function subscribe(topic: Topic, onMessage: Subscription['onMessage']): () => void {
-  const subscription = { topic, onMessage };
+export function subscribe(
+  topic: Topic,
+  onMessage: Subscription['onMessage'],
+  isUrgent?: () => boolean,
+): () => void {
+  const subscription = { topic, onMessage, isUrgent };
   subscriptions.add(subscription);
   resync(topic);
   connect();
@@ -66,7 +72,7 @@ export function sendCommand(draftId: string, command: DraftCommand): Promise<Ref
   if (!link?.isOpen) return Promise.resolve(OFFLINE);
   const id = newRequestId();
   const answer = new Promise<Refusal | null>((resolve) => awaitedAnswers.set(id, resolve));
-  link.send({ ...command, id, draftId });
+  link.sendCommand({ ...command, id, draftId });
   return answer;
 }
 
@@ -79,7 +85,13 @@ function connect(): void {
   const { token } = useSession.getState();
   if (link || !token || subscriptions.size === 0 || !useConnection.getState().network) return;
   clearTimeout(retryTimer);
-  link = new SocketLink(token, { onOpen: resyncAll, onMessage: deliver, onLost: retry });
+  link = new SocketLink(token, {
+    onOpen: resyncAll,
+    onMessage: deliver,
+    onLost: retry,
+    onDoubt: (isDoubted) => useIsLineDoubted.setState(isDoubted),
+    isUrgent: () => [...subscriptions].some(({ isUrgent }) => isUrgent?.()),
+  });
 }
 
 function disconnect(): void {

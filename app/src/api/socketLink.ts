@@ -7,6 +7,7 @@ import {
 import { openSocket } from './openSocket';
 import { observeServerTime } from './serverClock';
 import { serverUrl } from './serverUrl';
+import { SilenceWatch } from './silenceWatch';
 
 const HEARTBEAT_MS = 4000;
 const PATIENCE_MS = 6000;
@@ -18,12 +19,21 @@ interface Handlers {
   onMessage: (message: ServerMessage) => void;
   /** Without a code if the server simply went quiet. */
   onLost: (closeCode?: number) => void;
+  /** The line has gone quiet for long enough to say so, or has been heard again. */
+  onDoubt?: (isDoubted: boolean) => void;
+  /** Whether a draft's clock is running, so that every second of silence counts. */
+  isUrgent?: () => boolean;
 }
 
 /** One connection and its heartbeat, which finds a dead line and keeps the server's time. */
 export class SocketLink {
   isOpen = false;
   private readonly socket: WebSocket;
+  private readonly silence = new SilenceWatch({
+    onQuiet: () => this.probe(),
+    onDoubt: (isDoubted) => this.handlers.onDoubt?.(isDoubted),
+    onDead: () => this.handlers.onLost(),
+  });
   private ping = { number: 0, sentAt: 0 };
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -46,6 +56,11 @@ export class SocketLink {
     if (this.isOpen) this.socket.send(JSON.stringify(message));
   }
 
+  sendCommand(message: ClientMessage): void {
+    this.send(message);
+    this.silence.expectAnswer();
+  }
+
   /** Pings now, and gives the line up unless it answers in time. */
   probe(patienceMs = PATIENCE_MS): void {
     this.ping = { number: this.ping.number + 1, sentAt: Date.now() };
@@ -56,6 +71,7 @@ export class SocketLink {
   /** Nothing is heard afterwards, not even messages that were already on their way. */
   close(): void {
     clearTimeout(this.timer);
+    this.silence.stop();
     this.isOpen = false;
     this.socket.onopen = this.socket.onmessage = this.socket.onclose = null;
     this.socket.close();
@@ -70,6 +86,7 @@ export class SocketLink {
       this.after(roundTripMs > SLOW_ROUND_TRIP_MS ? 0 : HEARTBEAT_MS, () => this.probe());
     }
     this.handlers.onMessage(message);
+    if (this.isOpen) this.silence.heard(this.handlers.isUrgent?.() ?? false);
   }
 
   private after(delayMs: number, action: () => void): void {

@@ -15,3 +15,6 @@ export const useIsOnline = () => useConnection(isOnline);
 export function setReachable(link: Link, isReachable: boolean): void {
   if (useConnection.getState()[link] !== isReachable) useConnection.setState({ [link]: isReachable });
 }
+
+/** The socket is open but has stopped answering. It may yet, so only a draft room, where seconds count, says so. */
+export const useIsLineDoubted = create(() => false);

@@ -21,7 +21,13 @@ export class FakeSocket {
     FakeSocket.opened.push(this);
   }
 
-  send = (text) => void this.sent.push(JSON.parse(text));
+  /** Off, the test answers each ping itself, or plays a dead line. */
+  answersPings = false;
+
+  send = (text) => {
+    this.sent.push(JSON.parse(text));
+    if (this.answersPings && this.sent.at(-1).type === 'ping') setTimeout(this.pong, 0);
+  };
   close = () => void (this.isClosed = true);
 
   sentOf = (type) => this.sent.filter((message) => message.type === type);

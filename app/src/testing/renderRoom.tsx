@@ -96,6 +96,7 @@ export async function renderRoom(rules = {}) {
   setReachable('network', true);
   useSession.setState({ token: 'secret' });
   renderScreen(DraftRoomScreen, { draftId: ROOM.id });
+  FakeSocket.latest.answersPings = true;
   FakeSocket.latest.accept();
   await server.sendState();
   return server;

@@ -1,7 +1,7 @@
 import { botTeams } from '@fcl/core/league/botTeams';
 import { DEFAULT_PICK_SECONDS, defaultRules } from '@fcl/core/league/newLeague';
 import { poolShortfall, poolSize, type Squads } from '@fcl/core/league/sizes';
-import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
+import type { LeaguePhase, LeagueRules } from '@fcl/core/protocol/leagueRules';
 import { MOCK_TEAMS, type NewMock } from '@fcl/core/protocol/mocks';
 import type { Random } from '@fcl/core/random';
 import { fieldsRefusal, type Refusal } from '@fcl/core/refusal';
@@ -41,6 +41,11 @@ export function mockRefusal(form: NewMock, realTeams: Squads): Refusal | null {
 
 export const rehearsalRefusal = (rules: LeagueRules, realTeams: Squads): Refusal | null =>
   fieldsRefusal({ rosterSize: poolShortfall(rules, poolSize(realTeams, rules.excludedRealTeamIds)) });
+
+export const copyBackRefusal = (phase: LeaguePhase): Refusal | null =>
+  phase === 'setup' || phase === 'drafting'
+    ? null
+    : { code: 'draftDone', message: 'The real draft is over, so there is nothing to copy this plan to.' };
 
 export function planMock(form: NewMock, realTeams: Squads, random: Random): MockPlan {
   const rules = mockRules(form, realTeams);

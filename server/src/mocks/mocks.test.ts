@@ -15,6 +15,7 @@ import {
   startMock,
   startRehearsal,
 } from '@fcl/core/protocol/mocks';
+import { setUpDraft } from '@fcl/server/testing/drafts';
 import { readActivity, setUpLeague } from '@fcl/server/testing/leagues';
 import { test } from '@fcl/server/testing/serverTest';
 import { joinRoom } from '@fcl/server/testing/sockets';
@@ -185,5 +186,14 @@ describe('a rehearsal', () => {
     expect(await me.call(getInstructions, { params: real })).toEqual(plan);
     await me.call(copyInstructionsBack, { params: mock });
     expect(await me.call(getInstructions, { params: real })).toEqual(better);
+  });
+
+  test('cannot be copied back once the real draft is over', async ({ server }) => {
+    const draft = await setUpDraft(server, { rules: { rosterSize: 3, starters: 2 } });
+    const params = await draft.manager(2).call(startRehearsal, { params: { leagueId: draft.league.id } });
+    await draft.pickBest(12);
+    await expect(draft.manager(2).call(copyInstructionsBack, { params })).rejects.toMatchObject({
+      code: 'draftDone',
+    });
   });
 });

@@ -1,10 +1,10 @@
 import { squadsRefusal } from '@fcl/core/league/squadsProblem';
-import { planRehearsal, rehearsalRefusal } from '@fcl/core/mocks/planMock';
+import { copyBackRefusal, planRehearsal, rehearsalRefusal } from '@fcl/core/mocks/planMock';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import { loadOwnInstructions, saveOwnInstructions } from '@fcl/server/drafts/instructions';
 import { loadOwnSeat } from '@fcl/server/drafts/seating';
-import { loadDraftId, loadTeams, type League } from '@fcl/server/leagues/league';
+import { loadDraftId, loadLeague, loadTeams, type League } from '@fcl/server/leagues/league';
 import { enforce, notFound } from '@fcl/server/refused';
 import { loadPlayers } from '@fcl/server/tournaments/players';
 import { loadRealTeams } from '@fcl/server/tournaments/tournament';
@@ -36,5 +36,7 @@ export async function copyBack(context: Context, draftId: string, userId: string
   const { rehearsedLeagueId } = await requireMock(db, draftId, userId);
   if (!rehearsedLeagueId) throw notFound('league');
   const rehearsed = await loadOwnInstructions(db, await loadOwnSeat(db, draftId, userId));
-  await saveOwnInstructions(context, await loadLeagueSeat(db, rehearsedLeagueId, userId), rehearsed);
+  const seat = await loadLeagueSeat(db, rehearsedLeagueId, userId);
+  enforce(copyBackRefusal((await loadLeague(db, rehearsedLeagueId)).phase));
+  await saveOwnInstructions(context, seat, rehearsed);
 }

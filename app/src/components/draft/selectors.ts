@@ -1,4 +1,4 @@
-import { useIsOnline } from '@/stores/connection';
+import { useIsLineDoubted, useIsOnline } from '@/stores/connection';
 import { type LiveDraft, useDraft } from '@/stores/draft';
 import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
 import { holdingsOf } from '@fcl/core/draft/availablePlayers';
@@ -44,7 +44,8 @@ export function useSuggestedPrices(): ReadonlyMap<string, number> | null {
 
 export function useCanSend(): boolean {
   const isOnline = useIsOnline();
-  return useDraft(({ isInStep }) => isInStep) && isOnline;
+  const isDoubted = useIsLineDoubted();
+  return useDraft(({ isInStep }) => isInStep) && isOnline && !isDoubted;
 }
 
 /** Why the server would refuse a command, by its own rules. Only the server judges whether one is late. */

@@ -2,7 +2,7 @@ import { subscribe } from '@/api/socket';
 import { draftPoolQuery, draftRoomQuery, instructionsQuery, rulingsQuery } from '@/services/drafts';
 import type { DraftStore } from '@/stores/draft';
 import { isRuling } from '@fcl/core/draft/rulings';
-import { isEventMessage } from '@fcl/core/protocol/socket';
+import { isEventMessage, type ServerMessage } from '@fcl/core/protocol/socket';
 import { useFocusEffect } from '@react-navigation/native';
 import { type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -17,7 +17,7 @@ export function useRoomConnection(draftId: string, store: DraftStore): void {
         if (!queryClient.isMutating({ mutationKey: queryKey }))
           void queryClient.invalidateQueries({ queryKey });
       };
-      return subscribe({ draftId }, (message) => {
+      const hear = (message: ServerMessage) => {
         const mayHaveMissedNews = message.type === 'state' && store.getState().seq !== null;
         store.getState().receive(message);
         if (message.type === 'state' || message.type === 'instructionsChanged')
@@ -28,7 +28,8 @@ export function useRoomConnection(draftId: string, store: DraftStore): void {
           reload(draftRoomQuery(draftId));
           reload(draftPoolQuery(draftId));
         }
-      });
+      };
+      return subscribe({ draftId }, hear, () => store.getState().state.status === 'live');
     }, [draftId, store, queryClient]),
   );
 }

@@ -10,7 +10,8 @@ export function Hint({ text }: { text?: string | null }) {
   const room = useRoom();
   const refusal = useDraft((draft) => draft.refusal && describeRefusal(draft.refusal, room));
   const isSending = useDraft(({ unanswered }) => unanswered > 0);
-  const standing = !useCanSend() ? 'Reconnecting to the room…' : isSending ? 'Sending…' : text;
+  const reconnecting = useCanSend() ? null : 'Reconnecting to the room…';
+  const standing = reconnecting ?? (isSending ? 'Sending…' : text);
   if (!refusal && !standing) return null;
   return (
     <Text
@@ -21,7 +22,7 @@ export function Hint({ text }: { text?: string | null }) {
       role={refusal ? 'alert' : undefined}
       aria-live={refusal ? 'assertive' : undefined}
     >
-      {refusal ?? standing}
+      {refusal ? [reconnecting, refusal].join(' ').trim() : standing}
     </Text>
   );
 }
