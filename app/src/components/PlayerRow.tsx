@@ -7,11 +7,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from './Avatar';
 import { Column, Row } from './Layout';
+import { OverseasMark } from './OverseasMark';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props {
-  player: Pick<Player, 'name' | 'role' | 'photoUrl'>;
+  player: Pick<Player, 'name' | 'role' | 'photoUrl'> & Partial<Pick<Player, 'origin'>>;
   /** The franchise's short code. */
   franchise?: string;
   /** Follows the role and franchise. */
@@ -33,9 +34,12 @@ export function PlayerRow({ player, franchise, note, footnote, trailing, onPress
       <Identity onPress={onPress} means={means} style={styles.identity}>
         <Avatar player={player} />
         <Column gap={0} grow>
-          <Text variant="label" numberOfLines={1}>
-            {player.name}
-          </Text>
+          <Row gap="xs">
+            <Text variant="label" numberOfLines={1} style={styles.name}>
+              {player.name}
+            </Text>
+            <OverseasMark origin={player.origin} />
+          </Row>
           <Text variant="detail" numberOfLines={2}>
             {dotted(roleLabel(player.role), franchise, note)}
           </Text>
@@ -49,5 +53,6 @@ export function PlayerRow({ player, franchise, note, footnote, trailing, onPress
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 6, borderBottomWidth: 1 },
+  name: { flexShrink: 1 },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

@@ -1,4 +1,5 @@
-import type { Role } from '@fcl/core/protocol/cricket';
+import type { Player, Role } from '@fcl/core/protocol/cricket';
+import { dotted } from './dotted';
 
 export const ROLE_LABELS: Record<Role, string> = {
   bat: 'Batter',
@@ -8,3 +9,7 @@ export const ROLE_LABELS: Record<Role, string> = {
 };
 
 export const roleLabel = (role: Role | null) => (role ? ROLE_LABELS[role] : 'Player');
+
+/** All that squad rules see of a player: "Keeper · CSK · Overseas". */
+export const playerTraits = ({ role, origin }: Pick<Player, 'role' | 'origin'>, franchise?: string) =>
+  dotted(roleLabel(role), franchise, origin === 'overseas' && 'Overseas');

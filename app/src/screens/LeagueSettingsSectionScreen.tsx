@@ -8,10 +8,12 @@ import { ExclusionsSection } from '@/components/settings/ExclusionsSection';
 import { LeagueSection } from '@/components/settings/LeagueSection';
 import { MembersSection } from '@/components/settings/MembersSection';
 import { OrderSection } from '@/components/settings/OrderSection';
+import { RetentionsSection } from '@/components/settings/RetentionsSection';
 import { RtmSection } from '@/components/settings/RtmSection';
 import { ScheduleSection } from '@/components/settings/ScheduleSection';
 import { ScoringSection } from '@/components/settings/ScoringSection';
 import { SECTIONS, sectionsOf } from '@/components/settings/sections';
+import { SquadsSection } from '@/components/settings/SquadsSection';
 import { TradesSection } from '@/components/settings/TradesSection';
 import type { ScreenProps } from '@/navigation/routes';
 import type { SectionId } from '@fcl/core/league/readiness';
@@ -20,6 +22,8 @@ import { type ComponentType, useLayoutEffect } from 'react';
 const PAGES: Record<SectionId, ComponentType<LeagueSetup>> = {
   draft: DraftSection,
   order: OrderSection,
+  squads: SquadsSection,
+  retentions: RetentionsSection,
   schedule: ScheduleSection,
   scoring: ScoringSection,
   rtm: RtmSection,

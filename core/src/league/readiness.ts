@@ -8,11 +8,23 @@ import { isCovered, matchesIn } from '@fcl/core/tournament/periods';
 import { vetoesNeeded } from '@fcl/core/trades/veto';
 import { describeUncovered, uncoveredMatches } from './followFixtures';
 import { usesLoyalty } from './loyalty';
+import type { Field } from './retentions';
 import { poolShortfall, poolSize } from './sizes';
+import { retentionsProblem, shortage } from './squadsProblem';
 import { scorelessLeagueRefusal } from './startRefusal';
 
 export type SectionId =
-  'draft' | 'order' | 'schedule' | 'scoring' | 'rtm' | 'trades' | 'exclusions' | 'members' | 'league';
+  | 'draft'
+  | 'order'
+  | 'squads'
+  | 'retentions'
+  | 'schedule'
+  | 'scoring'
+  | 'rtm'
+  | 'trades'
+  | 'exclusions'
+  | 'members'
+  | 'league';
 
 interface Finding {
   level: 'blocker' | 'advice' | 'note';
@@ -22,7 +34,7 @@ interface Finding {
 }
 
 type League = Pick<LeagueDetail, 'rules' | 'teams' | 'periods' | 'schedulePlan' | 'now'>;
-type Cricket = Pick<TournamentDetail, 'realTeams' | 'matches'>;
+type Cricket = Pick<TournamentDetail, 'realTeams' | 'matches'> & Partial<Pick<Field, 'players'>>;
 
 /** A length to the nearest five minutes: "2 h 5 min". */
 export function roughLength(ms: number): string {
@@ -38,6 +50,14 @@ function tooFewTeams({ teams }: League) {
 
 function poolTooSmall({ rules }: League, { realTeams }: Cricket) {
   return poolShortfall(rules, poolSize(realTeams, rules.excludedRealTeamIds));
+}
+
+function badRetentions({ rules, teams }: League, { players }: Cricket) {
+  return players ? retentionsProblem(rules, { teams, players }) : null;
+}
+
+function impossibleSquads({ rules, teams }: League, { players }: Cricket) {
+  return players ? shortage(rules, { teams, players }) : null;
 }
 
 function nothingToScore({ periods, now }: League, { matches }: Cricket) {
@@ -76,6 +96,8 @@ function matchesMissed({ rules, periods, now }: League, { matches }: Cricket) {
 const CHECKS: [Finding['level'], SectionId, (league: League, cricket: Cricket) => string | false | null][] = [
   ['blocker', 'members', tooFewTeams],
   ['blocker', 'draft', poolTooSmall],
+  ['blocker', 'retentions', badRetentions],
+  ['blocker', 'squads', impossibleSquads],
   ['blocker', 'schedule', nothingToScore],
   ['advice', 'members', emptyPlaces],
   ['advice', 'rtm', missingLoyalties],

@@ -4,7 +4,7 @@ import { limitsSquads } from '@fcl/core/rosters/squadRules/brokenRule';
 import { contradiction, supplyProblem } from '@fcl/core/rosters/squadRules/supply';
 import { type Field, retainedSquad, retentionProblem } from './retentions';
 
-function retentionsProblem(rules: LeagueRules, field: Field): string | null {
+export function retentionsProblem(rules: LeagueRules, field: Field): string | null {
   for (const [index, retention] of rules.retentions.entries()) {
     const problem = retentionProblem(
       { ...rules, retentions: rules.retentions.slice(0, index) },
@@ -16,7 +16,7 @@ function retentionsProblem(rules: LeagueRules, field: Field): string | null {
   return null;
 }
 
-function shortage(rules: LeagueRules, { teams, players }: Field): string | null {
+export function shortage(rules: LeagueRules, { teams, players }: Field): string | null {
   if (!limitsSquads(rules.squadRules)) return null;
   const squads = Array.from({ length: rules.teamCount }, (_, seat) =>
     retainedSquad(rules, teams[seat]?.id ?? '', players),

@@ -13,3 +13,5 @@ export const listOf = (items: readonly string[]) =>
 /** A list that may be long: its first few, and how many more there are. */
 export const someOf = (items: readonly string[], shown = 8) =>
   listOf(items.length > shown + 1 ? [...items.slice(0, shown), `${items.length - shown} more`] : items);
+
+export const capitalized = (phrase: string) => phrase.charAt(0).toUpperCase() + phrase.slice(1);

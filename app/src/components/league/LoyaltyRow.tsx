@@ -29,7 +29,7 @@ const STARS_SHOWN = 3;
 
 function LoyaltySheet({ setup: { league, cricket }, team, ...handlers }: SheetProps) {
   const { data: players = [] } = useServerData(tournamentPlayersQuery(league.tournament.id));
-  const ranked = rankPlayers(players, league.rules.enabledCategories);
+  const ranked = rankPlayers(players, league.rules.enabledCategories, league.rules.categoryWeights);
   const franchises = includedFranchises(cricket.realTeams, league.rules.excludedRealTeamIds).map(
     ({ id, name }) => {
       const stars = ranked.filter((player) => player.realTeamId === id).slice(0, STARS_SHOWN);

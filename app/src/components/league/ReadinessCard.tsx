@@ -4,8 +4,11 @@ import { Column } from '@/components/Layout';
 import { ListCard } from '@/components/ListCard';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { useServerData } from '@/hooks/useServerData';
+import { tournamentPlayersQuery } from '@/services/tournaments';
 import { space } from '@/theme/tokens';
 import { checkReadiness } from '@fcl/core/league/readiness';
+import { limitsSquads } from '@fcl/core/rosters/squadRules/brokenRule';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import type { LeagueSetup } from './useLeagueSetup';
@@ -19,8 +22,13 @@ const MARKS = {
 /** What stands between the league and its draft. Each line opens the settings that mend it. */
 export function ReadinessCard({ league, cricket }: LeagueSetup) {
   const navigation = useNavigation();
-  if (league.phase !== 'setup' || !league.isCommissioner) return null;
-  const findings = checkReadiness(league, cricket);
+  const isShown = league.phase === 'setup' && league.isCommissioner;
+  const { data: players } = useServerData({
+    ...tournamentPlayersQuery(league.tournament.id),
+    enabled: isShown && (limitsSquads(league.rules.squadRules) || league.rules.retentions.length > 0),
+  });
+  if (!isShown) return null;
+  const findings = checkReadiness(league, { ...cricket, players });
   const isBlocked = findings.some(({ level }) => level === 'blocker');
   return (
     <ListCard

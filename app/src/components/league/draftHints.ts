@@ -1,5 +1,6 @@
 import { formatDateTime } from '@/format/time';
-import { AUCTION_BUDGET, BID_SECONDS } from '@fcl/core/protocol/constants';
+import { STEPS_IN_WORDS } from '@fcl/core/draft/raises';
+import { AUCTION_BUDGET } from '@fcl/core/protocol/constants';
 
 export const DRAFT_TYPE_HINTS = {
   snake: 'Teams pick in turn, reversing each round.',
@@ -8,7 +9,12 @@ export const DRAFT_TYPE_HINTS = {
 
 export const PICK_TIMER_HINTS = {
   snake: "When it runs out, the team's queue or the ranking picks.",
-  auction: `The time to nominate. Each bid then restarts a ${BID_SECONDS} s clock.`,
+  auction: 'The time to nominate. Bidding then has a shorter clock.',
+};
+
+export const RAISE_HINTS = {
+  byOne: 'Any higher bid will do.',
+  stepped: `The smallest raise is ${STEPS_IN_WORDS}.`,
 };
 
 export function yourTimeHint(draftAt: number, leagueZone: string): string {

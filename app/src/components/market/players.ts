@@ -1,4 +1,4 @@
-import { roleLabel } from '@/format/cricket';
+import { playerTraits } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
 import { dealFor, teamOf } from '@fcl/core/market/market';
 import type { MarketPlayer, MarketView } from '@fcl/core/protocol/market';
@@ -15,8 +15,8 @@ export const namesOf = (market: MarketView, playerIds: readonly string[]) =>
 export const movablePlayers = (market: MarketView, teamId: string) =>
   playersOf(market, teamOf(market, teamId).playerIds).filter(({ id }) => !dealFor(market, id));
 
-export const playerChoice = ({ id, name, role, franchise, rank }: MarketPlayer) => ({
-  value: id,
-  label: name,
-  detail: dotted(roleLabel(role), franchise, `Rank ${rank}`),
+export const playerChoice = (player: MarketPlayer) => ({
+  value: player.id,
+  label: player.name,
+  detail: dotted(playerTraits(player, player.franchise), `Rank ${player.rank}`),
 });

@@ -12,9 +12,10 @@ import { DRAFT_TYPE_LABELS } from '@fcl/core/protocol/rules/draftRules';
 import { ordinal } from '@fcl/core/text/phrases';
 import { useNavigation } from '@react-navigation/native';
 
-function describeSeat({ rules, teams, myTeamId }: LeagueDetail): string {
+function describeSeat({ rules, teams, myTeamId, orderSource }: LeagueDetail): string {
   const slot = teams.findIndex(({ id }) => id === myTeamId) + 1;
-  return `${DRAFT_TYPE_LABELS[rules.draftType]} · ${rules.teamCount} teams of ${rules.rosterSize} · you go ${ordinal(slot)}`;
+  const place = orderSource === 'pending' ? 'order not rolled yet' : `you go ${ordinal(slot)}`;
+  return `${DRAFT_TYPE_LABELS[rules.draftType]} · ${rules.teamCount} teams of ${rules.rosterSize} · ${place}`;
 }
 
 export function RehearsalCard({ leagueId }: { leagueId: string }) {

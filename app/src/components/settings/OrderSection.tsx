@@ -7,7 +7,7 @@ import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { rollDraftOrder } from '@/services/leagueSettings';
-import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
+import { snakeTurns } from '@fcl/core/draft/snakeOrder';
 import { ordinal } from '@fcl/core/text/phrases';
 import { StyleSheet } from 'react-native';
 import { SectionPage } from './SectionPage';
@@ -22,7 +22,7 @@ const SOURCES = {
 
 export function OrderSection(setup: LeagueSetup) {
   const { league } = setup;
-  const { teamCount, rosterSize, draftType } = league.rules;
+  const { teamCount, draftType } = league.rules;
   const form = useSettingsForm(setup);
   const canEdit = form.canEdit('order');
 
@@ -33,9 +33,14 @@ export function OrderSection(setup: LeagueSetup) {
     slot: index + 1,
     teamId: order?.[index],
   }));
+  const turns = snakeTurns(
+    slots.map(({ slot, teamId }) => teamId ?? `${slot}`),
+    league.rules,
+  );
+  const picksOf = (id: string) => turns.flatMap(({ teamId }, index) => (teamId === id ? index + 1 : []));
   const turnsOf = (slot: number) =>
     draftType === 'snake'
-      ? `Picks ${snakePicksOf(slot, teamCount, rosterSize).join(', ')}`
+      ? `Picks ${picksOf(order?.[slot - 1] ?? `${slot}`).join(', ')}`
       : `Nominates ${ordinal(slot)}`;
 
   const move = (teamId: string, toSlot: number) => {

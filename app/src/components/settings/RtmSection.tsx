@@ -4,7 +4,6 @@ import type { LeagueSetup } from '@/components/league/useLeagueSetup';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { rtmAskingOrder } from '@fcl/core/draft/hammer';
-import { RTM_SECONDS } from '@fcl/core/protocol/constants';
 import { RTM_STYLE_LABELS } from '@fcl/core/protocol/rules/draftRules';
 import { countOf, listOf } from '@fcl/core/text/phrases';
 import { SectionPage } from './SectionPage';
@@ -12,7 +11,7 @@ import { NumberSetting, Setting } from './Setting';
 import { useSettingsForm } from './useSettingsForm';
 
 const STYLE_HINTS = {
-  match: `A player sells at 120: a loyal team has ${RTM_SECONDS} s to take him at 120.`,
+  match: 'A player sells at 120: a loyal team may take him at 120.',
   finalRaise:
     'A loyal team matches at 120: the winner may raise once, say to 150. The loyal team then pays 150, or the winner does.',
 };

@@ -9,6 +9,7 @@ import type { SectionId } from '@fcl/core/league/readiness';
 import { settingsOf } from '@fcl/core/league/settings';
 import { poolSize } from '@fcl/core/league/sizes';
 import type { SettingName } from '@fcl/core/protocol/leagueSettings';
+import { listSquadRules } from '@fcl/core/protocol/rules/squadRules';
 import { countOf, listOf } from '@fcl/core/text/phrases';
 
 interface SettingsSection {
@@ -57,8 +58,12 @@ export const SECTIONS: Record<SectionId, SettingsSection> = {
   scoring: {
     title: 'Scoring',
     icon: 'stats-chart-outline',
-    lockedWith: 'enabledCategories',
-    summary: (_, say) => [say('enabledCategories')],
+    lockedWith: 'lineupLock',
+    summary: ({ league: { rules } }, say) => [
+      say('enabledCategories'),
+      Object.keys(rules.categoryWeights).length > 0 && 'weighted',
+      rules.lineupLock === 'period' && 'lineups lock by period',
+    ],
   },
   rtm: {
     title: 'Right to Match',
@@ -93,6 +98,21 @@ export const SECTIONS: Record<SectionId, SettingsSection> = {
         `${poolSize(realTeams, rules.excludedRealTeamIds)} in the pool`,
       ];
     },
+  },
+  squads: {
+    title: 'Squad rules',
+    icon: 'shirt-outline',
+    lockedWith: 'squadRules',
+    summary({ league }) {
+      const { length } = listSquadRules(league.rules.squadRules);
+      return [length === 0 ? 'None' : countOf(length, 'limit')];
+    },
+  },
+  retentions: {
+    title: 'Retentions',
+    icon: 'bookmark-outline',
+    lockedWith: 'retentions',
+    summary: (_, say) => [say('retentions')],
   },
   members: {
     title: 'Members',

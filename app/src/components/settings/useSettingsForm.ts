@@ -14,6 +14,7 @@ import {
   tidySettings,
 } from '@fcl/core/league/settings';
 import { overwriteRefusal, settingsRefusal } from '@fcl/core/league/settingsRefusal';
+import type { Player } from '@fcl/core/protocol/cricket';
 import * as api from '@fcl/core/protocol/leagueSettings';
 
 type Changes = Partial<api.LeagueSettings>;
@@ -22,9 +23,9 @@ export type SettingsForm = ReturnType<typeof useSettingsForm>;
 const UNTOUCHED: Changes & { seen: Changes } = { seen: {} };
 
 /** Holds only the settings that were touched, so that the rest keep following the server. */
-export function useSettingsForm(setup: LeagueSetup) {
+export function useSettingsForm(setup: LeagueSetup, players?: readonly Player[]) {
   const { league, cricket } = setup;
-  const facts = { ...league, ...cricket };
+  const facts = { ...league, ...cricket, players };
   const saved = settingsOf(league);
   const canEdit = (control: Control) => league.isCommissioner && !lockReason(control, league);
   const editsIn = ({ seen, ...touched }: typeof UNTOUCHED) =>

@@ -1,7 +1,7 @@
 import { MAX_ROSTER } from '@fcl/core/protocol/constants';
 import { type Role, roleSchema } from '@fcl/core/protocol/cricket';
 import { wholeNumber } from '@fcl/core/protocol/fields';
-import { countOf } from '@fcl/core/text/phrases';
+import { capitalized, countOf } from '@fcl/core/text/phrases';
 import { z } from 'zod';
 import { rule } from './declare';
 
@@ -56,9 +56,6 @@ export const SQUAD_RULES = {
     schema: squadRulesSchema,
     initial: NO_SQUAD_RULES,
     locksAt: 'draft',
-    word: (rules) =>
-      listSquadRules(rules)
-        .join(', ')
-        .replace(/^./, (first) => first.toUpperCase()) || 'None',
+    word: (rules) => capitalized(listSquadRules(rules).join(', ')) || 'None',
   }),
 };
