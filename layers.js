@@ -33,12 +33,13 @@ const LAYERS = {
     ['cli'],
   ],
   'server/src/drafts': [
-    ['log', 'activity.ts', 'limits.ts', 'seating.ts', 'signals.ts'],
+    ['log', 'activity.ts', 'limits.ts', 'playAhead.ts', 'seating.ts', 'signals.ts'],
     ['pools.ts'],
-    ['instructions.ts', 'mockDrafts.ts'],
+    ['followInLeague.ts', 'instructions.ts', 'latePlayers.ts', 'mockDrafts.ts'],
     ['room'],
     ['cluster', 'describeRoom.ts'],
     ['rooms.ts'],
+    ['addPicks.ts'],
   ],
 };
 

@@ -1,4 +1,4 @@
-import { SERVER } from '@fcl/core/draft/room';
+import { type RoomFacts, SERVER } from '@fcl/core/draft/room';
 import { findTeam } from '@fcl/core/draft/teams';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { TimedMove } from './nextMove';
@@ -7,12 +7,34 @@ import type { TimedMove } from './nextMove';
 export const stopMove = ({ status }: DraftState): TimedMove | null =>
   status === 'live' ? { at: 0, actor: SERVER, command: { type: 'pause' } } : null;
 
-/** Tells the draft of a team whose manager has gone since the start. */
-export function seatBotMove(
-  state: DraftState,
-  teams: readonly { id: string; userId: string | null }[],
-): TimedMove | undefined {
-  if (state.status === 'done') return undefined;
-  const orphan = teams.find(({ id, userId }) => userId === null && findTeam(state, id)?.isBot === false);
-  return orphan && { at: 0, actor: SERVER, command: { type: 'seatBot', teamId: orphan.id } };
+interface LeagueSeat {
+  id: string;
+  userId: string | null;
+  isInCare?: boolean;
 }
+
+/** Tells the draft of a team that has lost or gained a manager, or gone into or out of the commissioner's care. */
+export function seatMove(state: DraftState, seats: readonly LeagueSeat[]): TimedMove | undefined {
+  if (state.status === 'done') return undefined;
+  for (const { id: teamId, userId, isInCare = false } of seats) {
+    const team = findTeam(state, teamId);
+    const isBot = userId === null;
+    if (!team || (team.isBot === isBot && !!team.isInCare === isInCare)) continue;
+    const isLeftToBot = isBot && !isInCare && !team.isInCare;
+    return {
+      at: 0,
+      actor: SERVER,
+      command: isLeftToBot ? { type: 'seatBot', teamId } : { type: 'changeSeat', teamId, isBot, isInCare },
+    };
+  }
+  return undefined;
+}
+
+/** Late players wait for an open lot to close. */
+export const latePlayersMove = (
+  { status, lot }: DraftState,
+  { latePlayers }: RoomFacts,
+): TimedMove | undefined =>
+  latePlayers?.length && !lot && (status === 'live' || status === 'paused')
+    ? { at: 0, actor: SERVER, command: { type: 'addPlayers' } }
+    : undefined;

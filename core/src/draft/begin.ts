@@ -1,12 +1,18 @@
+import type { CommandOf } from '@fcl/core/protocol/draftCommands';
 import type { EventOf } from '@fcl/core/protocol/draftEvents';
-import { draftSetupSchema, type DraftSetup, type DraftState } from '@fcl/core/protocol/draftState';
+import { draftSetupSchema, type DraftState } from '@fcl/core/protocol/draftState';
 import { startClock } from './clock';
 import { accept, type Decision, refuse } from './decision';
 import { withSetup } from './lobby';
 import type { DraftPool } from './room';
 import { nextTurnTeam } from './takeTurn';
 
-export function begin(state: DraftState, setup: DraftSetup, at: number, pool: DraftPool): Decision {
+export function begin(
+  state: DraftState,
+  { setup, isCalled }: CommandOf<'begin'>,
+  at: number,
+  pool: DraftPool,
+): Decision {
   if (state.status !== 'pending')
     return refuse({ code: 'draftStarted', message: 'The draft has already started.' });
   const spots = setup.seats.length * setup.rules.rosterSize;
@@ -17,7 +23,8 @@ export function begin(state: DraftState, setup: DraftSetup, at: number, pool: Dr
     });
   }
   // Parsing leaves out whatever else the caller's objects hold, such as names: the log keeps only ids.
-  return accept({ type: 'start', at, setup: draftSetupSchema.parse(setup) });
+  const start = { type: 'start', at, setup: draftSetupSchema.parse(setup) } as const;
+  return isCalled ? accept(start, { type: 'called', at }) : accept(start);
 }
 
 export function afterStart(state: DraftState, { at, setup }: EventOf<'start'>): DraftState {

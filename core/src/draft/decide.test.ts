@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 import { evolve } from './evolve';
 import { NEW_DRAFT } from './lobby';
 import { maximumBid, teamOnClock } from './teams';
+import { NIGHT_ACTS } from './testing/nightActs';
 import { rankedPool } from './testing/pools';
 import { auction } from './testing/table';
 
@@ -39,6 +40,7 @@ const act = fc.oneof(
     weight: 3,
     arbitrary: fc.constantFrom(...[...PLAYS, 'setAuto', 'pause', 'revert', 'hold'].map(byAnyone)),
   },
+  { weight: 6, arbitrary: fc.constantFrom(...NIGHT_ACTS) },
   { weight: 2, arbitrary: fc.constantFrom(...['revert', 'voidBid', 'addTime'].map(whilePaused)) },
   {
     weight: 2,
@@ -132,4 +134,16 @@ test('replaying the log, as it travels, gives the live state', () => {
       expect(received.reduce(evolve, NEW_DRAFT)).toEqual(draftStateSchema.parse(state));
     },
   });
+});
+
+test('the random drafts hold the commissioner’s every act, and no event holds an instruction', () => {
+  const types = new Set();
+  forAnyDraft({
+    atTheEnd({ log }) {
+      for (const { type, playedFor } of log) types.add(type).add(playedFor && 'playedFor');
+      expect(JSON.stringify(log)).not.toMatch(/queue|ceiling|limit|setAt/i);
+    },
+  });
+  const nightly = ['playedFor', 'seatChanged', 'called', 'picksAdded', 'corrected', 'playersAdded'];
+  expect([...types]).toEqual(expect.arrayContaining(nightly));
 });

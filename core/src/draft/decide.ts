@@ -1,10 +1,12 @@
-import type { AnyCommand, CommandOf } from '@fcl/core/protocol/draftCommands';
+import type { AnyCommand, CommandOf, Play } from '@fcl/core/protocol/draftCommands';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { answerRtm } from './answerRtm';
 import { begin } from './begin';
 import { bid } from './bid';
 import { bidCeilings } from './bidCeilings';
+import { addPicks, call, record } from './call';
 import { addTime, setClocks } from './changeClocks';
+import { correct } from './correct';
 import { accept, type Decision, refuse } from './decision';
 import { actFor, expire } from './expire';
 import { pass } from './pass';
@@ -13,13 +15,13 @@ import { commissionerOnlyRefusal, lateRefusal, NO_SUCH_TEAM, staleRefusal, statu
 import { reset } from './reset';
 import { revert } from './revert';
 import type { Actor, Move, RoomFacts } from './room';
+import { markPlayedFor, notInCareRefusal } from './seats';
 import { setAuto } from './setAuto';
 import { takeTurn } from './takeTurn';
 import { findTeam } from './teams';
 import { voidBid } from './voidBid';
 
-type Play = CommandOf<'pick' | 'nominate' | 'bid' | 'pass' | 'match' | 'raise' | 'decline'>;
-type Control = Exclude<AnyCommand, Play | CommandOf<'setAuto'>>;
+type Control = Exclude<AnyCommand, Play | CommandOf<'setAuto' | 'playFor'>>;
 
 /** The events that a command causes, or why it is refused. Changes nothing: `evolve` applies the events. */
 export function decide(state: DraftState, { actor, command }: Move, now: number, room: RoomFacts): Decision {
@@ -36,6 +38,13 @@ export function decide(state: DraftState, { actor, command }: Move, now: number,
           statusRefusal(state, 'live') ?? staleRefusal(state, command.turn) ?? lateRefusal(state, actor, now),
         ) ?? play(state, actor, command, now, room)
       );
+    case 'playFor': {
+      const { teamId, play: move } = command;
+      return (
+        refuse(commissionerOnlyRefusal(actor) ?? notInCareRefusal(findTeam(state, teamId))) ??
+        markPlayedFor(decide(state, { actor: { ...actor, teamId }, command: move }, now, room), teamId)
+      );
+    }
     case 'setAuto':
       return setAuto(state, { actor, command }, now, room.presentTeamIds);
     default:
@@ -68,7 +77,7 @@ function play(state: DraftState, actor: Actor, command: Play, now: number, room:
 function control(state: DraftState, actor: Actor, command: Control, now: number, room: RoomFacts): Decision {
   switch (command.type) {
     case 'begin':
-      return begin(state, command.setup, now, room.pool);
+      return begin(state, command, now, room.pool);
     case 'pause':
       return pause(state, now);
     case 'hold':
@@ -87,6 +96,14 @@ function control(state: DraftState, actor: Actor, command: Control, now: number,
       return actFor(state, now, room);
     case 'reset':
       return reset(state, now);
+    case 'call':
+      return call(state, now);
+    case 'record':
+      return record(state, command, now, room.pool);
+    case 'addPicks':
+      return addPicks(state, command, now, room.pool);
+    case 'correct':
+      return correct(state, command, now, room.pool);
     case 'expire':
       return refuse(statusRefusal(state, 'live')) ?? expire(state, now, room);
     case 'bidCeilings':
@@ -97,5 +114,13 @@ function control(state: DraftState, actor: Actor, command: Control, now: number,
       return scheduleResume(state, now, room.presentTeamIds);
     case 'seatBot':
       return accept({ type: 'botSeated', at: now, teamId: command.teamId });
+    case 'changeSeat':
+      return accept({ ...command, type: 'seatChanged', at: now });
+    case 'addPlayers':
+      return accept({
+        type: 'playersAdded',
+        at: now,
+        players: (room.latePlayers ?? []).map(({ id, name }) => ({ id, name })),
+      });
   }
 }

@@ -2,12 +2,15 @@ import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { afterStart } from './begin';
 import { lotAfterBid } from './bid';
+import { afterCalled, afterSales } from './call';
 import { afterClocksChanged, afterTimeAdded } from './changeClocks';
 import { startClock } from './clock';
+import { afterCorrected } from './correct';
 import { lotAfterPass } from './pass';
 import { afterPause, afterResume, changePause } from './pause';
 import { afterReset } from './reset';
 import { afterRevert } from './revert';
+import { afterSeatChanged } from './seats';
 import { afterAuto } from './setAuto';
 import { afterNomination, afterPick } from './takeTurn';
 import { changeTeam } from './teams';
@@ -56,5 +59,15 @@ export function evolve(state: DraftState, event: DraftEvent): DraftState {
       return afterTimeAdded(state, event.seconds);
     case 'reset':
       return afterReset(state);
+    case 'seatChanged':
+      return afterSeatChanged(state, event);
+    case 'called':
+      return afterCalled(state);
+    case 'picksAdded':
+      return afterSales(state, event.sales, event.at);
+    case 'corrected':
+      return afterCorrected(state, event.changes);
+    case 'playersAdded':
+      return state;
   }
 }

@@ -47,9 +47,10 @@ export function withSetup(
     turn: state.turn,
     picks: [],
     rules: draftRulesSchema.parse({ ...rules, retentions }),
-    teams: seats.map(({ id, isBot, loyalRealTeamId }) => ({
+    teams: seats.map(({ id, isBot, isInCare, loyalRealTeamId }) => ({
       id,
       isBot,
+      ...(isInCare && { isInCare }),
       loyalRealTeamId,
       ...openingMeans(rules, id),
       missedTurns: 0,

@@ -59,7 +59,7 @@ export function afterPause(state: DraftState, { at, reason }: EventOf<'pause'>):
   };
 }
 
-export const afterResume = (state: DraftState, at: number): DraftState =>
+export const afterResume = ({ isCalled: _, ...state }: DraftState, at: number): DraftState =>
   startClock({ ...state, status: 'live', pause: null }, at, state.pause?.remainingMs);
 
 export const changePause = (state: DraftState, change: Partial<DraftState['pause']>): DraftState => ({

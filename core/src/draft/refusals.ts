@@ -30,6 +30,7 @@ export const commissionerOnlyRefusal = ({ role }: Actor): Refusal | null =>
   role === 'manager' ? COMMISSIONER_ONLY : null;
 
 export const NO_SUCH_TEAM: Refusal = { code: 'noSuchTeam', message: 'That team is not in this draft.' };
+export const NO_SUCH_PICK: Refusal = { code: 'noSuchPick', message: 'That pick has not been made.' };
 export const BIDDING_CLOSED: Refusal = { code: 'biddingClosed', message: 'No player is open for bids.' };
 export const MANAGER_PRESENT: Refusal = {
   code: 'managerPresent',

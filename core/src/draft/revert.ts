@@ -4,7 +4,9 @@ import type { Refusal } from '@fcl/core/refusal';
 import { sumOf } from '@fcl/core/statistics';
 import { pauseOnFullClock } from './clock';
 import { accept, type Decision, refuse } from './decision';
-import { statusRefusal } from './refusals';
+import { NO_SUCH_PICK, statusRefusal } from './refusals';
+import { skipFullTeam } from './takeTurn';
+import { refundFor } from './teams';
 
 /** What one team gives up and gets back. */
 interface Refund {
@@ -51,28 +53,20 @@ export function revert(state: DraftState, pickNo: number, at: number): Decision 
   const undone = state.picks.slice(pickNo - 1);
   return (
     refuse(statusRefusal(state, 'paused', 'done')) ??
-    (undone.length > 0
-      ? accept({ type: 'revert', at, pickNo, undone })
-      : refuse({ code: 'noSuchPick', message: 'That pick has not been made.' }))
+    (undone.length > 0 ? accept({ type: 'revert', at, pickNo, undone }) : refuse(NO_SUCH_PICK))
   );
 }
 
 export const afterRevert = (state: DraftState, { pickNo, undone }: EventOf<'revert'>): DraftState =>
-  pauseOnFullClock({
-    ...state,
-    picks: state.picks.slice(0, pickNo - 1),
-    teams: state.teams.map((team) => {
-      const { playerIds, money, rtmCards } = refundOf(team.id, undone);
-      return {
-        ...team,
-        budget: team.budget + money,
-        openSpots: team.openSpots + playerIds.length,
-        rtmLeft: team.rtmLeft + rtmCards,
-      };
+  pauseOnFullClock(
+    skipFullTeam({
+      ...state,
+      picks: state.picks.slice(0, pickNo - 1),
+      teams: undone.reduce(refundFor, state.teams),
+      turnTeamId: undone[0]?.turnTeamId ?? state.turnTeamId,
+      lot: null,
+      finishedAt: null,
+      // The time that the undone picks took goes with them, which keeps the room's pace true.
+      playedMs: Math.round((state.playedMs * (pickNo - 1)) / state.picks.length),
     }),
-    turnTeamId: undone[0]?.turnTeamId ?? state.turnTeamId,
-    lot: null,
-    finishedAt: null,
-    // The time that the undone picks took goes with them, which keeps the room's pace true.
-    playedMs: Math.round((state.playedMs * (pickNo - 1)) / state.picks.length),
-  });
+  );

@@ -17,6 +17,8 @@ export const indexPool = (players: readonly PoolPlayer[]): DraftPool => ({
 /** What the server knows of a draft beyond its public state. */
 export interface RoomFacts {
   pool: DraftPool;
+  /** Added to the tournament since, and yet to join the pool. */
+  latePlayers?: readonly PoolPlayer[];
   /** By team id. */
   instructions: ReadonlyMap<string, StoredInstructions>;
   presentTeamIds: ReadonlySet<string>;

@@ -3,6 +3,7 @@ import type { Ruling } from '@fcl/core/protocol/draftRoom';
 
 /** Whether an event stays in the room's history: all that the commissioner does, and whatever else is not plain play. */
 export function isRuling(event: DraftEvent): boolean {
+  if ('playedFor' in event) return true;
   switch (event.type) {
     case 'pick':
     case 'nominate':

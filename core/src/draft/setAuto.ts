@@ -29,8 +29,9 @@ export function setAuto(
     (byCommissioner ? commissionerOnlyRefusal(actor) : null) ??
     statusRefusal(state, 'pending', 'live', 'paused');
   if (refusal) return refuse(refusal);
-  if (!findTeam(state, teamId)) return refuse(NO_SUCH_TEAM);
-  if (byCommissioner && !on)
+  const team = findTeam(state, teamId);
+  if (!team) return refuse(NO_SUCH_TEAM);
+  if (byCommissioner && !on && !team.isBot)
     return refuse({ code: 'managerOnly', message: 'Only its manager takes a team out of auto mode.' });
   if (byCommissioner && presentTeamIds.has(teamId)) return refuse(MANAGER_PRESENT);
   return state.autoTeamIds.includes(teamId) === on

@@ -2,14 +2,14 @@ import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import type { CommandOf } from '@fcl/core/protocol/draftCommands';
 import type { EventOf, MadeBy } from '@fcl/core/protocol/draftEvents';
 import type { DraftState, DraftTeam, Lot } from '@fcl/core/protocol/draftState';
-import { startClock } from './clock';
+import { pauseOnFullClock, startClock } from './clock';
 import { accept, type Decision, refuse } from './decision';
 import { barredTeamIds, overMaximumRefusal, takeRefusal } from './eligibility';
 import { hammerIfUncontested } from './hammer';
 import { outOfTurnRefusal } from './refusals';
 import type { DraftPool } from './room';
 import { turnsOf } from './snakeOrder';
-import { changeTeam } from './teams';
+import { changeTeam, chargeFor, findTeam } from './teams';
 
 interface Turn {
   team: DraftTeam;
@@ -89,13 +89,18 @@ export function afterPick(state: DraftState, event: EventOf<'pick'>): DraftState
     turn: state.turn + 1,
     lot: null,
     picks: [...state.picks, { teamId, playerId, price, viaRtm, turnTeamId: state.turnTeamId ?? teamId }],
-    teams: changeTeam(state.teams, teamId, (team) => ({
-      budget: team.budget - (price ?? 0),
-      openSpots: team.openSpots - 1,
-      rtmLeft: team.rtmLeft - Number(viaRtm),
+    teams: changeTeam(chargeFor(state.teams, event), teamId, (team) => ({
       missedTurns: missedTurnsAfter(team, madeBy),
     })),
   };
   const next = startClock({ ...picked, turnTeamId: nextTurnTeam(picked)?.id ?? null }, at);
-  return next.turnTeamId ? next : { ...next, status: 'done', clock: null, finishedAt: at };
+  if (!next.turnTeamId) return { ...next, status: 'done', clock: null, pause: null, finishedAt: at };
+  // A pick that the commissioner wrote down starts no clock.
+  return state.pause ? pauseOnFullClock({ ...next, turn: state.turn, clock: null }) : next;
 }
+
+/** A correction may have filled the team whose turn it is, or opened a spot when it was nobody's. */
+export const skipFullTeam = (state: DraftState): DraftState =>
+  findTeam(state, state.turnTeamId)?.openSpots
+    ? state
+    : { ...state, turnTeamId: nextTurnTeam(state)?.id ?? null };

@@ -1,4 +1,4 @@
-import type { DraftState, DraftTeam } from '@fcl/core/protocol/draftState';
+import type { DraftState, DraftTeam, Sale } from '@fcl/core/protocol/draftState';
 import { sumOf } from '@fcl/core/statistics';
 
 export const findTeam = (state: DraftState, teamId: string | null) =>
@@ -21,7 +21,20 @@ export const changeTeam = (
   change: (team: DraftTeam) => Partial<DraftTeam>,
 ) => teams.map((team) => (team.id === teamId ? { ...team, ...change(team) } : team));
 
+const settle =
+  (sign: 1 | -1) =>
+  (teams: DraftTeam[], { teamId, price, viaRtm }: Sale) =>
+    changeTeam(teams, teamId, ({ budget, openSpots, rtmLeft }) => ({
+      budget: budget + sign * (price ?? 0),
+      openSpots: openSpots + sign,
+      rtmLeft: rtmLeft + sign * Number(viaRtm),
+    }));
+
+/** A pick costs its team the price, a spot and perhaps a card. */
+export const chargeFor = settle(-1);
+export const refundFor = settle(1);
+
 export const totalOpenSpots = (teams: readonly DraftTeam[]) => sumOf(teams.map(({ openSpots }) => openSpots));
 
-export const isPlayedByServer = ({ autoTeamIds }: DraftState, { id, isBot }: DraftTeam) =>
-  isBot || autoTeamIds.includes(id);
+export const isPlayedByServer = ({ autoTeamIds }: DraftState, { id, isBot, isInCare }: DraftTeam) =>
+  (isBot && !isInCare) || autoTeamIds.includes(id);

@@ -11,3 +11,4 @@ export const RTM_SECONDS = 10;
 /** How long after the shown zero a command is still accepted. */
 export const LAG_MS = 500;
 export const SELF_RESUME_MS = 60 * SECOND;
+export const MOST_PASTED_PICKS = 500;

@@ -7,6 +7,7 @@ import {
   draftSetupSchema,
   pauseReasonSchema,
   rtmWindowSchema,
+  saleSchema,
 } from './draftState';
 import { id, instant } from './fields';
 
@@ -16,17 +17,30 @@ export type MadeBy = z.infer<typeof madeBy>;
 const event = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
   z.object({ type: z.literal(type), at: instant, ...shape });
 
+const play = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
+  event(type, {
+    ...shape,
+    playedFor: id.optional().describe('The team for which the commissioner made this move'),
+  });
+
+export const correctionSchema = z.object({
+  pickNo: z.int(),
+  was: saleSchema,
+  now: saleSchema.nullable().describe('Null if the sale was undone, which renumbers later picks'),
+});
+export type Correction = z.infer<typeof correctionSchema>;
+
 /** Everyone in the room sees every event, so none says whether a private instruction caused it. */
 export const draftEventSchema = z.discriminatedUnion('type', [
   event('start', { setup: draftSetupSchema }),
-  event('pick', {
+  play('pick', {
     ...draftPickSchema.omit({ turnTeamId: true }).shape,
     madeBy: madeBy.optional().describe('Absent for the sale of a lot'),
   }),
-  event('nominate', { ...bidSchema.shape, playerId: id, realTeamId: id, barredIds: barredIdsSchema, madeBy }),
-  event('bid', bidSchema.shape),
-  event('pass', { teamId: id, playerId: id, price: z.int() }),
-  event('rtmOpen', rtmWindowSchema.shape),
+  play('nominate', { ...bidSchema.shape, playerId: id, realTeamId: id, barredIds: barredIdsSchema, madeBy }),
+  play('bid', bidSchema.shape),
+  play('pass', { teamId: id, playerId: id, price: z.int() }),
+  play('rtmOpen', rtmWindowSchema.shape),
   event('auto', { teamId: id, on: z.boolean(), byCommissioner: z.boolean() }),
   event('botSeated', { teamId: id }),
   event('pause', { reason: pauseReasonSchema }),
@@ -38,6 +52,11 @@ export const draftEventSchema = z.discriminatedUnion('type', [
   event('clocksChanged', { clocks: draftPaceSchema }),
   event('timeAdded', { seconds: z.int() }),
   event('reset', {}),
+  event('seatChanged', { teamId: id, isBot: z.boolean(), isInCare: z.boolean() }),
+  event('called', {}),
+  event('picksAdded', { sales: z.array(saleSchema), source: z.enum(['paste', 'finish']) }),
+  event('corrected', { changes: z.array(correctionSchema) }),
+  event('playersAdded', { players: z.array(z.object({ id, name: z.string() })) }),
 ]);
 export type DraftEvent = z.infer<typeof draftEventSchema>;
 export type EventOf<Type extends DraftEvent['type']> = Extract<DraftEvent, { type: Type }>;

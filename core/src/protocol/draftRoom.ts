@@ -80,7 +80,10 @@ export const startDraft = endpoint({
   summary: 'Start the draft, as its commissioner',
   access: 'user',
   params: draftParams,
-  body: z.object({ emptySeats: z.enum(['shrink', 'bots']) }),
+  body: z.object({
+    emptySeats: z.enum(['shrink', 'bots']),
+    isCalled: z.boolean().optional().describe('Start it as a called draft'),
+  }),
   response: done,
 });
 

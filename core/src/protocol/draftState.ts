@@ -39,6 +39,7 @@ export type DraftRules = z.infer<typeof draftRulesSchema>;
 const seatSchema = z.object({
   id,
   isBot: z.boolean().describe('True for any team without a manager'),
+  isInCare: z.boolean().optional().describe('The commissioner drafts for it by hand, and no bot does'),
   loyalRealTeamId: id.nullable(),
 });
 
@@ -65,6 +66,20 @@ export const draftPickSchema = z.object({
   turnTeamId: id.describe('Whose turn it was: in an auction, the nominator'),
 });
 export type DraftPick = z.infer<typeof draftPickSchema>;
+
+/** A pick as the commissioner writes it down. */
+export const saleSchema = z.object({
+  teamId: id,
+  playerId: id,
+  price: z
+    .int('Give a whole number.')
+    .min(1, 'A price is at least 1.')
+    .nullable()
+    .default(null)
+    .describe('Null in a snake draft'),
+  viaRtm: z.boolean().default(false),
+});
+export type Sale = z.infer<typeof saleSchema>;
 
 export const bidSchema = z.object({ teamId: id, amount: z.int() });
 export type Bid = z.infer<typeof bidSchema>;
@@ -102,6 +117,7 @@ export const pauseReasonSchema = z.enum(['commissioner', 'outage']);
 export const draftStateSchema = z.object({
   status: z.enum(['pending', 'live', 'paused', 'done']),
   isMock: z.boolean(),
+  isCalled: z.boolean().optional().describe('While paused: the commissioner is recording the picks'),
   rules: draftRulesSchema,
   teams: z.array(draftTeamSchema).describe('In slot order'),
   autoTeamIds: z.array(id),

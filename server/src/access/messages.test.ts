@@ -1,3 +1,4 @@
+import { setCare } from '@fcl/core/protocol/members';
 import { clientMessageSchema, CLOSE_CODES } from '@fcl/core/protocol/socket';
 import { setUpDraft } from '@fcl/server/testing/drafts';
 import { setUpLeague } from '@fcl/server/testing/leagues';
@@ -41,6 +42,10 @@ const MESSAGES = {
   addTime: [COMMISSIONER, paused(snake)],
   voidBid: [COMMISSIONER, paused(othersBidding)],
   actFor: [COMMISSIONER, absenteeToPick],
+  playFor: [COMMISSIONER, managerInCare],
+  call: [COMMISSIONER, paused(snake)],
+  record: [COMMISSIONER, called],
+  correct: [COMMISSIONER, paused(managerHasPicked)],
 };
 
 let server, tournament;
@@ -69,10 +74,26 @@ function snake() {
 }
 
 async function absenteeToPick() {
-  const draft = await afterMoves(snake(), [MANAGERS_SLOT, { type: 'pick' }]);
+  const draft = await managerHasPicked();
   await draft.socket(3).close();
   await draft.socket(1).until(({ presentTeamIds }) => !presentTeamIds.includes(draft.teamId(3)));
   return draft;
+}
+
+function managerHasPicked() {
+  return afterMoves(snake(), [MANAGERS_SLOT, { type: 'pick' }]);
+}
+
+async function managerInCare() {
+  const draft = await snake();
+  const params = { ...draft.league.params, teamId: draft.teamId(MANAGERS_SLOT) };
+  await draft.manager(MANAGERS_SLOT).call(setCare, { params, body: { on: true } });
+  await draft.socket(COMMISSIONERS_SLOT).until(({ state }) => state.teams[1].isInCare);
+  return draft;
+}
+
+function called() {
+  return afterMoves(paused(snake)(), [COMMISSIONERS_SLOT, { type: 'call' }]);
 }
 
 function commissionerLeading() {
@@ -118,6 +139,9 @@ const messageFor = (type, draft) => ({
   amount: 5,
   on: true,
   seconds: 10,
+  play: { type: 'pick', turn: draft.state().turn, playerId: draft.bestAvailable().id },
+  sale: { teamId: draft.teamId(MANAGERS_SLOT), playerId: draft.bestAvailable().id },
+  ...(type === 'correct' && { pickNo: 2 }),
   clocks: { pickSeconds: 90, bidSeconds: 20, rtmSeconds: 20 },
 });
 

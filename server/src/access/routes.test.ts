@@ -1,4 +1,5 @@
 import { subscribe } from 'node:diagnostics_channel';
+import { startDraft } from '@fcl/core/protocol/draftRoom';
 import { fillPath } from '@fcl/core/protocol/endpoint';
 import { addSeat } from '@fcl/core/protocol/members';
 import { startRehearsal } from '@fcl/core/protocol/mocks';
@@ -74,6 +75,12 @@ const ROUTES = {
   'GET /drafts/:draftId/results': [MEMBERS],
   'GET /drafts/:draftId/instructions': [MEMBERS],
   'PUT /drafts/:draftId/instructions': [MEMBERS, () => ({ queue: [], ceilings: [], matchLimits: [] })],
+  'POST /drafts/:draftId/picks': [
+    COMMISSIONER,
+    ({ commissioner: { teamId }, playerId }) => ({ turn: 2, sales: [{ teamId, playerId }] }),
+    calledDraft,
+  ],
+  'POST /drafts/:draftId/finish': [COMMISSIONER, () => ({ turn: 2 }), calledDraft],
   'POST /drafts/:draftId/start': [COMMISSIONER, () => ({ emptySeats: 'shrink' })],
 
   'GET /mocks': [USERS],
@@ -159,6 +166,13 @@ function withIds(league) {
 async function lobby() {
   const rules = { teamCount: 6, rosterSize: 3, starters: 2 };
   return withIds(await setUpLeague(server, { tournamentId: tournament.id, rules }));
+}
+
+async function calledDraft() {
+  const league = await lobby();
+  const body = { emptySeats: 'shrink', isCalled: true };
+  await league.commissioner.call(startDraft, { params: { draftId: league.draftId }, body });
+  return league;
 }
 
 async function openSeat() {

@@ -1,7 +1,8 @@
-import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import { describeCorrections } from '@fcl/core/draft/describeSale';
+import { correctionSchema, type DraftEvent } from '@fcl/core/protocol/draftEvents';
 import { bidSchema, draftClocksSchema } from '@fcl/core/protocol/draftState';
 import { id } from '@fcl/core/protocol/fields';
-import { countOf } from '@fcl/core/text/phrases';
+import { countOf, listOf } from '@fcl/core/text/phrases';
 import { activityRecorder } from '@fcl/server/leagues/activity';
 import { z } from 'zod';
 
@@ -56,6 +57,25 @@ export const recordDraftActivity = activityRecorder('draft', {
     sentence: ({ teamId }, names) =>
       `The commissioner switched on auto mode for ${names.team(teamId)}, whose manager was disconnected.`,
   },
+  called: plain('Called draft', 'The commissioner stopped the clocks, and records each pick.'),
+  picksAdded: {
+    title: 'Picks added',
+    details: { count: z.int(), source: z.enum(['paste', 'finish']) },
+    sentence: ({ count, source }) =>
+      source === 'paste'
+        ? `The commissioner recorded ${countOf(count, 'pick')} made elsewhere.`
+        : `The commissioner had the last ${countOf(count, 'pick')} made in auto mode.`,
+  },
+  corrected: {
+    title: 'Pick corrected',
+    details: { changes: z.array(correctionSchema) },
+    sentence: ({ changes }, names) => `The commissioner ${describeCorrections(changes, names)}.`,
+  },
+  playersAdded: {
+    title: 'New in the pool',
+    details: { playerIds: z.array(id) },
+    sentence: ({ playerIds }, names) => `${listOf(playerIds.map(names.player))} joined the draft’s pool.`,
+  },
 });
 
 export type DraftActivity = Parameters<typeof recordDraftActivity>[3];
@@ -87,6 +107,12 @@ export function commissionerActivity(event: DraftEvent, isAuction: boolean): Dra
       return [{ kind: 'clocksChanged', ...event.clocks, isAuction }];
     case 'timeAdded':
       return [{ kind: 'timeAdded', seconds: event.seconds }];
+    case 'called':
+      return [{ kind: 'called' }];
+    case 'picksAdded':
+      return [{ kind: 'picksAdded', count: event.sales.length, source: event.source }];
+    case 'corrected':
+      return [{ kind: 'corrected', changes: event.changes }];
     default:
       return [];
   }

@@ -3,7 +3,7 @@ import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
 import type { Context } from '@fcl/server/context';
 import { loadLeague } from '@fcl/server/leagues/league';
 import { loadRealTeams } from '@fcl/server/tournaments/tournament';
-import { reopenRefusal } from './room/consequences';
+import { reopenRefusal } from './followInLeague';
 import { requireSeat, type Seating } from './seating';
 
 export async function describeRoom(

@@ -61,11 +61,11 @@ export class Rooms {
   }
 
   /** Starts a league's draft or a mock. */
-  start(draftId: string, userId: string, emptySeats: EmptySeats = 'shrink'): Promise<void> {
+  start(draftId: string, userId: string, emptySeats: EmptySeats = 'shrink', isCalled = false): Promise<void> {
     return this.visit(draftId, userId, (room) => {
       // Another process may just have reset it.
       room.post({ type: 'changed' });
-      return room.ask({ type: 'start', userId, emptySeats });
+      return room.ask({ type: 'start', userId, emptySeats, isCalled });
     });
   }
 
@@ -108,7 +108,9 @@ export class Rooms {
     bus.subscribe('leagueChanged', ({ leagueId }) => refresh(this.byLeagueId.get(leagueId)));
     bus.subscribe('draftChanged', ({ draftId }) => refresh(this.byDraftId.get(draftId)));
     bus.subscribe('tournamentChanged', ({ tournamentId }) =>
-      refreshWhere((seating) => seating.tournamentId === tournamentId && !seating.poolId),
+      refreshWhere(
+        (seating) => seating.tournamentId === tournamentId && (!seating.poolId || !!seating.leagueId),
+      ),
     );
     bus.subscribe('accessRevoked', ({ userId }) =>
       refreshWhere(({ commissionerId }) => commissionerId === userId),

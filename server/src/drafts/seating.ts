@@ -13,7 +13,15 @@ const mockSeatingSchema = z.object({
   tournamentId: id,
   rules: storedRulesSchema,
   /** In slot order. */
-  teams: z.array(z.object({ id, name: z.string(), userId: id.nullable(), loyalRealTeamId: id.nullable() })),
+  teams: z.array(
+    z.object({
+      id,
+      name: z.string(),
+      userId: id.nullable(),
+      loyalRealTeamId: id.nullable(),
+      isInCare: z.boolean().optional(),
+    }),
+  ),
 });
 export type MockSeating = z.infer<typeof mockSeatingSchema>;
 
@@ -51,14 +59,25 @@ async function loadLeagueSeats(db: Db, leagueId: string) {
     commissionerId,
     hasLeagueEnded: phase === 'ended',
     rules,
-    teams: teams.map(({ id, name, userId, loyalRealTeamId }) => ({ id, name, userId, loyalRealTeamId })),
+    teams: teams.map(({ id, name, userId, loyalRealTeamId, isInCare }) => ({
+      id,
+      name,
+      userId,
+      loyalRealTeamId,
+      isInCare: isInCare === 1,
+    })),
   };
 }
 
 export const setupOf = ({ leagueId, rules, teams }: Seating): DraftSetup => ({
   isMock: leagueId === null,
   rules,
-  seats: teams.map(({ id, userId, loyalRealTeamId }) => ({ id, isBot: userId === null, loyalRealTeamId })),
+  seats: teams.map(({ id, userId, loyalRealTeamId, isInCare }) => ({
+    id,
+    isBot: userId === null,
+    loyalRealTeamId,
+    ...(isInCare && { isInCare }),
+  })),
 });
 
 export function actorOf(

@@ -1,3 +1,4 @@
+import { finishDraft, recordPicks } from '@fcl/core/protocol/draftNight';
 import {
   getDraftPool,
   getDraftRoom,
@@ -8,6 +9,7 @@ import {
   startDraft,
 } from '@fcl/core/protocol/draftRoom';
 import { DONE } from '@fcl/core/protocol/fields';
+import { addPastedPicks, addRemainingPicks } from '@fcl/server/drafts/addPicks';
 import { describeRoom } from '@fcl/server/drafts/describeRoom';
 import { loadOwnInstructions, saveOwnInstructions } from '@fcl/server/drafts/instructions';
 import { loadDraftPool } from '@fcl/server/drafts/pools';
@@ -39,7 +41,17 @@ export function draftRoutes(app: FastifyInstance): void {
   );
 
   route(app, startDraft, async ({ params, userId, body }) => {
-    await app.rooms.start(params.draftId, userId, body.emptySeats);
+    await app.rooms.start(params.draftId, userId, body.emptySeats, body.isCalled);
+    return DONE;
+  });
+
+  route(app, recordPicks, async ({ params, userId, body: { turn, sales } }) => {
+    await addPastedPicks(app.rooms, { ...params, userId, turn }, sales);
+    return DONE;
+  });
+
+  route(app, finishDraft, async ({ params, userId, body }) => {
+    await addRemainingPicks(app.rooms, { ...params, ...body, userId });
     return DONE;
   });
 

@@ -127,3 +127,10 @@ export function openLot(options = {}) {
   table.send('A', 'nominate', { playerId: 'p1', amount: 1 });
   return table;
 }
+
+/** Pauses a draft, and has the commissioner record its picks from here on. */
+export function called(table) {
+  table.send('A', 'pause');
+  table.send('A', 'call');
+  return table;
+}

@@ -1,5 +1,5 @@
 import type { EmptySeats } from '@fcl/core/league/startRefusal';
-import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import type { CommandOf, DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { Refusal } from '@fcl/core/refusal';
 import type { Connection } from '@fcl/server/connections/connection';
@@ -7,20 +7,20 @@ import type { LogRow } from '@fcl/server/drafts/log/log';
 import type { Refused } from '@fcl/server/refused';
 import type { Countdown } from './outage';
 
-/** A socket's command. */
+/** A person's command, from a socket or a route. */
 export interface Submission {
   type: 'command';
   userId: string;
   connection?: Connection;
   commandId: string;
-  command: DraftCommand;
+  command: DraftCommand | CommandOf<'addPicks'>;
   answer(refusal: Refusal | null): void;
 }
 
 export type Request =
   /** Asks nothing but to be answered, by when the room has dealt with all that came before. */
   | { type: 'read' }
-  | { type: 'start'; userId: string; emptySeats: EmptySeats }
+  | { type: 'start'; userId: string; emptySeats: EmptySeats; isCalled?: boolean }
   /** A mock's skipping ahead. The room stands still while the events are worked out. */
   | { type: 'skip'; play(): Promise<DraftEvent[]> }
   | { type: 'close' };

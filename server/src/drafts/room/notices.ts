@@ -24,7 +24,12 @@ export function notifyOfPicks(
       `You got ${name}${price === null ? '' : ` for ${price}`} in ${seating.name}.`,
     );
   }
-  const { turnTeamId, autoTeamIds } = state;
-  if (turnTeamId && !facts.presentTeamIds.has(turnTeamId) && !autoTeamIds.includes(turnTeamId))
+  const { status, turnTeamId, autoTeamIds } = state;
+  if (
+    status === 'live' &&
+    turnTeamId &&
+    !facts.presentTeamIds.has(turnTeamId) &&
+    !autoTeamIds.includes(turnTeamId)
+  )
     notify(turnTeamId, 'Your turn', `You are on the clock in ${seating.name}.`);
 }

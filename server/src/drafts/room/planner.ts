@@ -1,4 +1,4 @@
-import { seatBotMove, stopMove } from '@fcl/core/autoplay/leagueMoves';
+import { latePlayersMove, seatMove, stopMove } from '@fcl/core/autoplay/leagueMoves';
 import { nextMove, type TimedMove } from '@fcl/core/autoplay/nextMove';
 import type { RoomFacts } from '@fcl/core/draft/room';
 import type { DraftState } from '@fcl/core/protocol/draftState';
@@ -20,7 +20,7 @@ export class Planner {
     if (state !== this.state || facts !== this.facts) {
       this.move = seating.hasLeagueEnded
         ? stopMove(state)
-        : (seatBotMove(state, seating.teams) ?? nextMove(state, facts));
+        : (seatMove(state, seating.teams) ?? latePlayersMove(state, facts) ?? nextMove(state, facts));
       this.state = state;
       this.facts = facts;
     }

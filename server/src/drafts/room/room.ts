@@ -6,6 +6,7 @@ import type { EventMessage, MessageOf } from '@fcl/core/protocol/socket';
 import type { Refusal } from '@fcl/core/refusal';
 import type { Connection } from '@fcl/server/connections/connection';
 import { loadInstructions } from '@fcl/server/drafts/instructions';
+import { loadLatePlayers } from '@fcl/server/drafts/latePlayers';
 import { History } from '@fcl/server/drafts/log/history';
 import { type LogRow, readLog } from '@fcl/server/drafts/log/log';
 import { loadDraftPool } from '@fcl/server/drafts/pools';
@@ -100,11 +101,12 @@ export class Room {
     const rows = await readLog(db, this.draftId, this.history.seq);
     const seating = await loadSeating(db, this.draftId);
     const pool = await loadDraftPool(db, seating);
+    const latePlayers = await loadLatePlayers(db, seating, pool);
     const instructions = await loadInstructions(db, this.draftId);
 
     const hasChanged = pool !== this.facts.pool || !isDeepStrictEqual(seating, this.seating);
     this.seating = seating;
-    this.facts = { ...this.facts, pool, instructions, seed: seating.seed };
+    this.facts = { ...this.facts, pool, latePlayers, instructions, seed: seating.seed };
     for (const [connection, teamId] of this.audience.teamIds) {
       if (actorOf(seating, connection.userId)?.teamId !== teamId) this.dismiss(connection, NOT_SEATED);
     }

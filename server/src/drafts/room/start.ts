@@ -12,11 +12,12 @@ import { enforce } from '@fcl/server/refused';
 import { loadPool } from '@fcl/server/tournaments/pool';
 import { Batch } from './batch';
 import type { Preparation } from './commit';
+import type { Posted } from './mailbox';
 import type { Room } from './room';
 
 /** Starts a league's draft or a mock, on the seats and the pool as they are stored and not as the room last read them. */
 export const prepareStart =
-  (room: Room, { userId, emptySeats }: { userId: string; emptySeats: EmptySeats }): Preparation =>
+  (room: Room, { userId, emptySeats, isCalled }: Posted<'start'>): Preparation =>
   async (tx, league) => {
     const { clock } = room.services.context;
     if (league) {
@@ -25,7 +26,7 @@ export const prepareStart =
     }
     const seating = await loadSeating(tx, room.draftId);
     const facts = { ...room.facts, pool: await loadDraftPool(tx, seating), seed: seating.seed };
-    const command = { type: 'begin', setup: setupOf(seating) } as const;
+    const command = { type: 'begin', setup: setupOf(seating), isCalled } as const;
     const decision = decide(room.state, { actor: requireSeat(seating, userId), command }, clock.now(), facts);
     if (decision.kind === 'refused') enforce(decision.refusal);
     return new Batch(room).takeEvents(eventsOf(decision));

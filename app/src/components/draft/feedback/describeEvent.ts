@@ -1,7 +1,9 @@
 import type { RoomNames } from '@/components/draft/roomContext';
+import { describeCorrections } from '@fcl/core/draft/describeSale';
 import type { DraftEvent, EventOf, MadeBy } from '@fcl/core/protocol/draftEvents';
 import type { DraftPick, DraftState, RtmWindow } from '@fcl/core/protocol/draftState';
 import { countOf, listOf } from '@fcl/core/text/phrases';
+import { describePlayFor, describeSeat } from './describeCare';
 
 export interface Report {
   /** A sale and a notice are shown and spoken. The rest is plain from the hero, so it is only spoken. */
@@ -17,6 +19,7 @@ const spoken = (message: string): Report => ({ kind: 'spoken', message });
 export function describeEvent(event: DraftEvent, names: RoomNames): Report | null {
   const { playerName, teamName, teamOrYou } = names;
   const ruling = (deed: string) => notice(`${names.commissioner} ${deed}.`);
+  if ('playedFor' in event && event.playedFor) return ruling(describePlayFor(event, event.playedFor, names));
   switch (event.type) {
     case 'start':
       return spoken('The draft has started.');
@@ -54,6 +57,20 @@ export function describeEvent(event: DraftEvent, names: RoomNames): Report | nul
       return ruling(`added ${event.seconds} s to the clock`);
     case 'reset':
       return ruling('reset the draft');
+    case 'seatChanged':
+      return notice(describeSeat(event, names));
+    case 'called':
+      return ruling('stopped the clocks, and will record each pick');
+    case 'picksAdded': {
+      const picks = countOf(event.sales.length, 'pick');
+      return ruling(
+        event.source === 'paste' ? `recorded ${picks} made elsewhere` : `had the last ${picks} made at once`,
+      );
+    }
+    case 'corrected':
+      return ruling(describeCorrections(event.changes, { team: teamName, player: playerName }));
+    case 'playersAdded':
+      return notice(`New in the pool: ${shortList(event.players.map(({ name }) => name))}.`);
     case 'bid':
     case 'pass':
       return null;
