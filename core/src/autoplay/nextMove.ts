@@ -8,6 +8,7 @@ import { LAG_MS } from '@fcl/core/protocol/constants';
 import type { DraftState, DraftTeam } from '@fcl/core/protocol/draftState';
 import { seededRandom, shuffled } from '@fcl/core/random';
 import { autoCommand } from './autoCommand';
+import { nextShortcut } from './shortcuts';
 
 export interface TimedMove extends Move {
   /** When it falls due; a time that has passed means at once. */
@@ -78,5 +79,7 @@ export function nextMove(state: DraftState, room: RoomFacts): TimedMove | null {
   if (state.isMock && room.presentTeamIds.size === 0) {
     return { at: after(EMPTY_MOCK_MS), actor: SERVER, command: { type: 'pause' } };
   }
+  const shortcut = nextShortcut(state, room);
+  if (shortcut) return { at: after(shortcut.waitMs), actor: shortcut.actor, command: shortcut.command };
   return { at: clock.deadlineAt + LAG_MS, actor: SERVER, command: { type: 'expire', turn } };
 }

@@ -9,6 +9,9 @@ export const limitOn = <Kind extends Limit>(limits: readonly Kind[] | undefined,
 
 export const raiseLimitOf = ({ amount, raiseTo }: Ceiling) => raiseTo ?? amount;
 
+export const isInPlan = ({ queue, ceilings, matchLimits }: Instructions, playerId: string) =>
+  queue.includes(playerId) || [ceilings, matchLimits].some((limits) => limitOn(limits, playerId));
+
 /** The first player in a team's queue whom it may take. */
 export function firstQueuedPlayerId(state: DraftState, teamId: string, { instructions, pool }: RoomFacts) {
   const team = findTeam(state, teamId);
@@ -39,6 +42,8 @@ export function reviseInstructions(
       return { ...ceiling, setAt: before?.amount === ceiling.amount ? before.setAt : now };
     }),
     matchLimits: tidy(wanted.matchLimits),
+    passOutsidePlan: wanted.passOutsidePlan ?? stored.passOutsidePlan,
+    nominateFromQueue: wanted.nominateFromQueue ?? stored.nominateFromQueue,
   };
 }
 

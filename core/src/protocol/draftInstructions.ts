@@ -15,11 +15,15 @@ const ceilingSchema = limitSchema.extend({
 });
 export type Ceiling = z.infer<typeof ceilingSchema>;
 
+const shortcut = (effect: string) => z.boolean().optional().describe(`${effect}. Left as it is if absent`);
+
 /** A manager's private orders. Only that manager is ever sent them. */
 export const instructionsSchema = z.object({
   queue: z.array(id).max(MOST_PLAYERS, tooMany).describe('Players to pick or nominate, in order'),
   ceilings: z.array(ceilingSchema).max(MOST_PLAYERS, tooMany).describe('Bid up to this for a player'),
   matchLimits: z.array(limitSchema).max(MOST_PLAYERS, tooMany).describe('Use Right to Match up to this'),
+  passOutsidePlan: shortcut('In an auction, pass on any player who is on none of these lists'),
+  nominateFromQueue: shortcut('In an auction, nominate the first in the queue without waiting'),
 });
 export type Instructions = z.infer<typeof instructionsSchema>;
 

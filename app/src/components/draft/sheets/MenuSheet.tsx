@@ -8,6 +8,7 @@ import { AUCTION_BUDGET } from '@fcl/core/protocol/constants';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
 import { RoomSheet } from './RoomSheet';
+import { Shortcuts } from './Shortcuts';
 
 function explainRules({
   draftType,
@@ -68,6 +69,7 @@ export function MenuSheet() {
           onPress={() => openSheet({ name: 'tools' })}
         />
       )}
+      {rules.draftType === 'auction' && status !== 'done' && <Shortcuts />}
       <Section title="How it works">
         {explainRules(rules).map((rule) => (
           <Text key={rule} variant="detail">

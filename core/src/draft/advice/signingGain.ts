@@ -1,0 +1,37 @@
+import type { CategoryId } from '@fcl/core/cricket/categories';
+import type { DraftPool } from '@fcl/core/draft/room';
+import { changeTeam, findTeam } from '@fcl/core/draft/teams';
+import type { DraftState } from '@fcl/core/protocol/draftState';
+import { projectSquads } from './projectSquads';
+
+export interface SigningGain {
+  category: CategoryId;
+  /** Projected places in it, without the player and with him. */
+  from: number;
+  to: number;
+}
+
+function placesOf(state: DraftState, pool: DraftPool, teamId: string): number[] {
+  const squad = projectSquads(state, pool).find((each) => each.teamId === teamId);
+  return squad?.results.map(({ rank }) => Math.floor(rank)) ?? [];
+}
+
+/** The category in which a player would lift a team the most places, or null if he would lift it in none. */
+export function signingGain(
+  state: DraftState,
+  pool: DraftPool,
+  teamId: string,
+  playerId: string,
+): SigningGain | null {
+  if (!findTeam(state, teamId)?.openSpots) return null;
+  const signed = {
+    ...state,
+    picks: [...state.picks, { teamId, playerId, price: null, viaRtm: false, turnTeamId: teamId }],
+    teams: changeTeam(state.teams, teamId, ({ openSpots }) => ({ openSpots: openSpots - 1 })),
+  };
+  const [before, after] = [placesOf(state, pool, teamId), placesOf(signed, pool, teamId)];
+  const gains = state.rules.enabledCategories
+    .map((category, index) => ({ category, from: before[index] ?? 0, to: after[index] ?? 0 }))
+    .filter(({ from, to }) => to < from);
+  return gains.sort((a, b) => b.from - b.to - (a.from - a.to))[0] ?? null;
+}
