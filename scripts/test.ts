@@ -3,6 +3,7 @@ import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findPostgres } from '@fcl/server/testing/postgres';
+import { findFirefox, findWebKit } from '../e2e/browsers/findBrowsers';
 import { findChromium } from '../e2e/support/chromium';
 
 interface Report {
@@ -30,6 +31,9 @@ function step(name: string, command: string): void {
 const skips = [
   !findPostgres() && 'Skipped the server tests on PostgreSQL: it is not installed.',
   !findChromium() && 'Skipped the browser tests: Chromium was not found. Install it, or set CHROMIUM_PATH.',
+  !findFirefox() && 'Skipped the draft in Firefox: it was not found. Install it, or set FIREFOX_PATH.',
+  !findWebKit() &&
+    'Skipped the draft in WebKit: it needs the packages webkit2gtk-driver, xvfb and libnss-wrapper.',
 ].filter(Boolean);
 
 step('Lint', 'npm run -s lint');

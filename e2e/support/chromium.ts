@@ -1,16 +1,10 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { findProgram } from './findProgram';
 
-const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 /** Resolves to loopback, but is not a secure context, just like an address on a home network. */
 export const LAN_HOST = 'cricket.test';
 
-export function findChromium(): string | undefined {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((dir) => PROGRAM_NAMES.map((name) => join(dir, name)));
-  return process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
-}
+export const findChromium = () =>
+  process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium-browser', 'google-chrome');
 
 export const launchOptions = {
   executablePath: findChromium(),
