@@ -1,7 +1,7 @@
 import { usePalette } from '@/theme/surface';
 import type { Signing } from '@fcl/core/draft/recap';
-import { Circle, Line, Rect } from 'react-native-svg';
-import { Chart, Label, LETTER_WIDTH, scale, spreadApart } from './Chart';
+import { Circle, G, Line, Rect } from 'react-native-svg';
+import { Chart, Label, LETTER_WIDTH, scale } from './Chart';
 
 const HEIGHT = 260;
 const LEFT = 30;
@@ -20,12 +20,9 @@ export function PriceScatter({ signings, myTeamId }: { signings: readonly Signin
       saving,
     }))
     .sort((a, b) => a.saving - b.saving);
-  const named = sales
-    .filter(
-      ({ saving }, index) =>
-        saving !== 0 && (index < NAMED_EACH_WAY || index >= sales.length - NAMED_EACH_WAY),
-    )
-    .sort((a, b) => b.paid - a.paid);
+  const named = sales.filter(
+    ({ saving }, index) => saving !== 0 && (index < NAMED_EACH_WAY || index >= sales.length - NAMED_EACH_WAY),
+  );
   const most = Math.ceil(Math.max(1, ...sales.flatMap(({ paid, suggested }) => [paid, suggested])) / 20) * 20;
   const spoken = [
     `${sales.filter(({ saving }) => saving < 0).length} of ${sales.length} sold above the suggested price.`,
@@ -36,11 +33,6 @@ export function PriceScatter({ signings, myTeamId }: { signings: readonly Signin
 
   const draw = (width: number) => {
     const [xOf, yOf] = [scale([0, most], [LEFT, width - 6]), scale([0, most], [FLOOR, TOP])];
-    const labelYs = spreadApart(
-      named.map(({ paid }) => yOf(paid) + 4),
-      13,
-      FLOOR - 4,
-    );
     return (
       <>
         <Line x1={LEFT} x2={LEFT} y1={TOP} y2={FLOOR} stroke={unavailable} />
@@ -81,21 +73,28 @@ export function PriceScatter({ signings, myTeamId }: { signings: readonly Signin
             />
           ) : null,
         )}
-        {named.map(({ player, isMine, suggested, saving }, index) => {
-          const surname = player.name.split(' ').at(-1) ?? '';
-          const [x, length] = [xOf(suggested), surname.length * LETTER_WIDTH + 8];
-          // Away from the diagonal, where the crowd is.
-          const isLeft = saving < 0 ? x - length > LEFT : x + length > width;
+        {named.map(({ player, isMine, paid, suggested, saving }, index) => {
+          // Names stand in the two empty corners, clear of the crowd along the diagonal.
+          const isBargain = saving > 0;
+          const text = `${player.name.split(' ').at(-1)} ${paid}`;
+          const length = text.length * LETTER_WIDTH;
+          const [x, y] = isBargain
+            ? [width - length, FLOOR - 16 * (named.length - index)]
+            : [LEFT + 8, TOP + 16 * (index + 1)];
           return (
-            <Label
-              key={player.id}
-              x={isLeft ? x - 7 : x + 7}
-              y={labelYs[index]}
-              textAnchor={isLeft ? 'end' : 'start'}
-              isMine={isMine}
-            >
-              {surname}
-            </Label>
+            <G key={player.id}>
+              <Line
+                x1={xOf(suggested)}
+                y1={yOf(paid)}
+                x2={isBargain ? x - 2 : x + length}
+                y2={y - 4}
+                stroke={muted}
+                opacity={0.5}
+              />
+              <Label x={x} y={y} isMine={isMine}>
+                {text}
+              </Label>
+            </G>
           );
         })}
       </>

@@ -14,27 +14,30 @@ export function PointsByPeriod({ standings: { rows, periods } }: { standings: St
   const hasProvisional = begun.some(({ status }) => status === 'provisional');
 
   return (
-    <Section title="By period" hint={hasProvisional ? 'Newest first. * is provisional.' : 'Newest first.'}>
+    <>
+      {' '}
       <PointsRace
         rows={rows}
         periodCount={(begun[0]?.index ?? 0) + 1}
         teamName={teamName}
         myTeamId={league.myTeamId}
       />
-      <Table
-        nameLabel="Team"
-        columns={begun.map(({ status, index }) => ({
-          label: `P${index + 1}${status === 'provisional' ? '*' : ''}`,
-          spoken: `period ${index + 1}, ${status}`,
-          width: 52,
-        }))}
-        rows={rows.map(({ teamId, periodPoints }) => ({
-          key: teamId,
-          name: { text: teamName(teamId) },
-          cells: begun.map(({ index }) => ({ text: periodPoints[index] || '–' })),
-          highlighted: teamId === league.myTeamId,
-        }))}
-      />
-    </Section>
+      <Section title="By period" hint={hasProvisional ? 'Newest first. * is provisional.' : 'Newest first.'}>
+        <Table
+          nameLabel="Team"
+          columns={begun.map(({ status, index }) => ({
+            label: `P${index + 1}${status === 'provisional' ? '*' : ''}`,
+            spoken: `period ${index + 1}, ${status}`,
+            width: 52,
+          }))}
+          rows={rows.map(({ teamId, periodPoints }) => ({
+            key: teamId,
+            name: { text: teamName(teamId) },
+            cells: begun.map(({ index }) => ({ text: periodPoints[index] || '–' })),
+            highlighted: teamId === league.myTeamId,
+          }))}
+        />
+      </Section>
+    </>
   );
 }
