@@ -43,13 +43,18 @@ test('acceptance check 1: a new user signs in, sets a name and sees "No leagues 
   await expect(page.getByRole('heading', { name: 'Asha' })).toBeVisible();
 });
 
-test('on a plain-http home network, an invite link outlasts a first sign-in', async ({ server, open }) => {
+test('on a plain-http home network, an invite link outlasts a first sign-in, which needs no code', async ({
+  server,
+  open,
+}) => {
   const league = await setUpLeague(server, { managers: 1 });
   const origin = server.url.replace('127.0.0.1', LAN_HOST);
   const page = await open(null, `/join/${league.inviteCode}`, { origin, isMobile: true, hasTouch: true });
   expect(await page.evaluate(() => isSecureContext)).toBe(false);
 
-  await signIn(page, server, 'dev@example.com');
+  await tap(page, 'Sign in');
+  await page.getByLabel('Email').fill('dev@example.com');
+  await tap(page, 'Continue');
   await chooseName(page, 'தேவ் கார்த்திக்');
   await expect(page.getByText(league.name)).toBeVisible();
   await page.getByLabel('Team name').fill('Marina Kings');

@@ -96,6 +96,27 @@ test('a sign-in that the app did not begin is refused; an invite tapped meanwhil
   expect(await screen.findByLabelText('Team name')).toBeOnTheScreen();
 });
 
+test('a pasted invite link goes along to the sign-in page, and opens afterwards', async () => {
+  serve({ 'POST /leagues/invite': { ...league, joinedLeagueId: null } });
+  openAuthSessionAsync.mockImplementationOnce(async (url, returnUrl) => ({
+    type: 'success',
+    url: `${returnUrl}${new URL(url).search}&code=granted`,
+  }));
+  render(<App />);
+  await type('Server address', `${SERVER}/join/ABC234`);
+  await press('Sign in');
+  expect(await screen.findByLabelText('Team name')).toBeOnTheScreen();
+});
+
+test("another device's link signs in without the sign-in page", async () => {
+  serve({ 'POST /auth/approved-session': { token: 'approved-token' } });
+  render(<App />);
+  await type('Server address', `${SERVER}/#approval=secret`);
+  await press('Sign in');
+  expect(await screen.findByText(league.name)).toBeOnTheScreen();
+  expect(useSession.getState().token).toBe('approved-token');
+});
+
 test('from a cold start with no network, saved data opens read-only under the Offline notice', async () => {
   openSignedIn();
   await waitFor(async () => expect(await stored()).toContain(league.name));

@@ -17,7 +17,7 @@ test('signing in, and the screens of a user with no league', async ({ server, op
   const endTournaments = () => server.db.updateTable('tournaments').set({ status: 'ended' }).execute();
   await tour(page, {
     'sign-in': ['Sign in'],
-    'sign-in-email': ['Sign in', 'Get a code'],
+    'sign-in-email': ['Sign in', 'Continue'],
     'sign-in-code': [() => askForCode(page, email), email],
     'sign-in-wrong-code': [() => enterCode(page, '000000'), email],
     'display-name': [() => enterCode(page, printedCode(server, email)), 'Continue'],

@@ -9,7 +9,7 @@ export async function signIn(page, server, email) {
 
 export async function askForCode(page, email) {
   await page.getByLabel('Email').fill(email);
-  await page.getByRole('button', { name: 'Get a code' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByLabel('Code').waitFor();
 }
 

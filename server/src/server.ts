@@ -23,6 +23,7 @@ import { photoRoute } from './routes/photos';
 import { recapRoutes } from './routes/recap';
 import { rosterRoutes } from './routes/rosters';
 import { scoringRoutes } from './routes/scoring';
+import { signInRoutes } from './routes/signIn';
 import { tournamentRoutes } from './routes/tournaments';
 import { tradeRoutes } from './routes/trades';
 import { waiverRoutes } from './routes/waivers';
@@ -42,6 +43,7 @@ const FEATURES: Feature[] = [
   guardRequests,
   serveSocket,
   healthRoute,
+  signInRoutes,
   accountRoutes,
   tournamentRoutes,
   photoRoute,

@@ -1,5 +1,8 @@
+import { hostname } from 'node:os';
 import { resolve } from 'node:path';
 import { z } from 'zod';
+
+export const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 const commaSeparated = (item: z.ZodType<string, string>) =>
   z
@@ -41,13 +44,19 @@ export function readSettings(environment: Record<string, string | undefined> = p
     dataDir: resolve(data.FCL_DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,
-    mailFrom: data.MAIL_FROM ?? (data.SMTP_URL && senderIn(data.SMTP_URL)),
+    mailFrom: data.MAIL_FROM ?? (data.SMTP_URL && defaultSender(data.SMTP_URL, data.PUBLIC_URL)),
     trustedProxies: data.TRUST_PROXY,
     signInRedirects: data.SIGN_IN_REDIRECTS,
   };
 }
 
-function senderIn(smtpUrl: string): string {
-  const user = decodeURIComponent(new URL(smtpUrl).username);
-  return user.includes('@') ? user : 'no-reply@localhost';
+/** Real mail servers refuse a sender whose domain does not exist. */
+function defaultSender(smtpUrl: string, publicUrl?: string): string {
+  const smtp = new URL(smtpUrl);
+  const senders = [decodeURIComponent(smtp.username), publicUrl && `no-reply@${new URL(publicUrl).hostname}`];
+  const sender = senders.find((address) => z.email().safeParse(address).success);
+  if (sender) return sender;
+  // This machine's own relay takes its name, as it does for the system's mail.
+  if (LOOPBACK.test(smtp.hostname)) return `no-reply@${hostname()}`;
+  throw new Error('Set MAIL_FROM to an address that your mail server lets you send from.');
 }

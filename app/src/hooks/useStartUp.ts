@@ -1,7 +1,9 @@
 import { watchConnection } from '@/api/reachability';
 import { restoreCache } from '@/api/savedCache';
 import { resumeSignIn } from '@/api/signIn/signIn';
+import { sendOwedSignOuts } from '@/api/signIn/signOuts';
 import { useSession } from '@/stores/session';
+import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 interface StartUp {
@@ -11,6 +13,7 @@ interface StartUp {
 
 async function startUp(): Promise<StartUp> {
   await Promise.all([useSession.persist.rehydrate(), restoreCache()]);
+  sendOwedSignOuts();
   try {
     await resumeSignIn();
     return { isDone: true };
@@ -26,5 +29,6 @@ export function useStartUp(): StartUp {
     void startUp().then(setState);
     return watchConnection();
   }, []);
+  useEffect(() => onlineManager.subscribe((isOnline) => isOnline && sendOwedSignOuts()), []);
   return state;
 }

@@ -1,5 +1,6 @@
 import { useSession } from '@/stores/session';
 import { SIGN_IN } from '@fcl/core/protocol/accounts';
+import { createURL } from 'expo-linking';
 import { Linking } from 'react-native';
 
 let link = Linking.getInitialURL();
@@ -14,4 +15,8 @@ export const entryLink = () => link;
 
 export function forgetEntryLink(): void {
   link = Promise.resolve(null);
+}
+
+export function setEntryPath(path: string): void {
+  link = Promise.resolve(createURL(path));
 }

@@ -1,5 +1,4 @@
 export const entryLink = async () => location.href;
 
-export function forgetEntryLink(): void {
-  history.replaceState(null, '', '/');
-}
+export const setEntryPath = (path: string) => history.replaceState(null, '', path);
+export const forgetEntryLink = () => setEntryPath('/');

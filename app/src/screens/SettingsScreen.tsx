@@ -1,3 +1,4 @@
+import { AddDevice } from '@/components/account/AddDevice';
 import { leaveAccount } from '@/components/account/leaveAccount';
 import { NameForm } from '@/components/account/NameForm';
 import { SignOutButton } from '@/components/account/SignOutButton';
@@ -36,6 +37,7 @@ export function SettingsScreen() {
           <Text variant="detail">
             We keep your email, your display name and your moves in the game. Nothing else.
           </Text>
+          <AddDevice />
           <SignOutButton kind="secondary" />
           <Notice message={deletion.error?.message} />
           <ConfirmButton

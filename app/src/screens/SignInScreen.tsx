@@ -1,6 +1,6 @@
 import { isServerFixed, serverUrl } from '@/api/serverUrl';
 import { serverAddressSchema } from '@/api/signIn/serverAddress';
-import { signIn } from '@/api/signIn/signIn';
+import { signInFrom } from '@/api/signIn/signInFrom';
 import { Welcome } from '@/components/account/Welcome';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -21,9 +21,9 @@ export function SignInScreen({ earlierError }: Props) {
   const form = useForm({
     initial: { serverAddress: serverUrl() },
     schema,
-    send({ serverAddress }) {
+    send({ serverAddress }): Promise<void> {
       useSession.setState({ serverAddress });
-      return signIn();
+      return signInFrom(form.values.serverAddress);
     },
   });
   const error = form.isBusy || form.isSaved ? undefined : (form.message ?? earlierError);

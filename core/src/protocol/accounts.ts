@@ -8,6 +8,8 @@ export const SIGN_IN = {
   pagePath: '/auth/authorize',
   webReturnPath: '/sign-in',
   phoneReturnUrl: 'fantasycricket://sign-in',
+  /** Names the secret in the fragment of an approval's link. */
+  approvalMark: 'approval',
 };
 
 const meSchema = z.object({
@@ -32,6 +34,48 @@ export const createSession = endpoint({
     redirectUri: z.string().max(500),
   }),
   response: z.object({ token: z.string() }),
+});
+
+const approvalSchema = z.object({
+  link: z
+    .string()
+    .describe('Opens the web app; its fragment holds the secret for POST /auth/approved-session'),
+  qrImage: z.string().describe('The link as a QR code, in a data URL'),
+  code: z.string().describe('For the sign-in page, in place of the link'),
+  expiresAt: instant,
+});
+export type Approval = z.infer<typeof approvalSchema>;
+
+export const createApproval = endpoint({
+  method: 'POST',
+  path: '/auth/approval',
+  summary: 'Let one more device sign in as me; replaces the last approval from this device',
+  access: 'user',
+  isRepeatable: true,
+  response: approvalSchema,
+});
+
+export const createApprovedSession = endpoint({
+  method: 'POST',
+  path: '/auth/approved-session',
+  summary: "Exchange the secret in an approval's link for a session token",
+  access: 'public',
+  body: z.object({ approval: z.string().max(200) }),
+  response: z.object({ token: z.string() }),
+});
+
+export const postSignOut = endpoint({
+  method: 'POST',
+  path: '/auth/sign-out',
+  summary: 'End a session whose token the device has already forgotten',
+  access: 'public',
+  body: z.object({
+    tokenHash: z
+      .string()
+      .regex(/^[\da-f]{64}$/)
+      .describe("The token's SHA-256, in hex"),
+  }),
+  response: done,
 });
 
 export const deleteSession = endpoint({

@@ -13,6 +13,8 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: Access;
+  /** A repeat is harmless, so no answer is kept for one. Needed if the answer holds a secret or another's name. */
+  isRepeatable?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -11,6 +11,8 @@ export const drawInviteCode = (random: Random, length = INVITE_CODE_LENGTH) =>
 
 export const isSeatCode = (code: string) => code.length === SEAT_CODE_LENGTH;
 
+export const inviteCodeIn = (link: string) => /\/join\/(\w+)/i.exec(link)?.[1];
+
 /** Takes a code as typed, or a pasted link or message that holds one. */
 export const tidyInviteCode = (typed: string) =>
-  (/\/join\/(\w+)/i.exec(typed)?.[1] ?? typed).replace(/\s/g, '').toUpperCase();
+  (inviteCodeIn(typed) ?? typed).replace(/\s/g, '').toUpperCase();

@@ -108,6 +108,7 @@ export const joinLeague = endpoint({
 export const previewInvite = endpoint({
   method: 'POST',
   path: '/leagues/invite',
+  isRepeatable: true,
   summary: 'The league behind an invite code, or why it cannot be joined',
   access: 'user',
   body: joinLeague.body.pick({ code: true }),

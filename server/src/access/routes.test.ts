@@ -31,7 +31,10 @@ const ROUTES = {
   'GET /auth/code': [nobody(400)],
   'POST /auth/code': [nobody(400)],
   'POST /auth/session': [nobody(400), () => ({ code: 'x', codeVerifier: 'x'.repeat(43), redirectUri: 'x:' })],
+  'POST /auth/approved-session': [nobody(400), () => ({ approval: 'x' })],
+  'POST /auth/sign-out': [ANYONE, () => ({ tokenHash: '0'.repeat(64) })],
 
+  'POST /auth/approval': [USERS],
   'DELETE /auth/session': [USERS],
   'DELETE /auth/other-sessions': [USERS],
   'GET /me': [USERS],

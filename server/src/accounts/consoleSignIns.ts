@@ -1,16 +1,21 @@
-import { randomUUID } from 'node:crypto';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
-import { SEASON_MS, type Session } from '@fcl/server/sessions/sessions';
+import { hashSecret, SEASON_MS, type Session } from '@fcl/server/sessions/sessions';
 
 const MOST_NOTED = 20;
 
 /** Kept apart from the session, so that signing out again does not hide the sign-in from the account's owner. */
-export async function noteConsoleSignIn({ db, clock }: Context, userId: string): Promise<void> {
+export async function noteConsoleSignIn(
+  { db, clock }: Context,
+  userId: string,
+  challenge: string,
+): Promise<void> {
   const at = clock.now();
   await db
     .insertInto('consoleSignIns')
-    .values({ id: randomUUID(), userId, at, expiresAt: at + SEASON_MS })
+    // A double tap is noted once, but a challenge that is used again cannot hide a later sign-in.
+    .values({ id: hashSecret(`${userId} ${challenge}`), userId, at, expiresAt: at + SEASON_MS })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ at, expiresAt: at + SEASON_MS }))
     .execute();
 }
 

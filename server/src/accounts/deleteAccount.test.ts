@@ -1,16 +1,16 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { deleteMe, deleteSession, getMe, putMe } from '@fcl/core/protocol/accounts';
-import { getLeague, listLeagues } from '@fcl/core/protocol/leagues';
+import { createApproval, deleteMe, deleteSession, getMe, putMe } from '@fcl/core/protocol/accounts';
+import { getLeague, listLeagues, previewInvite } from '@fcl/core/protocol/leagues';
 import { startMock, startRehearsal } from '@fcl/core/protocol/mocks';
 import { CLOSE_CODES } from '@fcl/core/protocol/socket';
-import { actOnce } from '@fcl/server/http/actOnce';
 import { setUpLobby } from '@fcl/server/testing/drafts';
 import { setUpLeague } from '@fcl/server/testing/leagues';
 import { test } from '@fcl/server/testing/serverTest';
 import { beginSignIn, signIn } from '@fcl/server/testing/signIn';
 import { openSocket } from '@fcl/server/testing/sockets';
 import { everyRow, newStorage, serverWith } from '@fcl/server/testing/storage';
+import { apiCaller } from '@fcl/server/testing/testServer';
 import { expect } from 'vitest';
 
 const NAME = 'Zephyrine';
@@ -33,9 +33,9 @@ async function setUpBusyCommissioner(server, processes = [server]) {
   await draft.pickBest(2);
   await signIn(server, leaver.email);
   await beginSignIn(server).askForCode(leaver.email);
-  await actOnce(server.context, { userId: friend.id, key: 'key' }, {}, () =>
-    friend.call(getLeague, { params }),
-  );
+  await leaver.call(createApproval);
+  const withKey = apiCaller(server.url, friend.token, { 'idempotency-key': 'key' });
+  await withKey(previewInvite, { body: { code: draft.league.inviteCode } });
   return { leaver, friend, draft };
 }
 

@@ -1,5 +1,4 @@
 import type { Context } from '@fcl/server/context';
-import { forgetAnswers } from '@fcl/server/http/actOnce';
 import { releaseTeamsOf } from '@fcl/server/phases/releaseTeams';
 import { forgetAttempts } from '@fcl/server/sessions/guesses';
 import { sql } from 'kysely';
@@ -13,9 +12,9 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     const changedLeagueIds = await releaseTeamsOf(tx, userId, clock.now());
     const user = await tx.deleteFrom('users').where('id', '=', userId).returning('email').executeTakeFirst();
     if (user) {
-      await tx.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+      for (const table of ['signInCodes', 'spareCodes'] as const)
+        await tx.deleteFrom(table).where('email', '=', user.email).execute();
       await forgetAttempts(tx, [userId, user.email]);
-      await forgetAnswers(tx);
     }
     return changedLeagueIds;
   });

@@ -4,6 +4,7 @@ import type { Context } from '@fcl/server/context';
 const EXPIRING_TABLES = [
   'sessions',
   'signInCodes',
+  'spareCodes',
   'grants',
   'consoleSignIns',
   'attempts',

@@ -2,6 +2,7 @@ import { messageOf } from '@fcl/server/errorMessages';
 import { Command } from 'commander';
 import { addCommand } from './addCommand';
 import { addBackupCommands } from './commands/backup';
+import { addCodesCommand } from './commands/codes';
 import { addFeedCommands } from './commands/feed';
 import { addListImports } from './commands/importLists';
 import { addResultImports } from './commands/importResults';
@@ -37,6 +38,7 @@ const program = new Command('fcl')
   .addHelpText('after', FIRST_STEPS)
   .showHelpAfterError();
 addServeCommand(program);
+addCodesCommand(program);
 addTournamentCommand(program);
 const imports = addCommand(program, 'import', 'load squads, fixtures, results and history from files');
 addListImports(imports);

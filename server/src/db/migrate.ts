@@ -11,6 +11,7 @@ import * as origins from './migrations/009-origins';
 import * as seats from './migrations/010-seats';
 import * as dueWork from './migrations/011-dueWork';
 import * as substitutions from './migrations/012-substitutions';
+import * as spareCodes from './migrations/013-spare-codes';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -25,6 +26,7 @@ const MIGRATIONS = {
   '010-seats': seats,
   '011-dueWork': dueWork,
   '012-substitutions': substitutions,
+  '013-spare-codes': spareCodes,
 };
 
 export const LATEST_MIGRATION = Object.keys(MIGRATIONS).reduce((a, b) => (a > b ? a : b));

@@ -45,6 +45,13 @@ test('a key belongs to one user and one request', async ({ server }) => {
   expect(await send(server, dev, 'PUT', '/me', { displayName: 'Dev' })).toMatchObject({ displayName: 'Dev' });
 });
 
+test("one user's deletion leaves another's first answer alone", async ({ server }) => {
+  const [user, leaver, form] = [await server.addUser(), await server.addUser(), await leagueForm(server)];
+  const first = await send(server, user, 'POST', '/leagues', form);
+  await send(server, leaver, 'DELETE', '/me');
+  expect(await send(server, user, 'POST', '/leagues', form)).toEqual({ leagueId: first.leagueId });
+});
+
 test('a refusal leaves its key free', async ({ server }) => {
   const [holder, rival] = [await server.addUser('Asha'), await server.addUser()];
   const take = () => send(server, rival, 'PUT', '/me', { displayName: 'Asha' });

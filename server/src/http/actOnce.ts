@@ -2,7 +2,6 @@ import { hash } from 'node:crypto';
 import { STILL_WORKING } from '@fcl/core/protocol/endpoint';
 import { HOUR, MINUTE } from '@fcl/core/time';
 import type { Context } from '@fcl/server/context';
-import type { Db } from '@fcl/server/db/database';
 import { Refused } from '@fcl/server/refused';
 import type { FastifyRequest } from 'fastify';
 
@@ -80,9 +79,4 @@ async function firstAnswer(
   if (!first || first.busyUntil > clock.now()) throw new Refused(409, STILL_WORKING);
   if (first.answer === null) throw new Refused(409, OUTCOME_UNKNOWN);
   return JSON.parse(first.answer);
-}
-
-/** Anyone's remembered answer may hold a user's name. The keys stay, so a repeat still does not act. */
-export async function forgetAnswers(db: Db): Promise<void> {
-  await db.updateTable('requests').set({ answer: null }).where('answer', 'is not', null).execute();
 }

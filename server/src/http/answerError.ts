@@ -6,9 +6,14 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  if (error instanceof TooMany) reply.header('retry-after', Math.ceil(error.waitMs / 1000));
-  const { statusCode, refusal } = toRefused(error, request);
-  return reply.code(statusCode).send(refusal);
+  const refused = toRefused(error, request);
+  return refuse(reply, refused).send(refused.refusal);
+}
+
+/** Gives a reply the status and headers of a refusal. */
+export function refuse(reply: FastifyReply, refused: Refused): FastifyReply {
+  if (refused instanceof TooMany) reply.header('retry-after', Math.ceil(refused.waitMs / 1000));
+  return reply.code(refused.statusCode);
 }
 
 /** What to tell the caller about any error. Our own faults are logged, and not described to them. */

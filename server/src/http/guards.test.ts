@@ -77,6 +77,12 @@ describe('rate limits', () => {
     await (await server.addUser()).call(getMe);
   });
 
+  test('say when to come back, on the sign-in pages too', async ({ server }) => {
+    await repeat(RATE_LIMITS.signIn.max, () => attemptSignIn(server, ''));
+    const { status, headers } = await postForm(beginSignIn(server).pageUrl, { email: '' });
+    expect([status, Number(headers.get('retry-after')) > 0]).toEqual([429, true]);
+  });
+
   test('ignore X-Forwarded-For unless the proxy is trusted', async ({ server }) => {
     await repeat(RATE_LIMITS.signIn.max, (n) => attemptSignIn(server, `203.0.113.${n}`));
     expect(await attemptSignIn(server, '198.51.100.1')).toBe(429);

@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import { MINUTE } from '@fcl/core/time';
+import { HOUR, MINUTE } from '@fcl/core/time';
 import { TooMany } from '@fcl/server/refused';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
@@ -8,6 +8,8 @@ export const RATE_LIMITS = {
   user: { max: 3000, timeWindow: MINUTE, what: 'requests' },
   address: { max: 1200, timeWindow: MINUTE, what: 'requests from your network' },
   signIn: { max: 150, timeWindow: 10 * MINUTE, what: 'sign-in attempts from your network' },
+  wrongInvite: { max: 20, timeWindow: HOUR, what: 'wrong invites from your network' },
+  socket: { max: 300, timeWindow: MINUTE, what: 'connections' },
 };
 type Kind = keyof typeof RATE_LIMITS;
 
@@ -15,8 +17,8 @@ const CALLERS_REMEMBERED = 50_000;
 
 declare module 'fastify' {
   interface FastifyInstance {
-    /** Counts a request, and refuses it past the limit. */
-    limitRate: Record<Kind, (request: FastifyRequest) => Promise<void>>;
+    /** Counts a request, and refuses it past the limit; or takes that count back. */
+    limitRate: Record<Kind, (request: FastifyRequest, how?: { refund: true }) => Promise<void>>;
   }
 }
 
@@ -27,14 +29,17 @@ export async function addRateLimits(app: FastifyInstance): Promise<void> {
     const { what, ...limit } = RATE_LIMITS[kind];
     const options = { ...limit, cache: CALLERS_REMEMBERED, ...(keyGenerator && { keyGenerator }) };
     const count = app.createRateLimit(options);
-    return async (request: FastifyRequest) => {
-      const counted = await count(request);
-      if (!counted.isAllowed && counted.isExceeded) throw new TooMany(what, counted.ttl);
+    return async (request: FastifyRequest, how?: { refund: true }) => {
+      const counted = await count(request, how);
+      if (!how && !counted.isAllowed && counted.isExceeded) throw new TooMany(what, counted.ttl);
     };
   }
 
+  const byUser = (request: FastifyRequest) => String(request.session?.userId);
   app.decorate('limitRate', {
-    user: limiter('user', (request) => String(request.session?.userId)),
+    user: limiter('user', byUser),
+    socket: limiter('socket', byUser),
+    wrongInvite: limiter('wrongInvite'),
     address: limiter('address'),
     signIn: limiter('signIn'),
   });

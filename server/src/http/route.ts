@@ -46,7 +46,8 @@ export function route<E extends Endpoint>(
   handle: (call: Call<E>) => Promise<ResponseOf<E>>,
 ): void {
   const { method, path, summary, access, params, query, body, response } = endpoint;
-  const isUsersChange = method !== 'GET' && access !== 'public' && access !== 'feed';
+  const isUsersChange =
+    method !== 'GET' && !endpoint.isRepeatable && access !== 'public' && access !== 'feed';
 
   async function act(request: FastifyRequest) {
     const { params, query, body, session } = request;

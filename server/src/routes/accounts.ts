@@ -1,5 +1,4 @@
 import {
-  createSession,
   deleteMe,
   deleteOtherSessions,
   deleteSession,
@@ -11,21 +10,13 @@ import { DONE } from '@fcl/core/protocol/fields';
 import { markSignInsSeen } from '@fcl/server/accounts/consoleSignIns';
 import { deleteAccount } from '@fcl/server/accounts/deleteAccount';
 import { loadMe, rename } from '@fcl/server/accounts/profile';
-import { exchangeGrant } from '@fcl/server/accounts/signIn/oauth';
-import { signInPages } from '@fcl/server/accounts/signIn/pages';
 import { route } from '@fcl/server/http/route';
 import { closeSessions } from '@fcl/server/sessions/sessions';
 import type { FastifyInstance } from 'fastify';
 
-export async function accountRoutes(app: FastifyInstance): Promise<void> {
+export function accountRoutes(app: FastifyInstance): void {
   const { context } = app;
   const { db, clock } = context;
-
-  await app.register(signInPages);
-
-  route(app, createSession, async ({ request, body }) => ({
-    token: await exchangeGrant(context, request.host, body),
-  }));
 
   route(app, deleteSession, async (session) => {
     await closeSessions(context, session, 'this');

@@ -52,3 +52,9 @@ export async function closeSessions(
     .execute();
   for (const { id } of closed) bus.publish('accessRevoked', { userId: session.userId, sessionId: id });
 }
+
+/** For a device that signed out while offline. It keeps only the token's hash, which opens nothing. */
+export async function closeSessionByHash({ db, bus }: Context, sessionId: string): Promise<void> {
+  const closed = await db.deleteFrom('sessions').where('id', '=', sessionId).returning('userId').execute();
+  for (const { userId } of closed) bus.publish('accessRevoked', { userId, sessionId });
+}

@@ -10,11 +10,11 @@ const redirectOf = (response: Response) => new URL(String(response.headers.get('
 
 export function printedCode(server: TestServer, email: string): string {
   const lines = server.printed.filter((line) => line.includes(email));
-  return String(lines.at(-1)?.match(/: (\d{6})/)?.[1]);
+  return String(lines.at(-1)?.match(/: ([\d-]+)/)?.[1]);
 }
 
 /** A sign-in as an app begins it, with a function for each later step. */
-export function beginSignIn(server: TestServer, overrides: Record<string, string> = {}) {
+export function beginSignIn(server: { url: string }, overrides: Record<string, string> = {}) {
   const codeVerifier = newSecret();
   const query = {
     response_type: 'code',
@@ -26,15 +26,18 @@ export function beginSignIn(server: TestServer, overrides: Record<string, string
     ...overrides,
   };
   const pageUrl = `${server.url}${SIGN_IN.pagePath}?${new URLSearchParams(query)}`;
+  /** The body for `POST /auth/session`, from the answer to the last form. */
+  const grantIn = (response: Response) => ({
+    code: String(redirectOf(response).searchParams.get('code')),
+    codeVerifier,
+    redirectUri: query.redirect_uri,
+  });
   return {
     pageUrl,
+    grantIn,
     /** Returns the address of the code page. */
     askForCode: async (email: string) => redirectOf(await postForm(pageUrl, { email })),
-    /** Returns the body for `POST /auth/session`. */
-    async enterCode(codePage: string | URL, code: string) {
-      const { searchParams } = redirectOf(await postForm(codePage, { code }));
-      return { code: String(searchParams.get('code')), codeVerifier, redirectUri: query.redirect_uri };
-    },
+    enterCode: async (codePage: string | URL, code: string) => grantIn(await postForm(codePage, { code })),
   };
 }
 

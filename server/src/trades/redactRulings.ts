@@ -36,5 +36,16 @@ export async function redactRulings(
         .set({ entry: redact(entry) })
         .where((eb) => eb.and({ leagueId, id }))
         .execute();
+    const kept = await tx
+      .selectFrom('requests')
+      .selectAll()
+      .where('answer', 'like', `%${tradeId}%`)
+      .execute();
+    for (const { userId: callerId, key, answer } of kept)
+      await tx
+        .updateTable('requests')
+        .set({ answer: answer && redact(answer) })
+        .where((eb) => eb.and({ userId: callerId, key }))
+        .execute();
   }
 }

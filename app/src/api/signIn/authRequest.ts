@@ -1,5 +1,6 @@
 import { ApiError, UNREACHABLE } from '@/api/ApiError';
 import { serverUrl } from '@/api/serverUrl';
+import { setEntryPath } from '@/navigation/entryLink';
 import { exchangeCode } from '@/services/accounts';
 import { beginSession } from '@/stores/session';
 import { SIGN_IN } from '@fcl/core/protocol/accounts';
@@ -8,9 +9,14 @@ import { reachServer } from './reachServer';
 
 export const NOT_FINISHED = { code: 'signInFailed', message: 'Sign-in was not completed.' };
 
-export function createAuthRequest(state?: string): AuthRequest {
+export function createAuthRequest({ state, invite }: { state?: string; invite?: string }): AuthRequest {
   const redirectUri = makeRedirectUri({ native: SIGN_IN.phoneReturnUrl, path: SIGN_IN.webReturnPath });
-  return new AuthRequest({ clientId: SIGN_IN.clientId, redirectUri, state });
+  return new AuthRequest({
+    clientId: SIGN_IN.clientId,
+    redirectUri,
+    state,
+    extraParams: invite ? { invite } : {},
+  });
 }
 
 /** Checks the server first, so that a failure shows here and not as a browser's error page. */
@@ -21,8 +27,9 @@ export async function findSignInPage() {
 
 export async function finishSignIn(request: AuthRequest, result: AuthSessionResult): Promise<void> {
   const { codeVerifier, redirectUri } = request;
-  const code = result.type === 'success' && result.params.code;
+  const { code, invite } = result.type === 'success' ? result.params : {};
   if (!code || !codeVerifier) throw new ApiError('refused', NOT_FINISHED);
   const { token } = await exchangeCode({ code, codeVerifier, redirectUri });
+  if (invite) setEntryPath(`/join/${encodeURIComponent(invite)}`);
   beginSession(token);
 }

@@ -1,7 +1,7 @@
 import { createAuthRequest, findSignInPage, finishSignIn } from './authRequest';
 
-export async function signIn(): Promise<void> {
-  const request = createAuthRequest();
+export async function signIn(invite?: string): Promise<void> {
+  const request = createAuthRequest({ invite });
   await finishSignIn(
     request,
     await request.promptAsync(await findSignInPage(), { preferEphemeralSession: true }),

@@ -1,6 +1,6 @@
 import { SIGN_IN } from '@fcl/core/protocol/accounts';
 import type { Flag } from '@fcl/server/db/columns';
-import { CODE_DIGITS, CODE_MINUTES } from './codes';
+import { CODE_MINUTES } from './digits';
 import type { Authorization } from './oauth';
 import { escapeHtml } from './pageFrame';
 
@@ -11,36 +11,51 @@ const emailPageUrl = (authorization: Authorization) => withQuery(SIGN_IN.pagePat
 export const codePageUrl = (authorization: Authorization, ticket: string) =>
   withQuery(CODE_PAGE_PATH, { ...authorization, ticket });
 
-export function emailCard(authorization: Authorization, email = '', error?: string): string {
-  const { redirect_uri: returnUrl, state } = authorization;
-  const input = `type="email" autocomplete="email" value="${escapeHtml(email)}"`;
+export interface EmailForm {
+  email?: string;
+  invite?: string;
+  errors?: { email?: string; invite?: string };
+}
+
+/** On a server without mail, a newcomer's invite stands in for the code. */
+export function emailCard(authorization: Authorization, hasMail: boolean, form: EmailForm = {}): string {
+  const { redirect_uri: returnUrl, state, invite: linkedInvite } = authorization;
+  const { email = '', invite = '', errors = {} } = form;
+  const emailInput = `type="email" autocomplete="email" required autofocus value="${escapeHtml(email)}"`;
+  const inviteInput = `autocomplete="off" autocapitalize="characters" spellcheck="false" value="${escapeHtml(invite)}"`;
+  const inviteField = field('invite', 'Invite, if you are new here', inviteInput, errors.invite);
   return `
     <h1>What is your email?</h1>
-    <p>You will get a one-time code, so there is no password. Other players never see your email.</p>
+    <p>${hasMail ? 'You will get a one-time code, so there' : 'There'} is no password. Other players never see your email.</p>
     <form method="post" action="${escapeHtml(emailPageUrl(authorization))}">
-      ${field('email', 'Email', input, error)}
-      <button>Get a code</button>
+      ${field('email', 'Email', emailInput, errors.email)}
+      ${hasMail || linkedInvite ? '' : inviteField}
+      <button>${hasMail ? 'Get a code' : 'Continue'}</button>
     </form>
     <nav><a href="${escapeHtml(withQuery(returnUrl, { error: 'access_denied', state }))}">Cancel</a></nav>`;
 }
 
 export function codeCard(
   authorization: Authorization,
-  waiting: { email: string; byConsole: Flag },
+  waiting: { email: string; byConsole: Flag; codeHash: string },
   error?: string,
 ): string {
   const email = escapeHtml(waiting.email);
   const emailPage = escapeHtml(emailPageUrl(authorization));
   const whereItIs = waiting.byConsole
-    ? `Ask your host for the ${CODE_DIGITS}-digit code for <strong>${email}</strong>. The server has printed it in their terminal.`
-    : `We have mailed a ${CODE_DIGITS}-digit code to <strong>${email}</strong>.`;
+    ? `Ask your host for the code for <strong>${email}</strong>. The server has printed it in their terminal.`
+    : `We have mailed a code to <strong>${email}</strong>.`;
+  const howLong = waiting.codeHash
+    ? `It lasts ${CODE_MINUTES} minutes.`
+    : 'Many were asked for, so use the newest, which may have come a few minutes ago.';
   return `
     <h1>Enter your code</h1>
-    <p>${whereItIs} It lasts ${CODE_MINUTES} minutes.</p>
+    <p>${whereItIs} ${howLong}</p>
     <form method="post">
-      ${field('code', 'Code', 'inputmode="numeric" autocomplete="one-time-code"', error)}
+      ${field('code', 'Code', 'inputmode="numeric" autocomplete="one-time-code" required autofocus', error)}
       <button>Sign in</button>
     </form>
+    <p>Signed in elsewhere? <strong>Add a device</strong>, in Settings there, also gives you a code.</p>
     <nav>
       <form method="post" action="${emailPage}">
         <button class="quiet" name="email" value="${email}">Get a new code</button>
@@ -56,6 +71,6 @@ export const problemCard = (message: string, appUrl = '/') => `
 
 const field = (name: string, label: string, attributes: string, error?: string) => `
   <label for="${name}">${label}</label>
-  <input id="${name}" name="${name}" required autofocus ${attributes}
+  <input id="${name}" name="${name}" ${attributes}
     ${error ? 'aria-invalid="true" aria-describedby="error"' : ''}>
   ${error ? `<p id="error" role="alert">${escapeHtml(error)}</p>` : ''}`;

@@ -18,6 +18,7 @@ export const authorizationSchema = z.object({
   state: z.string().regex(/^[\w.~-]{1,200}$/),
   code_challenge: z.string().regex(/^[\w-]{43}$/),
   code_challenge_method: z.literal('S256'),
+  invite: z.string().max(200).optional(),
 });
 export type Authorization = z.infer<typeof authorizationSchema>;
 
@@ -31,7 +32,7 @@ export function allowedRedirects({ publicUrl, signInRedirects }: Settings, host:
   ];
 }
 
-/** Returns the address that hands the app an authorization code for this user. */
+/** Returns the address that hands the app an authorization code for this user, and the invite that they came with. */
 export async function authorize(
   context: Context,
   host: string,
@@ -44,7 +45,8 @@ export async function authorize(
     response,
     { authenticateHandler: { handle: () => ({ id: userId }) } },
   );
-  return response.get('location');
+  const invite = query.invite && `&${new URLSearchParams({ invite: query.invite })}`;
+  return response.get('location') + (invite ?? '');
 }
 
 /** Returns a session token to the app that began the sign-in, which alone holds the verifier. */
@@ -105,9 +107,16 @@ function oauthServer(context: Context, host: string): OAuth2Server {
       const user = { id: grant.userId };
       return { ...grant, authorizationCode, codeChallengeMethod: 'S256', expiresAt, client, user };
     },
-    async revokeAuthorizationCode({ id }) {
-      const { numDeletedRows } = await db.deleteFrom('grants').where('id', '=', id).executeTakeFirstOrThrow();
-      return numDeletedRows > 0;
+    // A double tap leaves two grants for one sign-in. Both end here, and so does the code that earned them.
+    async revokeAuthorizationCode({ id, codeChallenge = '' }) {
+      const ended = await db
+        .deleteFrom('grants')
+        .where('codeChallenge', '=', codeChallenge)
+        .returning('id')
+        .execute();
+      for (const table of ['signInCodes', 'spareCodes'] as const)
+        await db.deleteFrom(table).where('usedFor', '=', codeChallenge).execute();
+      return ended.some((grant) => grant.id === id);
     },
     saveToken: async (_token, _client, user) => ({
       accessToken: await openSession(context, user.id),

@@ -1,14 +1,18 @@
 import formBody from '@fastify/formbody';
 import { SIGN_IN } from '@fcl/core/protocol/accounts';
-import { toRefused } from '@fcl/server/http/answerError';
+import { tidyInviteCode } from '@fcl/core/protocol/inviteCode';
+import { refuse, toRefused } from '@fcl/server/http/answerError';
 import { Refused } from '@fcl/server/refused';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { CODE_PAGE_PATH, codeCard, codePageUrl, emailCard, problemCard } from './cards';
-import { findWaitingCode, issueCode, redeemCode } from './codes';
+import { CODE_PAGE_PATH, codeCard, codePageUrl, emailCard, type EmailForm, problemCard } from './cards';
+import { admitNewcomer, requireOpenInvite } from './invited';
+import { issueCode } from './issueCode';
 import { allowedRedirects, type Authorization, authorizationSchema, authorize } from './oauth';
 import { createPageFrame } from './pageFrame';
+import { redeemCode } from './redeemCode';
+import { findWaitingSignIn, ticketFor } from './tickets';
 
 const BAD_LINK = {
   code: 'badLink',
@@ -20,7 +24,7 @@ const CODE_GONE = 'That code has expired or has no tries left. Ask for a new one
 const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 const emailPage = { hide: true, querystring: authorizationSchema };
 const codePage = { hide: true, querystring: authorizationSchema.extend({ ticket: z.string() }) };
-const emailForm = { ...emailPage, body: z.object({ email: z.string() }) };
+const emailForm = { ...emailPage, body: z.object({ email: z.string(), invite: z.string().optional() }) };
 const codeForm = { ...codePage, body: z.object({ code: z.string() }) };
 
 /** The two pages that the app opens to sign someone in. They work without scripts or cookies. */
@@ -28,9 +32,13 @@ export async function signInPages(scope: FastifyInstance): Promise<void> {
   const pages = scope.withTypeProvider<ZodTypeProvider>();
   const { context } = scope;
   const frame = createPageFrame();
+  const hasMail = Boolean(context.settings.smtpUrl);
 
   const show = (reply: FastifyReply, card: string) =>
     reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(frame(card));
+
+  const showEmailPage = (reply: FastifyReply, query: Authorization, form?: EmailForm) =>
+    show(reply, emailCard(query, hasMail, form));
 
   async function showCodePage(
     reply: FastifyReply,
@@ -38,17 +46,16 @@ export async function signInPages(scope: FastifyInstance): Promise<void> {
     error?: string,
   ) {
     const { ticket, ...authorization } = query;
-    const waiting = await findWaitingCode(context, ticket);
-    return show(
-      reply,
-      waiting ? codeCard(authorization, waiting, error) : emailCard(authorization, '', CODE_GONE),
-    );
+    const waiting = await findWaitingSignIn(context, ticket);
+    return waiting
+      ? show(reply, codeCard(authorization, waiting, error))
+      : showEmailPage(reply, authorization, { errors: { email: CODE_GONE } });
   }
 
   await pages.register(formBody);
   pages.setErrorHandler((error: FastifyError, request, reply) => {
-    const { statusCode, message } = error.validation ? new Refused(400, BAD_LINK) : toRefused(error, request);
-    return show(reply.code(statusCode), problemCard(message, context.settings.publicUrl));
+    const refused = error.validation ? new Refused(400, BAD_LINK) : toRefused(error, request);
+    return show(refuse(reply, refused), problemCard(refused.message, context.settings.publicUrl));
   });
   pages.addHook<{ Querystring: Authorization }>('preHandler', async (request) => {
     await scope.limitRate[request.method === 'POST' ? 'signIn' : 'address'](request);
@@ -56,17 +63,33 @@ export async function signInPages(scope: FastifyInstance): Promise<void> {
       throw new Refused(400, BAD_LINK);
   });
 
-  pages.get(SIGN_IN.pagePath, { schema: emailPage }, ({ query }, reply) => show(reply, emailCard(query)));
+  pages.get(SIGN_IN.pagePath, { schema: emailPage }, ({ query }, reply) => showEmailPage(reply, query));
 
-  pages.post(SIGN_IN.pagePath, { schema: emailForm }, async ({ query, body }, reply) => {
+  pages.post(SIGN_IN.pagePath, { schema: emailForm }, async (request, reply) => {
+    const { query, body, host } = request;
     const { data: email } = emailSchema.safeParse(body.email);
-    if (!email) return show(reply.code(400), emailCard(query, body.email, BAD_EMAIL));
+    if (!email) return showEmailPage(reply.code(400), query, { ...body, errors: { email: BAD_EMAIL } });
+
+    const invite = hasMail ? '' : tidyInviteCode(body.invite || query.invite || '');
     try {
-      // A phone may reload the page while its owner fetches the code; after a redirect, that sends no second one.
-      return reply.redirect(codePageUrl(query, await issueCode(context, email)), 303);
+      if (invite) await requireOpenInvite(request, invite);
+      const userId = invite && (await admitNewcomer(context, email, query.code_challenge));
+      if (userId) return reply.redirect(await authorize(context, host, { ...query, invite }, userId), 303);
     } catch (error) {
       if (!(error instanceof Refused)) throw error;
-      return show(reply.code(error.statusCode), emailCard(query, email, error.message));
+      // An old invite link must not hold up a member, who goes on to the code.
+      if (body.invite)
+        return showEmailPage(refuse(reply, error), query, { ...body, errors: { invite: error.message } });
+    }
+
+    try {
+      const ticket = ticketFor(query, email);
+      await issueCode(context, ticket, email);
+      // A phone may reload the page while its owner fetches the code; after a redirect, that sends no second one.
+      return reply.redirect(codePageUrl({ ...query, ...(invite && { invite }) }, ticket), 303);
+    } catch (error) {
+      if (!(error instanceof Refused)) throw error;
+      return showEmailPage(refuse(reply, error), query, { email, errors: { email: error.message } });
     }
   });
 
@@ -74,11 +97,15 @@ export async function signInPages(scope: FastifyInstance): Promise<void> {
 
   pages.post(CODE_PAGE_PATH, { schema: codeForm }, async ({ query, body, host }, reply) => {
     try {
-      const userId = await redeemCode(context, query.ticket, body.code.replace(/\D/g, ''));
+      const userId = await redeemCode(context, {
+        ticket: query.ticket,
+        code: body.code,
+        challenge: query.code_challenge,
+      });
       return reply.redirect(await authorize(context, host, query, userId), 303);
     } catch (error) {
       if (!(error instanceof Refused)) throw error;
-      return showCodePage(reply.code(error.statusCode), query, error.message);
+      return showCodePage(refuse(reply, error), query, error.message);
     }
   });
 }

@@ -1,5 +1,8 @@
 import type { Flag } from '@fcl/server/db/columns';
 
+/** How a sign-in code reached its user. */
+export type CodeSource = 'mail' | 'console' | 'device';
+
 export interface AccountTables {
   users: {
     id: string;
@@ -8,6 +11,8 @@ export interface AccountTables {
     /** The display name as compared for uniqueness. */
     nameKey: string | null;
     createdAt: number;
+    /** The PKCE challenge of the sign-in that made the account on an invite alone, until a mailed code is used. */
+    unprovenSignIn: string | null;
   };
   sessions: {
     /** The token's SHA-256. */
@@ -22,10 +27,23 @@ export interface AccountTables {
     /** The SHA-256 of the ticket that the sign-in page holds. */
     id: string;
     email: string;
-    /** Hashed together with the ticket, so that the database alone cannot try every code. */
+    /** Hashed together with the ticket, so that the database alone cannot try every code. Empty if it has none. */
     codeHash: string;
     byConsole: Flag;
     tries: number;
+    /** The PKCE challenge of the sign-in that gave the right code, until it is finished. */
+    usedFor: string | null;
+    expiresAt: number;
+  };
+  /** Long codes that belong to an email, and not to one sign-in with it. */
+  spareCodes: {
+    id: string;
+    email: string;
+    codeHash: string;
+    source: CodeSource;
+    /** The device that approved another. */
+    sessionId: string | null;
+    usedFor: string | null;
     expiresAt: number;
   };
   /** OAuth authorization codes that are waiting to be exchanged for a session. */
