@@ -2,6 +2,7 @@ import { ApiError } from '@/api/ApiError';
 import { call } from '@/api/client';
 import { renderScreen } from '@/testing/renderScreen';
 import { defaultRules } from '@fcl/core/league/newLeague';
+import { getDraftState } from '@fcl/core/protocol/draftRoom';
 import { getLeague } from '@fcl/core/protocol/leagues';
 import { saveSettings } from '@fcl/core/protocol/leagueSettings';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -28,10 +29,11 @@ const LEAGUE = {
   now: 0,
 };
 
-function openSection(section, changes = {}) {
+function openSection(section, changes = {}, pace = {}) {
   const save = jest.fn(async () => ({ ok: true }));
   call.mockImplementation(async (endpoint, { body }) => {
     if (endpoint === saveSettings) return save(body);
+    if (endpoint === getDraftState) return { state: { rules: { ...LEAGUE.rules, ...pace } } };
     return endpoint === getLeague ? { ...LEAGUE, ...changes } : { realTeams, matches: [] };
   });
   renderScreen(LeagueSettingsSectionScreen, { leagueId: 'league', section });
@@ -74,4 +76,9 @@ test.each([
   expect(await screen.findByText(reason)).toBeOnTheScreen();
   expect(screen.getByText('60 s')).toBeOnTheScreen();
   expect(screen.queryByText('Save')).toBeNull();
+});
+
+test('once the draft has started, its section shows the clock that the room last set', async () => {
+  openSection('draft', { phase: 'drafting' }, { pickSeconds: 45 });
+  expect(await screen.findByText('45 s')).toBeOnTheScreen();
 });

@@ -8,6 +8,8 @@ type Progress = Pick<DraftState, 'picks'> & Partial<Pick<DraftState, 'rules'>>;
 /** A player on a team, by a pick or by a retention. */
 export type Holding = DraftPick | Retention;
 
+export const isRetention = (holding: Holding): holding is Retention => 'round' in holding;
+
 /** Everyone who is on a team: those retained, then those drafted. */
 export const holdingsOf = ({ rules, picks }: Progress): Holding[] => [...(rules?.retentions ?? []), ...picks];
 
@@ -21,7 +23,7 @@ export const isDrafted = (state: DraftState, playerId: string) =>
   holdingsOf(state).some((holding) => holding.playerId === playerId);
 
 /** A team's players, in the order that it got them. */
-export const squadOf = (state: DraftState, pool: DraftPool, teamId: string): PoolPlayer[] =>
+export const squadOf = (state: Progress, pool: DraftPool, teamId: string): PoolPlayer[] =>
   holdingsOf(state)
     .filter((holding) => holding.teamId === teamId)
     .flatMap(({ playerId }) => pool.byId.get(playerId) ?? []);

@@ -4,6 +4,7 @@ import { draftSetupSchema, type DraftState } from '@fcl/core/protocol/draftState
 import { startClock } from './clock';
 import { accept, type Decision, refuse } from './decision';
 import { withSetup } from './lobby';
+import { withMockPace } from './pace';
 import type { DraftPool } from './room';
 import { nextTurnTeam } from './takeTurn';
 
@@ -23,7 +24,7 @@ export function begin(
     });
   }
   // Parsing leaves out whatever else the caller's objects hold, such as names: the log keeps only ids.
-  const start = { type: 'start', at, setup: draftSetupSchema.parse(setup) } as const;
+  const start = { type: 'start', at, setup: draftSetupSchema.parse(withMockPace(setup, state)) } as const;
   return isCalled ? accept(start, { type: 'called', at }) : accept(start);
 }
 

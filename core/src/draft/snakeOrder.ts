@@ -7,13 +7,6 @@ export function snakePosition(pickNo: number, teamCount: number): { round: numbe
   return { round, slot: round % 2 === 1 ? place : teamCount + 1 - place };
 }
 
-/** The numbers of the picks that a slot makes, one a round. */
-export const snakePicksOf = (slot: number, teamCount: number, rounds: number) =>
-  Array.from(
-    { length: rounds },
-    (_, done) => done * teamCount + (done % 2 === 0 ? slot : teamCount + 1 - slot),
-  );
-
 /** Every pick of a snake draft, pick 1 first. A team sits out the rounds that its retentions replace. */
 export function snakeTurns(
   teamIds: readonly string[],

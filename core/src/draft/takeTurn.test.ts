@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { snakePicksOf, snakePosition } from './snakeOrder';
+import { snakePosition, snakeTurns } from './snakeOrder';
 import { auction, openLot, snake } from './testing/table';
 
 function pickInTurn(table, count) {
@@ -16,7 +16,8 @@ describe('a snake draft', () => {
   });
 
   test("a slot's picks agree with the order", () => {
-    expect(snakePicksOf(3, 10, 4)).toEqual([3, 18, 23, 38]);
+    const turns = snakeTurns([...'ABCDEFGHIJ'], { rosterSize: 4, retentions: [] });
+    expect(turns.flatMap(({ teamId }, index) => (teamId === 'C' ? index + 1 : []))).toEqual([3, 18, 23, 38]);
     expect(snakePosition(18, 10)).toEqual({ round: 2, slot: 3 });
   });
 

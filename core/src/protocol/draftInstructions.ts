@@ -5,7 +5,7 @@ import { id, instant, wholeNumber } from './fields';
 export const MOST_PLAYERS = 300;
 const tooMany = `List at most ${MOST_PLAYERS} players.`;
 
-const limitSchema = z.object({ playerId: id, amount: wholeNumber(1, AUCTION_BUDGET) });
+export const limitSchema = z.object({ playerId: id, amount: wholeNumber(1, AUCTION_BUDGET) });
 export type Limit = z.infer<typeof limitSchema>;
 
 const ceilingSchema = limitSchema.extend({

@@ -1,6 +1,6 @@
 import { describeCorrections } from '@fcl/core/draft/describeSale';
 import { correctionSchema, type DraftEvent } from '@fcl/core/protocol/draftEvents';
-import { bidSchema, draftClocksSchema } from '@fcl/core/protocol/draftState';
+import { bidSchema, draftPaceSchema } from '@fcl/core/protocol/draftState';
 import { id } from '@fcl/core/protocol/fields';
 import { countOf, listOf } from '@fcl/core/text/phrases';
 import { activityRecorder } from '@fcl/server/leagues/activity';
@@ -34,10 +34,10 @@ export const recordDraftActivity = activityRecorder('draft', {
   },
   clocksChanged: {
     title: 'Draft clocks changed',
-    details: { ...draftClocksSchema.shape, isAuction: z.boolean() },
-    sentence: ({ pickSeconds, bidSeconds, rtmSeconds, isAuction }) =>
+    details: { ...draftPaceSchema.shape, isAuction: z.boolean() },
+    sentence: ({ pickSeconds, bidSeconds, rtmSeconds, raises, isAuction }) =>
       isAuction
-        ? `The commissioner set the clocks to ${pickSeconds} s to nominate, ${bidSeconds} s to bid and ${rtmSeconds} s to match.`
+        ? `The commissioner set the clocks to ${pickSeconds} s to nominate, ${bidSeconds} s to bid and ${rtmSeconds} s to match${raises === 'stepped' ? ', with stepped raises' : ''}.`
         : `The commissioner set the pick clock to ${pickSeconds} s.`,
   },
   timeAdded: {

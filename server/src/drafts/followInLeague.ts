@@ -1,4 +1,5 @@
 import { holdingsOf } from '@fcl/core/draft/availablePlayers';
+import { paceToKeep } from '@fcl/core/draft/pace';
 import { undoCutoffRefusal } from '@fcl/core/draft/revert';
 import type { DraftPool } from '@fcl/core/draft/room';
 import { hasPlayStarted } from '@fcl/core/league/locks';
@@ -41,7 +42,8 @@ export async function followInLeague(
   }
   if (after.status === 'done') await fillRosters(tx, league, draftedIn(after, pool), now);
   if (after.status === 'pending' && before.status !== 'pending') {
-    await updateLeague(tx, league.id, { phase: 'setup' });
+    const rules = { ...league.rules, ...paceToKeep(before.rules) };
+    await updateLeague(tx, league.id, { phase: 'setup', rules: JSON.stringify(rules) });
     await tx.updateTable('drafts').set({ poolId: null }).where('leagueId', '=', league.id).execute();
   }
 }

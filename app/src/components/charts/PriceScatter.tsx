@@ -12,6 +12,7 @@ const NAMED_EACH_WAY = 2;
 export function PriceScatter({ signings, myTeamId }: { signings: readonly Signing[]; myTeamId: string }) {
   const { accent, muted, unavailable } = usePalette();
   const sales = signings
+    .filter(({ listPrice }) => listPrice !== null)
     .map(({ player, teamId, price, listPrice, saving }) => ({
       player,
       isMine: teamId === myTeamId,

@@ -1,19 +1,20 @@
 import { Badge } from '@/components/Badge';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Text } from '@/components/Text';
-import type { DraftPick } from '@fcl/core/protocol/draftState';
+import { type Holding, isRetention } from '@fcl/core/draft/availablePlayers';
 import type { ReactNode } from 'react';
 import { useRoom } from './roomContext';
 
 interface Props {
-  pick: DraftPick;
+  pick: Holding;
   note?: string;
   means?: string;
   children?: ReactNode;
 }
 
-export function PickRow({ pick: { playerId, price, viaRtm }, note, means, children }: Props) {
+export function PickRow({ pick, note, means, children }: Props) {
   const { pool, franchise, openSheet } = useRoom();
+  const { playerId, price } = pick;
   const player = pool.byId.get(playerId);
   if (!player) return null;
   return (
@@ -25,7 +26,11 @@ export function PickRow({ pick: { playerId, price, viaRtm }, note, means, childr
       onPress={() => openSheet({ name: 'player', playerId })}
       trailing={
         <>
-          {viaRtm && <Badge label="RTM" mood="attention" />}
+          {isRetention(pick) ? (
+            <Badge label="Retained" />
+          ) : (
+            pick.viaRtm && <Badge label="RTM" mood="attention" />
+          )}
           {price !== null && (
             <Text variant="cardTitle" tone="accent" figures>
               {price}

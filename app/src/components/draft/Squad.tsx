@@ -2,18 +2,21 @@ import { Badge } from '@/components/Badge';
 import { CategoryStrength } from '@/components/charts/onDemand';
 import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
 import { ROLE_LABELS } from '@/format/cricket';
 import { useDraft } from '@/stores/draft';
 import { roleColor } from '@/theme/tokens';
 import { projectSquads } from '@fcl/core/draft/advice/projectSquads';
 import { roleSchema } from '@fcl/core/protocol/cricket';
 import { countOf, ordinal } from '@fcl/core/text/phrases';
+import { useSquadStanding } from './houseRules';
 import { PickRow } from './PickRow';
 import { useRoom } from './roomContext';
-import { usePicks, useRules } from './selectors';
+import { useHoldings, useRules } from './selectors';
 
 export function Squad({ teamId }: { teamId: string }) {
-  const picks = usePicks().filter((pick) => pick.teamId === teamId);
+  const picks = [...useHoldings().values()].filter((holding) => holding.teamId === teamId);
+  const standing = useSquadStanding(teamId);
   if (picks.length === 0)
     return (
       <EmptyState icon="shirt-outline" title="No players yet" hint="Projected ranks appear with the first." />
@@ -21,6 +24,7 @@ export function Squad({ teamId }: { teamId: string }) {
   return (
     <Column>
       <Outlook teamId={teamId} />
+      {standing !== '' && <Text variant="label">{standing}</Text>}
       <Column gap={0}>
         {picks.map((pick) => (
           <PickRow key={pick.playerId} pick={pick} />

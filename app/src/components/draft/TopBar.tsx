@@ -7,7 +7,7 @@ import { useServerNow } from '@/hooks/useServerNow';
 import { useDraft } from '@/stores/draft';
 import { toggleMute, useDraftSound } from '@/stores/draftSound';
 import { space } from '@/theme/tokens';
-import { estimateFinish } from '@fcl/core/draft/estimateFinish';
+import { estimateFinish, pickCount } from '@fcl/core/draft/estimateFinish';
 import { MINUTE } from '@fcl/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
@@ -58,7 +58,7 @@ function Progress() {
   const isWide = useIsWide();
   const noun = useIsAuction() ? 'Lot' : 'Pick';
   const pickNo = usePicks().length + 1;
-  const total = useDraft(({ state }) => state.teams.length * state.rules.rosterSize);
+  const total = useDraft(({ state }) => pickCount({ ...state.rules, teamCount: state.teams.length }));
   const attendance = useDraft(describeAttendance);
   const now = useServerNow(MINUTE);
   const finishMinute = useDraft(({ state }) => Math.ceil(estimateFinish(state, now) / MINUTE));

@@ -19,7 +19,7 @@ export function addToPlan({ queue, ceilings }: Instructions, entries: readonly P
   const byPlayer = new Map(ceilings.map((ceiling) => [ceiling.playerId, ceiling]));
   for (const { playerId, limit } of entries)
     if (limit !== null && limit !== byPlayer.get(playerId)?.amount)
-      byPlayer.set(playerId, { playerId, amount: limit });
+      byPlayer.set(playerId, { ...byPlayer.get(playerId), playerId, amount: limit });
   return {
     queue: [...new Set([...queue, ...entries.map(({ playerId }) => playerId)])],
     ceilings: [...byPlayer.values()],

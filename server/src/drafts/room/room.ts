@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { withSetup } from '@fcl/core/draft/lobby';
+import { withMockPace } from '@fcl/core/draft/pace';
 import { indexPool, type RoomFacts } from '@fcl/core/draft/room';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { EventMessage, MessageOf } from '@fcl/core/protocol/socket';
@@ -133,7 +134,7 @@ export class Room {
   private followSetup(): boolean {
     if (this.state.status !== 'pending') return false;
     const before = this.state;
-    this.history.state = withSetup(before, setupOf(this.seating));
+    this.history.state = withSetup(before, withMockPace(setupOf(this.seating), before));
     return !isDeepStrictEqual(this.state, before);
   }
 

@@ -2,7 +2,7 @@ import { useRoom } from '@/components/draft/roomContext';
 import { usePicks, useRules } from '@/components/draft/selectors';
 import { distinctNames } from '@/format/distinctNames';
 import { useDraft } from '@/stores/draft';
-import { snakePicksOf } from '@fcl/core/draft/snakeOrder';
+import { boardOf } from '@fcl/core/draft/board';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -15,22 +15,21 @@ export const LEAST_COLUMN_WIDTH = 74;
 const COLUMN_WIDTH = 98;
 const LETTER_WIDTH = 8;
 
-/** A column a team, a row a round. In an auction, a column fills in the order that its team buys. */
+/** A column a team, a row a round. */
 export function Board() {
   const { myTeamId, teamName } = useRoom();
   const scroller = useRef<ScrollView>(null);
   const list = useRef<FlashListRef<(typeof rounds)[number]>>(null);
   const [roomWidth, setRoomWidth] = useState(0);
-  const { rosterSize, draftType } = useRules();
+  const rules = useRules();
   const picks = usePicks();
   const teamIds = useDraft(useShallow(({ state }) => state.teams.map(({ id }) => id)));
   const awaitedPickNo = useDraft(({ state }) => state.turnTeamId && state.picks.length + 1);
-  const isSnake = draftType === 'snake';
   const fits = teamIds.length * LEAST_COLUMN_WIDTH <= roomWidth;
   const width = fits ? roomWidth : teamIds.length * COLUMN_WIDTH;
   const headings = distinctNames(teamIds.map(teamName), Math.floor(width / teamIds.length / LETTER_WIDTH));
   // The round before the current one stays in view.
-  const topRound = Math.max(0, Math.min(rosterSize, Math.floor(picks.length / teamIds.length)) - 1);
+  const topRound = Math.max(0, Math.min(rules.rosterSize, Math.floor(picks.length / teamIds.length)) - 1);
   const showTopRound = () => list.current?.scrollToOffset({ offset: topRound * CELL_HEIGHT });
   useEffect(showTopRound, [topRound]);
   const myColumn = teamIds.indexOf(myTeamId);
@@ -39,15 +38,7 @@ export function Board() {
     [myColumn, fits],
   );
 
-  const rounds = useMemo(() => {
-    const columns = teamIds.map((teamId, index) => ({
-      squad: picks.filter((pick) => pick.teamId === teamId),
-      pickNos: isSnake ? snakePicksOf(index + 1, teamIds.length, rosterSize) : [],
-    }));
-    return Array.from({ length: rosterSize }, (_, round) =>
-      columns.map(({ squad, pickNos }) => ({ pick: squad[round], pickNo: pickNos[round] })),
-    );
-  }, [teamIds, picks, isSnake, rosterSize]);
+  const rounds = useMemo(() => boardOf(teamIds, { picks, rules }), [teamIds, picks, rules]);
 
   return (
     <ScrollView
@@ -70,8 +61,13 @@ export function Board() {
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item: cells }) => (
             <View style={styles.row}>
-              {cells.map(({ pick, pickNo }, column) => (
-                <BoardCell key={column} pick={pick} pickNo={pickNo} isAwaited={pickNo === awaitedPickNo} />
+              {cells.map(({ holding, pickNo }, column) => (
+                <BoardCell
+                  key={column}
+                  holding={holding}
+                  pickNo={pickNo}
+                  isAwaited={pickNo === awaitedPickNo}
+                />
               ))}
             </View>
           )}

@@ -5,12 +5,15 @@ import { Tappable } from '@/components/Tappable';
 import { roleLabel } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
 import { colors, fonts, roleColor, space } from '@/theme/tokens';
-import type { DraftPick } from '@fcl/core/protocol/draftState';
+import { isRetention } from '@fcl/core/draft/availablePlayers';
+import type { BoardPlace } from '@fcl/core/draft/board';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export const CELL_HEIGHT = 60;
 const MARGIN = 1;
+const KEPT = { label: 'KEPT', spoken: 'retained' };
+const MATCHED = { label: 'RTM', spoken: 'by Right to Match' };
 
 export function BoardHeading({ teamId, name }: { teamId: string; name?: string }) {
   const { myTeamId, openSheet } = useRoom();
@@ -29,16 +32,13 @@ export function BoardHeading({ teamId, name }: { teamId: string; name?: string }
   );
 }
 
-interface Props {
-  pick: DraftPick | undefined;
-  /** Known in advance only in a snake draft. */
-  pickNo: number | undefined;
+interface Props extends BoardPlace {
   isAwaited: boolean;
 }
 
-export const BoardCell = memo(function BoardCell({ pick, pickNo, isAwaited }: Props) {
+export const BoardCell = memo(function BoardCell({ holding, pickNo, isAwaited }: Props) {
   const { pool, franchise, teamName } = useRoom();
-  const player = pick && pool.byId.get(pick.playerId);
+  const player = holding && pool.byId.get(holding.playerId);
   if (!player) {
     return (
       <View style={[styles.box, styles.cell, isAwaited && styles.marked]}>
@@ -50,9 +50,10 @@ export const BoardCell = memo(function BoardCell({ pick, pickNo, isAwaited }: Pr
   }
 
   const { name, role, realTeamId } = player;
-  const { teamId, price, viaRtm } = pick;
+  const { teamId, price } = holding;
+  const mark = isRetention(holding) ? KEPT : holding.viaRtm ? MATCHED : null;
   const surnameAt = name.indexOf(' ') + 1;
-  const cost = price === null ? `pick ${pickNo}` : `${price}${viaRtm ? ' by Right to Match' : ''}`;
+  const cost = [price ?? (pickNo && `pick ${pickNo}`), mark?.spoken].filter(Boolean).join(' ');
   return (
     <View
       accessible
@@ -71,10 +72,10 @@ export const BoardCell = memo(function BoardCell({ pick, pickNo, isAwaited }: Pr
       <View style={styles.foot}>
         <Line
           variant="caption"
-          color={viaRtm ? colors.brightGold : colors.plum}
-          style={[styles.small, viaRtm && styles.rtm]}
+          color={mark ? colors.brightGold : colors.plum}
+          style={[styles.small, mark && styles.mark]}
         >
-          {viaRtm ? 'RTM' : dotted(role?.toUpperCase(), price === null && franchise(realTeamId))}
+          {mark?.label ?? dotted(role?.toUpperCase(), price === null && franchise(realTeamId))}
         </Line>
         {price !== null && (
           <Line color={colors.plum} style={[styles.name, styles.whole]}>
@@ -102,6 +103,6 @@ const styles = StyleSheet.create({
   name: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 15, letterSpacing: -0.2 },
   foot: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   small: { fontSize: 10, lineHeight: 14 },
-  rtm: { flexShrink: 0, paddingHorizontal: 2, borderRadius: 3, backgroundColor: colors.plum },
+  mark: { flexShrink: 0, paddingHorizontal: 2, borderRadius: 3, backgroundColor: colors.plum },
   whole: { flexShrink: 0 },
 });

@@ -1,4 +1,5 @@
 import { Button } from '@/components/Button';
+import { useMyBars } from '@/components/draft/houseRules';
 import { useRoom, useView } from '@/components/draft/roomContext';
 import { useHoldings, useSuggestedPrices } from '@/components/draft/selectors';
 import { useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
@@ -7,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { SearchBox } from '@/components/SearchBox';
 import { Text } from '@/components/Text';
-import { ROLE_LABELS } from '@/format/cricket';
+import { ORIGIN_LABELS, ROLE_LABELS } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
 import { CATEGORIES } from '@fcl/core/cricket/categories';
 import { narrowPool } from '@fcl/core/draft/narrowPool';
@@ -48,9 +49,10 @@ function Search() {
 
 function Narrowing() {
   const { franchise } = useRoom();
-  const narrowing = useView(({ filter: { role, realTeamId, sortBy } }) =>
+  const narrowing = useView(({ filter: { role, realTeamId, origin, sortBy } }) =>
     dotted(
       role && `${ROLE_LABELS[role]}s`,
+      origin && ORIGIN_LABELS[origin],
       franchise(realTeamId),
       sortBy && `By ${CATEGORIES[sortBy].label}`,
     ),
@@ -66,6 +68,7 @@ function Results() {
   const { pool, realTeams, filterPool } = useRoom();
   const filter = useView((view) => view.filter);
   const holdings = useHoldings();
+  const bars = useMyBars();
   const prices = useSuggestedPrices();
   const { queue } = useInstructions();
   const changeInstructions = useChangeInstructions();
@@ -108,6 +111,7 @@ function Results() {
           sortBy={filter.sortBy}
           price={prices?.get(player.id)}
           holding={holdings.get(player.id)}
+          barredBy={bars.rules.get(player.id)}
           isQueued={queue.includes(player.id)}
           onChangeInstructions={changeInstructions}
         />

@@ -4,6 +4,7 @@ import { useRoom } from '@/components/draft/roomContext';
 import { type InstructionsChange, setQueued } from '@/components/draft/useInstructions';
 import { describeHolding, describePast } from '@/components/draft/wording';
 import { Icon } from '@/components/Icon';
+import { OverseasMark } from '@/components/OverseasMark';
 import { Tappable } from '@/components/Tappable';
 import { roleLabel } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
@@ -12,6 +13,7 @@ import { colors, fonts, space } from '@/theme/tokens';
 import type { CategoryId } from '@fcl/core/cricket/categories';
 import type { Holding } from '@fcl/core/draft/availablePlayers';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import { capitalized } from '@fcl/core/text/phrases';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,6 +28,8 @@ interface Props {
   price: number | undefined;
   /** Set once he is on a team. */
   holding: Holding | undefined;
+  /** The squad rule that keeps him from this user's team. */
+  barredBy: string | undefined;
   isQueued: boolean;
   onChangeInstructions: (change: InstructionsChange) => void;
 }
@@ -36,6 +40,7 @@ export const PoolRow = memo(function PoolRow({
   sortBy,
   price,
   holding,
+  barredBy,
   isQueued,
   onChangeInstructions,
 }: Props) {
@@ -50,31 +55,44 @@ export const PoolRow = memo(function PoolRow({
         onPress={() => openSheet({ name: 'player', playerId: id })}
         style={styles.player}
       >
-        <Avatar player={player} size={34} />
+        <View style={!!barredBy && styles.greyed}>
+          <Avatar player={player} size={34} />
+        </View>
         <View style={styles.lines}>
           <View style={styles.line}>
-            <Line variant="label">{name}</Line>
-            {price !== undefined && (
+            <View style={styles.name}>
+              <Line variant="label" tone={barredBy ? 'muted' : undefined} style={!!barredBy && styles.plain}>
+                {name}
+              </Line>
+              <OverseasMark origin={player.origin} />
+            </View>
+            {price !== undefined && !barredBy && (
               <Line variant="label" tone="accent" figures style={styles.figure}>{`~${price}`}</Line>
             )}
           </View>
-          <View style={styles.line}>
-            <Line variant="caption" style={[styles.plain, holding && styles.figure]}>
-              {dotted(
-                !holding && `${player.past ? `#${rank} ` : ''}${roleLabel(role)}`,
-                franchise(realTeamId),
-              )}
+          {barredBy ? (
+            <Line variant="caption" style={styles.plain}>
+              {capitalized(barredBy)}
             </Line>
-            <Line
-              variant="caption"
-              tone={sortBy || holding ? 'accent' : 'muted'}
-              style={!holding && [styles.figure, !sortBy && styles.plain]}
-            >
-              {holding
-                ? describeHolding(holding, teamOrYou(holding.teamId, 'you'))
-                : describePast(player, sortBy)}
-            </Line>
-          </View>
+          ) : (
+            <View style={styles.line}>
+              <Line variant="caption" style={[styles.plain, holding && styles.figure]}>
+                {dotted(
+                  !holding && `${player.past ? `#${rank} ` : ''}${roleLabel(role)}`,
+                  franchise(realTeamId),
+                )}
+              </Line>
+              <Line
+                variant="caption"
+                tone={sortBy || holding ? 'accent' : 'muted'}
+                style={!holding && [styles.figure, !sortBy && styles.plain]}
+              >
+                {holding
+                  ? describeHolding(holding, teamOrYou(holding.teamId, 'you'))
+                  : describePast(player, sortBy)}
+              </Line>
+            </View>
+          )}
         </View>
       </Tappable>
       {!holding && (
@@ -103,6 +121,8 @@ const styles = StyleSheet.create({
   player: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   lines: { flex: 1 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
+  name: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  greyed: { opacity: 0.4 },
   plain: { fontFamily: fonts.regular },
   star: { alignItems: 'center' },
   figure: { flexShrink: 0 },

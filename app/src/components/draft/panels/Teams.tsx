@@ -1,5 +1,6 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { useSquadStanding } from '@/components/draft/houseRules';
 import { Line } from '@/components/draft/Line';
 import { PresenceBadge } from '@/components/draft/PresenceBadge';
 import { useRoom } from '@/components/draft/roomContext';
@@ -49,6 +50,7 @@ function TeamCard({ id, name, managerName, slot }: RoomTeam & { slot: number }) 
   const { myTeamId, commissionerTeamId, leagueId, franchise, openSheet } = useRoom();
   const team = useTeam(id);
   const isAuction = useIsAuction();
+  const standing = useSquadStanding(id);
   if (!team) return null;
   const loyalty = franchise(team.loyalRealTeamId);
   const isMine = id === myTeamId;
@@ -73,6 +75,11 @@ function TeamCard({ id, name, managerName, slot }: RoomTeam & { slot: number }) 
         <Line variant="caption" tone="accent" figures>
           {dotted(`Budget ${team.budget}`, `Max ${maximumBid(team)}`, spots)}
         </Line>
+      )}
+      {standing !== '' && (
+        <Text variant="caption" tone="text">
+          {standing}
+        </Text>
       )}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { useHasFinalRaise, useMyBars } from '@/components/draft/houseRules';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsAuction, useSuggestedPrices } from '@/components/draft/selectors';
@@ -11,7 +12,8 @@ import { roleLabel } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
 import { useIsOnline } from '@/stores/connection';
 import { colors, TOUCH_TARGET } from '@/theme/tokens';
-import { limitOn } from '@fcl/core/draft/instructions';
+import { amountOf } from '@fcl/core/draft/plan/limits';
+import { capitalized } from '@fcl/core/text/phrases';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { ROW_HEIGHT } from './DragList';
@@ -31,7 +33,10 @@ export const PlanRow = memo(function PlanRow({ playerId, place, isQueued, aboveI
   const isOnline = useIsOnline();
   const change = useChangeInstructions();
   const suggested = useSuggestedPrices()?.get(playerId);
-  const matchLimit = limitOn(useInstructions().matchLimits, playerId);
+  const instructions = useInstructions();
+  const matchLimit = amountOf(instructions, 'matchLimits', playerId);
+  const raiseLimit = useHasFinalRaise() && amountOf(instructions, 'raises', playerId);
+  const barredBy = useMyBars().rules.get(playerId);
   const { role = null, realTeamId = null } = pool.byId.get(playerId) ?? {};
   const name = playerName(playerId);
   const means = `${place} ${playerId}`;
@@ -50,14 +55,19 @@ export const PlanRow = memo(function PlanRow({ playerId, place, isQueued, aboveI
   return (
     <Row gap={0} style={styles.row}>
       <Tappable means={means} onPress={() => openSheet({ name: 'player', playerId })} style={styles.player}>
-        <Line variant="label">{name}</Line>
+        <Line variant="label" tone={barredBy ? 'muted' : undefined}>
+          {name}
+        </Line>
         <Line variant="caption">
-          {dotted(
-            matchLimit && `Match to ${matchLimit.amount}`,
-            suggested !== undefined && `~${suggested}`,
-            franchise(realTeamId),
-            roleLabel(role),
-          )}
+          {barredBy
+            ? capitalized(barredBy)
+            : dotted(
+                !!matchLimit && `Match to ${matchLimit}`,
+                !!raiseLimit && `Raise to ${raiseLimit}`,
+                suggested !== undefined && `~${suggested}`,
+                franchise(realTeamId),
+                roleLabel(role),
+              )}
         </Line>
       </Tappable>
       {isAuction && <LimitBox playerId={playerId} label={`${name}: bid up to`} disabled={!isOnline} />}

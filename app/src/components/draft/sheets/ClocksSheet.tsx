@@ -1,16 +1,20 @@
 import { Button } from '@/components/Button';
+import { ChipsField } from '@/components/ChipsField';
 import { Hint } from '@/components/draft/dock/Hint';
 import { useIsAuction, useRules } from '@/components/draft/selectors';
+import { RAISE_HINTS } from '@/components/league/draftHints';
 import { NumberField, rangeOf } from '@/components/NumberField';
-import { type DraftClocks, draftClocksSchema } from '@fcl/core/protocol/draftState';
+import { paceOf } from '@fcl/core/draft/pace';
+import { type DraftClocks, draftClocksSchema, draftPaceSchema } from '@fcl/core/protocol/draftState';
+import { RAISE_LABELS } from '@fcl/core/protocol/rules/draftRules';
 import { useState } from 'react';
 import { RoomSheet, useSendAndClose } from './RoomSheet';
 
 export function ClocksSheet() {
   const sendAndClose = useSendAndClose();
   const isAuction = useIsAuction();
-  const [values, setValues] = useState<DraftClocks>(useRules());
-  const { data: clocks, error } = draftClocksSchema.safeParse(values);
+  const [values, setValues] = useState(paceOf(useRules()));
+  const { data: clocks, error } = draftPaceSchema.safeParse(values);
 
   const save = () => clocks && sendAndClose({ type: 'setClocks', clocks });
   const field = (name: keyof DraftClocks, label: string) => (
@@ -36,6 +40,15 @@ export function ClocksSheet() {
       {field('pickSeconds', isAuction ? 'Time to nominate' : 'Time to pick')}
       {isAuction && field('bidSeconds', 'Time after each bid')}
       {isAuction && field('rtmSeconds', 'Time to match')}
+      {isAuction && (
+        <ChipsField
+          label="Raises"
+          labels={RAISE_LABELS}
+          hint={RAISE_HINTS[values.raises]}
+          value={values.raises}
+          onChange={(raises) => setValues({ ...values, raises })}
+        />
+      )}
     </RoomSheet>
   );
 }

@@ -6,12 +6,12 @@ import { Field } from '@/components/Field';
 import { Row } from '@/components/Layout';
 import { SelectField } from '@/components/SelectField';
 import { categoryChoice, choicesOf, namedChoice, orNone } from '@/format/choices';
-import { ROLE_LABELS } from '@/format/cricket';
+import { ORIGIN_LABELS, ROLE_LABELS } from '@/format/cricket';
 import { NO_FILTER } from '@fcl/core/tournament/poolFilter';
 import { RoomSheet } from './RoomSheet';
 
 export function FilterSheet() {
-  const { realTeams, filterPool, closeSheet } = useRoom();
+  const { pool, realTeams, filterPool, closeSheet } = useRoom();
   const { enabledCategories } = useRules();
   const filter = useView((view) => view.filter);
   const footer = (
@@ -30,6 +30,16 @@ export function FilterSheet() {
           onChange={(role) => filterPool({ role })}
         />
       </Field>
+      {pool.players.some(({ origin }) => origin === 'overseas') && (
+        <Field label="From">
+          <Chips
+            label="From"
+            choices={orNone('Anywhere', choicesOf(ORIGIN_LABELS))}
+            value={filter.origin}
+            onChange={(origin) => filterPool({ origin })}
+          />
+        </Field>
+      )}
       <SelectField
         label="Franchise"
         choices={orNone('All', realTeams.map(namedChoice))}

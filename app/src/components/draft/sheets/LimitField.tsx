@@ -1,24 +1,25 @@
 import { Button } from '@/components/Button';
-import { type LimitList } from '@/components/draft/useInstructions';
 import { useTypedLimit } from '@/components/draft/useTypedLimit';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { TextBox } from '@/components/TextField';
+import type { LimitKind } from '@fcl/core/draft/plan/limits';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 interface Props {
-  list: LimitList;
+  list: LimitKind;
   playerId: string;
   label: string;
-  hint: string;
+  /** For while it is empty, which a raise never is. */
+  hint?: string;
 }
 
 export function LimitField({ list, playerId, label, hint }: Props) {
   const limit = useTypedLimit(list, playerId, label);
   const { saved, text, clear } = limit;
   const [error, setError] = useState<string>();
-  const isClearing = saved !== '' && (text === saved || text === '');
+  const isClearing = list !== 'raises' && saved !== '' && (text === saved || text === '');
 
   function type(next: string) {
     limit.type(next);
@@ -36,7 +37,10 @@ export function LimitField({ list, playerId, label, hint }: Props) {
       <Column gap={0} grow>
         <Text variant="label">{label}</Text>
         <Text variant="caption" tone={error ? 'bad' : saved ? 'good' : 'muted'} aria-live="polite">
-          {error ?? (saved ? `Set at ${saved}. Only you see it.` : hint)}
+          {error ??
+            (saved
+              ? `Set at ${saved}. ${list === 'raises' ? 'Made in one jump, if you have not answered.' : 'Only you see it.'}`
+              : hint)}
         </Text>
       </Column>
       <TextBox

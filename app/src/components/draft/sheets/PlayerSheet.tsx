@@ -2,39 +2,49 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { CategoryTiles } from '@/components/draft/CategoryTiles';
 import { TakePlayer } from '@/components/draft/dock/TakePlayer';
+import { useHasFinalRaise, useMyBars } from '@/components/draft/houseRules';
 import { useRoom } from '@/components/draft/roomContext';
 import {
   useHasLot,
   useIsMyTurn,
   useMyTeam,
-  usePicks,
+  useHoldings,
   useSuggestedPrices,
 } from '@/components/draft/selectors';
 import { setQueued, useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
 import { Column, Row } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { roleLabel } from '@/format/cricket';
+import { playerTraits } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
+import { type Holding, isRetention } from '@fcl/core/draft/availablePlayers';
+import { limitOn } from '@fcl/core/draft/instructions';
 import { countOf } from '@fcl/core/text/phrases';
 import { LimitField } from './LimitField';
 import { RoomSheet } from './RoomSheet';
 
+const describeFate = (holding: Holding, team: string) =>
+  `${isRetention(holding) ? 'Retained' : 'Drafted'} by ${team}${holding.price === null ? '' : ` for ${holding.price}`}`;
+
 export function PlayerSheet({ playerId }: { playerId: string }) {
   const { pool, franchise, teamOrYou, closeSheet, filterPool } = useRoom();
   const myTeam = useMyTeam();
-  const pick = usePicks().find((made) => made.playerId === playerId);
+  const pick = useHoldings().get(playerId);
+  const bars = useMyBars();
+  const hasFinalRaise = useHasFinalRaise();
   const suggested = useSuggestedPrices()?.get(playerId);
   const hasLot = useHasLot();
-  const canTake = useIsMyTurn() && !hasLot && !pick;
-  const isQueued = useInstructions().queue.includes(playerId);
+  const canTake = useIsMyTurn() && !hasLot && !pick && !bars.rules.has(playerId);
+  const { queue, ceilings } = useInstructions();
+  const isQueued = queue.includes(playerId);
   const change = useChangeInstructions();
   const player = pool.byId.get(playerId);
   if (!player || !myTeam) return null;
 
-  const { name, role, realTeamId, rank, past } = player;
-  const canPlan = !pick && myTeam.openSpots > 0;
-  const fate =
-    pick && `Drafted by ${teamOrYou(pick.teamId, 'you')}${pick.price === null ? '' : ` for ${pick.price}`}`;
+  const { name, realTeamId, rank, past } = player;
+  const canPlan = !pick && myTeam.openSpots > 0 && !bars.rules.has(playerId);
+  const fate = pick && describeFate(pick, teamOrYou(pick.teamId, 'you'));
+  const barredBy = bars.rules.get(playerId);
   const finish = () => {
     closeSheet();
     filterPool({ search: '' });
@@ -45,7 +55,7 @@ export function PlayerSheet({ playerId }: { playerId: string }) {
       <Row>
         <Avatar player={player} size={48} />
         <Column gap={0} grow>
-          <Text variant="label">{dotted(roleLabel(role), franchise(realTeamId))}</Text>
+          <Text variant="label">{playerTraits(player, franchise(realTeamId))}</Text>
           <Text variant="caption" tone="accent">
             {dotted(`Rank ${rank}`, fate, suggested !== undefined && `Suggested ${suggested}`)}
           </Text>
@@ -67,6 +77,7 @@ export function PlayerSheet({ playerId }: { playerId: string }) {
           />
         )}
       </Row>
+      <Notice mood="attention" message={barredBy && `Your squad cannot take him: ${barredBy}.`} />
       {past && <CategoryTiles past={past} />}
       {canPlan && suggested !== undefined && (
         <LimitField
@@ -75,6 +86,9 @@ export function PlayerSheet({ playerId }: { playerId: string }) {
           label="Bid up to"
           hint="Private. Bids the least needed."
         />
+      )}
+      {canPlan && hasFinalRaise && limitOn(ceilings, playerId) && (
+        <LimitField list="raises" playerId={playerId} label="If matched, raise to" />
       )}
       {canPlan && myTeam.loyalRealTeamId === realTeamId && myTeam.rtmLeft > 0 && (
         <LimitField
