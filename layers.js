@@ -15,7 +15,7 @@ const LAYERS = {
     ['mocks'],
   ],
   'server/src': [
-    ['log.ts'],
+    ['defaultRoutes.ts', 'log.ts'],
     ['clock.ts', 'errorMessages.ts', 'notifier.ts', 'packageFiles.ts', 'refused.ts', 'settings.ts'],
     ['chores.ts', 'findById.ts', 'lanAddresses.ts', 'db'],
     ['signals', 'backup'],

@@ -24,6 +24,12 @@ const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Expected postgres://…')
+    // pg checks the certificate in these modes too, but warns that a later version will not.
+    .overwrite((url) =>
+      url.includes('uselibpqcompat')
+        ? url
+        : url.replace(/\bsslmode=(prefer|require|verify-ca)\b/, 'sslmode=verify-full'),
+    )
     .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.email().optional(),

@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { addCommand } from './addCommand';
 import { addBackupCommands } from './commands/backup';
 import { addCodesCommand } from './commands/codes';
+import { addDoctorCommand } from './commands/doctor';
 import { addFeedCommands } from './commands/feed';
 import { addListImports } from './commands/importLists';
 import { addResultImports } from './commands/importResults';
@@ -16,6 +17,7 @@ import { addServeCommand } from './commands/serve';
 import { addTeamCommand } from './commands/team';
 import { addTournamentCommand } from './commands/tournament';
 import { addWaiverCommands } from './commands/waivers';
+import { flagsKeptByNpm } from './flagsKeptByNpm';
 import manifest from '../../../package.json' with { type: 'json' };
 
 const FIRST_STEPS = `
@@ -39,6 +41,7 @@ const program = new Command('fcl')
   .showHelpAfterError();
 addServeCommand(program);
 addCodesCommand(program);
+addDoctorCommand(program);
 addTournamentCommand(program);
 const imports = addCommand(program, 'import', 'load squads, fixtures, results and history from files');
 addListImports(imports);
@@ -55,7 +58,7 @@ addWaiverCommands(program);
 addBackupCommands(program);
 
 try {
-  await program.parseAsync();
+  await program.parseAsync([...process.argv, ...flagsKeptByNpm(program, process.env)]);
 } catch (error) {
   console.error(`fcl: ${messageOf(error)}`);
   process.exitCode = 1;

@@ -1,11 +1,10 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { logLastingFailure } from '@fcl/server/log';
 import type { Settings } from '@fcl/server/settings';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, sql } from 'kysely';
-import pg from 'pg';
+import { Kysely, sql } from 'kysely';
 import { migrate, refuseNewerDatabase } from './migrate';
+import { explainCertificate, postgresDialect, refuseTransactionPooler } from './postgres';
 import { SharedSqliteDialect } from './sqliteDialect';
 import type { Tables } from './tables';
 
@@ -14,12 +13,20 @@ export type Db = Kysely<Tables>;
 
 export type Location = Pick<Settings, 'databaseUrl' | 'dataDir'>;
 
-export const openDatabase = async (location: Location) => prepare(await connect(location), migrate);
+export const SQLITE_FILE = 'fcl.sqlite';
+
+export async function openDatabase(location: Location): Promise<Db> {
+  return prepare(await connect(location), async (db) => {
+    if (location.databaseUrl) await refuseTransactionPooler(db);
+    await migrate(db);
+  });
+}
+
 export const openSqlite = async (file: string) => prepare(await connectSqlite(file), migrate);
 
 /** Opens the database with its tables as they are. */
 export function connect({ databaseUrl, dataDir }: Location): Promise<Db> {
-  return databaseUrl ? connectPostgres(databaseUrl) : connectSqlite(inDataDir(dataDir, 'fcl.sqlite'));
+  return databaseUrl ? connectPostgres(databaseUrl) : connectSqlite(inDataDir(dataDir, SQLITE_FILE));
 }
 
 export function inDataDir(dataDir: string, name: string): string {
@@ -42,21 +49,9 @@ export function connectSqlite(file: string): Promise<Db> {
   });
 }
 
-function connectPostgres(connectionString: string): Promise<Db> {
-  // Our bigints are times and counts, all far below 2^53.
-  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  // The timeout frees the locks of a frozen process.
-  const pool = new pg.Pool({
-    connectionString,
-    connectionTimeoutMillis: 10_000,
-    idle_in_transaction_session_timeout: 10_000,
-  });
-  pool.on('error', (error) => {
-    if (!pool.ending) logLastingFailure('Lost a database connection', error);
-  });
-  // A connection in use reports its loss through its next query; unheard, the event would end the process.
-  pool.on('connect', (client) => client.on('error', () => undefined));
-  return prepare(new Kysely({ dialect: new PostgresDialect({ pool }) }), refuseNewerDatabase);
+function connectPostgres(url: string): Promise<Db> {
+  const db: Db = new Kysely({ dialect: postgresDialect(url) });
+  return prepare(db, refuseNewerDatabase).catch(explainCertificate);
 }
 
 async function prepare(db: Db, step: (db: Db) => Promise<void>): Promise<Db> {

@@ -9,6 +9,10 @@ import pg from 'pg';
 
 const DEBIAN_ROOT = '/usr/lib/postgresql';
 
+const idOf = (kind: string) => Number(execFileSync('id', [kind, 'nobody']));
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export const UNPRIVILEGED = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
+
 export function findPostgres(): string | undefined {
   const debian = existsSync(DEBIAN_ROOT)
     ? readdirSync(DEBIAN_ROOT).map((version) => join(DEBIAN_ROOT, version, 'bin'))
@@ -31,12 +35,13 @@ export async function startPostgres({ durable = false } = {}) {
   const binaries = findPostgres();
   if (!binaries) throw new Error('PostgreSQL is not installed (no initdb was found).');
   const dir = mkdtempSync(join(tmpdir(), 'fcl-postgres-'));
-  // PostgreSQL refuses to run as root.
-  const idOf = (kind: string) => Number(execFileSync('id', [kind, 'nobody']));
-  const owner = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
-  if (owner) chownSync(dir, owner.uid, owner.gid);
+  if (UNPRIVILEGED) chownSync(dir, UNPRIVILEGED.uid, UNPRIVILEGED.gid);
   const run = (program: string, ...args: string[]) =>
-    void execFileSync(join(binaries, program), ['-D', dir, ...args], { ...owner, cwd: dir, stdio: 'pipe' });
+    void execFileSync(join(binaries, program), ['-D', dir, ...args], {
+      ...UNPRIVILEGED,
+      cwd: dir,
+      stdio: 'pipe',
+    });
   const port = await freePort();
   const options = `-p ${port} -h 127.0.0.1 -k ${dir} -c max_connections=300 -c fsync=${durable ? 'on' : 'off'}`;
   const start = () => run('pg_ctl', 'start', '-w', '-l', join(dir, 'log'), '-o', options);

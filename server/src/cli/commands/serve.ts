@@ -17,7 +17,7 @@ Settings, from the environment:
   FCL_DATA_DIR       Folder for the SQLite database (./fcl-data)
   DATABASE_URL       postgres://… to use PostgreSQL instead
   SMTP_URL           smtp://… to mail sign-in codes instead of printing them
-  MAIL_FROM          The sender of that mail (the SMTP user)
+  MAIL_FROM          The sender of that mail (the SMTP user, or no-reply at PUBLIC_URL)
   SIGN_IN_REDIRECTS  More addresses that sign-in may return to, as Expo Go needs`;
 
 export function addServeCommand(program: Command): void {
@@ -52,7 +52,10 @@ async function serve({ lan = false }): Promise<void> {
   lock?.announce(`http://localhost:${port}`);
   console.log(`Fantasy Cricket League is at ${settings.publicUrl ?? `http://localhost:${port}`}`);
   console.log(`Data is kept in ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}.`);
-  if (!settings.smtpUrl) console.log('Sign-in codes will appear here. Set SMTP_URL to mail them instead.');
+  if (!settings.smtpUrl)
+    console.log(
+      'Sign-in codes will appear here, and "fcl codes" gives one to whoever is waiting. Set SMTP_URL to mail them.',
+    );
   if (lan) await printLanAddresses(port);
 }
 
