@@ -6,8 +6,8 @@ import { setUpLobby } from '@fcl/server/testing/drafts';
 import { batted, setUpSeason } from '@fcl/server/testing/seasons';
 import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
 import { largestLeague, lengthenTeamNames } from '../accessibility/cast';
+import { inspect } from '../accessibility/tour';
 import { roomPath, showPanel, test } from '../draft/room';
-import { capture } from '../support/capture';
 import { LAN_HOST } from '../support/chromium';
 import { expect } from '../support/journey';
 import { button, openTab, tap } from '../support/page';
@@ -58,7 +58,7 @@ test('a laptop shows twelve teams and follows the round, and the recap draws the
   await sell(draft, 144);
   const latest = draft.pool.byId.get(draft.state().picks.at(-1).playerId);
   await expect(board.getByLabel(`${latest.name},`)).toBeInViewport();
-  await capture(page, 'board-of-twelve');
+  await inspect(page, 'board-of-twelve');
 
   page.on('request', (request) => request.resourceType() === 'script' && scripts.push(request.url()));
   await tap(await showPanel(page, 'Teams'), 'Spend by role');
@@ -74,11 +74,11 @@ test('a laptop shows twelve teams and follows the round, and the recap draws the
     .last()
     .scrollIntoViewIfNeeded();
   await expect(page.getByText('Runs', { exact: true }).last()).toBeInViewport();
-  await capture(page, 'recap-table');
+  await inspect(page, 'recap-table');
   await openTab(page, 'Charts');
   for (const title of ['Spend by role', 'Category strength', 'Price against']) {
     await chart(page, title).scrollIntoViewIfNeeded();
-    await capture(page, `recap-${title.split(' ')[0].toLowerCase()}`);
+    await inspect(page, `recap-${title.split(' ')[0].toLowerCase()}`);
   }
   await expect(chart(page, /Price against.*of 168 sold above/)).toBeVisible();
   await tap(page, 'Copy recap');
@@ -94,7 +94,7 @@ test('the invite is copied on plain http, and the draft goes into a calendar', a
   expect(readFileSync(await (await download).path(), 'utf8')).toContain(
     'SUMMARY:<b>Sunday</b> League: draft night',
   );
-  await capture(page, 'invite');
+  await inspect(page, 'invite');
   await tap(page, 'Copy invite');
   await expect(button(page, 'Copied')).toBeVisible();
   expect(await pasted(page)).toMatch(
@@ -118,7 +118,7 @@ test('Standings draws the points race, and shares the table as text', async ({ s
   }
   const page = await open(season.commissioner, `/league/${season.id}`, onWifi(server));
   await chart(page, /The points race.*Cover Drives: 1, 2, 3, 4\./).scrollIntoViewIfNeeded();
-  await capture(page, 'points-race');
+  await inspect(page, 'points-race');
   await tap(page, 'Copy standings');
   await expect(button(page, 'Copied')).toBeVisible();
   expect((await pasted(page)).split('\n').at(-1)).toBe('4th Cover Drives, 4 pts');

@@ -1,7 +1,7 @@
 import { getInstructions } from '@fcl/core/protocol/draftRoom';
 import { setUpDraft, setUpLobby } from '@fcl/server/testing/drafts';
+import { inspect } from '../accessibility/tour';
 import { passAll, roomPath, showPanel, test } from '../draft/room';
-import { capture } from '../support/capture';
 import { expect } from '../support/journey';
 import { box, button, sheet, tap } from '../support/page';
 
@@ -26,7 +26,7 @@ test('a plan is pasted, priced and reordered on one screen', async ({ server, op
     await expect(sheet(page)).toContainText('“Don Bradman 500”: Nobody in this draft has that name.');
     await expect(sheet(page)).toContainText('12.5 is not a whole number');
     await expect(button(page, 'Add 3 players')).toBeEnabled();
-    await capture(page, 'plan-paste');
+    await inspect(page, 'plan-paste');
     await sheet(page)
       .getByRole('radio', { name: /^Hardik Pandya/ })
       .click();
@@ -47,7 +47,7 @@ test('a plan is pasted, priced and reordered on one screen', async ({ server, op
     await expect
       .poll(async () => (await saved()).map(([, limit]) => limit))
       .toEqual([120, 900, 80, expect.any(Number)]);
-    await capture(page, 'plan');
+    await inspect(page, 'plan');
   });
 
   await test.step('a row is dragged past the edge of the list, or moved by its button', async () => {
@@ -71,7 +71,7 @@ test('the pool forgives a search, finds the sold and explains its figures', asyn
   const pool = await showPanel(page, 'Pool');
 
   await expect(pool.getByRole('button', { name: /^Queue / }).nth(3)).toBeInViewport({ ratio: 0.9 });
-  await capture(page, 'pool');
+  await inspect(page, 'pool');
   for (const [search, found] of [
     ['dekock', 'Quinton de Kock'],
     ['M.S. Dhoni', 'MS Dhoni'],
@@ -81,10 +81,10 @@ test('the pool forgives a search, finds the sold and explains its figures', asyn
     await pool.getByRole('textbox').fill(search);
     await expect(pool).toContainText(found);
   }
-  await capture(page, 'pool-sold');
+  await inspect(page, 'pool-sold');
   await pool.getByText('Jasprit Bumrah').click();
   await tap(sheet(page), /^3-Wicket Hauls/);
   await expect(sheet(page)).toContainText('Innings with 3 wickets or more.');
   await expect(sheet(page)).toContainText(`Econ · ${bumrah.past.ballsBowled} balls`);
-  await capture(page, 'player-figures');
+  await inspect(page, 'player-figures');
 });

@@ -4,5 +4,5 @@ import { draftCalendar } from '@fcl/server/setup/draftCalendar';
 import type { FastifyInstance } from 'fastify';
 
 export function calendarRoute(app: FastifyInstance): void {
-  route(app, getDraftCalendar, async ({ league }) => draftCalendar(league));
+  route(app, getDraftCalendar, async ({ league }) => draftCalendar(league, app.context.clock.now()));
 }

@@ -5,10 +5,12 @@ import type { League } from '@fcl/server/leagues/league';
 import { createEvent } from 'ics';
 
 /** Its id stays and its sequence rises, so that adding it again moves the event instead of doubling it. */
-export function draftCalendar({ id, name, rules, version }: League) {
+export function draftCalendar({ id, name, rules, createdAt }: League, now: number) {
   const { error, value } = createEvent({
     uid: `draft-${id}`,
-    sequence: version,
+    sequence: Math.floor((now - createdAt) / MINUTE),
+    // The library reads this, though its types leave it out.
+    ...{ timestamp: now },
     productId: 'Fantasy Cricket League',
     title: `${name}: draft night`,
     description: `${rules.teamCount} teams in a live ${rules.draftType} draft. Open the league to enter the room.`,
