@@ -1,94 +1,17 @@
-import { nextMove } from '@fcl/core/autoplay/nextMove';
 import { draftEventSchema } from '@fcl/core/protocol/draftEvents';
 import { draftStateSchema } from '@fcl/core/protocol/draftState';
 import { sumOf } from '@fcl/core/statistics';
-import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { availablePlayers, holdingsOf, squadOf } from './availablePlayers';
 import { evolve } from './evolve';
 import { NEW_DRAFT } from './lobby';
-import { maximumBid, teamOnClock } from './teams';
-import { NIGHT_ACTS } from './testing/nightActs';
-import { rankedPool } from './testing/pools';
-import { auction } from './testing/table';
-
-const pool = rankedPool(16);
-const teamId = fc.constantFrom(...'ABCD');
-const franchise = fc.constantFrom('T', 'U', null);
-
-const anyOptions = fc.record({
-  draftType: fc.constantFrom('snake', 'auction', 'auction'),
-  rtmStyle: fc.constantFrom('match', 'finalRaise'),
-  rosterSize: fc.integer({ min: 3, max: 4 }),
-  rtmCards: fc.integer({ min: 0, max: 2 }),
-  bots: fc.constantFrom('', 'D', 'BC'),
-  loyalties: fc.record({ A: franchise, B: franchise, C: franchise, D: franchise }),
-  seed: fc.nat(),
-});
-
-function whilePaused(type) {
-  return (table, details) => ['pause', type, 'resume'].forEach((each) => table.attempt('A', each, details));
-}
-const byAnyone = (type) => (table, details) => table.attempt(details.teamId, type, details);
-const inTurn = (type) => (table, details) =>
-  table.attempt(teamOnClock(table.state) ?? details.teamId, type, details);
-const PLAYS = ['pick', 'nominate', 'bid', 'pass', 'match', 'raise', 'decline'];
-
-const act = fc.oneof(
-  { weight: 12, arbitrary: fc.constantFrom(...PLAYS.map(inTurn)) },
-  { weight: 8, arbitrary: fc.constant((table) => nextMove(table.state, table.room) && table.step()) },
-  {
-    weight: 3,
-    arbitrary: fc.constantFrom(...[...PLAYS, 'setAuto', 'pause', 'revert', 'hold'].map(byAnyone)),
-  },
-  { weight: 6, arbitrary: fc.constantFrom(...NIGHT_ACTS) },
-  { weight: 2, arbitrary: fc.constantFrom(...['revert', 'voidBid', 'addTime'].map(whilePaused)) },
-  {
-    weight: 2,
-    arbitrary: fc.constant((table, { teamId, playerId, amount }) =>
-      table.instruct(teamId, {
-        queue: [playerId],
-        ceilings: { [table.state.lot?.playerId]: amount },
-        matchLimits: { [playerId]: amount },
-      }),
-    ),
-  },
-  fc.constantFrom(
-    (table) => table.server({ type: 'outage' }),
-    (table) => table.attempt('A', 'reset').length && table.server({ type: 'begin', setup: table.setup }),
-  ),
-);
-
-const anySteps = fc.array(
-  fc.record({
-    act,
-    teamId,
-    playerId: fc.constantFrom(...pool.byId.keys()),
-    amount: fc.integer({ min: 1, max: 1000 }),
-    pickNo: fc.option(fc.integer({ min: 1, max: 16 }), { nil: undefined, freq: 2 }),
-    seconds: fc.integer({ min: 1, max: 300 }),
-    on: fc.boolean(),
-  }),
-  { minLength: 40, maxLength: 160, size: 'max' },
-);
-
-/** Plays random commands, good and bad. A refusal of one of the server's own moves throws. */
-function forAnyDraft({ afterEachStep = () => {}, atTheEnd = () => {} }) {
-  const property = fc.property(anyOptions, anySteps, (options, steps) => {
-    const table = auction({ ...options, pool });
-    for (const { act, ...details } of steps) {
-      const before = table.state;
-      act(table, details);
-      if (table.state !== before) afterEachStep(table.state);
-    }
-    atTheEnd(table);
-  });
-  fc.assert(property, { seed: 2027, numRuns: 100 });
-}
+import { maximumBid } from './teams';
+import { forAnyDraft } from './testing/anyDraft';
 
 test('no player is ever owned twice, or auctioned while owned', () => {
   forAnyDraft({
-    afterEachStep({ picks, lot }) {
-      const playerIds = [...picks.map(({ playerId }) => playerId), lot?.playerId];
+    afterEachStep(state) {
+      const playerIds = [...holdingsOf(state).map(({ playerId }) => playerId), state.lot?.playerId];
       expect(new Set(playerIds).size).toBe(playerIds.length);
     },
   });
@@ -99,12 +22,13 @@ test('budgets, spots and cards are conserved through any reverts', () => {
   forAnyDraft({
     afterEachStep({ teams, picks, rules }) {
       for (const team of teams) {
-        const own = picks.filter((pick) => pick.teamId === team.id);
+        const own = holdingsOf({ picks, rules }).filter(({ teamId }) => teamId === team.id);
+        const cardsUsed = own.filter(
+          (held) => held.viaRtm ?? (rules.retentionsUseRtm && held.price !== null),
+        ).length;
         expect(team.budget + sumOf(own.map(({ price }) => price ?? 0))).toBe(999);
         expect(team.openSpots + own.length).toBe(rules.rosterSize);
-        expect(team.rtmLeft + own.filter(({ viaRtm }) => viaRtm).length).toBe(
-          rules.draftType === 'auction' ? rules.rtmCards : 0,
-        );
+        expect(team.rtmLeft + cardsUsed).toBe(rules.draftType === 'auction' ? rules.rtmCards : 0);
         expect(
           Math.min(team.rtmLeft, team.openSpots, maximumBid(team) - Math.sign(team.openSpots)),
         ).toBeGreaterThanOrEqual(0);
@@ -146,4 +70,63 @@ test('the random drafts hold the commissioner’s every act, and no event holds 
   });
   const nightly = ['playedFor', 'seatChanged', 'called', 'picksAdded', 'corrected', 'playersAdded'];
   expect([...types]).toEqual(expect.arrayContaining(nightly));
+});
+
+/** The ruling, counted afresh: no most is passed, and the spots left can reach every least. */
+function isWithinRules({ squadRules, rosterSize }, squad) {
+  const count = (isOfKind) => squad.filter(isOfKind).length;
+  const roles = Object.entries(squadRules.roles).map(([role, limit]) => ({
+    ...limit,
+    have: count((player) => player.role === role),
+  }));
+  return (
+    count(({ origin }) => origin === 'overseas') <= (squadRules.mostOverseas ?? Infinity) &&
+    squad.every(
+      (one) =>
+        count(({ realTeamId }) => realTeamId === one.realTeamId) <=
+        (squadRules.mostFromFranchise ?? Infinity),
+    ) &&
+    roles.every(({ have, most }) => have <= (most ?? Infinity)) &&
+    sumOf(roles.map(({ have, least }) => Math.max(0, least - have))) <= rosterSize - squad.length
+  );
+}
+
+test('a squad leaves the rules only when no player left would have kept it within them', () => {
+  const seen = { lapses: 0, barredLots: 0, retentions: 0 };
+  function check(state, pool, { teamId, playerId }) {
+    const squad = squadOf(state, pool, teamId);
+    const isLegal = (player) => isWithinRules(state.rules, [...squad, player]);
+    if (!isWithinRules(state.rules, squad) || isLegal(pool.byId.get(playerId))) return;
+    expect(
+      availablePlayers(state, pool)
+        .filter(({ id }) => !id.startsWith('late'))
+        .some(isLegal),
+    ).toBe(false);
+    seen.lapses += 1;
+  }
+  /** A pick or a correction is judged against the picks that stand beside it. */
+  function checkEvent(before, pool, event) {
+    const changed = event.changes?.map(({ pickNo }) => pickNo - 1) ?? [];
+    const sales =
+      event.sales ?? event.changes?.flatMap(({ now }) => now ?? []) ?? (event.type === 'pick' ? [event] : []);
+    const picks = before.picks.filter((_, index) => !changed.includes(index));
+    for (const sale of sales) {
+      const isKept = before.picks.some(
+        ({ teamId, playerId }) => teamId === sale.teamId && playerId === sale.playerId,
+      );
+      if (!isKept) check({ ...before, picks }, pool, sale);
+      picks.push(sale);
+    }
+    seen.barredLots += Number('barredIds' in event);
+    return evolve(before, event);
+  }
+
+  forAnyDraft({
+    atTheEnd(table) {
+      table.attempt('A', 'resume');
+      seen.retentions += table.playOut().rules.retentions.length;
+      table.log.reduce((state, event) => checkEvent(state, table.room.pool, event), NEW_DRAFT);
+    },
+  });
+  expect(Math.min(...Object.values(seen))).toBeGreaterThan(10);
 });
