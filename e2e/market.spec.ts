@@ -201,3 +201,51 @@ test('fault 14: a stale lineup that holds a dropped player is refused', async ({
   await expect(button(page, `Bench ${dropped}`)).toHaveCount(0);
   await expect(button(page, `Bench ${benched}`)).toBeVisible();
 });
+
+test('no screen offers a move that cannot work, and each says why', async ({ server, open }) => {
+  const hours = (count) => server.clock.now() + count * HOUR;
+  const matches = [{ startAt: hours(1) }, { startAt: hours(200), home: 1, away: 2 }];
+  const league = await setUp(server, open, { tournament: await addTournament(server, { matches }) });
+  const { managers: [me, rival, third], freeAgentIds, nameOf, bid, agree } = league;
+  const [won, wanted] = freeAgentIds;
+  await server.advance(2 * HOUR);
+  await playMatch(server, league.tournament.matches[0].id, [{ playerId: wanted, runs: 31, ballsFaced: 20 }], 'live');
+  await bid(rival, won, 5, rival.playerIds[4]);
+  await runWaiversNow(server.context);
+  await bid(me, wanted, 3, me.playerIds[0]);
+
+  const form = await league.visit(me, '/trades');
+  await tap(form, 'Propose a trade');
+  await choose(form, 'Trade with', rival.teamName);
+  for (const playerId of [me.playerIds[0], me.playerIds[1], rival.playerIds[0]]) await tick(form, nameOf(playerId));
+  await agree(me, third);
+
+  await test.step('a ticked player who has gone can be unticked', async () => {
+    await sees(form, 'In an accepted trade: untick to go on');
+    await expect(button(form, 'Send offer')).toBeDisabled();
+    await shown(form, 'You give').scrollIntoViewIfNeeded();
+    await capture(form, 'trade-player-gone');
+    await tick(form, nameOf(me.playerIds[0]));
+    await expect(button(form, 'Send offer')).toBeEnabled();
+  });
+
+  const page = await league.visit(me, '/players');
+  await test.step('players whose move is agreed have no button', async () => {
+    await expect(button(page, `Trade for ${nameOf(rival.playerIds[0])}`)).toBeVisible();
+    await expect(shown(page, /In an accepted trade/)).toHaveCount(2);
+    await expect(button(page, `Trade for ${nameOf(third.playerIds[0])}`)).toHaveCount(0);
+    await capture(page, 'players-held');
+    await box(page, 'Search players').or(page.getByRole('searchbox')).fill(nameOf(won));
+    await sees(page, new RegExp(`Won on waivers by ${rival.teamName}`));
+    await expect(button(page, `Bid for ${nameOf(won)}`)).toHaveCount(0);
+  });
+
+  await test.step('a pending bid says that its drop has gone, and a new one who has nothing left to play', async () => {
+    await page.goto(`/league/${league.leagueId}/waivers?addPlayerId=${wanted}`);
+    await sees(page, /^31 runs in 1 match · v\sTC/);
+    await sees(page, 'As things stand, this bid cannot win. The player to drop is in an accepted trade.');
+    await choose(page, 'Add', nameOf(freeAgentIds[3]));
+    await sees(page, `No matches left for ${nameOf(freeAgentIds[3])}.`);
+    await capture(page, 'waiver-warnings');
+  });
+});

@@ -2,7 +2,7 @@ import { listLeagues } from '@fcl/core/protocol/leagues';
 import { setUpMarket } from '@fcl/server/testing/market';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
-import { box, button } from './support/page';
+import { box, button, openTab, sees } from './support/page';
 
 const offlineNotice = (page) => page.getByRole('alert').filter({ hasText: 'Offline' });
 
@@ -70,4 +70,28 @@ test('an answer that never comes ends in a retry notice, and the retry does not 
   await create.click();
   await expect(page).toHaveURL(/\/settings$/);
   expect(await user.call(listLeagues)).toHaveLength(1);
+});
+
+test('offline, tabs that were never opened show saved data, and their moves are disabled', async ({
+  server,
+  open,
+}) => {
+  const league = await setUpMarket(server);
+  await league.agree(league.managers[2], league.managers[3]);
+  const page = await open(league.managers[0], `/league/${league.leagueId}`);
+  await page.waitForLoadState('networkidle');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Trade accepted');
+  await page.context().setOffline(true);
+  await expect(offlineNotice(page)).toBeVisible();
+
+  await openTab(page, 'Activity');
+  await sees(page, 'Trade accepted');
+  await openTab(page, 'Trades');
+  await sees(page, 'In review');
+  await expect(button(page, 'Propose a trade')).toBeDisabled();
+  await openTab(page, 'Players');
+  for (const move of ['Drop Player 1', 'Trade for Player 2']) await expect(button(page, move)).toBeDisabled();
+  await capture(page, 'offline-players');
+  await openTab(page, 'Free agents');
+  await expect(button(page, 'Bid for Player 21')).toBeDisabled();
 });

@@ -1,3 +1,5 @@
+import { zeroFigures } from '@fcl/core/cricket/figures';
+import { recordScorecard } from '@fcl/server/feed/recordScorecard';
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
 import { setUpLobby } from '@fcl/server/testing/drafts';
 import { batted, setUpSeason } from '@fcl/server/testing/seasons';
@@ -5,9 +7,10 @@ import { addTournament, playMatch, practiceCup } from '@fcl/server/testing/tourn
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
 import { addManagers } from './support/managers';
-import { button, openTab, select, sheet, shown, tap } from './support/page';
+import { button, openTab, sees, select, sheet, shown, tap } from './support/page';
 
 const firstShown = (page, text) => shown(page, text).first();
+const linesIn = (page, name) => sheet(page).getByRole('group', { name, exact: true }).getByRole('button');
 
 test('a league drafts, plays its matches and sees the table move without a reload', async ({
   server,
@@ -71,9 +74,16 @@ test('a league drafts, plays its matches and sees the table move without a reloa
     ]) {
       await tap(page, `${team}, Runs: 30, =1st`);
       await expect(sheet(page)).toContainText('3.5Points');
-      await expect(sheet(page).getByRole('button', { name: /Player/ })).toHaveText([scorer]);
+      await expect(linesIn(page, 'Counted')).toHaveText([scorer]);
       await tap(page, 'Close');
     }
+  });
+
+  await test.step('the drill-down also lists the innings that did not count, and why', async () => {
+    await tap(page, 'Cover Drives, Runs: 30, =1st');
+    await expect(linesIn(page, 'Did not count')).toHaveText([/Player 8.*70.*On the bench/]);
+    await capture(page, 'matchups-uncounted');
+    await tap(page, 'Close');
   });
 
   await test.step('fault 16: a correction from 23 balls to 24 meets the Economy minimum', async () => {
@@ -126,6 +136,7 @@ test('a Practice Cup league follows simulated matches, players and squads', asyn
 
   await openTab(page, 'My Team');
   await expect(firstShown(page, '11 of 11')).toBeVisible();
+  await expect(firstShown(page, /^\d+ runs?.* in \d+ match.* v\s\w+/)).toBeVisible();
   await capture(page, 'my-team');
 
   await openTab(page, 'Matchups');
@@ -135,6 +146,8 @@ test('a Practice Cup league follows simulated matches, players and squads', asyn
   await expect(firstShown(page, /off \d+ balls/)).toBeVisible();
   await capture(page, 'matchups-lines');
   await tap(page, 'Close');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await firstShown(page, /^Scroll sideways for .* and Dis$/).scrollIntoViewIfNeeded();
   await capture(page, 'matchups-table');
   await tap(page, /Simulated.*Live/i);
   await openTab(page, '1st innings');
@@ -161,4 +174,48 @@ test('a Practice Cup league follows simulated matches, players and squads', asyn
   await expect(button(page, /^Bid for/).first()).toHaveAccessibleName(`Bid for ${freeKeeper.name}`);
   await tap(page, `Bid for ${freeKeeper.name}`);
   await expect(page).toHaveURL(new RegExp(`waivers\\?addPlayerId=${freeKeeper.id}`));
+});
+
+test('the league sees what its table waits for, and the commissioner what the host should run', async ({
+  server,
+  open,
+}) => {
+  const { id, managers, tournament } = await setUpSeason(server);
+  const [first, second] = tournament.matches;
+  await server.advance(2 * DAY + 6 * HOUR);
+  const line = (name) => ({ ...zeroFigures(), name, team: 'TA', innings: 1, runs: 9, ballsFaced: 5 });
+  await recordScorecard(server.context, first.id, { status: 'done', lines: ['A Stranger', 'B Unknown'].map(line) });
+  const [commissioner, manager] = [await open(managers[0], `/league/${id}`), await open(managers[1], `/league/${id}`)];
+
+  for (const page of [commissioner, manager])
+    await sees(page, 'Provisional: match 2 has no result yet; 2 players’ figures are waiting.');
+  await sees(commissioner, /^fcl match overdue -t \S+\sfcl link -t \S+$/);
+  await expect(shown(manager, /fcl/)).toHaveCount(0);
+  await capture(commissioner, 'standings-waiting');
+
+  await playMatch(server, second.id, [], 'abandoned');
+  await sees(manager, 'Provisional: 2 players’ figures are waiting.');
+});
+
+test('a live scorecard follows each ball, and stays on the last innings at the result', async ({ server, open }) => {
+  const { id, commissioner, tournament } = await setUpSeason(server);
+  const [match] = tournament.matches;
+  const [opener, chaser, , , , nextIn] = tournament.players.map((player) => player.id);
+  const score = (runs, status, ...more) =>
+    playMatch(server, match.id, [batted(opener, 20), { ...batted(chaser, runs), innings: 2 }, ...more], status);
+  await server.advance(DAY + HOUR);
+  await score(1, 'live');
+  const page = await open(commissioner, `/league/${id}/matchups`);
+  await tap(page, /Live/i);
+  const runsOf = (name, runs) => page.getByRole('group', { name: `${name}, runs: ${runs}`, exact: true });
+
+  for (const runs of [1, 5, 11]) {
+    await score(runs, 'live');
+    await expect(runsOf('Player 2', runs)).toBeVisible();
+  }
+  const newcomer = { ...batted(nextIn, 6), innings: 2 };
+  await score(11, 'live', newcomer);
+  await expect(runsOf('Player 6', 6)).toBeVisible();
+  await score(15, 'done', newcomer);
+  await expect(runsOf('Player 2', 15)).toBeVisible();
 });

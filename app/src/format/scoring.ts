@@ -1,6 +1,6 @@
 import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
 import type { Figures } from '@fcl/core/cricket/figures';
-import type { MatchFormat, MatchSummary } from '@fcl/core/protocol/cricket';
+import type { MatchFormat, MatchSummary, PlayingRecord } from '@fcl/core/protocol/cricket';
 import { placeOf } from '@fcl/core/scoring/rankPoints';
 import { countOf, ordinal } from '@fcl/core/text/phrases';
 import { dotted } from './dotted';
@@ -47,4 +47,14 @@ export function formatLine(figures: Figures): string {
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+/** A player's season in a line, such as "312 runs, 9 wkts in 7 matches"; empty before their first. */
+export function formatSeason(record: PlayingRecord): string {
+  if (record.matches === 0) return '';
+  const figures = [
+    (hasBatted(record) || !hasBowled(record)) && countOf(record.runs, 'run'),
+    hasBowled(record) && countOf(record.wickets, 'wkt'),
+  ];
+  return `${figures.filter(Boolean).join(', ')} in ${countOf(record.matches, 'match', 'matches')}`;
 }

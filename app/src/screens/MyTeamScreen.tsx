@@ -4,7 +4,7 @@ import type { LeagueTabProps } from '@/navigation/routes';
 
 export function MyTeamScreen({ leagueId }: LeagueTabProps) {
   return (
-    <SeasonScreen leagueId={leagueId} surface="light">
+    <SeasonScreen leagueId={leagueId} surface="light" offersMoves>
       <TeamSquad />
     </SeasonScreen>
   );

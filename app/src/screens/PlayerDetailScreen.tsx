@@ -23,21 +23,21 @@ import { useNavigation } from '@react-navigation/native';
 export function PlayerDetailScreen({ route: { params } }: ScreenProps<'PlayerDetail'>) {
   const query = useServerData(playerDetailQuery(params.leagueId, params.playerId));
   return (
-    <SeasonScreen leagueId={params.leagueId} surface="light">
+    <SeasonScreen leagueId={params.leagueId} surface="light" offersMoves>
       <Loaded query={query}>{(player) => <Profile player={player} />}</Loaded>
     </SeasonScreen>
   );
 }
 
 function Profile({ player }: { player: PlayerDetail }) {
-  const move = useMarketMove(player);
+  const { move, hold } = useMarketMove(player);
   const { nextMatch, liveLine, season, past, ghostScores, history } = player;
   const earlier = player.played.filter(({ match }) => match.id !== nextMatch?.id).reverse();
 
   return (
     <>
-      <ProfileBand player={player} />
-      {move && <Button {...move} label={move.spoken} compact />}
+      <ProfileBand player={player} hold={hold} />
+      {move && <Button {...move} label={move.spoken} compact online />}
       {nextMatch && <MatchLine match={nextMatch} totals={liveLine} />}
       {[...ghostScores].reverse().map((ghost, index) => (
         <GhostScoreTiles key={index} ghost={ghost} />

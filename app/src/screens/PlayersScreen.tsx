@@ -1,3 +1,4 @@
+import { marketQuery } from '@/services/market';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
@@ -23,14 +24,15 @@ export function PlayersScreen({ leagueId }: LeagueTabProps) {
   const [filter, setFilter] = useState(EVERY_PLAYER);
   const [isRefreshing, startRefresh] = useTransition();
   const query = useServerData(leaguePlayersQuery(leagueId));
+  const market = useServerData(marketQuery(leagueId)).data;
   const realTeams = useLeagueSetup(leagueId).data?.cricket.realTeams ?? [];
 
   return (
-    <SeasonScreen leagueId={leagueId} surface="light" layout="list">
+    <SeasonScreen leagueId={leagueId} surface="light" offersMoves layout="list">
       <Loaded query={query}>
         {(players) => (
           <FlatList
-            data={findPlayers(players, realTeams, filter)}
+            data={findPlayers(players, realTeams, filter, market)}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <FoundPlayer player={item} sortBy={filter.sortBy} />}
             keyboardShouldPersistTaps="handled"

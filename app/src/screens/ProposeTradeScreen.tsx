@@ -1,3 +1,6 @@
+import { NoMatchesLeft } from '@/components/market/NoMatchesLeft';
+import { useServerNow } from '@/hooks/useServerNow';
+import { MINUTE } from '@fcl/core/time';
 import { serverNow } from '@/api/serverClock';
 import { Button } from '@/components/Button';
 import { Loaded } from '@/components/Loaded';
@@ -24,10 +27,10 @@ import { sidesOf } from '@fcl/core/trades/terms';
 
 type Props = ScreenProps<'ProposeTrade'>;
 
-const whyClosed = (market: MarketView) => proposerRefusal(market, market.myTeamId, serverNow());
-
 export function ProposeTradeScreen(props: Props) {
   const query = useServerData(marketQuery(props.route.params.leagueId));
+  const now = useServerNow(MINUTE, query.data?.rules.tradeDeadlineAt ?? 0);
+  const whyClosed = (market: MarketView) => proposerRefusal(market, market.myTeamId, now);
   if (query.data && !whyClosed(query.data)) return <OfferForm {...props} market={query.data} />;
   return (
     <Screen surface="light">
@@ -44,10 +47,11 @@ function OfferForm({ market, navigation, route }: Props & { market: MarketView }
     partners.some(({ id }) => id === partnerId) ? movablePlayers(market, partnerId) : [];
   const wanted = playersToGet(teamId).filter(({ id }) => id === playerId);
   const initial: Offer = { toTeamId: teamId, give: [], get: wanted.map(({ id }) => id), drops: [] };
+  const check = (offer: Offer) => offerRefusal(market, termsOfOffer(myTeamId, offer), serverNow());
   const form = useForm({
     initial,
     schema: offerSchema,
-    check: (offer) => offerRefusal(market, termsOfOffer(myTeamId, offer), serverNow()),
+    check,
     send: (offer) => proposeTrade(leagueId, offer),
     onDone: () => navigation.popTo('LeagueHome', { leagueId, screen: 'Trades' }),
   });
@@ -56,20 +60,22 @@ function OfferForm({ market, navigation, route }: Props & { market: MarketView }
   const theirs = playersToGet(toTeamId);
   const [mySide] = sidesOf(termsOfOffer(myTeamId, form.values));
   const missing = describeMissingChoice(market, mySide);
+  const obstacle = missing === null ? check(form.values) : null;
 
   // Another swap may need another number of drops.
   const changeSwap = (changes: Partial<Offer>) => form.set({ ...changes, drops: [] });
 
   const footer = (
     <>
-      <Notice message={form.message} />
+      <Notice message={obstacle?.message ?? form.message} />
+      <NoMatchesLeft market={market} playerIds={get} />
       <Text variant="detail" center numberOfLines={2}>
         {missing ?? `${namesOf(market, give)} for ${namesOf(market, get)}`}
       </Text>
       <Button
         online
         label="Send offer"
-        disabled={missing !== null}
+        disabled={missing !== null || obstacle !== null}
         busy={form.isBusy}
         onPress={form.submit}
       />
@@ -85,8 +91,9 @@ function OfferForm({ market, navigation, route }: Props & { market: MarketView }
         value={toTeamId}
         onChange={(chosen) => changeSwap({ toTeamId: chosen, get: [] })}
       />
-      {theirs.length > 0 && (
+      {theirs.length + get.length > 0 && (
         <PlayerPicker
+ market={market}
           label="You get"
           players={theirs}
           value={get}
@@ -94,6 +101,7 @@ function OfferForm({ market, navigation, route }: Props & { market: MarketView }
         />
       )}
       <PlayerPicker
+ market={market}
         label="You give"
         players={movablePlayers(market, myTeamId)}
         value={give}

@@ -4,7 +4,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 export function SquadScreen({ route: { params } }: ScreenProps<'Squad'>) {
   return (
-    <SeasonScreen leagueId={params.leagueId} surface="light">
+    <SeasonScreen leagueId={params.leagueId} surface="light" offersMoves>
       <TeamSquad teamId={params.teamId} />
     </SeasonScreen>
   );

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { playerSchema } from './cricket';
+import { playerSchema, recordSchema } from './cricket';
 import { endpoint } from './endpoint';
 import { id, instant, leagueParams } from './fields';
 import { leaguePhaseSchema, leagueRulesSchema } from './leagueRules';
@@ -42,7 +42,9 @@ const marketSchema = z.object({
 /** All that the waiver and trade rules ask of a league. It is public: no pending claim leaves a mark on it. */
 export type Market = z.infer<typeof marketSchema>;
 
-const marketPlayerSchema = playerSchema.extend({ franchise: z.string(), rank: z.int() });
+const marketPlayerSchema = playerSchema.extend({ franchise: z.string(), rank: z.int(), season: recordSchema,
+  nextMatch: z.object({ startAt: instant, opponent: z.string() }).nullable().describe('The next that could score for a new owner'),
+});
 export type MarketPlayer = z.infer<typeof marketPlayerSchema>;
 
 export const getMarket = endpoint({
@@ -57,6 +59,7 @@ export const getMarket = endpoint({
     isCommissioner: z.boolean(),
     timeZone: z.string(),
     nextRunAt: instant.nullable().describe('Null outside the season, or with no match left to run before'),
+    hasOpenFixtures: z.boolean().describe('Matches remain whose teams are not yet known'),
     players: z.array(marketPlayerSchema).describe('The whole pool, best first'),
   }),
 });

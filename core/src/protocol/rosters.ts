@@ -12,13 +12,11 @@ const leaguePlayerSchema = playerSchema.extend({
   teamId: id.nullable().describe('Null for a free agent'),
   isStarting: z.boolean(),
   isLocked: z.boolean().describe('Their match is under way'),
+  nextMatch: matchSchema.nullable().describe('Their match under way, else their next'),
 });
 export type LeaguePlayer = z.infer<typeof leaguePlayerSchema>;
 
-const rosterPlayerSchema = leaguePlayerSchema.extend({
-  nextMatch: matchSchema.nullable().describe('Their match under way, else their next'),
-  liveLine: totalsSchema.nullable(),
-});
+const rosterPlayerSchema = leaguePlayerSchema.extend({ liveLine: totalsSchema.nullable() });
 export type RosterPlayer = z.infer<typeof rosterPlayerSchema>;
 
 const squadSchema = z.object({

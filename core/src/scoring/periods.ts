@@ -39,6 +39,12 @@ export function firstCountedMatchAt(
   return starts.length > 0 ? Math.min(...starts) : null;
 }
 
+/** The matches in which a player who joined a team now could still score for it. */
+export const matchesAhead = <Fixture extends Timed>(periods: readonly Period[], matches: readonly Fixture[], now: number) =>
+  matches.filter(
+    ({ startAt, status }) => status === 'scheduled' && startAt > now && periods.some((period) => holds(period, startAt)),
+  );
+
 /** A period is settled once its time is up and each of its own matches has a result. */
 export function periodStatus(
   period: Period,

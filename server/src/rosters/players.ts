@@ -3,11 +3,10 @@ import type { LeaguePlayer, PlayerDetail, RosterPlayer, Squad } from '@fcl/core/
 import { lineupRightsRefusal } from '@fcl/core/rosters/lineup';
 import { lockedRealTeamIds, nextMatchOf } from '@fcl/core/rosters/locks';
 import { ghostScores } from '@fcl/core/scoring/ghostScores';
-import { playerRecord } from '@fcl/core/scoring/playerRecord';
 import type { Db } from '@fcl/server/db/database';
 import { findById } from '@fcl/server/findById';
 import { loadTeam, type League } from '@fcl/server/leagues/league';
-import { loadResults } from '@fcl/server/tournaments/results';
+import { loadResults, seasonRecordsOf } from '@fcl/server/tournaments/results';
 import { loadLeaguePool } from './leaguePool';
 import { selectLineupSpots } from './lineups';
 import { loadLockedLineup } from './periodLock';
@@ -15,12 +14,16 @@ import { loadOwners } from './rosters';
 
 /** A league's pool, with the means to say where any of its players stands. */
 async function surveyPool(db: Db, league: League, now: number) {
-  const { matches, format } = await loadResults(db, league.tournamentId);
+  const results = await loadResults(db, league.tournamentId);
+  const { matches, format } = results;
   const owners = await loadOwners(db, league.id);
   const pool = await loadLeaguePool(db, league, owners.keys());
   const starting = await selectLineupSpots(db, league.id).where('toAt', 'is', null).execute();
   const starterIds = new Set(starting.map(({ playerId }) => playerId));
   const locked = lockedRealTeamIds(matches, format, now);
+  const recordOf = seasonRecordsOf(results);
+  const realTeamIds = [...new Set(pool.map(({ realTeamId }) => realTeamId))];
+  const nextMatches = new Map(realTeamIds.map((id) => [id, nextMatchOf(id, matches, format, now)]));
 
   const summarise = ({ id, name, realTeamId, role, origin, photoUrl, rank }: PoolPlayer): LeaguePlayer => ({
     id,
@@ -30,15 +33,16 @@ async function surveyPool(db: Db, league: League, now: number) {
     origin,
     photoUrl,
     rank,
-    season: playerRecord(id, matches),
+    season: recordOf(id),
     teamId: owners.get(id) ?? null,
     isStarting: starterIds.has(id),
     isLocked: locked.includes(realTeamId),
+    nextMatch: nextMatches.get(realTeamId) ?? null,
   });
-  const describe = (player: PoolPlayer): RosterPlayer => {
-    const nextMatch = nextMatchOf(player.realTeamId, matches, format, now) ?? null;
-    return { ...summarise(player), nextMatch, liveLine: nextMatch?.totals.get(player.id) ?? null };
-  };
+  const describe = (player: PoolPlayer): RosterPlayer => ({
+    ...summarise(player),
+    liveLine: nextMatches.get(player.realTeamId)?.totals.get(player.id) ?? null,
+  });
   return { pool, matches, owners, summarise, describe };
 }
 

@@ -1,3 +1,4 @@
+import { NoMatchesLeft } from './NoMatchesLeft';
 import { Button } from '@/components/Button';
 import { ConfirmButton } from '@/components/ConfirmDialog';
 import { Row } from '@/components/Layout';
@@ -71,10 +72,12 @@ function AcceptSheet({ trade, market, now, onClose }: Props & { onClose: () => v
   });
   const [, mySide] = sidesOf({ ...trade, toDrops: form.values.drops });
   const missing = describeMissingChoice(market, mySide);
+  const obstacle = missing === null ? acceptanceRefusal(market, trade, mySide.drops, now) : lapsedOfferRefusal(market, trade, now);
 
   const footer = (
     <>
-      <Notice message={form.message} />
+      <Notice message={obstacle?.message ?? form.message} />
+      <NoMatchesLeft market={market} playerIds={mySide.receives} />
       {missing && (
         <Text variant="detail" center>
           {missing}
@@ -83,7 +86,7 @@ function AcceptSheet({ trade, market, now, onClose }: Props & { onClose: () => v
       <Button
         online
         label="Accept trade"
-        disabled={missing !== null}
+        disabled={missing !== null || obstacle !== null}
         busy={form.isBusy}
         onPress={form.submit}
       />

@@ -1,3 +1,4 @@
+import { claimRefusal } from '@fcl/core/waivers/claim';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { ConfirmButton } from '@/components/ConfirmDialog';
@@ -23,6 +24,7 @@ export function ClaimCard({ claim, market }: { claim: Claim; market: MarketView 
   const [added] = playersOf(market, [claim.addPlayerId]);
   const [dropped] = playersOf(market, [claim.dropPlayerId]);
   const name = added?.name ?? 'A player no longer in the pool';
+  const obstacle = claim.state === 'pending' ? claimRefusal(market, market.myTeamId, claim, []) : null;
 
   const cancelButton = (
     <ConfirmButton
@@ -59,6 +61,7 @@ export function ClaimCard({ claim, market }: { claim: Claim; market: MarketView 
           <Text variant="caption">{formatDateTime(claim.decidedAt)}</Text>
         </>
       )}
+      <Notice mood="attention" message={obstacle && `As things stand, this bid cannot win. ${obstacle.message}`} />
       <Notice message={cancel.error?.message} />
     </ListCard>
   );

@@ -1,3 +1,6 @@
+import { holdRefusal } from '@fcl/core/market/holds';
+import { NoMatchesLeft } from './NoMatchesLeft';
+import { describeForm } from './wording';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { NumberField } from '@/components/NumberField';
@@ -6,12 +9,12 @@ import { UnsavedChanges } from '@/components/UnsavedChanges';
 import { useForm } from '@/hooks/useForm';
 import { placeClaim } from '@/services/waivers';
 import { isFreeAgent, openSpots, teamOf } from '@fcl/core/market/market';
-import type { MarketView } from '@fcl/core/protocol/market';
+import type { MarketPlayer, MarketView } from '@fcl/core/protocol/market';
 import { type Claim, type ClaimTerms, claimTermsSchema } from '@fcl/core/protocol/waivers';
 import { claimRefusal, isSameSwap } from '@fcl/core/waivers/claim';
 import { useState } from 'react';
 import { z } from 'zod';
-import { movablePlayers, playerChoice } from './players';
+import { movablePlayers, playerChoice, playersOf } from './players';
 
 interface Props {
   market: MarketView;
@@ -25,6 +28,19 @@ const schema = claimTermsSchema.extend({ addPlayerId: z.string().min(1, 'Choose 
 const BLANK: ClaimTerms = { addPlayerId: '', dropPlayerId: null, bid: 0 };
 const NO_DROP = { value: null, label: 'Nobody', detail: 'You have an open spot' };
 
+function choiceOf(player: MarketPlayer) {
+  const choice = playerChoice(player);
+  return { ...choice, detail: `${choice.detail}\n${describeForm(player)}` };
+}
+
+/** The chosen player's form or, if they can no longer be chosen, why. */
+function describeChosen(market: MarketView, playerId: string | null, offered: MarketPlayer[]) {
+  const [player] = playersOf(market, [playerId]);
+  if (!player) return undefined;
+  if (offered.includes(player)) return describeForm(player);
+  return `${player.name}: ${holdRefusal(market, player.id)?.message ?? 'No longer available'}.`;
+}
+
 export function ClaimForm({ market, pending, addPlayerId = '', dropPlayerId }: Props) {
   const { leagueId, myTeamId } = market;
   const [placedId, setPlacedId] = useState<string>();
@@ -37,8 +53,8 @@ export function ClaimForm({ market, pending, addPlayerId = '', dropPlayerId }: P
   });
 
   const { faabLeft } = teamOf(market, myTeamId);
-  const freeAgents = market.players.filter(({ id }) => isFreeAgent(market, id)).map(playerChoice);
-  const drops = movablePlayers(market, myTeamId).map(playerChoice);
+  const freeAgents = market.players.filter(({ id }) => isFreeAgent(market, id));
+  const drops = movablePlayers(market, myTeamId);
   const isJustPlaced = form.isSaved && pending.some(({ id }) => id === placedId);
   const isChange = pending.some((claim) => isSameSwap(claim, form.values));
 
@@ -47,13 +63,15 @@ export function ClaimForm({ market, pending, addPlayerId = '', dropPlayerId }: P
       <SelectField
         label="Add"
         placeholder="Choose a free agent"
-        choices={freeAgents}
+        choices={freeAgents.map(choiceOf)}
+        hint={describeChosen(market, form.values.addPlayerId, freeAgents)}
         {...form.field('addPlayerId')}
       />
       <SelectField
         label="Drop, if you win"
         placeholder="Choose one of your players"
-        choices={openSpots(market, myTeamId) > 0 ? [NO_DROP, ...drops] : drops}
+        choices={[...(openSpots(market, myTeamId) > 0 ? [NO_DROP] : []), ...drops.map(choiceOf)]}
+        hint={describeChosen(market, form.values.dropPlayerId, drops)}
         {...form.field('dropPlayerId')}
       />
       <NumberField
@@ -64,6 +82,7 @@ export function ClaimForm({ market, pending, addPlayerId = '', dropPlayerId }: P
         hint="Nobody else sees it. You pay only if you win."
         {...form.field('bid')}
       />
+      <NoMatchesLeft market={market} playerIds={[form.values.addPlayerId]} />
       <Notice message={form.message} />
       <Button online label={isChange ? 'Change bid' : 'Place bid'} busy={form.isBusy} onPress={form.submit} />
       {isJustPlaced && <Notice mood="good" message="Your bid is in for the next run." />}

@@ -1,3 +1,6 @@
+import { holdRefusal } from '@fcl/core/market/holds';
+import { playersOf } from './players';
+import { describeForm } from './wording';
 import { Card } from '@/components/Card';
 import { Field, type FieldProps } from '@/components/Field';
 import { Icon } from '@/components/Icon';
@@ -5,26 +8,26 @@ import { Column } from '@/components/Layout';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Tappable } from '@/components/Tappable';
 import { space } from '@/theme/tokens';
-import type { MarketPlayer } from '@fcl/core/protocol/market';
+import type { MarketPlayer, MarketView } from '@fcl/core/protocol/market';
 import { StyleSheet } from 'react-native';
 
 interface Props extends FieldProps {
+  market: MarketView;
   players: MarketPlayer[];
   value: string[];
   onChange: (playerIds: string[]) => void;
 }
 
-/** Ticks any number of players on a roster. */
-export function PlayerPicker({ players, value, onChange, ...field }: Props) {
+/** Ticks any number of players on a roster. One who was ticked and has since gone stays, first, until unticked. */
+export function PlayerPicker({ market, players, value, onChange, ...field }: Props) {
+  const gone = playersOf(market, value).filter(({ id }) => !players.some((player) => player.id === id));
   return (
     <Field {...field}>
       <Card style={styles.card}>
         <Column role="group" aria-label={field.label} gap={0} style={styles.rows}>
-          {players.map((player) => {
+          {[...gone, ...players].map((player) => {
             const isChosen = value.includes(player.id);
-            // Built from the rows shown, so that a player who has since left drops out of the choice.
-            const toggled = () =>
-              players.map(({ id }) => id).filter((id) => (id === player.id ? !isChosen : value.includes(id)));
+            const toggled = () => (isChosen ? value.filter((id) => id !== player.id) : [...value, player.id]);
             return (
               <Tappable
                 key={player.id}
@@ -37,6 +40,7 @@ export function PlayerPicker({ players, value, onChange, ...field }: Props) {
                   player={player}
                   franchise={player.franchise}
                   note={`Rank ${player.rank}`}
+ footnote={gone.includes(player) ? `${holdRefusal(market, player.id)?.message ?? 'No longer on this roster'}: untick to go on` : describeForm(player)}
                   trailing={
                     <Icon
                       name={isChosen ? 'checkbox' : 'square-outline'}

@@ -43,7 +43,7 @@ const describeRuling = ({ verdict, reason, isOwnTrade }: Ruling) =>
 export function TradeCard(props: Props) {
   const { trade, market } = props;
   const { state, ruling } = trade;
-  const now = useServerNow(MINUTE, trade.reviewEndsAt ?? 0);
+  const now = useServerNow(MINUTE, trade.reviewEndsAt ?? market.rules.tradeDeadlineAt ?? 0);
   const verdicts = market.isCommissioner ? openVerdicts(trade, now) : [];
   const awaitsMyAnswer = state === 'proposed' && trade.toTeamId === market.myTeamId;
 

@@ -1,3 +1,4 @@
+import { describeForm } from './wording';
 import { Column } from '@/components/Layout';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Text } from '@/components/Text';
@@ -8,17 +9,30 @@ import { sidesOf } from '@fcl/core/trades/terms';
 import { useNavigation } from '@react-navigation/native';
 import { playersOf } from './players';
 
+const OPEN = { get: 'get', drop: 'drop' };
+const CALLED_OFF = { get: 'would have got', drop: 'would have dropped' };
+const VERBS: Record<Trade['state'], typeof OPEN> = {
+  proposed: OPEN,
+  inReview: OPEN,
+  accepted: OPEN,
+  done: { get: 'got', drop: 'dropped' },
+  vetoed: CALLED_OFF,
+  rejected: CALLED_OFF,
+  cancelled: CALLED_OFF,
+};
+
 /** What each team gets and drops, my own first. */
 export function TradeSides({ trade, market }: { trade: Trade; market: MarketView }) {
   const { leagueId, myTeamId } = market;
   const navigation = useNavigation();
+  const verbs = VERBS[trade.state];
   const sides = trade.toTeamId === myTeamId ? sidesOf(trade).reverse() : sidesOf(trade);
   const groups = sides.flatMap(({ teamId, receives, drops }) => {
     const heading = (verb: string) =>
       teamId === myTeamId ? `You ${verb}` : `${teamOf(market, teamId).name} ${verb}`;
     return [
-      { heading: heading('get'), players: playersOf(market, receives) },
-      { heading: heading('drop'), players: playersOf(market, drops) },
+      { heading: heading(verbs.get), players: playersOf(market, receives) },
+      { heading: heading(verbs.drop), players: playersOf(market, drops) },
     ];
   });
 
@@ -32,6 +46,7 @@ export function TradeSides({ trade, market }: { trade: Trade; market: MarketView
             key={player.id}
             player={player}
             franchise={player.franchise}
+ footnote={verbs === OPEN ? describeForm(player) : undefined}
             onPress={() => navigation.navigate('PlayerDetail', { leagueId, playerId: player.id })}
           />
         ))}

@@ -21,6 +21,8 @@ function marketOf(myTeamId, isCommissioner = false) {
     role: 'bat',
     franchise: 'MI',
     rank: index + 1,
+    season: { matches: 0 },
+    nextMatch: id === 'a2' ? null : { startAt: 0, opponent: 'CSK' },
   }));
   return { ...market, leagueId: 'league', myTeamId, isCommissioner, players };
 }
@@ -78,4 +80,29 @@ test('on their own trade the commissioner has no vote, and is warned before an o
   expect(screen.queryByText('Your vote')).toBeNull();
   fireEvent.press(button('Override the vote'));
   expect(screen.getByText(/^This is your own trade/)).toBeOnTheScreen();
+});
+
+test('before a trade is accepted, it says who has no matches left', () => {
+  showTrade(testOffer({ give: ['a2'] }), marketOf('B'));
+  fireEvent.press(button('Accept'));
+  expect(screen.getByText('No matches left for Player a2.')).toBeOnTheScreen();
+});
+
+test('Accept is disabled at the deadline itself', () => {
+  jest.useFakeTimers({ now: Date.UTC(2027, 2, 1) });
+  const market = marketOf('B');
+  showTrade(testOffer(), { ...market, rules: { ...market.rules, tradeDeadlineAt: Date.now() + 5000 } });
+  expect(button('Accept')).toBeEnabled();
+  act(() => jest.advanceTimersByTime(5000));
+  expect(button('Accept')).toBeDisabled();
+  jest.useRealTimers();
+});
+
+test.each([
+  ['proposed', 'You get'],
+  ['done', 'You got'],
+  ['rejected', 'You would have got'],
+])('a %s trade says "%s"', (state, heading) => {
+  showTrade(testOffer({ state }), marketOf('A'));
+  expect(screen.getByText(heading)).toBeOnTheScreen();
 });

@@ -1,4 +1,7 @@
-import type { Market } from '@fcl/core/protocol/market';
+import { dotted } from '@/format/dotted';
+import { formatSeason } from '@/format/scoring';
+import { formatDay } from '@/format/time';
+import type { Market, MarketPlayer } from '@fcl/core/protocol/market';
 import { countOf } from '@fcl/core/text/phrases';
 import { dropsNeeded, type Side } from '@fcl/core/trades/terms';
 import { describeThreshold } from '@fcl/core/trades/veto';
@@ -14,3 +17,10 @@ export function describeMissingChoice(market: Market, side: Side): string | null
   const needed = dropsNeeded(market, side);
   return side.drops.length === needed ? null : `Choose ${countOf(needed, 'player')} to drop to make room.`;
 }
+
+/** A player's season so far, and when they could next score for a new owner. */
+export const describeForm = ({ season, nextMatch }: MarketPlayer) =>
+  dotted(
+    formatSeason(season),
+    nextMatch ? `v\u00A0${nextMatch.opponent} ${formatDay(nextMatch.startAt)}` : 'No matches left',
+  );

@@ -1,3 +1,7 @@
+import { dotted } from '@/format/dotted';
+import { formatSeason } from '@/format/scoring';
+import { useIsOnline } from '@/stores/connection';
+import { describeNextMatch } from './nextMatch';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { PlayerRow } from '@/components/PlayerRow';
@@ -14,28 +18,30 @@ import { useMarketMove } from './useMarketMove';
 interface Props {
   player: LeaguePlayer;
   note?: string;
-  footnote?: string;
   /** In a list where only some rows have the button, keeps its place in the others. */
   keepsButtonSpace?: boolean;
   /** Stands before the button that signs, drops or trades for the player. */
   children: ReactNode;
 }
 
-export function LeaguePlayerRow({ player, keepsButtonSpace, children, ...notes }: Props) {
-  const { leagueId, franchiseCode } = useLeagueView();
+export function LeaguePlayerRow({ player, keepsButtonSpace, children, note }: Props) {
+  const view = useLeagueView();
+  const { leagueId, franchiseCode } = view;
+  const isOnline = useIsOnline();
   const navigation = useNavigation();
-  const move = useMarketMove(player);
+  const { move, hold } = useMarketMove(player);
   return (
     <PlayerRow
       player={player}
       franchise={franchiseCode(player.realTeamId)}
-      {...notes}
+      note={hold ?? note}
+      footnote={dotted(formatSeason(player.season), describeNextMatch(player, view))}
       onPress={() => navigation.navigate('PlayerDetail', { leagueId, playerId: player.id })}
       trailing={
         <Row gap="xs" style={!move && keepsButtonSpace && styles.withoutMove}>
           {children}
           {move && (
-            <Tappable aria-label={move.spoken} onPress={move.onPress} style={styles.move}>
+            <Tappable aria-label={move.spoken} disabled={!isOnline} onPress={move.onPress} style={styles.move}>
               <Icon name={move.icon} size={18} />
               <Text variant="caption" tone="accent">
                 {move.label}

@@ -1,3 +1,4 @@
+import { describeNextMatch } from './nextMatch';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
@@ -5,8 +6,6 @@ import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { ChoiceSheet } from '@/components/SelectField';
 import { roleLabel } from '@/format/cricket';
-import { dotted } from '@/format/dotted';
-import { formatLine } from '@/format/scoring';
 import { formatDateTime } from '@/format/time';
 import { useAction } from '@/hooks/useAction';
 import { saveLineup } from '@/services/rosters';
@@ -16,16 +15,7 @@ import { lineupRefusal, starterIdsOf } from '@fcl/core/rosters/lineup';
 import { countOf } from '@fcl/core/text/phrases';
 import { useState } from 'react';
 import { LeaguePlayerRow } from './LeaguePlayerRow';
-import { type LeagueView, useLeagueView } from './leagueView';
-
-function describeNextMatch(player: RosterPlayer, { league, versus }: LeagueView): string | undefined {
-  const { nextMatch, liveLine, isLocked } = player;
-  if (league.phase !== 'season') return undefined;
-  if (!nextMatch) return 'No match ahead';
-  const start = formatDateTime(nextMatch.startAt).replaceAll(' ', '\u00A0');
-  const progress = liveLine ? `Live:\u00A0${formatLine(liveLine)}` : 'Under\u00A0way';
-  return `${versus(nextMatch, player)} ${isLocked ? progress : start}`;
-}
+import { useLeagueView } from './leagueView';
 
 function describeLineupRules({
   lineupLock,
@@ -88,7 +78,7 @@ export function Lineup({
       scoresNow !== player.isStarting && (scoresNow ? 'Scores this period' : 'Starts next period');
     return (
       <Column key={player.id} gap="xs">
-        <LeaguePlayerRow player={player} footnote={dotted(waiting, describeNextMatch(player, view))}>
+        <LeaguePlayerRow player={player} note={waiting || undefined}>
           {canSetLineup && isLocked && <Badge label="Locked" />}
           {canSetLineup && !isLocked && (
             <Button

@@ -1,3 +1,4 @@
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
 import { Column, Row } from '@/components/Layout';
 import { SearchBox } from '@/components/SearchBox';
 import { Segments } from '@/components/Segments';
@@ -27,7 +28,10 @@ export function PlayerFilters({ filter, onChange }: Props) {
     label: shortCode,
     detail: name,
   }));
-  const categories = enabledCategories.map(categoryChoice);
+  const categories = [
+    ...enabledCategories.map(categoryChoice),
+    ...CATEGORY_IDS.filter((id) => !enabledCategories.includes(id)).map((id) => ({ ...categoryChoice(id), detail: 'Not counted in this league' })),
+  ];
 
   return (
     <Column>

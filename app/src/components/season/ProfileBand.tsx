@@ -1,3 +1,4 @@
+import { dotted } from '@/format/dotted';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Column, Row } from '@/components/Layout';
@@ -9,7 +10,7 @@ import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
 import { StyleSheet } from 'react-native';
 import { useLeagueView } from './leagueView';
 
-export function ProfileBand({ player }: { player: LeaguePlayer }) {
+export function ProfileBand({ player, hold }: { player: LeaguePlayer; hold?: string }) {
   const { teamName, franchiseName } = useLeagueView();
   const { name, role, rank, realTeamId, teamId, isStarting } = player;
   return (
@@ -29,7 +30,7 @@ export function ProfileBand({ player }: { player: LeaguePlayer }) {
           <Badge label={`Rank ${rank}`} />
         </Row>
         <Text variant="label" tone="accent" center>
-          {teamId ? `${isStarting ? 'Starting' : 'On the bench'} for ${teamName(teamId)}` : 'Free agent'}
+          {dotted(teamId && `${isStarting ? 'Starting' : 'On the bench'} for ${teamName(teamId)}`, hold) || 'Free agent'}
         </Text>
       </Column>
     </Surface>

@@ -1,3 +1,5 @@
+import { useServerData } from '@/hooks/useServerData';
+import { marketQuery } from '@/services/market';
 import { useLeagueSetup } from '@/components/league/useLeagueSetup';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
@@ -7,14 +9,18 @@ import { LeagueViewContext, viewLeague } from './leagueView';
 /** A screen whose parts can call `useLeagueView`. */
 export function SeasonScreen({
   leagueId,
+  offersMoves = false,
   children,
   ...screen
-}: ComponentProps<typeof Screen> & { leagueId: string }) {
+}: ComponentProps<typeof Screen> & { leagueId: string;
+/** It has buttons to bid, drop or trade. */
+offersMoves?: boolean }) {
   const query = useLeagueSetup(leagueId);
+  const market = useServerData({ ...marketQuery(leagueId), enabled: offersMoves }).data;
   return (
     <Screen {...screen}>
       <Loaded query={query}>
-        {(setup) => <LeagueViewContext value={viewLeague(setup)}>{children}</LeagueViewContext>}
+        {(setup) => <LeagueViewContext value={viewLeague(setup, market)}>{children}</LeagueViewContext>}
       </Loaded>
     </Screen>
   );

@@ -1,9 +1,10 @@
+import type { Market } from '@fcl/core/protocol/market';
 import type { LeagueSetup } from '@/components/league/useLeagueSetup';
 import type { Match, Player } from '@fcl/core/protocol/cricket';
 import { createContext, use } from 'react';
 
 /** A league with the names of its teams, franchises and matches. */
-export function viewLeague({ league, cricket: { realTeams } }: LeagueSetup) {
+export function viewLeague({ league, cricket: { realTeams } }: LeagueSetup, market?: Market) {
   const team = (teamId: string) => league.teams.find(({ id }) => id === teamId);
   const franchise = (realTeamId: string | null) => realTeams.find(({ id }) => id === realTeamId);
   const franchiseCode = (realTeamId: string | null) => franchise(realTeamId)?.shortCode ?? 'TBC';
@@ -11,6 +12,8 @@ export function viewLeague({ league, cricket: { realTeams } }: LeagueSetup) {
     league,
     leagueId: league.id,
     realTeams,
+    /** Absent until it has loaded: no screen waits for it. */
+    market,
     teamName: (teamId: string) => team(teamId)?.name ?? 'A team',
     managerName: (teamId: string) => team(teamId)?.managerName ?? 'Unmanaged',
     franchiseCode,

@@ -1,15 +1,30 @@
+import { useServerNow } from '@/hooks/useServerNow';
+import { holdRefusal } from '@fcl/core/market/holds';
+import { MINUTE } from '@fcl/core/time';
 import type { ButtonProps } from '@/components/Button';
 import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
 import { tradingClosedRefusal } from '@fcl/core/trades/offer';
-import { useNavigation } from '@react-navigation/native';
-import { useLeagueView } from './leagueView';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { type LeagueView, useLeagueView } from './leagueView';
 
 type MarketMove = Required<Pick<ButtonProps, 'label' | 'spoken' | 'icon' | 'kind' | 'onPress'>>;
 
-/** My way to sign, drop or trade for a player, if there is one. */
-export function useMarketMove({ id: playerId, name, teamId }: LeaguePlayer): MarketMove | null {
-  const { league, leagueId } = useLeagueView();
+/** My way to sign, drop or trade for a player, if there is one; or the agreed move that rules it out. */
+export function useMarketMove(player: LeaguePlayer): { move: MarketMove | null; hold?: string } {
+  const view = useLeagueView();
   const navigation = useNavigation();
+  const now = useServerNow(MINUTE, view.league.rules.tradeDeadlineAt ?? 0);
+  const hold = view.market && holdRefusal(view.market, player.id);
+  if (hold) return { move: null, hold: hold.message };
+  return { move: moveFor(player, view, navigation, now) };
+}
+
+function moveFor(
+  { id: playerId, name, teamId }: LeaguePlayer,
+  { league, leagueId }: LeagueView,
+  navigation: Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>,
+  now: number,
+): MarketMove | null {
   if (league.phase !== 'season') return null;
   if (teamId === null) {
     return {
@@ -30,7 +45,7 @@ export function useMarketMove({ id: playerId, name, teamId }: LeaguePlayer): Mar
     };
   }
   const isManaged = league.teams.some((team) => team.id === teamId && team.isManaged);
-  if (!isManaged || tradingClosedRefusal(league, league.now)) return null;
+  if (!isManaged || tradingClosedRefusal(league, now)) return null;
   return {
     label: 'Trade',
     spoken: `Trade for ${name}`,
