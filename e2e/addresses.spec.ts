@@ -54,6 +54,7 @@ test('with no active tournament, Home is the Off-season page, which names the wi
   await expect.poll(async () => (await managers[0].call(listLeagues))[0].phase).toBe('ended');
   const page = await open(managers[0]);
   await expect(page.getByText('Night Watchmen won the title.')).toBeVisible();
+  await expect(page.getByText('You finished 2nd of 4.')).toBeVisible();
   await expect(page.getByText('will return for the next season')).toBeVisible();
   await expect(page.getByRole('button')).toHaveAccessibleName('Settings');
   await capture(page, 'off-season');

@@ -206,10 +206,21 @@ test('no screen offers a move that cannot work, and each says why', async ({ ser
   const hours = (count) => server.clock.now() + count * HOUR;
   const matches = [{ startAt: hours(1) }, { startAt: hours(200), home: 1, away: 2 }];
   const league = await setUp(server, open, { tournament: await addTournament(server, { matches }) });
-  const { managers: [me, rival, third], freeAgentIds, nameOf, bid, agree } = league;
+  const {
+    managers: [me, rival, third],
+    freeAgentIds,
+    nameOf,
+    bid,
+    agree,
+  } = league;
   const [won, wanted] = freeAgentIds;
   await server.advance(2 * HOUR);
-  await playMatch(server, league.tournament.matches[0].id, [{ playerId: wanted, runs: 31, ballsFaced: 20 }], 'live');
+  await playMatch(
+    server,
+    league.tournament.matches[0].id,
+    [{ playerId: wanted, runs: 31, ballsFaced: 20 }],
+    'live',
+  );
   await bid(rival, won, 5, rival.playerIds[4]);
   await runWaiversNow(server.context);
   await bid(me, wanted, 3, me.playerIds[0]);
@@ -217,7 +228,8 @@ test('no screen offers a move that cannot work, and each says why', async ({ ser
   const form = await league.visit(me, '/trades');
   await tap(form, 'Propose a trade');
   await choose(form, 'Trade with', rival.teamName);
-  for (const playerId of [me.playerIds[0], me.playerIds[1], rival.playerIds[0]]) await tick(form, nameOf(playerId));
+  for (const playerId of [me.playerIds[0], me.playerIds[1], rival.playerIds[0]])
+    await tick(form, nameOf(playerId));
   await agree(me, third);
 
   await test.step('a ticked player who has gone can be unticked', async () => {

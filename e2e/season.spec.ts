@@ -1,6 +1,6 @@
 import { zeroFigures } from '@fcl/core/cricket/figures';
-import { recordScorecard } from '@fcl/server/feed/recordScorecard';
 import { DAY, HOUR, MINUTE } from '@fcl/core/time';
+import { recordScorecard } from '@fcl/server/feed/recordScorecard';
 import { setUpLobby } from '@fcl/server/testing/drafts';
 import { batted, setUpSeason } from '@fcl/server/testing/seasons';
 import { addTournament, playMatch, practiceCup } from '@fcl/server/testing/tournaments';
@@ -184,8 +184,14 @@ test('the league sees what its table waits for, and the commissioner what the ho
   const [first, second] = tournament.matches;
   await server.advance(2 * DAY + 6 * HOUR);
   const line = (name) => ({ ...zeroFigures(), name, team: 'TA', innings: 1, runs: 9, ballsFaced: 5 });
-  await recordScorecard(server.context, first.id, { status: 'done', lines: ['A Stranger', 'B Unknown'].map(line) });
-  const [commissioner, manager] = [await open(managers[0], `/league/${id}`), await open(managers[1], `/league/${id}`)];
+  await recordScorecard(server.context, first.id, {
+    status: 'done',
+    lines: ['A Stranger', 'B Unknown'].map(line),
+  });
+  const [commissioner, manager] = [
+    await open(managers[0], `/league/${id}`),
+    await open(managers[1], `/league/${id}`),
+  ];
 
   for (const page of [commissioner, manager])
     await sees(page, 'Provisional: match 2 has no result yet; 2 players’ figures are waiting.');
@@ -197,12 +203,20 @@ test('the league sees what its table waits for, and the commissioner what the ho
   await sees(manager, 'Provisional: 2 players’ figures are waiting.');
 });
 
-test('a live scorecard follows each ball, and stays on the last innings at the result', async ({ server, open }) => {
+test('a live scorecard follows each ball, and stays on the last innings at the result', async ({
+  server,
+  open,
+}) => {
   const { id, commissioner, tournament } = await setUpSeason(server);
   const [match] = tournament.matches;
   const [opener, chaser, , , , nextIn] = tournament.players.map((player) => player.id);
   const score = (runs, status, ...more) =>
-    playMatch(server, match.id, [batted(opener, 20), { ...batted(chaser, runs), innings: 2 }, ...more], status);
+    playMatch(
+      server,
+      match.id,
+      [batted(opener, 20), { ...batted(chaser, runs), innings: 2 }, ...more],
+      status,
+    );
   await server.advance(DAY + HOUR);
   await score(1, 'live');
   const page = await open(commissioner, `/league/${id}/matchups`);

@@ -3,9 +3,11 @@ import { HomeHeader } from '@/components/home/HomeHeader';
 import { Icon } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { space } from '@/theme/tokens';
 import type { LeagueSummary } from '@fcl/core/protocol/leagues';
 import { describeTitle } from '@fcl/core/scoring/leagueEnd';
+import { ordinal } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,7 +34,13 @@ export function OffSeasonScreen({ name, leagues = [] }: Props) {
             leading={<Icon name="trophy-outline" size={28} />}
             title={describeTitle(league.winnerNames)}
             subline={`${league.name} · ${titleOf(league.tournament)}`}
-          />
+          >
+            {league.myPlace && (
+              <Text variant="label">
+                You finished {ordinal(league.myPlace)} of {league.teamsJoined}.
+              </Text>
+            )}
+          </ListCard>
         ))}
       </View>
     </Screen>

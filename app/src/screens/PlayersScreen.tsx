@@ -1,4 +1,3 @@
-import { marketQuery } from '@/services/market';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
@@ -11,6 +10,7 @@ import { SeasonScreen } from '@/components/season/SeasonScreen';
 import { Text } from '@/components/Text';
 import { useServerData } from '@/hooks/useServerData';
 import type { LeagueTabProps } from '@/navigation/routes';
+import { marketQuery } from '@/services/market';
 import { leaguePlayersQuery } from '@/services/rosters';
 import { space } from '@/theme/tokens';
 import { CATEGORIES } from '@fcl/core/cricket/categories';

@@ -1,10 +1,8 @@
-import { NoMatchesLeft } from '@/components/market/NoMatchesLeft';
-import { useServerNow } from '@/hooks/useServerNow';
-import { MINUTE } from '@fcl/core/time';
 import { serverNow } from '@/api/serverClock';
 import { Button } from '@/components/Button';
 import { Loaded } from '@/components/Loaded';
 import { DropPicker } from '@/components/market/DropPicker';
+import { NoMatchesLeft } from '@/components/market/NoMatchesLeft';
 import { PlayerPicker } from '@/components/market/PlayerPicker';
 import { movablePlayers, namesOf } from '@/components/market/players';
 import { WhileOpen } from '@/components/market/WhileOpen';
@@ -17,11 +15,13 @@ import { UnsavedChanges } from '@/components/UnsavedChanges';
 import { namedChoice } from '@/format/choices';
 import { useForm } from '@/hooks/useForm';
 import { useServerData } from '@/hooks/useServerData';
+import { useServerNow } from '@/hooks/useServerNow';
 import type { ScreenProps } from '@/navigation/routes';
 import { marketQuery } from '@/services/market';
 import { proposeTrade } from '@/services/trades';
 import type { MarketView } from '@fcl/core/protocol/market';
 import { type Offer, offerSchema } from '@fcl/core/protocol/trades';
+import { MINUTE } from '@fcl/core/time';
 import { offerRefusal, proposerRefusal, termsOfOffer, tradePartners } from '@fcl/core/trades/offer';
 import { sidesOf } from '@fcl/core/trades/terms';
 
@@ -93,7 +93,7 @@ function OfferForm({ market, navigation, route }: Props & { market: MarketView }
       />
       {theirs.length + get.length > 0 && (
         <PlayerPicker
- market={market}
+          market={market}
           label="You get"
           players={theirs}
           value={get}
@@ -101,7 +101,7 @@ function OfferForm({ market, navigation, route }: Props & { market: MarketView }
         />
       )}
       <PlayerPicker
- market={market}
+        market={market}
         label="You give"
         players={movablePlayers(market, myTeamId)}
         value={give}

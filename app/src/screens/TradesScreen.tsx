@@ -55,7 +55,7 @@ function Trades({ market, trades }: { market: MarketView; trades: TradeView[] })
       )}
       <WhileOpen closed={proposerRefusal(market, myTeamId, now)}>
         <Button
- online
+          online
           kind={hasOfferToAnswer ? 'secondary' : 'primary'}
           icon="swap-horizontal-outline"
           label="Propose a trade"

@@ -1,4 +1,5 @@
 import { useSession } from '@/stores/session';
+import { testMarket } from '@fcl/core/market/testing/examples';
 import { INITIAL_RULES } from '@fcl/core/protocol/leagueRules';
 import { standingsOf } from '@fcl/core/scoring/standings';
 import { onDay, season, totals } from '@fcl/core/scoring/testing/examples';
@@ -48,6 +49,7 @@ export function answerForSeason(changes = {}, matches = []) {
     'GET /leagues/league': { data: league },
     'GET /leagues/league/standings': { data: standingsOf(season(), matches, onDay(2)) },
     'GET /tournaments/cup': { data: { tournament, realTeams, matches: [] } },
+    'GET /leagues/league/market': { data: testMarket() },
     'GET /me/attention': { data: [] },
   };
 }

@@ -48,6 +48,7 @@ const leagueSummarySchema = leagueBasics.extend({
   myTeamName: z.string(),
   teamsJoined: z.int(),
   winnerNames: z.array(z.string()).describe('The teams that hold the title; none until the league ends'),
+  myPlace: z.int().nullable().describe('Where my team finished, once the league has a winner'),
 });
 export type LeagueSummary = z.infer<typeof leagueSummarySchema>;
 

@@ -42,8 +42,14 @@ const marketSchema = z.object({
 /** All that the waiver and trade rules ask of a league. It is public: no pending claim leaves a mark on it. */
 export type Market = z.infer<typeof marketSchema>;
 
-const marketPlayerSchema = playerSchema.extend({ franchise: z.string(), rank: z.int(), season: recordSchema,
-  nextMatch: z.object({ startAt: instant, opponent: z.string() }).nullable().describe('The next that could score for a new owner'),
+const marketPlayerSchema = playerSchema.extend({
+  franchise: z.string(),
+  rank: z.int(),
+  season: recordSchema,
+  nextMatch: z
+    .object({ startAt: instant, opponent: z.string() })
+    .nullable()
+    .describe('The next that could score for a new owner'),
 });
 export type MarketPlayer = z.infer<typeof marketPlayerSchema>;
 

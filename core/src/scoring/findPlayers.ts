@@ -1,6 +1,6 @@
 import { dealFor } from '@fcl/core/market/market';
-import type { Market } from '@fcl/core/protocol/market';
 import type { RealTeam } from '@fcl/core/protocol/cricket';
+import type { Market } from '@fcl/core/protocol/market';
 import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
 import { NO_FILTER, filterPlayers, type PoolFilter } from '@fcl/core/tournament/poolFilter';
 import { bestFirst } from './rankPoints';

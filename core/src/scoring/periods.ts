@@ -40,9 +40,14 @@ export function firstCountedMatchAt(
 }
 
 /** The matches in which a player who joined a team now could still score for it. */
-export const matchesAhead = <Fixture extends Timed>(periods: readonly Period[], matches: readonly Fixture[], now: number) =>
+export const matchesAhead = <Fixture extends Timed>(
+  periods: readonly Period[],
+  matches: readonly Fixture[],
+  now: number,
+) =>
   matches.filter(
-    ({ startAt, status }) => status === 'scheduled' && startAt > now && periods.some((period) => holds(period, startAt)),
+    ({ startAt, status }) =>
+      status === 'scheduled' && startAt > now && periods.some((period) => holds(period, startAt)),
   );
 
 /** A period is settled once its time is up and each of its own matches has a result. */

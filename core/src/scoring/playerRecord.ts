@@ -2,7 +2,10 @@ import { sumTotals, type Totals } from '@fcl/core/cricket/figures';
 import type { PlayingRecord } from '@fcl/core/protocol/cricket';
 import type { ScoredMatch } from './season';
 
-const recordOf = (played: readonly Totals[]): PlayingRecord => ({ ...sumTotals(played), matches: played.length });
+const recordOf = (played: readonly Totals[]): PlayingRecord => ({
+  ...sumTotals(played),
+  matches: played.length,
+});
 
 export const playerRecord = (playerId: string, matches: readonly ScoredMatch[]) =>
   recordOf(matches.flatMap((match) => match.totals.get(playerId) ?? []));

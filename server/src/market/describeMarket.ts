@@ -18,11 +18,15 @@ export async function describeMarket(db: Db, { league, team }: Membership, now: 
   const recordOf = seasonRecordsOf(results);
   const ahead = matchesAhead(await loadPeriods(db, league.id), results.matches, now);
   const realTeams = await loadRealTeams(db, league.tournamentId);
-  const codeOf = (realTeamId: string | null) => realTeams.find(({ id }) => id === realTeamId)?.shortCode ?? 'TBC';
+  const codeOf = (realTeamId: string | null) =>
+    realTeams.find(({ id }) => id === realTeamId)?.shortCode ?? 'TBC';
   const franchises = new Map(
     realTeams.map(({ id, shortCode }) => {
       const next = ahead.find(({ homeId, awayId }) => homeId === id || awayId === id);
-      const nextMatch = next && { startAt: next.startAt, opponent: codeOf(next.homeId === id ? next.awayId : next.homeId) };
+      const nextMatch = next && {
+        startAt: next.startAt,
+        opponent: codeOf(next.homeId === id ? next.awayId : next.homeId),
+      };
       return [id, { franchise: shortCode, nextMatch: nextMatch ?? null }];
     }),
   );

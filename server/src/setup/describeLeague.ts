@@ -9,10 +9,13 @@ import { loadFirstCountedMatchAt, loadPeriods } from '@fcl/server/leagues/period
 import { loadStandings } from '@fcl/server/scoring/standings';
 import { loadTournament } from '@fcl/server/tournaments/tournament';
 
-async function loadWinnerNames(db: Db, league: League, now: number): Promise<string[]> {
-  if (league.phase !== 'ended') return [];
-  const winnerIds = winnerIdsOf(await loadStandings(db, league, now));
-  return (await loadTeams(db, league.id)).filter(({ id }) => winnerIds.includes(id)).map(({ name }) => name);
+async function loadOutcome(db: Db, league: League, myTeamId: string, now: number) {
+  if (league.phase !== 'ended') return { winnerNames: [], myPlace: null };
+  const standings = await loadStandings(db, league, now);
+  const winnerIds = winnerIdsOf(standings);
+  const winners = (await loadTeams(db, league.id)).filter(({ id }) => winnerIds.includes(id));
+  const mine = winners.length > 0 ? standings.rows.find(({ teamId }) => teamId === myTeamId) : undefined;
+  return { winnerNames: winners.map(({ name }) => name), myPlace: mine?.place ?? null };
 }
 
 export async function summarizeLeaguesOf(db: Db, userId: string, now: number): Promise<LeagueSummary[]> {
@@ -42,7 +45,7 @@ export async function summarizeLeaguesOf(db: Db, userId: string, now: number): P
       ...league,
       tournament: await loadTournament(db, league.tournamentId),
       isCommissioner: league.commissionerId === userId,
-      winnerNames: await loadWinnerNames(db, league, now),
+      ...(await loadOutcome(db, league, row.myTeamId, now)),
     });
   }
   return summaries;

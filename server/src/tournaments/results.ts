@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
-import { playerRecords } from '@fcl/core/scoring/playerRecord';
 import type { MatchFormat } from '@fcl/core/protocol/cricket';
 import { matchScoreSchema } from '@fcl/core/protocol/scoring';
+import { playerRecords } from '@fcl/core/scoring/playerRecord';
 import { isCounted, type PlayerLine, type ScoredMatch, scoreMatch } from '@fcl/core/scoring/season';
 import type { Db } from '@fcl/server/db/database';
 import { LRUCache } from 'lru-cache';
@@ -22,7 +22,9 @@ type StoredLine = PlayerLine & { position: number };
 
 const MATCHES_BETWEEN_YIELDS = 20;
 
-const heldByTournament = new LRUCache<string, { matchesVersion: number; matches: ScoredMatch[] }>({ max: 32 });
+const heldByTournament = new LRUCache<string, { matchesVersion: number; matches: ScoredMatch[] }>({
+  max: 32,
+});
 const heldByMatch = new LRUCache<string, { version: number; match: ScoredMatch }>({ max: 10_000 });
 const linesByMatch = new WeakMap<ScoredMatch, StoredLine[]>();
 const recordsByMatches = new WeakMap<Results['matches'], ReturnType<typeof playerRecords>>();
@@ -46,7 +48,10 @@ async function readMatches(db: Db, tournamentId: string): Promise<ScoredMatch[]>
     let held = heldByMatch.get(stored.id);
     if (held?.version !== stored.version) {
       const lines = isCounted(stored) ? await loadLines(db, stored.id) : [];
-      held = { version: stored.version, match: scoreMatch(matchScoreSchema.parse(stored), lines, stored.resultAt) };
+      held = {
+        version: stored.version,
+        match: scoreMatch(matchScoreSchema.parse(stored), lines, stored.resultAt),
+      };
       heldByMatch.set(stored.id, held);
       linesByMatch.set(held.match, lines);
       if (++readCount % MATCHES_BETWEEN_YIELDS === 0) await setImmediate();

@@ -1,4 +1,3 @@
-import { NoMatchesLeft } from './NoMatchesLeft';
 import { Button } from '@/components/Button';
 import { ConfirmButton } from '@/components/ConfirmDialog';
 import { Row } from '@/components/Layout';
@@ -14,6 +13,7 @@ import { acceptanceRefusal, lapsedOfferRefusal } from '@fcl/core/trades/offer';
 import { sidesOf } from '@fcl/core/trades/terms';
 import { useState } from 'react';
 import { DropPicker } from './DropPicker';
+import { NoMatchesLeft } from './NoMatchesLeft';
 import { namesOf } from './players';
 import { describeMissingChoice, describeReview } from './wording';
 
@@ -72,7 +72,10 @@ function AcceptSheet({ trade, market, now, onClose }: Props & { onClose: () => v
   });
   const [, mySide] = sidesOf({ ...trade, toDrops: form.values.drops });
   const missing = describeMissingChoice(market, mySide);
-  const obstacle = missing === null ? acceptanceRefusal(market, trade, mySide.drops, now) : lapsedOfferRefusal(market, trade, now);
+  const obstacle =
+    missing === null
+      ? acceptanceRefusal(market, trade, mySide.drops, now)
+      : lapsedOfferRefusal(market, trade, now);
 
   const footer = (
     <>

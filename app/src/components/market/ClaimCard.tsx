@@ -1,4 +1,3 @@
-import { claimRefusal } from '@fcl/core/waivers/claim';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { ConfirmButton } from '@/components/ConfirmDialog';
@@ -10,6 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { cancelClaim } from '@/services/waivers';
 import type { MarketView } from '@fcl/core/protocol/market';
 import type { Claim } from '@fcl/core/protocol/waivers';
+import { claimRefusal } from '@fcl/core/waivers/claim';
 import { playersOf } from './players';
 
 const MOODS = { won: 'good', lost: 'bad', invalid: 'bad', cancelled: 'neutral' } as const;
@@ -61,7 +61,10 @@ export function ClaimCard({ claim, market }: { claim: Claim; market: MarketView 
           <Text variant="caption">{formatDateTime(claim.decidedAt)}</Text>
         </>
       )}
-      <Notice mood="attention" message={obstacle && `As things stand, this bid cannot win. ${obstacle.message}`} />
+      <Notice
+        mood="attention"
+        message={obstacle && `As things stand, this bid cannot win. ${obstacle.message}`}
+      />
       <Notice message={cancel.error?.message} />
     </ListCard>
   );

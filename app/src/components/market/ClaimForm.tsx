@@ -1,6 +1,3 @@
-import { holdRefusal } from '@fcl/core/market/holds';
-import { NoMatchesLeft } from './NoMatchesLeft';
-import { describeForm } from './wording';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { NumberField } from '@/components/NumberField';
@@ -8,13 +5,16 @@ import { SelectField } from '@/components/SelectField';
 import { UnsavedChanges } from '@/components/UnsavedChanges';
 import { useForm } from '@/hooks/useForm';
 import { placeClaim } from '@/services/waivers';
+import { holdRefusal } from '@fcl/core/market/holds';
 import { isFreeAgent, openSpots, teamOf } from '@fcl/core/market/market';
 import type { MarketPlayer, MarketView } from '@fcl/core/protocol/market';
 import { type Claim, type ClaimTerms, claimTermsSchema } from '@fcl/core/protocol/waivers';
 import { claimRefusal, isSameSwap } from '@fcl/core/waivers/claim';
 import { useState } from 'react';
 import { z } from 'zod';
+import { NoMatchesLeft } from './NoMatchesLeft';
 import { movablePlayers, playerChoice, playersOf } from './players';
+import { describeForm } from './wording';
 
 interface Props {
   market: MarketView;

@@ -16,7 +16,7 @@ export function DropPicker({ market, side, onChange }: Props) {
   if (needed === 0 && side.drops.length === 0) return null;
   return (
     <PlayerPicker
- market={market}
+      market={market}
       label={`Drop ${countOf(needed, 'player')} to make room`}
       hint="Nobody is dropped unless the trade goes through."
       players={movablePlayers(market, side.teamId).filter(({ id }) => !side.sends.includes(id))}

@@ -1,6 +1,3 @@
-import { holdRefusal } from '@fcl/core/market/holds';
-import { playersOf } from './players';
-import { describeForm } from './wording';
 import { Card } from '@/components/Card';
 import { Field, type FieldProps } from '@/components/Field';
 import { Icon } from '@/components/Icon';
@@ -8,8 +5,11 @@ import { Column } from '@/components/Layout';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Tappable } from '@/components/Tappable';
 import { space } from '@/theme/tokens';
+import { holdRefusal } from '@fcl/core/market/holds';
 import type { MarketPlayer, MarketView } from '@fcl/core/protocol/market';
 import { StyleSheet } from 'react-native';
+import { playersOf } from './players';
+import { describeForm } from './wording';
 
 interface Props extends FieldProps {
   market: MarketView;
@@ -40,7 +40,11 @@ export function PlayerPicker({ market, players, value, onChange, ...field }: Pro
                   player={player}
                   franchise={player.franchise}
                   note={`Rank ${player.rank}`}
- footnote={gone.includes(player) ? `${holdRefusal(market, player.id)?.message ?? 'No longer on this roster'}: untick to go on` : describeForm(player)}
+                  footnote={
+                    gone.includes(player)
+                      ? `${holdRefusal(market, player.id)?.message ?? 'No longer on this roster'}: untick to go on`
+                      : describeForm(player)
+                  }
                   trailing={
                     <Icon
                       name={isChosen ? 'checkbox' : 'square-outline'}

@@ -1,4 +1,3 @@
-import { describeForm } from './wording';
 import { Column } from '@/components/Layout';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Text } from '@/components/Text';
@@ -8,6 +7,7 @@ import type { Trade } from '@fcl/core/protocol/trades';
 import { sidesOf } from '@fcl/core/trades/terms';
 import { useNavigation } from '@react-navigation/native';
 import { playersOf } from './players';
+import { describeForm } from './wording';
 
 const OPEN = { get: 'get', drop: 'drop' };
 const CALLED_OFF = { get: 'would have got', drop: 'would have dropped' };
@@ -46,7 +46,7 @@ export function TradeSides({ trade, market }: { trade: Trade; market: MarketView
             key={player.id}
             player={player}
             franchise={player.franchise}
- footnote={verbs === OPEN ? describeForm(player) : undefined}
+            footnote={verbs === OPEN ? describeForm(player) : undefined}
             onPress={() => navigation.navigate('PlayerDetail', { leagueId, playerId: player.id })}
           />
         ))}

@@ -1,18 +1,18 @@
-import { dotted } from '@/format/dotted';
-import { formatSeason } from '@/format/scoring';
-import { useIsOnline } from '@/stores/connection';
-import { describeNextMatch } from './nextMatch';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { dotted } from '@/format/dotted';
+import { formatSeason } from '@/format/scoring';
+import { useIsOnline } from '@/stores/connection';
 import { space, TOUCH_TARGET } from '@/theme/tokens';
 import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLeagueView } from './leagueView';
+import { describeNextMatch } from './nextMatch';
 import { useMarketMove } from './useMarketMove';
 
 interface Props {
@@ -41,7 +41,12 @@ export function LeaguePlayerRow({ player, keepsButtonSpace, children, note }: Pr
         <Row gap="xs" style={!move && keepsButtonSpace && styles.withoutMove}>
           {children}
           {move && (
-            <Tappable aria-label={move.spoken} disabled={!isOnline} onPress={move.onPress} style={styles.move}>
+            <Tappable
+              aria-label={move.spoken}
+              disabled={!isOnline}
+              onPress={move.onPress}
+              style={styles.move}
+            >
               <Icon name={move.icon} size={18} />
               <Text variant="caption" tone="accent">
                 {move.label}

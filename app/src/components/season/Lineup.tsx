@@ -1,4 +1,3 @@
-import { describeNextMatch } from './nextMatch';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
@@ -16,6 +15,7 @@ import { countOf } from '@fcl/core/text/phrases';
 import { useState } from 'react';
 import { LeaguePlayerRow } from './LeaguePlayerRow';
 import { useLeagueView } from './leagueView';
+import { describeNextMatch } from './nextMatch';
 
 function describeLineupRules({
   lineupLock,

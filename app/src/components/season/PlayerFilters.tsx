@@ -1,9 +1,9 @@
-import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
 import { Column, Row } from '@/components/Layout';
 import { SearchBox } from '@/components/SearchBox';
 import { Segments } from '@/components/Segments';
 import { categoryChoice, choicesOf, orNone } from '@/format/choices';
 import { ROLE_LABELS } from '@/format/cricket';
+import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
 import { includedFranchises } from '@fcl/core/league/sizes';
 import type { PlayerFilter } from '@fcl/core/scoring/findPlayers';
 import { FilterMenu } from './FilterMenu';
@@ -30,7 +30,10 @@ export function PlayerFilters({ filter, onChange }: Props) {
   }));
   const categories = [
     ...enabledCategories.map(categoryChoice),
-    ...CATEGORY_IDS.filter((id) => !enabledCategories.includes(id)).map((id) => ({ ...categoryChoice(id), detail: 'Not counted in this league' })),
+    ...CATEGORY_IDS.filter((id) => !enabledCategories.includes(id)).map((id) => ({
+      ...categoryChoice(id),
+      detail: 'Not counted in this league',
+    })),
   ];
 
   return (

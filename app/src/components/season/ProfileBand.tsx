@@ -1,9 +1,9 @@
-import { dotted } from '@/format/dotted';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { roleLabel } from '@/format/cricket';
+import { dotted } from '@/format/dotted';
 import { Surface } from '@/theme/surface';
 import { colors, radius, roleColor, space } from '@/theme/tokens';
 import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
@@ -30,7 +30,8 @@ export function ProfileBand({ player, hold }: { player: LeaguePlayer; hold?: str
           <Badge label={`Rank ${rank}`} />
         </Row>
         <Text variant="label" tone="accent" center>
-          {dotted(teamId && `${isStarting ? 'Starting' : 'On the bench'} for ${teamName(teamId)}`, hold) || 'Free agent'}
+          {dotted(teamId && `${isStarting ? 'Starting' : 'On the bench'} for ${teamName(teamId)}`, hold) ||
+            'Free agent'}
         </Text>
       </Column>
     </Surface>

@@ -1,8 +1,8 @@
-import { useServerData } from '@/hooks/useServerData';
-import { marketQuery } from '@/services/market';
 import { useLeagueSetup } from '@/components/league/useLeagueSetup';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import { useServerData } from '@/hooks/useServerData';
+import { marketQuery } from '@/services/market';
 import type { ComponentProps } from 'react';
 import { LeagueViewContext, viewLeague } from './leagueView';
 
@@ -12,9 +12,11 @@ export function SeasonScreen({
   offersMoves = false,
   children,
   ...screen
-}: ComponentProps<typeof Screen> & { leagueId: string;
-/** It has buttons to bid, drop or trade. */
-offersMoves?: boolean }) {
+}: ComponentProps<typeof Screen> & {
+  leagueId: string;
+  /** It has buttons to bid, drop or trade. */
+  offersMoves?: boolean;
+}) {
   const query = useLeagueSetup(leagueId);
   const market = useServerData({ ...marketQuery(leagueId), enabled: offersMoves }).data;
   return (

@@ -1,6 +1,6 @@
-import type { Market } from '@fcl/core/protocol/market';
 import type { LeagueSetup } from '@/components/league/useLeagueSetup';
 import type { Match, Player } from '@fcl/core/protocol/cricket';
+import type { Market } from '@fcl/core/protocol/market';
 import { createContext, use } from 'react';
 
 /** A league with the names of its teams, franchises and matches. */

@@ -1,8 +1,8 @@
+import type { ButtonProps } from '@/components/Button';
 import { useServerNow } from '@/hooks/useServerNow';
 import { holdRefusal } from '@fcl/core/market/holds';
-import { MINUTE } from '@fcl/core/time';
-import type { ButtonProps } from '@/components/Button';
 import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
+import { MINUTE } from '@fcl/core/time';
 import { tradingClosedRefusal } from '@fcl/core/trades/offer';
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { type LeagueView, useLeagueView } from './leagueView';
