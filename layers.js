@@ -26,7 +26,7 @@ const LAYERS = {
     ['scoring', 'market'],
     ['operator', 'setup', 'waivers', 'trades'],
     ['phases', 'dueWork', 'imports'],
-    ['accounts', 'drafts', 'practice'],
+    ['accounts', 'drafts', 'follow', 'practice'],
     ['mocks', 'recap', 'socket', 'catchUp.ts'],
     ['routes', 'hosting', 'addChores.ts'],
     ['server.ts', 'openContext.ts'],

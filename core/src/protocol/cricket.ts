@@ -29,6 +29,7 @@ export const tournamentSchema = z.object({
   status: z.enum(['upcoming', 'live', 'ended']),
   startAt: instant.nullable(),
   endAt: instant.nullable(),
+  pastSeasons: z.string().nullable().describe("What the players' past figures are from"),
 });
 export type Tournament = z.infer<typeof tournamentSchema>;
 

@@ -5,6 +5,7 @@ import {
   cricsheetSchema,
   type Delivery,
   type Gender,
+  headingSchema,
   type Outcome,
 } from './cricsheetSchema';
 import { type Ball, otherSide, type Person, type Recording, type Side } from './recording';
@@ -27,6 +28,20 @@ type Info = CricsheetFile['info'];
 type IndexOf = (name: string, side: Side) => number;
 
 export const PLAYOFF_STAGE = /final|qualifier|eliminator|play.?off|knock.?out|challenger\b/i;
+
+export type MatchHeading = Pick<CricsheetMatch, 'startAt' | 'season' | 'teams'>;
+
+const headingOf = ({ dates, season, teams }: Pick<Info, 'dates' | 'season' | 'teams'>): MatchHeading => ({
+  startAt: Date.parse(dates[0]),
+  season: season ?? dates[0].slice(0, 4),
+  teams,
+});
+
+/** Who played and when, for far less work than the whole match. Null if the file does not say. */
+export function peekAtCricsheet(json: unknown): MatchHeading | null {
+  const { data } = headingSchema.safeParse(json);
+  return data ? headingOf(data.info) : null;
+}
 
 /** Reads one parsed Cricsheet JSON file. Throws, naming the place at fault, if it is not one. */
 export function readCricsheet(json: unknown): CricsheetMatch {
@@ -53,12 +68,10 @@ export function readCricsheet(json: unknown): CricsheetMatch {
     dataVersion: meta.data_version,
     gender: info.gender,
     isEventNamed: Boolean(info.event?.name),
-    startAt: Date.parse(info.dates[0]),
+    ...headingOf(info),
     format: formatOf(info),
     event: info.event?.name || [...info.teams].sort().join(' v '),
-    season: info.season ?? info.dates[0].slice(0, 4),
     isPlayoff: PLAYOFF_STAGE.test(info.event?.stage ?? ''),
-    teams: info.teams,
     people,
     innings,
     ...conclusionOf(info.outcome ?? {}),

@@ -82,6 +82,10 @@ export const cricsheetSchema = z.object({
   innings: z.array(inningsSchema).max(20).default([]),
 });
 
+export const headingSchema = z.object({
+  info: cricsheetSchema.shape.info.pick({ dates: true, season: true, teams: true }),
+});
+
 export type CricsheetFile = z.infer<typeof cricsheetSchema>;
 export type Delivery = z.infer<typeof deliverySchema>;
 export type Outcome = z.infer<typeof outcomeSchema>;

@@ -5,6 +5,7 @@ import { addBackupCommands } from './commands/backup';
 import { addCodesCommand } from './commands/codes';
 import { addDoctorCommand } from './commands/doctor';
 import { addFeedCommands } from './commands/feed';
+import { addFollowCommand } from './commands/follow';
 import { addListImports } from './commands/importLists';
 import { addResultImports } from './commands/importResults';
 import { addLeagueCommands } from './commands/league';
@@ -25,7 +26,7 @@ Load a real tournament:
   fcl tournament create IPL --season 2027
   fcl import squads squads.xlsx
   fcl import fixtures fixtures.csv --zone Asia/Kolkata
-  fcl watch ./scores
+  fcl follow URL-OR-FOLDER
 
 Play a past season again:
   fcl import matches ipl_json.zip --season 2025
@@ -51,6 +52,7 @@ addPlayerCommand(program);
 addMatchCommand(program);
 addLinkCommand(program);
 addScorecardCommand(program);
+addFollowCommand(program);
 addFeedCommands(program);
 addPlayCommands(program);
 addLeagueCommands(program);

@@ -12,6 +12,7 @@ import * as seats from './migrations/010-seats';
 import * as dueWork from './migrations/011-dueWork';
 import * as substitutions from './migrations/012-substitutions';
 import * as spareCodes from './migrations/013-spare-codes';
+import * as sources from './migrations/014-sources';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -27,6 +28,7 @@ const MIGRATIONS = {
   '011-dueWork': dueWork,
   '012-substitutions': substitutions,
   '013-spare-codes': spareCodes,
+  '014-sources': sources,
 };
 
 export const LATEST_MIGRATION = Object.keys(MIGRATIONS).reduce((a, b) => (a > b ? a : b));

@@ -4,6 +4,7 @@ import type { LeagueTables } from './tables/leagues';
 import type { MockTables } from './tables/mocks';
 import type { RosterTables } from './tables/rosters';
 import type { SignalTables } from './tables/signals';
+import type { SourceTables } from './tables/sources';
 import type { TournamentTables } from './tables/tournaments';
 import type { TradeTables } from './tables/trades';
 import type { WaiverTables } from './tables/waivers';
@@ -18,4 +19,5 @@ export interface Tables
     WaiverTables,
     TradeTables,
     SignalTables,
+    SourceTables,
     MockTables {}

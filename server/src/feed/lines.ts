@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { FIGURE_NAMES } from '@fcl/core/cricket/figures';
 import { hasFigures } from '@fcl/core/scorecard/countFigures';
@@ -64,6 +65,8 @@ export async function rewriteStaleLines({ db, bus }: Context, tournamentId: stri
     .where('tournamentId', '=', tournamentId)
     .execute();
   for (const { matchId, report } of scorecards) {
+    // SQLite's answers come at once, so without this a whole season would be one step.
+    await setImmediate();
     const stored = await db
       .selectFrom('lines')
       .selectAll()

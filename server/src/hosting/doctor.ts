@@ -5,6 +5,7 @@ import type { Finding } from './checks/finding';
 import { checkMail } from './checks/mail';
 import { checkPublicAddress, checkServer, checkSockets } from './checks/reach';
 import { checkResults } from './checks/results';
+import { checkSources } from './checks/sources';
 import { checkBackups, checkDatabase, checkDisk } from './checks/storage';
 
 /** Answers null where it does not apply. It changes nothing. */
@@ -22,6 +23,7 @@ const OF_SETTINGS: Record<string, Check<Settings>> = {
 /** These run once the database is known to be sound. */
 const OF_DATA: Record<string, Check<Context>> = {
   Clock: checkClock,
+  Sources: checkSources,
   Results: checkResults,
 };
 

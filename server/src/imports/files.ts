@@ -22,6 +22,21 @@ export async function readBytes(path: string, maxBytes: number): Promise<Buffer>
   return readFile(path);
 }
 
+export async function readLimited(
+  name: string,
+  stream: AsyncIterable<Uint8Array>,
+  maxBytes: number,
+): Promise<Buffer> {
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  for await (const chunk of stream) {
+    size += chunk.length;
+    if (size > maxBytes) throw new Error(`${name} is larger than ${maxBytes / MB} MB.`);
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}
+
 export const decodeText = (bytes: Uint8Array) =>
   at('Save it as UTF-8 text', () => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
 

@@ -1,4 +1,5 @@
 import { inningsTotals, sumTotals } from '@fcl/core/cricket/figures';
+import { groupBy } from '@fcl/core/groupBy';
 import type { PlayingRecord } from '@fcl/core/protocol/cricket';
 import { scorecardOf } from '@fcl/core/scorecard/countFigures';
 import { candidateFinder } from '@fcl/core/tournament/linkNames';
@@ -7,12 +8,15 @@ import type { Db } from '@fcl/server/db/database';
 import type { TournamentRow } from '@fcl/server/db/tables/tournaments';
 import { changePlayers } from '@fcl/server/operator/changePlayers';
 import { linkWhoeverIsSure } from '@fcl/server/tournaments/automaticLinks';
+import { updateTournament } from '@fcl/server/tournaments/changeTournament';
 import { loadLinks, type Mention, mentionOf, saveLinks } from '@fcl/server/tournaments/links';
 import { loadPlayerRows } from '@fcl/server/tournaments/players';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { gendersOf, ofCompetitions, whichCompetition } from './competitions';
-import type { MatchFile } from './matchFiles';
+import { type MatchFile, seasonsOf } from './matchFiles';
 import { loadProfile, objectionTo } from './tournamentProfile';
+
+const MOST_EVENTS_NAMED = 2;
 
 /** Replaces the past totals that rank a pool with those of these matches. Gives how many players now have some. */
 export async function importHistory(context: Context, tournamentId: string, files: MatchFile[]) {
@@ -40,6 +44,7 @@ export async function importHistory(context: Context, tournamentId: string, file
       past: JSON.stringify(record),
     }));
     await saveLinks(tx, links);
+    await updateTournament(tx, tournamentId, { pastSeasons: describeSeasons(results) });
     // In the same transaction, so that no draft can start on a pool with no history.
     await linkWhoeverIsSure(tx, tournamentId);
   });
@@ -68,6 +73,13 @@ export async function ownHistory(
     .filter((half) => !objectionTo(profile, half, Boolean(profile.gender)));
   if (!own || others.length > 0) throw whichCompetition(files, 'These files hold both men and women.');
   return own;
+}
+
+/** "Indian Premier League 2025 and 2026". */
+function describeSeasons(files: MatchFile[]): string {
+  const events = [...groupBy(files, ({ event }) => event)];
+  if (events.length > MOST_EVENTS_NAMED) return `${events.length} competitions, ${seasonsOf(files)}`;
+  return events.map(([event, own]) => `${event} ${seasonsOf(own)}`).join('; ');
 }
 
 function totalCareers(results: MatchFile[], teams: TeamDirectory) {

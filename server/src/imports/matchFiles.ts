@@ -1,10 +1,16 @@
 import { readdir } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { type CricsheetMatch, readCricsheet } from '@fcl/core/scorecard/cricsheet';
+import { setImmediate } from 'node:timers/promises';
+import {
+  type CricsheetMatch,
+  type MatchHeading,
+  peekAtCricsheet,
+  readCricsheet,
+} from '@fcl/core/scorecard/cricsheet';
 import { editionOrder } from '@fcl/core/scorecard/judgeReport';
 import { listOf } from '@fcl/core/text/phrases';
-import { at } from '@fcl/server/errorMessages';
-import { unzipSync } from 'fflate';
+import { at, Faults } from '@fcl/server/errorMessages';
+import { type Unzipped, unzipSync } from 'fflate';
 import { decodeText, MB, readBytes, requireSize, statOf, unpackedSize, zipEntries } from './files';
 
 export interface MatchFile extends CricsheetMatch {
@@ -21,47 +27,75 @@ interface Entry {
 }
 
 const MAX_MATCH_BYTES = 5 * MB;
-const MAX_ZIP_BYTES = 50 * MB;
+export const MAX_ZIP_BYTES = 50 * MB;
 const MAX_UNPACKED_BYTES = 500 * MB;
-const MAX_FILES = 5000;
+export const MAX_FILES = 5000;
+const FILES_A_PART = 10;
+const MAX_PARTS = 100;
 
 // Zips made on a Mac hold a hidden twin of each file.
 const isMatchFile = (path: string) => /^[^.].*\.json$/i.test(basename(path));
 
+interface Choice {
+  seasons?: string[];
+  isWanted?(heading: MatchHeading): boolean;
+  onProgress?: OnProgress;
+}
+
 /** The matches in Cricsheet files, folders and zips, in order of play, each at its latest revision. */
 export async function readMatchFiles(
   paths: string[],
-  { seasons, onProgress }: { seasons?: string[]; onProgress?: OnProgress } = {},
+  { seasons, isWanted, onProgress }: Choice = {},
 ): Promise<MatchFile[]> {
   const entries = (await Promise.all(paths.map(listEntries))).flat();
   if (entries.length > MAX_FILES)
     throw new Error(`That is ${entries.length} match files, and the limit is ${MAX_FILES}.`);
-  const latest = new Map<string, MatchFile>();
-  for (const [index, { path, read }] of entries.entries()) {
-    const match = parseMatchFile(path, await read());
-    const key = match.sourceId ?? path;
-    const other = latest.get(key);
-    if (!other || other.status === 'live' || editionOrder(match, other) > 0) latest.set(key, match);
-    onProgress?.(index + 1, entries.length);
+  const headings: MatchHeading[] = [];
+  function isChosen(heading: MatchHeading): boolean {
+    headings.push(heading);
+    return (!seasons || seasons.includes(heading.season)) && (!isWanted || isWanted(heading));
   }
-  const matches = [...latest.values()].sort(
-    (a, b) => a.startAt - b.startAt || a.name.localeCompare(b.name, 'en'),
-  );
-  const chosen = matches.filter(({ season }) => !seasons || seasons.includes(season));
-  if (chosen.length === 0)
-    throw new Error(`No match is from that season. The files hold ${seasonsOf(matches)}.`);
-  return chosen;
+  const matches: MatchFile[] = [];
+  const faults = new Faults();
+  for (const [index, { path, read }] of entries.entries()) {
+    const bytes = await read();
+    const match = faults.at(path, () => parseMatchFile(path, bytes, isChosen));
+    if (match) matches.push(match);
+    onProgress?.(index + 1, entries.length);
+    // The server reads followed sources, and its drafts must go on meanwhile.
+    await setImmediate();
+  }
+  faults.throwIfAny();
+  if (seasons && matches.length === 0)
+    throw new Error(`No match is from that season. The files hold ${seasonsOf(headings)}.`);
+  return latestEditions(matches);
 }
 
-export const seasonsOf = (matches: MatchFile[]) => listOf([...new Set(matches.map(({ season }) => season))]);
+/** Each match once, in order of play. */
+export function latestEditions(matches: MatchFile[]): MatchFile[] {
+  const latest = new Map<string | MatchFile, MatchFile>();
+  for (const match of matches) {
+    const other = latest.get(match.sourceId ?? match);
+    if (!other || other.status === 'live' || editionOrder(match, other) > 0)
+      latest.set(match.sourceId ?? match, match);
+  }
+  return [...latest.values()].sort((a, b) => a.startAt - b.startAt || a.name.localeCompare(b.name, 'en'));
+}
 
-function parseMatchFile(path: string, bytes: Uint8Array): MatchFile {
+export const seasonsOf = (matches: MatchHeading[]) =>
+  listOf([...new Set(matches.map(({ season }) => season))].sort());
+
+function parseMatchFile(
+  path: string,
+  bytes: Uint8Array,
+  isChosen: (heading: MatchHeading) => boolean,
+): MatchFile | null {
   const name = basename(path).replace(/\.json$/i, '');
-  return at(path, () => {
-    const text = decodeText(bytes);
-    const json: unknown = at('Not complete, valid JSON', () => JSON.parse(text));
-    return { ...readCricsheet(json), name, sourceId: /^([a-z]{2,3}_)?\d{5,}/.exec(name)?.[0] ?? null };
-  });
+  const text = decodeText(bytes);
+  const json: unknown = at('Not complete, valid JSON', () => JSON.parse(text));
+  const heading = peekAtCricsheet(json);
+  if (heading && !isChosen(heading)) return null;
+  return { ...readCricsheet(json), name, sourceId: /^([a-z]{2,3}_)?\d{5,}/.exec(name)?.[0] ?? null };
 }
 
 async function listEntries(path: string): Promise<Entry[]> {
@@ -82,6 +116,17 @@ function unpackMatches(path: string, zip: Buffer): Entry[] {
   const listed = at(path, () => zipEntries(zip)).filter(({ name }) => isMatchFile(name));
   requireSize(`${path}, unpacked,`, unpackedSize(listed), MAX_UNPACKED_BYTES);
   for (const { name, originalSize } of listed) requireSize(join(path, name), originalSize, MAX_MATCH_BYTES);
-  const files = at(path, () => unzipSync(zip, { filter: ({ name }) => isMatchFile(name) }));
-  return Object.entries(files).map(([name, bytes]) => ({ path: join(path, name), read: async () => bytes }));
+  // A part at a time, so that a large zip is never all in memory, nor unpacked in one long step.
+  const partSize = Math.max(FILES_A_PART, Math.ceil(listed.length / MAX_PARTS));
+  let part: Unzipped = {};
+  return listed.map(({ name }, index) => ({
+    path: join(path, name),
+    async read() {
+      if (!part[name]) {
+        const names = new Set(listed.slice(index, index + partSize).map((entry) => entry.name));
+        part = at(path, () => unzipSync(zip, { filter: (entry) => names.has(entry.name) }));
+      }
+      return part[name] ?? new Uint8Array();
+    },
+  }));
 }

@@ -3,7 +3,7 @@ import { createReadStream } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Db } from '@fcl/server/db/database';
 import { saveRows } from '@fcl/server/tournaments/saveRows';
-import { MB } from './files';
+import { MB, readLimited } from './files';
 
 const MAX_PHOTO_BYTES = MB;
 const DOWNLOAD_TIMEOUT_MS = 15_000;
@@ -17,7 +17,9 @@ const PHOTO_TYPES = {
 /** Copies a picture from a URL or a file into the database, and gives the path at which we serve it. */
 export async function copyPhoto(db: Db, source: string, folder: string): Promise<string> {
   const picture = await readLimited(
+    'It',
     /^https?:\/\//i.test(source) ? await download(source) : createReadStream(resolve(folder, source)),
+    MAX_PHOTO_BYTES,
   );
   const opening = picture.toString('hex', 0, 12);
   const contentType = Object.entries(PHOTO_TYPES).find(([, signature]) => signature.test(opening))?.[0];
@@ -35,15 +37,4 @@ async function download(url: string): Promise<AsyncIterable<Uint8Array>> {
   if (ok && body) return body;
   await body?.cancel();
   throw new Error(`Its server answered ${status}.`);
-}
-
-async function readLimited(stream: AsyncIterable<Uint8Array>): Promise<Buffer> {
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  for await (const chunk of stream) {
-    size += chunk.length;
-    if (size > MAX_PHOTO_BYTES) throw new Error('It is larger than 1 MB.');
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
 }

@@ -83,14 +83,22 @@ export const isInSeason = ({ matches }: Profile, { startAt }: Pick<MatchFile, 's
 export const followsEarlier = ({ earlier }: Profile, { event, format }: MatchFile) =>
   event === earlier?.event && format === earlier.format;
 
-function isFixture({ matches, teams }: Profile, file: MatchFile): boolean {
+function meetingsOf({ matches, teams }: Profile, file: MatchFile) {
   const sides = file.teams.map((label) => teams.find(label)?.id);
-  return matches.some(
-    (match) =>
-      (match.sourceId !== null && match.sourceId === file.sourceId) ||
-      (isSameDay(match, file) && [match.homeId, match.awayId].every((id) => id && sides.includes(id))),
-  );
+  return matches.filter(({ homeId, awayId }) => [homeId, awayId].every((id) => id && sides.includes(id)));
 }
+
+const isFixture = (profile: Profile, file: MatchFile) =>
+  profile.matches.some(({ sourceId }) => sourceId !== null && sourceId === file.sourceId) ||
+  meetingsOf(profile, file).some((match) => isSameDay(match, file));
+
+/** Until a first result has told us the competition's name, a match that was put off is known only by its teams. */
+const isPutOffOpener = (profile: Profile, file: MatchFile) =>
+  !profile.earlier &&
+  file.format === profile.tournament.format &&
+  meetingsOf(profile, file).some(
+    ({ startAt }) => startAt < file.startAt && file.startAt < startAt + 14 * DAY,
+  );
 
 /** The tournament's own matches among many: every series with a match on our list, or with our competition's name. */
 export function ownFiles(profile: Profile, files: MatchFile[], isNamed = false): MatchFile[] {
@@ -101,9 +109,10 @@ export function ownFiles(profile: Profile, files: MatchFile[], isNamed = false):
   const isOurs = (file: MatchFile) =>
     isFixture(profile, file) || (isInSeason(profile, file) && (isNamed || hasOurName(file)));
   const series = groupBy(files, (file) => `${competitionOf(file)} ${file.season} ${file.format}`);
-  const own = new Set(
-    [...series.values()].filter((one) => one.some(isOurs) && !objectionTo(profile, one, isNamed)).flat(),
-  );
+  const possible = [...series.values()].filter((one) => !objectionTo(profile, one, isNamed));
+  const sure = possible.filter((one) => one.some(isOurs));
+  const likely = possible.filter((one) => one.some((file) => isPutOffOpener(profile, file)));
+  const own = new Set((sure.length === 0 && likely.length === 1 ? likely : sure).flat());
   if (gendersOf([...own]).length > 1) throw whichCompetition([...own]);
   return files.filter((file) => own.has(file));
 }

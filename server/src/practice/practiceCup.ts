@@ -30,6 +30,7 @@ export async function ensurePracticeCup({ db, bus, clock }: Context): Promise<vo
         season: String(new Date(now).getUTCFullYear()),
         format: 't20',
         kind: 'practice',
+        pastSeasons: 'IPL 2025 and 2026',
         status: 'upcoming',
       })
       .onConflict((conflict) => conflict.column('slug').doNothing())

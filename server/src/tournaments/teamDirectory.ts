@@ -20,6 +20,10 @@ export class TeamDirectory {
     return new TeamDirectory(tournamentId, await query.orderBy('name').execute());
   }
 
+  get hasSquads(): boolean {
+    return this.all.some((team) => team.hasSquadList);
+  }
+
   find(label: string): RealTeamRow | undefined {
     const team = this.byLabel.get(label) ?? findTeam(label, this.all);
     if (team) this.byLabel.set(label, team);
@@ -63,7 +67,7 @@ export class TeamDirectory {
 
   /** A side in a match. Once squads are loaded, an unknown name is more likely a slip than a new team. */
   findSide(label: string): RealTeamRow {
-    if (this.all.some((team) => team.hasSquadList)) this.require(label);
+    if (this.hasSquads) this.require(label);
     return this.findOrAdd(label);
   }
 
