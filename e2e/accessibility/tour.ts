@@ -24,7 +24,7 @@ function findOverflow() {
       const { left, right } = element.getBoundingClientRect();
       return (left < -1 || right > innerWidth + 1) && !isInSidewaysScroller(element);
     })
-    .map((element) => `overflow: ${element.textContent.slice(0, 80)}`);
+    .map((element) => `overflow: ${element.textContent.slice(0, 80) || element.outerHTML.slice(0, 200)}`);
 }
 
 /** Checks the page as it stands. A fault fails the test, but lets the tour go on. */

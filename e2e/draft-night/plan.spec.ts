@@ -83,7 +83,7 @@ test('the pool forgives a search, finds the sold and explains its figures', asyn
   }
   await inspect(page, 'pool-sold');
   await pool.getByText('Jasprit Bumrah').click();
-  await tap(sheet(page), /^3-Wicket Hauls/);
+  await tap(sheet(page), /3W$/);
   await expect(sheet(page)).toContainText('Innings with 3 wickets or more.');
   await expect(sheet(page)).toContainText(`Econ · ${bumrah.past.ballsBowled} balls`);
   await inspect(page, 'player-figures');

@@ -26,12 +26,11 @@ export function CategoryTiles({ past }: { past: PlayingRecord }) {
       <Row wrap gap="xs" style={styles.tiles}>
         {useRules().enabledCategories.map((category) => {
           const figure = formatCategory(category, past);
-          const { label, shortLabel, rate } = CATEGORIES[category];
+          const { shortLabel, rate } = CATEGORIES[category];
           const balls = rate?.balls(past);
           return (
             <Tappable
               key={category}
-              aria-label={`${label}: ${figure}`}
               onPress={() => setAsked(category)}
               style={[
                 styles.tile,
@@ -57,7 +56,7 @@ const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    minWidth: 52,
+    flexBasis: '30%',
     alignItems: 'center',
     paddingHorizontal: space.xs,
     borderRadius: space.sm,

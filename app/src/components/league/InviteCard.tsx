@@ -20,17 +20,15 @@ export function InviteCard({ league, replaceable }: { league: LeagueDetail; repl
 
   return (
     <Card>
-      <Row>
-        <Column gap={0} grow>
-          <Text variant="caption">
-            Invite code · {open > 0 ? `${countOf(open, 'place')} left` : 'league full'}
-          </Text>
-          <Text variant="title" tone="accent" selectable style={styles.code}>
-            {inviteCode}
-          </Text>
-        </Column>
-        <ShareButton what="invite" text={inviteMessage(league, link)} />
-      </Row>
+      <Column gap={0}>
+        <Text variant="caption">
+          Invite code · {open > 0 ? `${countOf(open, 'place')} left` : 'league full'}
+        </Text>
+        <Text variant="title" tone="accent" selectable style={styles.code}>
+          {inviteCode}
+        </Text>
+      </Column>
+      <ShareButton what="invite" text={inviteMessage(league, link)} />
       <Row>
         <ShareButton grow copies what="code" text={inviteCode} />
         <ShareButton grow copies what="link" text={link} />

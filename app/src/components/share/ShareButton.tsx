@@ -25,7 +25,7 @@ export function ShareButton({ what, text, copies = !canShare(), grow }: Props) {
       compact
       grow={grow}
       kind="secondary"
-      icon={outcome?.wasCopied ? 'checkmark-outline' : copies ? 'copy-outline' : 'share-outline'}
+      icon={outcome?.wasCopied ? 'checkmark-outline' : copies ? undefined : 'share-outline'}
       label={outcome ? (outcome.wasCopied ? 'Copied' : 'Not copied') : `${copies ? 'Copy' : 'Share'} ${what}`}
       onPress={copies ? copy : share}
     />

@@ -20,7 +20,7 @@ export function PlanTotal({ playerIds }: { playerIds: string[] }) {
   return (
     <Line variant="caption" tone="accent" figures style={styles.total}>
       {dotted(
-        `${countOf(playerIds.length, 'player')} for ${countOf(openSpots, 'spot')}`,
+        `${playerIds.length} for ${countOf(openSpots, 'spot')}`,
         isAuction && `Limits ${total} of ${budget}${total > budget ? `, ${total - budget} over` : ''}`,
       )}
     </Line>
