@@ -20,9 +20,9 @@ import { hasRead } from '../support/calmHand';
 import { capture } from '../support/capture';
 import { expect } from '../support/journey';
 import { addManagers } from '../support/managers';
-import { button, sheet, tap } from '../support/page';
+import { button, openTab, sheet, tap } from '../support/page';
 
-test('acceptance check 7: four browsers finish an auction, with a Right to Match', async ({
+test('acceptance check 7: four browsers finish an auction, with a Right to Match, to its recap', async ({
   server,
   open,
 }) => {
@@ -77,6 +77,12 @@ test('acceptance check 7: four browsers finish an auction, with a Right to Match
     const board = await showPanel(holder, 'Board');
     await expect(board.getByLabel(/Silly Points, 120 by Right to Match/)).toContainText('RTM');
     await capture(holder, 'auction-board');
+    for (const page of pages) {
+      await tap(page, 'See the recap');
+      await expect(page.getByText(/^Projected .+ of 4$/)).toBeVisible();
+    }
+    await openTab(holder, 'Squads');
+    await expect(holder.getByText('Spent 122 of 999')).toBeVisible();
   });
 });
 

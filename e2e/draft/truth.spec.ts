@@ -1,5 +1,6 @@
 import { setUpDraft } from '@fcl/server/testing/drafts';
-import { hero, roomPath, showPanel, test } from './room';
+import { practiceCup } from '@fcl/server/testing/tournaments';
+import { hero, passAll, roomPath, showPanel, test } from './room';
 import { capture } from '../support/capture';
 import { expect } from '../support/journey';
 import { button, sees, sheet, tap } from '../support/page';
@@ -123,3 +124,16 @@ for (const arrival of ['a link', 'the league']) {
     await expect(page).not.toHaveURL(/\/draft\//);
   });
 }
+
+test('answering Right to Match for an absent manager is announced', async ({ server, open }) => {
+  const star = (await practiceCup(server)).players[0];
+  const draft = await setUpDraft(server, { rules: { draftType: 'auction' }, loyalties: [null, star.realTeamId] });
+  const page = await open(draft.manager(3), roomPath(draft));
+  await hero(page).waitFor();
+  await draft.act(1, { type: 'nominate', playerId: star.id, amount: 5 });
+  await passAll(draft, [2, 3, 4]);
+  await draft.socket(2).close();
+  await expect(page.getByText(/3 of 4 here/)).toBeVisible();
+  await draft.act(1, { type: 'actFor' });
+  await expect(page.getByRole('log')).toContainText('The commissioner answered for Night Watchmen');
+});

@@ -5,6 +5,7 @@ export type PanelName = 'Pool' | 'Board' | 'Teams' | 'Queue' | 'History' | 'Squa
 
 export type SheetChoice =
   | { name: 'player'; playerId: string }
+  | { name: 'stayIn'; playerId: string }
   | { name: 'team'; teamId: string }
   | { name: 'rewind'; pickNo: number }
   | { name: 'menu' | 'filters' | 'pastePlan' | 'start' | 'tools' | 'clocks' };

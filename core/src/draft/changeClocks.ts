@@ -1,4 +1,4 @@
-import type { DraftPace, DraftState } from '@fcl/core/protocol/draftState';
+import { type DraftPace, draftPaceSchema, type DraftState } from '@fcl/core/protocol/draftState';
 import { MINUTE, SECOND } from '@fcl/core/time';
 import { fullClockMs } from './clock';
 import { accept, type Decision, refuse } from './decision';
@@ -8,7 +8,7 @@ import { statusRefusal } from './refusals';
 const LONGEST_CLOCK_MINUTES = 15;
 
 export const setClocks = (state: DraftState, clocks: DraftPace, at: number): Decision =>
-  refuse(statusRefusal(state, 'paused')) ?? accept({ type: 'clocksChanged', at, clocks });
+  refuse(statusRefusal(state, 'paused')) ?? accept({ type: 'clocksChanged', at, clocks, was: draftPaceSchema.parse(state.rules) });
 
 /** A frozen clock whose length was changed starts again at the new length; any other keeps what it had. */
 export function afterClocksChanged(state: DraftState, clocks: DraftPace): DraftState {

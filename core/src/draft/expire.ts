@@ -10,6 +10,7 @@ import { hammer } from './hammer';
 import { firstQueuedPlayerId, limitOn, raiseLimitOf } from './instructions';
 import { MANAGER_PRESENT, NO_SUCH_TEAM, statusRefusal } from './refusals';
 import type { RoomFacts } from './room';
+import { markPlayedFor } from './seats';
 import { takeTurn } from './takeTurn';
 import { findTeam, isPlayedByServer, teamOnClock } from './teams';
 
@@ -60,5 +61,9 @@ function actForRefusal(state: DraftState, presentTeamIds: ReadonlySet<string>): 
 }
 
 /** For a disconnected manager, the commissioner can only bring forward what the clock would do. */
-export const actFor = (state: DraftState, now: number, room: RoomFacts): Decision =>
-  refuse(actForRefusal(state, room.presentTeamIds)) ?? takeDefault(state, 'commissioner', now, room);
+export function actFor(state: DraftState, now: number, room: RoomFacts): Decision {
+  const decision = refuse(actForRefusal(state, room.presentTeamIds)) ?? takeDefault(state, 'commissioner', now, room);
+  // A pick or a nomination says who made it. An answer to Right to Match would not.
+  const answeringId = state.lot && teamOnClock(state);
+  return answeringId ? markPlayedFor(decision, answeringId) : decision;
+}

@@ -49,7 +49,7 @@ export const draftEventSchema = z.discriminatedUnion('type', [
   event('resume', { byCommissioner: z.boolean() }),
   event('revert', { pickNo: z.int(), undone: z.array(draftPickSchema) }),
   event('bidVoided', { ...bidSchema.shape, playerId: id }),
-  event('clocksChanged', { clocks: draftPaceSchema }),
+  event('clocksChanged', { clocks: draftPaceSchema, was: draftPaceSchema.optional() }),
   event('timeAdded', { seconds: z.int() }),
   event('reset', {}),
   event('seatChanged', { teamId: id, isBot: z.boolean(), isInCare: z.boolean() }),

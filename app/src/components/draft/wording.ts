@@ -3,16 +3,15 @@ import type { LiveDraft } from '@/stores/draft';
 import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
 import { formatCategory } from '@fcl/core/cricket/categoryValue';
 import type { Holding } from '@fcl/core/draft/availablePlayers';
-import { limitOn } from '@fcl/core/draft/instructions';
 import type { PlayingRecord, PoolPlayer, Role } from '@fcl/core/protocol/cricket';
-import type { Instructions } from '@fcl/core/protocol/draftInstructions';
 import { countOf } from '@fcl/core/text/phrases';
 
+/** The most telling first. */
 const TELLING_CATEGORIES: Record<Role, CategoryId[]> = {
-  bat: ['runs', 'strikeRate'],
-  bowl: ['wickets', 'economy'],
-  ar: ['runs', 'wickets'],
-  wk: ['runs', 'dismissals'],
+  bat: ['runs', 'strikeRate', 'boundaries', 'forties'],
+  bowl: ['wickets', 'economy', 'dotBalls', 'threeWicketHauls'],
+  ar: ['runs', 'wickets', 'strikeRate', 'economy'],
+  wk: ['runs', 'dismissals', 'strikeRate', 'boundaries'],
 };
 
 const FEW_WICKETS = 3;
@@ -25,20 +24,25 @@ function roleShownBy({ runs, wickets }: PlayingRecord, role: Role | null): Role 
   return runs <= FEW_RUNS ? 'bowl' : 'ar';
 }
 
+const describeFigure = (id: CategoryId, past: PlayingRecord) =>
+  `${formatCategory(id, past)} ${CATEGORIES[id].shortLabel}`;
+
 /** A player's past in one category, or else in the two that say most about his role. */
 export function describePast({ role, past }: PoolPlayer, category: CategoryId | null): string {
   if (!past) return 'No past figures';
   const balls = category && CATEGORIES[category].rate?.balls(past);
-  const shown = category ? [category] : TELLING_CATEGORIES[roleShownBy(past, role)];
+  const shown = category ? [category] : TELLING_CATEGORIES[roleShownBy(past, role)].slice(0, 2);
   return dotted(
-    ...shown.map((id) => `${formatCategory(id, past)} ${CATEGORIES[id].shortLabel}`),
+    ...shown.map((id) => describeFigure(id, past)),
     typeof balls === 'number' && countOf(balls, 'ball'),
   );
 }
 
-export function describeLimits({ ceilings, matchLimits }: Instructions, playerId: string): string {
-  const [ceiling, matchLimit] = [limitOn(ceilings, playerId), limitOn(matchLimits, playerId)];
-  return dotted(ceiling && `Bid up to ${ceiling.amount}`, matchLimit && `Match up to ${matchLimit.amount}`);
+/** His past in those of a draft's categories that matter for his role, or in its first few if none does. */
+export function describeKeyFigures({ role, past }: PoolPlayer, counted: CategoryId[]): string {
+  if (!past) return 'No past figures';
+  const telling = TELLING_CATEGORIES[roleShownBy(past, role)].filter((id) => counted.includes(id));
+  return dotted(...(telling.length > 0 ? telling : counted.slice(0, 4)).map((id) => describeFigure(id, past)));
 }
 
 export function describeAttendance({ state, presentTeamIds }: LiveDraft): string {

@@ -1,11 +1,12 @@
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useRoom, useView } from '@/components/draft/roomContext';
-import { refusalOf, useRefusalOf, useSuggestedPrices, useTurn } from '@/components/draft/selectors';
+import { refusalOf, useMyTeam, useRefusalOf, useRules, useSuggestedPrices, useTurn } from '@/components/draft/selectors';
 import { Row } from '@/components/Layout';
 import { typedWholeNumber } from '@/format/typedNumber';
 import { useScreenShape } from '@/hooks/useIsWide';
 import { useDraftStore } from '@/stores/draft';
 import { isLargeJump } from '@fcl/core/draft/advice/isLargeJump';
+import { leastBid } from '@fcl/core/draft/raises';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
@@ -38,7 +39,7 @@ export function AmountControls({ playerId, price, raises = [], labelFor, command
   const store = useDraftStore();
   const isNarrow = useWindowDimensions().width / (useScreenShape() === 'sideways' ? 2 : 1) < TWO_RAISES_WIDTH;
   const suggested = useSuggestedPrices()?.get(playerId) ?? 0;
-  const least = price + 1;
+  const least = leastBid(useRules(), price, useMyTeam());
   const isLeastRefused = useRefusalOf(commandFor(least)) !== null;
   const subject = `${useTurn()} ${playerId}`;
   const typed = useView(({ typedAmount }) => (typedAmount?.subject === subject ? typedAmount.text : ''));

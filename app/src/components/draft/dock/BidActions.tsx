@@ -5,38 +5,51 @@ import {
   useLot,
   useMyTeam,
   useRefusalOf,
-  useSuggestedPrices,
+  useRules,
   useTurn,
 } from '@/components/draft/selectors';
 import { useInstructions } from '@/components/draft/useInstructions';
-import { describeLimits } from '@/components/draft/wording';
+import { Column, Row } from '@/components/Layout';
 import { dotted } from '@/format/dotted';
 import { useDraft } from '@/stores/draft';
 import { isContending } from '@fcl/core/draft/hammer';
+import { limitOn } from '@fcl/core/draft/instructions';
+import { leastBid, smallestRaise } from '@fcl/core/draft/raises';
 import { maximumBid } from '@fcl/core/draft/teams';
-import type { Lot } from '@fcl/core/protocol/draftState';
+import type { DraftRules, Lot } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
 import { AmountControls } from './AmountControls';
 import { CommandButton } from './DockButton';
 import { Hint } from './Hint';
 import { PastFigures } from './PastFigures';
+import { StayInButton } from './StayInButton';
 
-const RAISES = [20, 5];
+/** The two larger one-tap raises, which grow with the least one. */
+function raisesOver(rules: DraftRules, price: number): [number, number] {
+  const step = smallestRaise(rules, price);
+  return [Math.max(20, 5 * step), Math.max(5, 2 * step)];
+}
 
 export function BidActions() {
   const { myTeamId } = useRoom();
   const turn = useTurn();
   const lot = useLot();
+  const rules = useRules();
   if (!lot) return null;
   return (
     <>
       <PastFigures playerId={lot.playerId} />
-      <BidHint lot={lot} turn={turn} />
+      <Row>
+        <Column grow>
+          <BidHint lot={lot} turn={turn} />
+        </Column>
+        <StayInButton lot={lot} />
+      </Row>
       <AmountControls
         key={turn}
         playerId={lot.playerId}
         price={lot.highBid.amount}
-        raises={RAISES}
+        raises={raisesOver(rules, lot.highBid.amount)}
         fieldLabel="Your bid"
         labelFor={(amount) => `Bid ${amount}`}
         commandFor={(amount) => ({ type: 'bid', turn, amount })}
@@ -57,18 +70,20 @@ export function BidActions() {
 function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
   const room = useRoom();
   const isLive = useIsLive();
-  const rivals = useDraft(({ state }) => state.teams.filter((team) => isContending(team, lot)).length);
-  const refusal = useRefusalOf({ type: 'bid', turn, amount: lot.highBid.amount + 1 });
-  const suggested = useSuggestedPrices()?.get(lot.playerId);
-  const maximum = maximumBid(useMyTeam());
-  const limits = describeLimits(useInstructions(), lot.playerId);
+  const rivals = useDraft(({ state }) => state.teams.filter((each) => each.id !== room.myTeamId && (isContending(each, lot) || each.id === lot.highBid.teamId)).length);
+  const [rules, team, price] = [useRules(), useMyTeam(), lot.highBid.amount];
+  const refusal = useRefusalOf({ type: 'bid', turn, amount: leastBid(rules, price, team) });
+  const { ceilings, matchLimits } = useInstructions();
+  const [ceiling, matchLimit] = [limitOn(ceilings, lot.playerId), limitOn(matchLimits, lot.playerId)];
+  const stillIn = `${countOf(rivals, 'rival')} still in`;
+  const matching = matchLimit && `Match up to ${matchLimit.amount}`;
 
   if (isLive && lot.rtm) return <Hint text={describeRtmWindow(lot.rtm, room)} />;
-  if (isLive && lot.highBid.teamId === room.myTeamId)
-    return <Hint text={dotted('You lead', `${countOf(rivals, 'rival')} still in`, limits)} />;
+  if (isLive && lot.highBid.teamId === room.myTeamId) return <Hint text={dotted('You lead', stillIn)} />;
   if (refusal) return <Hint text={refusal} />;
   if (lot.passedIds.includes(room.myTeamId)) return <Hint text="You passed. Bid to come back in." />;
-  if (lot.highBid.amount + Math.max(...RAISES) > maximum)
-    return <Hint text={dotted(`Greyed raises are past your maximum of ${maximum}`, limits)} />;
-  return <Hint text={dotted(`Suggested ${suggested}`, limits || 'Tap the player to set a limit')} />;
+  if (ceiling && ceiling.amount <= price) return <Hint text="The price has reached your limit." />;
+  if (price + raisesOver(rules, price)[0] > maximumBid(team))
+    return <Hint text={`Greyed raises are past your maximum of ${maximumBid(team)}`} />;
+  return <Hint text={dotted(stillIn, matching)} />;
 }

@@ -1,9 +1,8 @@
 import { useRoom } from '@/components/draft/roomContext';
-import { useIsMyTurn, useMyTeam, usePicks } from '@/components/draft/selectors';
-import { setQueued, useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
+import { useIsMyTurn, useMyTeam } from '@/components/draft/selectors';
+import { useChoices } from '@/components/draft/useChoices';
+import { setQueued, useChangeInstructions } from '@/components/draft/useInstructions';
 import { Row } from '@/components/Layout';
-import { availablePlayers } from '@fcl/core/draft/availablePlayers';
-import { useMemo } from 'react';
 import { DockButton } from './DockButton';
 import { Hint } from './Hint';
 import { PastFigures } from './PastFigures';
@@ -11,15 +10,12 @@ import { TakePlayer } from './TakePlayer';
 
 /** On this user's turn, offers the first player in their queue or else the best left. Until then, grows the queue. */
 export function TurnActions() {
-  const { pool, playerName } = useRoom();
-  const picks = usePicks();
+  const { playerName } = useRoom();
   const isMyTurn = useIsMyTurn();
   const isFull = useMyTeam()?.openSpots === 0;
-  const { queue } = useInstructions();
   const change = useChangeInstructions();
-  const availableIds = useMemo(() => availablePlayers({ picks }, pool).map(({ id }) => id), [picks, pool]);
-  const queuedId = queue.find((playerId) => availableIds.includes(playerId));
-  const playerId = isMyTurn ? (queuedId ?? availableIds[0]) : availableIds.find((id) => !queue.includes(id));
+  const { queued, first, unqueued } = useChoices();
+  const playerId = (isMyTurn ? first : unqueued)?.id;
   if (isFull) return <Hint text="Your roster is full. The recap opens when the others finish." />;
   if (!playerId) return <Hint text="Everyone left is in your queue." />;
 
@@ -29,13 +25,13 @@ export function TurnActions() {
       {isMyTurn ? (
         <TakePlayer
           playerId={playerId}
-          hint={`${queuedId ? 'First in your queue' : 'Best available'} · Or tap any player`}
+          hint={`${queued ? 'First in your queue' : 'Best available'} · Or tap any player`}
         />
       ) : (
         <>
           <Hint
             text={
-              queuedId ? `First in your queue: ${playerName(queuedId)}` : 'Not your turn yet. Plan ahead:'
+              queued ? `First in your queue: ${queued.name}` : 'Not your turn yet. Plan ahead:'
             }
           />
           <Row>

@@ -52,7 +52,7 @@ export function describeEvent(event: DraftEvent, names: RoomNames): Report | nul
     case 'bidVoided':
       return ruling(`voided the bid of ${event.amount} by ${teamName(event.teamId)}`);
     case 'clocksChanged':
-      return ruling(`changed the clocks. A turn is now ${event.clocks.pickSeconds} s`);
+      return ruling(describePace(event));
     case 'timeAdded':
       return ruling(`added ${event.seconds} s to the clock`);
     case 'reset':
@@ -75,6 +75,18 @@ export function describeEvent(event: DraftEvent, names: RoomNames): Report | nul
     case 'pass':
       return null;
   }
+}
+
+/** Only what changed. Older events do not say what that was. */
+function describePace({ clocks, was = clocks }: EventOf<'clocksChanged'>): string {
+  const { pickSeconds, bidSeconds, rtmSeconds, raises = was.raises } = clocks;
+  const changes = [
+    pickSeconds !== was.pickSeconds && `${pickSeconds} s a turn`,
+    bidSeconds !== was.bidSeconds && `${bidSeconds} s after each bid`,
+    rtmSeconds !== was.rtmSeconds && `${rtmSeconds} s to match`,
+    raises !== was.raises && (raises === 'stepped' ? 'stepped raises' : 'raises by 1'),
+  ].filter((change) => change !== false);
+  return changes.length > 0 ? `changed the clocks: now ${listOf(changes)}` : 'set the clocks';
 }
 
 function describeTurn(

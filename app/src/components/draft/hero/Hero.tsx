@@ -8,7 +8,7 @@ import { LobbySummary } from './LobbySummary';
 import { LotSummary } from './LotSummary';
 import { TurnSummary } from './TurnSummary';
 
-/** What is happening now. Every summary has the same three rows, so the panels below never jump. */
+/** What is happening now. A lot and a turn have rows of the same heights, so the panels below never jump. */
 export function Hero({ grow }: { grow?: boolean }) {
   const status = useStatus();
   const isMyTurn = useIsMyTurn();
@@ -29,10 +29,9 @@ export function Hero({ grow }: { grow?: boolean }) {
 
 const styles = StyleSheet.create({
   hero: {
-    gap: 2,
     justifyContent: 'space-between',
-    paddingTop: 6,
-    paddingBottom: 10,
+    paddingTop: 2,
+    paddingBottom: 5,
     paddingHorizontal: space.md,
     borderRadius: radius.card,
     borderWidth: 2,

@@ -7,11 +7,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 const LONG_TITLE = 16;
-export const STRIP_HEIGHT = 23;
 
-export function HeroRow({ children }: { children: ReactNode }) {
+export function HeroRow({ slim, children }: { slim?: boolean; children: ReactNode }) {
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" style={slim ? styles.slimRow : styles.row}>
       {children}
     </Row>
   );
@@ -58,13 +57,12 @@ interface PillProps {
   name: string;
   note?: string;
   isMarked: boolean;
-  isCrowded?: boolean;
 }
 
-export function TeamPill({ name, note, isMarked, isCrowded }: PillProps) {
+export function TeamPill({ name, note, isMarked }: PillProps) {
   const color = isMarked ? colors.bronze : colors.white;
   return (
-    <Row gap="xs" style={[styles.pill, isMarked && styles.marked, isCrowded && styles.twoToARow]}>
+    <Row gap="xs" style={[styles.pill, isMarked && styles.marked]}>
       <Line variant="caption" color={color} style={styles.name}>
         {name}
       </Line>
@@ -79,12 +77,13 @@ export function TeamPill({ name, note, isMarked, isCrowded }: PillProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: 47 },
+  slimRow: { minHeight: 40 },
   figure: { flexShrink: 0, minWidth: 40, lineHeight: 30, textAlign: 'center' },
   wideFigure: { minWidth: 56, fontSize: 44, lineHeight: 46 },
   scroller: { flexGrow: 0 },
-  strip: { minHeight: STRIP_HEIGHT, alignItems: 'center', gap: space.xs },
+  strip: { minHeight: 23, alignItems: 'center', gap: space.xs },
   pill: {
-    paddingVertical: 2,
+    paddingVertical: 1,
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.plumBorder,
@@ -92,5 +91,4 @@ const styles = StyleSheet.create({
   marked: { backgroundColor: colors.cream },
   name: { maxWidth: 130 },
   note: { flexShrink: 0 },
-  twoToARow: { maxWidth: '49%' },
 });

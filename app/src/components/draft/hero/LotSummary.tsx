@@ -1,43 +1,51 @@
 import { Avatar } from '@/components/Avatar';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
-import { useLot } from '@/components/draft/selectors';
+import { useLot, useSuggestedPrices } from '@/components/draft/selectors';
 import { Column, Row } from '@/components/Layout';
 import { Tappable } from '@/components/Tappable';
 import { roleLabel } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useDraft } from '@/stores/draft';
 import { space } from '@/theme/tokens';
 import { StyleSheet } from 'react-native';
 import { Clock } from './Clock';
 import { BigFigure, Headline, HeroRow } from './HeroRows';
+import { PlayerLines } from './PlayerLines';
 import { Purse } from './Purse';
+import { Purses } from './Purses';
 import { RtmLineUp } from './RtmLineUp';
+import { useTeamTag } from './useTeamTag';
 
+const EARLIER_BIDS_SHOWN = 3;
+
+
+/** All that a bid turns on: the player, the price so far, and what every rival has left. */
 export function LotSummary({ playerId }: { playerId: string }) {
   const { pool, franchise, openSheet } = useRoom();
   const isWide = useIsWide();
+  const suggested = useSuggestedPrices()?.get(playerId);
   const player = pool.byId.get(playerId);
   if (!player) return null;
   return (
     <>
       <HeroRow>
-        <Tappable onPress={() => openSheet({ name: 'player', playerId })} style={styles.player}>
+        <Tappable means={playerId} onPress={() => openSheet({ name: 'player', playerId })} style={styles.player}>
           <Avatar player={player} size={isWide ? 56 : 40} />
           <Headline
             title={player.name}
-            subline={dotted(roleLabel(player.role), franchise(player.realTeamId), `Rank ${player.rank}`)}
+            subline={dotted(`Suggested ${suggested}`, franchise(player.realTeamId), roleLabel(player.role))}
           />
         </Tappable>
         <Clock />
       </HeroRow>
-      <HeroRow>
+      <PlayerLines player={player} />
+      <HeroRow slim>
         <Price />
-        {isWide && <EarlierBids />}
         <Purse />
       </HeroRow>
-      <RtmLineUp key={playerId} />
+      <Purses />
+      <RtmLineUp />
     </>
   );
 }
@@ -45,8 +53,10 @@ export function LotSummary({ playerId }: { playerId: string }) {
 function Price() {
   const { myTeamId, teamOrYou } = useRoom();
   const lot = useLot();
+  const tagOf = useTeamTag(useIsWide() ? 16 : 0);
   if (!lot) return null;
-  const { highBid, rtm } = lot;
+  const { highBid, earlierBids, rtm } = lot;
+  const earlier = earlierBids.slice(0, EARLIER_BIDS_SHOWN).map(({ teamId, amount }) => `${tagOf(teamId)} ${amount}`);
   const isMine = highBid.teamId === myTeamId;
   return (
     <Row accessible grow>
@@ -56,22 +66,10 @@ function Price() {
           {teamOrYou(highBid.teamId)}
         </Line>
         <Line variant="caption">
-          {!rtm ? 'High bid' : rtm.stage === 'rematch' ? 'Final raise' : 'Winning bid'}
+          {!rtm ? dotted(...earlier) || 'Opening bid' : rtm.stage === 'rematch' ? 'Final raise' : 'Winning bid'}
         </Line>
       </Column>
     </Row>
-  );
-}
-
-function EarlierBids() {
-  const { teamOrYou } = useRoom();
-  const bids = useDraft(({ state }) => state.lot?.earlierBids);
-  return (
-    <Column gap={0} grow>
-      {bids?.slice(0, 2).map(({ teamId, amount }, index) => (
-        <Line key={index} variant="detail">{`${teamOrYou(teamId)} bid ${amount}`}</Line>
-      ))}
-    </Column>
   );
 }
 

@@ -2,6 +2,7 @@ import { Figure } from '@/components/draft/Figure';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { useMyTeam } from '@/components/draft/selectors';
+import { useChoices } from '@/components/draft/useChoices';
 import { Column } from '@/components/Layout';
 import { dotted } from '@/format/dotted';
 import { useDraft } from '@/stores/draft';
@@ -11,7 +12,9 @@ import type { DraftState } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
 import { Clock } from './Clock';
 import { Headline, HeroRow, Strip, TeamPill } from './HeroRows';
+import { PlayerLines } from './PlayerLines';
 import { Purse } from './Purse';
+import { Purses } from './Purses';
 
 const MOST_UPCOMING = 8;
 
@@ -36,10 +39,12 @@ export function TurnSummary() {
         )}
         <Clock />
       </HeroRow>
-      <HeroRow>
+      <NextChoice />
+      <HeroRow slim>
         <LastPick picks={picks} />
         {isAuction ? <Purse /> : <Wait picks={picksUntilTurn(state, myTeamId)} />}
       </HeroRow>
+      {isAuction && <Purses />}
       {!turnTeamId ? (
         <Strip caption="Every roster is full" />
       ) : isAuction ? (
@@ -49,6 +54,13 @@ export function TurnSummary() {
       )}
     </>
   );
+}
+
+/** The player who is on the gold button, or would be if it were this user's turn. */
+function NextChoice() {
+  const { first } = useChoices();
+  const player = useMyTeam()?.openSpots ? first : undefined;
+  return <PlayerLines player={player} lead={player?.name} />;
 }
 
 function LastPick({ picks }: Pick<DraftState, 'picks'>) {

@@ -10,6 +10,7 @@ import { PlayerSheet } from './PlayerSheet';
 import { RewindSheet } from './RewindSheet';
 import { RoomSheet } from './RoomSheet';
 import { StartSheet } from './StartSheet';
+import { StayInSheet } from './StayInSheet';
 import { ToolsSheet } from './ToolsSheet';
 
 const PLAIN_SHEETS = {
@@ -35,6 +36,7 @@ export function OpenSheet() {
 function ChosenSheet({ sheet }: { sheet: SheetChoice }) {
   const { teamName } = useRoom();
   if (sheet.name === 'player') return <PlayerSheet key={sheet.playerId} playerId={sheet.playerId} />;
+  if (sheet.name === 'stayIn') return <StayInSheet playerId={sheet.playerId} />;
   if (sheet.name === 'team')
     return (
       <RoomSheet title={teamName(sheet.teamId)}>

@@ -1,0 +1,42 @@
+import { Line } from '@/components/draft/Line';
+import { useRoom } from '@/components/draft/roomContext';
+import { useMyTeam, usePicks, useRules } from '@/components/draft/selectors';
+import { describeKeyFigures } from '@/components/draft/wording';
+import { dotted } from '@/format/dotted';
+import { useDraftStore } from '@/stores/draft';
+import { CATEGORIES } from '@fcl/core/cricket/categories';
+import { signingGain } from '@fcl/core/draft/advice/signingGain';
+import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import { ordinal } from '@fcl/core/text/phrases';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+/** Two lines on a player: the figures that matter for his role, and what he would do for this user's team. */
+export const PlayerLines = memo(function PlayerLines({ player, lead }: { player?: PoolPlayer; lead?: string }) {
+  const { enabledCategories } = useRules();
+  const gain = useGain(player);
+  return (
+    <View accessible>
+      <Line variant="caption" tone="heading">
+        {player ? dotted(lead, describeKeyFigures(player, enabledCategories)) : ' '}
+      </Line>
+      <Line variant="caption" tone={gain.isLift ? 'good' : 'muted'}>
+        {gain.text}
+      </Line>
+    </View>
+  );
+});
+
+function useGain(player: PoolPlayer | undefined): { text: string; isLift?: boolean } {
+  const { pool, myTeamId } = useRoom();
+  const store = useDraftStore();
+  const isFull = !useMyTeam()?.openSpots;
+  // Only a pick changes the answer, so a bid does not work it out again.
+  usePicks();
+  if (!player || isFull) return { text: ' ' };
+  if (!player.past) return { text: 'Nothing to project for your team' };
+  const gain = signingGain(store.getState().state, pool, myTeamId, player.id);
+  if (!gain) return { text: 'For you: no category would rank higher' };
+  const { category, from, to } = gain;
+  return { text: `For you: ${CATEGORIES[category].label} ${ordinal(from)} → ${ordinal(to)}`, isLift: true };
+}
