@@ -21,15 +21,19 @@ test('with twelve teams on a small phone, the lot card answers "should I bid?" a
     loyalties: [null, null, null, null, loyal, null, loyal, null, loyal],
   });
   await draft.act(1, { type: 'nominate', playerId: draft.bestAvailable().id, amount: 960 });
-  await draft.expire();
-  await expect.poll(async () => (draft.state().lot && (await draft.expire()), draft.state().picks.length)).toBe(1);
+  while (draft.state().lot) await draft.expire();
   const page = await open(draft.manager(7), roomPath(draft));
   await expect(hero(page).getByRole('listitem')).toHaveCount(12);
-  const [heroBox] = [await hero(page).boundingBox()];
+  const heroBox = await hero(page).boundingBox();
   await capture(page, 'card-between-lots');
 
   await draft.act(2, { type: 'nominate', playerId: star.id, amount: 12 });
-  for (const [slot, amount] of [[3, 40], [7, 55], [4, 101]]) await draft.act(slot, { type: 'bid', amount });
+  for (const [slot, amount] of [
+    [3, 40],
+    [7, 55],
+    [4, 101],
+  ])
+    await draft.act(slot, { type: 'bid', amount });
   await passAll(draft, [5, 10]);
 
   await expect(hero(page)).toContainText(/Suggested \d+/);
@@ -98,7 +102,10 @@ test('a shorter night: the room nominates and passes for a manager, keeps their 
 }) => {
   const { players } = await practiceCup(server);
   const [star] = players;
-  const draft = await setUpDraft(server, { rules: { draftType: 'auction' }, loyalties: [null, star.realTeamId] });
+  const draft = await setUpDraft(server, {
+    rules: { draftType: 'auction' },
+    loyalties: [null, star.realTeamId],
+  });
   const page = await open(draft.manager(2), roomPath(draft));
   const finish = page.getByText(/^Ends ~/);
   const firstGuess = await finish.textContent();

@@ -127,7 +127,10 @@ for (const arrival of ['a link', 'the league']) {
 
 test('answering Right to Match for an absent manager is announced', async ({ server, open }) => {
   const star = (await practiceCup(server)).players[0];
-  const draft = await setUpDraft(server, { rules: { draftType: 'auction' }, loyalties: [null, star.realTeamId] });
+  const draft = await setUpDraft(server, {
+    rules: { draftType: 'auction' },
+    loyalties: [null, star.realTeamId],
+  });
   const page = await open(draft.manager(3), roomPath(draft));
   await hero(page).waitFor();
   await draft.act(1, { type: 'nominate', playerId: star.id, amount: 5 });

@@ -8,7 +8,8 @@ import { statusRefusal } from './refusals';
 const LONGEST_CLOCK_MINUTES = 15;
 
 export const setClocks = (state: DraftState, clocks: DraftPace, at: number): Decision =>
-  refuse(statusRefusal(state, 'paused')) ?? accept({ type: 'clocksChanged', at, clocks, was: draftPaceSchema.parse(state.rules) });
+  refuse(statusRefusal(state, 'paused')) ??
+  accept({ type: 'clocksChanged', at, clocks, was: draftPaceSchema.parse(state.rules) });
 
 /** A frozen clock whose length was changed starts again at the new length; any other keeps what it had. */
 export function afterClocksChanged(state: DraftState, clocks: DraftPace): DraftState {

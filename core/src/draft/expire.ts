@@ -62,7 +62,8 @@ function actForRefusal(state: DraftState, presentTeamIds: ReadonlySet<string>): 
 
 /** For a disconnected manager, the commissioner can only bring forward what the clock would do. */
 export function actFor(state: DraftState, now: number, room: RoomFacts): Decision {
-  const decision = refuse(actForRefusal(state, room.presentTeamIds)) ?? takeDefault(state, 'commissioner', now, room);
+  const decision =
+    refuse(actForRefusal(state, room.presentTeamIds)) ?? takeDefault(state, 'commissioner', now, room);
   // A pick or a nomination says who made it. An answer to Right to Match would not.
   const answeringId = state.lot && teamOnClock(state);
   return answeringId ? markPlayedFor(decision, answeringId) : decision;

@@ -60,13 +60,3 @@ export const setQueued =
   ({ queue }) => ({
     queue: isQueued ? [...new Set([...queue, playerId])] : queue.filter((id) => id !== playerId),
   });
-
-export type LimitList = 'ceilings' | 'matchLimits';
-
-/** A null amount clears the limit. */
-export const setLimit =
-  (list: LimitList, playerId: string, amount: number | null): InstructionsChange =>
-  (current) => {
-    const others = current[list].filter((limit) => limit.playerId !== playerId);
-    return { [list]: amount === null ? others : [...others, { playerId, amount }] };
-  };

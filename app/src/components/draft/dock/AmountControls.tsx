@@ -1,6 +1,13 @@
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useRoom, useView } from '@/components/draft/roomContext';
-import { refusalOf, useMyTeam, useRefusalOf, useRules, useSuggestedPrices, useTurn } from '@/components/draft/selectors';
+import {
+  refusalOf,
+  useMyTeam,
+  useRefusalOf,
+  useRules,
+  useSuggestedPrices,
+  useTurn,
+} from '@/components/draft/selectors';
 import { Row } from '@/components/Layout';
 import { typedWholeNumber } from '@/format/typedNumber';
 import { useScreenShape } from '@/hooks/useIsWide';

@@ -1,13 +1,6 @@
 import { describeRtmWindow } from '@/components/draft/feedback/describeEvent';
 import { useRoom } from '@/components/draft/roomContext';
-import {
-  useIsLive,
-  useLot,
-  useMyTeam,
-  useRefusalOf,
-  useRules,
-  useTurn,
-} from '@/components/draft/selectors';
+import { useIsLive, useLot, useMyTeam, useRefusalOf, useRules, useTurn } from '@/components/draft/selectors';
 import { useInstructions } from '@/components/draft/useInstructions';
 import { Column, Row } from '@/components/Layout';
 import { dotted } from '@/format/dotted';
@@ -18,10 +11,10 @@ import { leastBid, smallestRaise } from '@fcl/core/draft/raises';
 import { maximumBid } from '@fcl/core/draft/teams';
 import type { DraftRules, Lot } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
+import { StyleSheet } from 'react-native';
 import { AmountControls } from './AmountControls';
 import { CommandButton } from './DockButton';
 import { Hint } from './Hint';
-import { PastFigures } from './PastFigures';
 import { StayInButton } from './StayInButton';
 
 /** The two larger one-tap raises, which grow with the least one. */
@@ -38,8 +31,7 @@ export function BidActions() {
   if (!lot) return null;
   return (
     <>
-      <PastFigures playerId={lot.playerId} />
-      <Row>
+      <Row style={styles.hintRow}>
         <Column grow>
           <BidHint lot={lot} turn={turn} />
         </Column>
@@ -70,7 +62,12 @@ export function BidActions() {
 function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
   const room = useRoom();
   const isLive = useIsLive();
-  const rivals = useDraft(({ state }) => state.teams.filter((each) => each.id !== room.myTeamId && (isContending(each, lot) || each.id === lot.highBid.teamId)).length);
+  const rivals = useDraft(
+    ({ state }) =>
+      state.teams.filter(
+        (each) => each.id !== room.myTeamId && (isContending(each, lot) || each.id === lot.highBid.teamId),
+      ).length,
+  );
   const [rules, team, price] = [useRules(), useMyTeam(), lot.highBid.amount];
   const refusal = useRefusalOf({ type: 'bid', turn, amount: leastBid(rules, price, team) });
   const { ceilings, matchLimits } = useInstructions();
@@ -87,3 +84,5 @@ function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
     return <Hint text={`Greyed raises are past your maximum of ${maximumBid(team)}`} />;
   return <Hint text={dotted(stillIn, matching)} />;
 }
+
+const styles = StyleSheet.create({ hintRow: { marginVertical: -3 } });

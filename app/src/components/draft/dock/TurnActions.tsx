@@ -5,7 +5,6 @@ import { setQueued, useChangeInstructions } from '@/components/draft/useInstruct
 import { Row } from '@/components/Layout';
 import { DockButton } from './DockButton';
 import { Hint } from './Hint';
-import { PastFigures } from './PastFigures';
 import { TakePlayer } from './TakePlayer';
 
 /** On this user's turn, offers the first player in their queue or else the best left. Until then, grows the queue. */
@@ -19,30 +18,20 @@ export function TurnActions() {
   if (isFull) return <Hint text="Your roster is full. The recap opens when the others finish." />;
   if (!playerId) return <Hint text="Everyone left is in your queue." />;
 
+  if (isMyTurn) {
+    const hint = `${queued ? 'First in your queue' : 'Best available'} · Or tap any player`;
+    return <TakePlayer playerId={playerId} hint={hint} />;
+  }
   return (
     <>
-      <PastFigures playerId={playerId} />
-      {isMyTurn ? (
-        <TakePlayer
-          playerId={playerId}
-          hint={`${queued ? 'First in your queue' : 'Best available'} · Or tap any player`}
+      <Hint text={queued ? `First in your queue: ${queued.name}` : 'Not your turn yet. Plan ahead:'} />
+      <Row>
+        <DockButton
+          grow
+          label={`Add ${playerName(playerId)} to queue`}
+          onPress={() => change(setQueued(playerId, true))}
         />
-      ) : (
-        <>
-          <Hint
-            text={
-              queued ? `First in your queue: ${queued.name}` : 'Not your turn yet. Plan ahead:'
-            }
-          />
-          <Row>
-            <DockButton
-              grow
-              label={`Add ${playerName(playerId)} to queue`}
-              onPress={() => change(setQueued(playerId, true))}
-            />
-          </Row>
-        </>
-      )}
+      </Row>
     </>
   );
 }

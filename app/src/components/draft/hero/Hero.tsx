@@ -14,7 +14,13 @@ export function Hero({ grow }: { grow?: boolean }) {
   const isMyTurn = useIsMyTurn();
   const lotPlayerId = useDraft(({ state }) => state.lot?.playerId);
   return (
-    <Column role="region" aria-label="Now" style={[styles.hero, isMyTurn && styles.myTurn]} grow={grow}>
+    <Column
+      role="region"
+      aria-label="Now"
+      gap={0}
+      style={[styles.hero, isMyTurn && styles.myTurn]}
+      grow={grow}
+    >
       {status === 'pending' ? (
         <LobbySummary />
       ) : lotPlayerId ? (

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   figure: { flexShrink: 0, minWidth: 40, lineHeight: 30, textAlign: 'center' },
   wideFigure: { minWidth: 56, fontSize: 44, lineHeight: 46 },
   scroller: { flexGrow: 0 },
-  strip: { minHeight: 23, alignItems: 'center', gap: space.xs },
+  strip: { minHeight: 22, alignItems: 'center', gap: space.xs },
   pill: {
     paddingVertical: 1,
     paddingHorizontal: space.sm,

@@ -19,7 +19,6 @@ import { useTeamTag } from './useTeamTag';
 
 const EARLIER_BIDS_SHOWN = 3;
 
-
 /** All that a bid turns on: the player, the price so far, and what every rival has left. */
 export function LotSummary({ playerId }: { playerId: string }) {
   const { pool, franchise, openSheet } = useRoom();
@@ -30,7 +29,11 @@ export function LotSummary({ playerId }: { playerId: string }) {
   return (
     <>
       <HeroRow>
-        <Tappable means={playerId} onPress={() => openSheet({ name: 'player', playerId })} style={styles.player}>
+        <Tappable
+          means={playerId}
+          onPress={() => openSheet({ name: 'player', playerId })}
+          style={styles.player}
+        >
           <Avatar player={player} size={isWide ? 56 : 40} />
           <Headline
             title={player.name}
@@ -56,7 +59,9 @@ function Price() {
   const tagOf = useTeamTag(useIsWide() ? 16 : 0);
   if (!lot) return null;
   const { highBid, earlierBids, rtm } = lot;
-  const earlier = earlierBids.slice(0, EARLIER_BIDS_SHOWN).map(({ teamId, amount }) => `${tagOf(teamId)} ${amount}`);
+  const earlier = earlierBids
+    .slice(0, EARLIER_BIDS_SHOWN)
+    .map(({ teamId, amount }) => `${tagOf(teamId)} ${amount}`);
   const isMine = highBid.teamId === myTeamId;
   return (
     <Row accessible grow>
@@ -66,7 +71,11 @@ function Price() {
           {teamOrYou(highBid.teamId)}
         </Line>
         <Line variant="caption">
-          {!rtm ? dotted(...earlier) || 'Opening bid' : rtm.stage === 'rematch' ? 'Final raise' : 'Winning bid'}
+          {!rtm
+            ? dotted(...earlier) || 'Opening bid'
+            : rtm.stage === 'rematch'
+              ? 'Final raise'
+              : 'Winning bid'}
         </Line>
       </Column>
     </Row>

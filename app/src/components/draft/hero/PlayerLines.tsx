@@ -3,6 +3,7 @@ import { useRoom } from '@/components/draft/roomContext';
 import { useMyTeam, usePicks, useRules } from '@/components/draft/selectors';
 import { describeKeyFigures } from '@/components/draft/wording';
 import { dotted } from '@/format/dotted';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useDraftStore } from '@/stores/draft';
 import { CATEGORIES } from '@fcl/core/cricket/categories';
 import { signingGain } from '@fcl/core/draft/advice/signingGain';
@@ -12,13 +13,20 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 /** Two lines on a player: the figures that matter for his role, and what he would do for this user's team. */
-export const PlayerLines = memo(function PlayerLines({ player, lead }: { player?: PoolPlayer; lead?: string }) {
+export const PlayerLines = memo(function PlayerLines({
+  player,
+  lead,
+}: {
+  player?: PoolPlayer;
+  lead?: string;
+}) {
   const { enabledCategories } = useRules();
+  const most = useIsWide() || !lead ? 4 : 2;
   const gain = useGain(player);
   return (
     <View accessible>
       <Line variant="caption" tone="heading">
-        {player ? dotted(lead, describeKeyFigures(player, enabledCategories)) : ' '}
+        {player ? dotted(lead, describeKeyFigures(player, enabledCategories, most)) : ' '}
       </Line>
       <Line variant="caption" tone={gain.isLift ? 'good' : 'muted'}>
         {gain.text}

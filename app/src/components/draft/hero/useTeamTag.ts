@@ -12,6 +12,7 @@ export function useTeamTag(letters = 0): (teamId: string) => string {
   return useMemo(() => {
     const names = teams.map(({ name }) => name);
     const tags = letters < LEAST_LETTERS ? teamTags(names) : distinctNames(names, letters);
-    return (teamId) => (teamId === myTeamId ? 'You' : (tags[teams.findIndex(({ id }) => id === teamId)] ?? ''));
+    return (teamId) =>
+      teamId === myTeamId ? 'You' : (tags[teams.findIndex(({ id }) => id === teamId)] ?? '');
   }, [teams, myTeamId, letters]);
 }

@@ -1,10 +1,12 @@
 import { DockButton } from '@/components/draft/dock/DockButton';
+import { useHasFinalRaise } from '@/components/draft/houseRules';
 import { useRoom } from '@/components/draft/roomContext';
-import { useLot, useMyTeam, useRules, useSuggestedPrices } from '@/components/draft/selectors';
-import { setLimit, useChangeInstructions } from '@/components/draft/useInstructions';
+import { useLot, useMyTeam, useSuggestedPrices } from '@/components/draft/selectors';
+import { useChangeInstructions } from '@/components/draft/useInstructions';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { stayInChoices } from '@fcl/core/draft/advice/stayInChoices';
+import { withLimit } from '@fcl/core/draft/plan/limits';
 import { maximumBid } from '@fcl/core/draft/teams';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,14 +21,14 @@ export function StayInSheet({ playerId }: { playerId: string }) {
   const price = lot?.highBid.amount ?? 0;
   const suggested = useSuggestedPrices()?.get(playerId) ?? 0;
   const maximum = maximumBid(useMyTeam());
-  const hasFinalRaise = useRules().rtmStyle === 'finalRaise';
+  const hasFinalRaise = useHasFinalRaise();
   const [amounts] = useState(() => stayInChoices(price, suggested, maximum));
 
   const [chosen, choose] = useState<number>();
 
   // The field saves what it holds as it goes, so a tapped amount is saved after that.
   useEffect(() => {
-    if (chosen) change(setLimit('ceilings', playerId, chosen));
+    if (chosen) change((current) => withLimit(current, 'ceilings', playerId, chosen));
   }, [chosen, change, playerId]);
   const isOver = chosen !== undefined || lot?.playerId !== playerId || lot.rtm !== null;
   useEffect(() => {
@@ -37,8 +39,9 @@ export function StayInSheet({ playerId }: { playerId: string }) {
   return (
     <RoomSheet title={`Stay in for ${playerName(playerId)}`}>
       <Text variant="detail">
-        We bid the least needed to lead, up to your limit. Only you see it.
-        {hasFinalRaise && ' If he is then matched, your final raise is the whole limit.'}
+        Bids the least needed to lead, up to your limit. Only you see it.
+        {hasFinalRaise &&
+          ' If he is then matched, your final raise is the whole limit, unless you set another on his sheet.'}
       </Text>
       <LimitField list="ceilings" playerId={playerId} label="Bid up to" hint="Type it, or tap one below." />
       <Row wrap>
