@@ -33,11 +33,11 @@ const LAYERS = {
     ['cli'],
   ],
   'server/src/drafts': [
-    ['log', 'activity.ts', 'limits.ts', 'playAhead.ts', 'seating.ts', 'signals.ts'],
+    ['log', 'activity.ts', 'bigScreen.ts', 'limits.ts', 'playAhead.ts', 'seating.ts', 'signals.ts'],
     ['pools.ts'],
     ['followInLeague.ts', 'instructions.ts', 'latePlayers.ts', 'mockDrafts.ts'],
     ['room'],
-    ['cluster', 'describeRoom.ts'],
+    ['cluster', 'describeRoom.ts', 'describeForSpectators.ts'],
     ['rooms.ts'],
     ['addPicks.ts'],
   ],

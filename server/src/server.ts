@@ -12,6 +12,7 @@ import { serveWebApp } from './http/webApp';
 import { ensurePracticeCup } from './practice/practiceCup';
 import { accountRoutes } from './routes/accounts';
 import { calendarRoute } from './routes/calendar';
+import { bigScreenRoutes } from './routes/bigScreen';
 import { commissionerRoutes } from './routes/commissioner';
 import { draftRoutes } from './routes/drafts';
 import { feedRoutes } from './routes/feed';
@@ -51,6 +52,7 @@ const FEATURES: Feature[] = [
   leagueRoutes,
   commissionerRoutes,
   draftRoutes,
+  bigScreenRoutes,
   mockRoutes,
   recapRoutes,
   calendarRoute,

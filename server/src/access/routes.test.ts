@@ -3,6 +3,7 @@ import { startDraft } from '@fcl/core/protocol/draftRoom';
 import { fillPath } from '@fcl/core/protocol/endpoint';
 import { addSeat } from '@fcl/core/protocol/members';
 import { startRehearsal } from '@fcl/core/protocol/mocks';
+import { makeScreenCode } from '@fcl/server/testing/bigScreen';
 import { newLeagueForm, setUpLeague } from '@fcl/server/testing/leagues';
 import { setUpMarket } from '@fcl/server/testing/market';
 import { startTestServer } from '@fcl/server/testing/testServer';
@@ -23,6 +24,7 @@ const ROUTES = {
   'GET /openapi.json': [ANYONE],
   // No session opens these: they take an upgrade, a photo's id, a feed token or a sign-in link.
   'GET /socket': [nobody(404)],
+  'GET /screen/room': [nobody(404)],
   'GET /photos/:photoId': [nobody(404)],
   'GET /feed/matches': [nobody(401)],
   'PUT /feed/matches/:match': [nobody(401), () => ({ status: 'live', lines: [] })],
@@ -70,6 +72,11 @@ const ROUTES = {
   'PUT /leagues/:leagueId/teams/:teamId/care': [itsManager(409), () => ({ on: true }), managersTeam],
   'DELETE /leagues/:leagueId/teams/:teamId': [COMMISSIONER],
   'PUT /leagues/:leagueId/teams/:teamId/loyalty': [COMMISSIONER, () => ({ realTeamId: null, seen: null })],
+
+  'GET /leagues/:leagueId/big-screen': [COMMISSIONER],
+  'POST /leagues/:leagueId/big-screen': [COMMISSIONER],
+  'PATCH /leagues/:leagueId/big-screen': [COMMISSIONER, () => ({ showsInvite: true }), withBigScreen],
+  'DELETE /leagues/:leagueId/big-screen': [COMMISSIONER, null, withBigScreen],
 
   'GET /drafts/:draftId': [MEMBERS],
   'GET /drafts/:draftId/pool': [MEMBERS],
@@ -187,6 +194,12 @@ async function openSeat() {
 async function managersTeam() {
   const league = await lobby();
   return { ...league, teamId: league.manager.teamId };
+}
+
+async function withBigScreen() {
+  const league = await lobby();
+  await makeScreenCode(league);
+  return league;
 }
 
 async function managersMock() {

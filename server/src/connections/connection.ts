@@ -1,19 +1,18 @@
 import type { Writable } from 'node:stream';
 import type { WebSocket } from '@fastify/websocket';
 import type { ServerMessage } from '@fcl/core/protocol/socket';
-import type { Session } from '@fcl/server/sessions/sessions';
 import { SOCKET_LIMITS } from './limits';
 
 const AS_TEXT = { binary: false };
 
-/** A signed-in user's socket. */
+/** A signed-in user's socket or, with no session, a spectator's. */
 export class Connection {
   readonly userId: string;
-  readonly sessionId: string;
+  readonly sessionId: string | null;
   quietSeconds = 0;
 
   constructor(
-    { userId, sessionId }: Session,
+    { userId, sessionId }: { userId: string; sessionId: string | null },
     readonly socket: WebSocket,
     readonly stream: Writable,
   ) {
@@ -40,9 +39,11 @@ export class Connection {
   }
 }
 
+export const encode = (message: ServerMessage) => Buffer.from(JSON.stringify(message));
+
 /** Encodes the message once, however many it goes to. */
 export function broadcast(connections: Iterable<Connection>, message: ServerMessage): void {
-  const bytes = Buffer.from(JSON.stringify(message));
+  const bytes = encode(message);
   for (const connection of connections) connection.sendEncoded(bytes);
 }
 

@@ -9,7 +9,7 @@ import { SOCKET_LIMITS } from './limits';
 const SESSIONS_IN_A_QUERY = 500;
 const PING_SPREAD_MS = 5 * SECOND;
 
-/** Every signed-in socket on this process, by user. */
+/** Every socket on this process, by user. */
 export class Connections {
   private readonly users = new Map<string, { connections: Connection[]; allowance: Allowance }>();
 
@@ -55,7 +55,7 @@ export class Connections {
   }
 
   private async closeEndedSessions(): Promise<void> {
-    const unchecked = [...this.users.values()].flatMap(({ connections }) => connections);
+    const unchecked = [...this.users.values()].flatMap(({ connections }) => connections).filter(({ sessionId }) => sessionId);
     while (unchecked.length > 0) {
       const some = unchecked.splice(0, SESSIONS_IN_A_QUERY);
       const sessions = await this.context.db
@@ -67,7 +67,7 @@ export class Connections {
           some.map(({ sessionId }) => sessionId),
         )
         .execute();
-      const live = new Set(sessions.map(({ id }) => id));
+      const live = new Set<string | null>(sessions.map(({ id }) => id));
       some.filter(({ sessionId }) => !live.has(sessionId)).forEach(signOut);
     }
   }

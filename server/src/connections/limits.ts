@@ -6,6 +6,7 @@ export const SOCKET_LIMITS = {
   messageBurst: 200,
   socketsPerUser: 20,
   leaguesPerSocket: 20,
+  spectatorsPerRoom: 100,
   /** What a socket may leave unread, beyond what the network holds, before it is cut off. */
   unreadBytes: 512 * 1024,
   quietSecondsBeforePing: 15,

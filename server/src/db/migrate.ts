@@ -13,6 +13,7 @@ import * as dueWork from './migrations/011-dueWork';
 import * as substitutions from './migrations/012-substitutions';
 import * as spareCodes from './migrations/013-spare-codes';
 import * as sources from './migrations/014-sources';
+import * as bigScreens from './migrations/015-bigScreens';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -29,6 +30,7 @@ const MIGRATIONS = {
   '012-substitutions': substitutions,
   '013-spare-codes': spareCodes,
   '014-sources': sources,
+  '015-bigScreens': bigScreens,
 };
 
 export const LATEST_MIGRATION = Object.keys(MIGRATIONS).reduce((a, b) => (a > b ? a : b));

@@ -1,6 +1,7 @@
 import type { EmptySeats } from '@fcl/core/league/startRefusal';
 import { UNAVAILABLE } from '@fcl/server/connections/refusals';
 import type { Context } from '@fcl/server/context';
+import { draftIdOfScreen, NO_SUCH_SCREEN } from './bigScreen';
 import { Cluster } from './cluster/cluster';
 import { Committer } from './log/committer';
 import { DowntimeWatch } from './room/downtimeWatch';
@@ -51,13 +52,21 @@ export class Rooms {
       room = this.byDraftId.get(draftId) ?? this.add(seating);
       if (!actorOf(room.seating, userId)) room.post({ type: 'changed' });
     }
-    this.visitors.set(room, (this.visitors.get(room) ?? 0) + 1);
-    try {
-      await room.upToDate();
-      return await work(room, requireSeat(room.seating, userId));
-    } finally {
-      this.visitors.set(room, (this.visitors.get(room) ?? 1) - 1);
-    }
+    return this.hold(room, (held) => work(held, requireSeat(held.seating, userId)));
+  }
+
+  /** The same, for whoever has the code of its big screen. */
+  async spectate<Result>(typedCode: string | undefined, work: (room: Room) => Result | Promise<Result>): Promise<Result> {
+    const { db } = this.context;
+    const code = typedCode?.toUpperCase() ?? '';
+    const seating = await loadSeating(db, await draftIdOfScreen(db, code));
+    const room = this.byDraftId.get(seating.draftId) ?? this.add(seating);
+    const isWelcome = () => room.audience.spectators.screen?.code === code;
+    if (!isWelcome()) room.post({ type: 'changed' });
+    return this.hold(room, () => {
+      if (!isWelcome()) throw NO_SUCH_SCREEN;
+      return work(room);
+    });
   }
 
   /** Starts a league's draft or a mock. */
@@ -79,6 +88,16 @@ export class Rooms {
     await Promise.all([...this.byDraftId.values()].map((room) => this.release(room)));
     this.cluster.peers.stop();
     await this.services.downtime.stop();
+  }
+
+  private async hold<Result>(room: Room, work: (room: Room) => Result | Promise<Result>): Promise<Result> {
+    this.visitors.set(room, (this.visitors.get(room) ?? 0) + 1);
+    try {
+      await room.upToDate();
+      return await work(room);
+    } finally {
+      this.visitors.set(room, (this.visitors.get(room) ?? 1) - 1);
+    }
   }
 
   private add(seating: Seating): Room {

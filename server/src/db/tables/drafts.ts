@@ -1,3 +1,4 @@
+import type { Flag } from '@fcl/server/db/columns';
 import type { Generated } from 'kysely';
 
 export interface DraftTables {
@@ -29,6 +30,8 @@ export interface DraftTables {
     /** JSON: `LogEntry[]`. */
     entries: string;
   };
+  /** A league's link to the read-only view of its draft. */
+  bigScreens: { leagueId: string; code: string; showsInvite: Flag };
   draftInstructions: {
     draftId: string;
     teamId: string;

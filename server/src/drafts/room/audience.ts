@@ -1,5 +1,6 @@
 import type { ServerMessage } from '@fcl/core/protocol/socket';
-import { broadcast, type Connection } from '@fcl/server/connections/connection';
+import { type Connection, encode } from '@fcl/server/connections/connection';
+import { Spectators } from './spectators';
 
 /** The sockets in one room on this process, and who is in it through other processes. */
 export class Audience {
@@ -7,9 +8,16 @@ export class Audience {
   readonly teamIds = new Map<Connection, string>();
   /** By process id. */
   readonly elsewhere = new Map<string, string[]>();
+  readonly spectators: Spectators;
   presentTeamIds: ReadonlySet<string> = new Set();
 
-  constructor(private readonly draftId: string) {}
+  constructor(private readonly draftId: string) {
+    this.spectators = new Spectators(draftId);
+  }
+
+  get isEmpty(): boolean {
+    return this.teamIds.size + this.spectators.count === 0;
+  }
 
   get teamIdsHere(): string[] {
     return [...new Set(this.teamIds.values())];
@@ -22,12 +30,15 @@ export class Audience {
     const presentTeamIds = [...present];
     if (present.size === before.size && presentTeamIds.every((teamId) => before.has(teamId))) return;
     this.presentTeamIds = present;
-    const others = [...this.teamIds.keys()].filter((connection) => connection !== newcomer);
-    broadcast(others, { type: 'presence', draftId: this.draftId, presentTeamIds });
+    this.send({ type: 'presence', draftId: this.draftId, presentTeamIds }, newcomer);
   }
 
-  send(message: ServerMessage): void {
-    if (this.teamIds.size > 0) broadcast(this.teamIds.keys(), message);
+  /** For what everyone may know, spectators included. */
+  send(message: ServerMessage, except?: Connection): void {
+    if (this.isEmpty) return;
+    const bytes = encode(message);
+    for (const connection of this.teamIds.keys()) if (connection !== except) connection.sendEncoded(bytes);
+    this.spectators.send(bytes);
   }
 
   sendToTeam(teamId: string, message: ServerMessage): void {

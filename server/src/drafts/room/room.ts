@@ -6,6 +6,7 @@ import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { EventMessage, MessageOf } from '@fcl/core/protocol/socket';
 import type { Refusal } from '@fcl/core/refusal';
 import type { Connection } from '@fcl/server/connections/connection';
+import { loadBigScreen } from '@fcl/server/drafts/bigScreen';
 import { loadInstructions } from '@fcl/server/drafts/instructions';
 import { loadLatePlayers } from '@fcl/server/drafts/latePlayers';
 import { History } from '@fcl/server/drafts/log/history';
@@ -51,7 +52,7 @@ export class Room {
   }
 
   get isUnused(): boolean {
-    return this.audience.teamIds.size === 0 && this.sequencer.isIdle && !this.sequencer.hasMovePlanned;
+    return this.audience.isEmpty && this.sequencer.isIdle && !this.sequencer.hasMovePlanned;
   }
 
   post(message: Message, at?: number): void {
@@ -83,6 +84,7 @@ export class Room {
 
   dismissAll(refusal: Refusal): void {
     for (const connection of this.audience.teamIds.keys()) this.dismiss(connection, refusal);
+    this.audience.spectators.follow(undefined);
   }
 
   hearPresence(processId: string, teamIds: string[] | null): void {
@@ -104,6 +106,7 @@ export class Room {
     const pool = await loadDraftPool(db, seating);
     const latePlayers = await loadLatePlayers(db, seating, pool);
     const instructions = await loadInstructions(db, this.draftId);
+    const screen = seating.leagueId ? await loadBigScreen(db, seating.leagueId) : undefined;
 
     const hasChanged = pool !== this.facts.pool || !isDeepStrictEqual(seating, this.seating);
     this.seating = seating;
@@ -111,6 +114,7 @@ export class Room {
     for (const [connection, teamId] of this.audience.teamIds) {
       if (actorOf(seating, connection.userId)?.teamId !== teamId) this.dismiss(connection, NOT_SEATED);
     }
+    this.audience.spectators.follow(screen);
     this.announce(this.history.addRows(rows));
     // A row may be our own, from a commit that seemed to fail and so was never passed on.
     if (rows.length > 0) this.sharePresence();
@@ -150,7 +154,7 @@ export class Room {
     if (this.audience.elsewhere.size > 0) this.tellPresence();
   }
 
-  private snapshot(): MessageOf<'state'> {
+  snapshot(): MessageOf<'state'> {
     const { draftId, seq, state } = this.history;
     const presentTeamIds = [...this.facts.presentTeamIds];
     return {
