@@ -6,7 +6,9 @@ import { done, id, instant, leagueParams } from './fields';
 export const SPECTATOR_SOCKET_PATH = '/screen/socket';
 
 const bigScreenLinkSchema = z.object({
-  code: z.string().describe('The secret. The link is /screen#code, so that no browser sends it in an address'),
+  code: z
+    .string()
+    .describe('The secret. The link is /screen#code, so that no browser sends it in an address'),
   showsInvite: z.boolean(),
 });
 export type BigScreenLink = z.infer<typeof bigScreenLinkSchema>;

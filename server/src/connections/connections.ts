@@ -55,7 +55,9 @@ export class Connections {
   }
 
   private async closeEndedSessions(): Promise<void> {
-    const unchecked = [...this.users.values()].flatMap(({ connections }) => connections).filter(({ sessionId }) => sessionId);
+    const unchecked = [...this.users.values()]
+      .flatMap(({ connections }) => connections)
+      .filter(({ sessionId }) => sessionId);
     while (unchecked.length > 0) {
       const some = unchecked.splice(0, SESSIONS_IN_A_QUERY);
       const sessions = await this.context.db

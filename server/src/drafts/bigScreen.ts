@@ -12,7 +12,11 @@ const CODE_LENGTH = 12;
 
 export const NO_SUCH_SCREEN = notFound('big screen link');
 
-const deed = (title: string, what: string) => ({ title, details: {}, sentence: () => `The commissioner ${what}.` });
+const deed = (title: string, what: string) => ({
+  title,
+  details: {},
+  sentence: () => `The commissioner ${what}.`,
+});
 const recordActivity = activityRecorder('draft', {
   bigScreenMade: deed('Big screen opened', 'made a link by which anyone can watch the draft'),
   bigScreenWithdrawn: deed('Big screen closed', 'withdrew the link for watching the draft'),
@@ -62,6 +66,9 @@ export const showInviteOnBigScreen = (context: Context, leagueId: string, isShow
 
 export const withdrawBigScreen = (context: Context, leagueId: string) =>
   changeLeague(context, leagueId, async (tx, _, now) => {
-    const { numDeletedRows } = await tx.deleteFrom('bigScreens').where('leagueId', '=', leagueId).executeTakeFirst();
+    const { numDeletedRows } = await tx
+      .deleteFrom('bigScreens')
+      .where('leagueId', '=', leagueId)
+      .executeTakeFirst();
     if (numDeletedRows > 0) await recordActivity(tx, leagueId, now, { kind: 'bigScreenWithdrawn' });
   });

@@ -56,7 +56,10 @@ export class Rooms {
   }
 
   /** The same, for whoever has the code of its big screen. */
-  async spectate<Result>(typedCode: string | undefined, work: (room: Room) => Result | Promise<Result>): Promise<Result> {
+  async spectate<Result>(
+    typedCode: string | undefined,
+    work: (room: Room) => Result | Promise<Result>,
+  ): Promise<Result> {
     const { db } = this.context;
     const code = typedCode?.toUpperCase() ?? '';
     const seating = await loadSeating(db, await draftIdOfScreen(db, code));

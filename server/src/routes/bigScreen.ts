@@ -6,7 +6,12 @@ import {
   withdrawBigScreenLink,
 } from '@fcl/core/protocol/bigScreen';
 import { DONE } from '@fcl/core/protocol/fields';
-import { loadBigScreen, makeBigScreen, showInviteOnBigScreen, withdrawBigScreen } from '@fcl/server/drafts/bigScreen';
+import {
+  loadBigScreen,
+  makeBigScreen,
+  showInviteOnBigScreen,
+  withdrawBigScreen,
+} from '@fcl/server/drafts/bigScreen';
 import { describeForSpectators } from '@fcl/server/drafts/describeForSpectators';
 import { route } from '@fcl/server/http/route';
 import { originForFriends } from '@fcl/server/lanAddresses';

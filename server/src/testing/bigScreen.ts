@@ -5,7 +5,13 @@ import { WebSocket } from 'ws';
 import { TestSocket } from './sockets';
 import type { TestUser } from './testServer';
 
-export async function makeScreenCode({ commissioner, params }: { commissioner: Pick<TestUser, 'call'>; params: { leagueId: string } }) {
+export async function makeScreenCode({
+  commissioner,
+  params,
+}: {
+  commissioner: Pick<TestUser, 'call'>;
+  params: { leagueId: string };
+}) {
   await commissioner.call(makeBigScreenLink, { params });
   return (await commissioner.call(getBigScreenLink, { params })).link!.code;
 }

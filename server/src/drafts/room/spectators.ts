@@ -39,12 +39,14 @@ export class Spectators {
       for (const { socket } of this.connections) socket.close(CLOSE_CODES.signedOut, NO_SUCH_SCREEN.message);
       this.connections.clear();
     }
-    if (!isDeepStrictEqual(screen, this.screen)) this.send(encode({ type: 'roomChanged', draftId: this.draftId }));
+    if (!isDeepStrictEqual(screen, this.screen))
+      this.send(encode({ type: 'roomChanged', draftId: this.draftId }));
     this.screen = screen;
   }
 
   send(message: Buffer): void {
-    if (this.count > 0 && this.gathered.push(message) === 1) setTimeout(() => this.flush(), GATHER_MS).unref();
+    if (this.count > 0 && this.gathered.push(message) === 1)
+      setTimeout(() => this.flush(), GATHER_MS).unref();
   }
 
   private flush(): void {
