@@ -69,6 +69,14 @@ test('a signed-in device lets another in by its link, once, or by its code', asy
   await capture(tablet, 'sign-in-long-code');
   await enterCode(tablet, code);
   await expect(tablet.getByRole('heading', { name: 'Zoya' })).toBeVisible();
+
+  await tap(laptop, 'Close');
+  await tap(laptop, 'Sign out other devices');
+  await tap(laptop, 'Sign them out');
+  await expect(laptop.getByText('Only this device is signed in now.')).toBeVisible();
+  await capture(laptop, 'settings-devices');
+  await phone.reload();
+  await expect(button(phone, 'Sign in')).toBeVisible();
 });
 
 test('signing out while offline forgets the token at once, and ends the session on return', async ({

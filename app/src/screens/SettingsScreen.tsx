@@ -4,6 +4,7 @@ import { NameForm } from '@/components/account/NameForm';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { Card } from '@/components/Card';
 import { ConfirmButton } from '@/components/ConfirmDialog';
+import { ConfirmedAction } from '@/components/ConfirmedAction';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -11,8 +12,15 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useServerData } from '@/hooks/useServerData';
-import { deleteAccount, meQuery } from '@/services/accounts';
+import { deleteAccount, meQuery, revokeOtherSessions } from '@/services/accounts';
 import Constants from 'expo-constants';
+import { useState } from 'react';
+
+const OTHERS_QUESTION = {
+  title: 'Sign out other devices?',
+  message: 'Every phone and browser but this one will have to sign in again.',
+  confirmLabel: 'Sign them out',
+};
 
 const DELETE_QUESTION = {
   title: 'Delete your account?',
@@ -24,6 +32,7 @@ const DELETE_QUESTION = {
 
 export function SettingsScreen() {
   const me = useServerData(meQuery());
+  const [areOthersOut, setAreOthersOut] = useState(false);
   const deletion = useAction(() => deleteAccount().then(leaveAccount));
 
   return (
@@ -39,6 +48,14 @@ export function SettingsScreen() {
           </Text>
           <AddDevice />
           <SignOutButton kind="secondary" />
+          <ConfirmedAction
+            kind="quiet"
+            label="Sign out other devices"
+            question={OTHERS_QUESTION}
+            send={revokeOtherSessions}
+            onDone={() => setAreOthersOut(true)}
+          />
+          <Notice tone="good" message={areOthersOut ? 'Only this device is signed in now.' : undefined} />
           <Notice message={deletion.error?.message} />
           <ConfirmButton
             online

@@ -2,6 +2,7 @@ import { CLOSE_CODES } from '@fcl/core/protocol/socket';
 import { SECOND } from '@fcl/core/time';
 import { MOST_COMMANDS_FROM_A_TEAM } from '@fcl/server/drafts/limits';
 import { appendToLogs } from '@fcl/server/drafts/log/log';
+import { RATE_LIMITS } from '@fcl/server/http/rateLimits';
 import { test } from '@fcl/server/testing/cluster';
 import { setUpLot } from '@fcl/server/testing/drafts';
 import { eventually } from '@fcl/server/testing/eventually';
@@ -14,6 +15,21 @@ test('an oversized message closes its socket, and the room goes on', async ({ se
   draft.socket(4).send({ type: 'ping', id: 'x'.repeat(SOCKET_LIMITS.messageBytes) });
   expect(await draft.socket(4).closed).toMatchObject({ code: 1009 });
   await draft.act(2, { type: 'bid', amount: 60 });
+});
+
+test("connecting too often is refused before the upgrade, and never by another's doing", async ({
+  server,
+}) => {
+  const [busy, friend] = [await server.addUser(), await server.addUser()];
+  const request = { ip: '127.0.0.1', session: { userId: busy.id }, routeOptions: {} };
+  for (const kind of ['socket', 'address'])
+    for (let count = 1; count < RATE_LIMITS[kind].max; count++) await server.app.limitRate[kind](request);
+
+  for (const caller of [busy, { token: 'guess' }]) {
+    await openSocket(server, caller);
+    await expect(openSocket(server, caller)).rejects.toThrow('429');
+  }
+  expect(await (await openSocket(server, friend)).ping()).toMatchObject({ type: 'pong' });
 });
 
 test('a burst is answered, more is refused, and a flood is cut off', async ({ server }) => {

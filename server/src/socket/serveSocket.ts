@@ -1,4 +1,3 @@
-import type { IncomingMessage } from 'node:http';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import { BEARER_PROTOCOL, CLOSE_CODES, SOCKET_PATH } from '@fcl/core/protocol/socket';
 import { SECOND } from '@fcl/core/time';
@@ -9,7 +8,7 @@ import { refusalFor } from '@fcl/server/connections/refusals';
 import { Watchers } from '@fcl/server/connections/watchers';
 import { Rooms } from '@fcl/server/drafts/rooms';
 import { authenticate, bearerToken } from '@fcl/server/sessions/sessions';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Conversation } from './conversation';
 
 declare module 'fastify' {
@@ -41,21 +40,28 @@ export async function serveSocket(app: FastifyInstance): Promise<void> {
     },
   });
 
-  app.get(SOCKET_PATH, { websocket: true }, (socket, request) =>
-    welcome(app, connections, socket, request.raw),
+  app.get(SOCKET_PATH, { websocket: true, onRequest: limitUpgrades }, (socket, request) =>
+    welcome(app, connections, socket, request),
   );
 }
 
-/** The token is checked after the upgrade, because a browser can read a close code but not a 401. */
+/** As with routes, only callers without a good token count against their address. */
+async function limitUpgrades(request: FastifyRequest): Promise<void> {
+  const { context, limitRate } = request.server;
+  request.session = await authenticate(context, tokenOf(request)).catch(() => null);
+  await limitRate[request.session ? 'socket' : 'address'](request);
+}
+
+/** A bad token is refused after the upgrade, because a browser can read a close code but not a 401. */
 async function welcome(
   app: FastifyInstance,
   connections: Connections,
   socket: WebSocket,
-  request: IncomingMessage,
+  request: FastifyRequest,
 ) {
   socket.pause();
   try {
-    const session = await authenticate(app.context, tokenOf(request));
+    const session = request.session ?? (await authenticate(app.context, tokenOf(request)));
     converse(app, connections, new Connection(session, socket, request.socket));
   } catch (error) {
     const { code, message } = refusalFor(error);
@@ -78,7 +84,7 @@ function converse(app: FastifyInstance, connections: Connections, connection: Co
   socket.on('close', () => conversation.end());
 }
 
-function tokenOf({ headers }: IncomingMessage): string | undefined {
+function tokenOf({ headers }: FastifyRequest): string | undefined {
   const [protocol, token] = headers['sec-websocket-protocol']?.split(/\s*,\s*/) ?? [];
   return protocol === BEARER_PROTOCOL ? token : bearerToken(headers.authorization);
 }

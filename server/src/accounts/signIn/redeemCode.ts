@@ -22,14 +22,16 @@ interface Try {
 export function redeemCode(context: Context, attempt: Try): Promise<string> {
   return inTurn(attempt.ticket, async () => {
     const { email, source } = await tryCode(context, attempt);
-    const { id: userId } = await context.db
+    const { id: userId, displayName } = await context.db
       .insertInto('users')
       .values({ id: randomUUID(), email, createdAt: context.clock.now() })
       .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-      .returning('id')
+      .returning(['id', 'displayName'])
       .executeTakeFirstOrThrow();
     if (source === 'console') await noteConsoleSignIn(context, userId, attempt.challenge);
-    if (source === 'mail') await proveEmail(context, userId);
+    // With no name, the account looks new to its owner, who would never suspect that someone else is in it.
+    if (source === 'mail' || (source === 'console' && displayName === null))
+      await proveEmail(context, userId);
     return userId;
   });
 }

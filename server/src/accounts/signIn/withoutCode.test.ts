@@ -5,6 +5,7 @@ import {
   deleteMe,
   deleteOtherSessions,
   getMe,
+  putMe,
 } from '@fcl/core/protocol/accounts';
 import { MINUTE } from '@fcl/core/time';
 import { RATE_LIMITS } from '@fcl/server/http/rateLimits';
@@ -49,6 +50,20 @@ describe('on a server without mail, an invite', () => {
     await arriveWith(server, inviteCode);
     expect(await arriveWith(server, inviteCode)).toBe('asked for a code');
     expect(await arriveWith(server, inviteCode, commissioner.email)).toBe('asked for a code');
+  });
+
+  test("leaves nobody lying in wait in a friend's account, and a real first device stays signed in", async ({
+    server,
+  }) => {
+    const { inviteCode } = await openLeague(server);
+    const lurker = await arriveWith(server, inviteCode);
+    await signIn(server, email);
+    await expect(lurker(getMe)).rejects.toMatchObject({ status: 401 });
+
+    const phone = await arriveWith(server, inviteCode, 'ben@example.com');
+    await phone(putMe, { body: { displayName: 'Ben' } });
+    await signIn(server, 'ben@example.com');
+    await phone(getMe);
   });
 
   test("counts during the draft only if it is a seat's", async ({ server }) => {
