@@ -55,7 +55,7 @@ export function SettingsScreen() {
             send={revokeOtherSessions}
             onDone={() => setAreOthersOut(true)}
           />
-          <Notice tone="good" message={areOthersOut ? 'Only this device is signed in now.' : undefined} />
+          {areOthersOut && <Notice mood="good" message="Only this device is signed in now." />}
           <Notice message={deletion.error?.message} />
           <ConfirmButton
             online
