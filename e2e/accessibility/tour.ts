@@ -19,7 +19,8 @@ async function findViolations(page) {
 function findOverflow() {
   const isInSidewaysScroller = ({ parentElement: parent }) =>
     parent !== null && (getComputedStyle(parent).overflowX === 'auto' || isInSidewaysScroller(parent));
-  return [...document.body.querySelectorAll('*')]
+  // The video that keeps the screen awake is meant to be off it.
+  return [...document.body.querySelectorAll(':not(video, source)')]
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
       return (left < -1 || right > innerWidth + 1) && !isInSidewaysScroller(element);

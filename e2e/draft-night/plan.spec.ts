@@ -86,5 +86,6 @@ test('the pool forgives a search, finds the sold and explains its figures', asyn
   await tap(sheet(page), /3W$/);
   await expect(sheet(page)).toContainText('Innings with 3 wickets or more.');
   await expect(sheet(page)).toContainText(`Econ · ${bumrah.past.ballsBowled} balls`);
+  await expect(sheet(page)).toContainText('IPL 2025 and 2026');
   await inspect(page, 'player-figures');
 });

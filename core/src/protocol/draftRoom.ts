@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { poolPlayerSchema, realTeamSchema } from './cricket';
+import { poolPlayerSchema, realTeamSchema, tournamentSchema } from './cricket';
 import { draftEventSchema } from './draftEvents';
 import { instructionsSchema } from './draftInstructions';
 import { draftStateSchema } from './draftState';
@@ -21,6 +21,7 @@ const draftRoomSchema = z.object({
   name: z.string(),
   leagueId: id.nullable().describe('Null for a mock'),
   tournamentId: id,
+  pastSeasons: tournamentSchema.shape.pastSeasons,
   draftAt: instant,
   teamCount: z.int().describe('Seats, empty ones included'),
   teams: z.array(roomTeamSchema).describe('In slot order'),

@@ -2,7 +2,7 @@ import { includedFranchises } from '@fcl/core/league/sizes';
 import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
 import type { Context } from '@fcl/server/context';
 import { loadLeague } from '@fcl/server/leagues/league';
-import { loadRealTeams } from '@fcl/server/tournaments/tournament';
+import { loadRealTeams, loadTournament } from '@fcl/server/tournaments/tournament';
 import { reopenRefusal } from './followInLeague';
 import { requireSeat, type Seating } from './seating';
 
@@ -29,6 +29,7 @@ export async function describeRoom(
     name,
     leagueId,
     tournamentId,
+    pastSeasons: (await loadTournament(db, tournamentId)).pastSeasons,
     draftAt: league?.rules.draftAt ?? seating.createdAt,
     teamCount: league?.rules.teamCount ?? teams.length,
     teams: teams.map((team) => ({

@@ -27,7 +27,7 @@ const describeFate = (holding: Holding, team: string) =>
   `${isRetention(holding) ? 'Retained' : 'Drafted'} by ${team}${holding.price === null ? '' : ` for ${holding.price}`}`;
 
 export function PlayerSheet({ playerId }: { playerId: string }) {
-  const { pool, franchise, teamOrYou, closeSheet, filterPool } = useRoom();
+  const { pool, pastSeasons, franchise, teamOrYou, closeSheet, filterPool } = useRoom();
   const myTeam = useMyTeam();
   const pick = useHoldings().get(playerId);
   const bars = useMyBars();
@@ -61,7 +61,7 @@ export function PlayerSheet({ playerId }: { playerId: string }) {
           </Text>
           <Text variant="caption">
             {past
-              ? countOf(past.matches, 'past match', 'past matches')
+              ? dotted(countOf(past.matches, 'past match', 'past matches'), pastSeasons)
               : 'No past figures, so his rank says little'}
           </Text>
         </Column>
