@@ -24,6 +24,7 @@ const ROUTES = {
   'GET /openapi.json': [ANYONE],
   // No session opens these: they take an upgrade, a photo's id, a feed token or a sign-in link.
   'GET /socket': [nobody(404)],
+  'GET /screen/socket': [nobody(404)],
   'GET /screen/room': [nobody(404)],
   'GET /photos/:photoId': [nobody(404)],
   'GET /feed/matches': [nobody(401)],

@@ -1,4 +1,5 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
+import { SPECTATOR_SOCKET_PATH } from '@fcl/core/protocol/bigScreen';
 import { BEARER_PROTOCOL, CLOSE_CODES, SOCKET_PATH } from '@fcl/core/protocol/socket';
 import { SECOND } from '@fcl/core/time';
 import { Connection } from '@fcl/server/connections/connection';
@@ -10,6 +11,7 @@ import { Rooms } from '@fcl/server/drafts/rooms';
 import { authenticate, bearerToken } from '@fcl/server/sessions/sessions';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Conversation } from './conversation';
+import { welcomeSpectator } from './welcomeSpectator';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -40,6 +42,9 @@ export async function serveSocket(app: FastifyInstance): Promise<void> {
     },
   });
 
+  app.get(SPECTATOR_SOCKET_PATH, { websocket: true }, (socket, request) =>
+    welcomeSpectator(app, connections, { socket, request, code: tokenOf(request) }),
+  );
   app.get(SOCKET_PATH, { websocket: true, onRequest: limitUpgrades }, (socket, request) =>
     welcome(app, connections, socket, request),
   );

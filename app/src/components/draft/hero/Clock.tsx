@@ -7,28 +7,12 @@ import { SECOND } from '@fcl/core/time';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BigFigure } from './HeroRows';
+import { GOING_ONCE_SECONDS, useClockReading } from './useClockReading';
 import { useSecondsLeft } from './useSecondsLeft';
 
-const GOING_ONCE_SECONDS = 6;
-const GOING_TWICE_SECONDS = 3;
-
 export const Clock = memo(function Clock() {
-  const seconds = useSecondsLeft();
-  const caption = useDraft(({ state: { pause, lot, rules } }) => {
-    if (pause) return 'Paused';
-    if (lot) return lot.rtm ? 'to answer' : 'to bid';
-    return rules.draftType === 'snake' ? 'to pick' : 'to nominate';
-  });
-  if (seconds === null) return null;
-  const isUrgent = seconds <= GOING_ONCE_SECONDS && caption !== 'Paused';
-  const call = seconds <= GOING_TWICE_SECONDS ? 'Going twice' : 'Going once';
-  return (
-    <ClockFace
-      seconds={seconds}
-      caption={isUrgent && caption === 'to bid' ? call : caption}
-      isUrgent={isUrgent}
-    />
-  );
+  const reading = useClockReading();
+  return reading && <ClockFace {...reading} />;
 });
 
 interface FaceProps {
