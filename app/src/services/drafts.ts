@@ -27,8 +27,8 @@ export const instructionsQuery = (draftId: string) =>
 export const saveInstructions = (draftId: string, body: Instructions) =>
   call(drafts.putInstructions, { params: { draftId }, body });
 
-export const startDraft = (draftId: string, emptySeats: EmptySeats) =>
-  call(drafts.startDraft, { params: { draftId }, body: { emptySeats } });
+export const startDraft = (draftId: string, emptySeats: EmptySeats, isCalled?: boolean) =>
+  call(drafts.startDraft, { params: { draftId }, body: { emptySeats, isCalled } });
 
 export async function exportResults(draftId: string): Promise<void> {
   const { fileName, csv } = await call(getDraftResults, { params: { draftId } });

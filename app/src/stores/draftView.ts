@@ -6,9 +6,10 @@ export type PanelName = 'Pool' | 'Board' | 'Teams' | 'Queue' | 'History' | 'Squa
 export type SheetChoice =
   | { name: 'player'; playerId: string }
   | { name: 'stayIn'; playerId: string }
+  | { name: 'correct'; playerId: string }
   | { name: 'team'; teamId: string }
   | { name: 'rewind'; pickNo: number }
-  | { name: 'menu' | 'filters' | 'pastePlan' | 'start' | 'tools' | 'clocks' };
+  | { name: 'menu' | 'filters' | 'pastePlan' | 'pasteDraft' | 'record' | 'start' | 'tools' | 'clocks' };
 
 export interface DraftView {
   /** Latest first. A wide screen has several groups of panels, and each shows its latest. */
@@ -17,6 +18,9 @@ export interface DraftView {
   filter: PoolFilter;
   /** Kept here, so that a pause or a closing sheet does not wipe it. */
   typedAmount?: { subject: string; text: string };
+  pastedDraft?: string;
+  /** The team that the commissioner last switched to. */
+  playedTeamId?: string;
 }
 
 /** What this user is looking at in a room. */

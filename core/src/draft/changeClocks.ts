@@ -1,4 +1,11 @@
-import { type DraftPace, draftPaceSchema, type DraftState } from '@fcl/core/protocol/draftState';
+import type { CommandOf } from '@fcl/core/protocol/draftCommands';
+import {
+  type DraftPace,
+  draftPaceSchema,
+  type DraftRules,
+  type DraftState,
+} from '@fcl/core/protocol/draftState';
+import type { Refusal } from '@fcl/core/refusal';
 import { MINUTE, SECOND } from '@fcl/core/time';
 import { fullClockMs } from './clock';
 import { accept, type Decision, refuse } from './decision';
@@ -7,8 +14,24 @@ import { statusRefusal } from './refusals';
 
 const LONGEST_CLOCK_MINUTES = 15;
 
-export const setClocks = (state: DraftState, clocks: DraftPace, at: number): Decision =>
-  refuse(statusRefusal(state, 'paused')) ??
+/** Refuses to replace clocks that were changed elsewhere after the sender had `seen` them. */
+export function clocksChangedRefusal(rules: DraftRules, seen: DraftPace | undefined): Refusal | null {
+  const names = draftPaceSchema.keyof().options;
+  if (names.every((name) => (seen?.[name] ?? rules[name]) === rules[name])) return null;
+  const auction =
+    rules.draftType === 'auction' ? `, ${rules.bidSeconds} s to bid and ${rules.rtmSeconds} s to match` : '';
+  return {
+    code: 'changedElsewhere',
+    message: `The pace was changed elsewhere: ${rules.pickSeconds} s a turn${auction}.`,
+  };
+}
+
+export const setClocks = (
+  state: DraftState,
+  { clocks, seen }: CommandOf<'setClocks'>,
+  at: number,
+): Decision =>
+  refuse(statusRefusal(state, 'paused') ?? clocksChangedRefusal(state.rules, seen)) ??
   accept({ type: 'clocksChanged', at, clocks, was: draftPaceSchema.parse(state.rules) });
 
 /** A frozen clock whose length was changed starts again at the new length; any other keeps what it had. */

@@ -89,7 +89,7 @@ function control(state: DraftState, actor: Actor, command: Control, now: number,
     case 'voidBid':
       return voidBid(state, actor.teamId, now);
     case 'setClocks':
-      return setClocks(state, command.clocks, now);
+      return setClocks(state, command, now);
     case 'addTime':
       return addTime(state, command.seconds, now);
     case 'actFor':

@@ -65,7 +65,9 @@ export function takeRefusal(
   if (!player) return { code: 'notInPool', message: 'That player is not in this draft.' };
   if (isDrafted(state, playerId)) return { code: 'playerTaken', message: `${player.name} is already taken.` };
   if (team.openSpots === 0) return ROSTER_FULL;
-  return squadRefusal(barsOn(state, pool, team.id).rules.get(playerId));
+  // The whole pool is looked through only for a lapse, so that checking 300 pasted picks stays cheap.
+  const rule = brokenRule(state.rules, tally(squadOf(state, pool, team.id)), tally([player]));
+  return squadRefusal(rule && !barsOn(state, pool, team.id).haveLapsed ? rule : null);
 }
 
 /** Judged once, as a lot opens: no squad changes until it closes, and a bid then costs no look at the pool. */

@@ -41,7 +41,11 @@ const CHECKS: Partial<Record<SettingName, Check>> = {
     next.excludedRealTeamIds.every((id) => facts.realTeams.some((team) => team.id === id))
       ? enoughPlayers(next, facts, current)
       : 'One of those franchises is not in this tournament.',
-  draftAt: ({ draftAt }, { now }) => draftDateProblem(draftAt, now),
+  draftAt: ({ draftAt, tradeDeadlineAt }, { now }) =>
+    draftDateProblem(draftAt, now) ??
+    (draftAt < (tradeDeadlineAt ?? Infinity)
+      ? null
+      : 'Choose a time before the trade deadline, or move that first.'),
   order: ({ order }, { teams }) =>
     !order || isSame([...order].sort(), teams.map((team) => team.id).sort())
       ? null

@@ -35,7 +35,12 @@ export const draftCommandSchema = z.discriminatedUnion('type', [
     pickNo: z.int().min(1).optional().describe('Undo this pick and all later ones; the last pick if absent'),
   }),
   command('voidBid', { turn }),
-  command('setClocks', { clocks: draftPaceSchema }),
+  command('setClocks', {
+    clocks: draftPaceSchema,
+    seen: draftPaceSchema
+      .optional()
+      .describe('The clocks as you last read them; a change made since is not overwritten'),
+  }),
   command('addTime', { seconds: wholeNumber(1, 300) }),
   command('actFor', { turn }),
   command('reset', { turn }),

@@ -52,6 +52,7 @@ export const addSeat = endpoint({
 export const makeSeatCode = endpoint({
   method: 'POST',
   path: '/leagues/:leagueId/teams/:teamId/seat-code',
+  isRepeatable: true,
   summary: 'Make a single-use code that hands over a team with no manager; any earlier one ends',
   access: 'commissioner',
   params: teamParams,

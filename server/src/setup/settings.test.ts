@@ -165,3 +165,12 @@ test('Activity comes in pages that hold each entry once, newest first', async ({
     ...budgets.map((budget) => `Waiver budget (FAAB): ${budget} (was ${budget - 1}).`),
   ]);
 });
+
+test('the draft cannot be moved past the trade deadline', async ({ server }) => {
+  const league = await setUpLeague(server);
+  const tradeDeadlineAt = league.rules.draftAt + 1000;
+  await editSettings(league, { tradeDeadlineAt });
+  await expect(editSettings(league, { draftAt: tradeDeadlineAt })).rejects.toMatchObject({
+    message: 'Choose a time before the trade deadline, or move that first.',
+  });
+});

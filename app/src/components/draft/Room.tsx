@@ -9,6 +9,7 @@ import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { Cues } from './feedback/Cues';
 import { MISSED_TAP } from './feedback/describeRefusal';
+import { PlayingFor } from './night/PlayingFor';
 import { SidewaysLayout, UprightLayout } from './PhoneLayout';
 import { namesIn, RoomContext } from './roomContext';
 import { OpenSheet } from './sheets/OpenSheet';
@@ -37,10 +38,12 @@ export const Room = memo(function Room({ info, players, store }: Props) {
     <DraftStoreContext value={store}>
       <RoomContext value={room}>
         <OnMissedTap value={reportMissedTap}>
-          <Screen surface="dark" layout="bare">
-            <Layout />
-          </Screen>
-          <OpenSheet />
+          <PlayingFor>
+            <Screen surface="dark" layout="bare">
+              <Layout />
+            </Screen>
+            <OpenSheet />
+          </PlayingFor>
         </OnMissedTap>
         <Cues />
       </RoomContext>

@@ -13,7 +13,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Line } from './Line';
 import { useRoom } from './roomContext';
-import { useCanSend, useIsAuction, usePicks, useSend, useStatus } from './selectors';
+import { useCanSend, useIsAuction, useIsCalled, usePicks, useSend, useStatus } from './selectors';
 import { describeAttendance } from './wording';
 
 export function TopBar() {
@@ -59,6 +59,7 @@ function Progress() {
   const noun = useIsAuction() ? 'Lot' : 'Pick';
   const pickNo = usePicks().length + 1;
   const total = useDraft(({ state }) => pickCount({ ...state.rules, teamCount: state.teams.length }));
+  const isCalled = useIsCalled();
   const attendance = useDraft(describeAttendance);
   const now = useServerNow(MINUTE);
   const finishMinute = useDraft(({ state }) => Math.ceil(estimateFinish(state, now) / MINUTE));
@@ -66,7 +67,11 @@ function Progress() {
     <Title
       title={dotted(isWide && name, `${noun} ${pickNo} of ${total}`)}
       // Skipping ahead leaves a mock with no pace to go by.
-      subline={leagueId ? dotted(`Ends ~${formatTime(finishMinute * MINUTE)}`, attendance) : 'Mock draft'}
+      subline={
+        leagueId
+          ? dotted(isCalled ? 'Called draft' : `Ends ~${formatTime(finishMinute * MINUTE)}`, attendance)
+          : 'Mock draft'
+      }
     />
   );
 }

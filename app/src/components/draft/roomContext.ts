@@ -18,7 +18,13 @@ export function namesIn({ teams, realTeams, myTeamId, canControl }: DraftRoom, p
 export type RoomNames = ReturnType<typeof namesIn>;
 
 /** What stays the same from bid to bid. All that moves is in the draft store. */
-export type RoomSetting = DraftRoom & RoomNames & ReturnType<typeof createDraftView> & { pool: DraftPool };
+export type RoomSetting = DraftRoom &
+  RoomNames &
+  ReturnType<typeof createDraftView> & {
+    pool: DraftPool;
+    /** The team in their care that the commissioner has switched to. It stands in for `myTeamId` too. */
+    playsFor?: string;
+  };
 
 export const RoomContext = createContext<RoomSetting | null>(null);
 

@@ -4,8 +4,8 @@ import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
 import { holdingsOf } from '@fcl/core/draft/availablePlayers';
 import { decide } from '@fcl/core/draft/decide';
 import { findTeam, teamOnClock } from '@fcl/core/draft/teams';
-import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
-import { useMemo } from 'react';
+import { type DraftCommand, isPlay } from '@fcl/core/protocol/draftCommands';
+import { useCallback, useMemo } from 'react';
 import { type RoomSetting, useRoom } from './roomContext';
 
 export const useStatus = () => useDraft(({ state }) => state.status);
@@ -15,11 +15,22 @@ export const useTurn = () => useDraft(({ state }) => state.turn);
 export const useLot = () => useDraft(({ state }) => state.lot);
 export const useHasLot = () => useDraft(({ state }) => state.lot !== null);
 export const useIsLive = () => useDraft(({ state }) => state.status === 'live');
-export const useSend = () => useDraft(({ send }) => send);
+export const useIsCalled = () => useDraft(({ state }) => !!state.isCalled && state.status === 'paused');
 export const useIsAuction = () => useDraft(({ state }) => state.rules.draftType === 'auction');
 export const useTeam = (teamId: string) => useDraft(({ state }) => findTeam(state, teamId));
 export const useMyTeam = () => useTeam(useRoom().myTeamId);
 export const useIsOnAuto = (teamId: string) => useDraft(({ state }) => state.autoTeamIds.includes(teamId));
+
+/** A move goes to the team that the commissioner has switched to, if any. */
+export function useSend(): LiveDraft['send'] {
+  const { playsFor } = useRoom();
+  const send = useDraft((draft) => draft.send);
+  return useCallback(
+    (command) =>
+      send(playsFor && isPlay(command) ? { type: 'playFor', teamId: playsFor, play: command } : command),
+    [send, playsFor],
+  );
+}
 
 /** By player id: whoever is on a team. */
 export function useHoldings() {

@@ -13,14 +13,16 @@ interface Save {
   saved: { current: Instructions };
 }
 
-/** This user's private queue and limits. The room's connection keeps them fresh. */
+/** This user's private queue and limits, unless they are playing for another team. The room's connection keeps them fresh. */
 export function useInstructions(): Instructions {
-  return useQuery({ ...instructionsQuery(useRoom().id), staleTime: Infinity }).data ?? NO_INSTRUCTIONS;
+  const { id, playsFor } = useRoom();
+  const { data } = useQuery({ ...instructionsQuery(id), staleTime: Infinity });
+  return (!playsFor && data) || NO_INSTRUCTIONS;
 }
 
 /** Shows a change at once and saves it in order. If the save fails, the room says so and shows what is saved. */
 export function useChangeInstructions(): (change: InstructionsChange) => void {
-  const { id } = useRoom();
+  const { id, playsFor } = useRoom();
   const queryClient = useQueryClient();
   const refuse = useDraft((draft) => draft.refuse);
   const { queryKey } = useMemo(() => instructionsQuery(id), [id]);
@@ -41,6 +43,8 @@ export function useChangeInstructions(): (change: InstructionsChange) => void {
 
   return useCallback(
     (change) => {
+      if (playsFor)
+        return refuse('A queue and limits are private to their manager. Switch to My team for yours.');
       const current = queryClient.getQueryData<Instructions>(queryKey);
       if (!current) return refuse('Your queue has not loaded yet. Try again in a moment.');
       const changed = { ...current, ...change(current) };
@@ -51,7 +55,7 @@ export function useChangeInstructions(): (change: InstructionsChange) => void {
         .find<void, Error, Save>({ mutationKey: queryKey, status: 'pending' });
       mutate({ changed, saved: earlier?.state.variables?.saved ?? { current } });
     },
-    [queryClient, queryKey, mutate, refuse],
+    [queryClient, queryKey, mutate, refuse, playsFor],
   );
 }
 

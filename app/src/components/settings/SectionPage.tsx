@@ -72,6 +72,12 @@ export function SectionPage({ form, control, children, ...bar }: Props) {
           message={lock ?? 'Only the commissioner can change these rules.'}
         />
       )}
+      {form.dropped.length > 0 && (
+        <Notice
+          mood="attention"
+          message={`Your unsaved change to ${listOf(form.dropped)} was dropped, because you can no longer change it.`}
+        />
+      )}
       <Column gap={canEdit ? 'lg' : 'md'}>{children}</Column>
       {!lock && (
         <Text variant="detail" center>

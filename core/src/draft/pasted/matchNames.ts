@@ -22,7 +22,7 @@ export interface Question {
 }
 
 /** By a question's key: the id that was meant, or null to leave out the rows. */
-export type Answers = Readonly<Record<string, string | null>>;
+export type Answers = Readonly<Record<string, string | null | undefined>>;
 export type RowSale = Sale & { row: number };
 
 function teamsNamed(teams: Cast['teams'], typed: string) {

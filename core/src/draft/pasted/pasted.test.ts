@@ -10,6 +10,7 @@ const KOHLI = { player: 'Virat Kohli', team: 'Long Hops', price: 120, viaRtm: tr
 
 test.each([
   'Virat Kohli\tLong Hops\t120\tY',
+  'Virat Kohli\tLong Hops\t₹120\tY\nTotal\t\t120',
   'Virat Kohli;Long Hops;120,00;yes\r\n\r\n',
   'Auction night\n\nRTM,Price (cr),Sold to,Team,PLAYER NAME\nTRUE,120.0,Long Hops,RCB,Virat Kohli\n,,Unsold,MI,Someone',
   '\ufeffPick,Team,Player,Role,Franchise,Rank,Price,List price,Right to Match\n1,Long Hops,Virat Kohli,bat,RCB,3,120,99,yes',
@@ -27,6 +28,7 @@ test.each([
   ['Kohli,,10', 'Row 1 names no team.'],
   ['Kohli,Long Hops', 'Row 1 has no price.'],
   ['Player,Team\nKohli,Long Hops', 'Row 1 has no heading “Price”.'],
+  ['Team,Price\nLong Hops,5', 'Row 1 has no heading “Player”.'],
   ['Player,Team,Price', 'There are no picks in that text.'],
   ['Kohli,Long Hops,1\n'.repeat(501), 'Paste at most 500 rows.'],
 ])('bad text %# is refused with its cause', (text, problem) => {

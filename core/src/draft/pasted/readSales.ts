@@ -38,16 +38,27 @@ type Columns = Record<keyof typeof HEADINGS, number>;
 const WITHOUT_HEADINGS: Columns = { player: 0, team: 1, price: 2, rtm: 3, franchise: -1 };
 const YES = /^(y|yes|true|1|x|rtm|✓|✔)$/i;
 const NO = /^(|n|no|false|0|-|–|—|n\/?a)$/i;
-/** A spreadsheet may show 120 as 120.00. "1,000" and "12.5" are not guessed at. */
-const WHOLE_NUMBER = /^([1-9]\d{0,5})([.,]00?)?$/;
+/** A spreadsheet may show 120 as 120.00 or ₹120. "1,000" and "12.5" are not guessed at. */
+const WHOLE_NUMBER = /^\p{Sc}? ?([1-9]\d{0,5})([.,]00?)?$/u;
 
+/** Null unless the row is one of headings: two of the usual ones, at least. */
 function columnsOf({ cells }: PastedRow): Columns | null {
   const headings = cells.map((cell) => lettersOf(cell.replace(/\(.*\)/, '')));
   const find = (name: keyof Columns) =>
     HEADINGS[name].map((heading) => headings.indexOf(heading)).find((at) => at >= 0) ?? -1;
-  const [player, team] = [find('player'), find('team')];
-  if (player < 0 || team < 0) return null;
-  return { player, team, price: find('price'), rtm: find('rtm'), franchise: find('franchise') };
+  const columns = {
+    player: find('player'),
+    team: find('team'),
+    price: find('price'),
+    rtm: find('rtm'),
+    franchise: find('franchise'),
+  };
+  return Object.values(columns).filter((at) => at >= 0).length >= 2 ? columns : null;
+}
+
+function isNoPick({ cells }: PastedRow, columns: Columns): boolean {
+  const [first, team] = [cells.find(Boolean), cells[columns.team]].map((cell) => lettersOf(cell ?? ''));
+  return team === 'unsold' || first === 'total';
 }
 
 /** Gives the row, or what is wrong with it. */
@@ -62,7 +73,7 @@ function readRow(
   if (!isAuction) return { ...names, price: null, viaRtm: false };
 
   const [price, rtm] = [cell('price'), cell('rtm')];
-  const amount = WHOLE_NUMBER.exec(price)?.[1];
+  const amount = WHOLE_NUMBER.exec(price.normalize('NFKC'))?.[1];
   if (!price) return `Row ${row} has no price.`;
   if (!amount) return `Row ${row}: the price “${price}” is not a whole number of 1 or more.`;
   if (!YES.test(rtm) && !NO.test(rtm)) return `Row ${row}: for Right to Match write yes or no, not “${rtm}”.`;
@@ -76,8 +87,9 @@ export function readSales(text: string, isAuction: boolean): Reading {
   const all = pastedRows(text);
   const header = all.find(columnsOf);
   let columns = (header && columnsOf(header)) ?? WITHOUT_HEADINGS;
-  if (header && isAuction && columns.price < 0)
-    return { problem: `Row ${header.number} has no heading “Price”.` };
+  const needed = { Player: columns.player, Team: columns.team, ...(isAuction && { Price: columns.price }) };
+  const [missing] = Object.entries(needed).find(([, at]) => at < 0) ?? [];
+  if (missing) return { problem: `Row ${header?.number} has no heading “${missing}”.` };
 
   // Above the headings is a title. Whole rows there are not: they are read, so that none is lost.
   const isTitle = (row: PastedRow) =>
@@ -86,7 +98,7 @@ export function readSales(text: string, isAuction: boolean): Reading {
   for (const row of all) {
     const headings = columnsOf(row);
     columns = headings ?? columns;
-    if (headings || isTitle(row) || lettersOf(row.cells[columns.team] ?? '') === 'unsold') continue;
+    if (headings || isTitle(row) || isNoPick(row, columns)) continue;
     const sale = readRow(row, columns, isAuction);
     if (typeof sale === 'string') return { problem: sale };
     if (sales.push(sale) > MOST_PASTED_PICKS) return { problem: `Paste at most ${MOST_PASTED_PICKS} rows.` };

@@ -24,7 +24,7 @@ function raisesOver(rules: DraftRules, price: number): [number, number] {
 }
 
 export function BidActions() {
-  const { myTeamId } = useRoom();
+  const { myTeamId, playsFor } = useRoom();
   const turn = useTurn();
   const lot = useLot();
   const rules = useRules();
@@ -35,7 +35,7 @@ export function BidActions() {
         <Column grow>
           <BidHint lot={lot} turn={turn} />
         </Column>
-        <StayInButton lot={lot} />
+        {!playsFor && <StayInButton lot={lot} />}
       </Row>
       <AmountControls
         key={turn}
@@ -76,7 +76,10 @@ function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
   const matching = matchLimit && `Match up to ${matchLimit.amount}`;
 
   if (isLive && lot.rtm) return <Hint text={describeRtmWindow(lot.rtm, room)} />;
-  if (isLive && lot.highBid.teamId === room.myTeamId) return <Hint text={dotted('You lead', stillIn)} />;
+  if (isLive && lot.highBid.teamId === room.myTeamId)
+    return (
+      <Hint text={dotted(room.playsFor ? `${room.teamName(room.playsFor)} leads` : 'You lead', stillIn)} />
+    );
   if (refusal) return <Hint text={refusal} />;
   if (lot.passedIds.includes(room.myTeamId)) return <Hint text="You passed. Bid to come back in." />;
   if (ceiling && ceiling.amount <= price) return <Hint text="The price has reached your limit." />;

@@ -1,4 +1,6 @@
 import { Button } from '@/components/Button';
+import { CalledActions } from '@/components/draft/night/CalledActions';
+import { TeamSwitcher } from '@/components/draft/night/TeamSwitcher';
 import { useRoom } from '@/components/draft/roomContext';
 import { useSend } from '@/components/draft/selectors';
 import { Row } from '@/components/Layout';
@@ -19,6 +21,7 @@ import { TurnActions } from './TurnActions';
 const ACTIONS = {
   pending: LobbyActions,
   paused: PausedActions,
+  called: CalledActions,
   done: DoneActions,
   auto: AutoActions,
   turn: TurnActions,
@@ -27,6 +30,7 @@ const ACTIONS = {
 };
 
 function situationOf(state: DraftState, myTeamId: string): keyof typeof ACTIONS {
+  if (state.status === 'paused' && state.isCalled) return 'called';
   if (state.status !== 'live') return state.status;
   if (state.autoTeamIds.includes(myTeamId)) return 'auto';
   if (!state.lot) return 'turn';
@@ -40,7 +44,8 @@ export function Dock() {
   const Actions = ACTIONS[useDraft(({ state }) => situationOf(state, myTeamId))];
   return (
     <View role="region" aria-label="Your move" style={[styles.dock, isWide && styles.card]}>
-      <Actions />
+      <TeamSwitcher />
+      <Actions key={myTeamId} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { Line } from '@/components/draft/Line';
-import { useCanSend, useRefusalOf, useSend } from '@/components/draft/selectors';
+import { useRoom } from '@/components/draft/roomContext';
+import { useCanSend, useIsLive, useRefusalOf, useSend } from '@/components/draft/selectors';
 import { useTapGuard } from '@/components/taps/useTapGuard';
 import { usePalette } from '@/theme/surface';
 import { colors, radius, space } from '@/theme/tokens';
@@ -29,7 +30,11 @@ interface Props {
 
 /** A button for a room that changes under the thumb: it does what it said a moment before the thumb came down. */
 export function DockButton(props: Props) {
-  const { label, caption, spoken = label, means = label, main, grow = main, square, hotkey, onPress } = props;
+  const { label, means = label, main, grow = main, square, hotkey, onPress } = props;
+  const { playsFor, teamName } = useRoom();
+  const forWhom = useIsLive() && main && playsFor && `for ${teamName(playsFor)}`;
+  const caption = [props.caption, forWhom].filter(Boolean).join(' ');
+  const spoken = [props.spoken ?? label, forWhom].filter(Boolean).join(' ');
   const { heading, muted, unavailable } = usePalette();
   const isEnabled = useCanSend() && !props.disabled;
   const [isSending, setIsSending] = useState(false);

@@ -9,12 +9,20 @@ import { TakePlayer } from './TakePlayer';
 
 /** On this user's turn, offers the first player in their queue or else the best left. Until then, grows the queue. */
 export function TurnActions() {
-  const { playerName } = useRoom();
+  const { playerName, playsFor, teamName } = useRoom();
   const isMyTurn = useIsMyTurn();
   const isFull = useMyTeam()?.openSpots === 0;
   const change = useChangeInstructions();
   const { queued, first, unqueued } = useChoices();
   const playerId = (isMyTurn ? first : unqueued)?.id;
+  if (playsFor && !isMyTurn)
+    return (
+      <Hint
+        text={
+          isFull ? `${teamName(playsFor)} has a full roster.` : `It is not the turn of ${teamName(playsFor)}.`
+        }
+      />
+    );
   if (isFull) return <Hint text="Your roster is full. The recap opens when the others finish." />;
   if (!playerId) return <Hint text="Everyone left is in your queue." />;
 

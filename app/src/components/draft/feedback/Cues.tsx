@@ -1,3 +1,4 @@
+import { useTeamsInCare } from '@/components/draft/night/PlayingFor';
 import { useRoom } from '@/components/draft/roomContext';
 import { useStatus } from '@/components/draft/selectors';
 import { useDraftSound } from '@/stores/draftSound';
@@ -23,14 +24,15 @@ const CUES: Record<Cue, { words: string; buzz: NotificationFeedbackType }> = {
 /** How the room calls for attention: it lights up, sounds, vibrates, speaks and keeps the screen on. */
 export function Cues() {
   const room = useRoom();
+  const inCare = useTeamsInCare();
   const [speech, setSpeech] = useState('');
   const play = { turn: useSound(turnSound), outbid: useSound(outbidSound), match: useSound(matchSound) };
   useStayAwake(useStatus() !== 'done');
   useEffect(() => () => flash(null), []);
 
   useDraftChange(({ state, lastEvent }, before) => {
-    const isOnAuto = state.autoTeamIds.includes(room.myTeamId);
-    const cue = isOnAuto ? null : cueFor(before.state, state, room.myTeamId);
+    const playedIds = [room.myTeamId, ...inCare].filter((id) => !state.autoTeamIds.includes(id));
+    const cue = playedIds.map((id) => cueFor(before.state, state, id)).find(Boolean) ?? null;
     const leads = state.lot?.highBid.teamId === room.myTeamId;
     if (cue || leads || state.turn !== before.state.turn) flash(cue);
     if (cue)

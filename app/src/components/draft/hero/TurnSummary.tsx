@@ -20,7 +20,7 @@ const MOST_UPCOMING = 8;
 
 /** A pick or a nomination is awaited, or the draft is over. */
 export function TurnSummary() {
-  const { myTeamId, teamName } = useRoom();
+  const { myTeamId, teamOrYou } = useRoom();
   const state = useDraft((draft) => draft.state);
   const { rules, picks, teams, turnTeamId } = state;
   const isAuction = rules.draftType === 'auction';
@@ -32,8 +32,10 @@ export function TurnSummary() {
   return (
     <>
       <HeroRow>
-        {turnTeamId ? (
-          <Headline title={turnTeamId === myTeamId ? myTitle : teamName(turnTeamId)} subline={subline} />
+        {turnTeamId && isAuction && state.isCalled ? (
+          <Headline title="Called auction" subline="Each sale shows here as it is recorded" />
+        ) : turnTeamId ? (
+          <Headline title={teamOrYou(turnTeamId, myTitle)} subline={subline} />
         ) : (
           <Headline title="Draft complete" subline={`${countOf(picks.length, 'player')} drafted`} />
         )}

@@ -9,7 +9,7 @@ export const useSecondsUntil = (instant: number) =>
 /** On the draft's clock, running or frozen; null if there is none. */
 export function useSecondsLeft(): number | null {
   const deadlineAt = useDraft(({ state }) => state.clock?.deadlineAt);
-  const frozenMs = useDraft(({ state }) => state.pause?.remainingMs);
+  const frozenMs = useDraft(({ state }) => (state.isCalled ? undefined : state.pause?.remainingMs));
   const running = useSecondsUntil(deadlineAt ?? 0);
   if (frozenMs !== undefined) return Math.ceil(frozenMs / SECOND);
   return deadlineAt === undefined ? null : running;

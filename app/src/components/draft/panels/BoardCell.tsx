@@ -4,6 +4,7 @@ import { useIsAuction, useTeam } from '@/components/draft/selectors';
 import { Tappable } from '@/components/Tappable';
 import { roleLabel } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
+import { useDraft } from '@/stores/draft';
 import { colors, fonts, roleColor, space } from '@/theme/tokens';
 import { isRetention } from '@fcl/core/draft/availablePlayers';
 import type { BoardPlace } from '@fcl/core/draft/board';
@@ -37,7 +38,10 @@ interface Props extends BoardPlace {
 }
 
 export const BoardCell = memo(function BoardCell({ holding, pickNo, isAwaited }: Props) {
-  const { pool, franchise, teamName } = useRoom();
+  const { pool, franchise, teamName, canControl, reopenRefusal, openSheet } = useRoom();
+  const isOpenToChange = useDraft(
+    ({ state: { status } }) => canControl && (status === 'paused' || (status === 'done' && !reopenRefusal)),
+  );
   const player = holding && pool.byId.get(holding.playerId);
   if (!player) {
     return (
@@ -54,11 +58,14 @@ export const BoardCell = memo(function BoardCell({ holding, pickNo, isAwaited }:
   const mark = isRetention(holding) ? KEPT : holding.viaRtm ? MATCHED : null;
   const surnameAt = name.indexOf(' ') + 1;
   const cost = [price ?? (pickNo && `pick ${pickNo}`), mark?.spoken].filter(Boolean).join(' ');
+  const canCorrect = isOpenToChange && !isRetention(holding);
+  const Cell = canCorrect ? Tappable : View;
   return (
-    <View
+    <Cell
       accessible
-      role="group"
-      aria-label={`${name}, ${roleLabel(role)}, ${teamName(teamId)}, ${cost}`}
+      role={canCorrect ? 'button' : 'group'}
+      {...(canCorrect && { onPress: () => openSheet({ name: 'correct', playerId: player.id }) })}
+      aria-label={`${canCorrect ? 'Correct ' : ''}${name}, ${roleLabel(role)}, ${teamName(teamId)}, ${cost}`}
       style={[styles.box, styles.cell, styles.filled, { backgroundColor: roleColor(role) }]}
     >
       <View>
@@ -83,7 +90,7 @@ export const BoardCell = memo(function BoardCell({ holding, pickNo, isAwaited }:
           </Line>
         )}
       </View>
-    </View>
+    </Cell>
   );
 });
 

@@ -5,16 +5,14 @@ import { useHoldings, useIsAuction } from '@/components/draft/selectors';
 import { RoomSheet } from '@/components/draft/sheets/RoomSheet';
 import { useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
 import { Column } from '@/components/Layout';
+import { PasteField } from '@/components/PasteField';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { dotted } from '@/format/dotted';
-import { space } from '@/theme/tokens';
 import { addToPlan } from '@fcl/core/draft/plan/editPlan';
 import { type PlanLine, planTooLarge, readPlan } from '@fcl/core/draft/plan/readPlan';
 import { instructionsSchema } from '@fcl/core/protocol/draftInstructions';
 import { countOf } from '@fcl/core/text/phrases';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 export function PastePlanSheet() {
   const { pool, realTeams, closeSheet, playerName } = useRoom();
@@ -63,15 +61,12 @@ export function PastePlanSheet() {
   );
   return (
     <RoomSheet title="Paste a list" footer={footer}>
-      <TextField
-        multiline
+      <PasteField
         label={isAuction ? 'Names, with a limit if you like' : 'Names, best first'}
         placeholder={isAuction ? 'Bumrah 120\nShubman Gill' : 'Bumrah\nShubman Gill'}
         error={tooLarge ?? tooMany?.issues[0]?.message}
-        autoCorrect={false}
         value={text}
         onChangeText={setText}
-        style={styles.box}
       />
       {lines.map((line, index) => {
         const doubt = doubtAbout(line);
@@ -124,7 +119,3 @@ function Doubt({ line: { text, players }, doubt, chosenId, onChoose }: DoubtProp
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { height: 110, paddingVertical: space.sm, textAlignVertical: 'top' },
-});

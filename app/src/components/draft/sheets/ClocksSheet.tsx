@@ -3,7 +3,9 @@ import { ChipsField } from '@/components/ChipsField';
 import { Hint } from '@/components/draft/dock/Hint';
 import { useIsAuction, useRules } from '@/components/draft/selectors';
 import { RAISE_HINTS } from '@/components/league/draftHints';
+import { Notice } from '@/components/Notice';
 import { NumberField, rangeOf } from '@/components/NumberField';
+import { clocksChangedRefusal } from '@fcl/core/draft/changeClocks';
 import { paceOf } from '@fcl/core/draft/pace';
 import { type DraftClocks, draftClocksSchema, draftPaceSchema } from '@fcl/core/protocol/draftState';
 import { RAISE_LABELS } from '@fcl/core/protocol/rules/draftRules';
@@ -13,10 +15,13 @@ import { RoomSheet, useSendAndClose } from './RoomSheet';
 export function ClocksSheet() {
   const sendAndClose = useSendAndClose();
   const isAuction = useIsAuction();
-  const [values, setValues] = useState(paceOf(useRules()));
+  const rules = useRules();
+  const [seen, setSeen] = useState(paceOf(rules));
+  const [values, setValues] = useState(seen);
+  const conflict = clocksChangedRefusal(rules, seen);
   const { data: clocks, error } = draftPaceSchema.safeParse(values);
 
-  const save = () => clocks && sendAndClose({ type: 'setClocks', clocks });
+  const save = () => clocks && sendAndClose({ type: 'setClocks', clocks, seen });
   const field = (name: keyof DraftClocks, label: string) => (
     <NumberField
       label={label}
@@ -30,8 +35,19 @@ export function ClocksSheet() {
   );
   const footer = (
     <>
+      <Notice
+        mood="attention"
+        message={conflict?.message}
+        action={{ label: 'Keep mine', onPress: () => setSeen(paceOf(rules)) }}
+      />
       <Hint />
-      <Button online label="Save clocks" means="save clocks" disabled={!clocks} onPress={save} />
+      <Button
+        online
+        label="Save clocks"
+        means="save clocks"
+        disabled={!clocks || !!conflict}
+        onPress={save}
+      />
     </>
   );
 

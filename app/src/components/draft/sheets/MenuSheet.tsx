@@ -1,12 +1,21 @@
 import { useRoom } from '@/components/draft/roomContext';
-import { useCanSend, useIsOnAuto, useRules, useSend, useStatus } from '@/components/draft/selectors';
+import {
+  useCanSend,
+  useIsOnAuto,
+  useMyTeam,
+  useRules,
+  useSend,
+  useStatus,
+} from '@/components/draft/selectors';
 import { ListCard } from '@/components/ListCard';
+import { CareSwitch } from '@/components/seats/CareSwitch';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { AUCTION_BUDGET } from '@fcl/core/protocol/constants';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
+import { useNavigation } from '@react-navigation/native';
 import { RoomSheet } from './RoomSheet';
 import { Shortcuts } from './Shortcuts';
 
@@ -38,7 +47,9 @@ function explainRules({
 }
 
 export function MenuSheet() {
-  const { name, myTeamId, canControl, openSheet } = useRoom();
+  const { name, leagueId, myTeamId, playsFor, canControl, teamName, openSheet, closeSheet } = useRoom();
+  const navigation = useNavigation();
+  const team = useMyTeam();
   const rules = useRules();
   const status = useStatus();
   const isOnAuto = useIsOnAuto(myTeamId);
@@ -49,7 +60,7 @@ export function MenuSheet() {
     <RoomSheet title={name}>
       {status !== 'done' && (
         <SwitchRow
-          label="Auto mode"
+          label={playsFor ? `Auto mode for ${teamName(playsFor)}` : 'Auto mode'}
           hint="Follows your queue and limits, then drafts as a bot would. Everyone sees that it is on."
           isMove
           value={isOnAuto}
@@ -57,16 +68,29 @@ export function MenuSheet() {
           onChange={(on) => send({ type: 'setAuto', teamId: myTeamId, on })}
         />
       )}
+      {leagueId && team && !canControl && status !== 'done' && (
+        <CareSwitch isMine leagueId={leagueId} team={team} />
+      )}
       <ListCard
-        title="My squad"
+        title={playsFor ? teamName(playsFor) : 'My squad'}
         subline="Players, roles and projected ranks"
         onPress={() => openSheet({ name: 'team', teamId: myTeamId })}
       />
       {canControl && status !== 'pending' && (
         <ListCard
           title="Commissioner tools"
-          subline="Rewind, clocks, absent managers, reset"
+          subline="Correct, rewind, call, finish or reset the draft"
           onPress={() => openSheet({ name: 'tools' })}
+        />
+      )}
+      {canControl && leagueId && (
+        <ListCard
+          title="Seats"
+          subline="Draft for a friend, or hand them a team"
+          onPress={() => {
+            closeSheet();
+            navigation.navigate('LeagueSettingsSection', { leagueId, section: 'members' });
+          }}
         />
       )}
       {rules.draftType === 'auction' && status !== 'done' && <Shortcuts />}

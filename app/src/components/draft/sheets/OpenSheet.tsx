@@ -1,8 +1,13 @@
+import { CorrectSheet } from '@/components/draft/night/CorrectSheet';
+import { PasteDraftSheet } from '@/components/draft/night/PasteDraftSheet';
+import { RecordSheet } from '@/components/draft/night/RecordSheet';
 import { PastePlanSheet } from '@/components/draft/plan/PastePlanSheet';
 import { useRoom, useView } from '@/components/draft/roomContext';
+import { useHoldings, useIsCalled } from '@/components/draft/selectors';
 import { Squad } from '@/components/draft/Squad';
 import { SheetSequence } from '@/components/SheetWindow';
 import type { SheetChoice } from '@/stores/draftView';
+import { useState } from 'react';
 import { ClocksSheet } from './ClocksSheet';
 import { FilterSheet } from './FilterSheet';
 import { MenuSheet } from './MenuSheet';
@@ -17,6 +22,8 @@ const PLAIN_SHEETS = {
   menu: MenuSheet,
   filters: FilterSheet,
   pastePlan: PastePlanSheet,
+  pasteDraft: PasteDraftSheet,
+  record: RecordSheet,
   start: StartSheet,
   tools: ToolsSheet,
   clocks: ClocksSheet,
@@ -28,14 +35,22 @@ export function OpenSheet() {
   if (!sheet) return null;
   return (
     <SheetSequence onClose={closeSheet}>
-      <ChosenSheet sheet={sheet} />
+      <ChosenSheet key={JSON.stringify(sheet)} sheet={sheet} />
     </SheetSequence>
   );
 }
 
 function ChosenSheet({ sheet }: { sheet: SheetChoice }) {
-  const { teamName } = useRoom();
-  if (sheet.name === 'player') return <PlayerSheet key={sheet.playerId} playerId={sheet.playerId} />;
+  const { teamName, canControl } = useRoom();
+  const isRecording = useIsCalled() && canControl;
+  const holdings = useHoldings();
+  // Judged as the sheet opens, so that the player's sheet does not flash up once his sale is recorded.
+  const [recordedId] = useState(
+    isRecording && sheet.name === 'player' && !holdings.has(sheet.playerId) && sheet.playerId,
+  );
+  if (recordedId) return <RecordSheet playerId={recordedId} />;
+  if (sheet.name === 'correct') return <CorrectSheet playerId={sheet.playerId} />;
+  if (sheet.name === 'player') return <PlayerSheet playerId={sheet.playerId} />;
   if (sheet.name === 'stayIn') return <StayInSheet playerId={sheet.playerId} />;
   if (sheet.name === 'team')
     return (

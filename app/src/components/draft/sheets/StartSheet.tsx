@@ -5,6 +5,7 @@ import { useRules } from '@/components/draft/selectors';
 import { Field } from '@/components/Field';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { startDraft } from '@/services/drafts';
@@ -15,11 +16,12 @@ import { countOf, listOf } from '@fcl/core/text/phrases';
 import { useState } from 'react';
 
 export function StartSheet() {
-  const { id, teams, teamCount, pool, closeSheet } = useRoom();
+  const { id, leagueId, teams, teamCount, pool, closeSheet } = useRoom();
   const { rosterSize } = useRules();
   const presentTeamIds = useDraft((draft) => draft.presentTeamIds);
   const [emptySeats, setEmptySeats] = useState<EmptySeats>(teams.length < MIN_TEAMS ? 'bots' : 'shrink');
-  const start = useAction(() => startDraft(id, emptySeats), closeSheet);
+  const [isCalled, setIsCalled] = useState(false);
+  const start = useAction(() => startDraft(id, emptySeats, isCalled), closeSheet);
 
   const vacancies = teamCount - teams.length;
   const absent = teams.filter((team) => !team.isBot && !presentTeamIds.has(team.id)).map(({ name }) => name);
@@ -36,7 +38,7 @@ export function StartSheet() {
 
   return (
     <Sheet title="Start the draft?" onClose={closeSheet} footer={footer}>
-      <Text>The first clock starts at once, and the draft’s rules, order and loyalties lock.</Text>
+      <Text>{`${isCalled ? 'The' : 'The first clock starts at once, and the'} draft’s rules, order and loyalties lock.`}</Text>
       {vacancies > 0 && (
         <Field label={`${countOf(vacancies, 'seat is', 'seats are')} empty`}>
           <Chips
@@ -50,7 +52,17 @@ export function StartSheet() {
           />
         </Field>
       )}
-      {absent.length > 0 && <Notice mood="attention" message={`Not in the room: ${listOf(absent)}.`} />}
+      {leagueId && (
+        <SwitchRow
+          label="Called draft"
+          hint="No clocks: you record each pick, or paste a draft held elsewhere."
+          value={isCalled}
+          onChange={setIsCalled}
+        />
+      )}
+      {!isCalled && absent.length > 0 && (
+        <Notice mood="attention" message={`Not in the room: ${listOf(absent)}.`} />
+      )}
     </Sheet>
   );
 }

@@ -1,25 +1,21 @@
 import { Button } from '@/components/Button';
-import { ConfirmButton } from '@/components/ConfirmDialog';
+import { NightTools } from '@/components/draft/night/NightTools';
 import { useRoom } from '@/components/draft/roomContext';
-import { useRefusalOf } from '@/components/draft/selectors';
-import { Row } from '@/components/Layout';
-import { RowText } from '@/components/RowText';
 import { Text } from '@/components/Text';
 import { useDraft } from '@/stores/draft';
 import { teamOnClock } from '@fcl/core/draft/teams';
 import { lastBid } from '@fcl/core/draft/voidBid';
-import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { Lot } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
-import { StyleSheet } from 'react-native';
-import { RoomSheet, useSendAndClose } from './RoomSheet';
+import { RoomSheet } from './RoomSheet';
+import { Tool } from './Tool';
 
 const EXTRA_SECONDS = 30;
 
 export function ToolsSheet() {
-  const { teamName, openSheet } = useRoom();
+  const { leagueId, teamName, openSheet, closeSheet, showPanel } = useRoom();
   const { state, presentTeamIds, send } = useDraft((draft) => draft);
-  const { status, turn, lot, picks, rules, teams, autoTeamIds } = state;
+  const { status, isCalled, turn, lot, picks, rules, teams, autoTeamIds } = state;
   const awaitedId = teamOnClock(state);
   const absent = teams.filter(
     ({ id, isBot }) => !isBot && !presentTeamIds.has(id) && !autoTeamIds.includes(id),
@@ -54,6 +50,16 @@ export function ToolsSheet() {
         command={{ type: 'revert', turn }}
         onPress={() => openSheet({ name: 'rewind', pickNo: picks.length })}
       />
+      <Tool
+        title="Correct one pick"
+        effect="Tap its cell on the board. Later picks stand."
+        verb="Board"
+        command={{ type: 'revert', turn }}
+        onPress={() => {
+          showPanel('Board');
+          closeSheet();
+        }}
+      />
       {lot && (
         <Tool
           title="Void the last bid"
@@ -63,7 +69,8 @@ export function ToolsSheet() {
           destructive
         />
       )}
-      {!isOver && (
+      {leagueId && !isOver && <NightTools />}
+      {!isOver && !isCalled && (
         <>
           <Tool
             title={`Add ${EXTRA_SECONDS} seconds`}
@@ -105,50 +112,3 @@ function describeVoid(lot: Lot, bidder: string): string {
   const isOnlyBid = lot.earlierBids.length === 0 && amount === lot.highBid.amount;
   return `Takes back ${amount} from ${bidder}${isOnlyBid ? ', and cancels the lot' : ''}.`;
 }
-
-interface ToolProps {
-  title: string;
-  effect: string;
-  verb: string;
-  command: DraftCommand;
-  destructive?: boolean;
-  /** In place of sending the command, for a tool with a sheet of its own. */
-  onPress?: () => void;
-}
-
-/** A tool that the rules would refuse is disabled, and says why in place of its effect. */
-function Tool({ title, effect, verb, command, destructive, onPress }: ToolProps) {
-  const sendAndClose = useSendAndClose();
-  const refusal = useRefusalOf(command);
-  // Tools come and go with these, which moves the others.
-  const layout = useDraft(({ state, presentTeamIds }) =>
-    [state.status, state.turn, state.autoTeamIds.length, presentTeamIds.size].join(),
-  );
-  const button = {
-    means: `${title} ${layout}`,
-    label: verb,
-    spoken: title,
-    disabled: refusal !== null,
-    onPress: onPress ?? (() => sendAndClose(command)),
-    style: styles.button,
-  };
-
-  return (
-    <Row>
-      <RowText label={title} detail={refusal ?? effect} />
-      {destructive ? (
-        <ConfirmButton
-          compact
-          online
-          kind="secondary"
-          {...button}
-          question={{ title: `${title}?`, message: effect, confirmLabel: verb, destructive }}
-        />
-      ) : (
-        <Button compact online kind="secondary" {...button} />
-      )}
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({ button: { minWidth: 84 } });

@@ -1,0 +1,73 @@
+import { Button } from '@/components/Button';
+import { useRoom } from '@/components/draft/roomContext';
+import { useHoldings } from '@/components/draft/selectors';
+import { Column } from '@/components/Layout';
+import { PlayerRow } from '@/components/PlayerRow';
+import { TextField } from '@/components/TextField';
+import { filterPlayers, NO_FILTER } from '@fcl/core/tournament/poolFilter';
+import { useState } from 'react';
+
+const MOST_SHOWN = 4;
+
+interface Props {
+  playerId: string | undefined;
+  onChange: (playerId: string | undefined) => void;
+  /** Also offers those who are on a team, for a swap. */
+  offersDrafted?: boolean;
+}
+
+/** The chosen player, or a search in which Enter takes the first that it finds. */
+export function PlayerChoice({ playerId, onChange, offersDrafted }: Props) {
+  const { pool, realTeams, franchise, teamName } = useRoom();
+  const holdings = useHoldings();
+  const [search, setSearch] = useState('');
+  const chosen = playerId && pool.byId.get(playerId);
+  if (chosen) {
+    const change = (
+      <Button
+        compact
+        kind="secondary"
+        label="Change"
+        spoken="Change the player"
+        onPress={() => onChange(undefined)}
+      />
+    );
+    return <PlayerRow player={chosen} franchise={franchise(chosen.realTeamId)} trailing={change} />;
+  }
+
+  const offered = pool.players.filter(({ id }) => offersDrafted || !holdings.has(id));
+  const found = filterPlayers(offered, realTeams, { ...NO_FILTER, search }).slice(0, MOST_SHOWN);
+  function choose(id: string | undefined) {
+    if (!id) return;
+    setSearch('');
+    onChange(id);
+  }
+  return (
+    <Column gap={0}>
+      <TextField
+        label="Player"
+        placeholder="Type a name"
+        autoFocus
+        autoCorrect={false}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        value={search}
+        error={found.length === 0 ? 'Nobody left has that name.' : undefined}
+        onChangeText={setSearch}
+        onSubmitEditing={() => search.trim() && choose(found[0]?.id)}
+      />
+      {found.map((player) => {
+        const holding = holdings.get(player.id);
+        return (
+          <PlayerRow
+            key={player.id}
+            player={player}
+            franchise={franchise(player.realTeamId)}
+            note={holding && teamName(holding.teamId)}
+            onPress={() => choose(player.id)}
+          />
+        );
+      })}
+    </Column>
+  );
+}

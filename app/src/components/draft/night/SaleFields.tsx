@@ -1,0 +1,119 @@
+import { Chips } from '@/components/Chips';
+import { useRoom } from '@/components/draft/roomContext';
+import { useTeam } from '@/components/draft/selectors';
+import { Field } from '@/components/Field';
+import { SwitchRow } from '@/components/SwitchRow';
+import { TextBox, TextField } from '@/components/TextField';
+import { typedWholeNumber } from '@/format/typedNumber';
+import { useIsWide } from '@/hooks/useIsWide';
+import { rtmAskingOrder } from '@fcl/core/draft/hammer';
+import { type Sale, saleSchema } from '@fcl/core/protocol/draftState';
+import { countOf } from '@fcl/core/text/phrases';
+import { matchesSearch } from '@fcl/core/text/search';
+import { useState } from 'react';
+
+/** A sale as far as it has been filled in. */
+export interface SaleForm {
+  playerId?: string;
+  teamId?: string;
+  price: string;
+  viaRtm: boolean;
+}
+
+export const saleIn = (form: SaleForm, isAuction: boolean): Sale | undefined =>
+  saleSchema.safeParse({ ...form, price: isAuction ? typedWholeNumber(form.price) : null }).data;
+
+interface Props {
+  form: SaleForm;
+  onChange: (change: Partial<SaleForm>) => void;
+  onSubmit: () => void;
+  /** Moves the focus on to each empty field in turn. */
+  leadsOn?: boolean;
+}
+
+/** An auction's buyer, price and Right to Match. */
+export function SaleFields({ form, onChange, onSubmit, leadsOn }: Props) {
+  const { pool } = useRoom();
+  const team = useTeam(form.teamId ?? '');
+  const realTeamId = pool.byId.get(form.playerId ?? '')?.realTeamId ?? '';
+  const couldMatch = team && team.rtmLeft > 0 && rtmAskingOrder([team], realTeamId).length > 0;
+  const fault =
+    form.price && !(typedWholeNumber(form.price) > 0) ? 'Give a whole number, 1 or more.' : undefined;
+  return (
+    <>
+      <BuyerChoice
+        teamId={form.teamId}
+        isTyped={useIsWide() && leadsOn}
+        onChange={(teamId) => onChange({ teamId, viaRtm: false })}
+      />
+      <TextField
+        key={form.teamId}
+        label="Price"
+        inputMode="numeric"
+        autoFocus={leadsOn && !!team}
+        selectTextOnFocus
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        value={form.price}
+        error={fault}
+        hint={team && `${team.budget} left, and ${countOf(team.openSpots, 'spot')} to fill.`}
+        onChangeText={(price) => onChange({ price })}
+        onSubmitEditing={onSubmit}
+      />
+      {(couldMatch || form.viaRtm) && (
+        <SwitchRow
+          label="By Right to Match"
+          value={form.viaRtm}
+          onChange={(viaRtm) => onChange({ viaRtm })}
+        />
+      )}
+    </>
+  );
+}
+
+interface BuyerProps {
+  teamId: string | undefined;
+  /** Where there is a keyboard, a few letters and Enter choose a team. */
+  isTyped?: boolean;
+  onChange: (teamId: string) => void;
+}
+
+function BuyerChoice({ teamId, isTyped, onChange }: BuyerProps) {
+  const { teams } = useRoom();
+  const [search, setSearch] = useState('');
+  const found = teams.filter(({ name, managerName }) =>
+    matchesSearch(`${name} ${managerName ?? ''}`, search),
+  );
+  function choose(id: string | undefined) {
+    if (!id) return;
+    setSearch('');
+    onChange(id);
+  }
+  return (
+    <Field label="Sold to">
+      {isTyped && (
+        <TextBox
+          label="Find a team"
+          placeholder="Type until one is left, then Enter"
+          autoFocus={!teamId}
+          blurOnSubmit={false}
+          value={search}
+          onChangeText={setSearch}
+          onSubmitEditing={() =>
+            choose(
+              found.length === 1
+                ? found[0]?.id
+                : found.find(({ name }) => name.toLowerCase() === search.toLowerCase())?.id,
+            )
+          }
+        />
+      )}
+      <Chips
+        label="Sold to"
+        choices={found.map(({ id, name }) => ({ value: id, label: name }))}
+        value={teamId}
+        onChange={choose}
+      />
+    </Field>
+  );
+}
