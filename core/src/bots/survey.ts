@@ -25,7 +25,7 @@ const strengthOf = (reports: readonly Report[], category: number) =>
 export const survey = oncePerPick((state, pool) => {
   const { rules, teams } = state;
   const premiumOn = scarcity(state, pool);
-  const reports = scout(pool, rules.enabledCategories);
+  const reports = scout(pool, rules);
   const ownerIds = new Map(holdingsOf(state).map(({ playerId, teamId }) => [playerId, teamId]));
   const squads = new Map(teams.map(({ id }) => [id, [] as Report[]]));
   const left: Report[] = [];

@@ -2,8 +2,9 @@ import { dotted } from '@/format/dotted';
 import type { LiveDraft } from '@/stores/draft';
 import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
 import { formatCategory } from '@fcl/core/cricket/categoryValue';
-import type { Holding } from '@fcl/core/draft/availablePlayers';
+import { type Holding, isRetention } from '@fcl/core/draft/availablePlayers';
 import type { PlayingRecord, PoolPlayer, Role } from '@fcl/core/protocol/cricket';
+import { describeCost } from '@fcl/core/protocol/rules/retentionRules';
 import { countOf } from '@fcl/core/text/phrases';
 
 /** The most telling first. */
@@ -52,5 +53,7 @@ export function describeAttendance({ state, presentTeamIds }: LiveDraft): string
   return `${managed.filter(({ id }) => presentTeamIds.has(id)).length} of ${managed.length} here`;
 }
 
-export const describeHolding = ({ price }: Holding, buyer: string) =>
-  price === null ? `Drafted by ${buyer}` : `Sold for ${price} to ${buyer}`;
+export function describeHolding(holding: Holding, team: string): string {
+  if (isRetention(holding)) return `Retained ${describeCost(holding)} by ${team}`;
+  return holding.price === null ? `Drafted by ${team}` : `Sold for ${holding.price} to ${team}`;
+}
