@@ -96,6 +96,15 @@ test('a pass withdraws the ceiling on that lot', async ({ server }) => {
   expect(draft.state().picks).toMatchObject([{ teamId: draft.teamId(1), price: 50 }]);
 });
 
+test("a pass that withdraws a ceiling tells the league's watchers nothing", async ({ server }) => {
+  const draft = await setUpLot(server);
+  await instruct(draft, 2, { ceilings: [{ playerId: draft.player.id, amount: 200 }] });
+  const told = [];
+  server.context.bus.subscribe('leagueChanged', (change) => told.push(change));
+  await draft.act(2, { type: 'pass' });
+  expect(told).toEqual([]);
+});
+
 test('instructions that never stop changing hold up neither bids, clocks nor joins', async ({ server }) => {
   const draft = await setUpLot(server, { rules: { rtmCards: 0 } });
   let next = setImmediate(function change() {

@@ -25,8 +25,12 @@ export async function commit(room: Room, decided: Batch | Preparation): Promise<
 }
 
 async function store(room: Room, decided: Batch | Preparation): Promise<{ batch: Batch; row?: LogRow }> {
-  if (typeof decided === 'function') return storeInTransaction(room, decided);
-  if (decided.consequences) return storeInTransaction(room, async () => decided);
+  if (typeof decided === 'function') return storeInTransaction(room, decided, room.seating.leagueId);
+  if (decided.consequences) {
+    // Telling the league of a change would give away that a pass had withdrawn a private limit.
+    const isPrivate = decided.consequences.activity.length === 0;
+    return storeInTransaction(room, async () => decided, isPrivate ? null : room.seating.leagueId);
+  }
   if (decided.entries.length === 0) return { batch: decided };
   const row = room.history.nextRow(decided.entries);
   await room.services.committer.append(row);
@@ -34,9 +38,9 @@ async function store(room: Room, decided: Batch | Preparation): Promise<{ batch:
 }
 
 /** For what changes more than the log, and so cannot share other rooms' commit. */
-async function storeInTransaction(room: Room, prepare: Preparation) {
+async function storeInTransaction(room: Room, prepare: Preparation, leagueId: string | null) {
   const { context } = room.services;
-  const { draftId, leagueId } = room.seating;
+  const { draftId } = room;
 
   async function storeAll(tx: Db, league?: League) {
     const batch = await prepare(tx, league);
