@@ -13,6 +13,12 @@ const HEARTBEAT_MS = 4000;
 const PATIENCE_MS = 6000;
 /** A slower answer says too little about the server's clock, so it is asked again at once. */
 const SLOW_ROUND_TRIP_MS = 1000;
+const FIRST_RETRY_MS = 250;
+const LONGEST_RETRY_MS = 5000;
+
+/** The random part keeps a restarted server from meeting every phone at once. */
+export const retryDelayMs = (failures: number) =>
+  Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures) * (1 - Math.random() / 2);
 
 interface Handlers {
   onOpen: () => void;
@@ -40,8 +46,9 @@ export class SocketLink {
   constructor(
     token: string,
     private readonly handlers: Handlers,
+    path = SOCKET_PATH,
   ) {
-    this.socket = openSocket(serverUrl().replace(/^http/, 'ws') + SOCKET_PATH, token);
+    this.socket = openSocket(serverUrl().replace(/^http/, 'ws') + path, token);
     this.socket.onopen = () => {
       this.isOpen = true;
       this.probe();

@@ -9,7 +9,18 @@ export type SheetChoice =
   | { name: 'correct'; playerId: string }
   | { name: 'team'; teamId: string }
   | { name: 'rewind'; pickNo: number }
-  | { name: 'menu' | 'filters' | 'pastePlan' | 'pasteDraft' | 'record' | 'start' | 'tools' | 'clocks' };
+  | {
+      name:
+        | 'menu'
+        | 'bigScreen'
+        | 'filters'
+        | 'pastePlan'
+        | 'pasteDraft'
+        | 'record'
+        | 'start'
+        | 'tools'
+        | 'clocks';
+    };
 
 export interface DraftView {
   /** Latest first. A wide screen has several groups of panels, and each shows its latest. */

@@ -68,3 +68,11 @@ export const TOUCH_TARGET = 44;
 export const PAGE_WIDTH = 760;
 /** From this width, panels stand side by side. */
 export const WIDE_SCREEN = 900;
+
+/** A television's size and type, which must read from three metres. Other screens scale them. */
+export const BIG_SCREEN = {
+  width: 1920,
+  height: 1080,
+  uprightWidth: 720,
+  type: { figure: 200, title: 88, heading: 56, name: 44, body: 36, small: 24, fine: 22 },
+} as const;

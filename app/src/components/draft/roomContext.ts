@@ -4,7 +4,12 @@ import type { DraftRoom } from '@fcl/core/protocol/draftRoom';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-export function namesIn({ teams, realTeams, myTeamId, canControl }: DraftRoom, pool: DraftPool) {
+/** A spectator has no team and no say. */
+interface Cast extends Pick<DraftRoom, 'realTeams'>, Partial<Pick<DraftRoom, 'myTeamId' | 'canControl'>> {
+  teams: { id: string; name: string }[];
+}
+
+export function namesIn({ teams, realTeams, myTeamId, canControl }: Cast, pool: DraftPool) {
   const teamName = (teamId: string | null) => teams.find(({ id }) => id === teamId)?.name ?? 'A team';
   return {
     commissioner: canControl ? 'You' : 'The commissioner',

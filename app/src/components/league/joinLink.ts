@@ -3,6 +3,9 @@ import type { LeagueDetail } from '@fcl/core/protocol/leagues';
 
 const OWN_COMPUTER = /^https?:\/\/(localhost|127\.0\.0\.1)(:|$)/;
 
-/** The link for an invite code or a seat's, at an address that friends can reach. */
-export const joinLink = ({ inviteOrigin }: LeagueDetail, code: string) =>
-  `${(OWN_COMPUTER.test(serverUrl()) && inviteOrigin) || serverUrl()}/join/${code}`;
+/** This server, at an address that friends can reach. */
+export const friendsOrigin = ({ inviteOrigin }: LeagueDetail) =>
+  (OWN_COMPUTER.test(serverUrl()) && inviteOrigin) || serverUrl();
+
+/** The link for an invite code or a seat's. */
+export const joinLink = (league: LeagueDetail, code: string) => `${friendsOrigin(league)}/join/${code}`;

@@ -94,6 +94,13 @@ export function MenuSheet() {
         />
       )}
       {rules.draftType === 'auction' && status !== 'done' && <Shortcuts />}
+      {canControl && leagueId && (
+        <ListCard
+          title="Big screen"
+          subline="A link for a television or a spectator"
+          onPress={() => openSheet({ name: 'bigScreen' })}
+        />
+      )}
       <Section title="How it works">
         {explainRules(rules).map((rule) => (
           <Text key={rule} variant="detail">

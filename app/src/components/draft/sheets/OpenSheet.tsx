@@ -8,6 +8,7 @@ import { Squad } from '@/components/draft/Squad';
 import { SheetSequence } from '@/components/SheetWindow';
 import type { SheetChoice } from '@/stores/draftView';
 import { useState } from 'react';
+import { BigScreenSheet } from './BigScreenSheet';
 import { ClocksSheet } from './ClocksSheet';
 import { FilterSheet } from './FilterSheet';
 import { MenuSheet } from './MenuSheet';
@@ -20,6 +21,7 @@ import { ToolsSheet } from './ToolsSheet';
 
 const PLAIN_SHEETS = {
   menu: MenuSheet,
+  bigScreen: BigScreenSheet,
   filters: FilterSheet,
   pastePlan: PastePlanSheet,
   pasteDraft: PasteDraftSheet,
