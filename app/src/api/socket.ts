@@ -45,7 +45,7 @@ const farewell = (topic: Topic): ClientMessage =>
 
 /** Asks for a topic afresh: a room answers with its `state`, a league with `watching`. */
 export function resync(topic: Topic): void {
-  link?.send('draftId' in topic ? { type: 'join', ...topic } : { type: 'watch', ...topic });
+  link?.send('draftId' in topic ? { type: 'join', ...topic } : { type: 'watch', ...topic, changes: true });
 }
 
 /** Follows a room or a league, across reconnections. The socket is open only while something is followed. */

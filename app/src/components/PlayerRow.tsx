@@ -11,6 +11,8 @@ import { OverseasMark } from './OverseasMark';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+const AVATAR_SIZE = 40;
+
 interface Props {
   player: Pick<Player, 'name' | 'role' | 'photoUrl'> & Partial<Pick<Player, 'origin'>>;
   /** The franchise's short code. */
@@ -19,6 +21,8 @@ interface Props {
   note?: string;
   /** A line of its own, below them. */
   footnote?: string;
+  /** Short facts beneath the whole row, which wrap only between one and the next. */
+  facts?: (string | undefined)[];
   /** Figures or buttons, outside the row's own tap area. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -26,33 +30,55 @@ interface Props {
   means?: string;
 }
 
-export function PlayerRow({ player, franchise, note, footnote, trailing, onPress, means }: Props) {
+export function PlayerRow({
+  player,
+  franchise,
+  note,
+  footnote,
+  facts = [],
+  trailing,
+  onPress,
+  means,
+}: Props) {
   const { border } = usePalette();
   const Identity = onPress ? Tappable : View;
+  const shownFacts = facts.filter(Boolean);
   return (
-    <Row style={[styles.row, { borderColor: border }]}>
-      <Identity onPress={onPress} means={means} style={styles.identity}>
-        <Avatar player={player} />
-        <Column gap={0} grow>
-          <Row gap="xs">
-            <Text variant="label" numberOfLines={1} style={styles.name}>
-              {player.name}
+    <View style={[styles.row, { borderColor: border }]}>
+      <Row>
+        <Identity onPress={onPress} means={means} style={styles.identity}>
+          <Avatar player={player} size={AVATAR_SIZE} />
+          <Column gap={0} grow>
+            <Row gap="xs">
+              <Text variant="label" numberOfLines={1} style={styles.name}>
+                {player.name}
+              </Text>
+              <OverseasMark origin={player.origin} />
+            </Row>
+            <Text variant="detail" numberOfLines={2}>
+              {dotted(roleLabel(player.role), franchise, note)}
             </Text>
-            <OverseasMark origin={player.origin} />
-          </Row>
-          <Text variant="detail" numberOfLines={2}>
-            {dotted(roleLabel(player.role), franchise, note)}
-          </Text>
-          {footnote ? <Text variant="detail">{footnote}</Text> : null}
-        </Column>
-      </Identity>
-      {trailing}
-    </Row>
+            {footnote ? <Text variant="detail">{footnote}</Text> : null}
+          </Column>
+        </Identity>
+        {trailing}
+      </Row>
+      {shownFacts.length > 0 && (
+        <View style={styles.facts}>
+          {shownFacts.map((fact) => (
+            <Text key={fact} variant="detail" tone="text">
+              {fact}
+            </Text>
+          ))}
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 6, borderBottomWidth: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, marginLeft: AVATAR_SIZE + space.md },
   name: { flexShrink: 1 },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

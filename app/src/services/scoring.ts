@@ -1,16 +1,18 @@
 import { queryClient } from '@/api/cache';
 import { serverQuery } from '@/api/queries';
 import { getLeaguePlayers, getPlayerDetail, getSquad } from '@fcl/core/protocol/rosters';
+import type { ScoreChange, ScoreMessage } from '@fcl/core/protocol/scoreMessages';
 import {
+  type LeagueScorecard,
   getContributions,
   getMatchups,
   getScorecard,
   getStandings,
   getUncountedLines,
-  type ScoreMessage,
 } from '@fcl/core/protocol/scoring';
+import { scorecardAfter } from '@fcl/core/scoring/applyScoreChange';
 import { MINUTE } from '@fcl/core/time';
-import { matchQuery, type Query } from '@tanstack/react-query';
+import { matchQuery, type Query, type QueryKey } from '@tanstack/react-query';
 
 // A result falls overdue by the clock, which no message announces.
 export const standingsQuery = (leagueId: string) => ({
@@ -42,12 +44,17 @@ export const WITH_FIGURES = [
   getSquad,
 ];
 
-/** Stores the two tables that the message carries, and reloads whatever else shows figures. */
-export function applyScore({ leagueId, standings, table }: ScoreMessage): void {
-  const carried = [
+/** Stores the tables of a score, and the scorecard lines of the change that led to it; reloads other figures. */
+export function applyScore({ leagueId, standings, table }: ScoreMessage, change?: ScoreChange): void {
+  const carried: [QueryKey, unknown][] = [
     [standingsQuery(leagueId).queryKey, standings],
     [matchupsQuery(leagueId).queryKey, { table }],
-  ] as const;
+  ];
+  if (change) {
+    const { queryKey } = scorecardQuery(leagueId, change.match.id);
+    const { data, isInvalidated } = queryClient.getQueryState<LeagueScorecard>(queryKey) ?? {};
+    if (data && !isInvalidated) carried.push([queryKey, scorecardAfter(data, change)]);
+  }
   for (const [queryKey, data] of carried) queryClient.setQueryData(queryKey, data);
   // A request already under way may bring older figures, so it is made again.
   const isCurrent = (query: Query) =>

@@ -63,6 +63,7 @@ const scorecardSchema = z.object({
   lines: z.array(
     z.object({
       innings: z.int(),
+      position: z.int().describe('Sorts an innings’ players in the order that they came on'),
       player: playerSchema,
       figures: figuresSchema,
       teamId: id.nullable().describe('The team that this line scores for'),
@@ -70,15 +71,6 @@ const scorecardSchema = z.object({
   ),
 });
 export type LeagueScorecard = z.infer<typeof scorecardSchema>;
-
-/** Sent to a league's watchers when figures or fixtures change, so that tables move without a request. */
-export const scoreMessageSchema = z.object({
-  type: z.literal('score'),
-  leagueId: id,
-  standings: leagueTableSchema,
-  table: periodTableSchema.nullable().describe('That of the current period'),
-});
-export type ScoreMessage = z.infer<typeof scoreMessageSchema>;
 
 export const getStandings = endpoint({
   method: 'GET',

@@ -5,7 +5,7 @@ import type { DraftEvent } from './draftEvents';
 import type { DraftState } from './draftState';
 import { id } from './fields';
 import type { LeagueTopic } from './leagueTopics';
-import type { scoreMessageSchema } from './scoring';
+import type { ScoreChange, ScoreMessage } from './scoreMessages';
 
 export const SOCKET_PATH = '/socket';
 
@@ -29,7 +29,7 @@ const address = {
 const requestSchemas = [
   z.object({ type: z.literal('join'), draftId: id }),
   z.object({ type: z.literal('leave'), draftId: id }),
-  z.object({ type: z.literal('watch'), leagueId: id }),
+  z.object({ type: z.literal('watch'), leagueId: id, changes: z.boolean().optional() }),
   z.object({ type: z.literal('unwatch'), leagueId: id }),
   z.object({ type: z.literal('ping'), id }),
 ] as const;
@@ -67,7 +67,8 @@ export type ServerMessage =
   | { type: 'pong'; id: string; serverTime: number }
   | { type: 'watching'; leagueId: string }
   | { type: 'leagueChanged'; leagueId: string; topics: LeagueTopic[] }
-  | z.infer<typeof scoreMessageSchema>;
+  | ScoreMessage
+  | ScoreChange;
 
 export type MessageOf<Type extends ServerMessage['type']> = Extract<ServerMessage, { type: Type }>;
 

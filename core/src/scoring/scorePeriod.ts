@@ -21,12 +21,13 @@ export function contributionsOf(team: SeasonTeam, matches: readonly ScoredMatch[
   return contributions;
 }
 
+export const teamTotalsOf = (team: SeasonTeam, matches: readonly ScoredMatch[]) =>
+  sumTotals(contributionsOf(team, matches).map(({ totals }) => totals));
+
 /** Each team's results over a period's own matches, in the order of the teams; none until a match counts. */
 export function scorePeriod(season: Season, ownMatches: readonly ScoredMatch[]): TeamResult[] {
   const counted = ownMatches.filter(isCounted);
   if (counted.length === 0) return [];
-  const teamTotals = season.teams.map((team) =>
-    sumTotals(contributionsOf(team, counted).map(({ totals }) => totals)),
-  );
+  const teamTotals = season.teams.map((team) => teamTotalsOf(team, counted));
   return rankTeams(teamTotals, season.categories, season.weights);
 }

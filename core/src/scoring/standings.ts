@@ -13,7 +13,7 @@ export const pointsInPeriod: PeriodPoints = (season, ownMatches) =>
   scorePeriod(season, ownMatches).map(({ points }) => points);
 
 /** Best first; level teams share a place and keep their draft order. */
-function inPlaces<Row extends { points: number }>(rows: Row[]): (Row & { place: number })[] {
+export function inPlaces<Row extends { points: number }>(rows: Row[]): (Row & { place: number })[] {
   const allPoints = rows.map(({ points }) => points);
   return rows
     .map((row) => ({ place: placeOf(row.points, allPoints), ...row }))

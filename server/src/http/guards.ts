@@ -5,6 +5,7 @@ import type { Settings } from '@fcl/server/settings';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { answerError } from './answerError';
 import { addRateLimits } from './rateLimits';
+import { readInTurns } from './takeTurns';
 
 export const MAX_BODY_BYTES = 256 * 1024;
 
@@ -43,6 +44,7 @@ export async function guardRequests(app: FastifyInstance): Promise<void> {
     originAgentCluster: isHttps,
   });
   await addRateLimits(app);
+  readInTurns(app);
 }
 
 function policySourceOf(url: string): string {

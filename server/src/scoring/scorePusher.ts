@@ -1,17 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Watchers } from '@fcl/server/connections/watchers';
 import type { Context } from '@fcl/server/context';
-import { findMissingResults } from '@fcl/server/feed/missingResults';
-import { parseLeague } from '@fcl/server/leagues/league';
 import { logFailure } from '@fcl/server/log';
-import { loadResults } from '@fcl/server/tournaments/results';
-import { loadScoreMessage } from './standings';
-
-const LEAGUES_PER_QUERY = 20;
+import { type Round, sendRound } from './scoreRound';
 
 /** Sends new tables to the leagues watched on this process. Balls that arrive during a round share the next one. */
 export class ScorePusher {
   private readonly changedTournamentIds = new Set<string>();
+  private readonly lastRounds = new Map<string, Round>();
   private pushing?: Promise<void>;
 
   constructor(
@@ -43,18 +39,10 @@ export class ScorePusher {
   }
 
   private async pushTournament(tournamentId: string): Promise<void> {
-    const { db, clock } = this.context;
-    const waiting = this.watchers.leagueIds(tournamentId);
-    if (waiting.length === 0) return;
-    const gaps = await findMissingResults(db, tournamentId, clock.now());
-    const results = await loadResults(db, tournamentId);
-    while (waiting.length > 0) {
-      const batch = waiting.splice(0, LEAGUES_PER_QUERY);
-      for (const row of await db.selectFrom('leagues').selectAll().where('id', 'in', batch).execute()) {
-        this.watchers.send(row.id, await loadScoreMessage(db, parseLeague(row), results, gaps, clock.now()));
-        // Bids and requests get their turn after each league.
-        await setImmediate();
-      }
-    }
+    const last = this.lastRounds.get(tournamentId);
+    // After a round that fails, nobody is known to be up to date.
+    this.lastRounds.delete(tournamentId);
+    const round = await sendRound(this.context, this.watchers, tournamentId, last);
+    if (round) this.lastRounds.set(tournamentId, round);
   }
 }

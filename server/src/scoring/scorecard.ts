@@ -5,7 +5,7 @@ import type { Db } from '@fcl/server/db/database';
 import { findById } from '@fcl/server/findById';
 import type { League } from '@fcl/server/leagues/league';
 import { loadLeaguePool } from '@fcl/server/rosters/leaguePool';
-import { loadLines, loadResults } from '@fcl/server/tournaments/results';
+import { linesOf, loadResults } from '@fcl/server/tournaments/results';
 import { loadSeason } from './season';
 
 /** A match as one league sees it: without excluded franchises' players, and with whom each line scores for. */
@@ -13,7 +13,6 @@ export async function loadScorecard(db: Db, league: League, matchId: string): Pr
   const { matches } = await loadResults(db, league.tournamentId);
   const match = findById(matches, matchId, 'match');
   const season = await loadSeason(db, league);
-  const lines = await loadLines(db, matchId);
 
   const isInSchedule = season.periods.some((period) => periodMatches(season, period, [match]).length > 0);
   const scoresFor = new Map(
@@ -25,9 +24,9 @@ export async function loadScorecard(db: Db, league: League, matchId: string): Pr
   return {
     match,
     isInSchedule,
-    lines: lines.flatMap(({ innings, playerId, ...figures }) => {
+    lines: linesOf(match).flatMap(({ innings, position, playerId, ...figures }) => {
       const player = pool.find(({ id }) => id === playerId);
-      return player ? { innings, player, figures, teamId: scoresFor.get(playerId) ?? null } : [];
+      return player ? { innings, position, player, figures, teamId: scoresFor.get(playerId) ?? null } : [];
     }),
   };
 }

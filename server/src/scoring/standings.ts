@@ -1,4 +1,5 @@
-import type { LeagueTable, ScoreMessage, Standings } from '@fcl/core/protocol/scoring';
+import type { ScoreMessage } from '@fcl/core/protocol/scoreMessages';
+import type { LeagueTable, Standings } from '@fcl/core/protocol/scoring';
 import { resultsAsOf } from '@fcl/core/scoring/asOf';
 import { missingResultsIn, type ResultGap } from '@fcl/core/scoring/missingResults';
 import { currentPeriod, type Moment } from '@fcl/core/scoring/periods';

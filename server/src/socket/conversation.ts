@@ -63,7 +63,7 @@ export class Conversation {
       case 'leave':
         return message.draftId === this.room?.draftId ? this.leave() : undefined;
       case 'watch':
-        return this.watch(message.leagueId);
+        return this.watch(message.leagueId, message.changes);
       case 'unwatch':
         return this.unwatch(message.leagueId);
       default:
@@ -85,13 +85,13 @@ export class Conversation {
     this.room = undefined;
   }
 
-  private async watch(leagueId: string): Promise<void> {
+  private async watch(leagueId: string, takesChanges?: boolean): Promise<void> {
     const others = this.leagueIds.filter((other) => other !== leagueId);
     if (others.length >= SOCKET_LIMITS.leaguesPerSocket) throw TOO_MANY_LEAGUES;
     const { league } = await requireMembership(this.app.context.db, leagueId, this.connection.userId);
     if (!this.connection.isOpen) return;
     this.leagueIds = [...others, leagueId];
-    this.app.watchers.add(league, this.connection);
+    this.app.watchers.add(league, this.connection, takesChanges);
     this.connection.send({ type: 'watching', leagueId });
   }
 

@@ -71,7 +71,7 @@ export function seasonRecordsOf({ matches }: Results) {
   return recordOf;
 }
 
-export function loadLines(db: Db, matchId: string): Promise<StoredLine[]> {
+function loadLines(db: Db, matchId: string): Promise<StoredLine[]> {
   return db
     .selectFrom('lines')
     .selectAll()

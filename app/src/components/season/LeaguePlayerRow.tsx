@@ -3,7 +3,6 @@ import { Row } from '@/components/Layout';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { dotted } from '@/format/dotted';
 import { formatSeason } from '@/format/scoring';
 import { useIsOnline } from '@/stores/connection';
 import { space, TOUCH_TARGET } from '@/theme/tokens';
@@ -35,7 +34,7 @@ export function LeaguePlayerRow({ player, keepsButtonSpace, children, note }: Pr
       player={player}
       franchise={franchiseCode(player.realTeamId)}
       note={hold ?? note}
-      footnote={dotted(formatSeason(player.season), describeNextMatch(player, view))}
+      facts={[formatSeason(player.season), describeNextMatch(player, view)]}
       onPress={() => navigation.navigate('PlayerDetail', { leagueId, playerId: player.id })}
       trailing={
         <Row gap="xs" style={!move && keepsButtonSpace && styles.withoutMove}>
