@@ -49,7 +49,8 @@ test("the room late in an auction, with Right to Match and the commissioner's to
   const move = (slot, command) => () => draft.act(slot, command);
   await tour(page, {
     'auction-nominating': ['Choosing the next player'],
-    'auction-bidding': [move(2, { type: 'nominate', playerId, amount: 12 }), 'High bid'],
+    'auction-bidding': [move(2, { type: 'nominate', playerId, amount: 12 }), 'Opening bid'],
+    'auction-stay-in': ['Stay in…', /^Stay in for/],
     'auction-refused': [() => typeBid(page, 900), 'Your maximum bid is'],
     'auction-player': [new RegExp(name), 'Bid up to'],
     'auction-board': [move(4, { type: 'bid', amount: 40 }), 'Board', /^\d+ left$/],

@@ -3,7 +3,7 @@ import { isWithinMatchLimit } from '@fcl/core/draft/expire';
 import { isContending } from '@fcl/core/draft/hammer';
 import { isReadyToResume } from '@fcl/core/draft/pause';
 import { SERVER, type Move, type RoomFacts } from '@fcl/core/draft/room';
-import { isPlayedByServer, teamOnClock } from '@fcl/core/draft/teams';
+import { findTeam, isPlayedByServer, teamOnClock } from '@fcl/core/draft/teams';
 import { LAG_MS } from '@fcl/core/protocol/constants';
 import type { DraftState, DraftTeam } from '@fcl/core/protocol/draftState';
 import { seededRandom, shuffled } from '@fcl/core/random';
@@ -15,10 +15,12 @@ export interface TimedMove extends Move {
   at: number;
 }
 
-// Each wait lasts from this long to twice as long, so that timing does not give an instruction away.
-const THINKING_MS = 700;
+// Each wait varies over its range, so that timing does not give an instruction away.
+const THINKING_MS = [700, 1400] as const;
+/** After a bid, long enough for a person who is still in the lot to read the price and tap. */
+const ANSWERING_MS = [1200, 1900] as const;
 /** For a pass, and for bidding that no person is part of any more. */
-const PROMPT_MS = 200;
+const PROMPT_MS = [200, 400] as const;
 /** A mock that has waited this long for an owner who has left pauses, rather than draft without them. */
 const EMPTY_MOCK_MS = 5000;
 
@@ -58,11 +60,17 @@ function automaticMove(state: DraftState, room: RoomFacts): Move | null {
 export const moveOnBehalf = (state: DraftState, room: RoomFacts): Move | null =>
   instructedMove(state, room) ?? automaticMove(state, room);
 
+/** Whether a person leads the open lot, or could still bid on it. */
+const isPersonInLot = (state: DraftState) =>
+  [...awaitedTeams(state), findTeam(state, state.lot?.highBid.teamId ?? null)].some(
+    (team) => team && !isPlayedByServer(state, team),
+  );
+
 function waitMs(state: DraftState, { command }: Move, seed: number): number {
-  const isPrompt =
-    command.type === 'pass' ||
-    (teamOnClock(state) === null && awaitedTeams(state).every((team) => isPlayedByServer(state, team)));
-  return Math.round((isPrompt ? PROMPT_MS : THINKING_MS) * (1 + randomAt(state, seed)()));
+  const isBidding = teamOnClock(state) === null;
+  const isPrompt = command.type === 'pass' || (isBidding && !isPersonInLot(state));
+  const [least, most] = isPrompt ? PROMPT_MS : isBidding ? ANSWERING_MS : THINKING_MS;
+  return Math.round(least + (most - least) * randomAt(state, seed)());
 }
 
 /** What the server does next by itself, and when, unless someone acts first. */

@@ -20,6 +20,7 @@ test('names stay text in a spreadsheet, in any script', async ({ server }) => {
   const { fileName, csv, rows } = await download(draft);
   expect(rows.map(({ Team }) => Team)).toEqual(["'=1+1", "'@SUM(A1)", 'Say "hi", all', 'சென்னை', 'சென்னை']);
   expect(rows[4]).toMatchObject({ Pick: '5', Round: '2', Rank: '5', Player: draft.pool.players[4].name });
+  for (const { Role } of rows) expect(Role).toBeOneOf(['batter', 'bowler', 'all-rounder', 'keeper']);
   expect([fileName, csv[0]]).toEqual(['रविवार-league-draft.csv', '\uFEFF']);
 });
 

@@ -3,6 +3,7 @@ import type { DraftPool } from '@fcl/core/draft/room';
 import type { RealTeam } from '@fcl/core/protocol/cricket';
 import type { CsvFile } from '@fcl/core/protocol/draftResults';
 import type { DraftState } from '@fcl/core/protocol/draftState';
+import { ROLE_NOUNS } from '@fcl/core/protocol/rules/squadRules';
 import type { Seating } from '@fcl/server/drafts/seating';
 import Papa from 'papaparse';
 
@@ -31,7 +32,7 @@ export function resultsCsv(
       pickNo ?? 'Retained',
       names.get(teamId),
       player.name,
-      player.role,
+      player.role && ROLE_NOUNS[player.role],
       names.get(player.realTeamId),
       player.rank,
       ...(isAuction ? [price, listPrice, viaRtm ? 'yes' : 'no'] : [round]),

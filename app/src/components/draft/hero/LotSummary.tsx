@@ -8,7 +8,7 @@ import { roleLabel } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
 import { useIsWide } from '@/hooks/useIsWide';
 import { space } from '@/theme/tokens';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Clock } from './Clock';
 import { BigFigure, Headline, HeroRow } from './HeroRows';
 import { PlayerLines } from './PlayerLines';
@@ -18,11 +18,13 @@ import { RtmLineUp } from './RtmLineUp';
 import { useTeamTag } from './useTeamTag';
 
 const EARLIER_BIDS_SHOWN = 3;
+const PHOTO_FROM_WIDTH = 360;
 
 /** All that a bid turns on: the player, the price so far, and what every rival has left. */
 export function LotSummary({ playerId }: { playerId: string }) {
   const { pool, franchise, openSheet } = useRoom();
   const isWide = useIsWide();
+  const hasRoomForPhoto = useWindowDimensions().width >= PHOTO_FROM_WIDTH;
   const suggested = useSuggestedPrices()?.get(playerId);
   const player = pool.byId.get(playerId);
   if (!player) return null;
@@ -34,7 +36,7 @@ export function LotSummary({ playerId }: { playerId: string }) {
           onPress={() => openSheet({ name: 'player', playerId })}
           style={styles.player}
         >
-          <Avatar player={player} size={isWide ? 56 : 40} />
+          {hasRoomForPhoto && <Avatar player={player} size={isWide ? 56 : 40} />}
           <Headline
             title={player.name}
             subline={dotted(`Suggested ${suggested}`, franchise(player.realTeamId), roleLabel(player.role))}

@@ -1,0 +1,42 @@
+import { useLot, useMyTeam, useSuggestedPrices } from '@/components/draft/selectors';
+import { Row } from '@/components/Layout';
+import { stayInChoices } from '@fcl/core/draft/advice/stayInChoices';
+import { mostFor } from '@fcl/core/draft/eligibility';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DockButton } from './DockButton';
+
+interface Props {
+  playerId: string;
+  onChoose: (amount: number) => void;
+  oneRow?: boolean;
+}
+
+/** Limits for the open lot. They stay as they were when first shown, and each is disabled as the price reaches it. */
+export function StayInChoices({ playerId, onChoose, oneRow }: Props) {
+  const [lot, team] = [useLot(), useMyTeam()];
+  const price = lot?.highBid.amount ?? 0;
+  const suggested = useSuggestedPrices()?.get(playerId) ?? 0;
+  const maximum = lot && team ? mostFor(team, lot) : 0;
+  const [amounts] = useState(() => stayInChoices(price, suggested, maximum));
+  return (
+    <Row wrap={!oneRow}>
+      {amounts.map((amount) => (
+        <View key={amount} style={oneRow ? styles.share : styles.third}>
+          <DockButton
+            label={`Up to ${amount}`}
+            caption={amount === suggested ? 'Suggested' : amount === maximum ? 'Your max' : undefined}
+            spoken={`Stay in up to ${amount}`}
+            disabled={amount <= price || lot?.rtm !== null}
+            onPress={() => onChoose(amount)}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  share: { flexGrow: 1, flexShrink: 1 },
+  third: { flexGrow: 1, flexBasis: '30%' },
+});
