@@ -23,7 +23,11 @@ async function doubleTap(page, control, gapMs) {
   for (const afterMs of [0, gapMs]) {
     await sleep(startedAt + afterMs - Date.now());
     const timestamp = (startedAt + afterMs) / 1000;
-    await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }], timestamp });
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x, y }],
+      timestamp,
+    });
     await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
   }
   await sleep(A_CALM_MOMENT);
@@ -113,7 +117,10 @@ test('with rivals bidding just before each touch, every accepted bid is what its
   expect(taps.filter(({ accepted }) => accepted).length).toBeGreaterThan(0);
 });
 
-test('a double tap falls through no closing sheet, and makes one pick of two in a row', async ({ server, open }) => {
+test('a double tap falls through no closing sheet, and makes one pick of two in a row', async ({
+  server,
+  open,
+}) => {
   const draft = await setUpDraft(server);
   await draft.pickBest(3);
   const page = await open(draft.manager(4), roomPath(draft), HASTY_PHONE);
@@ -182,7 +189,11 @@ test('on a line that dies silently, a tap shows that it is sending and then that
   await hero(page).waitFor();
   await dock(page).evaluate((region) => {
     window.said = '';
-    new MutationObserver(() => (window.said += region.textContent)).observe(region, { subtree: true, characterData: true, childList: true });
+    new MutationObserver(() => (window.said += region.textContent)).observe(region, {
+      subtree: true,
+      characterData: true,
+      childList: true,
+    });
   });
   await tap(page, 'Bid 6');
   await expect(dock(page).getByRole('alert')).toHaveText(/^The connection dropped before an answer came/);

@@ -1,21 +1,24 @@
 import { describeRtmWindow } from '@/components/draft/feedback/describeEvent';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsLive, useLot, useMyTeam, useRefusalOf, useRules, useTurn } from '@/components/draft/selectors';
-import { useInstructions } from '@/components/draft/useInstructions';
+import { useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
 import { Column, Row } from '@/components/Layout';
 import { dotted } from '@/format/dotted';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useDraft } from '@/stores/draft';
 import { isContending } from '@fcl/core/draft/hammer';
 import { limitOn } from '@fcl/core/draft/instructions';
+import { withLimit } from '@fcl/core/draft/plan/limits';
 import { leastBid, smallestRaise } from '@fcl/core/draft/raises';
 import { maximumBid } from '@fcl/core/draft/teams';
 import type { DraftRules, Lot } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AmountControls } from './AmountControls';
 import { CommandButton } from './DockButton';
 import { Hint } from './Hint';
 import { StayInButton } from './StayInButton';
+import { StayInChoices } from './StayInChoices';
 
 /** The two larger one-tap raises, which grow with the least one. */
 function raisesOver(rules: DraftRules, price: number): [number, number] {
@@ -28,9 +31,18 @@ export function BidActions() {
   const turn = useTurn();
   const lot = useLot();
   const rules = useRules();
+  const isWide = useIsWide();
+  const change = useChangeInstructions();
   if (!lot) return null;
+  const stayIn = (amount: number) =>
+    change((current) => withLimit(current, 'ceilings', lot.playerId, amount));
   return (
     <>
+      {isWide && !playsFor && (
+        <View style={styles.limits}>
+          <StayInChoices oneRow key={lot.playerId} playerId={lot.playerId} onChoose={stayIn} />
+        </View>
+      )}
       <Row style={styles.hintRow}>
         <Column grow>
           <BidHint lot={lot} turn={turn} />
@@ -88,4 +100,4 @@ function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
   return <Hint text={dotted(stillIn, matching)} />;
 }
 
-const styles = StyleSheet.create({ hintRow: { marginVertical: -3 } });
+const styles = StyleSheet.create({ limits: { flexGrow: 1 }, hintRow: { marginVertical: -3 } });
