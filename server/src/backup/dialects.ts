@@ -1,3 +1,4 @@
+import { isWriteLocked } from '@fcl/server/db/sqliteDriver';
 import { type Kysely, sql } from 'kysely';
 
 export type Row = Record<string, string | number | null>;
@@ -24,16 +25,9 @@ export const sqlite: Dialect = {
   readRows: (db, table) => db.selectFrom(table).selectAll().stream(),
 
   async isOpenElsewhere(db) {
-    await run(db, 'pragma busy_timeout = 0');
+    // In this mode a write needs the file to itself, and then keeps it.
     await run(db, 'pragma locking_mode = exclusive');
-    try {
-      await run(db, 'begin exclusive');
-    } catch (error) {
-      if ((error as { code?: string }).code === 'SQLITE_BUSY') return true;
-      throw error;
-    }
-    await run(db, 'commit');
-    return false;
+    return isWriteLocked(db);
   },
 
   async beginLoad(db) {

@@ -48,14 +48,8 @@ test('overdue results, a clock that went back and a missing backup are each foun
   await addTournament(server);
   server.clock.advance(3 * DAY);
   await server.addUser();
-  server.context.clock = {
-    now: (
-      (now) => () =>
-        now
-    )(server.clock.now() - HOUR),
-  };
+  vi.spyOn(Date, 'now').mockReturnValue(server.clock.now() - HOUR);
   const findings = await findingsOn(server);
-  server.context.clock = server.clock;
   expect(findings).toMatchObject({
     Results: mends('warning', 'fcl match overdue -t '),
     Clock: mends('fault', 'set-ntp'),

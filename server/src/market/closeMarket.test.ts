@@ -1,5 +1,6 @@
 import { deleteMe } from '@fcl/core/protocol/accounts';
 import { HOUR } from '@fcl/core/time';
+import { actOnce } from '@fcl/server/http/actOnce';
 import { changeLeague } from '@fcl/server/leagues/league';
 import { clearRosters } from '@fcl/server/phases/fillRosters';
 import { override, setUpMarket, vote } from '@fcl/server/testing/market';
@@ -83,7 +84,8 @@ test("a commissioner's reason goes with their account if it names them, and with
     agree,
   } = await setUpMarket(server);
   const rule = (params, reason) => override(commissioner, params, 'approve', reason);
-  await rule(await agree(leaver, c), `${commissioner.displayName} has spoken`);
+  const ruled = await rule(await agree(leaver, c), `${commissioner.displayName} has spoken`);
+  await actOnce(server.context, { userId: d.id, key: 'key' }, {}, async () => ruled);
   await rule(await agree(commissioner, d), 'A fair swap');
   const rowsWith = async (text) => (await everyRow(server.db)).filter((row) => row.includes(text));
 

@@ -19,7 +19,7 @@ label { margin-bottom: -8px; font-size: 14px; }
 input, button { width: 100%; min-height: 50px; padding: 0 12px; border-radius: 12px; font: inherit; font-size: 16px; }
 input { border: 1px solid #8F7FA0; }
 input[aria-invalid] { border-color: #B91C1C; }
-input[name=code] { font-size: 24px; font-weight: 700; letter-spacing: 4px; text-align: center; }
+input[name=code] { font-size: 24px; font-weight: 700; letter-spacing: 2px; text-align: center; }
 button { border: 0; background: #DA9306; color: #2B0540; font-weight: 700; cursor: pointer; }
 button.quiet, a { display: grid; place-items: center; min-height: 44px; background: none; color: #8A5B00;
   font-size: 14px; font-weight: 700; text-decoration: none; }

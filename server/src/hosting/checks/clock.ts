@@ -15,18 +15,19 @@ export async function checkClock({ db, clock, settings }: Context): Promise<Find
     .selectFrom('sessions')
     .select((eb) => eb.fn.max('signInsSeenAt').as('at'))
     .executeTakeFirst();
-  const behindMs = (newest?.at ?? 0) - clock.now();
+  // Our own clock never goes back, so it may be ahead of the system's too.
+  const behindMs = Math.max(newest?.at ?? 0, clock.now()) - Date.now();
   if (behindMs > MINUTE)
-    return fault(`The last sign-in is ${formatDistanceStrict(0, behindMs)} in the future.`, SET_IT);
+    return fault(`It is ${formatDistanceStrict(0, behindMs)} behind times that are already stored.`, SET_IT);
 
   if (settings.databaseUrl) {
     const { rows } = await sql<{ at: Date }>`select clock_timestamp() as at`.execute(db);
-    const skewMs = Math.abs(Number(rows[0]?.at) - clock.now());
+    const skewMs = Math.abs(Number(rows[0]?.at) - Date.now());
     if (skewMs > MOST_SKEW_MS)
       return warning(`It is ${formatDistanceStrict(0, skewMs)} from PostgreSQL's.`, SET_IT);
   }
 
-  const text = `It reads ${new Date(clock.now()).toUTCString()}`;
+  const text = `It reads ${new Date().toUTCString()}`;
   const { stdout } = spawnSync('timedatectl', ['show', '--value', '--property=NTPSynchronized'], {
     timeout: 5 * SECOND,
   });
