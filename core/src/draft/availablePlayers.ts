@@ -3,7 +3,7 @@ import type { DraftPick, DraftState } from '@fcl/core/protocol/draftState';
 import type { Retention } from '@fcl/core/protocol/rules/retentionRules';
 import type { DraftPool } from './room';
 
-type Progress = Pick<DraftState, 'picks'> & Partial<Pick<DraftState, 'rules'>>;
+type Progress = Pick<DraftState, 'picks' | 'rules'>;
 
 /** A player on a team, by a pick or by a retention. */
 export type Holding = DraftPick | Retention;
@@ -11,7 +11,7 @@ export type Holding = DraftPick | Retention;
 export const isRetention = (holding: Holding): holding is Retention => 'round' in holding;
 
 /** Everyone who is on a team: those retained, then those drafted. */
-export const holdingsOf = ({ rules, picks }: Progress): Holding[] => [...(rules?.retentions ?? []), ...picks];
+export const holdingsOf = ({ rules, picks }: Progress): Holding[] => [...rules.retentions, ...picks];
 
 /** Players who are on no team, best rank first. The player under the hammer is still among them. */
 export function availablePlayers(state: Progress, pool: DraftPool): PoolPlayer[] {

@@ -2,16 +2,16 @@ import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import type { DraftState, DraftTeam, Lot } from '@fcl/core/protocol/draftState';
 import type { Refusal } from '@fcl/core/refusal';
 import { brokenRule, limitsSquads, squadRefusal } from '@fcl/core/rosters/squadRules/brokenRule';
-import { tally } from '@fcl/core/rosters/squadRules/tally';
+import { tally, tallyOf } from '@fcl/core/rosters/squadRules/tally';
 import { countOf } from '@fcl/core/text/phrases';
 import { oncePerPick } from './advice/oncePerPick';
 import { availablePlayers, isDrafted, squadOf } from './availablePlayers';
 import type { DraftPool } from './room';
-import { maximumBid } from './teams';
+import { findTeam, maximumBid } from './teams';
 
 // Whether a team may take a player in a draft, and the most that it may pay.
 
-export const ROSTER_FULL: Refusal = { code: 'rosterFull', message: 'Your roster is full.' };
+const ROSTER_FULL: Refusal = { code: 'rosterFull', message: 'Your roster is full.' };
 
 interface Bars {
   /** By player id, the squad rule that keeps each from the team. */
@@ -23,27 +23,28 @@ interface Bars {
 const NO_BARS: Bars = { rules: new Map(), haveLapsed: false };
 const LAPSED: Bars = { ...NO_BARS, haveLapsed: true };
 
-const barsByTeam = oncePerPick((state, pool) => {
-  const candidates = availablePlayers(state, pool).map((player) => ({
-    id: player.id,
-    change: tally([player]),
-  }));
-  function barsFor({ id: teamId, openSpots }: DraftTeam): Bars {
-    if (openSpots === 0) return NO_BARS;
-    const squad = tally(squadOf(state, pool, teamId));
-    const rules = new Map<string, string>();
-    for (const { id, change } of candidates) {
-      const rule = brokenRule(state.rules, squad, change);
-      if (rule) rules.set(id, rule);
-    }
-    return rules.size === candidates.length ? LAPSED : { rules, haveLapsed: false };
+function findBars(state: DraftState, pool: DraftPool, teamId: string): Bars {
+  if (!findTeam(state, teamId)?.openSpots) return NO_BARS;
+  const squad = tally(squadOf(state, pool, teamId));
+  const candidates = availablePlayers(state, pool);
+  const rules = new Map<string, string>();
+  for (const player of candidates) {
+    const rule = brokenRule(state.rules, squad, tallyOf(player));
+    if (rule) rules.set(player.id, rule);
   }
-  return new Map(state.teams.map((team) => [team.id, barsFor(team)]));
-});
+  return rules.size === candidates.length ? LAPSED : { rules, haveLapsed: false };
+}
+
+const barsByTeam = oncePerPick(() => new Map<string, Bars>());
 
 /** How the squad rules bear on a team's next player. The same object until the next pick. */
-export const barsOn = (state: DraftState, pool: DraftPool, teamId: string): Bars =>
-  (limitsSquads(state.rules.squadRules) && barsByTeam(state, pool).get(teamId)) || NO_BARS;
+export function barsOn(state: DraftState, pool: DraftPool, teamId: string): Bars {
+  if (!limitsSquads(state.rules.squadRules)) return NO_BARS;
+  const known = barsByTeam(state, pool);
+  const bars = known.get(teamId) ?? findBars(state, pool, teamId);
+  known.set(teamId, bars);
+  return bars;
+}
 
 export const isBarred = (state: DraftState, pool: DraftPool, teamId: string, playerId: string) =>
   barsOn(state, pool, teamId).rules.has(playerId);

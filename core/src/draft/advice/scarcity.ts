@@ -2,7 +2,7 @@ import { availablePlayers, squadOf } from '@fcl/core/draft/availablePlayers';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { brokenRule, limitsSquads } from '@fcl/core/rosters/squadRules/brokenRule';
 import { demandOf } from '@fcl/core/rosters/squadRules/demand';
-import { countIn, tally } from '@fcl/core/rosters/squadRules/tally';
+import { countIn, tally, tallyOf } from '@fcl/core/rosters/squadRules/tally';
 import { oncePerPick } from './oncePerPick';
 
 const kindOf = ({ role, origin }: PoolPlayer) => `${role} ${origin}`;
@@ -24,7 +24,7 @@ export const scarcity = oncePerPick((state, pool): ((player: PoolPlayer) => numb
   const bestLeft = new Map<string, PoolPlayer>();
   for (const player of available) {
     const kind = kindOf(player);
-    if (drafted.size < demand.rosterSize && !brokenRule(demand, drafted, tally([player]))) {
+    if (drafted.size < demand.rosterSize && !brokenRule(demand, drafted, tallyOf(player))) {
       countIn(drafted, player);
       lastDrafted.set(kind, player);
     } else if (!bestLeft.has(kind)) bestLeft.set(kind, player);

@@ -30,3 +30,11 @@ export function countIn(counts: Tally, { role, origin, realTeamId }: Member, by 
   if (origin === 'overseas') counts.overseas += by;
   counts.franchises.set(realTeamId, (counts.franchises.get(realTeamId) ?? 0) + by);
 }
+
+const singles = new WeakMap<Member, Tally>();
+
+/** One player's tally, kept because a draft asks for it at every pick. */
+export function tallyOf(player: Member): Readonly<Tally> {
+  if (!singles.has(player)) singles.set(player, tally([player]));
+  return singles.get(player) as Tally;
+}

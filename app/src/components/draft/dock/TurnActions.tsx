@@ -1,3 +1,4 @@
+import { useMyBars } from '@/components/draft/houseRules';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsMyTurn, useMyTeam } from '@/components/draft/selectors';
 import { useChoices } from '@/components/draft/useChoices';
@@ -14,6 +15,7 @@ export function TurnActions() {
   const isFull = useMyTeam()?.openSpots === 0;
   const change = useChangeInstructions();
   const { queued, first, unqueued } = useChoices();
+  const { haveLapsed } = useMyBars();
   const playerId = (isMyTurn ? first : unqueued)?.id;
   if (playsFor && !isMyTurn)
     return (
@@ -28,7 +30,12 @@ export function TurnActions() {
 
   if (isMyTurn) {
     const hint = `${queued ? 'First in your queue' : 'Best available'} · Or tap any player`;
-    return <TakePlayer playerId={playerId} hint={hint} />;
+    return (
+      <TakePlayer
+        playerId={playerId}
+        hint={haveLapsed ? 'Nobody left fits the squad rules, so take anyone' : hint}
+      />
+    );
   }
   return (
     <>

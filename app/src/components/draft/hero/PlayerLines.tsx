@@ -1,3 +1,4 @@
+import { useMyBars } from '@/components/draft/houseRules';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { useMyTeam, usePicks, useRules } from '@/components/draft/selectors';
@@ -26,7 +27,13 @@ export const PlayerLines = memo(function PlayerLines({
   return (
     <View accessible>
       <Line variant="caption" tone="heading">
-        {player ? dotted(lead, describeKeyFigures(player, enabledCategories, most)) : ' '}
+        {player
+          ? dotted(
+              lead,
+              player.origin === 'overseas' && 'Overseas',
+              describeKeyFigures(player, enabledCategories, most),
+            )
+          : ' '}
       </Line>
       <Line variant="caption" tone={gain.isLift ? 'good' : 'muted'}>
         {gain.text}
@@ -39,9 +46,12 @@ function useGain(player: PoolPlayer | undefined): { text: string; isLift?: boole
   const { pool, myTeamId } = useRoom();
   const store = useDraftStore();
   const isFull = !useMyTeam()?.openSpots;
+  const bars = useMyBars();
   // Only a pick changes the answer, so a bid does not work it out again.
   usePicks();
   if (!player || isFull) return { text: ' ' };
+  const barredBy = bars.rules.get(player.id);
+  if (barredBy) return { text: `Not for you: ${barredBy}` };
   if (!player.past) return { text: 'Nothing to project for your team' };
   const gain = signingGain(store.getState().state, pool, myTeamId, player.id);
   if (!gain) return { text: 'For you: no category would rank higher' };

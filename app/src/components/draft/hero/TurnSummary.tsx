@@ -1,4 +1,5 @@
 import { Figure } from '@/components/draft/Figure';
+import { useSquadStanding } from '@/components/draft/houseRules';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { useMyTeam } from '@/components/draft/selectors';
@@ -7,7 +8,8 @@ import { Column } from '@/components/Layout';
 import { dotted } from '@/format/dotted';
 import { useDraft } from '@/stores/draft';
 import { picksUntilTurn } from '@fcl/core/draft/advice/picksUntilTurn';
-import { snakePosition } from '@fcl/core/draft/snakeOrder';
+import { barsOn } from '@fcl/core/draft/eligibility';
+import { turnsOf } from '@fcl/core/draft/snakeOrder';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
 import { Clock } from './Clock';
@@ -20,14 +22,15 @@ const MOST_UPCOMING = 8;
 
 /** A pick or a nomination is awaited, or the draft is over. */
 export function TurnSummary() {
-  const { myTeamId, teamOrYou } = useRoom();
+  const { pool, myTeamId, teamOrYou } = useRoom();
   const state = useDraft((draft) => draft.state);
-  const { rules, picks, teams, turnTeamId } = state;
+  const { rules, picks, turnTeamId } = state;
   const isAuction = rules.draftType === 'auction';
-  const { round } = snakePosition(picks.length + 1, teams.length);
+  const [turn, ...later] = isAuction ? [] : turnsOf(state).slice(picks.length);
+  const haveRulesLapsed = turnTeamId !== null && barsOn(state, pool, turnTeamId).haveLapsed;
   const [myTitle, subline] = isAuction
     ? ['Your nomination', 'Choosing the next player']
-    : ['Your pick', `On the clock · Round ${round} of ${rules.rosterSize}`];
+    : ['Your pick', `On the clock · Round ${turn?.round} of ${rules.rosterSize}`];
 
   return (
     <>
@@ -49,10 +52,12 @@ export function TurnSummary() {
       {isAuction && <Purses />}
       {!turnTeamId ? (
         <Strip caption="Every roster is full" />
+      ) : haveRulesLapsed ? (
+        <Strip caption="No one left fits this squad’s rules: anyone goes" />
       ) : isAuction ? (
         <MyNeeds />
       ) : (
-        <Upcoming {...state} />
+        <Upcoming teamIds={later.slice(0, MOST_UPCOMING).map(({ teamId }) => teamId)} />
       )}
     </>
   );
@@ -89,24 +94,23 @@ function Wait({ picks }: { picks: number | null }) {
   return <Figure label="until yours" value={countOf(picks, 'pick')} />;
 }
 
-function Upcoming({ picks, teams, rules }: DraftState) {
+function Upcoming({ teamIds }: { teamIds: string[] }) {
   const { myTeamId, teamOrYou } = useRoom();
-  const length = Math.min(MOST_UPCOMING, teams.length * rules.rosterSize - picks.length - 1);
   return (
-    <Strip caption={length > 0 ? 'Next' : 'The last pick of the draft'}>
-      {Array.from({ length }, (_, index) => {
-        const teamId = teams[snakePosition(picks.length + 2 + index, teams.length).slot - 1]?.id ?? null;
-        return <TeamPill key={index} name={teamOrYou(teamId)} isMarked={teamId === myTeamId} />;
-      })}
+    <Strip caption={teamIds.length > 0 ? 'Next' : 'The last pick of the draft'}>
+      {teamIds.map((teamId, index) => (
+        <TeamPill key={index} name={teamOrYou(teamId)} isMarked={teamId === myTeamId} />
+      ))}
     </Strip>
   );
 }
 
 function MyNeeds() {
-  const { franchise } = useRoom();
+  const { franchise, myTeamId } = useRoom();
   const team = useMyTeam();
+  const standing = useSquadStanding(myTeamId);
   if (!team?.openSpots) return <Strip caption="Your roster is full" />;
   const loyalty = franchise(team.loyalRealTeamId);
   const cards = loyalty && `${countOf(team.rtmLeft, 'RTM card')} for ${loyalty}`;
-  return <Strip caption={dotted(`You have ${countOf(team.openSpots, 'spot')} to fill`, cards)} />;
+  return <Strip caption={dotted(`You have ${countOf(team.openSpots, 'spot')} to fill`, standing, cards)} />;
 }

@@ -7,6 +7,7 @@ import {
   useSend,
   useStatus,
 } from '@/components/draft/selectors';
+import { RAISE_HINTS } from '@/components/league/draftHints';
 import { ListCard } from '@/components/ListCard';
 import { CareSwitch } from '@/components/seats/CareSwitch';
 import { Section } from '@/components/Section';
@@ -14,7 +15,8 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { AUCTION_BUDGET } from '@fcl/core/protocol/constants';
 import type { DraftState } from '@fcl/core/protocol/draftState';
-import { countOf } from '@fcl/core/text/phrases';
+import { listSquadRules } from '@fcl/core/protocol/rules/squadRules';
+import { listOf, countOf } from '@fcl/core/text/phrases';
 import { useNavigation } from '@react-navigation/native';
 import { RoomSheet } from './RoomSheet';
 import { Shortcuts } from './Shortcuts';
@@ -27,17 +29,24 @@ function explainRules({
   rtmSeconds,
   rtmCards,
   rtmStyle,
+  raises,
+  squadRules,
 }: DraftState['rules']) {
+  const limits = listOf(listSquadRules(squadRules));
+  const squads = limits ? [`Squad rules: ${limits}.`] : [];
   if (draftType === 'snake') {
     return [
       `${rosterSize} rounds, and the order reverses in each.`,
       `You have ${pickSeconds} s to pick. After that you get the first in your queue, or else the best available.`,
+      ...squads,
     ];
   }
   const raise = rtmStyle === 'finalRaise' ? ' The winner may then raise once, and you may match again.' : '';
   return [
     `Buy ${rosterSize} players with ${AUCTION_BUDGET}. Your maximum bid holds back 1 for each open spot.`,
     `Teams nominate in turn. Each bid resets the clock to ${bidSeconds} s; a lot closes sooner if every rival passes. A price like ~120 is a suggestion.`,
+    ...(raises === 'stepped' ? [RAISE_HINTS.stepped] : []),
+    ...squads,
     ...(rtmCards > 0
       ? [
           `Right to Match: when a rival wins a player from your loyal franchise, you have ${rtmSeconds} s to take him at that price.${raise} Each team starts with ${countOf(rtmCards, 'card')}.`,
