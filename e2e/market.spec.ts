@@ -22,10 +22,7 @@ async function setUp(server, open, options) {
   };
 }
 
-test('acceptance check 8 and fault 13: of blind bids of 12, 9 and 0, only 12 signs and pays', async ({
-  server,
-  open,
-}) => {
+test('acceptance check 8: of blind bids of 12, 9 and 0, only 12 signs and pays', async ({ server, open }) => {
   const { managers, freeAgentIds, nameOf, visit } = await setUp(server, open, {
     rules: { timeZone: 'Asia/Kolkata' },
   });
@@ -185,7 +182,7 @@ test('acceptance check 12: a dropped player scores 50, and his ghost score shows
   await sees(page, /^Would have contributed 50 runs .* since the drop/);
 });
 
-test('fault 14: a stale lineup that holds a dropped player is refused', async ({ server, open }) => {
+test('a stale lineup that holds a dropped player is refused', async ({ server, open }) => {
   const { commissioner: me, freeAgentIds, nameOf, bid, visit } = await setUp(server, open, {});
   const [dropped, benched] = me.playerIds.map(nameOf);
   await bid(me, freeAgentIds[0], 1);

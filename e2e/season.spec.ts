@@ -86,7 +86,7 @@ test('a league drafts, plays its matches and sees the table move without a reloa
     await tap(page, 'Close');
   });
 
-  await test.step('fault 16: a correction from 23 balls to 24 meets the Economy minimum', async () => {
+  await test.step('a correction from 23 balls to 24 meets the Economy minimum', async () => {
     await expect(button(page, 'Cover Drives, Economy: 2.61*, =1st')).toBeVisible();
     const bowled = { playerId: ranked(1), ballsBowled: 24, runsConceded: 10 };
     await playMatch(server, first, [

@@ -2,7 +2,7 @@ import { setUpLeague } from '@fcl/server/testing/leagues';
 import { test } from '../support/journey';
 import { sees } from '../support/page';
 
-test('fault 12: a draft at 20:30 in India is shown rightly in London and New York as their clocks change', async ({
+test('a draft at 20:30 in India is shown rightly in London and New York as their clocks change', async ({
   server,
   open,
 }) => {

@@ -43,7 +43,7 @@ testOnRunningClock(
 );
 
 testOnRunningClock(
-  'fault 7: a device clock 7 minutes wrong and a stall of 5 s leave the countdown right',
+  'a device clock 7 minutes wrong and a stall of 5 s leave the countdown right',
   async ({ server, open }) => {
     const draft = await setUpDraft(server, { rules: { pickSeconds: 300 } });
     const page = await open(draft.manager(2), '/health');
@@ -68,7 +68,7 @@ testOnRunningClock(
   },
 );
 
-test('fault 5: a holder whose phone sleeps for 4 s at the hammer returns to about 6 s and can match', async ({
+test('a holder whose phone sleeps for 4 s at the hammer returns to about 6 s and can match', async ({
   server,
   open,
 }) => {

@@ -94,10 +94,7 @@ test('acceptance check 3, acceptance check 4, acceptance check 5: four browsers 
   });
 });
 
-test('fault 3: a double tap at pick 4 makes one pick, and pick 5 is still theirs', async ({
-  server,
-  open,
-}) => {
+test('a double tap at pick 4 makes one pick, and pick 5 is still theirs', async ({ server, open }) => {
   const draft = await setUpDraft(server);
   await draft.pickBest(3);
   const page = await open(draft.manager(4), roomPath(draft), { hasty: true });

@@ -105,7 +105,7 @@ test('without a network the socket closes, hears nothing more, and returns at on
   expect(FakeSocket.opened).toHaveLength(2);
 });
 
-test('fault 5: on waking, the room is asked for again and a dead line is replaced within 2 s', () => {
+test('on waking, the room is asked for again and a dead line is replaced within 2 s', () => {
   const socket = connect();
   for (const listener of appStateListeners) listener('active');
   expect(socket.sentOf('join')).toHaveLength(2);
@@ -120,7 +120,7 @@ test('an ended session signs out, and does not reconnect', () => {
   expect(FakeSocket.opened).toHaveLength(1);
 });
 
-describe.each([420_000, -420_000])('fault 7: with the server %d ms ahead of the device', (aheadMs) => {
+describe.each([420_000, -420_000])('with the server %d ms ahead of the device', (aheadMs) => {
   const serverTime = () => Date.now() + aheadMs;
 
   function answerAfter(socket, upMs, downMs) {

@@ -41,7 +41,7 @@ beforeEach(() => {
 });
 
 describe('bidding', () => {
-  test('fault 4: a tap bids the amount shown when the thumb came down, and its refusal is shown', async () => {
+  test('a tap bids the amount shown when the thumb came down, and its refusal is shown', async () => {
     const server = await openLot();
     fireEvent(button('Bid 51'), 'pressIn');
     await server.play('Owls', { type: 'bid', amount: 51 });

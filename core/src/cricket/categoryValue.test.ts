@@ -37,7 +37,7 @@ test('a rate divides sums, and does not average rates', () => {
   expect(categoryValue('strikeRate', team)).toBe(100);
 });
 
-test('fault 16: 23 balls bowled misses the Economy minimum, and 24 meets it', () => {
+test('23 balls bowled misses the Economy minimum, and 24 meets it', () => {
   expect(meetsMinimum('economy', totals({ ballsBowled: 23 }))).toBe(false);
   expect(meetsMinimum('economy', totals({ ballsBowled: 24 }))).toBe(true);
 });

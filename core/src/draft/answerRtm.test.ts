@@ -19,14 +19,14 @@ describe('Right to Match', () => {
     expect(table.team('A').budget).toBe(999);
   });
 
-  test('fault 6: when it lapses the bidder pays, and the holder keeps card and budget', () => {
+  test('when it lapses the bidder pays, and the holder keeps card and budget', () => {
     const table = hammered();
     table.wait(10_500);
     expect(table.lastPick).toMatchObject({ teamId: 'A', price: 120, viaRtm: false });
     expect(table.team('C')).toMatchObject({ budget: 999, rtmLeft: 1 });
   });
 
-  test('fault 6: a loyal team that wins its own player spends no card', () => {
+  test('a loyal team that wins its own player spends no card', () => {
     expect(hammered({ loyalties: { A: 'T' } }).team('A')).toMatchObject({ budget: 879, rtmLeft: 1 });
   });
 

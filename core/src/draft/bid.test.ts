@@ -15,7 +15,7 @@ describe('a bid', () => {
     expect(table.send('C', 'bid', { amount: 40 })).toHaveLength(1);
   });
 
-  test('fault 4: of two bids of 51, one leads and the other is told why, not raised', () => {
+  test('of two bids of 51, one leads and the other is told why, not raised', () => {
     const table = openLot();
     table.send('B', 'bid', { amount: 51 });
     expect(table.attempt('C', 'bid', { amount: 51 }).message).toBe(

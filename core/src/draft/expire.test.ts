@@ -26,7 +26,7 @@ describe('when the clock runs out', () => {
     expect([table.lastPick.teamId, table.state.turnTeamId, table.msLeft]).toEqual(['D', 'D', 60_000]);
   });
 
-  test('fault 1: all 60 picks of a 4 × 15 snake expire into 60 distinct players', () => {
+  test('all 60 picks of a 4 × 15 snake expire into 60 distinct players', () => {
     const { picks, status } = snake({ rosterSize: 15 }).playOut();
     expect(new Set(picks.map(({ playerId }) => playerId)).size).toBe(60);
     expect(status).toBe('done');

@@ -31,7 +31,7 @@ describe('a revert', () => {
     expect(table.state).toMatchObject({ status: 'paused', turnTeamId: 'B', pause: { remainingMs: 60_000 } });
   });
 
-  test('fault 8: after five picks and two reverts, slot 4 is on the clock in round 1', () => {
+  test('after five picks and two reverts, slot 4 is on the clock in round 1', () => {
     const table = pausedAfter(5);
     table.send('A', 'revert');
     table.send('A', 'revert');

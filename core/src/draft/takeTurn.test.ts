@@ -21,7 +21,7 @@ describe('a snake draft', () => {
     expect(snakePosition(18, 10)).toEqual({ round: 2, slot: 3 });
   });
 
-  test('fault 3: a double tap at pick 4 makes one pick, and pick 5 is still theirs', () => {
+  test('a double tap at pick 4 makes one pick, and pick 5 is still theirs', () => {
     const table = snake();
     pickInTurn(table, 3);
     const { turn } = table.state;

@@ -74,7 +74,7 @@ test.each([
   ['03-13', 'Sat 13 Mar', '15:00', '10:00'],
   ['03-20', 'Sat 20 Mar', '15:00', '11:00'],
   ['04-03', 'Sat 3 Apr', '16:00', '11:00'],
-])('fault 12: 20:30 in India on 2027-%s reads %s, %s in London and %s in New York', (date, day, ...times) => {
+])('20:30 in India on 2027-%s reads %s, %s in London and %s in New York', (date, day, ...times) => {
   const instant = Date.parse(`2027-${date}T20:30+05:30`);
   expect(
     ['Asia/Kolkata', 'Europe/London', 'America/New_York'].map((zone) => formatLeagueTime(instant, zone)),

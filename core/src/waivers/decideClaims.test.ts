@@ -28,7 +28,7 @@ test('acceptance check 8: a bid of 12 beats a bid of 9', () => {
   ]);
 });
 
-test('fault 13: of claims of 12, 9 and 0, one wins and the others are told why not', () => {
+test('of claims of 12, 9 and 0, one wins and the others are told why not', () => {
   const outbid = 'lost. Outbid: the winning bid was 12.';
   expect(outcomes([claim('A', 'x', 0), claim('B', 'x', 12), claim('C', 'x', 9)])).toEqual([
     outbid,

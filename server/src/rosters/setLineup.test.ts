@@ -31,7 +31,7 @@ test('the best-ranked start until the manager chooses others', async ({ server }
   expect(await lineup.starters()).toEqual([a, d]);
 });
 
-test('fault 14: a stale lineup that holds a dropped player is refused', async ({ server }) => {
+test('a stale lineup that holds a dropped player is refused', async ({ server }) => {
   const season = await setUpSeason(server);
   const {
     teamId,
@@ -48,7 +48,7 @@ test('fault 14: a stale lineup that holds a dropped player is refused', async ({
   expect(await lineup.starters()).toEqual([b, c, signed]);
 });
 
-test('fault 15: during a double-header’s first match, the evening’s players can still be swapped', async ({
+test('during a double-header’s first match, the evening’s players can still be swapped', async ({
   server,
 }) => {
   const matches = [

@@ -33,9 +33,7 @@ test('acceptance check 8: the bid of 12 wins and is charged, and the bid of 9 is
   expect((await teamOf(low)).playerIds).to.have.members(low.playerIds);
 });
 
-test('fault 13: claims of 12, 9 and 0 show as one signing; the losers see why and pay nothing', async ({
-  server,
-}) => {
+test('claims of 12, 9 and 0 show as one signing; the losers see why and pay nothing', async ({ server }) => {
   const league = await setUpMarket(server);
   const [winner, ...losers] = league.managers.slice(0, 3);
   for (const [index, amount] of [12, 9, 0].entries())
