@@ -3,6 +3,7 @@ import type { Flag } from '@fcl/server/db/columns';
 import { CODE_MINUTES } from './digits';
 import type { Authorization } from './oauth';
 import { escapeHtml } from './pageFrame';
+import { NO_CODE } from './tickets';
 
 export const CODE_PAGE_PATH = '/auth/code';
 
@@ -35,23 +36,35 @@ export function emailCard(authorization: Authorization, hasMail: boolean, form: 
     <nav><a href="${escapeHtml(withQuery(returnUrl, { error: 'access_denied', state }))}">Cancel</a></nav>`;
 }
 
+interface Waiting {
+  email: string;
+  byConsole: Flag;
+  codeHash: string;
+}
+
+function whereTheCodeIs({ email, byConsole, codeHash }: Waiting): string {
+  const whose = `<strong>${escapeHtml(email)}</strong>`;
+  if (codeHash === NO_CODE.wasNotMailed) return `Check that ${whose} is right, or ask your host for a code.`;
+  const place = byConsole
+    ? `Ask your host for the code for ${whose}. The server has printed it in their terminal.`
+    : `We have mailed a code to ${whose}.`;
+  return codeHash === NO_CODE.isShared
+    ? `${place} Many were asked for, so use the newest, which may have come a few minutes ago.`
+    : `${place} It lasts ${CODE_MINUTES} minutes.`;
+}
+
 export function codeCard(
   authorization: Authorization,
-  waiting: { email: string; byConsole: Flag; codeHash: string },
+  ticket: string,
+  waiting: Waiting,
   error?: string,
 ): string {
   const email = escapeHtml(waiting.email);
   const emailPage = escapeHtml(emailPageUrl(authorization));
-  const whereItIs = waiting.byConsole
-    ? `Ask your host for the code for <strong>${email}</strong>. The server has printed it in their terminal.`
-    : `We have mailed a code to <strong>${email}</strong>.`;
-  const howLong = waiting.codeHash
-    ? `It lasts ${CODE_MINUTES} minutes.`
-    : 'Many were asked for, so use the newest, which may have come a few minutes ago.';
   return `
     <h1>Enter your code</h1>
-    <p>${whereItIs} ${howLong}</p>
-    <form method="post">
+    <p>${whereTheCodeIs(waiting)}</p>
+    <form method="post" action="${escapeHtml(codePageUrl(authorization, ticket))}">
       ${field('code', 'Code', 'inputmode="numeric" autocomplete="one-time-code" required autofocus', error)}
       <button>Sign in</button>
     </form>

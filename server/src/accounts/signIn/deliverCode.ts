@@ -5,7 +5,7 @@ import { createMailer } from './mailer';
 
 const NOT_SENT = {
   code: 'mailFailed',
-  message: 'The code could not be mailed. Check the address and try again, or tell your host.',
+  message: 'The code could not be mailed.',
 };
 
 interface Delivery {

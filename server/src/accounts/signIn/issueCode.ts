@@ -6,7 +6,7 @@ import { hashSecret } from '@fcl/server/sessions/sessions';
 import { deliverCode } from './deliverCode';
 import { CODE_MINUTES, longCode, shortCode } from './digits';
 import { hasSpareCode, issueSpareCode, withdrawSpareCode } from './spareCodes';
-import { hashCode, inTurn, TRIES_PER_CODE } from './tickets';
+import { hashCode, inTurn, NO_CODE, TRIES_PER_CODE } from './tickets';
 
 const SAME_TAP_MS = 10 * SECOND;
 
@@ -17,10 +17,11 @@ export function issueCode(context: Context, ticket: string, email: string): Prom
     if (!(await beginWaiting(context, ticket, email, expiresAt))) return;
     const { isOver } = await countAttempt(context, 'signInRequest', email);
     try {
-      if (isOver) await inTurn(email, () => sendSharedCode(context, email, expiresAt));
-      else await sendOwnCode(context, ticket, email);
+      if (!isOver) return await sendOwnCode(context, ticket, email);
+      await inTurn(email, () => sendSharedCode(context, email, expiresAt));
+      await storeHash(context, ticket, NO_CODE.isShared);
     } catch (error) {
-      await context.db.deleteFrom('signInCodes').where('id', '=', hashSecret(ticket)).execute();
+      await storeHash(context, ticket, NO_CODE.wasNotMailed);
       await refundAttempt(context, 'signInRequest', email);
       throw error;
     }
@@ -38,7 +39,9 @@ async function beginWaiting({ db, settings }: Context, ticket: string, email: st
         .column('id')
         .doUpdateSet(row)
         .where((eb) =>
-          eb('signInCodes.expiresAt', '<', expiresAt - SAME_TAP_MS).or('signInCodes.tries', '>', 0),
+          eb('signInCodes.expiresAt', '<', expiresAt - SAME_TAP_MS)
+            .or('signInCodes.tries', '>', 0)
+            .or('signInCodes.codeHash', '=', NO_CODE.wasNotMailed),
         ),
     )
     .returning('id')
@@ -46,14 +49,14 @@ async function beginWaiting({ db, settings }: Context, ticket: string, email: st
   return begun !== undefined;
 }
 
+async function storeHash({ db }: Context, ticket: string, codeHash: string): Promise<void> {
+  await db.updateTable('signInCodes').set({ codeHash }).where('id', '=', hashSecret(ticket)).execute();
+}
+
 async function sendOwnCode(context: Context, ticket: string, email: string): Promise<void> {
   const isGuessedAt = (await guessesAllowedSoFar(context, ticket, email)) >= GUESS_LIMITS.signInCode.max;
   const code = isGuessedAt ? longCode() : shortCode();
-  await context.db
-    .updateTable('signInCodes')
-    .set({ codeHash: hashCode(ticket, code) })
-    .where('id', '=', hashSecret(ticket))
-    .execute();
+  await storeHash(context, ticket, hashCode(ticket, code));
   await deliverCode(context, { email, code, minutes: CODE_MINUTES });
 }
 
@@ -65,6 +68,7 @@ async function guessesAllowedSoFar(context: Context, ticket: string, email: stri
     .where('email', '=', email)
     .where('id', '!=', hashSecret(ticket))
     .where('usedFor', 'is', null)
+    .where('codeHash', 'not in', Object.values(NO_CODE))
     .where('expiresAt', '>', context.clock.now())
     .limit(GUESS_LIMITS.signInCode.max)
     .execute();

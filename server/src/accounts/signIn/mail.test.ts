@@ -7,6 +7,7 @@ import { MAIL_LOGIN, startMailbox } from '@fcl/server/testing/mailbox';
 import { beginSignIn, postForm } from '@fcl/server/testing/signIn';
 import { serverWith } from '@fcl/server/testing/storage';
 import { describe, expect, test } from 'vitest';
+import { codesForWaiting } from './hostCodes';
 
 const ask = (server, email = 'asha@example.com') => postForm(beginSignIn(server).pageUrl, { email });
 
@@ -47,6 +48,17 @@ test('a code that could not be mailed uses no allowance', async () => {
   isDown = false;
   await ask(server);
   expect(mailbox.lastCode()).toMatch(/^\d{6}$/);
+});
+
+test('while mail is down, a code from the host still lets a friend in', async () => {
+  const { server } = await mailingServer({
+    onMailFrom: (_address, _session, answer) => answer(new Error('Down')),
+  });
+  const { pageUrl, enterCode } = beginSignIn(server);
+  const page = await (await postForm(pageUrl, { email: 'asha@example.com' })).text();
+  const codePage = server.url + /action="(\/auth\/code[^"]*)/.exec(page)[1].replaceAll('&#38;', '&');
+  const [{ code }] = await codesForWaiting(server.context);
+  expect(await server.call(createSession, { body: await enterCode(codePage, code) })).toHaveProperty('token');
 });
 
 describe('a mail password', () => {

@@ -48,7 +48,7 @@ export async function signInPages(scope: FastifyInstance): Promise<void> {
     const { ticket, ...authorization } = query;
     const waiting = await findWaitingSignIn(context, ticket);
     return waiting
-      ? show(reply, codeCard(authorization, waiting, error))
+      ? show(reply, codeCard(authorization, ticket, waiting, error))
       : showEmailPage(reply, authorization, { errors: { email: CODE_GONE } });
   }
 
@@ -82,14 +82,15 @@ export async function signInPages(scope: FastifyInstance): Promise<void> {
         return showEmailPage(refuse(reply, error), query, { ...body, errors: { invite: error.message } });
     }
 
+    const [onward, ticket] = [{ ...query, ...(invite && { invite }) }, ticketFor(query, email)];
     try {
-      const ticket = ticketFor(query, email);
       await issueCode(context, ticket, email);
       // A phone may reload the page while its owner fetches the code; after a redirect, that sends no second one.
-      return reply.redirect(codePageUrl({ ...query, ...(invite && { invite }) }, ticket), 303);
+      return reply.redirect(codePageUrl(onward, ticket), 303);
     } catch (error) {
       if (!(error instanceof Refused)) throw error;
-      return showEmailPage(refuse(reply, error), query, { email, errors: { email: error.message } });
+      // With mail down, a code from the host or from another device can still be typed.
+      return showCodePage(refuse(reply, error), { ...onward, ticket }, error.message);
     }
   });
 

@@ -4,6 +4,8 @@ import { digitsOf } from './digits';
 import type { Authorization } from './oauth';
 
 export const TRIES_PER_CODE = 5;
+/** What stands for the hash in a sign-in that has no code of its own. It can still take a spare one. */
+export const NO_CODE = { isShared: 'shared', wasNotMailed: 'not mailed' };
 
 /** Names one device's sign-in with one email, so that both halves of a double tap mean the same one. */
 export const ticketFor = ({ state, code_challenge: challenge }: Authorization, email: string) =>

@@ -27,7 +27,7 @@ export interface AccountTables {
     /** The SHA-256 of the ticket that the sign-in page holds. */
     id: string;
     email: string;
-    /** Hashed together with the ticket, so that the database alone cannot try every code. Empty if it has none. */
+    /** Hashed together with the ticket, so that the database alone cannot try every code. */
     codeHash: string;
     byConsole: Flag;
     tries: number;
