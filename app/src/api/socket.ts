@@ -5,10 +5,8 @@ import { type ClientMessage, CLOSE_CODES, type ServerMessage } from '@fcl/core/p
 import type { Refusal } from '@fcl/core/refusal';
 import { AppState } from 'react-native';
 import { newRequestId } from './requestId';
-import { SocketLink } from './socketLink';
+import { retryDelayMs, SocketLink } from './socketLink';
 
-const FIRST_RETRY_MS = 250;
-const LONGEST_RETRY_MS = 5000;
 /** A line that died while the phone slept must be replaced well within a Right to Match window. */
 const WAKING_PATIENCE_MS = 1500;
 
@@ -119,9 +117,7 @@ function deliver(message: ServerMessage): void {
 function retry(closeCode?: number): void {
   disconnect();
   if (closeCode === CLOSE_CODES.signedOut) return endSession();
-  // The random part keeps a restarted server from meeting every phone at once.
-  const delayMs = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++) * (1 - Math.random() / 2);
-  retryTimer = setTimeout(connect, delayMs);
+  retryTimer = setTimeout(connect, retryDelayMs(failures++));
   if (closeCode !== CLOSE_CODES.accessChanged) setReachable('socket', false);
 }
 

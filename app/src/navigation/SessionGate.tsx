@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { bigScreenCode } from './bigScreenCode';
 
 const SignedInApp = loadOnDemand(() => import('./SignedInApp'), 'SignedInApp');
-const BigScreen = loadOnDemand(() => import('@/screens/BigScreen'), 'BigScreen');
+const BigScreen = loadOnDemand(() => import('./SignedInApp'), 'BigScreen');
 
 /** Sign in and Display Name stand before the navigator, so that a link into the app waits until both are done. */
 export function SessionGate({ signInError }: { signInError?: string }) {

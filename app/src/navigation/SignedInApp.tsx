@@ -12,6 +12,9 @@ import { useBackClosesSheets } from './backClosesSheets';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
 
+// It needs no sign-in, but runs on the room's code, and so comes with this part.
+export { BigScreen } from '@/screens/BigScreen';
+
 export function SignedInApp() {
   const isNamed = useQuery({ ...meQuery(), select: (me) => me.displayName !== null });
   useEffect(keepAppOffline, []);

@@ -1,21 +1,27 @@
 import { type Reception, spectate } from '@/api/spectate';
-import { Big, Page } from '@/components/bigScreen/parts';
-import { Show } from '@/components/bigScreen/Show';
+import { Avatar } from '@/components/Avatar';
+import { sceneOf, settingOf } from '@/components/bigScreen/scene';
+import { useRecentEvent } from '@/components/bigScreen/useRecentEvent';
+import { describeEvent } from '@/components/draft/feedback/describeEvent';
 import { keepAwake } from '@/components/draft/feedback/keepAwake';
-import { createDraftStore, DraftStoreContext } from '@/stores/draft';
+import { useClockReading } from '@/components/draft/hero/useClockReading';
+import { useSecondsUntil } from '@/components/draft/hero/useSecondsLeft';
+import { loadOnDemand } from '@/components/loadOnDemand';
+import { formatCountdown } from '@/format/duration';
+import { createDraftStore, DraftStoreContext, useDraft } from '@/stores/draft';
 import type { SpectatorRoom } from '@fcl/core/protocol/bigScreen';
-import { useEffect, useState } from 'react';
+import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
-const WITHOUT_A_DRAFT: Record<Reception, [title: string, advice: string]> = {
-  connecting: ['Tuning in…', ''],
-  live: ['Tuning in…', ''],
-  lost: ['The server is out of reach', 'This screen keeps trying by itself.'],
-  full: ['Too many screens are watching', 'This one joins as soon as there is room.'],
-  withdrawn: [
-    'This link is not open',
-    'It was withdrawn or mistyped. Ask the commissioner for the current one.',
-  ],
-};
+const SALE_SHOWN_MS = 5000;
+const NOTICE_SHOWN_MS = 8000;
+
+// The view is handed plain data, since any code that it shared with the room would move into everyone's first load.
+const loadView = () => import('@/components/bigScreen/view/Show');
+const Show = loadOnDemand(loadView, 'Show');
+const OffAir = loadOnDemand(loadView, 'OffAir');
+
+const isPick = ({ type }: DraftEvent) => type === 'pick';
 
 /** The draft room for a television: no sign-in, no controls and nothing private. */
 export function BigScreen({ code }: { code: string }) {
@@ -29,22 +35,36 @@ export function BigScreen({ code }: { code: string }) {
   );
   useEffect(() => keepAwake(() => undefined), []);
 
-  if (room && reception !== 'withdrawn') {
-    return (
-      <DraftStoreContext value={store}>
-        <Show room={room} isLive={reception === 'live'} />
-      </DraftStoreContext>
-    );
-  }
-  const [title, advice] = WITHOUT_A_DRAFT[reception];
+  if (!room || reception === 'withdrawn') return <OffAir reception={reception} />;
   return (
-    <Page centered>
-      <Big size="title" role="heading" center lines={2}>
-        {title}
-      </Big>
-      <Big size="body" tone="muted" center lines={3}>
-        {advice}
-      </Big>
-    </Page>
+    <DraftStoreContext value={store}>
+      <OnAir room={room} isLive={reception === 'live'} />
+    </DraftStoreContext>
+  );
+}
+
+function OnAir({ room, isLive }: { room: SpectatorRoom; isLive: boolean }) {
+  const setting = useMemo(() => settingOf(room), [room]);
+  const draft = useDraft((whole) => whole);
+  const isNotice = useCallback(
+    (event: DraftEvent) => describeEvent(event, setting)?.kind === 'notice',
+    [setting],
+  );
+  const notice = useRecentEvent(isNotice, NOTICE_SHOWN_MS);
+  const justPicked = useRecentEvent(isPick, SALE_SHOWN_MS);
+  const scene = useMemo(
+    () => sceneOf(draft, setting, justPicked, notice ? describeEvent(notice, setting)?.message : undefined),
+    [draft, setting, justPicked, notice],
+  );
+  const reading = useClockReading();
+  const secondsToGo = useSecondsUntil(room.draftAt);
+  return (
+    <Show
+      scene={scene}
+      clock={reading && { ...reading, time: formatCountdown(reading.seconds) }}
+      timeToGo={secondsToGo > 0 ? formatCountdown(secondsToGo) : null}
+      isLive={isLive}
+      Portrait={Avatar}
+    />
   );
 }

@@ -1,15 +1,8 @@
 import { Text } from '@/components/Text';
 import { Surface } from '@/theme/surface';
 import { BIG_SCREEN, colors } from '@/theme/tokens';
-import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
-import {
-  AccessibilityInfo,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewProps,
-} from 'react-native';
+import { type ComponentProps, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 /** Lengths here are a 1920 × 1080 television's, and `unit` is what one measures on this screen. An upright phone scrolls. */
 export function useCanvas(): { unit: number; isUpright: boolean } {
@@ -19,13 +12,6 @@ export function useCanvas(): { unit: number; isUpright: boolean } {
     ? width / BIG_SCREEN.uprightWidth
     : Math.min(width / BIG_SCREEN.width, height / BIG_SCREEN.height);
   return { unit, isUpright };
-}
-
-/** Null until the system has said. */
-export function useIsMotionReduced(): boolean | null {
-  const [isReduced, setIsReduced] = useState<boolean | null>(null);
-  useEffect(() => void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced), []);
-  return isReduced;
 }
 
 interface BigProps extends ComponentProps<typeof Text> {

@@ -1,9 +1,8 @@
-import { useDraft } from '@/stores/draft';
+import type { Part } from '@/components/bigScreen/scene';
 import { colors } from '@/theme/tokens';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Big, Box, useCanvas, useIsMotionReduced } from './parts';
-import { useShow } from './showContext';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Big, Box, useCanvas } from './parts';
 
 const REVEAL_EVERY_MS = 700;
 
@@ -12,7 +11,8 @@ let lastRevealed = '';
 
 /** How many slots at the top of the order are still covered. They are turned over from the last to the first. */
 function useCoveredSlots(order: string, slots: number): number {
-  const isMotionReduced = useIsMotionReduced();
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  useEffect(() => void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced), []);
   const [reveal, setReveal] = useState({ order: lastRevealed, covered: 0 });
   const covered = !order || isMotionReduced ? 0 : reveal.order === order ? reveal.covered : slots;
   useEffect(() => {
@@ -24,17 +24,13 @@ function useCoveredSlots(order: string, slots: number): number {
 }
 
 /** The teams, with their slots once the order is set. */
-export function DraftOrder({ columns }: { columns: number }) {
-  const { teams, teamCount, isOrderSet, franchise } = useShow();
+export function DraftOrder({ teams, seats, isSet, columns }: Part<'order'> & { columns: number }) {
   const { isUpright } = useCanvas();
-  const { state, presentTeamIds } = useDraft((draft) => draft);
-  const covered = useCoveredSlots(isOrderSet ? teams.map(({ id }) => id).join() : '', teams.length);
-  const perColumn = Math.ceil(teamCount / (isUpright ? 1 : columns));
+  const covered = useCoveredSlots(isSet ? teams.map(({ id }) => id).join() : '', teams.length);
+  const perColumn = Math.ceil(seats / (isUpright ? 1 : columns));
 
   function renderSlot(index: number) {
     const team = index < covered ? undefined : teams[index];
-    const seat = state.teams.find(({ id }) => id === team?.id);
-    const isHere = seat && presentTeamIds.has(seat.id);
     return (
       <Box
         key={index}
@@ -43,7 +39,7 @@ export function DraftOrder({ columns }: { columns: number }) {
         pad={5}
         fill={index === covered && covered > 0 ? colors.bar : colors.clear}
       >
-        {isOrderSet && (
+        {isSet && (
           <Big size="name" tone="accent" style={styles.whole}>
             {String(index + 1).padStart(2, '\u2007')}
           </Big>
@@ -52,23 +48,23 @@ export function DraftOrder({ columns }: { columns: number }) {
           {team?.name ?? (index < covered ? '?' : 'Open seat')}
         </Big>
         <Big size="small" tone="accent" style={styles.whole}>
-          {franchise(seat?.loyalRealTeamId ?? null)}
+          {team?.loyalty}
         </Big>
-        <Big size="small" tone={isHere ? 'good' : 'muted'} style={styles.whole}>
-          {seat && !seat.isBot && (isHere ? 'Here' : 'Away')}
+        <Big size="small" tone={team?.isHere ? 'good' : 'muted'} style={styles.whole}>
+          {team && team.isHere !== null && (team.isHere ? 'Here' : 'Away')}
         </Big>
       </Box>
     );
   }
 
-  const slots = Array.from({ length: teamCount }, (_, index) => renderSlot(index));
+  const slots = Array.from({ length: seats }, (_, index) => renderSlot(index));
   return (
     <Box role="region" aria-label="Teams" grow gap={12}>
       <Big size="body" tone="muted" lines={2}>
-        {isOrderSet ? 'Draft order' : 'The order is rolled when the draft starts'}
+        {isSet ? 'Draft order' : 'The order is rolled when the draft starts'}
       </Big>
       <Box row="wide" gap={48} style={styles.stretched}>
-        {Array.from({ length: Math.ceil(teamCount / perColumn) }, (_, column) => (
+        {Array.from({ length: Math.ceil(seats / perColumn) }, (_, column) => (
           <Box key={column} grow gap={4}>
             {slots.slice(column * perColumn, (column + 1) * perColumn)}
           </Box>

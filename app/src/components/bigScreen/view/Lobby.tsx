@@ -1,25 +1,28 @@
-import { useSecondsUntil } from '@/components/draft/hero/useSecondsLeft';
-import { formatCountdown } from '@/format/duration';
-import { formatDateTime } from '@/format/time';
-import { useDraft } from '@/stores/draft';
+import type { Part } from '@/components/bigScreen/scene';
 import { colors } from '@/theme/tokens';
-import { DRAFT_TYPE_LABELS } from '@fcl/core/protocol/rules/draftRules';
 import { Image, StyleSheet } from 'react-native';
 import { DraftOrder } from './DraftOrder';
 import { Big, Box, useCanvas } from './parts';
-import { useShow } from './showContext';
 
 const QR_SIZE = 440;
 
-export function Lobby() {
-  const { draftAt, invite } = useShow();
+export function Lobby({
+  heading,
+  date,
+  invite,
+  order,
+  timeToGo,
+}: Part<'lobby'> & { order: Part<'order'>; timeToGo: string | null }) {
   const size = QR_SIZE * useCanvas().unit;
-  const draftType = useDraft(({ state }) => state.rules.draftType);
   return (
     <Box row="wide" grow gap={16} style={styles.stretched}>
       <Box grow gap={16} pad={24} fill={colors.plumCard} style={styles.centered}>
-        <Big size="heading" tone="muted">{`${DRAFT_TYPE_LABELS[draftType]} draft`}</Big>
-        <Countdown draftAt={draftAt} isSmall={invite !== null} />
+        <Big size="heading" tone="muted">
+          {heading}
+        </Big>
+        <Big size={invite || !timeToGo ? 'title' : 'figure'} role="timer">
+          {timeToGo ?? 'It is time'}
+        </Big>
         {invite ? (
           <>
             <Image
@@ -34,23 +37,14 @@ export function Lobby() {
           </>
         ) : (
           <Big size="body" tone="muted">
-            {formatDateTime(draftAt)}
+            {date}
           </Big>
         )}
       </Box>
       <Box grow pad={24} fill={colors.plumCard}>
-        <DraftOrder columns={1} />
+        <DraftOrder {...order} columns={1} />
       </Box>
     </Box>
-  );
-}
-
-function Countdown({ draftAt, isSmall }: { draftAt: number; isSmall: boolean }) {
-  const seconds = useSecondsUntil(draftAt);
-  return (
-    <Big size={isSmall || seconds === 0 ? 'title' : 'figure'} role="timer">
-      {seconds > 0 ? formatCountdown(seconds) : 'It is time'}
-    </Big>
   );
 }
 

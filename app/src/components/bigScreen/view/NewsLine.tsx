@@ -1,0 +1,28 @@
+import type { Part } from '@/components/bigScreen/scene';
+import { Big, Box, useCanvas } from './parts';
+
+/** A ruling or other notice while it is fresh, and otherwise the latest sales. */
+export function NewsLine({ notice, recent }: Part<'news'>) {
+  const { isUpright } = useCanvas();
+  return (
+    <Box role="log" aria-label="Latest" row="wide" gap={isUpright ? 4 : 32}>
+      {notice || recent.length === 0 ? (
+        <Big size="body" tone={notice ? 'accent' : 'muted'} lines={isUpright ? 3 : 1}>
+          {notice ?? 'Nobody has been sold yet'}
+        </Big>
+      ) : (
+        recent.map(({ player, team, price }, index) => (
+          <Box key={index} grow>
+            <Big size="body">
+              {player}
+              <Big size="body" tone="accent">
+                {price !== null && ` ${price}`}
+              </Big>
+              <Big size="small" tone="muted">{` to ${team}`}</Big>
+            </Big>
+          </Box>
+        ))
+      )}
+    </Box>
+  );
+}
