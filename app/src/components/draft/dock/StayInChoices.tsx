@@ -1,5 +1,6 @@
 import { useLot, useMyTeam, useSuggestedPrices } from '@/components/draft/selectors';
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
 import { stayInChoices } from '@fcl/core/draft/advice/stayInChoices';
 import { mostFor } from '@fcl/core/draft/eligibility';
 import { useState } from 'react';
@@ -19,20 +20,27 @@ export function StayInChoices({ playerId, onChoose, oneRow }: Props) {
   const suggested = useSuggestedPrices()?.get(playerId) ?? 0;
   const maximum = lot && team ? mostFor(team, lot) : 0;
   const [amounts] = useState(() => stayInChoices(price, suggested, maximum));
+  const noteOn = (amount: number) =>
+    amount === suggested ? 'Suggested' : amount === maximum ? 'Your max' : '';
+  if (amounts.length === 0) return null;
+
   return (
-    <Row wrap={!oneRow}>
-      {amounts.map((amount) => (
-        <View key={amount} style={oneRow ? styles.share : styles.third}>
-          <DockButton
-            label={`Up to ${amount}`}
-            caption={amount === suggested ? 'Suggested' : amount === maximum ? 'Your max' : undefined}
-            spoken={`Stay in up to ${amount}`}
-            disabled={amount <= price || lot?.rtm !== null}
-            onPress={() => onChoose(amount)}
-          />
-        </View>
-      ))}
-    </Row>
+    <Column gap="xs">
+      <Text variant="label">Stay in up to</Text>
+      <Row wrap={!oneRow}>
+        {amounts.map((amount) => (
+          <View key={amount} style={oneRow ? styles.share : styles.third}>
+            <DockButton
+              label={String(amount)}
+              caption={noteOn(amount)}
+              spoken={`Stay in up to ${amount} ${noteOn(amount)}`.trim()}
+              disabled={amount <= price || lot?.rtm !== null}
+              onPress={() => onChoose(amount)}
+            />
+          </View>
+        ))}
+      </Row>
+    </Column>
   );
 }
 

@@ -34,7 +34,7 @@ export function StayInSheet({ playerId }: { playerId: string }) {
         {hasFinalRaise &&
           ' If he is then matched, your final raise is the whole limit, unless you set another on his sheet.'}
       </Text>
-      <LimitField list="ceilings" playerId={playerId} label="Bid up to" hint="Type it, or tap one below." />
+      <LimitField list="ceilings" playerId={playerId} label="Bid up to" hint="Or tap one below." />
       <StayInChoices playerId={playerId} onChoose={choose} />
     </RoomSheet>
   );
