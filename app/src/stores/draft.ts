@@ -2,7 +2,7 @@ import { serverNow } from '@/api/serverClock';
 import { resync, sendCommand } from '@/api/socket';
 import { evolve } from '@fcl/core/draft/evolve';
 import { NEW_DRAFT } from '@fcl/core/draft/lobby';
-import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
+import { type DraftCommand, isPlay } from '@fcl/core/protocol/draftCommands';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { type EventMessage, isEventMessage, type ServerMessage } from '@fcl/core/protocol/socket';
@@ -37,8 +37,8 @@ export interface LiveDraft {
   unanswered: number;
   receive: (message: ServerMessage) => void;
   refuse: (message: string, code?: string) => void;
-  /** Resolves to whether the command was accepted. */
-  send: (command: DraftCommand) => Promise<boolean>;
+  /** Resolves to whether the command was accepted. It must be told whose move it is: see `useSend`. */
+  send: (command: DraftCommand, playsFor: string | undefined) => Promise<boolean>;
 }
 
 export type DraftStore = StoreApi<LiveDraft>;
@@ -94,8 +94,8 @@ export function createDraftStore(draftId: string): DraftStore {
       refuse: (message, code = 'notDone') =>
         set(({ lastEvent }) => ({ refusal: { code, message, at: serverNow(), lastEvent } })),
 
-      async send(command) {
-        const answer = sendCommand(draftId, command);
+      async send(command, playsFor) {
+        const answer = sendCommand(draftId, playsFor && isPlay(command) ? { type: 'playFor', teamId: playsFor, play: command } : command);
         set(({ unanswered }) => ({ refusal: null, unanswered: unanswered + 1 }));
         const refusal = await answer;
         set(({ unanswered }) => ({ unanswered: unanswered - 1 }));

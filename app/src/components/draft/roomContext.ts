@@ -14,6 +14,8 @@ export function namesIn({ teams, realTeams, myTeamId, canControl }: Cast, pool: 
   return {
     commissioner: canControl ? 'You' : 'The commissioner',
     teamName,
+    /** Never true of a team in care, even while the commissioner plays for it. */
+    isOwnTeam: (teamId: string | null) => teamId === myTeamId,
     teamOrYou: (teamId: string | null, you = 'You') => (teamId === myTeamId ? you : teamName(teamId)),
     playerName: (playerId: string) => pool.byId.get(playerId)?.name ?? 'A player',
     franchise: (realTeamId: string | null) => realTeams.find(({ id }) => id === realTeamId)?.shortCode,

@@ -4,7 +4,7 @@ import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
 import { holdingsOf } from '@fcl/core/draft/availablePlayers';
 import { decide } from '@fcl/core/draft/decide';
 import { findTeam, teamOnClock } from '@fcl/core/draft/teams';
-import { type DraftCommand, isPlay } from '@fcl/core/protocol/draftCommands';
+import { type DraftCommand } from '@fcl/core/protocol/draftCommands';
 import { useCallback, useMemo } from 'react';
 import { type RoomSetting, useRoom } from './roomContext';
 
@@ -22,14 +22,10 @@ export const useMyTeam = () => useTeam(useRoom().myTeamId);
 export const useIsOnAuto = (teamId: string) => useDraft(({ state }) => state.autoTeamIds.includes(teamId));
 
 /** A move goes to the team that the commissioner has switched to, if any. */
-export function useSend(): LiveDraft['send'] {
+export function useSend() {
   const { playsFor } = useRoom();
   const send = useDraft((draft) => draft.send);
-  return useCallback(
-    (command) =>
-      send(playsFor && isPlay(command) ? { type: 'playFor', teamId: playsFor, play: command } : command),
-    [send, playsFor],
-  );
+  return useCallback((command: DraftCommand) => send(command, playsFor), [send, playsFor]);
 }
 
 /** By player id: whoever is on a team. */

@@ -4,7 +4,7 @@ import {
   refusalOf,
   useMyTeam,
   useRefusalOf,
-  useRules,
+  useRules, useSend,
   useSuggestedPrices,
   useTurn,
 } from '@/components/draft/selectors';
@@ -44,6 +44,7 @@ export function AmountControls({ playerId, price, raises = [], labelFor, command
   const { fieldLabel, caption, hotkey, children, onAccepted } = props;
   const room = useRoom();
   const store = useDraftStore();
+  const send = useSend();
   const isNarrow = useWindowDimensions().width / (useScreenShape() === 'sideways' ? 2 : 1) < TWO_RAISES_WIDTH;
   const suggested = useSuggestedPrices()?.get(playerId) ?? 0;
   const least = leastBid(useRules(), price, useMyTeam());
@@ -57,7 +58,7 @@ export function AmountControls({ playerId, price, raises = [], labelFor, command
 
   async function commit(offered: number) {
     setDoubted(null);
-    if (!(await store.getState().send(commandFor(offered)))) return;
+    if (!(await send(commandFor(offered)))) return;
     room.typeAmount(subject, '');
     Keyboard.dismiss();
     onAccepted?.();

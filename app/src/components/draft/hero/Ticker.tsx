@@ -13,7 +13,7 @@ import { useSecondsLeft } from './useSecondsLeft';
 
 /** The hero in one line, for when a sheet or the keyboard leaves no room for it. */
 export function Ticker() {
-  const { playerName, teamOrYou, teamName } = useRoom();
+  const { playerName, teamOrYou, teamName, isOwnTeam } = useRoom();
   const { lot, turnTeamId } = useDraft(({ state }) => state);
   const maximum = maximumBid(useMyTeam());
   const isMyTurn = useIsMyTurn();
@@ -21,7 +21,7 @@ export function Ticker() {
   const { look } = useFlash();
   if (seconds === null) return null;
 
-  const turn = isMyTurn ? 'Your turn' : `${teamName(turnTeamId)} is on the clock`;
+  const turn = isOwnTeam(turnTeamId) ? 'Your turn' : `${teamName(turnTeamId)} is on the clock`;
   const color = isMyTurn ? colors.brightGold : colors.white;
   return (
     <Row style={styles.ticker}>

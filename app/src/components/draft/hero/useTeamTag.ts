@@ -8,11 +8,10 @@ const LEAST_LETTERS = 7;
 
 /** Names each team in about this many letters. */
 export function useTeamTag(letters = 0): (teamId: string) => string {
-  const { teams, myTeamId } = useRoom();
+  const { teams, isOwnTeam } = useRoom();
   return useMemo(() => {
     const names = teams.map(({ name }) => name);
     const tags = letters < LEAST_LETTERS ? teamTags(names) : distinctNames(names, letters);
-    return (teamId) =>
-      teamId === myTeamId ? 'You' : (tags[teams.findIndex(({ id }) => id === teamId)] ?? '');
-  }, [teams, myTeamId, letters]);
+    return (teamId) => (isOwnTeam(teamId) ? 'You' : (tags[teams.findIndex(({ id }) => id === teamId)] ?? ''));
+  }, [teams, isOwnTeam, letters]);
 }

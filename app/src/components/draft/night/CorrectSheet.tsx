@@ -11,7 +11,6 @@ import { describeSale } from '@fcl/core/draft/describeSale';
 import { evolve } from '@fcl/core/draft/evolve';
 import type { CommandOf } from '@fcl/core/protocol/draftCommands';
 import type { DraftPick } from '@fcl/core/protocol/draftState';
-import { countOf } from '@fcl/core/text/phrases';
 import { useState } from 'react';
 import { PlayerChoice } from './PlayerChoice';
 import { SaleFields, type SaleForm, saleIn } from './SaleFields';
@@ -91,11 +90,11 @@ function useEffects(command: CommandOf<'correct'>): string | null {
       ? `Pick ${pickNo}: ${describeSale(now, { team: teamName, player: playerName })}.`
       : `${playerName(was.playerId)} goes back in the pool.`,
   );
-  const purses = after.teams.flatMap(({ id, budget, openSpots }, index) => {
+  const purses = after.teams.flatMap(({ id, budget }, index) => {
     const had = before.teams[index]?.budget;
     return budget === had
       ? []
-      : `${teamName(id)} has ${budget} (was ${had}) for ${countOf(openSpots, 'spot')}.`;
+      : `${teamName(id)} has ${budget} left, not ${had}.`;
   });
   const isRosterChanged = event.changes.some(({ was, now }) => was.playerId !== now?.playerId);
   const season =

@@ -1,3 +1,4 @@
+import { useSend } from '@/components/draft/selectors';
 import { Button } from '@/components/Button';
 import { NightTools } from '@/components/draft/night/NightTools';
 import { useRoom } from '@/components/draft/roomContext';
@@ -14,7 +15,8 @@ const EXTRA_SECONDS = 30;
 
 export function ToolsSheet() {
   const { leagueId, teamName, openSheet, closeSheet, showPanel } = useRoom();
-  const { state, presentTeamIds, send } = useDraft((draft) => draft);
+  const { state, presentTeamIds } = useDraft((draft) => draft);
+  const send = useSend();
   const { status, isCalled, turn, lot, picks, rules, teams, autoTeamIds } = state;
   const awaitedId = teamOnClock(state);
   const absent = teams.filter(
