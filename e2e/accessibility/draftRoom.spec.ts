@@ -1,4 +1,5 @@
 import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
+import { removeTeam, setCare } from '@fcl/core/protocol/members';
 import { setUpLobby } from '@fcl/server/testing/drafts';
 import { practiceCup } from '@fcl/server/testing/tournaments';
 import { largestLeague, lengthenTeamNames } from './cast';
@@ -67,5 +68,48 @@ test("the room late in an auction, with Right to Match and the commissioner's to
     'rtm-matched': ['Match 40', 'You matched 40'],
     'auction-wide': [() => page.setViewportSize({ width: 1280, height: 800 }), 'Squad', /projected/],
     'auction-offline': [() => page.context().setOffline(true), 'Offline'],
+  });
+});
+
+test('the room while the commissioner plays for a friend, and then calls the auction', async ({
+  server,
+  open,
+}) => {
+  const draft = await setUpLobby(server, await largestLeague(server, { draftType: 'auction' }));
+  const { params } = draft.league;
+  await lengthenTeamNames(server, draft.league);
+  for (const slot of [2, 3, 4])
+    await draft
+      .manager(slot)
+      .call(setCare, { params: { ...params, teamId: draft.teamId(slot) }, body: { on: true } });
+  await draft.start();
+  await sellToNominators(draft, 1);
+  const page = await open(draft.manager(1), roomPath(draft));
+  const [sold, next] = draft.pool.players;
+  const paste = (text) => () => page.getByRole('textbox', { name: /^Rows of/ }).fill(text);
+  const call = async () => {
+    await draft.act(1, { type: 'pause' });
+    await draft.act(1, { type: 'call' });
+  };
+  await tour(page, {
+    'care-nominating': [/, on the clock$/, 'Nominate at 1'],
+    'called-room': [call, 'Called auction'],
+    'called-search': ['Record a sale', 'Player'],
+    'called-sale': [new RegExp(next.name), 'Sold to'],
+    'called-paste': [
+      'Commissioner tools',
+      'Paste a draft',
+      paste('Singh,Nobody,5\nPandya,Nobody,9'),
+      'names to settle',
+    ],
+    'called-correction': ['Board', new RegExp(`^${sold.name}`), 'Undo this sale alone'],
+    'seats-unmanaged': [
+      () => draft.league.commissioner.call(removeTeam, { params: { ...params, teamId: draft.teamId(12) } }),
+      'Room menu',
+      /^Seats/,
+      /No manager/,
+      'Hand it to a friend',
+      'Replace the link',
+    ],
   });
 });

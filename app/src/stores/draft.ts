@@ -95,7 +95,10 @@ export function createDraftStore(draftId: string): DraftStore {
         set(({ lastEvent }) => ({ refusal: { code, message, at: serverNow(), lastEvent } })),
 
       async send(command, playsFor) {
-        const answer = sendCommand(draftId, playsFor && isPlay(command) ? { type: 'playFor', teamId: playsFor, play: command } : command);
+        const answer = sendCommand(
+          draftId,
+          playsFor && isPlay(command) ? { type: 'playFor', teamId: playsFor, play: command } : command,
+        );
         set(({ unanswered }) => ({ refusal: null, unanswered: unanswered + 1 }));
         const refusal = await answer;
         set(({ unanswered }) => ({ unanswered: unanswered - 1 }));

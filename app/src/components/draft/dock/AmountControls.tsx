@@ -4,7 +4,8 @@ import {
   refusalOf,
   useMyTeam,
   useRefusalOf,
-  useRules, useSend,
+  useRules,
+  useSend,
   useSuggestedPrices,
   useTurn,
 } from '@/components/draft/selectors';

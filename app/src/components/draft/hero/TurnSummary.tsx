@@ -106,11 +106,19 @@ function Upcoming({ teamIds }: { teamIds: string[] }) {
 }
 
 function MyNeeds() {
-  const { franchise, myTeamId } = useRoom();
+  const { franchise, myTeamId, playsFor, teamName } = useRoom();
   const team = useMyTeam();
   const standing = useSquadStanding(myTeamId);
-  if (!team?.openSpots) return <Strip caption="Your roster is full" />;
+  if (!team?.openSpots) return <Strip caption={`${playsFor ? 'Its' : 'Your'} roster is full`} />;
   const loyalty = franchise(team.loyalRealTeamId);
   const cards = loyalty && `${countOf(team.rtmLeft, 'RTM card')} for ${loyalty}`;
-  return <Strip caption={dotted(`You have ${countOf(team.openSpots, 'spot')} to fill`, standing, cards)} />;
+  return (
+    <Strip
+      caption={dotted(
+        `${playsFor ? `${teamName(playsFor)} has` : 'You have'} ${countOf(team.openSpots, 'spot')} to fill`,
+        standing,
+        cards,
+      )}
+    />
+  );
 }

@@ -34,7 +34,7 @@ export function CalledActions() {
               />
             ) : (
               <DockButton
-                label="Undo"
+                label="Revert"
                 spoken="Revert Last Pick"
                 onPress={() => openSheet({ name: 'rewind', pickNo })}
               />

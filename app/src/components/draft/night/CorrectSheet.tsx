@@ -92,9 +92,7 @@ function useEffects(command: CommandOf<'correct'>): string | null {
   );
   const purses = after.teams.flatMap(({ id, budget }, index) => {
     const had = before.teams[index]?.budget;
-    return budget === had
-      ? []
-      : `${teamName(id)} has ${budget} left, not ${had}.`;
+    return budget === had ? [] : `${teamName(id)} has ${budget} left, not ${had}.`;
   });
   const isRosterChanged = event.changes.some(({ was, now }) => was.playerId !== now?.playerId);
   const season =

@@ -56,7 +56,9 @@ export function SaleFields({ form, onChange, onSubmit, leadsOn }: Props) {
         blurOnSubmit={false}
         value={form.price}
         error={fault}
-        hint={leadsOn && team ? `${team.budget} left, and ${countOf(team.openSpots, 'spot')} to fill.` : undefined}
+        hint={
+          leadsOn && team ? `${team.budget} left, and ${countOf(team.openSpots, 'spot')} to fill.` : undefined
+        }
         onChangeText={(price) => onChange({ price })}
         onSubmitEditing={onSubmit}
       />

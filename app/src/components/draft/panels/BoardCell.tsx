@@ -58,14 +58,11 @@ export const BoardCell = memo(function BoardCell({ holding, pickNo, isAwaited }:
   const mark = isRetention(holding) ? KEPT : holding.viaRtm ? MATCHED : null;
   const surnameAt = name.indexOf(' ') + 1;
   const cost = [price ?? (pickNo && `pick ${pickNo}`), mark?.spoken].filter(Boolean).join(' ');
-  const canCorrect = isOpenToChange && !isRetention(holding);
-  const Cell = canCorrect ? Tappable : View;
-  return (
-    <Cell
+  const cell = (
+    <View
       accessible
-      role={canCorrect ? 'button' : 'group'}
-      {...(canCorrect && { onPress: () => openSheet({ name: 'correct', playerId: player.id }) })}
-      aria-label={`${canCorrect ? 'Correct ' : ''}${name}, ${roleLabel(role)}, ${teamName(teamId)}, ${cost}`}
+      role="group"
+      aria-label={`${name}, ${roleLabel(role)}, ${teamName(teamId)}, ${cost}`}
       style={[styles.box, styles.cell, styles.filled, { backgroundColor: roleColor(role) }]}
     >
       <View>
@@ -90,7 +87,17 @@ export const BoardCell = memo(function BoardCell({ holding, pickNo, isAwaited }:
           </Line>
         )}
       </View>
-    </Cell>
+    </View>
+  );
+  if (!isOpenToChange || isRetention(holding)) return cell;
+  return (
+    <Tappable
+      accessibilityHint="Corrects this pick"
+      onPress={() => openSheet({ name: 'correct', playerId: player.id })}
+      style={styles.target}
+    >
+      {cell}
+    </Tappable>
   );
 });
 
@@ -106,6 +113,7 @@ const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between', backgroundColor: colors.bar },
   cell: { height: CELL_HEIGHT - 2 * MARGIN, justifyContent: 'center', backgroundColor: colors.plumCard },
   filled: { justifyContent: 'space-evenly' },
+  target: { flex: 1, flexDirection: 'row' },
   marked: { borderColor: colors.brightGold },
   name: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 15, letterSpacing: -0.2 },
   foot: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

@@ -47,7 +47,7 @@ export function Teams() {
 }
 
 function TeamCard({ id, name, managerName, slot }: RoomTeam & { slot: number }) {
-  const { myTeamId, commissionerTeamId, leagueId, franchise, openSheet , isOwnTeam } = useRoom();
+  const { myTeamId, commissionerTeamId, leagueId, franchise, openSheet, isOwnTeam } = useRoom();
   const team = useTeam(id);
   const isAuction = useIsAuction();
   const standing = useSquadStanding(id);
@@ -65,7 +65,10 @@ function TeamCard({ id, name, managerName, slot }: RoomTeam & { slot: number }) 
       </Row>
       <Row>
         <Line variant="caption" grow>
-          {dotted(isOwnTeam(id) ? 'You' : managerName, leagueId && id === commissionerTeamId && 'Commissioner')}
+          {dotted(
+            isOwnTeam(id) ? 'You' : managerName,
+            leagueId && id === commissionerTeamId && 'Commissioner',
+          )}
         </Line>
         <Line variant="caption">
           {isAuction ? (loyalty ? `${team.rtmLeft} RTM · ${loyalty}` : 'No RTM') : `${spots} open`}

@@ -1,7 +1,7 @@
-import { useSend } from '@/components/draft/selectors';
 import { Button } from '@/components/Button';
 import { NightTools } from '@/components/draft/night/NightTools';
 import { useRoom } from '@/components/draft/roomContext';
+import { useSend } from '@/components/draft/selectors';
 import { Text } from '@/components/Text';
 import { useDraft } from '@/stores/draft';
 import { teamOnClock } from '@fcl/core/draft/teams';
