@@ -56,7 +56,7 @@ export async function recordReport(
     const verdict = match.isAbandonedByOperator ? 'closed' : await keepIfNewer(tx, matchId, report, earlier);
     const hasPoolChanged =
       verdict === 'recorded' && (await noteAppearances(tx, tournamentId, report.mentions));
-    const playerIds = await loadPlayerIds(tx, tournamentId);
+    const playerIds = await loadPlayerIds(tx, tournamentId, report.lines);
     const unlinked = unlinkedNames(report, playerIds);
     if (verdict === 'recorded') {
       await replaceLines(tx, matchId, report, playerIds);

@@ -1,7 +1,8 @@
+import { log } from '@fcl/server/log';
 import { cupOn, emptyCup, FIXTURES_CSV, matchFile, SQUADS_CSV } from '@fcl/server/testing/operatorFiles';
 import { scratchFile } from '@fcl/server/testing/scratchFiles';
 import { test } from '@fcl/server/testing/serverTest';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 
 /** The server as a process that dies at its nth query sees it. */
 function dyingAt(server, nth) {
@@ -40,6 +41,8 @@ test.for([
   'an import of %s that is killed at any point is mended by running it again',
   { timeout: 120_000 },
   async ([, prepare, run], { server }) => {
+    // A death while leagues catch up is logged.
+    vi.spyOn(log, 'error').mockReturnValue();
     async function afterDyingAt(nth) {
       await server.db.deleteFrom('matches').execute();
       await server.db.deleteFrom('tournaments').execute();

@@ -14,8 +14,8 @@ export function mergePlayers(context: Context, older: PlayerRow, newer: PlayerRo
     if (older.id === newer.id) throw refuse('they are one player already');
     if (older.sourceId && newer.sourceId) throw refuse('their source ids say that they are two people');
     if (await isDraftUnderWay(tx, older.tournamentId)) throw refuse('a draft is under way');
-    const isNewerTied = await leagueTieOf(tx, newer.id);
-    if (isNewerTied && (await leagueTieOf(tx, older.id))) throw refuse('both have been signed in leagues');
+    const isNewerTied = await leagueTieOf(tx, newer);
+    if (isNewerTied && (await leagueTieOf(tx, older))) throw refuse('both have been signed in leagues');
 
     // Draft logs and trades name a player by id, so the id that a league knows stays.
     const [kept, gone] = isNewerTied ? [newer, older] : [older, newer];

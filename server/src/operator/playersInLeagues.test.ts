@@ -3,7 +3,7 @@ import { getDraftPool } from '@fcl/core/protocol/draftRoom';
 import { getMarket } from '@fcl/core/protocol/market';
 import { DAY, HOUR } from '@fcl/core/time';
 import { setUpDraft } from '@fcl/server/testing/drafts';
-import { readLeague } from '@fcl/server/testing/leagues';
+import { readLeague, setUpLeague } from '@fcl/server/testing/leagues';
 import { setUpMarket } from '@fcl/server/testing/market';
 import { test } from '@fcl/server/testing/serverTest';
 import { addTournament } from '@fcl/server/testing/tournaments';
@@ -39,6 +39,13 @@ test('a player removed after a draft is not on offer when it is reopened', async
   await draft.expire();
   expect(draft.state().picks.at(-1).playerId).toBe(taken.id);
   expect((await readLeague(draft.league)).phase).toBe('season');
+});
+
+test('a player whom a league has retained cannot be removed', async ({ server }) => {
+  const { id: tournamentId, players } = await addTournament(server);
+  const retentions = [{ teamId: 'any', playerId: players[0].id, price: 100, round: null }];
+  const league = await setUpLeague(server, { tournamentId, rules: { retentions } });
+  await expect(remove(server, league, players[0].id)).rejects.toThrow('a league has retained them');
 });
 
 test('a player who is paid for, and waits for a match to end, cannot be removed', async ({ server }) => {

@@ -2,29 +2,37 @@ import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import type { PlayerRow } from '@fcl/server/db/tables/tournaments';
 import { changeCalendar } from '@fcl/server/fixtures/moveTime';
+import { decodeRules } from '@fcl/server/leagues/league';
 import { recordWaiverActivity } from '@fcl/server/market/claimActivity';
 import { selectWaitingWins } from '@fcl/server/market/claims';
 import { unbookIdleRun } from '@fcl/server/market/waiverRuns';
 
-const leaguesIn = (db: Db, tournamentId: string, phase: 'drafting' | 'season') =>
+const leaguesIn = (db: Db, tournamentId: string, phase: 'setup' | 'drafting' | 'season') =>
   db.selectFrom('leagues').select('id').where('tournamentId', '=', tournamentId).where('phase', '=', phase);
 
 export const isDraftUnderWay = async (db: Db, tournamentId: string) =>
   Boolean(await leaguesIn(db, tournamentId, 'drafting').executeTakeFirst());
 
 /** How some league's history has come to depend on a player, if it has. */
-export async function leagueTieOf(db: Db, playerId: string): Promise<string | null> {
+export async function leagueTieOf(db: Db, { id: playerId, tournamentId }: PlayerRow): Promise<string | null> {
   if (await db.selectFrom('rosterSpots').select('id').where('playerId', '=', playerId).executeTakeFirst())
     return 'a league has signed them';
+  const lobbies = await leaguesIn(db, tournamentId, 'setup').select('rules').execute();
+  if (
+    lobbies.flatMap(({ rules }) => decodeRules(rules).retentions).some((kept) => kept.playerId === playerId)
+  )
+    return 'a league has retained them';
   const win = await selectWaitingWins(db).where('addPlayerId', '=', playerId).executeTakeFirst();
   return win ? 'a team has won them on waivers' : null;
 }
 
-async function obstacleTo(db: Db, { id, tournamentId }: PlayerRow): Promise<string | null> {
+async function obstacleTo(db: Db, player: PlayerRow): Promise<string | null> {
+  const { id, tournamentId } = player;
   if (await db.selectFrom('lines').select('playerId').where('playerId', '=', id).executeTakeFirst())
     return 'they have figures in this tournament';
   return (
-    (await leagueTieOf(db, id)) ?? ((await isDraftUnderWay(db, tournamentId)) ? 'a draft is under way' : null)
+    (await leagueTieOf(db, player)) ??
+    ((await isDraftUnderWay(db, tournamentId)) ? 'a draft is under way' : null)
   );
 }
 

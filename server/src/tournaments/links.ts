@@ -39,18 +39,27 @@ export function saveLinks(tx: Db, links: readonly Link[]): Promise<void> {
   return saveRows(tx, 'playerLinks', rows);
 }
 
-/** The player behind each key that is linked. */
-export async function loadPlayerIds(db: Db, tournamentId: string): Promise<Map<string, string>> {
+/** The player behind each key that is linked, or behind those of one scorecard's lines. */
+export async function loadPlayerIds(
+  db: Db,
+  tournamentId: string,
+  lines?: readonly { key: string }[],
+): Promise<Map<string, string>> {
+  if (lines?.length === 0) return new Map();
+  const keys = [...new Set(lines?.map(({ key }) => key))];
+  const ids = keys.map((key) => key.replace(playerKey(''), ''));
   const players = await db
     .selectFrom('players')
     .select(['id', 'sourceId'])
     .where('tournamentId', '=', tournamentId)
+    .$if(Boolean(lines), (query) => query.where((eb) => eb('sourceId', 'in', keys).or('id', 'in', ids)))
     .execute();
   const byName = await db
     .selectFrom('playerLinks')
     .select(['key', 'playerId'])
     .where('tournamentId', '=', tournamentId)
     .where('playerId', 'is not', null)
+    .$if(Boolean(lines), (query) => query.where('key', 'in', keys))
     .$narrowType<{ playerId: string }>()
     .execute();
   const playerIds = new Map(byName.map(({ key, playerId }) => [key, playerId]));
