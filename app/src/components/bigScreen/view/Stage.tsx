@@ -51,7 +51,7 @@ export function Stage({ stage, clock, Portrait }: StageProps) {
             {note}
           </Big>
         </Box>
-        <Box row style={styles.figures}>
+        <Box row gap={isUpright ? 0 : 32} style={styles.figures}>
           {leader !== undefined && <Reading figure={String(price)} caption={leader} tone="accent" />}
           {kind === 'sale' ? (
             <Stamp price={price} />
@@ -81,11 +81,16 @@ interface ReadingProps {
 function Reading({ figure, caption, tone, role }: ReadingProps) {
   const { unit, isUpright } = useCanvas();
   return (
-    <Box role={role} style={{ width: (isUpright ? 296 : 470) * unit }}>
+    <Box role={role} style={{ width: (isUpright ? 296 : 454) * unit }}>
       <Big size={isUpright || figure.length > 4 ? 'title' : 'figure'} tone={tone} center>
         {figure}
       </Big>
-      <Big size={isUpright ? 'body' : 'name'} center lines={2} style={{ minHeight: 110 * unit }}>
+      <Big
+        size={isUpright ? 'body' : 'name'}
+        center
+        lines={2}
+        style={{ minHeight: (isUpright ? 90 : 110) * unit }}
+      >
         {caption}
       </Big>
     </Box>
