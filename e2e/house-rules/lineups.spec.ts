@@ -30,8 +30,8 @@ test('in season a lineup keeps to the overseas limit and waits for the next peri
   await tap(page, 'Start Player 5');
   await expect(sheet(page).getByRole('radio')).toHaveText([/^Player 1Batter/]);
   await sheet(page).getByRole('radio').click();
-  await sees(page, /^Starts next period/);
-  await sees(page, /^Scores this period/);
+  await sees(page, /Starts next period$/);
+  await sees(page, /Scores this period$/);
   await capture(page, 'locked-lineup');
 
   await tap(page, 'Waivers');

@@ -83,7 +83,8 @@ test('a snake draft skips a retention’s round, and keeps the last spot for a k
     ({ id, origin, role }) => origin === 'home' && role === 'wk' && !taken.includes(id),
   );
   await expect(hero(page)).toContainText('Round 4 of 4');
-  await expect(page.getByText('Room must be kept for 1 keeper').first()).toBeVisible();
+  await findPlayer(page, outfield[20]);
+  await sees(page, 'Room must be kept for 1 keeper');
   await capture(page, 'rules-last-spot');
   await tap(dock(page), `Draft ${keeper.name}`);
   await showPanel(page, 'Board');
@@ -133,8 +134,8 @@ test('a pace changed while paused shows in League Settings, and outlasts a reset
   await draft.start();
   await draft.act(1, { type: 'pause' });
   const page = await open(draft.manager(1), roomPath(draft));
-  await tap(page, 'Tools');
-  await tap(page, /clocks/i);
+  await tap(page, 'Commissioner tools');
+  await tap(sheet(page), 'Change the clocks');
   await box(page, 'Time after each bid').fill('20');
   await select(page, 'Stepped');
   await tap(page, 'Save clocks');
