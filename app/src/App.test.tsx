@@ -52,7 +52,10 @@ beforeEach(() => {
     'GET /me': me,
     'GET /me/attention': [],
     'GET /leagues': [league],
+    'GET /leagues/l1': league,
+    'GET /leagues/l1/standings': { rows: [], periods: [] },
     'GET /tournaments': [tournament],
+    'GET /tournaments/t1': tournament,
     'POST /auth/session': { token: 'secret-token' },
   });
   openAuthSessionAsync.mockImplementation(async (url, returnUrl) => ({

@@ -59,7 +59,7 @@ for (const [name, { find, launch }] of Object.entries(BROWSERS)) {
       expect(await device.evaluate('isSecureContext')).toBe(false);
       await tap('Sign in');
       await device.type(field('email'), email);
-      await device.click(button('Get a code'));
+      await device.click(button('Continue'));
       await expect.poll(() => printedCode(server, email)).toMatch(/\d{6}/);
       await device.type(field('code'), printedCode(server, email));
       await device.click(button('Sign in'));

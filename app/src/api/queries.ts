@@ -26,8 +26,9 @@ export function together<Data extends object>(queries: {
   const named = Object.entries<Loading<unknown>>(queries);
   const lacking = named.find(([, { data, error }]) => data === undefined || error?.kind === 'refused');
   if (lacking) {
-    const [, { error, isFetching, refetch }] = lacking;
-    return { data: undefined, error, isFetching, refetch };
+    const [, query] = lacking;
+    const { error, refetch } = query;
+    return { data: undefined, error, isFetching: error !== null && query.isFetching, refetch };
   }
   const data = Object.fromEntries(named.map(([name, query]) => [name, query.data])) as Data;
   return { data, error: null, isFetching: false, refetch: () => named.map(([, query]) => query.refetch()) };

@@ -9,9 +9,11 @@ interface Props<Data> {
 }
 
 /** Shows a query's data, saved or fresh; until there is some, a spinner or the reason with a retry. */
-export function Loaded<Data>({ query: { data, error, isFetching, refetch }, children }: Props<Data>) {
+export function Loaded<Data>({ query, children }: Props<Data>) {
+  // A screen is drawn again whenever a field that it has read changes, so `isFetching` is read last.
+  const { data, error } = query;
   // Saved data stands in while the server is out of reach, but not once it has said no.
   if (data !== undefined && error?.kind !== 'refused') return children(data);
-  if (!error || isFetching) return <Spinner />;
-  return <Notice message={error.message} action={{ label: 'Retry', onPress: refetch }} />;
+  if (!error || query.isFetching) return <Spinner />;
+  return <Notice message={error.message} action={{ label: 'Retry', onPress: query.refetch }} />;
 }

@@ -1,10 +1,12 @@
 import { activityQuery } from '@/services/activity';
+import { leagueQuery } from '@/services/leagues';
 import { marketQuery } from '@/services/market';
 import { leaguePlayersQuery, squadQuery } from '@/services/rosters';
-import { matchupsQuery } from '@/services/scoring';
+import { matchupsQuery, standingsQuery } from '@/services/scoring';
+import { tournamentQuery } from '@/services/tournaments';
 import { tradesQuery } from '@/services/trades';
 import { claimsQuery } from '@/services/waivers';
-import type { LeagueDetail } from '@fcl/core/protocol/leagues';
+import type { LeagueDetail, LeagueSummary } from '@fcl/core/protocol/leagues';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -28,4 +30,22 @@ export function useLeaguePreload(league: LeagueDetail | undefined): void {
     }, DELAY_MS);
     return () => clearTimeout(timer);
   }, [queryClient, id, myTeamId, phase]);
+}
+
+/** Most people have one or two. */
+const LEAGUES_AHEAD = 3;
+
+/** Loads in one round, from Home, what each league's first tab would ask for in two. */
+export function useStandingsPreload(leagues: LeagueSummary[] | undefined): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const ifMissing = { staleTime: Infinity };
+    for (const { id, tournament } of leagues
+      ?.filter(({ phase }) => phase !== 'ended')
+      .slice(0, LEAGUES_AHEAD) ?? []) {
+      void queryClient.prefetchQuery({ ...leagueQuery(id), ...ifMissing });
+      void queryClient.prefetchQuery({ ...tournamentQuery(tournament.id), ...ifMissing });
+      void queryClient.prefetchQuery({ ...standingsQuery(id), ...ifMissing });
+    }
+  }, [queryClient, leagues]);
 }

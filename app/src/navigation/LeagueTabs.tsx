@@ -7,7 +7,7 @@ import { StandingsScreen } from '@/screens/StandingsScreen';
 import { TradesScreen } from '@/screens/TradesScreen';
 import { colors, fonts } from '@/theme/tokens';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType } from 'react';
+import { type ComponentType, memo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { framed } from './framed';
 import type { LeagueTab, LeagueTabProps } from './routes';
@@ -25,7 +25,7 @@ const TABS: { name: LeagueTab; title: string; icon: IconName; Content: Component
   { name: 'Activity', title: 'Activity', icon: 'pulse-outline', Content: ActivityScreen },
 ];
 
-export function LeagueTabs({ leagueId }: LeagueTabProps) {
+export const LeagueTabs = memo(function LeagueTabs({ leagueId }: LeagueTabProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -51,4 +51,4 @@ export function LeagueTabs({ leagueId }: LeagueTabProps) {
       ))}
     </Tabs.Navigator>
   );
-}
+});

@@ -5,16 +5,16 @@ import { Column } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { useIsInView } from '@/hooks/useServerData';
 import type { LeagueTabProps } from '@/navigation/routes';
 import { activityQuery } from '@/services/activity';
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 export function ActivityScreen({ leagueId }: LeagueTabProps) {
   const feed = useInfiniteQuery({
     ...activityQuery(leagueId),
     select: ({ pages }) => pages.flatMap((page) => page.items),
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
   });
 
   return (

@@ -10,6 +10,7 @@ import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Spinner } from '@/components/Spinner';
+import { useStandingsPreload } from '@/hooks/useLeaguePreload';
 import { useServerData } from '@/hooks/useServerData';
 import { meQuery } from '@/services/accounts';
 import { leaguesQuery } from '@/services/leagues';
@@ -21,6 +22,7 @@ export function HomeScreen() {
   const { data: me } = useServerData(meQuery());
   const leagues = useServerData(leaguesQuery());
   const tournaments = useServerData(tournamentsQuery());
+  useStandingsPreload(leagues.data);
   const [featured, ...others] = activeTournaments(tournaments.data ?? [], serverNow());
 
   if (tournaments.data && !featured) return <OffSeasonScreen name={me?.displayName} leagues={leagues.data} />;

@@ -1,3 +1,4 @@
+import { Deferred } from '@/components/Deferred';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { CategoryTable } from '@/components/season/CategoryTable';
@@ -12,7 +13,7 @@ import type { LeagueTabProps } from '@/navigation/routes';
 import { matchupsQuery, standingsQuery } from '@/services/scoring';
 import type { MatchScore, PeriodTable } from '@fcl/core/protocol/scoring';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 export function MatchupsScreen({ leagueId }: LeagueTabProps) {
   const [chosenId, setChosenId] = useState<string>();
@@ -46,7 +47,7 @@ export function MatchupsScreen({ leagueId }: LeagueTabProps) {
   );
 }
 
-function Period({ table }: { table: PeriodTable }) {
+const Period = memo(function Period({ table }: { table: PeriodTable }) {
   const { leagueId } = useLeagueView();
   const navigation = useNavigation();
   const live = table.matches.filter(({ status }) => status === 'live');
@@ -71,7 +72,11 @@ function Period({ table }: { table: PeriodTable }) {
           hint="Teams are ranked from the first ball of a match that starts in the period, after the draft."
         />
       )}
-      {others.length > 0 && <Section title="Matches">{others.map(renderMatch)}</Section>}
+      {others.length > 0 && (
+        <Deferred>
+          <Section title="Matches">{others.map(renderMatch)}</Section>
+        </Deferred>
+      )}
     </>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { Deferred } from '@/components/Deferred';
 import { ListCard } from '@/components/ListCard';
 import { Loaded } from '@/components/Loaded';
 import { GhostScoreTiles } from '@/components/season/GhostScoreTiles';
@@ -19,6 +20,7 @@ import type { Totals } from '@fcl/core/cricket/figures';
 import type { Match } from '@fcl/core/protocol/cricket';
 import type { PlayerDetail } from '@fcl/core/protocol/rosters';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 export function PlayerDetailScreen({ route: { params } }: ScreenProps<'PlayerDetail'>) {
   const query = useServerData(playerDetailQuery(params.leagueId, params.playerId));
@@ -29,7 +31,7 @@ export function PlayerDetailScreen({ route: { params } }: ScreenProps<'PlayerDet
   );
 }
 
-function Profile({ player }: { player: PlayerDetail }) {
+const Profile = memo(function Profile({ player }: { player: PlayerDetail }) {
   const { move, hold } = useMarketMove(player);
   const { nextMatch, liveLine, season, past, ghostScores, history } = player;
   const earlier = player.played.filter(({ match }) => match.id !== nextMatch?.id).reverse();
@@ -44,17 +46,19 @@ function Profile({ player }: { player: PlayerDetail }) {
       ))}
       <RecordTiles title="This season" record={season} />
       <RosterHistory history={history} />
-      {earlier.length > 0 && (
-        <Section title="Match by match">
-          {earlier.map((line) => (
-            <MatchLine key={line.match.id} {...line} />
-          ))}
-        </Section>
-      )}
-      {past && <RecordTiles title="Before this season" record={past} />}
+      <Deferred>
+        {earlier.length > 0 && (
+          <Section title="Match by match">
+            {earlier.map((line) => (
+              <MatchLine key={line.match.id} {...line} />
+            ))}
+          </Section>
+        )}
+        {past && <RecordTiles title="Before this season" record={past} />}
+      </Deferred>
     </>
   );
-}
+});
 
 function MatchLine({ match, totals }: { match: Match; totals: Totals | null }) {
   const { leagueId, matchName } = useLeagueView();

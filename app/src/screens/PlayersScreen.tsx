@@ -17,7 +17,7 @@ import { CATEGORIES } from '@fcl/core/cricket/categories';
 import { formatCategory } from '@fcl/core/cricket/categoryValue';
 import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
 import { EVERY_PLAYER, findPlayers, type PlayerFilter } from '@fcl/core/scoring/findPlayers';
-import { useState, useTransition } from 'react';
+import { memo, useState, useTransition } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 export function PlayersScreen({ leagueId }: LeagueTabProps) {
@@ -36,6 +36,7 @@ export function PlayersScreen({ leagueId }: LeagueTabProps) {
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <FoundPlayer player={item} sortBy={filter.sortBy} />}
             keyboardShouldPersistTaps="handled"
+            initialNumToRender={6}
             windowSize={5}
             refreshing={isRefreshing}
             onRefresh={() => startRefresh(async () => void (await query.refetch()))}
@@ -64,7 +65,10 @@ export function PlayersScreen({ leagueId }: LeagueTabProps) {
   );
 }
 
-function FoundPlayer({ player, sortBy }: { player: LeaguePlayer } & Pick<PlayerFilter, 'sortBy'>) {
+const FoundPlayer = memo(function FoundPlayer({
+  player,
+  sortBy,
+}: { player: LeaguePlayer } & Pick<PlayerFilter, 'sortBy'>) {
   const { league, teamName } = useLeagueView();
   return (
     <LeaguePlayerRow
@@ -80,7 +84,7 @@ function FoundPlayer({ player, sortBy }: { player: LeaguePlayer } & Pick<PlayerF
       </Column>
     </LeaguePlayerRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   filters: { paddingBottom: space.sm },

@@ -1,5 +1,6 @@
 import { AttentionCards } from '@/components/AttentionCards';
 import { Badge } from '@/components/Badge';
+import { Deferred } from '@/components/Deferred';
 import { Icon } from '@/components/Icon';
 import { HomeScreenOffer } from '@/components/league/HomeScreenOffer';
 import { PreDraftCards } from '@/components/league/PreDraftCards';
@@ -22,6 +23,7 @@ import type { LeagueTable, Standings } from '@fcl/core/protocol/scoring';
 import { describeTitle, winnerIdsOf } from '@fcl/core/scoring/leagueEnd';
 import { listOf } from '@fcl/core/text/phrases';
 import { titleOf } from '@fcl/core/tournament/title';
+import { memo } from 'react';
 
 export function StandingsScreen({ leagueId }: LeagueTabProps) {
   const query = useServerData(standingsQuery(leagueId));
@@ -33,7 +35,7 @@ export function StandingsScreen({ leagueId }: LeagueTabProps) {
   );
 }
 
-function StandingsTable({ standings }: { standings: LeagueTable }) {
+const StandingsTable = memo(function StandingsTable({ standings }: { standings: LeagueTable }) {
   const { league, teamName } = useLeagueView();
   const { phase, tournament, teams, rules } = league;
   const isProvisional =
@@ -77,10 +79,12 @@ function StandingsTable({ standings }: { standings: LeagueTable }) {
           />
         )}
       </Section>
-      <PointsByPeriod standings={standings} />
+      <Deferred>
+        <PointsByPeriod standings={standings} />
+      </Deferred>
     </>
   );
-}
+});
 
 function describeProgress({ periods }: Standings): string {
   const running = periods.flatMap(({ status }, index) => (status === 'provisional' ? String(index + 1) : []));

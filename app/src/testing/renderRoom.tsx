@@ -77,6 +77,8 @@ export async function renderRoom(rules = {}) {
         serverTime: Date.now(),
         presentTeamIds: TEAMS,
       });
+      // The panels are drawn a turn after the rest.
+      await elapse(0);
       await elapse(1000);
     },
   };

@@ -1,3 +1,4 @@
+import { Deferred } from '@/components/Deferred';
 import { Column, Row } from '@/components/Layout';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { space } from '@/theme/tokens';
@@ -59,7 +60,9 @@ function Panels() {
   return (
     <>
       {!isTyping && <MockControls />}
-      <PanelGroup panels={['Pool', 'Board', 'Teams', 'Queue', 'History']} isBare={isTyping} />
+      <Deferred>
+        <PanelGroup panels={['Pool', 'Board', 'Teams', 'Queue', 'History']} isBare={isTyping} />
+      </Deferred>
       {!isTyping && <DeviceNote />}
       <News />
     </>

@@ -1,3 +1,4 @@
+import { Deferred } from '@/components/Deferred';
 import { Section } from '@/components/Section';
 import { StatTiles } from '@/components/StatTiles';
 import { Table } from '@/components/Table';
@@ -45,24 +46,26 @@ export function CategoryTable({ table }: { table: PeriodTable }) {
         />
       </Section>
       <Section title="All teams" hint="Tap a figure for its points and players.">
-        <Table
-          nameLabel="Team"
-          columns={table.categories.map((category) => categoryColumn(category, widthOf(category)))}
-          rows={table.rows.map(({ teamId, points }) => ({
-            key: teamId,
-            name: {
-              text: teamName(teamId),
-              note: formatStanding(points, table.rows),
-              onPress: () => navigation.navigate('Squad', { leagueId, teamId }),
-            },
-            cells: figuresFor(teamId).map((figure) => ({
-              text: figure.text,
-              note: figure.place,
-              onPress: () => setOpened(figure),
-            })),
-            highlighted: teamId === league.myTeamId,
-          }))}
-        />
+        <Deferred>
+          <Table
+            nameLabel="Team"
+            columns={table.categories.map((category) => categoryColumn(category, widthOf(category)))}
+            rows={table.rows.map(({ teamId, points }) => ({
+              key: teamId,
+              name: {
+                text: teamName(teamId),
+                note: formatStanding(points, table.rows),
+                onPress: () => navigation.navigate('Squad', { leagueId, teamId }),
+              },
+              cells: figuresFor(teamId).map((figure) => ({
+                text: figure.text,
+                note: figure.place,
+                onPress: () => setOpened(figure),
+              })),
+              highlighted: teamId === league.myTeamId,
+            }))}
+          />
+        </Deferred>
         {figures.some(({ text }) => text.endsWith('*')) && (
           <Text variant="detail">* Too few balls to meet the minimum, so it ranks last.</Text>
         )}

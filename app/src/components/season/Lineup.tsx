@@ -1,5 +1,6 @@
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { Deferred } from '@/components/Deferred';
 import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
@@ -12,7 +13,7 @@ import type { LeagueRules } from '@fcl/core/protocol/leagueRules';
 import type { RosterPlayer, Squad } from '@fcl/core/protocol/rosters';
 import { lineupRefusal, starterIdsOf } from '@fcl/core/rosters/lineup';
 import { countOf } from '@fcl/core/text/phrases';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { LeaguePlayerRow } from './LeaguePlayerRow';
 import { useLeagueView } from './leagueView';
 import { describeNextMatch } from './nextMatch';
@@ -34,7 +35,7 @@ const describeLock = ({ nextPeriodAt }: { nextPeriodAt: number | null }) =>
     ? 'This is the last period, and its lineup is locked.'
     : `This period’s lineup is locked. Changes take effect on ${formatDateTime(nextPeriodAt)}.`;
 
-export function Lineup({
+export const Lineup = memo(function Lineup({
   teamId,
   squad: { players, canSetLineup, lockedLineup },
 }: {
@@ -117,7 +118,9 @@ export function Lineup({
       </Section>
       {bench.length > 0 && (
         <Section title="Bench">
-          <Column gap={0}>{bench.map(renderPlayer)}</Column>
+          <Column gap={0}>
+            <Deferred>{bench.map(renderPlayer)}</Deferred>
+          </Column>
         </Section>
       )}
       {isSwapping && moving && (
@@ -135,4 +138,4 @@ export function Lineup({
       )}
     </>
   );
-}
+});

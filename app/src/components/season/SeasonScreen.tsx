@@ -3,7 +3,7 @@ import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { useServerData } from '@/hooks/useServerData';
 import { marketQuery } from '@/services/market';
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useMemo } from 'react';
 import { LeagueViewContext, viewLeague } from './leagueView';
 
 /** A screen whose parts can call `useLeagueView`. */
@@ -19,11 +19,14 @@ export function SeasonScreen({
 }) {
   const query = useLeagueSetup(leagueId);
   const market = useServerData({ ...marketQuery(leagueId), enabled: offersMoves }).data;
+  const { league, cricket } = query.data ?? {};
+  const view = useMemo(
+    () => (league && cricket ? viewLeague({ league, cricket }, market) : null),
+    [league, cricket, market],
+  );
   return (
     <Screen {...screen}>
-      <Loaded query={query}>
-        {(setup) => <LeagueViewContext value={viewLeague(setup, market)}>{children}</LeagueViewContext>}
-      </Loaded>
+      <Loaded query={query}>{() => <LeagueViewContext value={view}>{children}</LeagueViewContext>}</Loaded>
     </Screen>
   );
 }

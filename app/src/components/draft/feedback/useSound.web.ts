@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useRef } from 'react';
 import { create } from 'zustand';
 import { onEveryTap } from './onEveryTap';
 
@@ -11,6 +11,7 @@ const useSpeaker = create(() => ({ needsTap: false }));
 /** True after a page load and, on an iPhone, after a call or a locked screen. */
 export const useSoundNeedsTap = () => useSpeaker().needsTap;
 
+const SET_UP_MS = 100;
 /** Long enough for a browser that needs no tap to have started by itself. */
 const START_MS = 500;
 
@@ -36,11 +37,18 @@ async function decode(asset: number): Promise<AudioBuffer> {
 }
 
 export function useSound(asset: number): () => Promise<void> {
-  const sound = useMemo(() => decode(asset).catch(() => null), [asset]);
-  useEffect(() => void (speaker ??= openSpeaker()), []);
+  const sound = useRef<Promise<AudioBuffer | null>>(null);
+  useEffect(() => {
+    // After the room's first paint.
+    const timer = setTimeout(() => {
+      speaker ??= openSpeaker();
+      sound.current = decode(asset).catch(() => null);
+    }, SET_UP_MS);
+    return () => clearTimeout(timer);
+  }, [asset]);
 
   return async () => {
-    const buffer = (await sound) ?? (await decode(asset));
+    const buffer = (await sound.current) ?? (await decode(asset));
     // A sleeping speaker would save its sounds up, and play them all at the next tap.
     if (speaker?.state !== 'running') return;
     const source = new AudioBufferSourceNode(speaker, { buffer });
