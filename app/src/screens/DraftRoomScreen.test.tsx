@@ -53,6 +53,16 @@ describe('bidding', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('The high bid is already 51.');
   });
 
+  test('a tap just after a rival’s leap asks first', async () => {
+    const server = await openLot();
+    server.apply('Owls', { type: 'bid', amount: 900 }).forEach(FakeSocket.latest.deliver);
+    await elapse(500);
+    fireEvent.press(button('Bid 901'));
+    expect(amountsBid()).toEqual([]);
+    fireEvent.press(button('Yes, 901'));
+    expect(amountsBid()).toEqual([901]);
+  });
+
   test('a raise past the maximum is disabled', async () => {
     await openLot(990);
     expect(button('Bid 995 (+5)')).toBeEnabled();

@@ -16,13 +16,15 @@ import { useDraftStore } from '@/stores/draft';
 import { isLargeJump } from '@fcl/core/draft/advice/isLargeJump';
 import { leastBid } from '@fcl/core/draft/raises';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { AmountField } from './AmountField';
 import { DockButton } from './DockButton';
 
-/** Below this width a second raise would leave the main button no room for its amount. */
-const TWO_RAISES_WIDTH = 360;
+/** Below this width the largest raise makes way, or the main button would have no room for its amount. */
+const FULL_ROW_WIDTH = 360;
+/** For this long, a rival's leap counts as part of the next offer's own jump. */
+const LEAP_MS = 700;
 
 interface Props {
   playerId: string;
@@ -46,9 +48,10 @@ export function AmountControls({ playerId, price, raises = [], labelFor, command
   const room = useRoom();
   const store = useDraftStore();
   const send = useSend();
-  const isNarrow = useWindowDimensions().width / (useScreenShape() === 'sideways' ? 2 : 1) < TWO_RAISES_WIDTH;
+  const isNarrow = useWindowDimensions().width / (useScreenShape() === 'sideways' ? 2 : 1) < FULL_ROW_WIDTH;
   const suggested = useSuggestedPrices()?.get(playerId) ?? 0;
   const least = leastBid(useRules(), price, useMyTeam());
+  const priceBeforeLeap = useLagging(price);
   const isLeastRefused = useRefusalOf(commandFor(least)) !== null;
   const subject = `${useTurn()} ${playerId}`;
   const typed = useView(({ typedAmount }) => (typedAmount?.subject === subject ? typedAmount.text : ''));
@@ -67,7 +70,9 @@ export function AmountControls({ playerId, price, raises = [], labelFor, command
 
   function offer(offered: number) {
     const isAllowed = refusalOf(store.getState(), room, commandFor(offered)) === null;
-    return isAllowed && isLargeJump(price, offered, suggested) ? setDoubted(offered) : commit(offered);
+    return isAllowed && isLargeJump(priceBeforeLeap.current, offered, suggested)
+      ? setDoubted(offered)
+      : commit(offered);
   }
 
   const offerAmount = () =>
@@ -84,7 +89,7 @@ export function AmountControls({ playerId, price, raises = [], labelFor, command
         onChange={(text) => room.typeAmount(subject, text)}
         onSubmit={offerAmount}
       />
-      {raises.slice(isNarrow ? -1 : 0).map((raise) => (
+      {raises.slice(isNarrow ? 1 : 0).map((raise) => (
         <Raise
           key={raise}
           by={raise}
@@ -137,6 +142,15 @@ function Raise({ by, to, labelFor, commandFor, onOffer }: RaiseProps) {
       onPress={() => onOffer(to)}
     />
   );
+}
+
+function useLagging(price: number) {
+  const lagging = useRef(price);
+  useEffect(() => {
+    const timer = setTimeout(() => (lagging.current = price), LEAP_MS);
+    return () => clearTimeout(timer);
+  }, [price]);
+  return lagging;
 }
 
 const styles = StyleSheet.create({ row: { gap: 6 } });
