@@ -1,4 +1,4 @@
-import { barsOn } from '@fcl/core/draft/eligibility';
+import { isBarred } from '@fcl/core/draft/eligibility';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { weightOf } from '@fcl/core/protocol/rules/scoringRules';
 import { tally } from '@fcl/core/rosters/squadRules/tally';
@@ -42,7 +42,6 @@ export const appraise = oncePerBotAndPick(({ state, pool, team, temperament }): 
 });
 
 /** Those of them whom the squad rules let this bot take. */
-export const shortlist = oncePerBotAndPick((bot): Appraisal[] => {
-  const { rules } = barsOn(bot.state, bot.pool, bot.team.id);
-  return appraise(bot).filter(({ player }) => !rules.has(player.id));
-});
+export const shortlist = oncePerBotAndPick((bot): Appraisal[] =>
+  appraise(bot).filter(({ player }) => !isBarred(bot.state, bot.pool, bot.team.id, player.id)),
+);

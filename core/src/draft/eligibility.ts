@@ -7,7 +7,7 @@ import { countOf } from '@fcl/core/text/phrases';
 import { oncePerPick } from './advice/oncePerPick';
 import { availablePlayers, isDrafted, squadOf } from './availablePlayers';
 import type { DraftPool } from './room';
-import { findTeam, maximumBid } from './teams';
+import { maximumBid } from './teams';
 
 // Whether a team may take a player in a draft, and the most that it may pay.
 
@@ -23,16 +23,39 @@ interface Bars {
 const NO_BARS: Bars = { rules: new Map(), haveLapsed: false };
 const LAPSED: Bars = { ...NO_BARS, haveLapsed: true };
 
+/** For each team, the rule that a player would break, and whether every player left would break one. */
+const judges = oncePerPick((state, pool) => {
+  function judgeFor(teamId: string) {
+    const squad = tally(squadOf(state, pool, teamId));
+    const brokenBy = (player: PoolPlayer) => brokenRule(state.rules, squad, tallyOf(player));
+    let lapse: boolean | undefined;
+    const haveLapsed = () =>
+      (lapse ??= pool.players.every((player) => brokenBy(player) || isDrafted(state, player.id)));
+    return { brokenBy, haveLapsed };
+  }
+  const limited = limitsSquads(state.rules.squadRules)
+    ? state.teams.filter(({ openSpots }) => openSpots > 0)
+    : [];
+  return new Map(limited.map(({ id }) => [id, judgeFor(id)]));
+});
+
+/** The squad rule that keeps a player from a team. It looks no further into the pool than it must. */
+function barOn(state: DraftState, pool: DraftPool, teamId: string, playerId: string): string | null {
+  const [judge, player] = [judges(state, pool).get(teamId), pool.byId.get(playerId)];
+  const rule = judge && player && judge.brokenBy(player);
+  return rule && !judge.haveLapsed() ? rule : null;
+}
+
 function findBars(state: DraftState, pool: DraftPool, teamId: string): Bars {
-  if (!findTeam(state, teamId)?.openSpots) return NO_BARS;
-  const squad = tally(squadOf(state, pool, teamId));
-  const candidates = availablePlayers(state, pool);
+  const judge = judges(state, pool).get(teamId);
+  if (!judge) return NO_BARS;
+  if (judge.haveLapsed()) return LAPSED;
   const rules = new Map<string, string>();
-  for (const player of candidates) {
-    const rule = brokenRule(state.rules, squad, tallyOf(player));
+  for (const player of availablePlayers(state, pool)) {
+    const rule = judge.brokenBy(player);
     if (rule) rules.set(player.id, rule);
   }
-  return rules.size === candidates.length ? LAPSED : { rules, haveLapsed: false };
+  return { rules, haveLapsed: false };
 }
 
 const barsByTeam = oncePerPick(() => new Map<string, Bars>());
@@ -47,7 +70,7 @@ export function barsOn(state: DraftState, pool: DraftPool, teamId: string): Bars
 }
 
 export const isBarred = (state: DraftState, pool: DraftPool, teamId: string, playerId: string) =>
-  barsOn(state, pool, teamId).rules.has(playerId);
+  barOn(state, pool, teamId, playerId) !== null;
 
 /** The players whom a team may take, best rank first. */
 export function legalPlayers(state: DraftState, pool: DraftPool, teamId: string): PoolPlayer[] {
@@ -66,9 +89,7 @@ export function takeRefusal(
   if (!player) return { code: 'notInPool', message: 'That player is not in this draft.' };
   if (isDrafted(state, playerId)) return { code: 'playerTaken', message: `${player.name} is already taken.` };
   if (team.openSpots === 0) return ROSTER_FULL;
-  // The whole pool is looked through only for a lapse, so that checking 300 pasted picks stays cheap.
-  const rule = brokenRule(state.rules, tally(squadOf(state, pool, team.id)), tally([player]));
-  return squadRefusal(rule && !barsOn(state, pool, team.id).haveLapsed ? rule : null);
+  return squadRefusal(barOn(state, pool, team.id, playerId));
 }
 
 /** Judged once, as a lot opens: no squad changes until it closes, and a bid then costs no look at the pool. */

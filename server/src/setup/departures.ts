@@ -19,15 +19,18 @@ type How = 'left' | 'removed';
 
 /** Leaves a team without its manager, and with none of their instructions, bids or offers. */
 export async function vacateSeat(tx: Db, team: Team, now: number): Promise<void> {
-  const { id: teamId, leagueId } = team;
-  const draftId = await loadDraftId(tx, leagueId);
   await keepTeamName(tx, team);
-  await updateTeam(tx, teamId, { userId: null });
+  await updateTeam(tx, team.id, { userId: null });
+  await deleteInstructions(tx, team);
+  await closeMarket(tx, team.leagueId, now, team.id);
+}
+
+export async function deleteInstructions(tx: Db, { id: teamId, leagueId }: Team): Promise<void> {
+  const draftId = await loadDraftId(tx, leagueId);
   await tx
     .deleteFrom('draftInstructions')
     .where((eb) => eb.and({ draftId, teamId }))
     .execute();
-  await closeMarket(tx, leagueId, now, teamId);
 }
 
 /** Takes a team out before the draft, and closes up the order behind it. */

@@ -21,6 +21,7 @@ import { recordRuleActivity } from '@fcl/server/leagues/ruleActivity';
 import { secureRandom } from '@fcl/server/leagues/secureRandom';
 import { enforce } from '@fcl/server/refused';
 import { lockUser } from '@fcl/server/sessions/lockUser';
+import { deleteInstructions } from './departures';
 
 type Seat = Pick<Team, 'leagueId' | 'userId' | 'name' | 'draftSlot' | 'joinedAt'>;
 
@@ -90,6 +91,8 @@ export async function takeSeat(tx: Db, team: Team, userId: string, teamName: str
   await changeTeamName(tx, team, { teamName, byCommissioner: false }, now);
   const joinedAt = joiningTime(await loadTeams(tx, leagueId), now);
   await updateTeam(tx, teamId, { userId, joinedAt, seatCode: null, isInCare: 0 });
+  // A save that was on its way may have landed after its sender left.
+  await deleteInstructions(tx, team);
   await tx
     .deleteFrom('claims')
     .where((eb) => eb.and({ leagueId, teamId, state: 'cancelled' }))

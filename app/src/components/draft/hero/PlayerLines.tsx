@@ -43,7 +43,8 @@ export const PlayerLines = memo(function PlayerLines({
 });
 
 function useGain(player: PoolPlayer | undefined): { text: string; isLift?: boolean } {
-  const { pool, myTeamId } = useRoom();
+  const { pool, myTeamId, teamOrYou } = useRoom();
+  const whom = teamOrYou(myTeamId, 'you');
   const store = useDraftStore();
   const isFull = !useMyTeam()?.openSpots;
   const bars = useMyBars();
@@ -51,10 +52,13 @@ function useGain(player: PoolPlayer | undefined): { text: string; isLift?: boole
   usePicks();
   if (!player || isFull) return { text: ' ' };
   const barredBy = bars.rules.get(player.id);
-  if (barredBy) return { text: `Not for you: ${barredBy}` };
+  if (barredBy) return { text: `Not for ${whom}: ${barredBy}` };
   if (!player.past) return { text: 'Nothing to project for your team' };
   const gain = signingGain(store.getState().state, pool, myTeamId, player.id);
-  if (!gain) return { text: 'For you: no category would rank higher' };
+  if (!gain) return { text: `For ${whom}: no category would rank higher` };
   const { category, from, to } = gain;
-  return { text: `For you: ${CATEGORIES[category].label} ${ordinal(from)} → ${ordinal(to)}`, isLift: true };
+  return {
+    text: `For ${whom}: ${CATEGORIES[category].label} ${ordinal(from)} → ${ordinal(to)}`,
+    isLift: true,
+  };
 }

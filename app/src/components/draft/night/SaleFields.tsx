@@ -1,16 +1,13 @@
-import { Chips } from '@/components/Chips';
 import { useRoom } from '@/components/draft/roomContext';
 import { useTeam } from '@/components/draft/selectors';
-import { Field } from '@/components/Field';
 import { SwitchRow } from '@/components/SwitchRow';
-import { TextBox, TextField } from '@/components/TextField';
+import { TextField } from '@/components/TextField';
 import { typedWholeNumber } from '@/format/typedNumber';
 import { useIsWide } from '@/hooks/useIsWide';
 import { rtmAskingOrder } from '@fcl/core/draft/hammer';
 import { type Sale, saleSchema } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
-import { matchesSearch } from '@fcl/core/text/search';
-import { useState } from 'react';
+import { BuyerChoice } from './BuyerChoice';
 
 /** A sale as far as it has been filled in. */
 export interface SaleForm {
@@ -70,52 +67,5 @@ export function SaleFields({ form, onChange, onSubmit, leadsOn }: Props) {
         />
       )}
     </>
-  );
-}
-
-interface BuyerProps {
-  teamId: string | undefined;
-  /** Where there is a keyboard, a few letters and Enter choose a team. */
-  isTyped?: boolean;
-  onChange: (teamId: string) => void;
-}
-
-function BuyerChoice({ teamId, isTyped, onChange }: BuyerProps) {
-  const { teams } = useRoom();
-  const [search, setSearch] = useState('');
-  const found = teams.filter(({ name, managerName }) =>
-    matchesSearch(`${name} ${managerName ?? ''}`, search),
-  );
-  function choose(id: string | undefined) {
-    if (!id) return;
-    setSearch('');
-    onChange(id);
-  }
-  return (
-    <Field label="Sold to">
-      {isTyped && (
-        <TextBox
-          label="Find a team"
-          placeholder="Type until one is left, then Enter"
-          autoFocus={!teamId}
-          blurOnSubmit={false}
-          value={search}
-          onChangeText={setSearch}
-          onSubmitEditing={() =>
-            choose(
-              found.length === 1
-                ? found[0]?.id
-                : found.find(({ name }) => name.toLowerCase() === search.toLowerCase())?.id,
-            )
-          }
-        />
-      )}
-      <Chips
-        label="Sold to"
-        choices={found.map(({ id, name }) => ({ value: id, label: name }))}
-        value={teamId}
-        onChange={choose}
-      />
-    </Field>
   );
 }

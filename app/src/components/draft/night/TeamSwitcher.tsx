@@ -2,6 +2,7 @@ import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useDraft } from '@/stores/draft';
 import { colors, radius, space } from '@/theme/tokens';
 import { teamOnClock } from '@fcl/core/draft/teams';
@@ -13,14 +14,15 @@ export function TeamSwitcher() {
   const { commissionerTeamId, myTeamId, teamName, view } = useRoom();
   const inCare = useTeamsInCare();
   const awaitedId = useDraft(({ state }) => teamOnClock(state));
+  const isWide = useIsWide();
   if (inCare.length === 0) return null;
   return (
     <ScrollView
-      horizontal
+      horizontal={!isWide}
       role="radiogroup"
       aria-label="Playing for"
       style={styles.strip}
-      contentContainerStyle={styles.teams}
+      contentContainerStyle={[styles.teams, isWide && styles.wrapped]}
     >
       {[commissionerTeamId, ...inCare].map((id) => {
         const name = id === commissionerTeamId ? 'My team' : teamName(id);
@@ -49,6 +51,8 @@ export function TeamSwitcher() {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
   teams: { flexGrow: 1, gap: space.xs },
+  // A mouse cannot scroll sideways.
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   team: {
     flexGrow: 1,
     maxWidth: 220,
