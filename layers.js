@@ -16,7 +16,15 @@ const LAYERS = {
   ],
   'server/src': [
     ['defaultRoutes.ts', 'log.ts'],
-    ['clock.ts', 'errorMessages.ts', 'giveWay.ts', 'notifier.ts', 'packageFiles.ts', 'refused.ts', 'settings.ts'],
+    [
+      'clock.ts',
+      'errorMessages.ts',
+      'giveWay.ts',
+      'notifier.ts',
+      'packageFiles.ts',
+      'refused.ts',
+      'settings.ts',
+    ],
     ['chores.ts', 'findById.ts', 'lanAddresses.ts', 'db'],
     ['signals', 'backup'],
     ['context.ts'],

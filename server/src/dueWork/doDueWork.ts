@@ -39,7 +39,7 @@ export async function doDueWork(context: Context, leagueId: string, stretch: Str
 
 async function loadOpenMoves(tx: Db, league: League) {
   const trades = await loadTrades(tx, league.id, AGREED);
-  const win = await selectWaitingWins(tx).where('leagueId', '=', league.id).limit(1).executeTakeFirst();
+  const win = await selectWaitingWins(tx).where('leagueId', '=', league.id).executeTakeFirst();
   const runAt = await loadBookedRunAt(tx, league);
   const reviewEnds = trades.flatMap(
     ({ state, reviewEndsAt }) => (state === 'inReview' && reviewEndsAt) || [],

@@ -1,5 +1,5 @@
-import { giveWay, WORK_BETWEEN_RESTS_MS } from '@fcl/server/giveWay';
 import { setImmediate } from 'node:timers/promises';
+import { giveWay, WORK_BETWEEN_RESTS_MS } from '@fcl/server/giveWay';
 import type { FastifyInstance } from 'fastify';
 
 /** Ends once the read that has just begun has had its turn of the event loop, and a long one a rest after it. */

@@ -1,6 +1,6 @@
-import { giveWay, WORK_BETWEEN_RESTS_MS } from '@fcl/server/giveWay';
 import { performance } from 'node:perf_hooks';
 import { countOf } from '@fcl/core/text/phrases';
+import { giveWay, WORK_BETWEEN_RESTS_MS } from '@fcl/server/giveWay';
 
 /** Works through leagues one at a time. Drafts come first, and one league's failure holds up no other. */
 export async function forEachLeague(
