@@ -19,8 +19,8 @@ test('a followed source moves Standings, with no command typed', async ({ server
     rules: { enabledCategories: ['runs'] },
   });
   const [sheet, cricsheet] = [await startPublisher(), await startPublisher()];
-  await addSource(server.db, tournament.id, `${sheet.url}/pub?output=csv`);
-  await addSource(server.db, tournament.id, `${cricsheet.url}/recently_added_json.zip`);
+  await addSource(server.context, tournament.id, `${sheet.url}/pub?output=csv`);
+  await addSource(server.context, tournament.id, `${cricsheet.url}/recently_added_json.zip`);
   const page = await open(league.commissioner, `/league/${league.id}`);
   const leader = (team) => expect(button(page, new RegExp(`^Place 1, ${team},.* 4 points`))).toBeVisible();
   await expect(button(page, /Cover Drives, Asha, 0 points/)).toBeVisible();

@@ -27,7 +27,7 @@ async function followedCup(server, path = '/cup_json.zip') {
   await cup.importFixtures(scratchFile('fixtures.csv', FIXTURES));
   const site = await startPublisher();
   onTestFinished(site.close);
-  if (path) await addSource(server.db, cup.id, site.url + path);
+  if (path) await addSource(server.context, cup.id, site.url + path);
   return { ...cup, site, source: () => selectSources(server.db).executeTakeFirst() };
 }
 
@@ -66,6 +66,15 @@ test("a mixed zip gives only the tournament's matches, and later its corrections
   await server.advance(3 * HOUR);
   expect(await cup.runs()).toEqual({ 'Asha Rao': 4 });
   expect(await cup.source()).toMatchObject({ succeededAt: server.clock.now(), failures: 0, error: null });
+});
+
+test('a source given long after the last match is followed all the same', async ({ server }) => {
+  const cup = await followedCup(server, null);
+  server.clock.advance(90 * DAY);
+  await addSource(server.context, cup.id, cup.site.url);
+  cup.site.publish(zip({ 100001: match() }));
+  await pass(server, DAY);
+  expect(await cup.runs()).toEqual(RESULT);
 });
 
 test('a first match that was put off is still known by its teams', async ({ server }) => {
@@ -170,7 +179,7 @@ test('in a folder, a faulty file or an unknown team holds up no other, and is ta
 }) => {
   const cup = await followedCup(server, null);
   const folder = scratchFolder();
-  await addSource(server.db, cup.id, folder);
+  await addSource(server.context, cup.id, folder);
   scratchFile('100001.json', match(), folder);
   scratchFile('100002.json', SECOND_MATCH.slice(0, 200), folder);
   scratchFile('100003.json', match({ date: '2027-03-05', teams: ['Northern Hawks', 'Marsh Owls'] }), folder);

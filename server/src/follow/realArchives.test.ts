@@ -19,7 +19,7 @@ test.skipIf(!hasSharedData)(
     await cup.importFixtures(sharedData('operator-files/ipl-2026-fixtures-utc.csv'));
 
     const source = await addSource(
-      server.db,
+      server.context,
       cup.id,
       scratchFile('all.zip', zipSync(everything, { level: 0 })),
     );

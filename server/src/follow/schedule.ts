@@ -12,8 +12,9 @@ const FOLLOWED_AFTER_END_MS = 30 * DAY;
 
 /** When a source is due, given whether a match is being played or lacks its result. Infinite once it is all over. */
 export async function nextCheckAt(db: Db, source: Source, now: number): Promise<number> {
-  const { tournamentId, location, checkedAt, busyUntil, failures, format, endAt } = source;
-  if (source.isEndedByOperator || (endAt !== null && endAt + FOLLOWED_AFTER_END_MS < now)) return Infinity;
+  const { tournamentId, location, checkedAt, busyUntil, failures, format, endAt, addedAt } = source;
+  const isLongOver = Math.max(endAt ?? Infinity, addedAt) + FOLLOWED_AFTER_END_MS < now;
+  if (source.isEndedByOperator || isLongOver) return Infinity;
   const latest = await db
     .selectFrom('matches')
     .select(['startAt', 'status'])

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import { decoder } from '@fcl/server/db/decoder';
 import type { SourceRow } from '@fcl/server/db/tables/sources';
@@ -50,7 +51,7 @@ export const selectSources = (db: Db) =>
 
 /** Stores a source. Given again, it takes the new options and is read afresh. */
 export async function addSource(
-  db: Db,
+  { db, clock }: Context,
   tournamentId: string,
   typed: string,
   options: SourceOptions = {},
@@ -63,7 +64,7 @@ export async function addSource(
     .execute();
   if (others.length >= MAX_SOURCES)
     throw new Error(`A tournament can follow ${MAX_SOURCES} sources. Stop one with "fcl follow --stop".`);
-  const fresh = { options: JSON.stringify(optionsSchema.parse(options)), seen: '{}' };
+  const fresh = { options: JSON.stringify(optionsSchema.parse(options)), seen: '{}', addedAt: clock.now() };
   return db
     .insertInto('sources')
     .values({ tournamentId, location, ...fresh })

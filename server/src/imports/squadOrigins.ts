@@ -9,7 +9,12 @@ export function originReader(
 ): { read(cell: string): Origin | undefined; notes: string[] } {
   const values = [...new Set(column.filter(Boolean))];
   const marks = values.map(readOriginMark);
-  const examples = listOf(values.slice(0, 3).map((value) => `"${value}"`));
+  const examples = listOf(
+    values
+      .filter((value) => !readOriginMark(value))
+      .slice(0, 3)
+      .map((value) => `"${value}"`),
+  );
   if (!marks.includes(undefined)) {
     // Many lists mark the overseas players and leave the rest blank.
     const ofBlank = values.length > 0 && !marks.includes('home') ? 'home' : undefined;

@@ -45,7 +45,7 @@ export function addFollowCommand(program: Command): void {
 
 function follow(location: string, options: FollowOptions): Promise<void> {
   return withTournament(options, async (context, tournament) => {
-    const source = await addSource(context.db, tournament.id, location, options);
+    const source = await addSource(context, tournament.id, location, options);
     console.log(`${titleOf(tournament)} follows ${source.location} whenever the server is running.`);
     if (!(await check(context, source)))
       remark('The server will keep trying. To give it up, run this again with --stop.');

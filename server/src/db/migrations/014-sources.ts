@@ -8,6 +8,7 @@ export async function up(db: Kysely<{ tournaments: { kind: string; pastSeasons: 
     .addColumn('location', 'text', required)
     .addColumn('options', 'text', required)
     .addColumn('seen', 'text', required)
+    .addColumn('addedAt', 'bigint', required)
     .addColumn('checkedAt', 'bigint', counter)
     .addColumn('busyUntil', 'bigint', counter)
     .addColumn('succeededAt', 'bigint')

@@ -10,6 +10,7 @@ export interface SourceTables {
     options: string;
     /** JSON: `Seen`. */
     seen: string;
+    addedAt: number;
     checkedAt: Generated<number>;
     /** Until then, the process that began the last check has it. */
     busyUntil: Generated<number>;

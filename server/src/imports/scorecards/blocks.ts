@@ -1,26 +1,30 @@
 import { listOf } from '@fcl/core/text/phrases';
 import type { Grid } from '@fcl/server/imports/sheets/grids';
-import { filledCount, type Header, readHeaders } from '@fcl/server/imports/sheets/headers';
-import { type SheetOptions, type Table, tableUnder } from '@fcl/server/imports/sheets/sheet';
+import { couldBeHeading, filledCount, type Header, readHeaders } from '@fcl/server/imports/sheets/headers';
+import { type SheetOptions, type SheetRow, type Table, tableUnder } from '@fcl/server/imports/sheets/sheet';
 import { type Column, kindOf, LAYOUT } from './layout';
 
 /** What sites put after a card, up to the next one. */
 const AFTER_THE_CARD =
   /^(fall of wickets?|fow|power ?plays?|partnerships?|did not bat|yet to bat|match (info|notes))\b/i;
-const NOT_A_PLAYER = /^(extras|totals?|byes)\b|\b(innings|batting|bowling|won by|match (tied|drawn))\b/i;
+const NOT_A_PLAYER = /^(extras|totals?|byes)\b|\b(innings|won by|match (tied|drawn))\b/i;
+/** A title only where no figure stands beside it, since Bowling is also a surname. */
+const CARD_TITLE = /\b(batting|bowling)\b/i;
+const SUPER_OVER = /^(?!.*\bwon\b).*\bsuper over\b/i;
+const TITLE_ROWS = 4;
 const RESULT = /\bwon by\b|\bmatch (tied|drawn)\b/i;
 
 /** One card of a scorecard, under a header of its own. */
 export interface Block extends Table<Column> {
   kind: ReturnType<typeof kindOf>;
-  sheetName?: string;
+  /** The match that its sheet's name, or a title above it, gives. */
+  match?: string;
   /** Nothing follows its last row, so that row may be half written. */
   endsFile: boolean;
 }
 
-/** "match-12", "Match 12 bowling" or "12". */
-export const matchNamedBy = (name = '') =>
-  /^(?:(?:match|game)[ _#-]*0*(\d+)(?!\d)|0*(\d+)$)/i.exec(name)?.slice(1).join('');
+/** "match-12" or "Match 12 bowling". */
+export const matchNamedBy = (name = '') => /^(?:match|game)[ _#-]*0*(\d+)/i.exec(name)?.[1];
 
 const firstCell = (row: string[]) => row.find(Boolean) ?? '';
 const kindOfHeader = ({ places }: Header<Column>) => kindOf((column) => places.has(column));
@@ -36,10 +40,20 @@ export async function readBlocks(path: string, { column }: SheetOptions) {
       ? [`Did not read the sheet ${listOf(unread)}. Name one such as "Match 12" to have it read.`]
       : [];
 
+  let isSuperOver = false;
   const blocks = headers.flatMap((header, index): Block | [] => {
     const { grid, start } = header;
-    const above = grid.rows.slice(Math.max(0, start - 3), start).findLast((row) => row.some(Boolean));
-    if (/super over/i.test(String(above))) {
+    const previous = headers[index - 1]?.grid === grid ? headers[index - 1] : undefined;
+    const titles = grid.rows
+      .slice(Math.max(previous?.end ?? 0, start - TITLE_ROWS), start)
+      .filter(couldBeHeading)
+      .map(firstCell);
+    const match = [...titles, grid.sheetName].map(matchNamedBy).find(Boolean);
+    // Only the first of a super over's cards has the title.
+    isSuperOver =
+      titles.some((title) => SUPER_OVER.test(title)) ||
+      (isSuperOver && previous !== undefined && !titles.some(matchNamedBy));
+    if (isSuperOver) {
       notes.push(`Passed over the super over at row ${start + 1}, which counts for nothing.`);
       return [];
     }
@@ -54,9 +68,9 @@ export async function readBlocks(path: string, { column }: SheetOptions) {
       );
     return {
       ...table,
-      rows: rows.filter(({ cells, all }) => !NOT_A_PLAYER.test(cells.name || firstCell(all))),
+      rows: rows.filter(couldBePlayer),
       kind: kindOfHeader(header),
-      sheetName: grid.sheetName,
+      match,
       endsFile: next === undefined && cut < 0,
     };
   });
@@ -64,14 +78,15 @@ export async function readBlocks(path: string, { column }: SheetOptions) {
   return { blocks, notes, result: result && firstCell(result) };
 }
 
+function couldBePlayer({ cells, all }: SheetRow<Column>): boolean {
+  const name = cells.name || firstCell(all);
+  return !NOT_A_PLAYER.test(name) && !(CARD_TITLE.test(name) && couldBeHeading(all));
+}
+
 /** The first sheet, any named for a match or an innings, and any that adds a kind of card. Others may be summaries. */
 function isWanted(grid: Grid, all: Header<Column>[]): boolean {
-  const earlier = all
-    .slice(
-      0,
-      all.findIndex((header) => header.grid === grid),
-    )
-    .map(kindOfHeader);
+  const first = all.findIndex((header) => header.grid === grid);
+  const earlier = all.slice(0, first).map(kindOfHeader);
   const isNew = (kind: Block['kind']) =>
     !earlier.includes(kind) && (kind === 'fielding' || (kind !== 'both' && !earlier.includes('both')));
   return (

@@ -1,6 +1,6 @@
 import { FIGURE_NAMES } from '@fcl/core/cricket/figures';
 import type { Layout, Places, PlacesOf } from '@fcl/server/imports/sheets/columns';
-import { PLAYER_HEADINGS } from '@fcl/server/imports/squadFile';
+import { PLAYER_HEADINGS } from '@fcl/server/imports/squadLayout';
 
 const BATTER = '(bat|batter|batters|batsman|batsmen|batswoman|striker)(name)?|batting';
 const BOWLER = '(bowl|bowlers?)(name)?|bowling';

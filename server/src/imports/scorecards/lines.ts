@@ -4,7 +4,7 @@ import { oversToBalls } from '@fcl/core/scorecard/countFigures';
 import { fieldersIn, isShortFor } from '@fcl/core/scorecard/dismissals';
 import { lettersOf } from '@fcl/core/text/words';
 import { at } from '@fcl/server/errorMessages';
-import { NAME_MARKS } from '@fcl/server/imports/squadFile';
+import { NAME_MARKS } from '@fcl/server/imports/squadLayout';
 import { countReader } from '@fcl/server/imports/values';
 import type { Block } from './blocks';
 import type { Column } from './layout';

@@ -4,7 +4,7 @@ import { MAX_INNINGS, MAX_LINES, type Scorecard, type ScorecardLine } from '@fcl
 import type { CardScope } from '@fcl/core/scorecard/completeLines';
 import { lettersOf } from '@fcl/core/text/words';
 import { Faults } from '@fcl/server/errorMessages';
-import { filledCount } from '@fcl/server/imports/sheets/headers';
+import { couldBeHeading, filledCount } from '@fcl/server/imports/sheets/headers';
 import type { SheetOptions, SheetRow } from '@fcl/server/imports/sheets/sheet';
 import { type Block, matchNamedBy, readBlocks } from './blocks';
 import type { Column } from './layout';
@@ -42,11 +42,14 @@ export async function readScorecardFile(path: string, options: ScorecardOptions 
   const { blocks, notes, result } = await readBlocks(path, options);
   const cards = new Map<string, Card>();
   const faults = new Faults();
-  let match = options.match ?? matchNamedBy(parse(path).name) ?? '';
+  const { name } = parse(path);
+  let match = options.match ?? matchNamedBy(name) ?? /^0*(\d+)$/.exec(name)?.[1] ?? '';
+  // A lone title may be left over from the file that this one was copied from.
+  const goesByTitles = !match || new Set(blocks.flatMap((block) => block.match ?? [])).size > 1;
   for (const block of blocks) {
-    match = matchNamedBy(block.sheetName) ?? match;
+    if (goesByTitles) match = block.match ?? match;
     for (const row of block.rows) {
-      const cell = row.cells.match.replace(/[.,]0+$|(?<=^\d+)(st|nd|rd|th)( match)?$|^'/i, '');
+      const cell = row.cells.match.replace(/[.,]0+$|(?<=^\d+)(st|nd|rd|th)( match)?$|^'|^0+(?=\d+$)/i, '');
       match = matchNamedBy(cell) ?? (cell || match);
       const card = cards.get(match) ?? { blocks: [], lines: [], dismissals: new Map() };
       cards.set(match, card);
@@ -74,7 +77,7 @@ function addRow(card: Card, block: Block, row: SheetRow<Column>): void {
   const status = row.cells.status ? readStatus(row.cells.status) : undefined;
   if (!card.status || card.status === 'live') card.status = status ?? card.status;
   // A title, or a line of commentary under a dismissal.
-  if (filledCount(row.all) === 1) return;
+  if (filledCount(row.all) === 1 && couldBeHeading(row.all)) return;
   if (!card.blocks.includes(block)) card.blocks.push(block);
   // The second batting card is the second innings, and so is the second bowling card.
   const turn = block.kind === 'both' ? 1 : card.blocks.filter(({ kind }) => kind === block.kind).length;

@@ -48,7 +48,9 @@ Meg Stone,4,1,9,1,2.25,17,1,0,0,0
 
 Super Over
 BATTING,,R,B,M,4s,6s,SR
-Asha Rao,not out,6,1,1,0,1,600`);
+Asha Rao,not out,6,1,1,0,1,600
+BOWLING,O,M,R,W,ECON,0s,4s,6s,WD,NB
+Tara Quill,0.1,0,6,0,36,0,0,1,0,0`);
   expect(lines).toEqual(MATCH);
   expect(readings[1]).toContain('"R" as runs conceded');
   expect(readings[1]).toContain('Ignored "M", "ECON", "4s", "6s", "WD" and "NB".');
@@ -110,6 +112,7 @@ test.each([
     'BOWLING,B,0s,R,W,RPB\nMeg,20,8,25,1,1.25',
     '1 Meg wickets=1 ballsBowled=20 runsConceded=25 dotBalls=8',
   ],
+  ['with a player called Bowling', 'Player,Runs\nKate Bowling,7', '1 Kate Bowling runs=7'],
   ['with no overs', 'Player,Runs,Wickets\nMeg,30,1', '1 Meg runs=30 wickets=1'],
   ['with dots faced', 'batsmanName,runs,balls,dots\nMeg,30*,20,6', '1 Meg runs=30 ballsFaced=20'],
   [
@@ -119,6 +122,19 @@ test.each([
   ],
 ])('a card %s is read by where each heading stands', async (_, content, line) => {
   expect((await read(content)).lines).toEqual([line]);
+});
+
+test("titles divide a file into matches, but a lone one does not overrule the file's name", async () => {
+  const card = (match) => `Match ${match}: Hawks v Vipers\n\nBatter,R\nMeg,${match}\n\n`;
+  const runsByMatch = async (content) =>
+    [...(await readScorecardFile(scratchFile('match-7.csv', content))).scorecards].map(
+      ([match, { lines }]) => [match, ...lines.map(({ runs }) => runs)],
+    );
+  expect(await runsByMatch(card(1) + card(2))).toEqual([
+    ['1', 1],
+    ['2', 2],
+  ]);
+  expect(await runsByMatch(card(1))).toEqual([['7', 1]]);
 });
 
 test('--column settles a heading, and a slip in it is refused', async () => {

@@ -74,6 +74,15 @@ function chosenPlace(headings: Heading[], choice: string): number {
   return places.find((place) => place >= 0) ?? -1;
 }
 
+const anySpelling = ({ headings }: Pick<Layout<string>, 'headings'>) =>
+  Object.values(headings).flat().join('|');
+
+/** Tells whether a cell is one of the usual headings, or one that the operator named. */
+export function headingTest<Column extends string>(layout: Layout<Column>, choices: Map<Column, string>) {
+  const spelling = [anySpelling(layout), ...[...choices.values()].map(keyOf)].filter(Boolean).join('|');
+  return (cell: string) => fits(keyOf(withoutNote(cell)), spelling);
+}
+
 export function placeColumns<Column extends string>(
   headings: Heading[],
   layout: Layout<Column>,
@@ -81,7 +90,7 @@ export function placeColumns<Column extends string>(
 ): Places<Column> {
   const entries = Object.entries(layout.headings) as [Column, string[]][];
   const chosen = [...choices].map(([column, choice]) => [column, chosenPlace(headings, choice)] as const);
-  const anyKnown = entries.flatMap(([, spellings]) => spellings).join('|');
+  const anyKnown = anySpelling(layout);
   // "Runs (conceded)" is known in full, so it is not also "Runs".
   const keys = headings.map(({ readings }, place) => {
     const column = chosen.find(([, at]) => at === place)?.[0];

@@ -3,6 +3,7 @@ import {
   type ColumnChoices,
   type Heading,
   headingOf,
+  headingTest,
   type Layout,
   placeColumns,
   type Places,
@@ -12,6 +13,7 @@ import { type Grid, MAX_ROWS, readGrids } from './grids';
 
 const MAX_TITLE_ROWS = 30;
 const MAX_COLUMNS = 702;
+const TELLING_CELLS = 12;
 const NUMBER = /^\d+([.,]\d+)?$/;
 
 export interface Header<Column> {
@@ -39,6 +41,7 @@ export async function readHeaders<Column extends string>(
   { column, isStacked }: { column?: ColumnChoices; isStacked?: boolean },
 ): Promise<[Header<Column>, ...Header<Column>[]]> {
   const choices = resolveChoices(layout, column);
+  const isKnown = headingTest(layout, choices);
   const headerAt = headerReader(layout, choices);
   const firsts = (await readGrids(path))
     .flatMap((grid) => {
@@ -65,7 +68,7 @@ export async function readHeaders<Column extends string>(
   const sheets = firsts.filter(
     (first) => first === best || (first.grid.sheetName && first.missing.length === 0),
   );
-  const headers = isStacked ? sheets.flatMap((first) => stackedUnder(first, headerAt)) : sheets;
+  const headers = isStacked ? sheets.flatMap((first) => stackedUnder(first, headerAt, isKnown)) : sheets;
   for (const [name, heading] of choices)
     if (heading && !headers.some(({ places }) => places.has(name)))
       throw new Error(`${path} has no column headed "${heading}". ${textOf(best)}`);
@@ -75,17 +78,20 @@ export async function readHeaders<Column extends string>(
 function stackedUnder<Column>(
   first: Header<Column>,
   headerAt: (grid: Grid, index: number) => Header<Column>,
+  isKnown: (cell: string) => boolean,
 ) {
   const headers = [first];
   for (const [index, row] of first.grid.rows.entries()) {
     if (index < (headers.at(-1) ?? first).end || !couldBeHeading(row) || filledCount(row) < 2) continue;
+    // Reading a whole row as a header is dear, so its first cells must promise one.
+    if (!row.slice(0, TELLING_CELLS).some(isKnown)) continue;
     const header = headerAt(first.grid, index);
     if (header.missing.length === 0) headers.push(header);
   }
   return headers;
 }
 
-const couldBeHeading = (row: string[]) => row.some(Boolean) && !row.some((cell) => NUMBER.test(cell));
+export const couldBeHeading = (row: string[]) => row.some(Boolean) && !row.some((cell) => NUMBER.test(cell));
 
 /** Reads a row as a header, together with the row under it if the two say more than either alone. */
 function headerReader<Column extends string>(layout: Layout<Column>, choices: Map<Column, string>) {
