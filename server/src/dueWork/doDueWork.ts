@@ -8,6 +8,7 @@ import { loadPeriods } from '@fcl/server/leagues/periods';
 import { selectWaitingWins } from '@fcl/server/market/claims';
 import { AGREED, loadTrades } from '@fcl/server/market/trades';
 import { loadBookedRunAt } from '@fcl/server/market/waiverRuns';
+import { endLeagueIfDue } from '@fcl/server/phases/endLeagues';
 import { lockedPlayerIds } from '@fcl/server/rosters/locks';
 import { loadResults } from '@fcl/server/tournaments/results';
 import { type Notice, tradeChange } from '@fcl/server/trades/changeTrades';
@@ -30,11 +31,25 @@ export async function doDueWork(context: Context, leagueId: string, stretch: Str
   const topics = new Set<LeagueTopic>();
   await context.db.transaction().execute(async (tx) => {
     const league = await lockLeague(tx, leagueId, { isSecret: true });
-    const doneAt = await workThrough(tx, league, stretch, { notices, topics });
-    if (doneAt !== null) await updateLeague(tx, leagueId, { changedAt: doneAt, version: league.version + 1 });
+    const endsAt = await loadEndsAt(tx, league);
+    // What is still open when the league ends is cancelled.
+    const until = Math.min(stretch.until, endsAt);
+    const doneAt = await workThrough(tx, league, { ...stretch, until }, { notices, topics });
+    if (endsAt <= stretch.now && (await endLeagueIfDue(tx, league, stretch.now))) topics.add('league');
+    if (topics.size > 0)
+      await updateLeague(tx, leagueId, {
+        changedAt: doneAt ?? league.changedAt,
+        version: league.version + 1,
+      });
   });
   if (topics.size > 0) context.bus.publish('leagueChanged', { leagueId, topics: [...topics, 'activity'] });
   for (const { userId, title, body } of notices) context.notifier.notify(userId, title, body);
+}
+
+async function loadEndsAt(tx: Db, league: League): Promise<number> {
+  const { matches, closesAt } = await loadResults(tx, league.tournamentId);
+  const periods = await loadPeriods(tx, league.id);
+  return Math.min(lastPeriodSettlesAt({ ...league, periods }, matches), closesAt ?? Infinity);
 }
 
 async function loadOpenMoves(tx: Db, league: League) {
@@ -55,19 +70,18 @@ async function workThrough(
   { now, until }: Stretch,
   { notices, topics }: { notices: Notice[]; topics: Set<LeagueTopic> },
 ): Promise<number | null> {
-  const { matches, format, closesAt } = await loadResults(tx, league.tournamentId);
-  const settlesAt = lastPeriodSettlesAt({ ...league, periods: await loadPeriods(tx, league.id) }, matches);
-  // What is still open when the league ends is cancelled.
-  const lastDueAt = Math.min(until, settlesAt, closesAt ?? Infinity);
+  const { matches, format } = await loadResults(tx, league.tournamentId);
   // Nothing is dated before the league's latest change, even if its match has since been moved earlier.
   const firstDueAt = Math.min(league.changedAt, now);
+  // The moments at which a waiting move might go through.
   let chances = [firstDueAt, ...lockEnds(matches, format).filter((end) => end > firstDueAt)];
   let doneAt: number | null = null;
 
   for (;;) {
     const { trades, runAt, isWaitingOnLock, nextAt } = await loadOpenMoves(tx, league);
-    const dueAt = Math.max(firstDueAt, Math.min(nextAt, (isWaitingOnLock && chances[0]) || Infinity));
-    if (dueAt > lastDueAt || dueAt === Infinity) return doneAt;
+    const nextChance = isWaitingOnLock ? chances[0] : undefined;
+    const dueAt = Math.max(firstDueAt, Math.min(nextAt, nextChance ?? Infinity));
+    if (dueAt > until || dueAt === Infinity) return doneAt;
     chances = chances.filter((chance) => chance > dueAt);
 
     const at = Math.min(dueAt, now);

@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE } from '@fcl/core/time';
 import { deleteAccount } from '@fcl/server/accounts/deleteAccount';
 import { playNow } from '@fcl/server/practice/playNow';
 import { readLeague } from '@fcl/server/testing/leagues';
-import { setUpMarket } from '@fcl/server/testing/market';
+import { override, setUpMarket } from '@fcl/server/testing/market';
 import { batted, pointsBySlot } from '@fcl/server/testing/seasons';
 import { test } from '@fcl/server/testing/serverTest';
 import { TEST_START } from '@fcl/server/testing/testServer';
@@ -107,6 +107,16 @@ test('a review that would have ended after the league did is cancelled, as when 
     'cancelled',
     'ended',
   ]);
+});
+
+test('a league that ended in downtime takes no override on waking', async ({ server }) => {
+  const periods = [{ startAt: TEST_START, endAt: MIDNIGHT }];
+  const { league, matches, wanted, sleepUntil } = await setUp(server, [1, 200], { periods });
+  sleepUntil(4);
+  await playMatch(server, matches[0].id, [batted(wanted, 1)]);
+  const trade = await league.agree(...league.managers.slice(2));
+  sleepUntil(20);
+  await expect(override(league.commissioner, trade, 'approve')).rejects.toMatchObject({ code: 'reviewOver' });
 });
 
 test('a match moved into the past dates no signing before its bid', async ({ server }) => {

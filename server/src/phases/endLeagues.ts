@@ -25,7 +25,7 @@ export function endLeaguesChore(context: Context): () => Promise<void> {
     nextSweepAt = now + SWEEP_EVERY_MS;
     await forEachLeague(await leaguesOutOfTime(context.db, now), async (leagueId) => {
       if (await isDueToEnd(context.db, await loadLeague(context.db, leagueId), now))
-        await endLeague(context, leagueId);
+        await changeLeague(context, leagueId, endLeagueIfDue);
     });
   };
 }
@@ -68,14 +68,15 @@ async function isDueToEnd(db: Db, league: League, now: number): Promise<boolean>
   return shouldEndLeague(league.phase, await loadSeason(db, league), matches, { now, isOver: hasEnded });
 }
 
-function endLeague(context: Context, leagueId: string): Promise<void> {
-  return changeLeague(context, leagueId, async (tx, league, now) => {
-    // A final that has just been postponed may yet lengthen the schedule.
-    await catchUpWithFixtures(tx, league, (await loadResults(tx, league.tournamentId)).matches, now);
-    if (!(await isDueToEnd(tx, league, now))) return;
-    await updateLeague(tx, leagueId, { phase: 'ended' });
-    await closeMarket(tx, leagueId, now);
-    const winnerIds = winnerIdsOf(await loadStandings(tx, league, now));
-    await recordSeasonActivity(tx, leagueId, now, { kind: 'ended', winnerIds });
-  });
+/** Says whether it ended the league. */
+export async function endLeagueIfDue(tx: Db, league: League, now: number): Promise<boolean> {
+  const leagueId = league.id;
+  // A final that has just been postponed may yet lengthen the schedule.
+  await catchUpWithFixtures(tx, league, (await loadResults(tx, league.tournamentId)).matches, now);
+  if (!(await isDueToEnd(tx, league, now))) return false;
+  await updateLeague(tx, leagueId, { phase: 'ended' });
+  await closeMarket(tx, leagueId, now);
+  const winnerIds = winnerIdsOf(await loadStandings(tx, league, now));
+  await recordSeasonActivity(tx, leagueId, now, { kind: 'ended', winnerIds });
+  return true;
 }
