@@ -1,3 +1,4 @@
+import { addPlayer } from '@fcl/server/operator/playerEdits';
 import { setUpDraft, setUpLobby } from '@fcl/server/testing/drafts';
 import { practiceCup } from '@fcl/server/testing/tournaments';
 import { dock, hero, openPlayer, roomPath, showPanel, test } from '../draft/room';
@@ -127,4 +128,40 @@ test('the rest of a draft is finished at once, and one sale is then corrected fr
   await tap(page, 'Save the correction');
   await draft.socket(2).until(({ state }) => state.picks[0].price === 12);
   expect(draft.socket(2).state).toMatchObject({ status: 'done', picks: { length: 20 } });
+});
+
+test('a called snake draft takes a name and Enter for each pick, and two picks are swapped on the board', async ({ server, open }) => {
+  const draft = await calledDraft(server, { rules: { rosterSize: 5, starters: 4 } });
+  const page = await open(draft.manager(1), roomPath(draft));
+  const [first, second] = draft.pool.players;
+  await tap(page, 'Record a pick');
+  for (const [{ name }, team] of [[first, 'Cover Drives'], [second, 'Night Watchmen']]) {
+    await sees(page, `Pick for ${team}`);
+    await expect(button(page, 'Record')).toHaveAttribute('aria-busy', 'false');
+    await box(page, 'Player').fill(name);
+    await page.keyboard.press('Enter');
+  }
+  await sees(page, 'Pick for Silly Points');
+  await tap(page, 'Close');
+
+  await tap(await showPanel(page, 'Board'), new RegExp(`^${first.name}`));
+  await tap(page, 'Change the player');
+  await box(page, 'Player').fill(second.name);
+  await tap(sheet(page), new RegExp(second.name));
+  await sees(page, `Pick 1: ${second.name} to Cover Drives. Pick 2: ${first.name} to Night Watchmen.`);
+  await capture(page, 'correct-swap');
+  await tap(page, 'Save the correction');
+  await draft.socket(2).until(({ state }) => state.picks[0]?.playerId === second.id);
+  expect(draft.socket(2).state.picks[1].playerId).toBe(first.id);
+});
+
+test('a player whom the operator adds mid-draft is announced, and can be drafted', async ({ server, open }) => {
+  const draft = await setUpDraft(server);
+  const page = await open(draft.manager(1), roomPath(draft));
+  await sees(page, 'Your pick');
+  const { id, realTeams } = await practiceCup(server);
+  await addPlayer(server.context, id, { name: 'Late Comer', team: realTeams[0].name });
+  await expect(await showPanel(page, 'History')).toContainText('New in the pool: Late Comer.');
+  await tap(await openPlayer(page, { name: 'Late Comer' }), 'Draft Late Comer');
+  await picksReach(draft, 1);
 });

@@ -113,3 +113,12 @@ describe('an outage', () => {
     expect(table.state.pause).toEqual({ reason: 'commissioner', remainingMs: 40_000, resumeAt: null });
   });
 });
+
+test('new clocks never replace ones that were set meanwhile on another device', () => {
+  const table = snake();
+  const seen = { pickSeconds: 60, bidSeconds: 15, rtmSeconds: 10 };
+  const set = (pickSeconds) => table.attempt('A', 'setClocks', { clocks: { ...seen, pickSeconds }, seen });
+  table.send('A', 'pause');
+  set(90);
+  expect(set(120)).toEqual({ code: 'changedElsewhere', message: 'The pace was changed elsewhere: 90 s a turn.' });
+});

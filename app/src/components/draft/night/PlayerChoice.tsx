@@ -12,12 +12,14 @@ const MOST_SHOWN = 4;
 interface Props {
   playerId: string | undefined;
   onChange: (playerId: string | undefined) => void;
+  /** In place of choosing him, where he is all that there is to fill in. */
+  onEnter?: (playerId: string) => void;
   /** Also offers those who are on a team, for a swap. */
   offersDrafted?: boolean;
 }
 
 /** The chosen player, or a search in which Enter takes the first that it finds. */
-export function PlayerChoice({ playerId, onChange, offersDrafted }: Props) {
+export function PlayerChoice({ playerId, onChange, onEnter, offersDrafted }: Props) {
   const { pool, realTeams, franchise, teamName } = useRoom();
   const holdings = useHoldings();
   const [search, setSearch] = useState('');
@@ -37,10 +39,9 @@ export function PlayerChoice({ playerId, onChange, offersDrafted }: Props) {
 
   const offered = pool.players.filter(({ id }) => offersDrafted || !holdings.has(id));
   const found = filterPlayers(offered, realTeams, { ...NO_FILTER, search }).slice(0, MOST_SHOWN);
-  function choose(id: string | undefined) {
-    if (!id) return;
+  function choose(id: string, take: (playerId: string) => void = onChange) {
     setSearch('');
-    onChange(id);
+    take(id);
   }
   return (
     <Column gap={0}>
@@ -54,7 +55,7 @@ export function PlayerChoice({ playerId, onChange, offersDrafted }: Props) {
         value={search}
         error={found.length === 0 ? 'Nobody left has that name.' : undefined}
         onChangeText={setSearch}
-        onSubmitEditing={() => search.trim() && choose(found[0]?.id)}
+        onSubmitEditing={() => search.trim() && found[0] && choose(found[0].id, onEnter)}
       />
       {found.map((player) => {
         const holding = holdings.get(player.id);

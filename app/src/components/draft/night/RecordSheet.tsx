@@ -24,13 +24,14 @@ export function RecordSheet({ playerId }: { playerId?: string }) {
     if (!turnTeamId) closeSheet();
   }, [turnTeamId, closeSheet]);
 
-  const sale = saleIn(isAuction ? form : { ...form, teamId: turnTeamId ?? undefined }, isAuction);
+  const saleFrom = (filled: SaleForm) => saleIn(isAuction ? filled : { ...filled, teamId: turnTeamId ?? undefined }, isAuction);
+  const sale = saleFrom(form);
   const refusal = useDraft((draft) =>
     sale && !isSending ? refusalOf(draft, room, { type: 'record', turn, sale }) : null,
   );
 
-  async function record() {
-    if (!sale || refusal || isSending || !(await send({ type: 'record', turn, sale }))) return;
+  async function record(made = sale) {
+    if (!made || refusal || isSending || !(await send({ type: 'record', turn, sale: made }))) return;
     setForm(EMPTY);
     filterPool({ search: '' });
     if (playerId) closeSheet();
@@ -49,14 +50,14 @@ export function RecordSheet({ playerId }: { playerId?: string }) {
         means={`record ${turn}`}
         busy={isSending}
         disabled={!sale || !!refusal}
-        onPress={record}
+        onPress={() => record()}
       />
     </>
   );
   return (
     <RoomSheet title={isAuction ? 'Record a sale' : `Pick for ${teamName(turnTeamId)}`} footer={footer}>
-      <PlayerChoice playerId={form.playerId} onChange={(id) => change({ playerId: id, viaRtm: false })} />
-      {isAuction && form.playerId && <SaleFields leadsOn form={form} onChange={change} onSubmit={record} />}
+      <PlayerChoice onEnter={isAuction ? undefined : (id) => record(saleFrom({ ...form, playerId: id }))} playerId={form.playerId} onChange={(id) => change({ playerId: id, viaRtm: false })} />
+      {isAuction && form.playerId && <SaleFields leadsOn form={form} onChange={change} onSubmit={() => record()} />}
     </RoomSheet>
   );
 }
