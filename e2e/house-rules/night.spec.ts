@@ -130,12 +130,18 @@ test('the rest of a draft is finished at once, and one sale is then corrected fr
   expect(draft.socket(2).state).toMatchObject({ status: 'done', picks: { length: 20 } });
 });
 
-test('a called snake draft takes a name and Enter for each pick, and two picks are swapped on the board', async ({ server, open }) => {
+test('a called snake draft takes a name and Enter for each pick, and two picks are swapped on the board', async ({
+  server,
+  open,
+}) => {
   const draft = await calledDraft(server, { rules: { rosterSize: 5, starters: 4 } });
   const page = await open(draft.manager(1), roomPath(draft));
   const [first, second] = draft.pool.players;
   await tap(page, 'Record a pick');
-  for (const [{ name }, team] of [[first, 'Cover Drives'], [second, 'Night Watchmen']]) {
+  for (const [{ name }, team] of [
+    [first, 'Cover Drives'],
+    [second, 'Night Watchmen'],
+  ]) {
     await sees(page, `Pick for ${team}`);
     await expect(button(page, 'Record')).toHaveAttribute('aria-busy', 'false');
     await box(page, 'Player').fill(name);
@@ -155,7 +161,10 @@ test('a called snake draft takes a name and Enter for each pick, and two picks a
   expect(draft.socket(2).state.picks[1].playerId).toBe(first.id);
 });
 
-test('a player whom the operator adds mid-draft is announced, and can be drafted', async ({ server, open }) => {
+test('a player whom the operator adds mid-draft is announced, and can be drafted', async ({
+  server,
+  open,
+}) => {
   const draft = await setUpDraft(server);
   const page = await open(draft.manager(1), roomPath(draft));
   await sees(page, 'Your pick');

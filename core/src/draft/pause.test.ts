@@ -120,5 +120,8 @@ test('new clocks never replace ones that were set meanwhile on another device', 
   const set = (pickSeconds) => table.attempt('A', 'setClocks', { clocks: { ...seen, pickSeconds }, seen });
   table.send('A', 'pause');
   set(90);
-  expect(set(120)).toEqual({ code: 'changedElsewhere', message: 'The pace was changed elsewhere: 90 s a turn.' });
+  expect(set(120)).toEqual({
+    code: 'changedElsewhere',
+    message: 'The pace was changed elsewhere: 90 s a turn.',
+  });
 });

@@ -24,7 +24,8 @@ export function RecordSheet({ playerId }: { playerId?: string }) {
     if (!turnTeamId) closeSheet();
   }, [turnTeamId, closeSheet]);
 
-  const saleFrom = (filled: SaleForm) => saleIn(isAuction ? filled : { ...filled, teamId: turnTeamId ?? undefined }, isAuction);
+  const saleFrom = (filled: SaleForm) =>
+    saleIn(isAuction ? filled : { ...filled, teamId: turnTeamId ?? undefined }, isAuction);
   const sale = saleFrom(form);
   const refusal = useDraft((draft) =>
     sale && !isSending ? refusalOf(draft, room, { type: 'record', turn, sale }) : null,
@@ -56,8 +57,14 @@ export function RecordSheet({ playerId }: { playerId?: string }) {
   );
   return (
     <RoomSheet title={isAuction ? 'Record a sale' : `Pick for ${teamName(turnTeamId)}`} footer={footer}>
-      <PlayerChoice onEnter={isAuction ? undefined : (id) => record(saleFrom({ ...form, playerId: id }))} playerId={form.playerId} onChange={(id) => change({ playerId: id, viaRtm: false })} />
-      {isAuction && form.playerId && <SaleFields leadsOn form={form} onChange={change} onSubmit={() => record()} />}
+      <PlayerChoice
+        onEnter={isAuction ? undefined : (id) => record(saleFrom({ ...form, playerId: id }))}
+        playerId={form.playerId}
+        onChange={(id) => change({ playerId: id, viaRtm: false })}
+      />
+      {isAuction && form.playerId && (
+        <SaleFields leadsOn form={form} onChange={change} onSubmit={() => record()} />
+      )}
     </RoomSheet>
   );
 }
