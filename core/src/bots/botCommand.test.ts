@@ -4,6 +4,7 @@ import { indexPool } from '@fcl/core/draft/room';
 import { player, rankedPool } from '@fcl/core/draft/testing/pools';
 import { auction, openLot, snake } from '@fcl/core/draft/testing/table';
 import { tally } from '@fcl/core/rosters/squadRules/tally';
+import { squadRules } from '@fcl/core/rosters/testing/squads';
 import { meanOf } from '@fcl/core/statistics';
 import { expect, test } from 'vitest';
 import { temperamentOf } from './temperament';
@@ -97,4 +98,13 @@ test("a rival's instructions make no difference to a bot", () => {
   instructed.instruct('A', { queue: ['p1', 'p2', 'p3'], ceilings: { p50: 900 } });
   for (const table of [plain, instructed]) while (table.state.picks.length < 3) table.step();
   expect(instructed.state.picks).toEqual(plain.state.picks);
+});
+
+test('a bot takes the keeper that it needs before its rivals have had them all', () => {
+  const pool = indexPool(
+    rankedPool(40).players.map((each, index) => ({ ...each, role: index >= 4 && index < 8 ? 'wk' : 'bat' })),
+  );
+  const table = snake({ bots: 'A', pool, squadRules: squadRules({ wk: [1] }) });
+  table.step();
+  expect(pool.byId.get(table.lastPick.playerId).role).toBe('wk');
 });

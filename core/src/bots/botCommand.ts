@@ -1,6 +1,5 @@
 import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
 import { finalRaise } from '@fcl/core/draft/answerRtm';
-import { legalPlayers } from '@fcl/core/draft/eligibility';
 import { turnCommand } from '@fcl/core/draft/expire';
 import { rtmHolders } from '@fcl/core/draft/hammer';
 import { leastBid } from '@fcl/core/draft/raises';
@@ -8,6 +7,7 @@ import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import type { Lot, RtmWindow } from '@fcl/core/protocol/draftState';
 import { shortlist } from './appraise';
 import type { Bot } from './bot';
+import { choosePlayer } from './choosePlayer';
 import { priceLimits } from './priceLimits';
 
 // These keep a bidding war short: the least share of the price, and of the way to its limit, that a bot raises by.
@@ -50,10 +50,7 @@ function answerWindow(bot: Bot, lot: Lot, { stage, price }: RtmWindow, limit: nu
 /** What a bot does when the room is waiting for it. */
 export function botCommand(bot: Bot): DraftCommand {
   const { lot } = bot.state;
-  if (!lot) {
-    const player = shortlist(bot)[0]?.player ?? legalPlayers(bot.state, bot.pool, bot.team.id)[0];
-    return turnCommand(bot.state, player?.id ?? '');
-  }
+  if (!lot) return turnCommand(bot.state, choosePlayer(bot)?.id ?? '');
   const limit = priceLimits(bot)(lot.playerId);
   return lot.rtm ? answerWindow(bot, lot, lot.rtm, limit) : bidOrPass(bot, lot, limit);
 }

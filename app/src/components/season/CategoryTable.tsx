@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { categoryColumn, formatStanding } from '@/format/scoring';
 import { useIsWide } from '@/hooks/useIsWide';
 import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
+import { describeWeights } from '@fcl/core/protocol/rules/scoringRules';
 import type { PeriodTable } from '@fcl/core/protocol/scoring';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -23,6 +24,7 @@ export function CategoryTable({ table }: { table: PeriodTable }) {
   const [opened, setOpened] = useState<{ teamId: string; category: CategoryId }>();
 
   const figures = rankedFigures(table);
+  const weights = describeWeights(league.rules.categoryWeights) || null;
   const figuresFor = (teamId?: string) => figures.filter((figure) => figure.teamId === teamId);
   const openedFigure = figuresFor(opened?.teamId).find(({ category }) => category === opened?.category);
   const widthOf = (category: CategoryId) =>
@@ -66,6 +68,7 @@ export function CategoryTable({ table }: { table: PeriodTable }) {
             }))}
           />
         </Deferred>
+        {weights && <Text variant="detail">Points are multiplied: {weights}.</Text>}
         {figures.some(({ text }) => text.endsWith('*')) && (
           <Text variant="detail">* Too few balls to meet the minimum, so it ranks last.</Text>
         )}

@@ -15,6 +15,9 @@ export type CategoryWeights = z.infer<typeof weightsSchema>;
 export const weightOf = (weights: CategoryWeights, category: CategoryId) => weights[category] ?? 1;
 const weighted = (weights: CategoryWeights) => CATEGORY_IDS.filter((id) => weightOf(weights, id) !== 1);
 
+export const describeWeights = (weights: CategoryWeights) =>
+  listOf(weighted(weights).map((id) => `${CATEGORIES[id].label} ×${weights[id]}`));
+
 function describeCategories(enabled: readonly CategoryId[]): string {
   const off = CATEGORY_IDS.filter((id) => !enabled.includes(id));
   const labels = (ids: readonly CategoryId[]) => listOf(ids.map((id) => CATEGORIES[id].label));
@@ -36,8 +39,7 @@ export const SCORING_RULES = {
     schema: weightsSchema,
     initial: {},
     locksAt: 'draft',
-    word: (weights) =>
-      listOf(weighted(weights).map((id) => `${CATEGORIES[id].label} ×${weights[id]}`)) || 'All equal',
+    word: (weights) => describeWeights(weights) || 'All equal',
     tidy: (weights) => Object.fromEntries(weighted(weights).map((id) => [id, weights[id]])),
   }),
   lineupLock: rule({ label: 'Lineup lock', ...choice(LINEUP_LOCK_LABELS), locksAt: 'firstMatch' }),

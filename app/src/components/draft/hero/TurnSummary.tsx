@@ -110,12 +110,13 @@ function MyNeeds() {
   const team = useMyTeam();
   const standing = useSquadStanding(myTeamId);
   if (!team?.openSpots) return <Strip caption={`${playsFor ? 'Its' : 'Your'} roster is full`} />;
+  const spots = countOf(team.openSpots, 'spot');
   const loyalty = franchise(team.loyalRealTeamId);
   const cards = loyalty && `${countOf(team.rtmLeft, 'RTM card')} for ${loyalty}`;
   return (
     <Strip
       caption={dotted(
-        `${playsFor ? `${teamName(playsFor)} has` : 'You have'} ${countOf(team.openSpots, 'spot')} to fill`,
+        standing ? spots : `${playsFor ? `${teamName(playsFor)} has` : 'You have'} ${spots} to fill`,
         standing,
         cards,
       )}

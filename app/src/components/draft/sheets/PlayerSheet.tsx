@@ -12,19 +12,16 @@ import {
   useSuggestedPrices,
 } from '@/components/draft/selectors';
 import { setQueued, useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
+import { describeHolding } from '@/components/draft/wording';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { playerTraits } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
-import { type Holding, isRetention } from '@fcl/core/draft/availablePlayers';
 import { limitOn } from '@fcl/core/draft/instructions';
 import { countOf } from '@fcl/core/text/phrases';
 import { LimitField } from './LimitField';
 import { RoomSheet } from './RoomSheet';
-
-const describeFate = (holding: Holding, team: string) =>
-  `${isRetention(holding) ? 'Retained' : 'Drafted'} by ${team}${holding.price === null ? '' : ` for ${holding.price}`}`;
 
 export function PlayerSheet({ playerId }: { playerId: string }) {
   const { pool, pastSeasons, franchise, teamOrYou, closeSheet, filterPool } = useRoom();
@@ -43,7 +40,7 @@ export function PlayerSheet({ playerId }: { playerId: string }) {
 
   const { name, realTeamId, rank, past } = player;
   const canPlan = !pick && myTeam.openSpots > 0 && !bars.rules.has(playerId);
-  const fate = pick && describeFate(pick, teamOrYou(pick.teamId, 'you'));
+  const fate = pick && describeHolding(pick, teamOrYou(pick.teamId, 'you'));
   const barredBy = bars.rules.get(playerId);
   const finish = () => {
     closeSheet();

@@ -100,7 +100,7 @@ export function ToolsSheet() {
       )}
       <Tool
         title="Reset the draft"
-        effect={`Undoes ${countOf(picks.length, 'pick')} and returns to the lobby.`}
+        effect={`Undoes ${countOf(picks.length, 'pick')} and returns to the lobby. Clocks and retentions stay.`}
         verb="Reset"
         command={{ type: 'reset', turn }}
         destructive
