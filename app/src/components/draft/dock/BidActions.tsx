@@ -47,7 +47,7 @@ export function BidActions() {
         <Column grow>
           <BidHint lot={lot} turn={turn} />
         </Column>
-        {!playsFor && <StayInButton lot={lot} />}
+        {!playsFor && <StayInButton playerId={lot.playerId} />}
       </Row>
       <AmountControls
         key={turn}

@@ -2,16 +2,19 @@ import { Button } from '@/components/Button';
 import { useRoom } from '@/components/draft/roomContext';
 import { useMyTeam } from '@/components/draft/selectors';
 import { useInstructions } from '@/components/draft/useInstructions';
+import { useDraft } from '@/stores/draft';
 import { mostFor } from '@fcl/core/draft/eligibility';
 import { limitOn } from '@fcl/core/draft/instructions';
-import type { Lot } from '@fcl/core/protocol/draftState';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 /** The first of two touches that set a limit on the open lot. It shows the limit once there is one. */
-export function StayInButton({ lot }: { lot: Lot }) {
+export const StayInButton = memo(function StayInButton({ playerId }: { playerId: string }) {
   const { openSheet } = useRoom();
-  const { playerId, highBid, rtm } = lot;
   const team = useMyTeam();
+  const canStayIn = useDraft(
+    ({ state: { lot } }) => team && lot && !lot.rtm && mostFor(team, lot) > lot.highBid.amount,
+  );
   const limit = limitOn(useInstructions().ceilings, playerId)?.amount;
   return (
     <Button
@@ -20,11 +23,11 @@ export function StayInButton({ lot }: { lot: Lot }) {
       kind="secondary"
       label={limit ? `In up to ${limit}` : 'Stay in…'}
       means={playerId}
-      disabled={!team || rtm !== null || mostFor(team, lot) <= highBid.amount}
+      disabled={!canStayIn}
       onPress={() => openSheet({ name: 'stayIn', playerId })}
       style={styles.button}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ button: { width: 104, paddingHorizontal: 0 } });
