@@ -47,12 +47,12 @@ export function broadcast(connections: Iterable<Connection>, message: ServerMess
   for (const connection of connections) connection.sendEncoded(bytes);
 }
 
-/** Whatever `sendAll` sends to this connection reaches it in one write. */
-export function inOneWrite(connection: Connection | undefined, sendAll: () => void): void {
-  connection?.stream.cork();
+/** Whatever `sendAll` sends to each of these reaches it in one write. */
+export function inOneWrite(connections: readonly Connection[], sendAll: () => void): void {
+  for (const { stream } of connections) stream.cork();
   try {
     sendAll();
   } finally {
-    connection?.stream.uncork();
+    for (const { stream } of connections) stream.uncork();
   }
 }

@@ -44,6 +44,8 @@ export function connectSqlite(file: string): Promise<Db> {
     // WAL mode does not sync each commit by default, and on macOS a plain sync stops at the drive's cache.
     await sql`pragma synchronous = full`.execute(db);
     await sql`pragma fullfsync = on`.execute(db);
+    // A checkpoint holds up every bid behind it, and one of the default 1,000 pages takes nearly three times as long.
+    await sql`pragma wal_autocheckpoint = 200`.execute(db);
     // A deleted account must not linger in free pages.
     await sql`pragma secure_delete = on`.execute(db);
   });

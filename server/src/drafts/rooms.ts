@@ -140,7 +140,7 @@ export class Rooms {
     bus.subscribe('signalsMissed', () => refreshWhere(() => true));
     bus.subscribe('instructionsChanged', ({ draftId, teamId }) => {
       const room = this.byDraftId.get(draftId);
-      refresh(room);
+      room?.post({ type: 'changed', only: 'instructions' });
       room?.audience.sendToTeam(teamId, { type: 'instructionsChanged', draftId });
     });
   }

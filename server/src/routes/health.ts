@@ -11,7 +11,7 @@ import { Refused } from '@fcl/server/refused';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 
-/** SQLite's log alone grows to 4 MB between checkpoints. */
+/** With less, a small write may pass where the next real one would not. */
 const LEAST_FREE_BYTES = 8 * 1024 * 1024;
 
 const getHealth = endpoint({

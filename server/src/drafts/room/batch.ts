@@ -25,6 +25,11 @@ export class Batch {
     this.state = room.state;
   }
 
+  /** Whether it changes nothing beyond the log but someone's instructions. */
+  get isPrivate(): boolean {
+    return this.consequences?.activity.length === 0;
+  }
+
   /** Takes submissions from the front for as long as they can share a commit. */
   take(submissions: readonly Posted<'command'>[]): this {
     for (const submission of submissions) if (this.consequences || !this.takeOne(submission)) break;

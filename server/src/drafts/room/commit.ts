@@ -16,7 +16,9 @@ export async function commit(room: Room, decided: Batch | Preparation): Promise<
   const { batch, row } = await store(room, decided);
   if (row && room.audience.elsewhere.size > 0) others.tellAppended(row);
   const events = room.history.add(batch.entries, batch.state);
-  inOneWrite(batch.answers[0]?.submission.connection, () => {
+  const sender = batch.answers[0]?.submission.connection;
+  const hearingSeveral = events.length > 1 ? [...room.audience.teamIds.keys()] : sender ? [sender] : [];
+  inOneWrite(hearingSeveral, () => {
     room.announce(events);
     for (const { submission, refusal } of batch.answers) submission.answer(refusal);
   });
@@ -28,8 +30,7 @@ async function store(room: Room, decided: Batch | Preparation): Promise<{ batch:
   if (typeof decided === 'function') return storeInTransaction(room, decided, room.seating.leagueId);
   if (decided.consequences) {
     // Telling the league of a change would give away that a pass had withdrawn a private limit.
-    const isPrivate = decided.consequences.activity.length === 0;
-    return storeInTransaction(room, async () => decided, isPrivate ? null : room.seating.leagueId);
+    return storeInTransaction(room, async () => decided, decided.isPrivate ? null : room.seating.leagueId);
   }
   if (decided.entries.length === 0) return { batch: decided };
   const row = room.history.nextRow(decided.entries);

@@ -27,7 +27,7 @@ export type Request =
 
 type Notice =
   /** Something stored has changed: seats, rules, instructions, the pool or the log. */
-  | { type: 'changed' }
+  | { type: 'changed'; only?: 'instructions' }
   /** The alarm rang, or someone came or went, so the server may have a move to make. */
   | { type: 'wake' }
   | { type: 'storedElsewhere'; row: LogRow }

@@ -121,6 +121,11 @@ export class Room {
     if (hasChanged) this.audience.send({ type: 'roomChanged', draftId: this.draftId });
   }
 
+  async reloadInstructions(): Promise<void> {
+    const instructions = await loadInstructions(this.services.context.db, this.draftId);
+    this.facts = { ...this.facts, instructions };
+  }
+
   /** Applies a row that another process stored. Gives false if rows before it are missing. */
   followRow(row: LogRow): boolean {
     if (row.seq > this.history.seq + 1) return false;

@@ -7,9 +7,9 @@ import { Refused } from '@fcl/server/refused';
 import { Alarm } from './alarm';
 import { Batch } from './batch';
 import { commit, type Preparation } from './commit';
-import { LONGEST_NORMAL_GAP_MS } from './downtimeWatch';
+import { Interruptions } from './interruptions';
 import { isUrgent, Mailbox, mayWrite, type Message, type Posted, turnDown } from './mailbox';
-import { awaitsStrandedManager, countdownOf, isOutage, OUTAGE_PAUSE } from './outage';
+import { awaitsStrandedManager, countdownOf, OUTAGE_PAUSE } from './outage';
 import { Planner } from './planner';
 import type { Room } from './room';
 import type { RoomServices } from './services';
@@ -24,7 +24,7 @@ type State =
   | { name: 'idle' }
   | { name: 'working' }
   /** The database may know more than the room, which must read it before it decides anything. */
-  | { name: 'behind' }
+  | { name: 'behind'; only?: 'instructions' }
   | { name: 'closed'; reason: Refused };
 
 type Task = Posted | { type: 'serverMove'; move: TimedMove };
@@ -35,13 +35,14 @@ export class Sequencer {
   private readonly mailbox = new Mailbox();
   private readonly planner = new Planner();
   private readonly alarm: Alarm;
+  private readonly interruptions: Interruptions;
   private failures = 0;
-  private lastMovedAt = 0;
 
   constructor(
     private readonly services: RoomServices,
     private readonly room: Room,
   ) {
+    this.interruptions = new Interruptions(room, this.mailbox);
     this.alarm = new Alarm(services.context.clock, () => this.post({ type: 'wake' }));
     this.startSoon();
   }
@@ -56,8 +57,7 @@ export class Sequencer {
 
   /** Whether this process can say that the room's clock has run fairly up to now. */
   get hasRunWithoutBreak(): boolean {
-    const isBreak = ({ type }: Message) => type === 'downtime' || type === 'interrupted';
-    return !this.services.downtime.isSuspected && !this.mailbox.has(isBreak);
+    return !this.interruptions.arePossible;
   }
 
   post(message: Message, at = this.now()): void {
@@ -79,7 +79,7 @@ export class Sequencer {
   }
 
   private async run(): Promise<void> {
-    this.lastMovedAt = this.services.context.clock.realNow();
+    this.interruptions.startStep();
     do {
       try {
         await this.step();
@@ -92,10 +92,10 @@ export class Sequencer {
 
   private async step(): Promise<void> {
     const { committer, downtime } = this.services;
-    if (this.state.name === 'behind') await this.catchUp();
+    if (this.state.name === 'behind') await this.catchUp(this.state.only);
     if (downtime.isSuspected) await downtime.check();
     if (this.mailbox.has(mayWrite) || this.dueMove()) await committer.waitForTurn();
-    this.noticeHang();
+    this.interruptions.endStep();
     // Messages that need no waiting share the turn with the one after them.
     let waiting;
     while (!waiting && this.state.name === 'working' && !downtime.isSuspected) {
@@ -104,7 +104,7 @@ export class Sequencer {
       waiting = this.handle(task);
     }
     await waiting;
-    this.noticeHang();
+    this.interruptions.endStep();
   }
 
   /** The server's move takes its place among the messages by when it fell due. A command wins a tie. */
@@ -137,12 +137,12 @@ export class Sequencer {
         if (task.countdown !== countdownOf(room.state)) return mailbox.finish(task);
         return this.commit(new Batch(room).takeServerMove(OUTAGE_PAUSE, this.now()), task);
       case 'downtime':
-        return this.judgeDowntime();
+        return this.interruptions.judgeDowntime();
       case 'storedElsewhere':
         if (!room.followRow(task.row)) this.state = { name: 'behind' };
         return mailbox.finish(task);
       case 'changed':
-        this.state = { name: 'behind' };
+        this.state = { name: 'behind', only: task.only };
         return;
       case 'close':
         mailbox.finish(task);
@@ -155,7 +155,9 @@ export class Sequencer {
 
   private async commit(decided: Batch | Preparation, cause?: Posted): Promise<void> {
     // A transaction changes what the room has read, too.
-    if (typeof decided === 'function' || decided.consequences) this.state = { name: 'behind' };
+    if (typeof decided === 'function') this.state = { name: 'behind' };
+    else if (decided.consequences)
+      this.state = { name: 'behind', only: decided.isPrivate ? 'instructions' : undefined };
     try {
       const { answers } = await commit(this.room, decided);
       for (const { submission } of answers) this.mailbox.finish(submission);
@@ -167,35 +169,11 @@ export class Sequencer {
     }
   }
 
-  private async catchUp(): Promise<void> {
+  private async catchUp(only?: 'instructions'): Promise<void> {
+    const isSlight = only && this.mailbox.all('changed').every((change) => change.only);
     this.mailbox.removeAll('changed');
-    await this.room.reload();
+    await (isSlight ? this.room.reloadInstructions() : this.room.reload());
     this.state = { name: 'working' };
-  }
-
-  private async judgeDowntime(): Promise<void> {
-    const { others, context } = this.services;
-    const downMs = Math.max(...this.mailbox.all('downtime').map((message) => message.downMs));
-    if (
-      isOutage(this.room.state, downMs, this.now()) &&
-      !(await others.isCarriedElsewhere(this.room.draftId))
-    )
-      this.interrupt();
-    this.mailbox.removeAll('downtime');
-    this.lastMovedAt = context.clock.realNow();
-  }
-
-  private interrupt(): void {
-    const countdown = countdownOf(this.room.state);
-    this.mailbox.removeAll('interrupted');
-    if (countdown) this.post({ type: 'interrupted', countdown });
-  }
-
-  /** A step that hung, as on a lock, was downtime for this room even if the process was well. */
-  private noticeHang(): void {
-    const downMs = this.services.context.clock.realNow() - this.lastMovedAt;
-    if (downMs > LONGEST_NORMAL_GAP_MS) this.post({ type: 'downtime', downMs });
-    this.lastMovedAt += downMs;
   }
 
   private dueMove(): TimedMove | null {
@@ -224,7 +202,7 @@ export class Sequencer {
     const delayMs = RETRY_DELAYS_MS[this.failures++];
     if (delayMs === undefined) {
       logLastingFailure('A draft is held up', error);
-      this.interrupt();
+      this.interruptions.interrupt();
       this.mailbox.refuse(UNAVAILABLE);
     }
     await setTimeout(delayMs ?? LATER_RETRY_MS);

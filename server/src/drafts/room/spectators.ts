@@ -52,6 +52,6 @@ export class Spectators {
   private flush(): void {
     const messages = this.gathered.splice(0);
     for (const connection of this.connections)
-      inOneWrite(connection, () => messages.forEach((message) => connection.sendEncoded(message)));
+      inOneWrite([connection], () => messages.forEach((message) => connection.sendEncoded(message)));
   }
 }
