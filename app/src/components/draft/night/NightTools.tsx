@@ -34,7 +34,7 @@ export function NightTools() {
         <Tool
           title="Switch to a called draft"
           effect={`No clocks: you record or paste the picks.${lot ? ` Bidding for ${playerName(lot.playerId)} is cancelled.` : ''}`}
-          verb="Call"
+          verb="Switch"
           command={{ type: 'call' }}
         />
       )}

@@ -55,7 +55,7 @@ export function ToolsSheet() {
       <Tool
         title="Correct one pick"
         effect="Tap its cell on the board. Later picks stand."
-        verb="Board"
+        verb="Correct"
         command={{ type: 'revert', turn }}
         onPress={() => {
           showPanel('Board');
