@@ -11,14 +11,9 @@ import {
   getUncountedLines,
 } from '@fcl/core/protocol/scoring';
 import { scorecardAfter } from '@fcl/core/scoring/applyScoreChange';
-import { MINUTE } from '@fcl/core/time';
 import { matchQuery, type Query, type QueryKey } from '@tanstack/react-query';
 
-// A result falls overdue by the clock, which no message announces.
-export const standingsQuery = (leagueId: string) => ({
-  ...serverQuery(getStandings, { params: { leagueId } }),
-  refetchInterval: 5 * MINUTE,
-});
+export const standingsQuery = (leagueId: string) => serverQuery(getStandings, { params: { leagueId } });
 
 /** Without a period, the current one. */
 export const matchupsQuery = (leagueId: string, periodId?: string) =>

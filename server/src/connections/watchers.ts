@@ -26,6 +26,10 @@ export class Watchers {
       .map(([leagueId]) => leagueId);
   }
 
+  tournamentIds(): Set<string> {
+    return new Set([...this.leagues.values()].map(({ tournamentId }) => tournamentId));
+  }
+
   /** To all of a league's sockets, or to those that take scores in one way. */
   send(leagueId: string, message: ServerMessage, way?: Way): void {
     const connections = this.connectionsTo(leagueId, way);

@@ -6,6 +6,7 @@ export function pushScores(app: FastifyInstance): void {
   const pusher = new ScorePusher(app.context, app.watchers);
   bus.subscribe('scoreChanged', pusher.noteChange);
   bus.subscribe('tournamentChanged', pusher.noteChange);
+  app.chores.add('tell of overdue results', pusher.noteOverdue);
   app.chores.add('resend scores', pusher.flush);
   app.addHook('preClose', pusher.flush);
 }

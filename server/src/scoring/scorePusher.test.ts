@@ -53,6 +53,13 @@ test('after a burst of balls, every league of several batches holds the last', a
   expect(seasons.map(({ leadingRuns }) => leadingRuns())).toEqual(Array(21).fill(6));
 });
 
+test('watchers hear when a result falls overdue', async ({ server }) => {
+  const { socket } = await watchSeason(server);
+  await server.advance(1.5 * DAY);
+  await socket.ping();
+  expect(socket.received('score').at(-1).standings.missing.matchNumbers).toEqual([1]);
+});
+
 test('a round that fails is sent again', async ({ server }) => {
   const { tournament, hearsOf } = await watchSeason(server);
   await server.advance(DAY);
