@@ -40,3 +40,14 @@ export function dateOrderOf(texts: string[]): DateOrder {
   const example = texts.find((text) => readDate(text) !== readDate(text, 'monthFirst'));
   throw new Error(`Dates such as "${example}" could be day first or month first. Write them as 2027-03-28.`);
 }
+
+/** Says which way the dates were read, if every one of them would have read the other way too. */
+export function dateOrderNotes(texts: string[]): string[] {
+  const dates = texts.filter((text) => readDate(text) !== null);
+  const example = dates.find((text) => readDate(text) !== readDate(text, 'monthFirst'));
+  if (!example || dates.some((text) => readDate(text, 'monthFirst') === null)) return [];
+  const day = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' }).format(
+    readDate(example) ?? 0,
+  );
+  return [`Dates are read day first: "${example}" is ${day}. If that is wrong, write them as 2027-03-28.`];
+}

@@ -47,6 +47,14 @@ test.each([
   expect(await startsOf(content, { name })).toEqual(['2027-03-28T14:00']);
 });
 
+test('a date that could be month first is said to be read day first, unless another date settles it', async () => {
+  const notesOn = async (...dates) =>
+    (await readFixtureFile(scratchFile('list.csv', onDates(...dates)))).notes;
+  expect(await notesOn('03/04/2026')).toEqual([expect.stringContaining('"03/04/2026" is 3 April 2026')]);
+  expect(await notesOn('03/04/2026', '13/04/2026')).toEqual([]);
+  expect(await notesOn('03/04/2026', '03/14/2026')).toEqual([]);
+});
+
 test('dates are day first, and one with no time starts at 00:00 UTC in any zone', async () => {
   const starts = await startsOf(onDates('06/02/2027', '09/02/2027'), { zone: 'Asia/Kolkata' });
   expect(starts).toEqual(['2027-02-06T00:00', '2027-02-09T00:00']);

@@ -3,7 +3,7 @@ import { PLAYOFF_STAGE } from '@fcl/core/scorecard/cricsheet';
 import { countOf, someOf } from '@fcl/core/text/phrases';
 import { lettersOf } from '@fcl/core/text/words';
 import { at } from '@fcl/server/errorMessages';
-import { dateOrderOf, readDate } from './calendarDates';
+import { dateOrderNotes, dateOrderOf, readDate } from './calendarDates';
 import type { Layout } from './sheets/columns';
 import { readSheet, type Sheet, type SheetOptions } from './sheets/sheet';
 import { readStart, splitDateTime, ZONE_NAMES, zoneMentionedIn } from './startTimes';
@@ -64,7 +64,8 @@ export async function readFixtureFile(
 ): Promise<{ rows: FixtureRow[]; reading: string; notes: string[] }> {
   const sheet = await readSheet(path, LAYOUT, { column });
   const foundZone = givenZone ? undefined : zoneOfFile(path, sheet);
-  const order = at(path, () => dateOrderOf(sheet.rows.map(({ cells }) => whenOf(cells).date)));
+  const dates = sheet.rows.map(({ cells }) => whenOf(cells).date);
+  const order = at(path, () => dateOrderOf(dates));
   const passedOver: number[] = [];
   const seen = new Map<string, number>();
 
@@ -103,7 +104,12 @@ export async function readFixtureFile(
   return {
     rows,
     reading: sheet.reading,
-    notes: [...sheet.notes, ...passedOverNotes(passedOver), ...zoneNotes],
+    notes: [
+      ...sheet.notes,
+      ...passedOverNotes(passedOver),
+      ...(order === 'dayFirst' ? dateOrderNotes(dates) : []),
+      ...zoneNotes,
+    ],
   };
 }
 
