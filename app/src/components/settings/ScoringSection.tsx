@@ -38,7 +38,8 @@ export function ScoringSection(setup: LeagueSetup) {
   const { query: players, pool } = usePlayers(setup);
   const [isWeighing, setIsWeighing] = useState(Object.keys(league.rules.categoryWeights).length > 0);
   const canEdit = form.canEdit('enabledCategories');
-  const isBeforeDraft = league.phase === 'setup';
+  const categoriesLock = lockReason('enabledCategories', league);
+  const isOnlyLineupLockOpen = categoriesLock !== null && lockReason('lineupLock', league) === null;
   const enabled = form.values.enabledCategories;
 
   const rankBy = ({ enabledCategories, categoryWeights }: LeagueRules) =>
@@ -54,7 +55,7 @@ export function ScoringSection(setup: LeagueSetup) {
   return (
     <SectionPage
       form={form}
-      control={isBeforeDraft ? 'enabledCategories' : 'lineupLock'}
+      control={isOnlyLineupLockOpen ? 'lineupLock' : 'enabledCategories'}
       problem={{ message: form.errors.enabledCategories }}
       effect={
         form.preview.lineupLock !== league.rules.lineupLock
@@ -62,11 +63,11 @@ export function ScoringSection(setup: LeagueSetup) {
           : leaders && `${leaders} would lead the ranking.`
       }
     >
-      {!canEdit && form.canEdit('lineupLock') && (
+      {isOnlyLineupLockOpen && (
         <Notice
           mood="neutral"
           icon="lock-closed-outline"
-          message={`Categories and weights: ${lockReason('enabledCategories', league)}`}
+          message={`Categories and weights: ${categoriesLock}`}
         />
       )}
       <Column>
