@@ -10,6 +10,7 @@ import { TEST_START } from '@fcl/server/testing/testServer';
 import { addTournament, playMatch } from '@fcl/server/testing/tournaments';
 import { runWaiversNow } from '@fcl/server/waivers/runNow';
 import { expect } from 'vitest';
+import { closeMarket } from './closeMarket';
 
 test("a league's end cancels its open claims and trades, and takes no more", async ({ server }) => {
   const tournament = await addTournament(server, { matches: [{ startAt: TEST_START + HOUR }] });
@@ -94,4 +95,13 @@ test("a commissioner's reason goes with their account if it names them, and with
   await commissioner.call(deleteMe);
   expect(await rowsWith(commissioner.displayName)).toEqual([]);
   expect(await rowsWith('A fair swap')).not.toEqual([]);
+});
+
+test('a vetoed trade keeps its own time when the market closes during its window', async ({ server }) => {
+  const league = await setUpMarket(server);
+  const trade = await league.agree(league.managers[1], league.managers[2]);
+  const vetoed = await override(league.commissioner, trade, 'veto');
+  server.clock.advance(1000);
+  await changeLeague(server.context, league.id, (tx, _, now) => closeMarket(tx, league.id, now));
+  expect(await league.readTrade(trade)).toMatchObject({ state: 'vetoed', updatedAt: vetoed.updatedAt });
 });
