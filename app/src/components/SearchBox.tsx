@@ -10,10 +10,11 @@ interface Props {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  onFocus?: () => void;
   grow?: boolean;
 }
 
-export function SearchBox({ label, value, onChange, grow }: Props) {
+export function SearchBox({ label, value, onChange, onFocus, grow }: Props) {
   return (
     <Surface value="light">
       <Row grow={grow}>
@@ -22,6 +23,7 @@ export function SearchBox({ label, value, onChange, grow }: Props) {
           placeholder={label}
           value={value}
           onChangeText={onChange}
+          onFocus={onFocus}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"

@@ -1,5 +1,7 @@
+import { space } from '@/theme/tokens';
 import { reloadAppAsync } from 'expo';
 import { type ComponentType, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Notice } from './Notice';
 import { Spinner } from './Spinner';
 
@@ -25,6 +27,12 @@ export function loadOnDemand<Exports, Name extends keyof Exports>(load: () => Pr
     if (outcome !== 'failed') return <outcome.Part {...props} />;
     // An upgraded server no longer has this version's code, so only a reload is sure to help.
     const retry = { label: 'Retry', online: true, onPress: () => void reloadAppAsync() };
-    return <Notice message="This part of the app could not be loaded." action={retry} />;
+    return (
+      <View style={styles.failure}>
+        <Notice message="This part of the app could not be loaded." action={retry} />
+      </View>
+    );
   };
 }
+
+const styles = StyleSheet.create({ failure: { padding: space.lg } });

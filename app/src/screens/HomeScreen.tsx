@@ -11,14 +11,29 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Spinner } from '@/components/Spinner';
 import { useStandingsPreload } from '@/hooks/useLeaguePreload';
-import { useServerData } from '@/hooks/useServerData';
+import { useIsInView, useServerData } from '@/hooks/useServerData';
 import { meQuery } from '@/services/accounts';
 import { leaguesQuery } from '@/services/leagues';
 import { tournamentsQuery } from '@/services/tournaments';
 import { activeTournaments } from '@fcl/core/tournament/lifecycle';
+import { useEffect, useState } from 'react';
 import { OffSeasonScreen } from './OffSeasonScreen';
 
+/** Beneath a reloaded room or an opened link, Home waits this long, so that the screen in view loads alone. */
+const WAIT_MS = 2000;
+
 export function HomeScreen() {
+  const isInView = useIsInView();
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDue(true), WAIT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (isInView && !isDue) setIsDue(true);
+  return isDue ? <Home /> : null;
+}
+
+function Home() {
   const { data: me } = useServerData(meQuery());
   const leagues = useServerData(leaguesQuery());
   const tournaments = useServerData(tournamentsQuery());

@@ -15,6 +15,7 @@ import { narrowPool } from '@fcl/core/draft/narrowPool';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { countOf } from '@fcl/core/text/phrases';
 import { NO_FILTER } from '@fcl/core/tournament/poolFilter';
+import { searchIndexOf } from '@fcl/core/tournament/searchPlayers';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { POOL_ROW_HEIGHT, PoolRow } from './PoolRow';
@@ -40,10 +41,18 @@ export function Pool() {
 }
 
 function Search() {
-  const { filterPool } = useRoom();
+  const { pool, realTeams, filterPool } = useRoom();
   const value = useView(({ filter }) => filter.search);
+  // While the keyboard comes up, so that the first letter does not wait for it.
+  const buildIndex = () => void searchIndexOf(pool.players, realTeams);
   return (
-    <SearchBox grow label="Search players" value={value} onChange={(search) => filterPool({ search })} />
+    <SearchBox
+      onFocus={buildIndex}
+      grow
+      label="Search players"
+      value={value}
+      onChange={(search) => filterPool({ search })}
+    />
   );
 }
 
