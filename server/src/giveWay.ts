@@ -15,3 +15,17 @@ export async function giveWay(): Promise<void> {
     if (performance.eventLoopUtilization(before).utilization < BUSY_SHARE) return;
   }
 }
+
+/** Passes on the items of a long job, and gives way whenever making and using them has taken long enough. */
+export async function* withRests<Item>(
+  items: Iterable<Item>,
+  workMs = WORK_BETWEEN_RESTS_MS,
+): AsyncGenerator<Item> {
+  let restedAt = performance.now();
+  for (const item of items) {
+    yield item;
+    if (performance.now() - restedAt < workMs) continue;
+    await giveWay();
+    restedAt = performance.now();
+  }
+}

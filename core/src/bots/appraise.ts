@@ -2,7 +2,7 @@ import { isBarred } from '@fcl/core/draft/eligibility';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { weightOf } from '@fcl/core/protocol/rules/scoringRules';
 import { tally } from '@fcl/core/rosters/squadRules/tally';
-import { oncePerBotAndPick } from './bot';
+import { type Bot, oncePerBotAndPick } from './bot';
 import { survey } from './survey';
 import { weighNeeds } from './weighNeeds';
 
@@ -41,7 +41,17 @@ export const appraise = oncePerBotAndPick(({ state, pool, team, temperament }): 
     .sort((a, b) => b.worth - a.worth);
 });
 
-/** Those of them whom the squad rules let this bot take. */
-export const shortlist = oncePerBotAndPick((bot): Appraisal[] =>
-  appraise(bot).filter(({ player }) => !isBarred(bot.state, bot.pool, bot.team.id, player.id)),
-);
+/** The first `count` of them that are wanted, and whom the squad rules let this bot take. */
+export function shortlist(
+  bot: Bot,
+  count: number,
+  isWanted: (player: PoolPlayer) => boolean = () => true,
+): Appraisal[] {
+  const allowed: Appraisal[] = [];
+  for (const appraisal of appraise(bot)) {
+    if (allowed.length >= count) break;
+    const { player } = appraisal;
+    if (isWanted(player) && !isBarred(bot.state, bot.pool, bot.team.id, player.id)) allowed.push(appraisal);
+  }
+  return allowed;
+}

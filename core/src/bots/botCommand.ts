@@ -1,4 +1,4 @@
-import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
+import { priceGuide } from '@fcl/core/draft/advice/suggestedPrices';
 import { finalRaise } from '@fcl/core/draft/answerRtm';
 import { turnCommand } from '@fcl/core/draft/expire';
 import { rtmHolders } from '@fcl/core/draft/hammer';
@@ -17,10 +17,9 @@ const SMALLEST_STRIDE = 0.25;
 const CANDIDATES_PER_CARD = 3;
 
 function isWorthACard(bot: Bot, { playerId, realTeamId }: Lot): boolean {
-  return shortlist(bot)
-    .filter(({ player }) => player.realTeamId === realTeamId)
-    .slice(0, bot.team.rtmLeft * CANDIDATES_PER_CARD)
-    .some(({ player }) => player.id === playerId);
+  const count = bot.team.rtmLeft * CANDIDATES_PER_CARD;
+  const candidates = shortlist(bot, count, (player) => player.realTeamId === realTeamId);
+  return candidates.some(({ player }) => player.id === playerId);
 }
 
 function bidOrPass(bot: Bot, lot: Lot, limit: number): DraftCommand {
@@ -31,7 +30,7 @@ function bidOrPass(bot: Bot, lot: Lot, limit: number): DraftCommand {
   const meansToMatch = rtmHolders(teams, lot)[0]?.teamId === bot.team.id && isWorthACard(bot, lot);
   if (limit < least || meansToMatch) return { type: 'pass', turn };
   // It strides towards the going rate, and past that creeps, so as not to pay its whole limit for nothing.
-  const goingRate = Math.min(limit, suggestedPrices(bot.state, bot.pool).get(lot.playerId) ?? 1);
+  const goingRate = Math.min(limit, priceGuide(bot.state, bot.pool)(lot.playerId));
   const raise = Math.max(
     (goingRate - price) * bot.temperament.stride,
     (limit - price) * SMALLEST_STRIDE,

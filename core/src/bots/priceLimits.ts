@@ -20,7 +20,7 @@ export const priceLimits = oncePerBotAndPick((bot) => {
 
   // Money left at the end is lost, so a bot with more than its remaining targets should cost pays over the odds.
   const step = Math.min(CHASES_PER_WIN, spots / team.openSpots);
-  const allowed = shortlist(bot);
+  const allowed = shortlist(bot, team.openSpots * step);
   const targets = Array.from(
     { length: team.openSpots },
     (_, spot) => allowed[Math.floor(spot * step)]?.worth ?? 0,

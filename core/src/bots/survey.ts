@@ -30,13 +30,14 @@ export const survey = oncePerPick((state, pool) => {
   const squads = new Map(teams.map(({ id }) => [id, [] as Report[]]));
   const left: Report[] = [];
   for (const report of reports) (squads.get(ownerIds.get(report.player.id) ?? '') ?? left).push(report);
+  const spots = totalOpenSpots(teams);
   const available = left
     .map((report) => ({ report, premium: premiumOn(report.player) }))
     .sort((a, b) => b.report.player.value + b.premium - (a.report.player.value + a.premium))
+    .slice(0, spots + LONG_SHOTS)
     .map(({ report, premium }) => ({ ...report, value: report.value + premium }));
 
   // Any team can fill a spot from the fringe. What is better than that goes by spots left or, in an auction, by money.
-  const spots = totalOpenSpots(teams);
   const stillToGo = available.slice(0, spots);
   const fringe = available.slice(Math.max(0, spots - teams.length), spots + teams.length);
   const claimOf = (team: DraftTeam) =>
@@ -55,5 +56,5 @@ export const survey = oncePerPick((state, pool) => {
     );
     return { teamId: team.id, squad, openSpots: team.openSpots, strengths };
   });
-  return { available: available.slice(0, spots + LONG_SHOTS), outlooks };
+  return { available, outlooks };
 });

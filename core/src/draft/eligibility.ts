@@ -25,12 +25,12 @@ const LAPSED: Bars = { ...NO_BARS, haveLapsed: true };
 
 /** For each team, the rule that a player would break, and whether every player left would break one. */
 const judges = oncePerPick((state, pool) => {
+  let left: PoolPlayer[] | undefined;
   function judgeFor(teamId: string) {
     const squad = tally(squadOf(state, pool, teamId));
     const brokenBy = (player: PoolPlayer) => brokenRule(state.rules, squad, tallyOf(player));
     let lapse: boolean | undefined;
-    const haveLapsed = () =>
-      (lapse ??= pool.players.every((player) => brokenBy(player) || isDrafted(state, player.id)));
+    const haveLapsed = () => (lapse ??= (left ??= availablePlayers(state, pool)).every(brokenBy));
     return { brokenBy, haveLapsed };
   }
   const limited = limitsSquads(state.rules.squadRules)

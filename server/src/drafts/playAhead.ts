@@ -1,18 +1,12 @@
-import { setImmediate as yieldToRooms } from 'node:timers/promises';
+import { withRests } from '@fcl/server/giveWay';
 import { Refused } from '@fcl/server/refused';
 
-/** The longest that other rooms are kept waiting. */
-const SLICE_MS = 1;
+/** Well under the gap between the quickest bids, so that they do not queue up behind the slices. */
+const SLICE_MS = 3;
 
 export async function collectInSlices<Item>(source: Iterable<Item>): Promise<Item[]> {
   const items: Item[] = [];
-  let sliceStartedAt = performance.now();
-  for (const item of source) {
-    items.push(item);
-    if (performance.now() - sliceStartedAt < SLICE_MS) continue;
-    await yieldToRooms();
-    sliceStartedAt = performance.now();
-  }
+  for await (const item of withRests(source, SLICE_MS)) items.push(item);
   return items;
 }
 

@@ -1,11 +1,14 @@
 import { availablePlayers, squadOf } from '@fcl/core/draft/availablePlayers';
 import type { PoolPlayer } from '@fcl/core/protocol/cricket';
+import { ROLES } from '@fcl/core/protocol/rules/squadRules';
 import { brokenRule, limitsSquads } from '@fcl/core/rosters/squadRules/brokenRule';
 import { demandOf } from '@fcl/core/rosters/squadRules/demand';
 import { countIn, tally, tallyOf } from '@fcl/core/rosters/squadRules/tally';
 import { oncePerPick } from './oncePerPick';
 
-const kindOf = ({ role, origin }: PoolPlayer) => `${role} ${origin}`;
+/** One number for each pair of role and origin: a whole pool is sorted into kinds at every pick. */
+const kindOf = ({ role, origin }: PoolPlayer) =>
+  (role ? ROLES.indexOf(role) + 1 : 0) * 3 + (origin === 'overseas' ? 2 : origin ? 1 : 0);
 
 /**
  * What the squad rules add to a player's value, or take from it. He is worth only as much as he beats the best
@@ -20,8 +23,8 @@ export const scarcity = oncePerPick((state, pool): ((player: PoolPlayer) => numb
   );
 
   const drafted = tally([]);
-  const lastDrafted = new Map<string, PoolPlayer>();
-  const bestLeft = new Map<string, PoolPlayer>();
+  const lastDrafted = new Map<number, PoolPlayer>();
+  const bestLeft = new Map<number, PoolPlayer>();
   for (const player of available) {
     const kind = kindOf(player);
     if (drafted.size < demand.rosterSize && !brokenRule(demand, drafted, tallyOf(player))) {

@@ -26,8 +26,8 @@ export function priceScale(
   return (worth) => 1 + (money * Math.max(0, worth - freeWorth)) / surplus;
 }
 
-/** A fair price for each player left, by id, given the money and the players left. */
-export const suggestedPrices = oncePerPick((state, pool): ReadonlyMap<string, number> => {
+/** Gives a fair price for any player left, given the money and the players left. */
+export const priceGuide = oncePerPick((state, pool) => {
   const players = availablePlayers(state, pool);
   const premiumOn = scarcity(state, pool);
   const worthOf = (player: PoolPlayer) => player.value + premiumOn(player);
@@ -38,10 +38,14 @@ export const suggestedPrices = oncePerPick((state, pool): ReadonlyMap<string, nu
   const richestFirst = [...state.teams].sort((a, b) => maximumBid(b) - maximumBid(a));
   const mostAnyoneCanPay = (playerId: string) =>
     Math.max(1, maximumBid(richestFirst.find(({ id }) => !isBarred(state, pool, id, playerId))));
-  return new Map(
-    players.map((player) => [
-      player.id,
-      Math.min(mostAnyoneCanPay(player.id), Math.round(priceOf(worthOf(player)))),
-    ]),
-  );
+  return (playerId: string): number => {
+    const player = pool.byId.get(playerId);
+    return player ? Math.min(mostAnyoneCanPay(playerId), Math.round(priceOf(worthOf(player)))) : 1;
+  };
+});
+
+/** The guide's price for each player left, by id. */
+export const suggestedPrices = oncePerPick((state, pool): ReadonlyMap<string, number> => {
+  const priceOf = priceGuide(state, pool);
+  return new Map(availablePlayers(state, pool).map(({ id }) => [id, priceOf(id)]));
 });
