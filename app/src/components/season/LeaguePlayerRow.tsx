@@ -4,10 +4,12 @@ import { PlayerRow } from '@/components/PlayerRow';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { formatSeason } from '@/format/scoring';
+import { playerDetailQuery } from '@/services/rosters';
 import { useIsOnline } from '@/stores/connection';
 import { space, TOUCH_TARGET } from '@/theme/tokens';
 import type { LeaguePlayer } from '@fcl/core/protocol/rosters';
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLeagueView } from './leagueView';
@@ -29,13 +31,21 @@ export function LeaguePlayerRow({ player, keepsButtonSpace, children, note }: Pr
   const isOnline = useIsOnline();
   const navigation = useNavigation();
   const { move, hold } = useMarketMove(player);
+  const queryClient = useQueryClient();
+
+  function openPlayer() {
+    // Asked first, so that the server answers while the screen is being drawn.
+    void queryClient.prefetchQuery(playerDetailQuery(leagueId, player.id));
+    navigation.navigate('PlayerDetail', { leagueId, playerId: player.id });
+  }
+
   return (
     <PlayerRow
       player={player}
       franchise={franchiseCode(player.realTeamId)}
       note={hold ?? note}
       facts={[formatSeason(player.season), describeNextMatch(player, view)]}
-      onPress={() => navigation.navigate('PlayerDetail', { leagueId, playerId: player.id })}
+      onPress={openPlayer}
       trailing={
         <Row gap="xs" style={!move && keepsButtonSpace && styles.withoutMove}>
           {children}
