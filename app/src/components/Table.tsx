@@ -90,7 +90,8 @@ export function Table({ nameLabel, columns, rows }: Props) {
           horizontal
           tabIndex={0}
           style={styles.figures}
-          onLayout={({ nativeEvent: { layout } }) => setShownWidth(layout.width || Infinity)}
+          // A screen that is covered measures 0, which is no reason to draw it again.
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setShownWidth(layout.width)}
         >
           <View>
             {rows.map((row, line) => (
