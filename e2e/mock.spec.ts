@@ -7,6 +7,7 @@ import { expect } from './support/journey';
 import { button, choose, openTab, sees, select, sheet, shown, tap } from './support/page';
 
 async function finish(page) {
+  await tap(page, 'Room menu');
   await tap(page, 'Finish now');
   await tap(sheet(page), 'Finish');
   await sees(page, /^Projected .+ of \d+$/);
@@ -56,6 +57,7 @@ test('an auction mock is bid in, finished, exported and discarded', async ({ ser
   await expect(dock(page)).toContainText('You lead');
   server.clock.advance(2000);
   await expect(hero(page)).toContainText('Bot');
+  await expect(page.getByRole('button', { name: /^Queue / }).nth(3)).toBeInViewport({ ratio: 1 });
   await capture(page, 'mock-auction');
   await dock(page)
     .getByRole('button', { name: /^Bid \d+/ })

@@ -31,7 +31,7 @@ test('signing in, and the screens of a user with no league', async ({ server, op
     'mock-new': ['/mock', 'Auction', 'No mocks yet'],
     'mock-choice': [/^Loyal franchise/, 'Mumbai Indians'],
     'mock-room': ['Start mock draft', 'Lot 1 of 150'],
-    recap: ['Finish now', 'Finish', /^Projected/],
+    recap: ['Room menu', 'Finish now', 'Finish', /^Projected/],
     'recap-squads': ['Squads', /^Spent/],
     'recap-highlights': ['Highlights', 'Dearest buys'],
     'off-season': [endTournaments, '/', /next season/],

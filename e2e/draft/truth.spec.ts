@@ -75,6 +75,7 @@ test('skipping ahead is no absence, My mocks keeps count, and Back never finds a
   await tap(page, 'Skip to my turn');
   await expect(hero(page)).toContainText('Your pick');
   await expect(page.getByText(/While you were away/)).toBeHidden();
+  await tap(page, 'Room menu');
   await tap(page, 'Finish now');
   await tap(sheet(page), 'Finish');
   await sees(page, /^Projected .+ of \d+$/);

@@ -34,7 +34,8 @@ export const LeagueTabs = memo(function LeagueTabs({ leagueId }: LeagueTabProps)
         headerShown: false,
         tabBarActiveTintColor: colors.brightGold,
         tabBarInactiveTintColor: colors.silver,
-        tabBarLabelStyle: { fontFamily: fonts.medium, lineHeight: 14 },
+        // A label may use its tab's padding, which it needs at 320 wide.
+        tabBarLabelStyle: { fontFamily: fonts.medium, lineHeight: 14, marginHorizontal: -5, maxWidth: 120 },
         // Six labels share a phone's width, so they cannot grow with the system's text size.
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: BAR_HEIGHT + bottom },

@@ -40,7 +40,36 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
+test('the likely finish holds still while a lot is bid on', async () => {
+  const server = await openLot();
+  const { children } = screen.getByText(/^Ends ~/).props;
+  await elapse(12_000);
+  await server.play('Owls', { type: 'bid', amount: 51 });
+  await elapse(12_000);
+  await server.play('Rams', { type: 'bid', amount: 52 });
+  expect(screen.getByText(children)).toBeOnTheScreen();
+});
+
+test('my next choice is not passed off as a rival’s, and a called auction waits for nobody', async () => {
+  const server = await renderRoom();
+  expect(screen.getByText(/^Your next: Player 1/)).toBeOnTheScreen();
+  await server.play('Lions', { type: 'pause' });
+  fireEvent.press(screen.getByRole('tab', { name: 'Teams' }));
+  expect(await screen.findByText('On the clock')).toBeOnTheScreen();
+  await server.play('Lions', { type: 'call' });
+  expect(screen.queryByText('On the clock')).toBeNull();
+});
+
 describe('bidding', () => {
+  test('with stepped raises, Stay in offers no limit that is too low to bid', async () => {
+    const server = await renderRoom({ raises: 'stepped' });
+    await server.play('Lions', { type: 'nominate', playerId: 'player20', amount: 156 });
+    fireEvent.press(button('Stay in…'));
+    const offered = screen.getAllByRole('button', { name: /^Stay in up to \d+/ });
+    const amounts = offered.map(({ props }) => Number(/\d+/.exec(props.accessibilityLabel)));
+    expect(Math.min(...amounts)).toBe(170);
+  });
+
   test('a tap bids the amount shown when the thumb came down, and its refusal is shown', async () => {
     const server = await openLot();
     fireEvent(button('Bid 51'), 'pressIn');

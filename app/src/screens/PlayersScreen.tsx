@@ -41,7 +41,11 @@ export function PlayersScreen({ leagueId }: LeagueTabProps) {
             refreshing={isRefreshing}
             onRefresh={() => startRefresh(async () => void (await query.refetch()))}
             ListHeaderComponent={
-              <PlayerFilters filter={filter} onChange={(change) => setFilter({ ...filter, ...change })} />
+              <PlayerFilters
+                hasOverseas={players.some(({ origin }) => origin === 'overseas')}
+                filter={filter}
+                onChange={(change) => setFilter({ ...filter, ...change })}
+              />
             }
             ListHeaderComponentStyle={styles.filters}
             ListEmptyComponent={

@@ -8,8 +8,9 @@ export const findTeam = (state: DraftState, teamId: string | null) =>
 export const maximumBid = (team: Pick<DraftTeam, 'budget' | 'openSpots'> | undefined) =>
   team?.openSpots ? team.budget - team.openSpots : 0;
 
-/** The one team that the room is waiting for, or null while bidding is open to all. */
-export function teamOnClock({ lot, turnTeamId }: DraftState): string | null {
+/** The one team that the room is waiting for, or null while bidding is open to all or an auction is called. */
+export function teamOnClock({ lot, turnTeamId, isCalled, rules }: DraftState): string | null {
+  if (isCalled && rules.draftType === 'auction') return null;
   if (!lot) return turnTeamId;
   if (!lot.rtm) return null;
   return lot.rtm.stage === 'raise' ? lot.highBid.teamId : lot.rtm.holderId;

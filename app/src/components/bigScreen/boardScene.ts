@@ -41,14 +41,14 @@ export type CellScene = ReturnType<typeof cellOf>;
 /** The purses and the board: a column a team, with as many of its latest players as there are rows. */
 export function boardScene(draft: LiveDraft, setting: Setting, rows: number) {
   const { state } = draft;
-  const { teams, rules, lot, status, isCalled } = state;
+  const { teams, rules, lot, status } = state;
   const isAuction = rules.draftType === 'auction';
   const holdings = holdingsOf(state);
   const names = distinctNames(
     teams.map(({ id }) => setting.teamName(id)),
     Math.floor(LETTERS_ACROSS / teams.length),
   );
-  const markedId = isCalled && isAuction ? null : (teamOnClock(state) ?? lot?.highBid.teamId);
+  const markedId = teamOnClock(state) ?? lot?.highBid.teamId;
   const columns = teams.map((team, index) => ({
     id: team.id,
     name: names[index],

@@ -8,7 +8,6 @@ import { DeviceNote } from './feedback/DeviceNote';
 import { News } from './feedback/News';
 import { Hero } from './hero/Hero';
 import { Ticker } from './hero/Ticker';
-import { MockControls } from './MockControls';
 import { PanelGroup } from './panels/PanelGroup';
 import { TopBar } from './TopBar';
 
@@ -59,7 +58,6 @@ function Panels() {
   const isTyping = useIsKeyboardOpen();
   return (
     <>
-      {!isTyping && <MockControls />}
       <Deferred>
         <PanelGroup panels={['Pool', 'Board', 'Teams', 'Queue', 'History']} isBare={isTyping} />
       </Deferred>

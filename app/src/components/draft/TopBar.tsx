@@ -4,16 +4,18 @@ import { dotted } from '@/format/dotted';
 import { formatTime } from '@/format/time';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useServerNow } from '@/hooks/useServerNow';
-import { useDraft } from '@/stores/draft';
+import { useDraft, useDraftStore } from '@/stores/draft';
 import { toggleMute, useDraftSound } from '@/stores/draftSound';
 import { space } from '@/theme/tokens';
 import { estimateFinish, pickCount } from '@fcl/core/draft/estimateFinish';
 import { MINUTE } from '@fcl/core/time';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Line } from './Line';
+import { SkipAhead } from './MockControls';
 import { useRoom } from './roomContext';
-import { useCanSend, useIsAuction, useIsCalled, usePicks, useSend, useStatus } from './selectors';
+import { useCanSend, useIsAuction, useIsCalled, usePicks, useRules, useSend, useStatus } from './selectors';
 import { describeAttendance } from './wording';
 
 export function TopBar() {
@@ -32,6 +34,7 @@ export function TopBar() {
       ) : (
         <Title title={name} subline={leagueId ? 'Draft Room' : 'Mock draft'} />
       )}
+      <SkipAhead />
       {canControl && status === 'live' && (
         <IconButton
           bare
@@ -61,19 +64,24 @@ function Progress() {
   const total = useDraft(({ state }) => pickCount({ ...state.rules, teamCount: state.teams.length }));
   const isCalled = useIsCalled();
   const attendance = useDraft(describeAttendance);
-  const now = useServerNow(MINUTE);
-  const finishMinute = useDraft(({ state }) => Math.ceil(estimateFinish(state, now) / MINUTE));
+  const finishAt = useServerNow(MINUTE) + useTimeLeft();
   return (
     <Title
       title={dotted(isWide && name, `${noun} ${pickNo} of ${total}`)}
       // Skipping ahead leaves a mock with no pace to go by.
       subline={
         leagueId
-          ? dotted(isCalled ? 'Called draft' : `Ends ~${formatTime(finishMinute * MINUTE)}`, attendance)
+          ? dotted(isCalled ? 'Called draft' : `Ends ~${formatTime(finishAt)}`, attendance)
           : 'Mock draft'
       }
     />
   );
+}
+
+/** Judged once a pick: an open lot's time counts toward no pick yet, and would push the end back at every bid. */
+function useTimeLeft(): number {
+  const [store, picks, rules] = [useDraftStore(), usePicks(), useRules()];
+  return useMemo(() => estimateFinish({ ...store.getState().state, picks, rules }, 0), [store, picks, rules]);
 }
 
 function Title({ title, subline }: { title: string; subline: string }) {

@@ -5,7 +5,6 @@ import { Dock } from './dock/Dock';
 import { DeviceNote } from './feedback/DeviceNote';
 import { News } from './feedback/News';
 import { Hero } from './hero/Hero';
-import { MockControls } from './MockControls';
 import { LEAST_COLUMN_WIDTH } from './panels/Board';
 import { PanelGroup } from './panels/PanelGroup';
 import { useRoom } from './roomContext';
@@ -32,7 +31,6 @@ export function WideLayout() {
         <Row grow gap="md" style={styles.stretch}>
           <Column style={styles.pool}>
             <PanelGroup panels={hasTeamsBeside ? ['Pool', 'Queue'] : ['Pool', 'Queue', 'Teams', 'Squad']} />
-            <MockControls />
           </Column>
           <PanelGroup panels={['Board', 'History']} />
           {hasTeamsBeside && (

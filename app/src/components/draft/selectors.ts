@@ -1,5 +1,6 @@
 import { useIsLineDoubted, useIsOnline } from '@/stores/connection';
 import { type LiveDraft, useDraft } from '@/stores/draft';
+import { asIfFull } from '@fcl/core/draft/advice/asIfFull';
 import { suggestedPrices } from '@fcl/core/draft/advice/suggestedPrices';
 import { holdingsOf } from '@fcl/core/draft/availablePlayers';
 import { decide } from '@fcl/core/draft/decide';
@@ -45,8 +46,10 @@ export function useIsMyTurn(): boolean {
 
 /** Null in a snake draft. */
 export function useSuggestedPrices(): ReadonlyMap<string, number> | null {
-  const { pool } = useRoom();
-  return useDraft(({ state }) => (state.rules.draftType === 'auction' ? suggestedPrices(state, pool) : null));
+  const { pool, teamCount } = useRoom();
+  return useDraft(({ state }) =>
+    state.rules.draftType === 'auction' ? suggestedPrices(asIfFull(state, teamCount), pool) : null,
+  );
 }
 
 export function useCanSend(): boolean {

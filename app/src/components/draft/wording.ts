@@ -25,8 +25,9 @@ function roleShownBy({ runs, wickets }: PlayingRecord, role: Role | null): Role 
   return runs <= FEW_RUNS ? 'bowl' : 'ar';
 }
 
+/** "17 × 40s": without the sign, a figure runs into a label that starts with a digit. */
 const describeFigure = (id: CategoryId, past: PlayingRecord) =>
-  `${formatCategory(id, past)} ${CATEGORIES[id].shortLabel}`;
+  `${formatCategory(id, past)} ${CATEGORIES[id].shortLabel.replace(/^\d/, '× $&')}`;
 
 /** A player's past in one category, or else in the two that say most about his role. */
 export function describePast({ role, past }: PoolPlayer, category: CategoryId | null): string {

@@ -2,7 +2,7 @@ import { Column, Row } from '@/components/Layout';
 import { SearchBox } from '@/components/SearchBox';
 import { Segments } from '@/components/Segments';
 import { categoryChoice, choicesOf, orNone } from '@/format/choices';
-import { ROLE_LABELS } from '@/format/cricket';
+import { ORIGIN_LABELS, ROLE_LABELS } from '@/format/cricket';
 import { CATEGORY_IDS } from '@fcl/core/cricket/categories';
 import { includedFranchises } from '@fcl/core/league/sizes';
 import type { PlayerFilter } from '@fcl/core/scoring/findPlayers';
@@ -14,13 +14,15 @@ const OWNERSHIP = [
   { value: true, label: 'Free agents' },
 ];
 const ROLES = orNone('Any role', choicesOf(ROLE_LABELS));
+const ORIGINS = orNone('Anywhere', choicesOf(ORIGIN_LABELS));
 
 interface Props {
+  hasOverseas: boolean;
   filter: PlayerFilter;
   onChange: (change: Partial<PlayerFilter>) => void;
 }
 
-export function PlayerFilters({ filter, onChange }: Props) {
+export function PlayerFilters({ hasOverseas, filter, onChange }: Props) {
   const { league, realTeams } = useLeagueView();
   const { excludedRealTeamIds, enabledCategories } = league.rules;
   const franchises = includedFranchises(realTeams, excludedRealTeamIds).map(({ id, shortCode, name }) => ({
@@ -45,7 +47,7 @@ export function PlayerFilters({ filter, onChange }: Props) {
         value={filter.freeAgentsOnly}
         onChange={(freeAgentsOnly) => onChange({ freeAgentsOnly })}
       />
-      <Row>
+      <Row wrap gap="xs">
         <FilterMenu
           label="Role"
           choices={ROLES}
@@ -58,6 +60,14 @@ export function PlayerFilters({ filter, onChange }: Props) {
           value={filter.realTeamId}
           onChange={(realTeamId) => onChange({ realTeamId })}
         />
+        {hasOverseas && (
+          <FilterMenu
+            label="From"
+            choices={ORIGINS}
+            value={filter.origin}
+            onChange={(origin) => onChange({ origin })}
+          />
+        )}
         <FilterMenu
           label="Sort"
           choices={[{ value: null, label: 'Rank', detail: 'From before this season' }, ...categories]}

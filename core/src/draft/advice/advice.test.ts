@@ -1,4 +1,5 @@
 import { estimateFinish, likelyDraftMs } from '@fcl/core/draft/estimateFinish';
+import { withSetup } from '@fcl/core/draft/lobby';
 import { rankPlayers } from '@fcl/core/draft/rankPlayers';
 import { indexPool } from '@fcl/core/draft/room';
 import { player } from '@fcl/core/draft/testing/pools';
@@ -6,6 +7,7 @@ import { auction, snake } from '@fcl/core/draft/testing/table';
 import { sumOf } from '@fcl/core/statistics';
 import { HOUR, MINUTE } from '@fcl/core/time';
 import { describe, expect, test } from 'vitest';
+import { asIfFull } from './asIfFull';
 import { isLargeJump } from './isLargeJump';
 import { picksUntilTurn } from './picksUntilTurn';
 import { projectSquads } from './projectSquads';
@@ -19,6 +21,14 @@ describe('suggested prices', () => {
     expect(Math.abs(sumOf(prices.slice(0, 20)) - 4 * 998)).toBeLessThanOrEqual(10);
     expect(prices).toEqual([...prices].sort((a, b) => b - a));
     expect(new Set(prices.slice(20))).toEqual(new Set([1]));
+  });
+
+  test('in a lobby with empty seats are those of the full draft', () => {
+    const table = auction();
+    const { rules, teams } = table.state;
+    const lobby = withSetup(table.state, { rules, seats: teams.slice(0, 1) });
+    expect(suggestedPrices(asIfFull(lobby, teams.length), table.room.pool)).toEqual(pricesAt(table));
+    expect(asIfFull(table.state, 12)).toBe(table.state);
   });
 
   test('fall after an overpayment and rise after a bargain', () => {

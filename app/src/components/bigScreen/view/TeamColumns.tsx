@@ -68,7 +68,7 @@ function Cell({ cell, shape }: { cell: CellScene | undefined; shape: 'wide' | 't
   const isTall = shape === 'tall';
   return (
     <Box grow row={!isTall} fill={roleColor(cell.role)} style={style}>
-      <Big size={size} color={colors.plum} grow={!isTall}>
+      <Big size={shape === 'wide' ? 'small' : size} color={colors.plum} grow={!isTall}>
         {cell.name}
       </Big>
       <Box row gap={shape === 'wide' ? 8 : 0}>

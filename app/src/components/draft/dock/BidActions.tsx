@@ -81,7 +81,8 @@ function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
       ).length,
   );
   const [rules, team, price] = [useRules(), useMyTeam(), lot.highBid.amount];
-  const refusal = useRefusalOf({ type: 'bid', turn, amount: leastBid(rules, price, team) });
+  const least = leastBid(rules, price, team);
+  const refusal = useRefusalOf({ type: 'bid', turn, amount: least });
   const { ceilings, matchLimits } = useInstructions();
   const [ceiling, matchLimit] = [limitOn(ceilings, lot.playerId), limitOn(matchLimits, lot.playerId)];
   const stillIn = `${countOf(rivals, 'rival')} still in`;
@@ -94,7 +95,7 @@ function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
     );
   if (refusal) return <Hint text={refusal} />;
   if (lot.passedIds.includes(room.myTeamId)) return <Hint text="You passed. Bid to come back in." />;
-  if (ceiling && ceiling.amount <= price) return <Hint text="The price has reached your limit." />;
+  if (ceiling && ceiling.amount < least) return <Hint text="The price has reached your limit." />;
   if (price + raisesOver(rules, price)[0] > maximumBid(team))
     return <Hint text={`Greyed raises are past your maximum of ${maximumBid(team)}`} />;
   return <Hint text={dotted(stillIn, matching)} />;

@@ -1,5 +1,6 @@
 import { Button } from '@/components/Button';
 import { CalledActions } from '@/components/draft/night/CalledActions';
+import { useTeamsInCare } from '@/components/draft/night/PlayingFor';
 import { TeamSwitcher } from '@/components/draft/night/TeamSwitcher';
 import { useRoom } from '@/components/draft/roomContext';
 import { useSend } from '@/components/draft/selectors';
@@ -41,10 +42,15 @@ function situationOf(state: DraftState, myTeamId: string): keyof typeof ACTIONS 
 export function Dock() {
   const { myTeamId } = useRoom();
   const isWide = useIsWide();
+  const hasSwitcher = useTeamsInCare().length > 0;
   const Actions = ACTIONS[useDraft(({ state }) => situationOf(state, myTeamId))];
   return (
-    <View role="region" aria-label="Your move" style={[styles.dock, isWide && styles.card]}>
-      <TeamSwitcher />
+    <View
+      role="region"
+      aria-label="Your move"
+      style={[styles.dock, hasSwitcher && styles.steady, isWide && styles.card]}
+    >
+      {hasSwitcher && <TeamSwitcher />}
       <Actions key={myTeamId} />
     </View>
   );
@@ -120,5 +126,7 @@ const styles = StyleSheet.create({
     borderColor: colors.plumBorder,
     backgroundColor: colors.plumCard,
   },
+  // As tall as when bidding, so that the switcher on its top edge stays put from team to team and lot to lot.
+  steady: { minHeight: 157 },
   card: { flex: 1, minHeight: 164, padding: space.md, borderWidth: 1, borderRadius: radius.card },
 });

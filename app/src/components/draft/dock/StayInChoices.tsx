@@ -1,8 +1,9 @@
-import { useLot, useMyTeam, useSuggestedPrices } from '@/components/draft/selectors';
+import { useLot, useMyTeam, useRules, useSuggestedPrices } from '@/components/draft/selectors';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { stayInChoices } from '@fcl/core/draft/advice/stayInChoices';
 import { mostFor } from '@fcl/core/draft/eligibility';
+import { leastBid } from '@fcl/core/draft/raises';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DockButton } from './DockButton';
@@ -15,11 +16,12 @@ interface Props {
 
 /** Limits for the open lot. They stay as they were when first shown, and each is disabled as the price reaches it. */
 export function StayInChoices({ playerId, onChoose, oneRow }: Props) {
-  const [lot, team] = [useLot(), useMyTeam()];
-  const price = lot?.highBid.amount ?? 0;
+  const [lot, team, rules] = [useLot(), useMyTeam(), useRules()];
+  // With stepped raises, a limit can be above the price and still too low to bid.
+  const tooLow = leastBid(rules, lot?.highBid.amount ?? 0, team) - 1;
   const suggested = useSuggestedPrices()?.get(playerId) ?? 0;
   const maximum = lot && team ? mostFor(team, lot) : 0;
-  const [amounts] = useState(() => stayInChoices(price, suggested, maximum));
+  const [amounts] = useState(() => stayInChoices(tooLow, suggested, maximum));
   const noteOn = (amount: number) =>
     amount === suggested ? 'Suggested' : amount === maximum ? 'Your max' : '';
   if (amounts.length === 0) return null;
@@ -34,7 +36,7 @@ export function StayInChoices({ playerId, onChoose, oneRow }: Props) {
               label={String(amount)}
               caption={noteOn(amount)}
               spoken={`Stay in up to ${amount} ${noteOn(amount)}`.trim()}
-              disabled={amount <= price || lot?.rtm !== null}
+              disabled={amount <= tooLow || lot?.rtm !== null}
               onPress={() => onChoose(amount)}
             />
           </View>

@@ -39,6 +39,8 @@ export function BigFigure({ tone, children }: { tone: Tone; children: string | n
 
 /** The last row: a caption, then teams in order, which scroll sideways if there are many. */
 export function Strip({ caption, children }: { caption: string; children?: ReactNode }) {
+  const line = <Line variant="caption">{caption}</Line>;
+  if (!children) return <Row style={styles.strip}>{line}</Row>;
   return (
     <ScrollView
       horizontal
@@ -47,7 +49,7 @@ export function Strip({ caption, children }: { caption: string; children?: React
       style={styles.scroller}
       contentContainerStyle={styles.strip}
     >
-      <Line variant="caption">{caption}</Line>
+      {line}
       {children}
     </ScrollView>
   );

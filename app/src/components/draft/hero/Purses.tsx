@@ -68,7 +68,7 @@ function TeamPurse({ team, tag }: { team: DraftTeam; tag: string }) {
           variant="caption"
           maxFontSizeMultiplier={1}
           color={line === 1 && isIn ? colors.brightGold : color}
-          style={type}
+          style={[type, line === 0 && styles.name]}
         >
           {text}
         </Line>
@@ -80,6 +80,7 @@ function TeamPurse({ team, tag }: { team: DraftTeam; tag: string }) {
 const styles = StyleSheet.create({
   purses: { gap: 1, marginHorizontal: -space.sm },
   purse: { flex: 1, minWidth: 0, alignItems: 'center', borderRadius: space.xs },
+  name: { paddingHorizontal: 2 },
   in: { backgroundColor: colors.plumBorder },
   leads: { backgroundColor: colors.brightGold },
   type: { maxWidth: '100%', minHeight: 12, fontSize: 10, lineHeight: 12 },

@@ -2,7 +2,7 @@ import { Figure } from '@/components/draft/Figure';
 import { useSquadStanding } from '@/components/draft/houseRules';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
-import { useMyTeam } from '@/components/draft/selectors';
+import { useIsMyTurn, useMyTeam } from '@/components/draft/selectors';
 import { useChoices } from '@/components/draft/useChoices';
 import { Column } from '@/components/Layout';
 import { dotted } from '@/format/dotted';
@@ -67,7 +67,9 @@ export function TurnSummary() {
 function NextChoice() {
   const { first } = useChoices();
   const player = useMyTeam()?.openSpots ? first : undefined;
-  return <PlayerLines player={player} lead={player?.name} />;
+  // Under a rival's name he would read as their choice.
+  const whose = useIsMyTurn() ? '' : 'Your next: ';
+  return <PlayerLines player={player} lead={player && whose + player.name} />;
 }
 
 function LastPick({ picks }: Pick<DraftState, 'picks'>) {

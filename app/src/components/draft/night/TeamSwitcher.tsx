@@ -15,7 +15,6 @@ export function TeamSwitcher() {
   const inCare = useTeamsInCare();
   const awaitedId = useDraft(({ state }) => teamOnClock(state));
   const isWide = useIsWide();
-  if (inCare.length === 0) return null;
   return (
     <ScrollView
       horizontal={!isWide}
@@ -49,7 +48,7 @@ export function TeamSwitcher() {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
+  strip: { flexGrow: 0, marginBottom: 'auto' },
   teams: { flexGrow: 1, gap: space.xs },
   // A mouse cannot scroll sideways.
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -58,12 +58,13 @@ export const BoardCell = memo(function BoardCell({ holding, pickNo, isAwaited }:
   const mark = isRetention(holding) ? KEPT : holding.viaRtm ? MATCHED : null;
   const surnameAt = name.indexOf(' ') + 1;
   const cost = [price ?? (pickNo && `pick ${pickNo}`), mark?.spoken].filter(Boolean).join(' ');
+  const look = [styles.box, styles.cell, { backgroundColor: roleColor(role) }];
   const cell = (
     <View
       accessible
       role="group"
       aria-label={`${name}, ${roleLabel(role)}, ${teamName(teamId)}, ${cost}`}
-      style={[styles.box, styles.cell, styles.filled, { backgroundColor: roleColor(role) }]}
+      style={styles.filled}
     >
       <View>
         <Line variant="caption" color={colors.plum} style={styles.small}>
@@ -89,12 +90,12 @@ export const BoardCell = memo(function BoardCell({ holding, pickNo, isAwaited }:
       </View>
     </View>
   );
-  if (!isOpenToChange || isRetention(holding)) return cell;
+  if (!isOpenToChange || isRetention(holding)) return <View style={look}>{cell}</View>;
   return (
     <Tappable
       accessibilityHint="Corrects this pick"
       onPress={() => openSheet({ name: 'correct', playerId: player.id })}
-      style={styles.target}
+      style={look}
     >
       {cell}
     </Tappable>
@@ -112,8 +113,7 @@ const styles = StyleSheet.create({
   },
   heading: { justifyContent: 'space-between', backgroundColor: colors.bar },
   cell: { height: CELL_HEIGHT - 2 * MARGIN, justifyContent: 'center', backgroundColor: colors.plumCard },
-  filled: { justifyContent: 'space-evenly' },
-  target: { flex: 1, flexDirection: 'row' },
+  filled: { flex: 1, justifyContent: 'space-evenly' },
   marked: { borderColor: colors.brightGold },
   name: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 15, letterSpacing: -0.2 },
   foot: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

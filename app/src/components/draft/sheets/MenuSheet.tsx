@@ -1,3 +1,4 @@
+import { FinishMock } from '@/components/draft/MockControls';
 import { useRoom } from '@/components/draft/roomContext';
 import {
   useCanSend,
@@ -67,6 +68,7 @@ export function MenuSheet() {
 
   return (
     <RoomSheet title={name}>
+      <FinishMock />
       {status !== 'done' && (
         <SwitchRow
           label={playsFor ? `Auto mode for ${teamName(playsFor)}` : 'Auto mode'}
