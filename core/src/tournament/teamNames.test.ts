@@ -47,3 +47,10 @@ test('a team learns its name and its code from whichever file gives each', () =>
   expect(learnLabel(teamsOf('PBKS')[0], 'Punjab Kings')).toEqual(learnt);
   expect(learnLabel(teamsOf('Punjab Kings')[0], 'PBKS')).toEqual(learnt);
 });
+
+test.each(['Harbour Hawks (HAR)', 'The Hawks (HH)'])(
+  '"%s" finds its team by the name or the code',
+  (label) => {
+    expect(findTeam(label, teamsOf('Valley Vipers', 'Harbour Hawks'))?.name).toBe('Harbour Hawks');
+  },
+);

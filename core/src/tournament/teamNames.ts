@@ -27,7 +27,9 @@ export function findTeam<Team extends RealTeam>(label: string, teams: readonly T
     const found = teams.filter(({ name }) => agree(label, name) || agree(name, label));
     if (found.length > 0) return found.length === 1 ? found[0] : undefined;
   }
-  return undefined;
+  // "Harbour Hawks (HH)" gives both, and either will do.
+  const [, name, code] = /^(.+?) ?\(([A-Z]{2,4})\)?$/.exec(label) ?? [];
+  return name && code ? (findTeam(name, teams) ?? findTeam(code, teams)) : undefined;
 }
 
 /** CSK for Chennai Super Kings, or IND for India. */

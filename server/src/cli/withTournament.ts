@@ -26,7 +26,10 @@ export async function tournamentFlag(db: Db, { slug }: Pick<TournamentRow, 'slug
 
 const withChosen =
   (need: Need) =>
-  (options: TournamentOptions, work: (context: Context, tournament: TournamentRow) => Promise<void>) =>
+  <Result>(
+    options: TournamentOptions,
+    work: (context: Context, tournament: TournamentRow) => Promise<Result>,
+  ) =>
     withContext(async (context) =>
       work(context, await chooseTournament(context.db, options.tournament, need)),
     );

@@ -2,11 +2,11 @@ import { basename } from 'node:path';
 import { PLAYOFF_STAGE } from '@fcl/core/scorecard/cricsheet';
 import { countOf, someOf } from '@fcl/core/text/phrases';
 import { lettersOf } from '@fcl/core/text/words';
-import { at } from '@fcl/server/errorMessages';
-import { dateOrderNotes, dateOrderOf, readDate } from './calendarDates';
+import { readDate } from './calendarDates';
+import { readDateColumn, type SeasonSource } from './dateColumn';
 import type { Layout } from './sheets/columns';
 import { readSheet, type Sheet, type SheetOptions } from './sheets/sheet';
-import { readStart, splitDateTime, ZONE_NAMES, zoneMentionedIn } from './startTimes';
+import { NO_TIME_YET, readStart, splitDateTime, ZONE_NAMES, zoneMentionedIn } from './startTimes';
 import { readSourceId, readTeam } from './values';
 
 export interface FixtureRow {
@@ -21,18 +21,23 @@ export interface FixtureRow {
 
 const ZONE = `(in)?(${ZONE_NAMES}|local)?`;
 const HEADINGS = {
-  home: ['home(team|side)?(name)?', '(team|side)(a|1|one)(name)?|hosts?|(1st|first)team'],
+  home: [
+    'home(team|side)?name|(team|side)(a|1|one)name',
+    'home(team|side)?',
+    '(team|side)(a|1|one)|hosts?|(1st|first)team',
+  ],
   away: [
-    'away(team|side)?(name)?',
-    '(team|side)(b|2|two)(name)?|visit(ors?|ingteam)|opponents?|opposition|(2nd|second)team',
+    'away(team|side)?name|(team|side)(b|2|two)name',
+    'away(team|side)?',
+    '(team|side)(b|2|two)|visit(ors?|ingteam)|opponents?|opposition|(2nd|second)team',
   ],
   pairing: [
-    'fixtures?|teams|matchup|match(details|name|title|between)',
+    'fixtures?|teams|matchup|match(details|name|title|between|cent(er|re))',
     'match(es)?|game',
     'title|subject|summary',
   ],
   date: [`(match|start|day(and)?)?date((and)?(time|day))?${ZONE}`, `starts?(at)?${ZONE}|when`],
-  time: [`(match|start|local)?time${ZONE}`, `starts?${ZONE}|${ZONE_NAMES}`],
+  time: [`(match|start|local)?time${ZONE}`, `starts?${ZONE}|${ZONE_NAMES}`, 'time(?!zone|stamp)[a-z]+'],
   zone: ['(time)?zone'],
   stage: ['stage', 'round(number|no)?', 'phase|match(type|desc(ription)?)'],
   label: ['(match|game)(number|no)', 'match|game|no'],
@@ -49,30 +54,36 @@ const LAYOUT: Layout<Column> = {
       !(has('home') && has('away')) &&
       'the two teams ("Home" and "Away", or "Match" as in "CSK v MI")',
   ],
-  settle(places) {
+  settle(places, placesOf) {
+    const [team] = placesOf('team');
+    if (places.has('away') && !places.has('home') && team !== undefined) places.set('home', team);
     if (places.has('home') && places.has('away')) places.delete('pairing');
   },
 };
 
 const VERSUS = / (?:vs?\.?|v\/s|versus) /i;
+const STAGE_ALONE = /^((semi|quarter|grand)?[ -]?final|qualifier|eliminator|play.?off)[ -]*\d?$/i;
 const UNKNOWN_TEAM =
   /^$|^(t\.?b\.?[acd]|to be|unknown|group|seed|\d(st|nd|rd|th))\b|^[a-z]\d$|winner|loser|runner.?up|\bplaced?\b/i;
 
 export async function readFixtureFile(
   path: string,
-  { zone: givenZone, column }: SheetOptions & { zone?: string } = {},
+  { zone: givenZone, column, season }: SheetOptions & { zone?: string; season?: SeasonSource } = {},
 ): Promise<{ rows: FixtureRow[]; reading: string; notes: string[] }> {
   const sheet = await readSheet(path, LAYOUT, { column });
   const foundZone = givenZone ? undefined : zoneOfFile(path, sheet);
   const dates = sheet.rows.map(({ cells }) => whenOf(cells).date);
-  const order = at(path, () => dateOrderOf(dates));
+  const { order, complete, notes: dateNotes } = await readDateColumn(path, dates, season);
+  const untimed: number[] = [];
   const passedOver: number[] = [];
   const seen = new Map<string, number>();
 
-  const rows = sheet.mapRows(({ number, cells }): FixtureRow | null => {
-    const when = whenOf(cells);
+  const rows = sheet.mapRows(({ number, cells: written }): FixtureRow | null => {
+    const cells = withStageApart(written);
+    const { date, time } = whenOf(cells);
+    const when = { date: complete(date), time };
     const hasTeams = cells.home || cells.away || VERSUS.test(cells.pairing);
-    // A legend or a heading between the matches.
+    // A legend, a heading between the matches, or a play-off with no day yet.
     if (!hasTeams && readDate(when.date, order) === null) {
       passedOver.push(number);
       return null;
@@ -81,6 +92,7 @@ export async function readFixtureFile(
       UNKNOWN_TEAM.test(side) ? null : readTeam(side),
     );
     const startAt = readStart(when, cells.zone || givenZone || foundZone, order);
+    if (NO_TIME_YET.test(time)) untimed.push(number);
     const stage = `${cells.stage} ${cells.label}`;
     const isPlayoff = PLAYOFF_STAGE.test(stage) || (!home && !away && !/super|group/i.test(stage));
 
@@ -107,7 +119,8 @@ export async function readFixtureFile(
     notes: [
       ...sheet.notes,
       ...passedOverNotes(passedOver),
-      ...(order === 'dayFirst' ? dateOrderNotes(dates) : []),
+      ...dateNotes,
+      ...untimedNotes(untimed),
       ...zoneNotes,
     ],
   };
@@ -119,6 +132,18 @@ const passedOverNotes = (numbers: number[]) =>
         `Passed over ${countOf(numbers.length, 'row')} with no teams and no date: ${someOf(numbers.map(String))}.`,
       ]
     : [];
+
+const untimedNotes = (numbers: number[]) =>
+  numbers.length > 0
+    ? [`With no time, a match starts at 00:00 UTC and lineups lock then: row ${someOf(numbers.map(String))}.`]
+    : [];
+
+/** Some lists write "Final" where the teams go, and leave the other side empty. */
+function withStageApart(cells: Cells): Cells {
+  const { home, away } = cells;
+  const isStage = STAGE_ALONE.test(home) && (!away || away === home);
+  return isStage ? { ...cells, home: '', away: '', stage: home } : cells;
+}
 
 function zoneOfFile(path: string, { headings, title }: Sheet<Column>): string | undefined {
   return [headings.time, headings.date, title, basename(path)]

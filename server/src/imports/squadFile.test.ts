@@ -104,3 +104,11 @@ test('a list past a limit is refused', async () => {
   );
   await expect(read(Buffer.alloc(6e6))).rejects.toThrow('limit of 5 MB');
 });
+
+test("a year's team is the team, but beside a country or another year's the import asks which", async () => {
+  expect((await read('Name,Team 2027\nMeg Stone,Stars')).rows).toMatchObject([{ team: 'Stars' }]);
+  for (const rival of ['Country', '2026 Team'])
+    await expect(read(`Name,${rival},2027 Team\nMeg Stone,Northland,Stars`)).rejects.toThrow(
+      '--column team=HEADING',
+    );
+});

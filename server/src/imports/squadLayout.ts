@@ -14,8 +14,12 @@ export const PLAYER_HEADINGS = {
 /** Marks that lists put after a name: captain, keeper, overseas, not out. */
 export const NAME_MARKS = /\s*(\((v?c|wk|w|capt(ain)?|[\s,/&.+])+\)|[*†✈]\ufe0f?)/giu;
 
+/** "2026 Team" may be the side that a player has joined, or the one that let them go. */
+const TEAM_OF_YEAR = '(ipl)?20\\d\\d(ipl)?(team|franchise)|(ipl)?(team|franchise)(in)?20\\d\\d';
+
 const HEADINGS = {
   ...PLAYER_HEADINGS,
+  team: [...PLAYER_HEADINGS.team, TEAM_OF_YEAR],
   firstName: ['firstname|givenname|forename'],
   lastName: ['lastname|surname|familyname'],
   teamCode: ['(short|team)code|(team)?abbr(eviation)?'],
@@ -41,7 +45,9 @@ export const LAYOUT: Layout<Column> = {
     !has('name') && !(has('firstName') && has('lastName')) && 'the player ("Name" or "Player")',
     !has('team') && !has('teamCode') && 'the team ("Team", "Franchise" or "Country")',
   ],
-  settle(places) {
+  settle(places, placesOf) {
+    const rivals = [...placesOf(TEAM_OF_YEAR), ...placesOf('country|nation').slice(0, 1)];
+    if (rivals.length > 1 && rivals.includes(places.get('team') ?? -1)) places.delete('team');
     // A side of countries has nobody from overseas.
     if (places.get('overseas') === places.get('team')) places.delete('overseas');
   },

@@ -29,8 +29,8 @@ const NAMED_ZONE = new RegExp(
 const CLOCK =
   /^(\d\d?)(?:[:.h]?([0-5]\d)(?:[:.]\d\d(?:\.\d+)?)?)? ?(?:([ap])\.?m\b\.?|hrs\b)? ?\(?([a-z+-][^)]*)?\)?$/i;
 /** Where the time begins in a cell that holds a date too. */
-const TIME_IN_DATE = /^(.{6,}?)(?:,? |(?<=\d)T)(\d\d?(?:[:.]\d\d(?!\.\d{4})| ?[ap]\.?m\b).*)$/i;
-const NO_TIME_YET = /^(tb[acd])?$/i;
+const TIME_IN_DATE = /^(.{5,}?)(?:,? |(?<=\d)T)(\d\d?(?:[:.]\d\d(?!\.\d{4})| ?[ap]\.?m\b).*)$/i;
+export const NO_TIME_YET = /^(tb[acd])?$/i;
 
 /** The one time zone that a heading, title or file name mentions. */
 export function zoneMentionedIn(text: string): string | undefined {

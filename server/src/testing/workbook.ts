@@ -5,16 +5,26 @@ type Cell = string | number;
 const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 const DATE_FORMAT = 22;
 
-/** The least that makes an XLSX file of one sheet. Numbers are styled as dates, counted in days. */
-export function workbook(rows: Cell[][]): Uint8Array {
+/** The least that makes an XLSX file, of one sheet or of several by name. Numbers are styled as dates, counted in days. */
+export function workbook(content: Cell[][] | Record<string, Cell[][]>): Uint8Array {
+  const sheets = Object.entries(Array.isArray(content) ? { All: content } : content);
+  const listed = sheets.map(([name], at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="s${at}"/>`);
+  const links = sheets.map(
+    (_, at) => `<Relationship Id="s${at}" Type="${RELATIONSHIPS}/worksheet" Target="s${at}.xml"/>`,
+  );
   const parts = {
-    'xl/workbook.xml': '<workbook><sheets><sheet name="All" sheetId="1" r:id="a"/></sheets></workbook>',
+    'xl/workbook.xml': `<workbook><sheets>${listed.join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>
-      <Relationship Id="a" Type="${RELATIONSHIPS}/worksheet" Target="all.xml"/>
+      ${links.join('')}
       <Relationship Id="b" Type="${RELATIONSHIPS}/styles" Target="styles.xml"/>
     </Relationships>`,
     'xl/styles.xml': `<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="${DATE_FORMAT}"/></cellXfs></styleSheet>`,
-    'xl/all.xml': `<worksheet><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`,
+    ...Object.fromEntries(
+      sheets.map(([, rows], at) => [
+        `xl/s${at}.xml`,
+        `<worksheet><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`,
+      ]),
+    ),
   };
   return zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])));
 }

@@ -68,8 +68,13 @@ async function loadSquads(
   });
 }
 
+const seasonOf = (options: ImportOptions) => withOwnTournament(options, async (_, { season }) => season);
+
 async function loadFixtures(path: string, options: ImportOptions & { zone?: string }): Promise<void> {
-  const { rows, reading, notes } = await readFixtureFile(path, options);
+  const { rows, reading, notes } = await readFixtureFile(path, {
+    ...options,
+    season: () => seasonOf(options),
+  });
   remark(reading, ...notes);
   if (options.dryRun) {
     const read = rows.map(({ home, away, startAt }) => ({

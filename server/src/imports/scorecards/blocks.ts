@@ -1,8 +1,8 @@
 import { listOf } from '@fcl/core/text/phrases';
-import type { Grid } from '@fcl/server/imports/sheets/grids';
-import { couldBeHeading, filledCount, type Header, readHeaders } from '@fcl/server/imports/sheets/headers';
+import { couldBeHeading, filledCount, readHeaders } from '@fcl/server/imports/sheets/headers';
 import { type SheetOptions, type SheetRow, type Table, tableUnder } from '@fcl/server/imports/sheets/sheet';
-import { type Column, kindOf, LAYOUT } from './layout';
+import { type Column, type kindOf, LAYOUT } from './layout';
+import { isWanted, kindOfHeader, matchNamedBy } from './sheetChoice';
 
 /** What sites put after a card, up to the next one. */
 const AFTER_THE_CARD =
@@ -23,11 +23,7 @@ export interface Block extends Table<Column> {
   endsFile: boolean;
 }
 
-/** "match-12" or "Match 12 bowling". */
-export const matchNamedBy = (name = '') => /^(?:match|game)[ _#-]*0*(\d+)/i.exec(name)?.[1];
-
 const firstCell = (row: string[]) => row.find(Boolean) ?? '';
-const kindOfHeader = ({ places }: Header<Column>) => kindOf((column) => places.has(column));
 
 /** A file's cards, stacked in one sheet or spread over several, and the result if it states one. */
 export async function readBlocks(path: string, { column }: SheetOptions) {
@@ -74,28 +70,13 @@ export async function readBlocks(path: string, { column }: SheetOptions) {
       endsFile: next === undefined && cut < 0,
     };
   });
-  const result = all[0].grid.rows.find((row) => filledCount(row) === 1 && RESULT.test(firstCell(row)));
+  const result = [...new Set(headers.map(({ grid }) => grid))]
+    .flatMap(({ rows }) => rows)
+    .find((row) => filledCount(row) === 1 && RESULT.test(firstCell(row)));
   return { blocks, notes, result: result && firstCell(result) };
 }
 
 function couldBePlayer({ cells, all }: SheetRow<Column>): boolean {
   const name = cells.name || firstCell(all);
   return !NOT_A_PLAYER.test(name) && !(CARD_TITLE.test(name) && couldBeHeading(all));
-}
-
-/** The first sheet, any named for a match or an innings, and any that adds a kind of card. Others may be summaries. */
-function isWanted(grid: Grid, all: Header<Column>[]): boolean {
-  const first = all.findIndex((header) => header.grid === grid);
-  const earlier = all.slice(0, first).map(kindOfHeader);
-  const isNew = (kind: Block['kind']) =>
-    !earlier.includes(kind) && (kind === 'fielding' || (kind !== 'both' && !earlier.includes('both')));
-  return (
-    earlier.length === 0 ||
-    Boolean(matchNamedBy(grid.sheetName)) ||
-    /\binn(ing)?s?\b/i.test(grid.sheetName ?? '') ||
-    all
-      .filter((header) => header.grid === grid)
-      .map(kindOfHeader)
-      .every(isNew)
-  );
 }

@@ -6,9 +6,10 @@ import { lettersOf } from '@fcl/core/text/words';
 import { Faults } from '@fcl/server/errorMessages';
 import { couldBeHeading, filledCount } from '@fcl/server/imports/sheets/headers';
 import type { SheetOptions, SheetRow } from '@fcl/server/imports/sheets/sheet';
-import { type Block, matchNamedBy, readBlocks } from './blocks';
+import { type Block, readBlocks } from './blocks';
 import type { Column } from './layout';
 import { dismissalOf, FIELDING, fieldingLines, figuresGivenBy, readLine } from './lines';
+import { matchNamedBy } from './sheetChoice';
 
 export interface ScorecardOptions extends SheetOptions {
   /** For a file that does not say. */

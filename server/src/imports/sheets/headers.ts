@@ -60,7 +60,7 @@ export async function readHeaders<Column extends string>(
       .slice(0, 200)}`;
   if (best.missing.length > 0)
     throw new Error(
-      `${path} has no column for ${listOf(best.missing)}. ${textOf(best)}\nTo name a column, add an option such as --column name=HEADING.`,
+      `${path} has no column for ${listOf(best.missing)}. ${textOf(best)}\nTo name a column, add an option such as --column ${neededColumn(layout, best)}=HEADING.`,
     );
   if (best.grid.rows.length > MAX_ROWS)
     throw new Error(`${path} has more than the limit of ${MAX_ROWS} rows.`);
@@ -73,6 +73,14 @@ export async function readHeaders<Column extends string>(
     if (heading && !headers.some(({ places }) => places.has(name)))
       throw new Error(`${path} has no column headed "${heading}". ${textOf(best)}`);
   return [best, ...headers.slice(1)];
+}
+
+/** A column that would bring a header nearer to complete. */
+function neededColumn<Column extends string>(layout: Layout<Column>, { places, missing }: Header<Column>) {
+  const helps = (added: Column) =>
+    layout.missing((column) => column === added || places.has(column)).filter(Boolean).length <
+    missing.length;
+  return (Object.keys(layout.headings) as Column[]).find(helps);
 }
 
 function stackedUnder<Column>(
