@@ -63,3 +63,21 @@ export function instructionsAfter(
     ? { ...stored, ceilings: stored.ceilings.filter((ceiling) => ceiling !== withdrawn) }
     : stored;
 }
+
+/** Instructions once two entries have turned out to be one player. A limit on the entry that stays wins. */
+export function instructionsAfterMerge(
+  stored: StoredInstructions,
+  goneId: string,
+  keptId: string,
+): StoredInstructions {
+  const handOver = <Kind extends Limit>(limits: Kind[]) =>
+    limitOn(limits, keptId)
+      ? limits.filter(({ playerId }) => playerId !== goneId)
+      : limits.map((limit) => (limit.playerId === goneId ? { ...limit, playerId: keptId } : limit));
+  return {
+    ...stored,
+    queue: [...new Set(stored.queue.map((playerId) => (playerId === goneId ? keptId : playerId)))],
+    ceilings: handOver(stored.ceilings),
+    matchLimits: handOver(stored.matchLimits),
+  };
+}

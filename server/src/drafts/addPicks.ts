@@ -1,14 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { playOut } from '@fcl/core/autoplay/playOut';
 import { staleRefusal, statusRefusal } from '@fcl/core/draft/refusals';
 import type { CommandOf } from '@fcl/core/protocol/draftCommands';
 import type { Sale } from '@fcl/core/protocol/draftState';
-import { COMMISSIONER_ONLY, type Refusal } from '@fcl/core/refusal';
-import { UNAVAILABLE } from '@fcl/server/connections/refusals';
+import { COMMISSIONER_ONLY } from '@fcl/core/refusal';
 import { enforce, Refused } from '@fcl/server/refused';
 import { tooManyTurnsRefusal } from './limits';
 import { aloneFor, collectInSlices } from './playAhead';
 import type { Room } from './room/room';
+import { submit } from './room/submit';
 import type { Rooms } from './rooms';
 
 interface Request {
@@ -28,12 +27,7 @@ function addPicks(
     enforce(
       statusRefusal(room.state, 'paused') ?? staleRefusal(room.state, turn) ?? tooManyTurnsRefusal(turn),
     );
-    const command = { type: 'addPicks', turn, source, sales: await salesIn(room) } as const;
-    const refusal = await new Promise<Refusal | null>((answer) =>
-      room.post({ type: 'command', userId, commandId: randomUUID(), command, answer }),
-    );
-    if (refusal === UNAVAILABLE.refusal) throw UNAVAILABLE;
-    enforce(refusal);
+    await submit(room, userId, { type: 'addPicks', turn, source, sales: await salesIn(room) });
   });
 }
 

@@ -8,6 +8,7 @@ import type { Refusal } from '@fcl/core/refusal';
 import type { Db } from '@fcl/server/db/database';
 import { type League, updateLeague } from '@fcl/server/leagues/league';
 import { loadProgress } from '@fcl/server/leagues/locks';
+import { selectWaitingWins } from '@fcl/server/market/claims';
 import { clearRosters, fillRosters } from '@fcl/server/phases/fillRosters';
 import { enforce } from '@fcl/server/refused';
 import { hasRosterChanged } from '@fcl/server/rosters/rosters';
@@ -61,11 +62,23 @@ async function correctRosters(
   const playerIds = new Set((await loadPlayers(tx, league.tournamentId)).map(({ id }) => id));
   if (moved.some(({ playerId }) => !playerIds.has(playerId)))
     enforce({ code: 'notInPool', message: 'That player has left the tournament.' });
+  await requireUncommitted(tx, league, { before, after });
+
   const teamIds = moved.map(({ teamId }) => teamId);
   await tx.deleteFrom('lineupSpots').where('teamId', 'in', teamIds).execute();
   await tx.deleteFrom('rosterSpots').where('teamId', 'in', teamIds).execute();
   const squads = draftedIn(after, pool).filter(({ teamId }) => teamIds.includes(teamId));
   await fillRosters(tx, league, squads, league.draftEndedAt ?? 0);
+}
+
+/** A waiver win that waits for a match to end is paid for, and must still be possible then. */
+async function requireUncommitted(tx: Db, league: League, { before, after }: Change): Promise<void> {
+  const ownerIn = ({ picks }: DraftState, playerId: string | null) =>
+    picks.find((pick) => pick.playerId === playerId)?.teamId;
+  const wins = await selectWaitingWins(tx).where('leagueId', '=', league.id).execute();
+  const committed = wins.flatMap(({ addPlayerId, dropPlayerId }) => [addPlayerId, dropPlayerId]);
+  if (committed.some((playerId) => ownerIn(before, playerId) !== ownerIn(after, playerId)))
+    enforce({ code: 'playerCommitted', message: 'A player in this correction is in a winning waiver bid.' });
 }
 
 /** Why a league's finished draft can no longer be corrected, reverted or reset. */

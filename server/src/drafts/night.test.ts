@@ -1,3 +1,4 @@
+import { availablePlayers } from '@fcl/core/draft/availablePlayers';
 import { askAbout, matchNames } from '@fcl/core/draft/pasted/matchNames';
 import { readSales } from '@fcl/core/draft/pasted/readSales';
 import { finishDraft, recordPicks } from '@fcl/core/protocol/draftNight';
@@ -11,21 +12,26 @@ import {
   startDraft,
 } from '@fcl/core/protocol/draftRoom';
 import { joinLeague } from '@fcl/core/protocol/leagues';
-import { makeSeatCode, removeTeam, setCare } from '@fcl/core/protocol/members';
+import { addSeat, makeSeatCode, removeTeam, setCare } from '@fcl/core/protocol/members';
+import { placeClaim } from '@fcl/core/protocol/waivers';
+import { DAY, HOUR } from '@fcl/core/time';
+import { selectWaitingWins } from '@fcl/server/market/claims';
 import { addPlayer } from '@fcl/server/operator/playerEdits';
 import { setUpDraft, setUpLobby, setUpLot } from '@fcl/server/testing/drafts';
 import { readActivity, readLeague } from '@fcl/server/testing/leagues';
 import { test } from '@fcl/server/testing/serverTest';
 import { joinRoom } from '@fcl/server/testing/sockets';
-import { expect } from 'vitest';
+import { addTournament } from '@fcl/server/testing/tournaments';
+import { runWaiversNow } from '@fcl/server/waivers/runNow';
+import { expect, vi } from 'vitest';
 
 const RULES = { draftType: 'auction', rosterSize: 4, starters: 3 };
 const readState = async ({ league, params }) =>
   (await league.commissioner.call(getDraftState, { params })).state;
 const spots = (server, table) => server.db.selectFrom(table).selectAll().orderBy('id').execute();
 
-async function finished(server, rules = RULES) {
-  const draft = await setUpDraft(server, { rules });
+async function finished(server, rules = RULES, options = {}) {
+  const draft = await setUpDraft(server, { rules, ...options });
   await draft.act(1, { type: 'pause' });
   await draft.manager(1).call(finishDraft, { params: draft.params, body: { turn: draft.state().turn } });
   await draft.socket(1).until(({ state }) => state.status === 'done');
@@ -55,6 +61,37 @@ test("a friend replaces a manager mid-lot, and the manager's limit neither bids 
   expect(socket.state.lot.highBid).toEqual({ teamId: seat.teamId, amount: 60 });
   expect(socket.state.teams[1].isBot).toBe(false);
   expect((await friend.call(getInstructions, { params })).ceilings).toEqual([]);
+});
+
+test('a friend who takes a seat in the lobby does not inherit its auto mode', async ({ server }) => {
+  const draft = await setUpLobby(server, { managers: 3 });
+  const { commissioner, params } = draft.league;
+  const { teamId } = await commissioner.call(addSeat, { params, body: { teamName: 'Nana XI' } });
+  await draft.act(1, { type: 'setAuto', teamId, on: true });
+  const { code } = await commissioner.call(makeSeatCode, { params: { ...params, teamId } });
+  await (await server.addUser()).call(joinLeague, { body: { code, teamName: 'Nana XI' } });
+  await draft.start();
+  expect(draft.state().autoTeamIds).toEqual([]);
+});
+
+test('a manager replaced while nobody is in the room does not hand on their auto mode', async ({
+  server,
+}) => {
+  const draft = await setUpDraft(server);
+  const { commissioner, params } = draft.league;
+  const seat = { ...params, teamId: draft.teamId(2) };
+  await draft.act(2, { type: 'setAuto', teamId: seat.teamId, on: true });
+  await draft.act(1, { type: 'pause' });
+  await Promise.all(draft.sockets.map((socket) => socket.close()));
+  await vi.waitFor(() => {
+    server.app.rooms.releaseIdle();
+    expect(server.app.rooms.count).toBe(0);
+  }, 20_000);
+
+  await commissioner.call(removeTeam, { params: seat });
+  const { code } = await commissioner.call(makeSeatCode, { params: seat });
+  await (await server.addUser()).call(joinLeague, { body: { code, teamName: 'Late Cuts' } });
+  expect((await readState(draft)).autoTeamIds).toEqual([]);
 });
 
 test('playing for a team in care is marked for everyone, and shows none of its instructions', async ({
@@ -132,6 +169,29 @@ test("correcting a finished draft changes that team's roster, and no other's ros
   expect((await readActivity(draft.league))[0]).toMatch(
     `The commissioner corrected pick 1: ${incoming.name} to `,
   );
+});
+
+test('a correction cannot take or release a player whose waiver move waits for a match to end', async ({
+  server,
+}) => {
+  const { id: tournamentId } = await addTournament(server);
+  await server.advance(DAY + HOUR);
+  const draft = await finished(server, RULES, { tournamentId });
+  const { picks } = draft.state();
+  const [wanted, other] = availablePlayers(draft.state(), draft.pool);
+  const index = picks.findIndex(({ teamId }) => teamId === draft.teamId(1));
+  const terms = { addPlayerId: wanted.id, dropPlayerId: picks[index].playerId, bid: 5 };
+  await draft.manager(1).call(placeClaim, { body: { leagueId: draft.league.id, ...terms } });
+  await runWaiversNow(server.context);
+  expect(await selectWaitingWins(server.db).execute()).toHaveLength(1);
+
+  for (const [at, playerId] of [
+    [index, other.id],
+    [(index + 1) % picks.length, wanted.id],
+  ])
+    await expect(
+      draft.act(1, { type: 'correct', pickNo: at + 1, sale: { ...picks[at], playerId, viaRtm: false } }),
+    ).rejects.toMatchObject({ code: 'playerCommitted' });
 });
 
 test('a correction has the same cut-off as a revert', async ({ server }) => {

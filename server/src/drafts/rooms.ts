@@ -7,6 +7,7 @@ import { Committer } from './log/committer';
 import { DowntimeWatch } from './room/downtimeWatch';
 import { Room } from './room/room';
 import type { RoomServices } from './room/services';
+import { submit } from './room/submit';
 import { actorOf, loadSeating, requireSeat, type Seating } from './seating';
 import './signals';
 
@@ -78,6 +79,13 @@ export class Rooms {
       // Another process may just have reset it.
       room.post({ type: 'changed' });
       return room.ask({ type: 'start', userId, emptySeats, isCalled });
+    });
+  }
+
+  /** Takes a new manager's team out of auto mode. A lobby, or a room that was not loaded, never sees the seat change hands. */
+  startAfresh(draftId: string, userId: string): Promise<void> {
+    return this.visit(draftId, userId, async (room, { teamId }) => {
+      if (room.state.status !== 'done') await submit(room, userId, { type: 'setAuto', teamId, on: false });
     });
   }
 

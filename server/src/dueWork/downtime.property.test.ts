@@ -16,6 +16,7 @@ const hour = fc.integer({ min: 1, max: HOURS - 12 });
 const anySeason = fc.record({
   rules: fc.record({
     waiverMode: fc.constantFrom('midnight', 'preMatch'),
+    lineupLock: fc.constantFrom('period', 'match'),
     tradeReviewHours: fc.constantFrom(2, 9, 24),
   }),
   /** A result that takes longer than five hours comes after its lock has lapsed. */

@@ -1,4 +1,5 @@
 import { setImmediate as yieldToRooms } from 'node:timers/promises';
+import { pickCount } from '@fcl/core/draft/estimateFinish';
 import type { Mock } from '@fcl/core/protocol/mocks';
 import type { Db } from '@fcl/server/db/database';
 import { History } from '@fcl/server/drafts/log/history';
@@ -48,7 +49,7 @@ export async function loadMocks(db: Db, userId: string): Promise<Mock[]> {
   for (const { mockSeating, lastSeq, isKept, ...row } of rows) {
     const { name, rules, teams } = decodeMockSeating(String(mockSeating));
     const progress = await readProgress(db, row.draftId, lastSeq);
-    const picksLeft = teams.length * rules.rosterSize - progress.picksMade;
+    const picksLeft = pickCount({ ...rules, teamCount: teams.length }) - progress.picksMade;
     mocks.push({ ...row, ...progress, name, draftType: rules.draftType, isKept: isKept === 1, picksLeft });
   }
   return mocks;

@@ -1,14 +1,16 @@
+import { instructionsAfterMerge } from '@fcl/core/draft/instructions';
 import type { Context } from '@fcl/server/context';
 import type { Db } from '@fcl/server/db/database';
 import type { PlayerRow } from '@fcl/server/db/tables/tournaments';
+import { changeInstructions } from '@fcl/server/leagues/instructions';
 import { playerKey, saveLinks } from '@fcl/server/tournaments/links';
 import { saveRows } from '@fcl/server/tournaments/saveRows';
 import { changePlayers } from './changePlayers';
 import { isDraftUnderWay, leagueTieOf } from './removePlayer';
 
-/** Makes two entries one player, with the newer's name and team, and the figures, owners and bids of both. */
-export function mergePlayers(context: Context, older: PlayerRow, newer: PlayerRow): Promise<void> {
-  return changePlayers(context, older.tournamentId, async (tx) => {
+/** Makes two entries one player, with the newer's name and team, and the figures, owners, bids and plans of both. */
+export async function mergePlayers(context: Context, older: PlayerRow, newer: PlayerRow): Promise<void> {
+  const planners = await changePlayers(context, older.tournamentId, async (tx) => {
     const refuse = (reason: string) =>
       new Error(`${older.name} and ${newer.name} cannot be merged: ${reason}.`);
     if (older.id === newer.id) throw refuse('they are one player already');
@@ -22,7 +24,9 @@ export function mergePlayers(context: Context, older: PlayerRow, newer: PlayerRo
     await handOver(tx, gone, kept.id);
     await tx.deleteFrom('players').where('id', '=', gone.id).execute();
     await saveRows(tx, 'players', [{ ...detailsOfBoth(older, newer), id: kept.id }]);
+    return handOverPlans(tx, gone, kept.id);
   });
+  for (const seat of planners) context.bus.publish('instructionsChanged', seat);
 }
 
 function detailsOfBoth(older: PlayerRow, newer: PlayerRow): PlayerRow {
@@ -48,4 +52,19 @@ async function handOver(tx: Db, { id, tournamentId, name, realTeamId }: PlayerRo
       past: null,
     },
   ]);
+}
+
+/** Gives the seats whose instructions changed. A mock keeps the pool, and so the ids, that it started with. */
+async function handOverPlans(tx: Db, { id, tournamentId }: PlayerRow, keptId: string) {
+  const seats = await tx
+    .selectFrom('draftInstructions')
+    .innerJoin('drafts', 'drafts.id', 'draftInstructions.draftId')
+    .innerJoin('leagues', 'leagues.id', 'drafts.leagueId')
+    .select(['draftId', 'teamId'])
+    .where('leagues.tournamentId', '=', tournamentId)
+    .where('instructions', 'like', `%${id}%`)
+    .execute();
+  for (const seat of seats)
+    await changeInstructions(tx, seat, (stored) => instructionsAfterMerge(stored, id, keptId));
+  return seats;
 }

@@ -1,5 +1,5 @@
 import { listActivity } from '@fcl/core/protocol/activity';
-import { getDraftPool } from '@fcl/core/protocol/draftRoom';
+import { getDraftPool, getInstructions, putInstructions } from '@fcl/core/protocol/draftRoom';
 import { getMarket } from '@fcl/core/protocol/market';
 import { DAY, HOUR } from '@fcl/core/time';
 import { setUpDraft } from '@fcl/server/testing/drafts';
@@ -98,6 +98,27 @@ test.for([false, true])(
     );
   },
 );
+
+test('a merged player keeps his place and limits in every plan, once', async ({ server }) => {
+  const { id: tournamentId, players } = await addTournament(server);
+  const { managers, draftId } = await setUpLeague(server, { tournamentId, rules: { draftType: 'auction' } });
+  const [params, [kept, gone, other]] = [{ draftId }, players.map(({ id }) => id)];
+  const limit = (playerId, amount) => ({ playerId, amount });
+  const plans = [
+    { queue: [gone, other], ceilings: [limit(gone, 70)], matchLimits: [limit(gone, 90)] },
+    { queue: [gone, other, kept], ceilings: [limit(gone, 70), limit(kept, 20)], matchLimits: [] },
+  ];
+  for (const [index, body] of plans.entries()) await managers[index].call(putInstructions, { params, body });
+  const find = async (id) => ({ ...(await findPlayer(server.db, tournamentId, id)), sourceId: null });
+  await mergePlayers(server.context, await find(kept), await find(gone));
+
+  expect(
+    await Promise.all(managers.slice(0, 2).map(({ call }) => call(getInstructions, { params }))),
+  ).toMatchObject([
+    { queue: [kept, other], ceilings: [limit(kept, 70)], matchLimits: [limit(kept, 90)] },
+    { queue: [kept, other], ceilings: [limit(kept, 20)], matchLimits: [] },
+  ]);
+});
 
 test('an owned player who moves to an excluded franchise can still be dropped or traded', async ({
   server,

@@ -31,19 +31,26 @@ async function releaseTeam(tx: Db, leagueId: string, userId: string, now: number
 
 /** Renames the teams that they left behind, and the league if they called it after themselves. */
 async function forgetNames(tx: Db, leagueId: string, person: Person & { id: string }): Promise<void> {
-  const leftBehind = await tx
+  const teams = await loadTeams(tx, leagueId);
+  const own = await tx
     .selectFrom('formerNames')
-    .innerJoin('teams', (join) =>
-      join.onRef('teams.id', '=', 'teamId').onRef('teams.name', '=', 'formerNames.name'),
-    )
-    .select('teams.id')
+    .select(['teamId', 'name'])
     .distinct()
-    .where('formerNames.leagueId', '=', leagueId)
-    .where('formerNames.userId', '=', person.id)
-    .where('teams.userId', 'is', null)
+    .where((eb) => eb.and({ leagueId, userId: person.id }))
     .execute();
-  for (const { id } of leftBehind)
-    await updateTeam(tx, id, { name: neutralTeamName(await loadTeams(tx, leagueId)) });
+  for (const { teamId, name } of own) {
+    const team = teams.find(({ id }) => id === teamId);
+    if (!team) continue;
+    // A name that an heir has kept is the heir's, unless it names the person.
+    const namesThem = mentions(name, person);
+    if (team.name === name && (team.userId === null || namesThem))
+      await updateTeam(tx, team.id, { name: neutralTeamName(await loadTeams(tx, leagueId)) });
+    if (namesThem)
+      await tx
+        .deleteFrom('formerNames')
+        .where((eb) => eb.and({ leagueId, teamId: team.id, name }))
+        .execute();
+  }
 
   const { name, namedBy } = await lockLeague(tx, leagueId);
   if (namedBy !== person.id) return;

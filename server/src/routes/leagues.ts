@@ -5,9 +5,10 @@ import { leaveLeague, renameTeam, setCare, setLoyalty } from '@fcl/core/protocol
 import type { Db } from '@fcl/server/db/database';
 import { route } from '@fcl/server/http/route';
 import { loadActivityPage } from '@fcl/server/leagues/activityFeed';
-import { changeLeague, type League } from '@fcl/server/leagues/league';
+import { changeLeague, type League, loadDraftId } from '@fcl/server/leagues/league';
 import { changeTeamName } from '@fcl/server/leagues/members';
 import { type Membership, requireMembership } from '@fcl/server/leagues/membership';
+import { logFailure } from '@fcl/server/log';
 import { chooseCare } from '@fcl/server/setup/care';
 import { depart } from '@fcl/server/setup/departures';
 import { describeLeague, summarizeLeaguesOf } from '@fcl/server/setup/describeLeague';
@@ -25,9 +26,16 @@ export function leagueRoutes(app: FastifyInstance): void {
     leagueId: await foundLeague(context, userId, body),
   }));
   route(app, previewInvite, ({ userId, body }) => describeInvite(context, userId, body.code));
-  route(app, joinLeague, async ({ userId, body }) => ({
-    leagueId: await acceptInvite(context, userId, body.code, body.teamName),
-  }));
+  route(app, joinLeague, async ({ userId, body }) => {
+    const { leagueId, hasTakenSeat } = await acceptInvite(context, userId, body.code, body.teamName);
+    // The seat is theirs and its link is spent, whatever becomes of this.
+    if (hasTakenSeat)
+      await app.rooms
+        .startAfresh(await loadDraftId(db, leagueId), userId)
+        .catch((error: unknown) => logFailure('A new manager may still be in auto mode', error));
+    return { leagueId };
+  });
+
   route(app, getLeague, (membership) => describeLeague(context, membership));
   route(app, listActivity, ({ league, query }) => loadActivityPage(db, league, query.before));
 

@@ -2,8 +2,8 @@ import { removalRefusal } from '@fcl/core/league/membership';
 import type { Db } from '@fcl/server/db/database';
 import { assignSlots } from '@fcl/server/leagues/draftOrder';
 import { keepTeamName } from '@fcl/server/leagues/formerNames';
+import { deleteInstructions } from '@fcl/server/leagues/instructions';
 import {
-  loadDraftId,
   loadLeague,
   loadTeams,
   type League,
@@ -23,14 +23,6 @@ export async function vacateSeat(tx: Db, team: Team, now: number): Promise<void>
   await updateTeam(tx, team.id, { userId: null });
   await deleteInstructions(tx, team);
   await closeMarket(tx, team.leagueId, now, team.id);
-}
-
-export async function deleteInstructions(tx: Db, { id: teamId, leagueId }: Team): Promise<void> {
-  const draftId = await loadDraftId(tx, leagueId);
-  await tx
-    .deleteFrom('draftInstructions')
-    .where((eb) => eb.and({ draftId, teamId }))
-    .execute();
 }
 
 /** Takes a team out before the draft, and closes up the order behind it. */

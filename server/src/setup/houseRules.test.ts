@@ -1,7 +1,7 @@
 import { getDraftResults } from '@fcl/core/protocol/draftResults';
 import { getDraftPool, getDraftState, startDraft } from '@fcl/core/protocol/draftRoom';
 import { removeTeam } from '@fcl/core/protocol/members';
-import { skipMock, startRehearsal } from '@fcl/core/protocol/mocks';
+import { listMocks, skipMock, startRehearsal } from '@fcl/core/protocol/mocks';
 import { getSquad } from '@fcl/core/protocol/rosters';
 import { squadRules } from '@fcl/core/rosters/testing/squads';
 import { setUpLobby } from '@fcl/server/testing/drafts';
@@ -112,6 +112,7 @@ test('a rehearsal has the league’s retentions, and its bots keep to its squad 
   ]);
 
   await call(skipMock, { params, body: { to: 'end' } });
+  expect(await call(listMocks)).toMatchObject([{ picksMade: 19, picksLeft: 0 }]);
   const { picks, teams } = (await call(getDraftState, { params })).state;
   const keeperIds = (await call(getDraftPool, { params }))
     .filter(({ role }) => role === 'wk')

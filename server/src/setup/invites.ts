@@ -70,13 +70,14 @@ export async function describeInvite(context: Context, userId: string, code: str
 export async function acceptInvite(context: Context, userId: string, code: string, name: string) {
   const leagueId = await redeem(context, userId, code);
   const now = context.clock.now();
-  await changeLeague(context, leagueId, async (tx, league) => {
+  const hasTakenSeat = await changeLeague(context, leagueId, async (tx, league) => {
     const teams = await loadTeams(tx, leagueId);
-    if (teams.some((team) => team.userId === userId)) return;
+    if (teams.some((team) => team.userId === userId)) return false;
     const seat = await requireWelcome(tx, league, teams, userId, code);
     await (seat ? takeSeat(tx, seat, userId, name, now) : addTeam(tx, league, { userId, name }, now));
+    return seat !== undefined;
   });
-  return leagueId;
+  return { leagueId, hasTakenSeat };
 }
 
 export async function renewInviteCode(tx: Db, leagueId: string, now: number): Promise<void> {

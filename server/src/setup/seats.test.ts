@@ -1,4 +1,4 @@
-import { deleteMe } from '@fcl/core/protocol/accounts';
+import { deleteMe, putMe } from '@fcl/core/protocol/accounts';
 import { getInstructions, putInstructions } from '@fcl/core/protocol/draftRoom';
 import { getLeague, joinLeague, previewInvite } from '@fcl/core/protocol/leagues';
 import {
@@ -142,4 +142,47 @@ test("only its manager puts a team in the commissioner's care", async ({ server 
     false,
     false,
   ]);
+});
+
+test('the name that a seat was given for a friend leaves Activity with their account', async ({ server }) => {
+  const { league, teamId } = await withSeat(server);
+  const nana = await server.addUser();
+  await join(nana, await offer(league, teamId), 'Late Cuts');
+  expect((await readActivity(league)).join()).toContain('It was Nana XI.');
+  await nana.call(deleteMe);
+  expect((await readActivity(league)).join()).not.toMatch(/Nana|Late Cuts/);
+});
+
+test.for([
+  ['Chitra XI', 'Team 1'],
+  ['Night Owls', 'Night Owls'],
+])(
+  'a name that an heir kept, %s, goes with its author’s account only if it names them',
+  async ([teamName, after], { server }) => {
+    const league = await setUpLeague(server);
+    const { params, managers } = league;
+    const [, leaver] = managers;
+    await beginDrafting(server, league);
+    await leaver.call(putMe, { body: { displayName: 'Chitra Rao' } });
+    await leaver.call(renameTeam, { params, body: { teamName } });
+    await leaver.call(leaveLeague, { params });
+    await join(await server.addUser(), await offer(league, leaver.teamId), teamName);
+    await leaver.call(deleteMe);
+    expect((await readLeague(league)).teams[1].name).toBe(after);
+  },
+);
+
+test('an heir who renames a team does not keep its former manager’s name in Activity', async ({ server }) => {
+  const league = await setUpLeague(server);
+  const { params, managers } = league;
+  const [[, leaver], heir] = [managers, await server.addUser()];
+  await beginDrafting(server, league);
+  await leaver.call(putMe, { body: { displayName: 'Chitra Rao' } });
+  await leaver.call(renameTeam, { params, body: { teamName: 'Chitra XI' } });
+  await leaver.call(leaveLeague, { params });
+  await join(heir, await offer(league, leaver.teamId), 'Chitra XI');
+  await heir.call(renameTeam, { params, body: { teamName: 'Late Cuts' } });
+  await leaver.call(deleteMe);
+  expect((await readActivity(league)).join()).not.toContain('Chitra');
+  expect((await readLeague(league)).teams[1].name).toBe('Late Cuts');
 });

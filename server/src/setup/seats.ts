@@ -7,6 +7,7 @@ import {
 } from '@fcl/core/league/membership';
 import { drawInviteCode, SEAT_CODE_LENGTH } from '@fcl/core/protocol/inviteCode';
 import type { Db } from '@fcl/server/db/database';
+import { deleteInstructions } from '@fcl/server/leagues/instructions';
 import {
   type League,
   loadTeam,
@@ -21,7 +22,6 @@ import { recordRuleActivity } from '@fcl/server/leagues/ruleActivity';
 import { secureRandom } from '@fcl/server/leagues/secureRandom';
 import { enforce } from '@fcl/server/refused';
 import { lockUser } from '@fcl/server/sessions/lockUser';
-import { deleteInstructions } from './departures';
 
 type Seat = Pick<Team, 'leagueId' | 'userId' | 'name' | 'draftSlot' | 'joinedAt'>;
 
@@ -89,6 +89,13 @@ export async function takeSeat(tx: Db, team: Team, userId: string, teamName: str
   const { id: teamId, leagueId } = team;
   await requireRoomForLeague(tx, userId);
   await changeTeamName(tx, team, { teamName, byCommissioner: false }, now);
+  // A seat is usually named after the friend whom it is kept for, so its names go with their account.
+  await tx
+    .updateTable('formerNames')
+    .set({ userId })
+    .where((eb) => eb.and({ leagueId, teamId }))
+    .where('userId', 'is', null)
+    .execute();
   const joinedAt = joiningTime(await loadTeams(tx, leagueId), now);
   await updateTeam(tx, teamId, { userId, joinedAt, seatCode: null, isInCare: 0 });
   // A save that was on its way may have landed after its sender left.

@@ -6,10 +6,10 @@ import type { DraftState } from '@fcl/core/protocol/draftState';
 import type { Db } from '@fcl/server/db/database';
 import { commissionerActivity, type DraftActivity, recordDraftActivity } from '@fcl/server/drafts/activity';
 import { followInLeague } from '@fcl/server/drafts/followInLeague';
-import { changeInstructions } from '@fcl/server/drafts/instructions';
 import { addLatePlayers } from '@fcl/server/drafts/latePlayers';
 import { Overtaken } from '@fcl/server/drafts/log/log';
 import type { Seating } from '@fcl/server/drafts/seating';
+import { changeInstructions } from '@fcl/server/leagues/instructions';
 import { type League } from '@fcl/server/leagues/league';
 
 interface Step {
