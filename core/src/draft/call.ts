@@ -17,7 +17,7 @@ export const call = (state: DraftState, at: number): Decision =>
 export const afterCalled = (state: DraftState): DraftState =>
   pauseOnFullClock({ ...state, isCalled: true, lot: null, clock: null });
 
-export const notCalledRefusal = (state: DraftState): Refusal | null =>
+const notCalledRefusal = (state: DraftState): Refusal | null =>
   statusRefusal(state, 'paused') ??
   (state.isCalled ? null : { code: 'notCalled', message: 'Switch to a called draft first.' });
 

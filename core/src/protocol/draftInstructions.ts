@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { AUCTION_BUDGET } from './constants';
 import { id, instant, wholeNumber } from './fields';
 
-export const MOST_PLAYERS = 300;
+const MOST_PLAYERS = 300;
 const tooMany = `List at most ${MOST_PLAYERS} players.`;
 
 export const limitSchema = z.object({ playerId: id, amount: wholeNumber(1, AUCTION_BUDGET) });

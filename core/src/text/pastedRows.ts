@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-export const MOST_PASTED_CHARACTERS = 100_000;
+const MOST_PASTED_CHARACTERS = 100_000;
 const SEPARATORS = ['\t', ';', '|', ','];
 
 export interface PastedRow {

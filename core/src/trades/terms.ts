@@ -40,7 +40,7 @@ export const dropsNeeded = (market: Market, { teamId, sends, receives }: Side) =
   Math.max(0, receives.length - sends.length - openSpots(market, teamId));
 
 /** Whether a team can deliver the players that it sends and drops. */
-export function playersRefusal(market: Market, side: Side): Refusal | null {
+function playersRefusal(market: Market, side: Side): Refusal | null {
   const { name, playerIds } = teamOf(market, side.teamId);
   const leaving = [...side.sends, ...side.drops];
   if (new Set(leaving).size < leaving.length)

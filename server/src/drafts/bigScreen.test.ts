@@ -1,3 +1,4 @@
+import { deleteMe } from '@fcl/core/protocol/accounts';
 import { listActivity } from '@fcl/core/protocol/activity';
 import { changeBigScreenLink, getSpectatorRoom, withdrawBigScreenLink } from '@fcl/core/protocol/bigScreen';
 import { NO_INSTRUCTIONS } from '@fcl/core/protocol/draftInstructions';
@@ -102,6 +103,17 @@ test('once the link is withdrawn it carries nothing at all, even after a new one
   await expect(readRoom(server, code)).rejects.toMatchObject({ status: 404 });
   const { items } = await draft.manager(2).call(listActivity, { params: draft.league.params, query: {} });
   expect(items.slice(0, 2).map(({ title }) => title)).toEqual(['Big screen opened', 'Big screen closed']);
+});
+
+test('an open screen is told when an account is deleted, and then reads a neutral name', async ({
+  server,
+}) => {
+  const draft = await setUpLot(server);
+  const code = await makeScreenCode(draft.league);
+  const screen = await spectate(server, code);
+  await draft.manager(2).call(deleteMe);
+  await screen.until(({ state }) => state.teams[1].isBot && screen.received('roomChanged').length > 0);
+  expect((await readRoom(server, code)).teams[1]).toEqual({ id: draft.teamId(2), name: 'Team 1' });
 });
 
 test('a deleted league puts its spectators out', async ({ server }) => {

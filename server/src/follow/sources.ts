@@ -31,7 +31,7 @@ export const decodeSeen = decoder("source's files", seenSchema);
 
 export const isAddress = (location: string) => /^[a-z][a-z\d+.-]+:\/\//i.test(location);
 /** The server may run in another folder than the command. */
-export const locationOf = (typed: string) => (isAddress(typed) ? typed : resolve(typed));
+const locationOf = (typed: string) => (isAddress(typed) ? typed : resolve(typed));
 
 export const sourceKey = ({ tournamentId, location }: Pick<SourceRow, 'tournamentId' | 'location'>) => ({
   tournamentId,

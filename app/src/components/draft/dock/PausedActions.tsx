@@ -7,6 +7,7 @@ import { useDraft } from '@/stores/draft';
 import { CommandButton, DockButton } from './DockButton';
 import { Hint } from './Hint';
 import { QueueButton } from './QueueButton';
+import { ToolsButton } from './ToolsButton';
 
 export function PausedActions() {
   const { canControl, openSheet } = useRoom();
@@ -23,11 +24,7 @@ export function PausedActions() {
       <Row>
         {canControl ? (
           <>
-            <DockButton
-              label="Tools"
-              spoken="Commissioner tools"
-              onPress={() => openSheet({ name: 'tools' })}
-            />
+            <ToolsButton />
             {isOutage ? (
               <CommandButton label="Keep paused" command={{ type: 'hold' }} />
             ) : (

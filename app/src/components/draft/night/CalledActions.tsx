@@ -1,6 +1,7 @@
 import { DockButton } from '@/components/draft/dock/DockButton';
 import { Hint } from '@/components/draft/dock/Hint';
 import { QueueButton } from '@/components/draft/dock/QueueButton';
+import { ToolsButton } from '@/components/draft/dock/ToolsButton';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsAuction, usePicks } from '@/components/draft/selectors';
 import { Row } from '@/components/Layout';
@@ -21,11 +22,7 @@ export function CalledActions() {
       <Row>
         {canControl ? (
           <>
-            <DockButton
-              label="Tools"
-              spoken="Commissioner tools"
-              onPress={() => openSheet({ name: 'tools' })}
-            />
+            <ToolsButton />
             {pickNo === 0 ? (
               <DockButton
                 label="Paste"
