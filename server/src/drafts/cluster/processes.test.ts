@@ -1,13 +1,16 @@
+import { setTimeout } from 'node:timers/promises';
 import { deleteSession } from '@fcl/core/protocol/accounts';
 import { NO_INSTRUCTIONS } from '@fcl/core/protocol/draftInstructions';
 import { putInstructions } from '@fcl/core/protocol/draftRoom';
 import { CLOSE_CODES } from '@fcl/core/protocol/socket';
 import { SECOND } from '@fcl/core/time';
+import { CHECK_EVERY_MS } from '@fcl/server/drafts/room/downtimeWatch';
 import { loadOwners } from '@fcl/server/rosters/rosters';
 import { ON_POSTGRES, test } from '@fcl/server/testing/cluster';
 import { dropListeners } from '@fcl/server/testing/databaseFaults';
 import { setUpDraft, setUpLot } from '@fcl/server/testing/drafts';
 import { TestClock } from '@fcl/server/testing/testClock';
+import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 
 const untilPresent = (socket, count) => socket.until(({ presentTeamIds }) => presentTeamIds.length === count);
@@ -78,6 +81,26 @@ describe('a room whose managers are on two processes', ON_POSTGRES, () => {
     frozen.clock.stall(20 * SECOND);
     await draft.pickBest(2);
     expect(draft.socket(2).received('pause')).toEqual([]);
+  });
+
+  test('a database that answers but holds up commits is an outage, whatever an idle process says', async ({
+    startServer,
+  }) => {
+    const busy = await startServer();
+    const idle = await startServer(new TestClock(busy.clock.now()));
+    const draft = await setUpDraft(busy, { processes: [busy, idle] });
+    const lock = await idle.db.startTransaction().execute();
+    await sql`lock table "draftLog" in share mode`.execute(lock);
+    const pick = draft.pickBest();
+    await draft.socket(1).ping();
+    // Each step is too short for the process itself to seem to have stood still.
+    for (let step = 0; step < 7; step++) {
+      busy.clock.stall(0.9 * SECOND);
+      await setTimeout(CHECK_EVERY_MS + 50);
+    }
+    await lock.commit().execute();
+    await pick;
+    expect(await draft.socket(2).until(({ state }) => state.pause)).toMatchObject({ reason: 'outage' });
   });
 
   test('instructions saved through one process are followed by the other', async ({ startServer }) => {

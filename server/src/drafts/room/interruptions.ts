@@ -26,15 +26,18 @@ export class Interruptions {
   /** A step that hung, as on a lock, was downtime for this room even if the process was well. */
   endStep(): void {
     const downMs = this.room.services.context.clock.realNow() - this.stepStartedAt;
-    if (downMs > LONGEST_NORMAL_GAP_MS) this.room.post({ type: 'downtime', downMs });
+    if (downMs > LONGEST_NORMAL_GAP_MS) this.room.post({ type: 'downtime', downMs, isHang: true });
     this.stepStartedAt += downMs;
   }
 
   async judgeDowntime(): Promise<void> {
     const { services, state, draftId } = this.room;
-    const downMs = Math.max(...this.mailbox.all('downtime').map((message) => message.downMs));
-    const matters = isOutage(state, downMs, services.context.clock.now());
-    if (matters && !(await services.others.isCarriedElsewhere(draftId))) this.interrupt();
+    const all = this.mailbox.all('downtime');
+    const longest = (some: typeof all) => Math.max(0, ...some.map(({ downMs }) => downMs));
+    // A hang while this process was well was the database's, which an idle process would not have noticed.
+    const isOursAlone = longest(all) <= longest(all.filter(({ isHang }) => !isHang)) + LONGEST_NORMAL_GAP_MS;
+    const matters = isOutage(state, longest(all), services.context.clock.now());
+    if (matters && !(isOursAlone && (await services.others.isCarriedElsewhere(draftId)))) this.interrupt();
     this.mailbox.removeAll('downtime');
     this.startStep();
   }

@@ -31,7 +31,8 @@ type Notice =
   /** The alarm rang, or someone came or went, so the server may have a move to make. */
   | { type: 'wake' }
   | { type: 'storedElsewhere'; row: LogRow }
-  | { type: 'downtime'; downMs: number }
+  /** Of the whole process, unless only a step of this room's hung. */
+  | { type: 'downtime'; downMs: number; isHang?: true }
   | { type: 'interrupted'; countdown: Countdown };
 
 /** Everything that can happen to a room. */
