@@ -8,11 +8,15 @@ import { TradesScreen } from '@/screens/TradesScreen';
 import { colors, fonts } from '@/theme/tokens';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ComponentType, memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { framed } from './framed';
 import type { LeagueTab, LeagueTabProps } from './routes';
 
 const BAR_HEIGHT = 56;
+/** Below this width a label needs its tab's padding too. */
+const ROOMY_WIDTH = 360;
+const OVER_PADDING = { marginHorizontal: -5, maxWidth: ROOMY_WIDTH };
 
 const Tabs = createBottomTabNavigator<Record<LeagueTab, undefined>>();
 
@@ -26,6 +30,7 @@ const TABS: { name: LeagueTab; title: string; icon: IconName; Content: Component
 ];
 
 export const LeagueTabs = memo(function LeagueTabs({ leagueId }: LeagueTabProps) {
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -34,8 +39,7 @@ export const LeagueTabs = memo(function LeagueTabs({ leagueId }: LeagueTabProps)
         headerShown: false,
         tabBarActiveTintColor: colors.brightGold,
         tabBarInactiveTintColor: colors.silver,
-        // A label may use its tab's padding, which it needs at 320 wide.
-        tabBarLabelStyle: { fontFamily: fonts.medium, lineHeight: 14, marginHorizontal: -5, maxWidth: 120 },
+        tabBarLabelStyle: [{ fontFamily: fonts.medium, lineHeight: 14 }, isNarrow && OVER_PADDING],
         // Six labels share a phone's width, so they cannot grow with the system's text size.
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: BAR_HEIGHT + bottom },

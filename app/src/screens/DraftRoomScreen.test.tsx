@@ -60,6 +60,24 @@ test('my next choice is not passed off as a rival’s, and a called auction wait
   expect(screen.queryByText('On the clock')).toBeNull();
 });
 
+test('a league without Right to Match cards is not told of it on every lot', async () => {
+  const server = await renderRoom({ rtmCards: 0 });
+  await server.play('Lions', { type: 'nominate', playerId: 'player1', amount: 5 });
+  expect(screen.getByText(/^You have 4 spots to fill$/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Right to Match/)).toBeNull();
+});
+
+test('a pasted list outlasts its sheet', async () => {
+  await renderRoom();
+  fireEvent.press(screen.getByRole('tab', { name: 'Queue' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Paste a list' }));
+  fireEvent.changeText(screen.getByLabelText(/^Names/), 'Player 7');
+  fireEvent.press(button('Close'));
+  await elapse(1000);
+  fireEvent.press(button('Paste a list'));
+  expect(screen.getByDisplayValue('Player 7')).toBeOnTheScreen();
+});
+
 describe('bidding', () => {
   test('with stepped raises, Stay in offers no limit that is too low to bid', async () => {
     const server = await renderRoom({ raises: 'stepped' });

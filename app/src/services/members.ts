@@ -8,7 +8,7 @@ export const setLoyalty = (leagueId: string, team: LeagueTeam, realTeamId: strin
     body: { realTeamId, seen: team.loyalRealTeamId },
   });
 
-export type Renaming = { teamName: string; seen?: string };
+type Renaming = { teamName: string; seen?: string };
 
 export const renameTeam = (leagueId: string, body: Renaming) =>
   call(api.renameTeam, { params: { leagueId }, body });

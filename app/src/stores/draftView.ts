@@ -27,9 +27,10 @@ export interface DraftView {
   chosenPanels: PanelName[];
   sheet: SheetChoice | null;
   filter: PoolFilter;
-  /** Kept here, so that a pause or a closing sheet does not wipe it. */
+  /** Kept here, so that a pause or a closing sheet does not wipe them. */
   typedAmount?: { subject: string; text: string };
   pastedDraft?: string;
+  pastedPlan?: string;
   /** The team that the commissioner last switched to. */
   playedTeamId?: string;
 }

@@ -1,10 +1,10 @@
 import { namesIn, type RoomNames } from '@/components/draft/roomContext';
-import { describeAttendance } from '@/components/draft/wording';
+import { describeAttendance, describeStep } from '@/components/draft/wording';
 import { dotted } from '@/format/dotted';
 import { formatDateTime } from '@/format/time';
 import type { LiveDraft } from '@/stores/draft';
 import { type DraftPool, indexPool } from '@fcl/core/draft/room';
-import { findTeam, totalOpenSpots } from '@fcl/core/draft/teams';
+import { findTeam } from '@fcl/core/draft/teams';
 import type { SpectatorRoom } from '@fcl/core/protocol/bigScreen';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import { DRAFT_TYPE_LABELS } from '@fcl/core/protocol/rules/draftRules';
@@ -22,11 +22,9 @@ export function settingOf(room: SpectatorRoom): Setting {
 }
 
 function describeProgress(draft: LiveDraft): string {
-  const { status, rules, picks, teams } = draft.state;
+  const { status } = draft.state;
   if (status === 'done') return 'Draft complete';
-  const total = picks.length + totalOpenSpots(teams);
-  const step = `${rules.draftType === 'auction' ? 'Lot' : 'Pick'} ${picks.length + 1} of ${total}`;
-  return dotted(status !== 'pending' && step, describeAttendance(draft));
+  return dotted(status !== 'pending' && describeStep(draft), describeAttendance(draft));
 }
 
 function orderScene(

@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Text as SvgText, type TextProps } from 'react-native-svg';
 
-export const LABEL_SIZE = 11;
+const LABEL_SIZE = 11;
 /** A generous average, since SVG text cannot be measured before it is drawn. */
 export const LETTER_WIDTH = 6.4;
 

@@ -7,7 +7,7 @@ import { useServerNow } from '@/hooks/useServerNow';
 import { useDraft, useDraftStore } from '@/stores/draft';
 import { toggleMute, useDraftSound } from '@/stores/draftSound';
 import { space } from '@/theme/tokens';
-import { estimateFinish, pickCount } from '@fcl/core/draft/estimateFinish';
+import { estimateFinish } from '@fcl/core/draft/estimateFinish';
 import { MINUTE } from '@fcl/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -15,8 +15,8 @@ import { StyleSheet } from 'react-native';
 import { Line } from './Line';
 import { SkipAhead } from './MockControls';
 import { useRoom } from './roomContext';
-import { useCanSend, useIsAuction, useIsCalled, usePicks, useRules, useSend, useStatus } from './selectors';
-import { describeAttendance } from './wording';
+import { useCanSend, useIsCalled, usePicks, useRules, useSend, useStatus } from './selectors';
+import { describeAttendance, describeStep } from './wording';
 
 export function TopBar() {
   const navigation = useNavigation();
@@ -34,7 +34,6 @@ export function TopBar() {
       ) : (
         <Title title={name} subline={leagueId ? 'Draft Room' : 'Mock draft'} />
       )}
-      <SkipAhead />
       {canControl && status === 'live' && (
         <IconButton
           bare
@@ -45,6 +44,7 @@ export function TopBar() {
           onPress={() => send({ type: 'pause' })}
         />
       )}
+      <SkipAhead />
       <IconButton
         bare
         icon={isMuted ? 'volume-mute-outline' : 'volume-high-outline'}
@@ -59,15 +59,13 @@ export function TopBar() {
 function Progress() {
   const { name, leagueId } = useRoom();
   const isWide = useIsWide();
-  const noun = useIsAuction() ? 'Lot' : 'Pick';
-  const pickNo = usePicks().length + 1;
-  const total = useDraft(({ state }) => pickCount({ ...state.rules, teamCount: state.teams.length }));
+  const step = useDraft(describeStep);
   const isCalled = useIsCalled();
   const attendance = useDraft(describeAttendance);
   const finishAt = useServerNow(MINUTE) + useTimeLeft();
   return (
     <Title
-      title={dotted(isWide && name, `${noun} ${pickNo} of ${total}`)}
+      title={dotted(isWide && name, step)}
       // Skipping ahead leaves a mock with no pace to go by.
       subline={
         leagueId

@@ -3,6 +3,7 @@ import type { LiveDraft } from '@/stores/draft';
 import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
 import { formatCategory } from '@fcl/core/cricket/categoryValue';
 import { type Holding, isRetention } from '@fcl/core/draft/availablePlayers';
+import { totalOpenSpots } from '@fcl/core/draft/teams';
 import type { PlayingRecord, PoolPlayer, Role } from '@fcl/core/protocol/cricket';
 import { describeCost } from '@fcl/core/protocol/rules/retentionRules';
 import { countOf } from '@fcl/core/text/phrases';
@@ -48,6 +49,10 @@ export function describeKeyFigures({ role, past }: PoolPlayer, counted: Category
     ...(telling.length > 0 ? telling : counted).slice(0, most).map((id) => describeFigure(id, past)),
   );
 }
+
+/** "Lot 3 of 150". */
+export const describeStep = ({ state: { rules, picks, teams } }: LiveDraft) =>
+  `${rules.draftType === 'auction' ? 'Lot' : 'Pick'} ${picks.length + 1} of ${picks.length + totalOpenSpots(teams)}`;
 
 export function describeAttendance({ state, presentTeamIds }: LiveDraft): string {
   const managed = state.teams.filter(({ isBot }) => !isBot);

@@ -22,7 +22,7 @@ export function InviteCard({ league, replaceable }: { league: LeagueDetail; repl
     <Card>
       <Column gap={0}>
         <Text variant="caption">
-          Invite code · {open > 0 ? `${countOf(open, 'place')} left` : 'league full'}
+          Invite code · {open > 0 ? `${countOf(open, 'seat')} left` : 'league full'}
         </Text>
         <Text variant="title" tone="accent" selectable style={styles.code}>
           {inviteCode}

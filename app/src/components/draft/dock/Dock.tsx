@@ -127,6 +127,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.plumCard,
   },
   // As tall as when bidding, so that the switcher on its top edge stays put from team to team and lot to lot.
-  steady: { minHeight: 157 },
+  steady: { minHeight: 159 },
   card: { flex: 1, minHeight: 164, padding: space.md, borderWidth: 1, borderRadius: radius.card },
 });

@@ -2,6 +2,7 @@ import { useTeamsInCare } from '@/components/draft/night/PlayingFor';
 import { useRoom } from '@/components/draft/roomContext';
 import { useStatus } from '@/components/draft/selectors';
 import { useDraftSound } from '@/stores/draftSound';
+import { teamOnClock } from '@fcl/core/draft/teams';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useState } from 'react';
 import { Announcer } from './Announcer';
@@ -41,7 +42,7 @@ export function Cues() {
         useDraftSound.getState().isMuted || play[cue](),
       ]);
 
-    const isNewTurn = state.turn !== before.state.turn && state.turnTeamId !== null && !state.lot;
+    const isNewTurn = state.turn !== before.state.turn && !state.lot && teamOnClock(state) !== null;
     const next = cue ? CUES[cue].words : isNewTurn && `${room.teamName(state.turnTeamId)} is on the clock.`;
     const sentences = [lastEvent && describeEvent(lastEvent, room)?.message, next].filter(Boolean);
     if (sentences.length > 0) setSpeech(sentences.join(' '));

@@ -1,7 +1,7 @@
 import { Avatar } from '@/components/Avatar';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
-import { useLot, useSuggestedPrices } from '@/components/draft/selectors';
+import { useLot, useRules, useSuggestedPrices } from '@/components/draft/selectors';
 import { Column, Row } from '@/components/Layout';
 import { Tappable } from '@/components/Tappable';
 import { roleLabel } from '@/format/cricket';
@@ -11,6 +11,7 @@ import { space } from '@/theme/tokens';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Clock } from './Clock';
 import { BigFigure, Headline, HeroRow } from './HeroRows';
+import { MyNeeds } from './MyNeeds';
 import { PlayerLines } from './PlayerLines';
 import { Purse } from './Purse';
 import { Purses } from './Purses';
@@ -24,6 +25,7 @@ const PHOTO_FROM_WIDTH = 360;
 export function LotSummary({ playerId }: { playerId: string }) {
   const { pool, franchise, openSheet } = useRoom();
   const isWide = useIsWide();
+  const { rtmCards } = useRules();
   const hasRoomForPhoto = useWindowDimensions().width >= PHOTO_FROM_WIDTH;
   const suggested = useSuggestedPrices()?.get(playerId);
   const player = pool.byId.get(playerId);
@@ -50,7 +52,7 @@ export function LotSummary({ playerId }: { playerId: string }) {
         <Purse />
       </HeroRow>
       <Purses />
-      <RtmLineUp />
+      {rtmCards > 0 ? <RtmLineUp /> : <MyNeeds />}
     </>
   );
 }

@@ -80,7 +80,7 @@ function TeamPurse({ team, tag }: { team: DraftTeam; tag: string }) {
 const styles = StyleSheet.create({
   purses: { gap: 1, marginHorizontal: -space.sm },
   purse: { flex: 1, minWidth: 0, alignItems: 'center', borderRadius: space.xs },
-  name: { paddingHorizontal: 2 },
+  name: { paddingHorizontal: 1 },
   in: { backgroundColor: colors.plumBorder },
   leads: { backgroundColor: colors.brightGold },
   type: { maxWidth: '100%', minHeight: 12, fontSize: 10, lineHeight: 12 },

@@ -1,5 +1,4 @@
 import { Figure } from '@/components/draft/Figure';
-import { useSquadStanding } from '@/components/draft/houseRules';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsMyTurn, useMyTeam } from '@/components/draft/selectors';
@@ -14,6 +13,7 @@ import type { DraftState } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
 import { Clock } from './Clock';
 import { Headline, HeroRow, Strip, TeamPill } from './HeroRows';
+import { MyNeeds } from './MyNeeds';
 import { PlayerLines } from './PlayerLines';
 import { Purse } from './Purse';
 import { Purses } from './Purses';
@@ -65,10 +65,11 @@ export function TurnSummary() {
 
 /** The player who is on the gold button, or would be if it were this user's turn. */
 function NextChoice() {
+  const { playsFor } = useRoom();
   const { first } = useChoices();
   const player = useMyTeam()?.openSpots ? first : undefined;
   // Under a rival's name he would read as their choice.
-  const whose = useIsMyTurn() ? '' : 'Your next: ';
+  const whose = useIsMyTurn() ? '' : `${playsFor ? 'Its' : 'Your'} next: `;
   return <PlayerLines player={player} lead={player && whose + player.name} />;
 }
 
@@ -104,24 +105,5 @@ function Upcoming({ teamIds }: { teamIds: string[] }) {
         <TeamPill key={index} name={teamOrYou(teamId)} isMarked={teamId === myTeamId} />
       ))}
     </Strip>
-  );
-}
-
-function MyNeeds() {
-  const { franchise, myTeamId, playsFor, teamName } = useRoom();
-  const team = useMyTeam();
-  const standing = useSquadStanding(myTeamId);
-  if (!team?.openSpots) return <Strip caption={`${playsFor ? 'Its' : 'Your'} roster is full`} />;
-  const spots = countOf(team.openSpots, 'spot');
-  const loyalty = franchise(team.loyalRealTeamId);
-  const cards = loyalty && `${countOf(team.rtmLeft, 'RTM card')} for ${loyalty}`;
-  return (
-    <Strip
-      caption={dotted(
-        standing ? spots : `${playsFor ? `${teamName(playsFor)} has` : 'You have'} ${spots} to fill`,
-        standing,
-        cards,
-      )}
-    />
   );
 }

@@ -1,8 +1,9 @@
 import { Chips } from '@/components/Chips';
 import { useRoom } from '@/components/draft/roomContext';
+import { usePlayerChoices } from '@/components/draft/usePlayerChoices';
 import { Field } from '@/components/Field';
 import { SelectField } from '@/components/SelectField';
-import { dotted } from '@/format/dotted';
+import { namedChoice } from '@/format/choices';
 import type { Question } from '@fcl/core/draft/pasted/matchNames';
 
 const MOST_CHIPS = 6;
@@ -14,14 +15,9 @@ interface Props {
 }
 
 export function PasteQuestion({ question: { about, row, typed, fittingIds }, answer, onAnswer }: Props) {
-  const { pool, teams, franchise } = useRoom();
-  const everyone =
-    about === 'team'
-      ? teams.map(({ id, name }) => ({ value: id, label: name }))
-      : pool.players.map(({ id, name, realTeamId }) => ({
-          value: id,
-          label: dotted(name, franchise(realTeamId)),
-        }));
+  const { pool, teams } = useRoom();
+  const players = usePlayerChoices(pool.players);
+  const everyone = about === 'team' ? teams.map(namedChoice) : players;
   const fitting = everyone.filter(({ value }) => fittingIds.includes(value));
   const leaveOut = { value: null, label: about === 'team' ? 'Leave out its rows' : 'Leave out this row' };
   const label = `Row ${row}: which ${about} is “${typed}”?`;

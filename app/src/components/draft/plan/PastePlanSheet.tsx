@@ -1,9 +1,10 @@
 import { Button } from '@/components/Button';
 import { Chips } from '@/components/Chips';
-import { useRoom } from '@/components/draft/roomContext';
+import { useRoom, useView } from '@/components/draft/roomContext';
 import { useHoldings, useIsAuction } from '@/components/draft/selectors';
 import { RoomSheet } from '@/components/draft/sheets/RoomSheet';
 import { useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
+import { usePlayerChoices } from '@/components/draft/usePlayerChoices';
 import { Column } from '@/components/Layout';
 import { PasteField } from '@/components/PasteField';
 import { Text } from '@/components/Text';
@@ -15,12 +16,13 @@ import { countOf } from '@fcl/core/text/phrases';
 import { useDeferredValue, useMemo, useState } from 'react';
 
 export function PastePlanSheet() {
-  const { pool, realTeams, closeSheet, playerName } = useRoom();
+  const { pool, realTeams, view, closeSheet, playerName } = useRoom();
   const isAuction = useIsAuction();
   const holdings = useHoldings();
   const instructions = useInstructions();
   const change = useChangeInstructions();
-  const [text, setText] = useState('');
+  const text = useView(({ pastedPlan }) => pastedPlan ?? '');
+  const setText = (pastedPlan: string) => view.setState({ pastedPlan });
   const [chosenIds, setChosenIds] = useState<ReadonlyMap<string, string>>(new Map());
   const readText = useDeferredValue(text);
   const { tooLarge, lines } = useMemo(() => {
@@ -47,6 +49,7 @@ export function PastePlanSheet() {
 
   function add() {
     change((current) => addToPlan(current, entries));
+    setText('');
     closeSheet();
   }
 
@@ -101,20 +104,12 @@ interface DoubtProps {
 }
 
 function Doubt({ line: { text, players }, doubt, chosenId, onChoose }: DoubtProps) {
-  const { franchise } = useRoom();
+  const choices = usePlayerChoices(players);
   return (
     <Column gap="xs">
       <Text variant="detail" tone="bad" numberOfLines={3}>{`“${text}”: ${doubt}`}</Text>
       {players.length > 1 && (
-        <Chips
-          label={text}
-          choices={players.map(({ id, name, realTeamId }) => ({
-            value: id,
-            label: dotted(name, franchise(realTeamId)),
-          }))}
-          value={chosenId}
-          onChange={(id) => id && onChoose(id)}
-        />
+        <Chips label={text} choices={choices} value={chosenId} onChange={(id) => id && onChoose(id)} />
       )}
     </Column>
   );

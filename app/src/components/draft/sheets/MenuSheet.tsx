@@ -90,7 +90,7 @@ export function MenuSheet() {
       {canControl && status !== 'pending' && (
         <ListCard
           title="Commissioner tools"
-          subline="Correct, rewind, call, finish or reset the draft"
+          subline={`Correct, rewind${leagueId && status !== 'done' ? ', call, finish' : ''} or reset the draft`}
           onPress={() => openSheet({ name: 'tools' })}
         />
       )}
