@@ -5,12 +5,25 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)/;
 const FILLER = /^(st|nd|rd|th|of|at)$/;
+const MONTH = `(?:${MONTHS.join('|')})[a-z]*`;
+const DAY_OF_MONTH = '\\d\\d?(?:st|nd|rd|th)?\\b';
+/** The end of a Test's span of days, as in "20-24 June", "June 20-24" or "30 Jul - 3 Aug", unless that is a new year. */
+const LAST_DAY = new RegExp(
+  [
+    `(?<=^${DAY_OF_MONTH}) ?[-–] ?${DAY_OF_MONTH}(?= ${MONTH})`,
+    `(?<=^${MONTH} ${DAY_OF_MONTH}) ?[-–] ?(?!jan)(${MONTH} )?${DAY_OF_MONTH}`,
+    `(?<=^${DAY_OF_MONTH} ${MONTH}) ?[-–] ?${DAY_OF_MONTH} (?!jan)${MONTH}`,
+  ].join('|'),
+);
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
 /** 00:00 UTC on a date as people write it, or null if it is not a whole, real date. */
 export function readDate(text: string, order: DateOrder = 'dayFirst'): number | null {
   if (/^[45]\d{4}$/.test(text)) return SPREADSHEET_EPOCH + Number(text) * DAY;
-  const spaced = text.toLowerCase().replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1 $2 $3');
+  const spaced = text
+    .toLowerCase()
+    .replace(LAST_DAY, '')
+    .replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1 $2 $3');
   const parts = (spaced.match(/\d+|\p{L}+/gu) ?? []).filter(
     (part) => !WEEKDAY.test(part) && !FILLER.test(part),
   );

@@ -125,3 +125,44 @@ test('matches with no time are said to start at midnight', async () => {
   const { notes } = await readFixtureFile(scratchFile('list.csv', onDates('2027-03-28')));
   expect(notes).toEqual(['With no time, a match starts at 00:00 UTC and lineups lock then: row 2.']);
 });
+
+test.each([
+  ['Time (GMT)', '14:00', 'Asia/Kolkata', '2027-06-20T14:00'],
+  ['Time (GMT)', '14:00', 'Europe/London', '2027-06-20T13:00'],
+  ['Time (BST)', '14:00', 'Asia/Dhaka', '2027-06-20T08:00'],
+  ['Time', '02:00 PM GMT / 07:30 PM LOCAL', 'Asia/Kolkata', '2027-06-20T14:00'],
+  ['Time', '3:30', 'UTC', '2027-06-20T03:30'],
+])('under "%s", %s with the zone %s is %s', async (heading, time, zone, start) => {
+  expect(await startsOf(`Date,${heading},Match\n2027-06-20,${time},Hawks v Stars`, { zone })).toEqual([
+    start,
+  ]);
+});
+
+test('7:30 is refused as morning or evening, unless the list keeps a 24-hour clock', async () => {
+  const zone = 'Asia/Kolkata';
+  await expect(read(onDates('2027-06-20 7:30'), { zone })).rejects.toThrow('Add AM or PM');
+  expect(await startsOf(onDates('2027-06-20 7:30', '2027-06-21 13:30'), { zone })).toContain(
+    '2027-06-20T02:00',
+  );
+});
+
+test.each(['20-24 June 2027', 'June 20th–24th, 2027', '20 Jun - 1 Jul 2027', 'Jun 20 - Jul 1, 2027'])(
+  'a match over %s starts on its first day',
+  async (days) => {
+    expect(await startsOf(onDates(days))).toEqual(['2027-06-20T00:00']);
+  },
+);
+
+test('a span of days into a new year is refused, as its one year could be either', async () => {
+  await expect(read(onDates('30 Dec - 3 Jan 2027'))).rejects.toThrow('is not a date');
+});
+
+test('what stands around the two teams can mark a play-off, and is no part of their names', async () => {
+  const rows = await read(
+    'Date,Match Details\n2027-06-20,Hawks v Stars (D/N)\n2027-06-21,"Hawks v Stars, Final"',
+  );
+  expect(rows).toMatchObject([
+    { away: 'Stars', isPlayoff: false },
+    { away: 'Stars', isPlayoff: true },
+  ]);
+});

@@ -1,12 +1,10 @@
-import { basename } from 'node:path';
 import { PLAYOFF_STAGE } from '@fcl/core/scorecard/cricsheet';
 import { countOf, someOf } from '@fcl/core/text/phrases';
 import { lettersOf } from '@fcl/core/text/words';
-import { readDate } from './calendarDates';
-import { readDateColumn, type SeasonSource } from './dateColumn';
+import { type StartOptions, startReader } from './fixtureStarts';
 import type { Layout } from './sheets/columns';
 import { readSheet, type Sheet, type SheetOptions } from './sheets/sheet';
-import { NO_TIME_YET, readStart, splitDateTime, ZONE_NAMES, zoneMentionedIn } from './startTimes';
+import { ZONE_NAMES } from './startTimes';
 import { readSourceId, readTeam } from './values';
 
 export interface FixtureRow {
@@ -62,38 +60,35 @@ const LAYOUT: Layout<Column> = {
 };
 
 const VERSUS = / (?:vs?\.?|v\/s|versus) /i;
+/** As in "Final: CSK v MI", "CSK v MI, 1st Match" or "CSK v MI (D/N)". */
+const AROUND_TEAMS = /^[^:]*: |, .*$| \((D\/)?N\)/g;
 const STAGE_ALONE = /^((semi|quarter|grand)?[ -]?final|qualifier|eliminator|play.?off)[ -]*\d?$/i;
 const UNKNOWN_TEAM =
   /^$|^(t\.?b\.?[acd]|to be|unknown|group|seed|\d(st|nd|rd|th))\b|^[a-z]\d$|winner|loser|runner.?up|\bplaced?\b/i;
 
 export async function readFixtureFile(
   path: string,
-  { zone: givenZone, column, season }: SheetOptions & { zone?: string; season?: SeasonSource } = {},
+  options: SheetOptions & StartOptions = {},
 ): Promise<{ rows: FixtureRow[]; reading: string; notes: string[] }> {
-  const sheet = await readSheet(path, LAYOUT, { column });
-  const foundZone = givenZone ? undefined : zoneOfFile(path, sheet);
-  const dates = sheet.rows.map(({ cells }) => whenOf(cells).date);
-  const { order, complete, notes: dateNotes } = await readDateColumn(path, dates, season);
-  const untimed: number[] = [];
+  const sheet = await readSheet(path, LAYOUT, options);
+  const starts = await startReader(path, sheet, options);
   const passedOver: number[] = [];
   const seen = new Map<string, number>();
 
-  const rows = sheet.mapRows(({ number, cells: written }): FixtureRow | null => {
-    const cells = withStageApart(written);
-    const { date, time } = whenOf(cells);
-    const when = { date: complete(date), time };
+  const rows = sheet.mapRows((row): FixtureRow | null => {
+    const { number } = row;
+    const cells = withStageApart(row.cells);
     const hasTeams = cells.home || cells.away || VERSUS.test(cells.pairing);
     // A legend, a heading between the matches, or a play-off with no day yet.
-    if (!hasTeams && readDate(when.date, order) === null) {
+    if (!hasTeams && !starts.hasDate(row)) {
       passedOver.push(number);
       return null;
     }
     const [home = null, away = null] = sidesOf(cells, sheet).map((side) =>
       UNKNOWN_TEAM.test(side) ? null : readTeam(side),
     );
-    const startAt = readStart(when, cells.zone || givenZone || foundZone, order);
-    if (NO_TIME_YET.test(time)) untimed.push(number);
-    const stage = `${cells.stage} ${cells.label}`;
+    const startAt = starts.read(row);
+    const stage = [cells.stage, cells.label, ...(cells.pairing.match(AROUND_TEAMS) ?? [])].join(' ');
     const isPlayoff = PLAYOFF_STAGE.test(stage) || (!home && !away && !/super|group/i.test(stage));
 
     const identity = `${[home, away].map((side) => lettersOf(side ?? `row ${number}`)).sort()} ${startAt}`;
@@ -110,19 +105,10 @@ export async function readFixtureFile(
     };
   });
   if (rows.length === 0) throw new Error(`${path} has no matches under its header.`);
-  const zoneNotes = foundZone
-    ? [`Times are read as ${foundZone}, which the file names. Add --zone if that is wrong.`]
-    : [];
   return {
     rows,
     reading: sheet.reading,
-    notes: [
-      ...sheet.notes,
-      ...passedOverNotes(passedOver),
-      ...dateNotes,
-      ...untimedNotes(untimed),
-      ...zoneNotes,
-    ],
+    notes: [...sheet.notes, ...passedOverNotes(passedOver), ...starts.notes()],
   };
 }
 
@@ -133,28 +119,11 @@ const passedOverNotes = (numbers: number[]) =>
       ]
     : [];
 
-const untimedNotes = (numbers: number[]) =>
-  numbers.length > 0
-    ? [`With no time, a match starts at 00:00 UTC and lineups lock then: row ${someOf(numbers.map(String))}.`]
-    : [];
-
 /** Some lists write "Final" where the teams go, and leave the other side empty. */
 function withStageApart(cells: Cells): Cells {
   const { home, away } = cells;
   const isStage = STAGE_ALONE.test(home) && (!away || away === home);
   return isStage ? { ...cells, home: '', away: '', stage: home } : cells;
-}
-
-function zoneOfFile(path: string, { headings, title }: Sheet<Column>): string | undefined {
-  return [headings.time, headings.date, title, basename(path)]
-    .map((text = '') => zoneMentionedIn(text))
-    .find(Boolean);
-}
-
-function whenOf(cells: Cells): { date: string; time: string } {
-  const { date, time } = splitDateTime(cells.date);
-  // A lone "Start" column is found as both.
-  return { date, time: cells.time && cells.time !== cells.date ? cells.time : time };
 }
 
 function sidesOf({ home, away, pairing, stage, label }: Cells, { headings }: Sheet<Column>): string[] {
@@ -163,7 +132,7 @@ function sidesOf({ home, away, pairing, stage, label }: Cells, { headings }: She
       throw new Error('One team is missing. Write TBA if it is not yet known.');
     return [home, away];
   }
-  const sides = pairing.replace(/^[^:]*: |, .*$/g, '').split(VERSUS);
+  const sides = pairing.replace(AROUND_TEAMS, '').split(VERSUS);
   if (sides.length === 2) return sides;
   if (PLAYOFF_STAGE.test(pairing) || (pairing && UNKNOWN_TEAM.test(pairing))) return [];
   throw new Error(

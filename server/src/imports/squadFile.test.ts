@@ -112,3 +112,7 @@ test("a year's team is the team, but beside a country or another year's the impo
       '--column team=HEADING',
     );
 });
+
+test("an auction's (RTM) is no part of a name", async () => {
+  expect((await read('Name,Team\nMeg Stone (RTM),Stars')).rows).toMatchObject([{ name: 'Meg Stone' }]);
+});

@@ -11,8 +11,8 @@ export const PLAYER_HEADINGS = {
   // A bare "id" is nearly always a row number or another site's.
   sourceId: ['(player)?sourceid|cricsheet(id)?', 'identifier'],
 };
-/** Marks that lists put after a name: captain, keeper, overseas, not out. */
-export const NAME_MARKS = /\s*(\((v?c|wk|w|capt(ain)?|[\s,/&.+])+\)|[*†✈]\ufe0f?)/giu;
+/** Marks that lists put after a name: captain, keeper, Right to Match, overseas, not out. */
+export const NAME_MARKS = /\s*(\((v?c|wk|w|capt(ain)?|rtm|[\s,/&.+])+\)|[*†✈]\ufe0f?)/giu;
 
 /** "2026 Team" may be the side that a player has joined, or the one that let them go. */
 const TEAM_OF_YEAR = '(ipl)?20\\d\\d(ipl)?(team|franchise)|(ipl)?(team|franchise)(in)?20\\d\\d';

@@ -28,6 +28,8 @@ const NAMED_ZONE = new RegExp(
 );
 const CLOCK =
   /^(\d\d?)(?:[:.h]?([0-5]\d)(?:[:.]\d\d(?:\.\d+)?)?)? ?(?:([ap])\.?m\b\.?|hrs\b)? ?\(?([a-z+-][^)]*)?\)?$/i;
+/** As in "02:00 PM GMT / 07:30 PM LOCAL". */
+const SECOND_CLOCK = /(?<=[a-z]{3}) ?[/|] ?\d.*/i;
 /** Where the time begins in a cell that holds a date too. */
 const TIME_IN_DATE = /^(.{5,}?)(?:,? |(?<=\d)T)(\d\d?(?:[:.]\d\d(?!\.\d{4})| ?[ap]\.?m\b).*)$/i;
 export const NO_TIME_YET = /^(tb[acd])?$/i;
@@ -75,7 +77,7 @@ export function readStart(
 function readClock(time: string): { minutes: number; ownZone?: string } {
   // A spreadsheet keeps a time as a fraction of a day.
   if (/^0?[.,]\d+$/.test(time)) return { minutes: Math.round(Number(time.replace(',', '.')) * 24 * 60) };
-  const [, hourText, minute, half, ownZone] = CLOCK.exec(time) ?? [];
+  const [, hourText, minute, half, ownZone] = CLOCK.exec(time.replace(SECOND_CLOCK, '')) ?? [];
   const hour = Number(hourText);
   if (!(minute ?? half) || hour > (half ? 12 : 23))
     throw new Error(`"${time}" is not a time such as 19:30 or 7:30 PM.`);
