@@ -11,7 +11,7 @@ import {
   setCare,
 } from '@fcl/core/protocol/members';
 import { beginDrafting, readActivity, readLeague, setUpLeague } from '@fcl/server/testing/leagues';
-import { setUpMarket } from '@fcl/server/testing/market';
+import { setUpMarket, TO_MIDNIGHT } from '@fcl/server/testing/market';
 import { test } from '@fcl/server/testing/serverTest';
 import { expect } from 'vitest';
 
@@ -107,6 +107,23 @@ test('a manager replaced in season leaves the squad, and none of their instructi
     .where('teamId', '=', leaver.teamId)
     .execute();
   expect(squad).toHaveLength(leaver.playerIds.length);
+});
+
+test("an heir sees the team's winning bids, but not what its last manager bid in vain", async ({
+  server,
+}) => {
+  const league = await setUpMarket(server);
+  const [, leaver, rival] = league.managers;
+  const [wanted, spare] = league.freeAgentIds;
+  await league.bid(leaver, wanted, 37);
+  await league.bid(rival, wanted, 38);
+  await league.bid(leaver, spare, 2);
+  await server.advance(TO_MIDNIGHT);
+  await leaver.call(leaveLeague, { params: league.params });
+
+  const heir = await server.addUser();
+  await join(heir, await offer(league, leaver.teamId));
+  expect((await league.claimsOf(heir)).results).toMatchObject([{ state: 'won', bid: 2 }]);
 });
 
 test('a name left behind in season goes with its account, and the commissioner can choose another', async ({

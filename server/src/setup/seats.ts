@@ -102,7 +102,8 @@ export async function takeSeat(tx: Db, team: Team, userId: string, teamName: str
   await deleteInstructions(tx, team);
   await tx
     .deleteFrom('claims')
-    .where((eb) => eb.and({ leagueId, teamId, state: 'cancelled' }))
+    .where((eb) => eb.and({ leagueId, teamId }))
+    .where('state', '!=', 'won')
     .execute();
   await tx
     .deleteFrom('trades')
