@@ -55,7 +55,11 @@ test('a laptop shows twelve teams and follows the round, and the recap draws the
   await expect(headings).toHaveCount(12);
   for (const heading of await headings.all()) await expect(heading).toBeInViewport({ ratio: 1 });
 
-  await sell(draft, 144);
+  await sell(draft, 12);
+  const [first, last] = [0, -1].map((at) => draft.pool.byId.get(draft.state().picks.at(at).playerId));
+  for (const { name } of [last, first]) await expect(board.getByLabel(`${name},`)).toBeInViewport();
+
+  await sell(draft, 132);
   const latest = draft.pool.byId.get(draft.state().picks.at(-1).playerId);
   await expect(board.getByLabel(`${latest.name},`)).toBeInViewport();
   await inspect(page, 'board-of-twelve');

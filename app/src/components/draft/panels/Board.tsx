@@ -14,22 +14,24 @@ export const LEAST_COLUMN_WIDTH = 74;
 /** Leaves half a column showing on a phone, as a sign that there are more. */
 const COLUMN_WIDTH = 98;
 const LETTER_WIDTH = 8;
+/** For the headings, the current round and two to come. Earlier rounds fill the rest of the height. */
+const ROWS_KEPT_FREE = 4;
 
 /** A column a team, a row a round. */
 export function Board() {
   const { myTeamId, teamName } = useRoom();
   const scroller = useRef<ScrollView>(null);
   const list = useRef<FlashListRef<(typeof rounds)[number]>>(null);
-  const [roomWidth, setRoomWidth] = useState(0);
+  const [room, setRoom] = useState({ width: 0, height: 0 });
   const rules = useRules();
   const picks = usePicks();
   const teamIds = useDraft(useShallow(({ state }) => state.teams.map(({ id }) => id)));
   const awaitedPickNo = useDraft(({ state }) => state.turnTeamId && state.picks.length + 1);
-  const fits = teamIds.length * LEAST_COLUMN_WIDTH <= roomWidth;
-  const width = fits ? roomWidth : teamIds.length * COLUMN_WIDTH;
+  const fits = teamIds.length * LEAST_COLUMN_WIDTH <= room.width;
+  const width = fits ? room.width : teamIds.length * COLUMN_WIDTH;
   const headings = distinctNames(teamIds.map(teamName), Math.floor(width / teamIds.length / LETTER_WIDTH));
-  // The round before the current one stays in view.
-  const topRound = Math.max(0, Math.min(rules.rosterSize, Math.floor(picks.length / teamIds.length)) - 1);
+  const earlierRounds = Math.max(1, Math.floor(room.height / CELL_HEIGHT) - ROWS_KEPT_FREE);
+  const topRound = Math.max(0, Math.floor(picks.length / teamIds.length) - earlierRounds);
   const showTopRound = () => list.current?.scrollToOffset({ offset: topRound * CELL_HEIGHT });
   useEffect(showTopRound, [topRound]);
   const myColumn = teamIds.indexOf(myTeamId);
@@ -44,7 +46,7 @@ export function Board() {
     <ScrollView
       horizontal
       ref={scroller}
-      onLayout={({ nativeEvent }) => setRoomWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
       contentContainerStyle={[styles.board, { width }]}
     >
       <View style={styles.fill}>
