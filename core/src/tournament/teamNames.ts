@@ -27,9 +27,14 @@ export function findTeam<Team extends RealTeam>(label: string, teams: readonly T
     const found = teams.filter(({ name }) => agree(label, name) || agree(name, label));
     if (found.length > 0) return found.length === 1 ? found[0] : undefined;
   }
-  // "Harbour Hawks (HH)" gives both, and either will do.
-  const [, name, code] = /^(.+?) ?\(([A-Z]{2,4})\)?$/.exec(label) ?? [];
-  return name && code ? (findTeam(name, teams) ?? findTeam(code, teams)) : undefined;
+  const name = withoutCode(label);
+  return name === label ? undefined : findTeam(name, teams);
+}
+
+/** "Harbour Hawks" for "Harbour Hawks (HH)", whereas "Harbour Hawks (II)" is another side. */
+function withoutCode(label: string): string {
+  const [, name = label, code = ''] = /^(.+?) ?\(([A-Z]{2,4})\)?$/.exec(label) ?? [];
+  return isPlainCode(code, name) || isLooseCode(code, name) ? name : label;
 }
 
 /** CSK for Chennai Super Kings, or IND for India. */
@@ -59,7 +64,7 @@ function isRenamed(a: string, b: string): boolean {
 export function learnLabel(team: RealTeam, label: string): Pick<RealTeam, 'name' | 'shortCode'> {
   const { name, shortCode } = team;
   if (lettersOf(name) === lettersOf(shortCode) && label.length > name.length)
-    return { name: label, shortCode };
+    return { name: withoutCode(label), shortCode };
   return {
     name,
     shortCode: couldBeCode(label) && label.length < name.length ? label.toUpperCase() : shortCode,
