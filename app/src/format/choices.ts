@@ -1,4 +1,7 @@
 import { CATEGORIES, type CategoryId } from '@fcl/core/cricket/categories';
+import type { Player } from '@fcl/core/protocol/cricket';
+import { playerTraits } from './cricket';
+import { dotted } from './dotted';
 
 export interface Choice<Value> {
   value: Value;
@@ -15,6 +18,11 @@ export const categoryChoice = (category: CategoryId) => ({
   value: category,
   label: CATEGORIES[category].label,
 });
+
+export const playerChoice = (
+  player: Pick<Player, 'id' | 'name' | 'role' | 'origin'> & { rank: number },
+  franchise: string | undefined,
+) => ({ ...namedChoice(player), detail: dotted(playerTraits(player, franchise), `Rank ${player.rank}`) });
 
 /** Puts first a choice of none of them. */
 export const orNone = <Value>(label: string, choices: Choice<Value>[]): Choice<Value | null>[] => [

@@ -3,6 +3,7 @@ import { Notice } from '@/components/Notice';
 import { NumberField } from '@/components/NumberField';
 import { SelectField } from '@/components/SelectField';
 import { UnsavedChanges } from '@/components/UnsavedChanges';
+import { playerChoice } from '@/format/choices';
 import { useForm } from '@/hooks/useForm';
 import { placeClaim } from '@/services/waivers';
 import { holdRefusal } from '@fcl/core/market/holds';
@@ -13,7 +14,7 @@ import { claimRefusal, isSameSwap } from '@fcl/core/waivers/claim';
 import { useState } from 'react';
 import { z } from 'zod';
 import { NoMatchesLeft } from './NoMatchesLeft';
-import { movablePlayers, playerChoice, playersOf } from './players';
+import { movablePlayers, playersOf } from './players';
 import { describeForm } from './wording';
 
 interface Props {
@@ -29,7 +30,7 @@ const BLANK: ClaimTerms = { addPlayerId: '', dropPlayerId: null, bid: 0 };
 const NO_DROP = { value: null, label: 'Nobody', detail: 'You have an open spot' };
 
 function choiceOf(player: MarketPlayer) {
-  const choice = playerChoice(player);
+  const choice = playerChoice(player, player.franchise);
   return { ...choice, detail: `${choice.detail}\n${describeForm(player)}` };
 }
 

@@ -1,7 +1,5 @@
-import { playerTraits } from '@/format/cricket';
-import { dotted } from '@/format/dotted';
 import { dealFor, teamOf } from '@fcl/core/market/market';
-import type { MarketPlayer, MarketView } from '@fcl/core/protocol/market';
+import type { MarketView } from '@fcl/core/protocol/market';
 import { listOf } from '@fcl/core/text/phrases';
 
 /** Best-ranked first. */
@@ -14,9 +12,3 @@ export const namesOf = (market: MarketView, playerIds: readonly string[]) =>
 /** A team's players that no accepted trade or winning bid has a hold on. */
 export const movablePlayers = (market: MarketView, teamId: string) =>
   playersOf(market, teamOf(market, teamId).playerIds).filter(({ id }) => !dealFor(market, id));
-
-export const playerChoice = (player: MarketPlayer) => ({
-  value: player.id,
-  label: player.name,
-  detail: dotted(playerTraits(player, player.franchise), `Rank ${player.rank}`),
-});

@@ -86,7 +86,7 @@ export function MemberRow({ league, team }: { league: LeagueDetail; team: League
               message={
                 doesTeamStay
                   ? `${team.name} stays, and you can hand it to someone else. Their queue, limits, pending bids and offers are deleted.`
-                  : `Its place opens up.${team.isManaged ? ' Its manager can come back only with a new invite code.' : ''}`
+                  : `Its seat opens up.${team.isManaged ? ' Its manager can come back only with a new invite code.' : ''}`
               }
               confirmLabel="Remove"
               onConfirm={confirm(removeTeam)}

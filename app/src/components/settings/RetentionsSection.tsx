@@ -4,6 +4,7 @@ import type { LeagueSetup } from '@/components/league/useLeagueSetup';
 import { Loaded } from '@/components/Loaded';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
+import { playerChoice } from '@/format/choices';
 import { playerTraits } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
 import { pickCount } from '@fcl/core/draft/estimateFinish';
@@ -44,17 +45,13 @@ export function RetentionsSection(setup: LeagueSetup) {
   const { retentions } = rules;
   const canEdit = form.canEdit('retentions');
 
-  const traitsOf = (player: Player) =>
-    playerTraits(player, cricket.realTeams.find(({ id }) => id === player.realTeamId)?.shortCode);
+  const franchiseOf = ({ realTeamId }: Player) =>
+    cricket.realTeams.find(({ id }) => id === realTeamId)?.shortCode;
   const choicesFor = ({ loyalRealTeamId }: LeagueTeam) =>
     rankPlayers(pool, rules.enabledCategories, rules.categoryWeights)
       .filter(({ id }) => !retentions.some(({ playerId }) => playerId === id))
       .sort((a, b) => Number(b.realTeamId === loyalRealTeamId) - Number(a.realTeamId === loyalRealTeamId))
-      .map((player) => ({
-        value: player.id,
-        label: player.name,
-        detail: dotted(traitsOf(player), `Rank ${player.rank}`),
-      }));
+      .map((player) => playerChoice(player, franchiseOf(player)));
 
   function retentionRow(retention: Retention) {
     const player = players?.find(({ id }) => id === retention.playerId);
@@ -64,7 +61,7 @@ export function RetentionsSection(setup: LeagueSetup) {
       <GroupRow
         key={retention.playerId}
         title={`${name} ${describeCost(retention)}`}
-        detail={player && traitsOf(player)}
+        detail={player && playerTraits(player, franchiseOf(player))}
         trailing={
           canEdit && (
             <IconButton bare icon="close-outline" label={`Remove ${name}`} means={name} onPress={remove} />
