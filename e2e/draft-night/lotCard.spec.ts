@@ -53,6 +53,28 @@ test('with twelve teams on a small phone, the lot card answers "should I bid?" a
   expect(await dock(page).getByText('Bid 102').evaluate(isCut)).toBe(false);
 });
 
+test('the card keeps its height from turn to lot for a manager whose roster is full', async ({
+  server,
+  open,
+}) => {
+  const draft = await setUpDraft(server, { rules: { draftType: 'auction', rosterSize: 3, starters: 3 } });
+  const nominate = () =>
+    draft.act(draft.slotOnTurn(), { type: 'nominate', playerId: draft.bestAvailable().id, amount: 1 });
+  const page = await open(draft.manager(4), roomPath(draft));
+  await expect(hero(page).getByRole('listitem')).toHaveCount(4);
+  const heroBox = await hero(page).boundingBox();
+  for (let bought = 0; bought < 3; bought++) {
+    await nominate();
+    await draft.act(4, { type: 'bid', amount: 2 });
+    await draft.expire();
+  }
+  await expect(hero(page)).toContainText('Your roster is full');
+  expect(await hero(page).boundingBox()).toEqual(heroBox);
+  await nominate();
+  await expect(hero(page)).toContainText('Opening bid');
+  expect(await hero(page).boundingBox()).toEqual(heroBox);
+});
+
 test('in a snake draft the card describes the player on the gold button, and counts the picks to wait', async ({
   server,
   open,

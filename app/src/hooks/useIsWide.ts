@@ -13,3 +13,6 @@ export function useScreenShape(): 'upright' | 'sideways' | 'wide' {
 }
 
 export const useIsWide = () => useScreenShape() === 'wide';
+
+/** The width of the column that holds the room's hero and dock on a phone. */
+export const useColumnWidth = () => useWindowDimensions().width / (useScreenShape() === 'sideways' ? 2 : 1);

@@ -42,12 +42,10 @@ export function describePast({ role, past }: PoolPlayer, category: CategoryId | 
 }
 
 /** His past in those of a draft's categories that matter for his role, or in its first few if none does. */
-export function describeKeyFigures({ role, past }: PoolPlayer, counted: CategoryId[], most: number): string {
-  if (!past) return 'No past figures';
+export function describeKeyFigures({ role, past }: PoolPlayer, counted: CategoryId[]): string[] {
+  if (!past) return ['No past figures'];
   const telling = TELLING_CATEGORIES[roleShownBy(past, role)].filter((id) => counted.includes(id));
-  return dotted(
-    ...(telling.length > 0 ? telling : counted).slice(0, most).map((id) => describeFigure(id, past)),
-  );
+  return (telling.length > 0 ? telling : counted.slice(0, 4)).map((id) => describeFigure(id, past));
 }
 
 /** "Lot 3 of 150". */

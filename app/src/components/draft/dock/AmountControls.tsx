@@ -11,13 +11,13 @@ import {
 } from '@/components/draft/selectors';
 import { Row } from '@/components/Layout';
 import { typedWholeNumber } from '@/format/typedNumber';
-import { useScreenShape } from '@/hooks/useIsWide';
+import { useColumnWidth } from '@/hooks/useIsWide';
 import { useDraftStore } from '@/stores/draft';
 import { isLargeJump } from '@fcl/core/draft/advice/isLargeJump';
 import { leastBid } from '@fcl/core/draft/raises';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { AmountField } from './AmountField';
 import { DockButton } from './DockButton';
 
@@ -48,7 +48,7 @@ export function AmountControls({ playerId, price, raises = [], labelFor, command
   const room = useRoom();
   const store = useDraftStore();
   const send = useSend();
-  const isNarrow = useWindowDimensions().width / (useScreenShape() === 'sideways' ? 2 : 1) < FULL_ROW_WIDTH;
+  const isNarrow = useColumnWidth() < FULL_ROW_WIDTH;
   const suggested = useSuggestedPrices()?.get(playerId) ?? 0;
   const least = leastBid(useRules(), price, useMyTeam());
   const priceBeforeLeap = useLagging(price);

@@ -4,7 +4,7 @@ import { useRoom } from '@/components/draft/roomContext';
 import { useMyTeam, usePicks, useRules } from '@/components/draft/selectors';
 import { describeKeyFigures } from '@/components/draft/wording';
 import { dotted } from '@/format/dotted';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useColumnWidth } from '@/hooks/useIsWide';
 import { useDraftStore } from '@/stores/draft';
 import { CATEGORIES } from '@fcl/core/cricket/categories';
 import { signingGain } from '@fcl/core/draft/advice/signingGain';
@@ -12,6 +12,19 @@ import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { ordinal } from '@fcl/core/text/phrases';
 import { memo } from 'react';
 import { View } from 'react-native';
+
+const MARGINS = 44;
+const LETTER_WIDTH = 6;
+/** Keeps a line's height, which a plain space does not. */
+const BLANK = '\u00A0';
+
+/** A figure cut short would read as another number, so it is left out. */
+function asManyAsFit(opening: string, figures: string[], letters: number): string {
+  const line = dotted(opening, ...figures);
+  return line.length > letters && figures.length > 1
+    ? asManyAsFit(opening, figures.slice(0, -1), letters)
+    : line;
+}
 
 /** Two lines on a player: the figures that matter for his role, and what he would do for this user's team. */
 export const PlayerLines = memo(function PlayerLines({
@@ -22,18 +35,18 @@ export const PlayerLines = memo(function PlayerLines({
   lead?: string;
 }) {
   const { enabledCategories } = useRules();
-  const most = useIsWide() || !lead ? 4 : 2;
+  const letters = (useColumnWidth() - MARGINS) / LETTER_WIDTH;
   const gain = useGain(player);
   return (
     <View accessible>
       <Line variant="caption" tone="heading">
         {player
-          ? dotted(
-              lead,
-              player.origin === 'overseas' && 'Overseas',
-              describeKeyFigures(player, enabledCategories, most),
+          ? asManyAsFit(
+              dotted(lead, player.origin === 'overseas' && 'Overseas'),
+              describeKeyFigures(player, enabledCategories),
+              letters,
             )
-          : ' '}
+          : BLANK}
       </Line>
       <Line variant="caption" tone={gain.isLift ? 'good' : 'muted'}>
         {gain.text}
@@ -50,7 +63,7 @@ function useGain(player: PoolPlayer | undefined): { text: string; isLift?: boole
   const bars = useMyBars();
   // Only a pick changes the answer, so a bid does not work it out again.
   usePicks();
-  if (!player || isFull) return { text: ' ' };
+  if (!player || isFull) return { text: BLANK };
   const barredBy = bars.rules.get(player.id);
   if (barredBy) return { text: `Not for ${whom}: ${barredBy}` };
   if (!player.past) return { text: 'Nothing to project for your team' };

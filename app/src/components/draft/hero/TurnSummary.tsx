@@ -44,7 +44,7 @@ export function TurnSummary() {
         )}
         <Clock />
       </HeroRow>
-      <NextChoice />
+      {turnTeamId && <NextChoice />}
       <HeroRow slim>
         <LastPick picks={picks} />
         {isAuction ? <Purse /> : <Wait picks={picksUntilTurn(state, myTeamId)} />}
