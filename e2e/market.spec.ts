@@ -258,3 +258,15 @@ test('no screen offers a move that cannot work, and each says why', async ({ ser
     await capture(page, 'waiver-warnings');
   });
 });
+
+test('Players narrows to those from overseas', async ({ server, open }) => {
+  const { commissioner, tournament, visit } = await setUp(server, open);
+  const [home, overseas] = ['home', 'overseas'].map((from) =>
+    tournament.players.find(({ origin }) => origin === from),
+  );
+  const page = await visit(commissioner, '/players');
+  await expect(shown(page, new RegExp(`^${home.name}`))).toBeVisible();
+  await choose(page, 'From', 'Overseas');
+  await expect(shown(page, new RegExp(`^${home.name}`))).toHaveCount(0);
+  await expect(shown(page, new RegExp(`^${overseas.name}`))).toBeVisible();
+});
