@@ -1,9 +1,15 @@
 import type { Writable } from 'node:stream';
 import type { WebSocket } from '@fastify/websocket';
 import type { ServerMessage } from '@fcl/core/protocol/socket';
+import { Sender } from 'ws';
 import { SOCKET_LIMITS } from './limits';
 
-const AS_TEXT = { binary: false };
+// ws exports this, and its types leave it out.
+declare module 'ws' {
+  const Sender: { frame(data: Buffer, options: typeof WHOLE_TEXT): Buffer[] };
+}
+
+const WHOLE_TEXT = { fin: true, opcode: 1, mask: false };
 
 /** A signed-in user's socket or, with no session, a spectator's. */
 export class Connection {
@@ -29,17 +35,20 @@ export class Connection {
   }
 
   send(message: ServerMessage): void {
-    this.sendEncoded(JSON.stringify(message));
+    this.sendEncoded(encode(message));
   }
 
-  sendEncoded(json: string | Buffer): void {
+  /** Safe beside ws's own pings and closes only while compression is off, when it never holds a frame back. */
+  sendEncoded(frame: Buffer): void {
     if (!this.isOpen) return;
     if (this.isTooFarBehind) this.socket.terminate();
-    else this.socket.send(json, AS_TEXT);
+    else this.stream.write(frame);
   }
 }
 
-export const encode = (message: ServerMessage) => Buffer.from(JSON.stringify(message));
+/** Framed by ws, but once for a whole room: its `send` frames for each socket, which made `bench draft` slower. */
+export const encode = (message: ServerMessage) =>
+  Buffer.concat(Sender.frame(Buffer.from(JSON.stringify(message)), WHOLE_TEXT));
 
 /** Encodes the message once, however many it goes to. */
 export function broadcast(connections: Iterable<Connection>, message: ServerMessage): void {
