@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-export const RELEASES = ['1.0.0'];
+export const RELEASES = ['1.0.0', '1.1.0'];
 
 export const releaseFiles = (version: string) => ({
   database: new URL(`../db/releases/${version}.sqlite.gz`, import.meta.url),
