@@ -4,8 +4,10 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { makeBigScreenLink } from '@fcl/core/protocol/bigScreen';
 import { putInstructions } from '@fcl/core/protocol/draftRoom';
 import { skipMock, startMock } from '@fcl/core/protocol/mocks';
+import { NO_SQUAD_RULES } from '@fcl/core/protocol/rules/squadRules';
 import { acceptTrade, proposeTrade, voteOnTrade } from '@fcl/core/protocol/trades';
 import { placeClaim } from '@fcl/core/protocol/waivers';
 import { DAY, HOUR } from '@fcl/core/time';
@@ -18,7 +20,10 @@ import manifest from '../package.json' with { type: 'json' };
 
 const dataDir = mkdtempSync(join(tmpdir(), 'fcl-release-'));
 const server = await startTestServer({ env: { FCL_DATA_DIR: dataDir } });
-const draft = await setUpLot(server, { rules: { rosterSize: 3, starters: 2 } });
+const squadRules = { ...NO_SQUAD_RULES, mostOverseas: 2 };
+const draft = await setUpLot(server, {
+  rules: { rosterSize: 3, starters: 2, raises: 'stepped', squadRules, categoryWeights: { wickets: 2 } },
+});
 const { leagueId, tournamentId, commissioner: me } = draft.league;
 const { players, matches } = await describeTournament(server, tournamentId);
 const squadOf = (slot: number) =>
@@ -29,7 +34,12 @@ const squadOf = (slot: number) =>
 
 async function finishAuction() {
   const unwanted = { playerId: players.at(-1)!.id, amount: 5 };
-  const body = { queue: [players[5]!.id], ceilings: [unwanted], matchLimits: [unwanted] };
+  const body = {
+    queue: [players[5]!.id],
+    ceilings: [{ ...unwanted, raiseTo: 9 }],
+    matchLimits: [unwanted],
+    nominateFromQueue: true,
+  };
   await me.call(putInstructions, { params: draft.params, body });
   await draft.act(2, { type: 'bid', amount: 120 });
   await draft.act(4, { type: 'pass' });
@@ -37,6 +47,12 @@ async function finishAuction() {
   await draft.act(3, { type: 'match' });
   while (draft.state().picks.length < 2) await draft.expire();
   for (const type of ['pause', 'revert', 'resume'] as const) await draft.act(1, { type });
+  for (const type of ['pause', 'call'] as const) await draft.act(1, { type });
+  const sale = { teamId: draft.teamId(4), playerId: draft.bestAvailable().id, price: 30, viaRtm: false };
+  await draft.act(1, { type: 'record', sale });
+  await draft.act(1, { type: 'correct', pickNo: 2, sale: { ...sale, price: 35 } });
+  await draft.act(1, { type: 'resume' });
+  await me.call(makeBigScreenLink, { params: { leagueId } });
   while (draft.state().status !== 'done') await draft.expire();
 }
 
@@ -75,6 +91,7 @@ await me.call(skipMock, { params: mock, body: { to: 'end' } });
 
 const leagueParts = [
   'standings',
+  'big-screen',
   'matchups',
   'activity',
   'trades',
@@ -90,7 +107,7 @@ const answers = await readAnswers(server.url, me.token, [
     `/leagues/${leagueId}`,
     `/drafts/${mock.draftId}/state`,
   ],
-  ...['state', 'pool', 'instructions'].map((part) => `/drafts/${draft.draftId}/${part}`),
+  ...['state', 'pool', 'instructions', 'rulings'].map((part) => `/drafts/${draft.draftId}/${part}`),
   ...leagueParts.map((part) => `/leagues/${leagueId}/${part}`),
 ]);
 await server.close();
