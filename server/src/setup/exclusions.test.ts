@@ -24,5 +24,6 @@ test('a franchise excluded after its star was queued leaves the pool, and no aut
   expect(draft.state().picks.map((pick) => pick.playerId)).toEqual([included[20], ...included.slice(0, 11)]);
   const pool = await league.commissioner.call(getDraftPool, { params });
   const listed = await league.commissioner.call(getLeaguePlayers, { params: league.params });
-  expect(JSON.stringify([pool, listed])).not.toContain(star.realTeamId);
+  for (const players of [pool, listed])
+    expect(players.map(({ id }) => id).sort()).toEqual(included.toSorted());
 });
