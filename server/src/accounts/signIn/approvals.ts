@@ -26,7 +26,7 @@ export async function approveDevice(context: Context, session: Session, origin: 
     sessionId,
   });
   const link = `${origin}/#${SIGN_IN.approvalMark}=${key}`;
-  return { ...spare, link, qrImage: await QRCode.toDataURL(link, { scale: 12, margin: 2 }) };
+  return { ...spare, link, qrImage: await QRCode.toDataURL(link, { scale: 6, margin: 2 }) };
 }
 
 /** Returns a session token. */
