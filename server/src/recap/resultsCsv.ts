@@ -4,6 +4,7 @@ import type { RealTeam } from '@fcl/core/protocol/cricket';
 import type { CsvFile } from '@fcl/core/protocol/draftResults';
 import type { DraftState } from '@fcl/core/protocol/draftState';
 import { ROLE_NOUNS } from '@fcl/core/protocol/rules/squadRules';
+import { fileNameFor } from '@fcl/core/text/fileName';
 import type { Seating } from '@fcl/server/drafts/seating';
 import Papa from 'papaparse';
 
@@ -38,9 +39,8 @@ export function resultsCsv(
       ...(isAuction ? [price, listPrice, viaRtm ? 'yes' : 'no'] : [round]),
     ],
   );
-  const words = seating.name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   return {
-    fileName: `${[...words, 'draft'].join('-').toLowerCase()}.csv`,
+    fileName: fileNameFor(seating.name, 'draft.csv'),
     // Without the byte order mark, Excel garbles names that are not in Latin letters.
     csv: Papa.BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { escapeFormulae: FORMULA }),
   };
