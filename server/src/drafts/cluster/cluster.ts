@@ -25,17 +25,21 @@ export class Cluster {
       room?.hearPresence(processId, teamIds);
       if (room && seq > room.history.seq) room.post({ type: 'changed' });
     });
-    bus.subscribe('roomQuestion', ({ draftId, questionId }) => {
+    bus.subscribe('roomQuestion', ({ draftId, seq, questionId }) => {
       const room = rooms.get(draftId);
-      room?.tellPresence();
-      if (room?.sequencer.hasRunWithoutBreak) bus.tellOthers('roomCarried', { questionId });
+      if (!room) return;
+      room.tellPresence();
+      // It cannot speak for a clock that it has not heard of.
+      if (seq > room.history.seq) room.post({ type: 'changed' });
+      const answer = () => room.sequencer.hasRunWithoutBreak && bus.tellOthers('roomCarried', { questionId });
+      room.post({ type: 'read', resolve: answer, reject: () => undefined });
     });
   }
 
   /** Swaps presence with any other process that carries the room. From then on they pass each other its events. */
   introduce(room: Room): void {
     room.tellPresence();
-    this.peers.ask(room.draftId);
+    this.peers.ask(room.history);
   }
 
   withdraw({ draftId, history, audience }: Room): void {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@fcl/core/time';
 import type { Context } from '@fcl/server/context';
-import type { LogRow } from '@fcl/server/drafts/log/log';
+import type { LogPlace, LogRow } from '@fcl/server/drafts/log/log';
 import { CHECK_EVERY_MS, LONGEST_NORMAL_GAP_MS } from '@fcl/server/drafts/room/downtimeWatch';
 import type { OtherProcesses } from '@fcl/server/drafts/room/services';
 
@@ -52,15 +52,15 @@ export class Peers implements OtherProcesses {
     else bus.tellOthers('draftChanged', { draftId: row.draftId });
   }
 
-  ask(draftId: string): string {
+  ask({ draftId, seq }: LogPlace): string {
     const questionId = randomUUID();
-    this.context.bus.tellOthers('roomQuestion', { draftId, questionId });
+    this.context.bus.tellOthers('roomQuestion', { draftId, seq, questionId });
     return questionId;
   }
 
-  async isCarriedElsewhere(draftId: string): Promise<boolean> {
+  async isCarriedElsewhere(place: LogPlace): Promise<boolean> {
     if (!this.context.settings.databaseUrl) return false;
-    const questionId = this.ask(draftId);
+    const questionId = this.ask(place);
     const giveUp = setTimeout(() => this.questions.get(questionId)?.(false), ANSWER_WAIT_MS);
     const isCarried = await new Promise<boolean>((resolve) => this.questions.set(questionId, resolve));
     clearTimeout(giveUp);

@@ -9,7 +9,7 @@ declare module '@fcl/server/signals/bus' {
     /** Who is connected to a room through one process; null once that process has let the room go. */
     roomPresence: { processId: string; draftId: string; seq: number; teamIds: string[] | null };
     /** Asks the processes that carry a room for their presence, and whether they have carried it without a break. */
-    roomQuestion: { draftId: string; questionId: string };
+    roomQuestion: { draftId: string; seq: number; questionId: string };
     roomCarried: { questionId: string };
   }
 }

@@ -5,6 +5,7 @@ import type { DraftTables } from '@fcl/server/db/tables/drafts';
 import { z } from 'zod';
 
 export type LogRow = DraftTables['draftLog'];
+export type LogPlace = Pick<LogRow, 'draftId' | 'seq'>;
 
 /** The events of one command, and whose command it was unless the server's own. */
 const logEntrySchema = z.object({

@@ -26,19 +26,21 @@ export class Interruptions {
   /** A step that hung, as on a lock, was downtime for this room even if the process was well. */
   endStep(): void {
     const downMs = this.room.services.context.clock.realNow() - this.stepStartedAt;
-    if (downMs > LONGEST_NORMAL_GAP_MS) this.room.post({ type: 'downtime', downMs, isHang: true });
+    if (downMs > LONGEST_NORMAL_GAP_MS) this.room.post({ type: 'downtime', downMs, of: 'step' });
     this.stepStartedAt += downMs;
   }
 
   async judgeDowntime(): Promise<void> {
-    const { services, state, draftId } = this.room;
+    const { services, state, history } = this.room;
     const all = this.mailbox.all('downtime');
-    const longest = (some: typeof all) => Math.max(0, ...some.map(({ downMs }) => downMs));
+    const longest = { process: 0, step: 0, countdown: 0 };
+    for (const { of = 'process', downMs } of all) longest[of] = Math.max(longest[of], downMs);
     // A hang while this process was well was the database's, which an idle process would not have noticed.
-    const isOursAlone = longest(all) <= longest(all.filter(({ isHang }) => !isHang)) + LONGEST_NORMAL_GAP_MS;
-    const matters = isOutage(state, longest(all), services.context.clock.now());
-    if (matters && !(isOursAlone && (await services.others.isCarriedElsewhere(draftId)))) this.interrupt();
-    this.mailbox.removeAll('downtime');
+    const isOursAlone = longest.step <= longest.process + LONGEST_NORMAL_GAP_MS;
+    const matters = isOutage(state, Math.max(...Object.values(longest)), services.context.clock.now());
+    if (matters && !(isOursAlone && (await services.others.isCarriedElsewhere(history)))) this.interrupt();
+    // Any that came during the wait for an answer has yet to be judged.
+    for (const judged of all) this.mailbox.finish(judged);
     this.startStep();
   }
 

@@ -31,8 +31,8 @@ type Notice =
   /** The alarm rang, or someone came or went, so the server may have a move to make. */
   | { type: 'wake' }
   | { type: 'storedElsewhere'; row: LogRow }
-  /** Of the whole process, unless only a step of this room's hung. */
-  | { type: 'downtime'; downMs: number; isHang?: true }
+  /** Of the whole process, unless a step of this room's hung, or a countdown ran before anyone here was shown it. */
+  | { type: 'downtime'; downMs: number; of?: 'step' | 'countdown' }
   | { type: 'interrupted'; countdown: Countdown };
 
 /** Everything that can happen to a room. */

@@ -14,7 +14,9 @@ import { loadDraftPool } from '@fcl/server/drafts/pools';
 import { actorOf, loadSeating, NOT_SEATED, type Seating, setupOf } from '@fcl/server/drafts/seating';
 import { loadInstructions } from '@fcl/server/leagues/instructions';
 import { Audience } from './audience';
+import { LONGEST_NORMAL_GAP_MS } from './downtimeWatch';
 import type { Message, Request } from './mailbox';
+import { unseenMs } from './outage';
 import { Sequencer } from './sequencer';
 import type { RoomServices } from './services';
 
@@ -137,6 +139,8 @@ export class Room {
     const areFew = events.length <= MOST_EVENTS_SENT;
     if (areFew) for (const event of events) this.audience.send(event);
     if (this.followSetup() || !areFew) this.audience.send(this.snapshot());
+    const downMs = unseenMs(this.state, events, this.services.context.clock.now());
+    if (downMs > LONGEST_NORMAL_GAP_MS) this.post({ type: 'downtime', downMs, of: 'countdown' });
   }
 
   /** A lobby shows the seats and rules as they stand. Gives whether that changed its state. */

@@ -98,9 +98,10 @@ export class Sequencer {
     this.interruptions.endStep();
     // Messages that need no waiting share the turn with the one after them.
     let waiting;
-    while (!waiting && this.state.name === 'working' && !downtime.isSuspected) {
+    while (!waiting && this.state.name === 'working') {
       const task = this.nextTask();
-      if (!task) break;
+      // Asked after the task is chosen, since a freeze may be what made it due.
+      if (!task || downtime.isSuspected) break;
       waiting = this.handle(task);
     }
     await waiting;
@@ -133,7 +134,7 @@ export class Sequencer {
       case 'skip':
         return task.play().then((events) => this.commit(new Batch(room).takeEvents(events), task));
       case 'interrupted':
-        // No pause is owed once another process has made it, or has started a new clock.
+        // A countdown that has since taken its place is judged for itself.
         if (task.countdown !== countdownOf(room.state)) return mailbox.finish(task);
         return this.commit(new Batch(room).takeServerMove(OUTAGE_PAUSE, this.now()), task);
       case 'downtime':
