@@ -27,7 +27,8 @@ export function setAuto(
   const byCommissioner = actor.teamId !== teamId;
   const refusal =
     (byCommissioner ? commissionerOnlyRefusal(actor) : null) ??
-    statusRefusal(state, 'pending', 'live', 'paused');
+    // A finished draft can be reopened, so auto mode can still be left.
+    (on ? statusRefusal(state, 'pending', 'live', 'paused') : null);
   if (refusal) return refuse(refusal);
   const team = findTeam(state, teamId);
   if (!team) return refuse(NO_SUCH_TEAM);

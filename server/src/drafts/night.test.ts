@@ -30,13 +30,15 @@ const readState = async ({ league, params }) =>
   (await league.commissioner.call(getDraftState, { params })).state;
 const spots = (server, table) => server.db.selectFrom(table).selectAll().orderBy('id').execute();
 
-async function finished(server, rules = RULES, options = {}) {
-  const draft = await setUpDraft(server, { rules, ...options });
+async function finish(draft) {
   await draft.act(1, { type: 'pause' });
   await draft.manager(1).call(finishDraft, { params: draft.params, body: { turn: draft.state().turn } });
   await draft.socket(1).until(({ state }) => state.status === 'done');
   return draft;
 }
+
+const finished = async (server, rules = RULES, options = {}) =>
+  finish(await setUpDraft(server, { rules, ...options }));
 
 test("a friend replaces a manager mid-lot, and the manager's limit neither bids nor reaches them", async ({
   server,
@@ -92,6 +94,23 @@ test('a manager replaced while nobody is in the room does not hand on their auto
   const { code } = await commissioner.call(makeSeatCode, { params: seat });
   await (await server.addUser()).call(joinLeague, { body: { code, teamName: 'Late Cuts' } });
   expect((await readState(draft)).autoTeamIds).toEqual([]);
+});
+
+test('a manager replaced after the draft does not hand on their auto mode, should it be reopened', async ({
+  server,
+}) => {
+  const draft = await setUpDraft(server, { rules: RULES });
+  const { commissioner, params } = draft.league;
+  const seat = { ...params, teamId: draft.teamId(2) };
+  await draft.act(2, { type: 'setAuto', teamId: seat.teamId, on: true });
+  await finish(draft);
+
+  await commissioner.call(removeTeam, { params: seat });
+  await draft.socket(2).closed;
+  const { code } = await commissioner.call(makeSeatCode, { params: seat });
+  await (await server.addUser()).call(joinLeague, { body: { code, teamName: 'Late Cuts' } });
+  await draft.act(1, { type: 'revert' });
+  expect(await readState(draft)).toMatchObject({ status: 'paused', autoTeamIds: [] });
 });
 
 test('playing for a team in care is marked for everyone, and shows none of its instructions', async ({
