@@ -28,7 +28,8 @@ export function calmHand() {
   new MutationObserver((changes) => {
     for (const { type, target, addedNodes, removedNodes } of changes) {
       const isUncovered = [...removedNodes].some((node) => within(node, '[aria-modal]').length > 0);
-      const changed = isUncovered ? [document.body] : type === 'attributes' ? [target] : [...addedNodes];
+      const hasShifted = type === 'attributes' && target.matches('[data-testid^="frame "]');
+      const changed = isUncovered || hasShifted ? [document.body] : type === 'attributes' ? [target] : [...addedNodes];
       changed.flatMap((node) => within(node, GUARDED)).forEach(waitToRead);
     }
   }).observe(document, { subtree: true, childList: true, attributeFilter: ['data-testid'] });

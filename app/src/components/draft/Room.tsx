@@ -1,4 +1,5 @@
 import { Screen } from '@/components/Screen';
+import { ShiftGuard } from '@/components/taps/ShiftGuard';
 import { OnMissedTap } from '@/components/taps/useTapGuard';
 import { useScreenShape } from '@/hooks/useIsWide';
 import { type DraftStore, DraftStoreContext } from '@/stores/draft';
@@ -40,7 +41,7 @@ export const Room = memo(function Room({ info, players, store }: Props) {
         <OnMissedTap value={reportMissedTap}>
           <PlayingFor>
             <Screen surface="dark" layout="bare">
-              <Layout />
+              <ShiftGuard><Layout /></ShiftGuard>
             </Screen>
             <OpenSheet />
           </PlayingFor>

@@ -12,9 +12,10 @@ export interface Tap {
   label: string | undefined;
 }
 
-export const tapMemory = createStore<{ last: Tap | null; uncoveredAt: number }>(() => ({
+export const tapMemory = createStore<{ last: Tap | null; uncoveredAt: number; shiftedAt: number }>(() => ({
   last: null,
   uncoveredAt: -Infinity,
+  shiftedAt: -Infinity,
 }));
 
 export const noteTap = (tap: Tap) => tapMemory.setState({ last: tap });
@@ -23,6 +24,14 @@ export const noteTap = (tap: Tap) => tapMemory.setState({ last: tap });
 export const noteUncovering = () => tapMemory.setState({ uncoveredAt: performance.now() });
 
 export const wasCoveredAt = (instant: number) => instant < tapMemory.getState().uncoveredAt;
+
+export const noteShift = () => tapMemory.setState({ shiftedAt: performance.now() });
+
+/** A key aims at no spot. A shift that follows a touch, as when the touch itself closes the keyboard, misled nobody. */
+export function wasAimedAmiss({ at, spot }: Tap, aimedAt: number): boolean {
+  const { shiftedAt } = tapMemory.getState();
+  return spot !== null && aimedAt < shiftedAt && shiftedAt <= at;
+}
 
 /**
  * Whether a tap is the second half of a double tap, and must do nothing.

@@ -4,6 +4,7 @@ import { setReachable } from '@/stores/connection';
 import { FakeSocket } from '@/testing/fakeSocket';
 import { elapse, renderRoom } from '@/testing/renderRoom';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 const button = (name) => screen.getByRole('button', { name });
 const sent = (type) => FakeSocket.latest.sentOf(type);
@@ -68,6 +69,49 @@ describe('a tap means what its control said a moment before', () => {
     await elapse(100);
     expect(server.save).not.toHaveBeenCalled();
     expect(screen.getByRole('alert')).toHaveTextContent(/^Lions has just taken Player 1/);
+  });
+});
+
+describe('when the whole room shifts', () => {
+  const keyboard = (event) =>
+    act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 340, height: 300 } }));
+  const resize = (height) => fireEvent(screen.getByTestId(/^frame/), 'layout', { nativeEvent: { layout: { height } } });
+  afterEach(() => keyboard('keyboardDidHide'));
+
+  test('a row that the keyboard has just moved, up or down, does nothing until it has stood', async () => {
+    const server = await myPick();
+    for (const event of ['keyboardDidShow', 'keyboardDidHide']) {
+      keyboard(event);
+      await elapse(200);
+      touch('Queue Player 3', 300);
+      await elapse(700);
+      expect(server.save).not.toHaveBeenCalled();
+    }
+    touch('Queue Player 3', 300);
+    await elapse(100);
+    expect(server.instructions.queue).toEqual(['player3']);
+  });
+
+  test('a bid that has just slid under the finger is not made', async () => {
+    await openLot();
+    resize(640);
+    resize(340);
+    await elapse(200);
+    touch('Bid 6');
+    expect(amountsBid()).toEqual([]);
+    expect(screen.getByRole('alert')).toHaveTextContent(/our tap did nothing/);
+  });
+
+  test('a touch that itself closes the keyboard counts', async () => {
+    await openLot();
+    keyboard('keyboardDidShow');
+    await elapse(500);
+    const event = { nativeEvent: { pageX: 200, pageY: 300 } };
+    fireEvent(button('Bid 6'), 'pressIn', event);
+    await elapse(30);
+    keyboard('keyboardDidHide');
+    for (const phase of ['pressOut', 'press']) fireEvent(button('Bid 6'), phase, event);
+    expect(amountsBid()).toEqual([6]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { createContext, use, useLayoutEffect, useRef } from 'react';
 import { type GestureResponderEvent, Platform } from 'react-native';
-import { isSecondHalf, noteTap, type Tap, wasCoveredAt } from './lastTap';
+import { isSecondHalf, noteTap, type Tap, wasAimedAmiss, wasCoveredAt } from './lastTap';
 
 /** How long a control must have said something before a tap can be an answer to it. */
 const NOTICING_MS = 400;
@@ -61,10 +61,10 @@ export function useTapGuard({ onPress, means, keepsItsWord, disabled, label }: G
     if (history.current[0]) history.current[0].onPress = onPress;
   });
 
-  function answer(downAt: number) {
-    const readAt = downAt - NOTICING_MS;
+  function answer(tap: Tap) {
+    const readAt = tap.at - NOTICING_MS;
     const read = history.current.find(({ since }) => since <= readAt);
-    if (wasCoveredAt(readAt)) onMissed();
+    if (wasCoveredAt(readAt) || wasAimedAmiss(tap, readAt)) onMissed();
     else if (read?.means === means) onPress?.();
     else if (keepsItsWord && read?.means !== undefined) read.onPress?.();
     else onMissed();
@@ -90,7 +90,7 @@ export function useTapGuard({ onPress, means, keepsItsWord, disabled, label }: G
       if (!isIgnored || !tap.spot) noteTap({ ...tap, at: upAt });
       if (isIgnored) return;
       if (means === undefined) onPress?.();
-      else answer(tap.at);
+      else answer(tap);
     },
   };
 }
