@@ -124,7 +124,7 @@ test('a Practice Cup league follows simulated matches, players and squads', asyn
 
   await expect(firstShown(page, 'By period')).toBeVisible();
   await capture(page, 'standings');
-  await button(page, /Unmanaged/)
+  await button(page, /No manager/)
     .first()
     .click();
   await button(page, /^Bench /)

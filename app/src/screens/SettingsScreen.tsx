@@ -25,7 +25,7 @@ const OTHERS_QUESTION = {
 const DELETE_QUESTION = {
   title: 'Delete your account?',
   message:
-    'Your email, name and mock drafts are erased for good. Your teams carry on, unmanaged. A league that you run passes to its longest-standing manager, or is deleted if nobody is left.',
+    'Your email, name and mock drafts are erased for good. Your teams carry on with no manager. A league that you run passes to its longest-standing manager, or is deleted if nobody is left.',
   confirmLabel: 'Delete for good',
   destructive: true,
 };

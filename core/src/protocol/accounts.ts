@@ -119,7 +119,7 @@ export const putMe = endpoint({
 export const deleteMe = endpoint({
   method: 'DELETE',
   path: '/me',
-  summary: 'Delete my account; my teams carry on unmanaged',
+  summary: 'Delete my account; my teams carry on with no manager',
   access: 'user',
   response: done,
 });

@@ -75,7 +75,7 @@ export const getSquad = endpoint({
 export const putLineup = endpoint({
   method: 'PUT',
   path: '/leagues/:leagueId/teams/:teamId/lineup',
-  summary: 'Set the starters of my team or, as commissioner, of an unmanaged one',
+  summary: 'Set the starters of my team or, as commissioner, of one with no manager',
   access: 'manager',
   params: teamParams,
   body: z.object({ starterIds: z.array(id).max(MAX_ROSTER) }),

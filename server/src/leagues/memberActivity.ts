@@ -59,7 +59,7 @@ export const recordMemberActivity = activityRecorder('members', {
     sentence: ({ teamId }, names) => `${names.team(teamId)} has a new manager.`,
   },
   managerGone: {
-    title: 'Team unmanaged',
+    title: 'No manager',
     details: { teamId: id, how: z.enum(['left', 'removed']) },
     sentence: ({ teamId, how }, names) =>
       `The manager of ${names.team(teamId)} ${how === 'left' ? 'left' : 'was removed by the commissioner'}. The team stays.`,
@@ -71,7 +71,7 @@ export const recordMemberActivity = activityRecorder('members', {
       `The commissioner ${on ? 'now' : 'no longer'} drafts for ${names.team(teamId)}.`,
   },
   unmanaged: {
-    title: 'Team unmanaged',
+    title: 'No manager',
     details: { teamId: id },
     sentence: ({ teamId }, names) =>
       `${names.team(teamId)} no longer has a manager. The commissioner sets its lineup.`,

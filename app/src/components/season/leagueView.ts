@@ -1,4 +1,5 @@
 import type { LeagueSetup } from '@/components/league/useLeagueSetup';
+import { NO_MANAGER } from '@/format/league';
 import type { Match, Player } from '@fcl/core/protocol/cricket';
 import type { Market } from '@fcl/core/protocol/market';
 import { createContext, use } from 'react';
@@ -15,7 +16,7 @@ export function viewLeague({ league, cricket: { realTeams } }: LeagueSetup, mark
     /** Absent until it has loaded: no screen waits for it. */
     market,
     teamName: (teamId: string) => team(teamId)?.name ?? 'A team',
-    managerName: (teamId: string) => team(teamId)?.managerName ?? 'Unmanaged',
+    managerName: (teamId: string) => team(teamId)?.managerName ?? NO_MANAGER,
     franchiseCode,
     franchiseName: (realTeamId: string | null) => franchise(realTeamId)?.name ?? 'To be confirmed',
     matchName: ({ homeId, awayId }: Match) => `${franchiseCode(homeId)} v ${franchiseCode(awayId)}`,

@@ -9,6 +9,7 @@ import { SeatLink } from '@/components/seats/SeatLink';
 import { Sheet } from '@/components/Sheet';
 import { SheetSequence } from '@/components/SheetWindow';
 import { dotted } from '@/format/dotted';
+import { NO_MANAGER } from '@/format/league';
 import { useAction } from '@/hooks/useAction';
 import { handOverLeague, removeTeam } from '@/services/members';
 import { removalRefusal } from '@fcl/core/league/membership';
@@ -33,7 +34,7 @@ export function MemberRow({ league, team }: { league: LeagueDetail; team: League
       <GroupRow
         title={team.id === league.myTeamId ? `${team.name} (you)` : team.name}
         detail={dotted(
-          team.managerName ?? 'No manager',
+          team.managerName ?? NO_MANAGER,
           isDraftToCome && team.isInCare && 'The commissioner drafts',
         )}
         trailing={team.isCommissioner && <Badge label="Commissioner" mood="attention" />}
