@@ -17,8 +17,10 @@ async function findViolations(page) {
 
 /** Runs in the page, which clips what it cannot hold: so its own width would never tell. */
 function findOverflow() {
+  // A table's headings scroll along with its figures.
+  const scrolls = (part) => getComputedStyle(part).overflowX === 'auto' || part.dataset.testid === 'headings';
   const isInSidewaysScroller = ({ parentElement: parent }) =>
-    parent !== null && (getComputedStyle(parent).overflowX === 'auto' || isInSidewaysScroller(parent));
+    parent !== null && (scrolls(parent) || isInSidewaysScroller(parent));
   // The video that keeps the screen awake is meant to be off it.
   return [...document.body.querySelectorAll(':not(video, source)')]
     .filter((element) => {

@@ -77,8 +77,17 @@ test('a laptop shows twelve teams and follows the round, and the recap draws the
     .getByLabel(/, Runs: /)
     .last()
     .scrollIntoViewIfNeeded();
-  await expect(page.getByText('Runs', { exact: true }).last()).toBeInViewport();
+  await expect(page.getByText('Runs', { exact: true })).toBeInViewport({ ratio: 1 });
   await inspect(page, 'recap-table');
+  const [heading, figure] = [
+    page.getByText('Dis', { exact: true }),
+    page.getByLabel(/, Dismissals: /).last(),
+  ];
+  await figure.scrollIntoViewIfNeeded();
+  await expect(heading).toBeInViewport({ ratio: 0.9 });
+  await expect
+    .poll(async () => (await heading.boundingBox()).x - (await figure.boundingBox()).x)
+    .toBeCloseTo(0, 0);
   await openTab(page, 'Charts');
   for (const title of ['Spend by role', 'Category strength', 'Price against']) {
     await chart(page, title).scrollIntoViewIfNeeded();

@@ -2,9 +2,10 @@ import { paletteOf, Surface, type SurfaceName } from '@/theme/surface';
 import { colors, PAGE_WIDTH, space } from '@/theme/tokens';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, use, useTransition } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from './OfflineBanner';
+import { PinningScrollView } from './Pinned';
 import { ScreenFrame } from './screenFrame';
 
 interface Props {
@@ -52,7 +53,7 @@ function ScrollingPage({ children }: { children: ReactNode }) {
   const [isRefreshing, startRefresh] = useTransition();
   const refresh = () => startRefresh(() => queryClient.invalidateQueries());
   return (
-    <ScrollView
+    <PinningScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.page, styles.scrolling]}
@@ -61,7 +62,7 @@ function ScrollingPage({ children }: { children: ReactNode }) {
       }
     >
       {children}
-    </ScrollView>
+    </PinningScrollView>
   );
 }
 

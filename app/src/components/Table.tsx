@@ -1,12 +1,13 @@
 import { distinctNames } from '@/format/distinctNames';
 import { usePalette } from '@/theme/surface';
-import { colors, space } from '@/theme/tokens';
+import { colors, radius, space } from '@/theme/tokens';
 import { sumOf } from '@fcl/core/statistics';
 import { listOf } from '@fcl/core/text/phrases';
-import { Fragment, useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
 import { Column } from './Layout';
+import { PinnedHeading } from './Pinned';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -41,15 +42,13 @@ interface Props {
 const COLUMN_WIDTH = 60;
 const NAME_WIDTH = 136;
 const NAME_LETTERS = 14;
-/** Headings come again this often, so that a small phone always has them in view. */
-const ROWS_PER_HEADING = 6;
 
-/** Names stay pinned while the figures scroll sideways. */
+/** Names stay pinned while the figures scroll sideways, and headings while the page scrolls. */
 export function Table({ nameLabel, columns, rows }: Props) {
-  const { border } = usePalette();
+  const { page, border } = usePalette();
   const { fontScale } = useWindowDimensions();
   const [shownWidth, setShownWidth] = useState(Infinity);
-  const headLook = [styles.line, { height: 36 * fontScale, backgroundColor: border }];
+  const labels = useRef<ScrollView>(null);
   const lineLook = ({ highlighted }: TableRow) => [
     styles.line,
     styles.ruled,
@@ -61,8 +60,38 @@ export function Table({ nameLabel, columns, rows }: Props) {
     rows.map(({ name }) => String(name.text)),
     NAME_LETTERS,
   );
-  const isHeaded = (line: number) => line === 0 || (line % ROWS_PER_HEADING === 0 && line < rows.length - 1);
   const hidden = columns.filter((_, index) => sumOf(widths.slice(0, index + 1)) > shownWidth + 1);
+
+  const heading = (
+    <View style={[styles.line, styles.heading, { height: 36 * fontScale, backgroundColor: border }]}>
+      <View style={styles.names}>
+        <Text variant="caption" style={styles.nameLine}>
+          {nameLabel}
+        </Text>
+      </View>
+      <ScrollView
+        ref={labels}
+        testID="headings"
+        horizontal
+        aria-hidden
+        scrollEnabled={false}
+        showsHorizontalScrollIndicator={false}
+        style={styles.figures}
+        contentContainerStyle={styles.figureLine}
+      >
+        {columns.map(({ label }, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            numberOfLines={1}
+            style={[styles.right, { width: widths[index] }]}
+          >
+            {label}
+          </Text>
+        ))}
+      </ScrollView>
+    </View>
+  );
 
   return (
     <Column gap="xs">
@@ -71,46 +100,29 @@ export function Table({ nameLabel, columns, rows }: Props) {
           Scroll sideways for {listOf(hidden.map(({ label }) => label))}
         </Text>
       )}
-      <Card style={styles.table}>
-        <View style={styles.names}>
-          {rows.map((row, line) => (
-            <Fragment key={row.key}>
-              {isHeaded(line) && (
-                <View style={[headLook, styles.nameLine]}>
-                  <Text variant="caption">{nameLabel}</Text>
-                </View>
-              )}
-              <View style={[lineLook(row), styles.nameLine]}>
+      <PinnedHeading heading={<View style={{ backgroundColor: page }}>{heading}</View>}>
+        <Card style={styles.body}>
+          <View style={styles.names}>
+            {rows.map((row, line) => (
+              <View key={row.key} style={[lineLook(row), styles.nameLine]}>
                 <Cell cell={{ ...row.name, text: names[line] ?? '' }} />
               </View>
-            </Fragment>
-          ))}
-        </View>
-        <ScrollView
-          horizontal
-          tabIndex={0}
-          style={styles.figures}
-          // A screen that is covered measures 0, which is no reason to draw it again.
-          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setShownWidth(layout.width)}
-        >
-          <View>
-            {rows.map((row, line) => (
-              <Fragment key={row.key}>
-                {isHeaded(line) && (
-                  <View aria-hidden style={[headLook, styles.figureLine]}>
-                    {columns.map(({ label }, index) => (
-                      <Text
-                        key={index}
-                        variant="caption"
-                        numberOfLines={1}
-                        style={[styles.right, { width: widths[index] }]}
-                      >
-                        {label}
-                      </Text>
-                    ))}
-                  </View>
-                )}
-                <View style={[lineLook(row), styles.figureLine]}>
+            ))}
+          </View>
+          <ScrollView
+            horizontal
+            tabIndex={0}
+            style={styles.figures}
+            scrollEventThrottle={1}
+            onScroll={({ nativeEvent }) =>
+              labels.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })
+            }
+            // A screen that is covered measures 0, which is no reason to draw it again.
+            onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setShownWidth(layout.width)}
+          >
+            <View>
+              {rows.map((row) => (
+                <View key={row.key} style={[lineLook(row), styles.figureLine]}>
                   {columns.map(({ label, spoken = label }, index) => (
                     <Cell
                       key={index}
@@ -120,11 +132,11 @@ export function Table({ nameLabel, columns, rows }: Props) {
                     />
                   ))}
                 </View>
-              </Fragment>
-            ))}
-          </View>
-        </ScrollView>
-      </Card>
+              ))}
+            </View>
+          </ScrollView>
+        </Card>
+      </PinnedHeading>
     </Column>
   );
 }
@@ -161,7 +173,16 @@ function Cell({
 }
 
 const styles = StyleSheet.create({
-  table: { flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
+  heading: { paddingHorizontal: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  body: {
+    flexDirection: 'row',
+    gap: 0,
+    padding: 0,
+    borderTopWidth: 0,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+    overflow: 'hidden',
+  },
   names: { flexGrow: 1, flexBasis: NAME_WIDTH, minWidth: NAME_WIDTH },
   figures: { flexGrow: 0, flexShrink: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
