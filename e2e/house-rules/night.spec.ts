@@ -78,6 +78,23 @@ test('on a laptop, sale after sale is recorded by keyboard alone', async ({ serv
   ]);
 });
 
+test('a price typed the instant that its field takes the focus keeps its first digit', async ({
+  server,
+  open,
+}) => {
+  const draft = await calledDraft(server);
+  const page = await open(draft.manager(1), roomPath(draft));
+  const card = await openPlayer(page, draft.pool.players[0]);
+  await card.getByRole('radio', { name: 'Night Watchmen' }).evaluate(async (team: HTMLElement) => {
+    team.click();
+    await Promise.resolve();
+    document.execCommand('insertText', false, '1');
+    await new Promise((next) => setTimeout(next));
+  });
+  await page.keyboard.type('20');
+  await expect(box(page, 'Price')).toHaveValue('120');
+});
+
 test('a pasted draft asks about unclear names, names the row at fault, and is then stored whole', async ({
   server,
   open,

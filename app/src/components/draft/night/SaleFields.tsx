@@ -48,7 +48,8 @@ export function SaleFields({ form, onChange, onSubmit, leadsOn }: Props) {
         label="Price"
         inputMode="numeric"
         autoFocus={leadsOn && !!team}
-        selectTextOnFocus
+        // A browser selects a moment after the focus, which would swallow a quick typist's first digit.
+        selectTextOnFocus={!leadsOn}
         submitBehavior="submit"
         blurOnSubmit={false}
         value={form.price}
