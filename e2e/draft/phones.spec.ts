@@ -82,7 +82,7 @@ test("a sheet's clock stays above iOS's keyboard", async ({ server, open }) => {
   for (const part of [clock(page), limit]) await expectInView(part);
 });
 
-test('sideways, the clock and the main action are in view for a bid and for a match', async ({
+test('sideways, the clock, the Right to Match line-up and the main action are in view for a bid and for a match', async ({
   server,
   open,
 }) => {
@@ -90,12 +90,18 @@ test('sideways, the clock and the main action are in view for a bid and for a ma
   async function expectOnEveryPhone(action) {
     for (const [width, height] of [
       [640, 280],
+      [640, 360],
       [932, 380],
     ]) {
       await page.setViewportSize({ width, height });
-      for (const part of [clock(page), button(dock(page), action), box(page, 'Search players')])
+      for (const part of [
+        clock(page),
+        hero(page).getByText('1. You'),
+        button(dock(page), action),
+        box(page, 'Search players'),
+      ])
         await expectInView(part);
-      await capture(page, `sideways-${action}`, { asIs: true });
+      await capture(page, `sideways-${action}-${height}`, { asIs: true });
     }
   }
   await expectOnEveryPhone('Bid 6');

@@ -44,11 +44,23 @@ test('the commissioner bids for a team in their care, until its friend arrives m
   const page = await open(commissioner, roomPath(draft));
   const rival = await open(draft.manager(2), roomPath(draft));
 
-  await select(dock(page), 'Nana XI');
+  const fourthRow = page
+    .getByRole('tabpanel')
+    .getByRole('button', { name: /^Queue / })
+    .nth(3);
+  const switcher = dock(page).getByRole('radio', { name: 'Nana XI' });
+  const place = await switcher.boundingBox();
+  await switcher.click();
+  await expect(button(dock(page), 'Stay in…')).toBeHidden();
+  await expect(fourthRow).toBeInViewport({ ratio: 1 });
+  expect(await switcher.boundingBox()).toEqual(place);
   await capture(page, 'care-bidding');
   await tap(page, 'Bid 21 for Nana XI');
   await expect(await showPanel(rival, 'History')).toContainText('The commissioner bid 21 for Nana XI.');
   await select(dock(page), 'My team');
+  await expect(button(dock(page), 'Stay in…')).toBeEnabled();
+  await capture(page, 'care-own-team');
+  await expect(fourthRow).toBeInViewport({ ratio: 1 });
   await tap(page, 'Bid 22');
   await draft.socket(2).until(({ state }) => state.lot.highBid.teamId === commissioner.teamId);
 

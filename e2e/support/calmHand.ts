@@ -29,7 +29,8 @@ export function calmHand() {
     for (const { type, target, addedNodes, removedNodes } of changes) {
       const isUncovered = [...removedNodes].some((node) => within(node, '[aria-modal]').length > 0);
       const hasShifted = type === 'attributes' && target.matches('[data-testid^="frame "]');
-      const changed = isUncovered || hasShifted ? [document.body] : type === 'attributes' ? [target] : [...addedNodes];
+      const changed =
+        isUncovered || hasShifted ? [document.body] : type === 'attributes' ? [target] : [...addedNodes];
       changed.flatMap((node) => within(node, GUARDED)).forEach(waitToRead);
     }
   }).observe(document, { subtree: true, childList: true, attributeFilter: ['data-testid'] });

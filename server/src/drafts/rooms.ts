@@ -84,7 +84,9 @@ export class Rooms {
 
   /** Takes a new manager's team out of auto mode. Only a loaded room under way sees the seat change hands. */
   startAfresh(draftId: string, userId: string): Promise<void> {
-    return this.visit(draftId, userId, (room, { teamId }) => submit(room, userId, { type: 'setAuto', teamId, on: false }));
+    return this.visit(draftId, userId, (room, { teamId }) =>
+      submit(room, userId, { type: 'setAuto', teamId, on: false }),
+    );
   }
 
   releaseIdle(): void {

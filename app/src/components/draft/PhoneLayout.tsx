@@ -2,31 +2,28 @@ import { Deferred } from '@/components/Deferred';
 import { Column, Row } from '@/components/Layout';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { space } from '@/theme/tokens';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Dock } from './dock/Dock';
 import { DeviceNote } from './feedback/DeviceNote';
 import { News } from './feedback/News';
 import { Hero } from './hero/Hero';
+import { HEIGHT_NEEDED, HeroSpace } from './hero/heroSpace';
 import { Ticker } from './hero/Ticker';
 import { PanelGroup } from './panels/PanelGroup';
 import { TopBar } from './TopBar';
 
-/** With less height than these, the hero folds to a line, so that the clock and the dock both stay in view. */
-const FOLDS_BELOW = { upright: 420, sideways: 240 };
-
-function useIsFolded(shape: keyof typeof FOLDS_BELOW): boolean {
-  const { height } = useWindowDimensions();
-  return useIsKeyboardOpen() || height < FOLDS_BELOW[shape];
-}
+/** With less height than this, the hero folds to a line, so that the clock and the dock both stay in view. */
+const FOLDS_BELOW = 420;
 
 export function UprightLayout() {
-  const isFolded = useIsFolded('upright');
+  const { height } = useWindowDimensions();
   const isTyping = useIsKeyboardOpen();
   return (
     <>
       {!isTyping && <TopBar />}
-      <Column grow style={[styles.side, isTyping && styles.top]}>
-        {isFolded ? <Ticker /> : <Hero />}
+      <Column grow gap="xs" style={[styles.side, isTyping && styles.top]}>
+        {isTyping || height < FOLDS_BELOW ? <Ticker /> : <Hero />}
         <Panels />
       </Column>
       <Dock />
@@ -35,7 +32,6 @@ export function UprightLayout() {
 }
 
 export function SidewaysLayout() {
-  const isFolded = useIsFolded('sideways');
   const isTyping = useIsKeyboardOpen();
   return (
     <Row grow gap={0} style={styles.halves}>
@@ -43,13 +39,22 @@ export function SidewaysLayout() {
         {!isTyping && <TopBar />}
         <Panels />
       </Column>
-      <Column gap={0} style={styles.moves}>
-        <Column grow style={[styles.side, styles.top]}>
-          {isFolded ? <Ticker /> : <Hero />}
-        </Column>
+      <Column gap={0} style={[styles.moves, styles.top]}>
+        <HeroAboveDock />
         <Dock />
       </Column>
     </Row>
+  );
+}
+
+/** The dock grows for Right to Match, and the hero then leaves out whole rows instead of being cut off. */
+function HeroAboveDock() {
+  const isTyping = useIsKeyboardOpen();
+  const [height, setHeight] = useState(Infinity);
+  return (
+    <Column grow style={styles.side} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <HeroSpace value={height}>{isTyping || height < HEIGHT_NEEDED.card ? <Ticker /> : <Hero />}</HeroSpace>
+    </Column>
   );
 }
 

@@ -41,7 +41,9 @@ export const Room = memo(function Room({ info, players, store }: Props) {
         <OnMissedTap value={reportMissedTap}>
           <PlayingFor>
             <Screen surface="dark" layout="bare">
-              <ShiftGuard><Layout /></ShiftGuard>
+              <ShiftGuard>
+                <Layout />
+              </ShiftGuard>
             </Screen>
             <OpenSheet />
           </PlayingFor>

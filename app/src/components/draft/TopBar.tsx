@@ -93,4 +93,4 @@ function Title({ title, subline }: { title: string; subline: string }) {
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingVertical: 2, paddingRight: space.xs } });
+const styles = StyleSheet.create({ bar: { paddingRight: space.xs } });

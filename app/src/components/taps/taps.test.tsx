@@ -75,7 +75,8 @@ describe('a tap means what its control said a moment before', () => {
 describe('when the whole room shifts', () => {
   const keyboard = (event) =>
     act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 340, height: 300 } }));
-  const resize = (height) => fireEvent(screen.getByTestId(/^frame/), 'layout', { nativeEvent: { layout: { height } } });
+  const resize = (height) =>
+    fireEvent(screen.getByTestId(/^frame/), 'layout', { nativeEvent: { layout: { height } } });
   afterEach(() => keyboard('keyboardDidHide'));
 
   test('a row that the keyboard has just moved, up or down, does nothing until it has stood', async () => {

@@ -1,4 +1,5 @@
 import { describeRtmWindow } from '@/components/draft/feedback/describeEvent';
+import { useTeamsInCare } from '@/components/draft/night/PlayingFor';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsLive, useLot, useMyTeam, useRefusalOf, useRules, useTurn } from '@/components/draft/selectors';
 import { useChangeInstructions, useInstructions } from '@/components/draft/useInstructions';
@@ -32,6 +33,8 @@ export function BidActions() {
   const lot = useLot();
   const rules = useRules();
   const isWide = useIsWide();
+  // The dock then has Stay in beside it.
+  const hasSwitcher = useTeamsInCare().length > 0;
   const change = useChangeInstructions();
   if (!lot) return null;
   const stayIn = (amount: number) =>
@@ -43,12 +46,16 @@ export function BidActions() {
           <StayInChoices oneRow key={lot.playerId} playerId={lot.playerId} onChoose={stayIn} />
         </View>
       )}
-      <Row style={styles.hintRow}>
-        <Column grow>
-          <BidHint lot={lot} turn={turn} />
-        </Column>
-        {!playsFor && <StayInButton playerId={lot.playerId} />}
-      </Row>
+      {hasSwitcher ? (
+        <BidHint lot={lot} turn={turn} />
+      ) : (
+        <Row style={styles.hintRow}>
+          <Column grow>
+            <BidHint lot={lot} turn={turn} />
+          </Column>
+          <StayInButton />
+        </Row>
+      )}
       <AmountControls
         key={turn}
         playerId={lot.playerId}

@@ -17,6 +17,7 @@ import { Hint } from './Hint';
 import { PausedActions } from './PausedActions';
 import { QueueButton } from './QueueButton';
 import { RtmPrompt } from './RtmPrompt';
+import { StayInButton } from './StayInButton';
 import { TurnActions } from './TurnActions';
 
 const ACTIONS = {
@@ -43,14 +44,20 @@ export function Dock() {
   const { myTeamId } = useRoom();
   const isWide = useIsWide();
   const hasSwitcher = useTeamsInCare().length > 0;
-  const Actions = ACTIONS[useDraft(({ state }) => situationOf(state, myTeamId))];
+  const situation = useDraft(({ state }) => situationOf(state, myTeamId));
+  const Actions = ACTIONS[situation];
   return (
     <View
       role="region"
       aria-label="Your move"
       style={[styles.dock, hasSwitcher && styles.steady, isWide && styles.card]}
     >
-      {hasSwitcher && <TeamSwitcher />}
+      {hasSwitcher && (
+        <Row gap="xs" style={styles.switcher}>
+          <TeamSwitcher />
+          {situation === 'bid' && <StayInButton />}
+        </Row>
+      )}
       <Actions key={myTeamId} />
     </View>
   );
@@ -127,6 +134,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.plumCard,
   },
   // As tall as when bidding, so that the switcher on its top edge stays put from team to team and lot to lot.
-  steady: { minHeight: 159 },
+  steady: { minHeight: 126, gap: 1, paddingTop: space.xs },
+  switcher: { alignItems: 'flex-start', marginBottom: 'auto' },
   card: { flex: 1, minHeight: 164, padding: space.md, borderWidth: 1, borderRadius: radius.card },
 });

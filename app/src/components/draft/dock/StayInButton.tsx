@@ -8,14 +8,19 @@ import { limitOn } from '@fcl/core/draft/instructions';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+export const STAY_IN_WIDTH = 104;
+
 /** The first of two touches that set a limit on the open lot. It shows the limit once there is one. */
-export const StayInButton = memo(function StayInButton({ playerId }: { playerId: string }) {
-  const { openSheet } = useRoom();
+export const StayInButton = memo(function StayInButton() {
+  const { openSheet, playsFor } = useRoom();
+  const playerId = useDraft(({ state }) => state.lot?.playerId);
   const team = useMyTeam();
   const canStayIn = useDraft(
     ({ state: { lot } }) => team && lot && !lot.rtm && mostFor(team, lot) > lot.highBid.amount,
   );
-  const limit = limitOn(useInstructions().ceilings, playerId)?.amount;
+  const { ceilings } = useInstructions();
+  if (!playerId || playsFor) return null;
+  const limit = limitOn(ceilings, playerId)?.amount;
   return (
     <Button
       compact
@@ -30,4 +35,4 @@ export const StayInButton = memo(function StayInButton({ playerId }: { playerId:
   );
 });
 
-const styles = StyleSheet.create({ button: { width: 104, paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ button: { width: STAY_IN_WIDTH, paddingHorizontal: 0 } });

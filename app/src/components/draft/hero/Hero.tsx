@@ -23,7 +23,7 @@ export function Hero({ grow }: { grow?: boolean }) {
       role="region"
       aria-label="Now"
       gap={isTall ? 'xs' : 0}
-      style={[styles.hero, isMyTurn && styles.myTurn]}
+      style={[styles.hero, grow && styles.roomy, isMyTurn && styles.myTurn]}
       grow={grow}
     >
       {status === 'pending' ? (
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.plumCard,
     overflow: 'hidden',
   },
+  roomy: { paddingTop: space.xs + 2, paddingBottom: space.sm },
   myTurn: { borderColor: colors.brightGold },
 });

@@ -12,6 +12,7 @@ import type { PoolPlayer } from '@fcl/core/protocol/cricket';
 import { ordinal } from '@fcl/core/text/phrases';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useHasSpaceFor } from './heroSpace';
 
 const MARGINS = 44;
 const LETTER_WIDTH = 6;
@@ -37,6 +38,7 @@ export const PlayerLines = memo(function PlayerLines({
   const { enabledCategories } = useRules();
   const letters = (useColumnWidth() - MARGINS) / LETTER_WIDTH;
   const gain = useGain(player);
+  if (!useHasSpaceFor('playerLines')) return null;
   return (
     <View accessible>
       <Line variant="caption" tone="heading">

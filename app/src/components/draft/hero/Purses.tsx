@@ -1,23 +1,25 @@
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { Row } from '@/components/Layout';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useDraft } from '@/stores/draft';
 import { colors, space } from '@/theme/tokens';
 import { mostFor } from '@fcl/core/draft/eligibility';
 import type { DraftTeam, Lot } from '@fcl/core/protocol/draftState';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasSpaceFor } from './heroSpace';
 import { useTeamTag } from './useTeamTag';
 
-const LETTER_WIDTH = 6.5;
+const LETTER_WIDTH = 7;
+/** As in "999 pass". */
+const LETTERS_WITH_WORD = 8;
 
 const STANDINGS = {
-  in: { word: ' ', spoken: '' },
-  leads: { word: 'lead', spoken: ', leads' },
-  passed: { word: 'pass', spoken: ', has passed' },
-  pricedOut: { word: 'out', spoken: ', cannot bid' },
-  full: { word: 'full', spoken: ', roster full' },
+  in: { word: '', spoken: '', budgetColor: colors.brightGold },
+  leads: { word: 'lead', spoken: ', leads', budgetColor: colors.plum },
+  passed: { word: 'pass', spoken: ', has passed', budgetColor: colors.paleMauve },
+  pricedOut: { word: 'out', spoken: ', cannot bid', budgetColor: colors.redOnDark },
+  full: { word: 'full', spoken: ', roster full', budgetColor: colors.paleMauve },
 };
 
 function standingOf(team: DraftTeam, lot: Lot | null): keyof typeof STANDINGS {
@@ -32,7 +34,9 @@ function standingOf(team: DraftTeam, lot: Lot | null): keyof typeof STANDINGS {
 export const Purses = memo(function Purses() {
   const teams = useDraft(({ state }) => state.teams);
   const [width, setWidth] = useState(0);
-  const tagOf = useTeamTag(Math.floor(width / teams.length / LETTER_WIDTH));
+  const letters = Math.floor(width / teams.length / LETTER_WIDTH);
+  const tagOf = useTeamTag(letters);
+  if (!useHasSpaceFor('purses')) return null;
   return (
     <Row
       gap={0}
@@ -42,19 +46,18 @@ export const Purses = memo(function Purses() {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {teams.map((team) => (
-        <TeamPurse key={team.id} team={team} tag={tagOf(team.id)} />
+        <TeamPurse key={team.id} team={team} tag={tagOf(team.id)} hasWord={letters >= LETTERS_WITH_WORD} />
       ))}
     </Row>
   );
 });
 
-function TeamPurse({ team, tag }: { team: DraftTeam; tag: string }) {
+function TeamPurse({ team, tag, hasWord }: { team: DraftTeam; tag: string; hasWord: boolean }) {
   const { teamName } = useRoom();
   const standing = useDraft(({ state }) => standingOf(team, state.lot));
-  const { word, spoken } = STANDINGS[standing];
+  const { word, spoken, budgetColor } = STANDINGS[standing];
   const [isIn, leads] = [standing === 'in', standing === 'leads'];
   const color = leads ? colors.plum : isIn ? colors.white : colors.paleMauve;
-  const type = useIsWide() ? styles.wideType : styles.type;
   return (
     <View
       accessible
@@ -62,27 +65,26 @@ function TeamPurse({ team, tag }: { team: DraftTeam; tag: string }) {
       aria-label={`${teamName(team.id)} has ${team.budget} left${spoken}`}
       style={[styles.purse, isIn && styles.in, leads && styles.leads]}
     >
-      {[tag, team.budget, word].map((text, line) => (
-        <Line
-          key={line}
-          variant="caption"
-          maxFontSizeMultiplier={1}
-          color={line === 1 && isIn ? colors.brightGold : color}
-          style={[type, line === 0 && styles.name]}
-        >
-          {text}
-        </Line>
-      ))}
+      <Line
+        variant="caption"
+        maxFontSizeMultiplier={1}
+        color={color}
+        style={[styles.type, !hasWord && !isIn && !leads && styles.struck]}
+      >
+        {tag}
+      </Line>
+      <Line variant="caption" maxFontSizeMultiplier={1} color={budgetColor} style={styles.type}>
+        {hasWord && word ? `${team.budget} ${word}` : team.budget}
+      </Line>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  purses: { gap: 1, marginHorizontal: -space.sm },
+  purses: { gap: 1, marginHorizontal: 1 - space.md },
   purse: { flex: 1, minWidth: 0, alignItems: 'center', borderRadius: space.xs },
-  name: { paddingHorizontal: 1 },
   in: { backgroundColor: colors.plumBorder },
   leads: { backgroundColor: colors.brightGold },
-  type: { maxWidth: '100%', minHeight: 12, fontSize: 10, lineHeight: 12 },
-  wideType: { maxWidth: '100%', minHeight: 16, lineHeight: 16 },
+  type: { maxWidth: '100%', lineHeight: 15, letterSpacing: -0.3 },
+  struck: { textDecorationLine: 'line-through' },
 });

@@ -79,7 +79,7 @@ function LastPick({ picks }: Pick<DraftState, 'picks'>) {
   if (!pick) {
     return (
       <Line variant="detail" grow>
-        Nobody has been drafted yet
+        No picks yet
       </Line>
     );
   }

@@ -1,13 +1,20 @@
+import { STAY_IN_WIDTH } from '@/components/draft/dock/StayInButton';
+import { useTeamTag } from '@/components/draft/hero/useTeamTag';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useColumnWidth, useIsWide } from '@/hooks/useIsWide';
 import { useDraft } from '@/stores/draft';
 import { colors, radius, space } from '@/theme/tokens';
 import { teamOnClock } from '@fcl/core/draft/teams';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTeamsInCare } from './PlayingFor';
+
+const WIDTH = { least: 56, most: 132 };
+/** What a choice's icon and edges take. */
+const MARGINS = 26;
+const LETTER_WIDTH = 8;
 
 /** Chooses for whom the dock's buttons act. It never switches by itself, so nothing changes under a thumb. */
 export function TeamSwitcher() {
@@ -15,6 +22,11 @@ export function TeamSwitcher() {
   const inCare = useTeamsInCare();
   const awaitedId = useDraft(({ state }) => teamOnClock(state));
   const isWide = useIsWide();
+  // The place of Stay in is kept even without it, so that no choice moves from lot to turn.
+  const share = (useColumnWidth() - 2 * space.sm - STAY_IN_WIDTH) / (inCare.length + 1) - space.xs;
+  const width = Math.min(WIDTH.most, Math.max(WIDTH.least, share));
+  const letters = Math.floor((width - MARGINS) / LETTER_WIDTH);
+  const tagOf = useTeamTag(letters);
   return (
     <ScrollView
       horizontal={!isWide}
@@ -34,11 +46,11 @@ export function TeamSwitcher() {
             aria-checked={isChosen}
             aria-label={isAwaited ? `${name}, on the clock` : name}
             onPress={() => view.setState({ playedTeamId: id })}
-            style={[styles.team, isAwaited && styles.awaited, isChosen && styles.chosen]}
+            style={[styles.team, { width }, isAwaited && styles.awaited, isChosen && styles.chosen]}
           >
             <Icon name={isAwaited ? 'alarm-outline' : 'person-outline'} size={16} color={color} />
             <Line variant="label" color={color}>
-              {name}
+              {[...name].length <= letters ? name : tagOf(id)}
             </Line>
           </Tappable>
         );
@@ -48,17 +60,15 @@ export function TeamSwitcher() {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginBottom: 'auto' },
-  teams: { flexGrow: 1, gap: space.xs },
+  strip: { flex: 1 },
+  teams: { gap: space.xs },
   // A mouse cannot scroll sideways.
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   team: {
-    flexGrow: 1,
-    maxWidth: 220,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
+    gap: 2,
+    paddingHorizontal: 2,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.inputBorder,

@@ -3,6 +3,7 @@ import { useRoom, useView } from '@/components/draft/roomContext';
 import { Squad } from '@/components/draft/Squad';
 import { Column } from '@/components/Layout';
 import { Segments } from '@/components/Segments';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useDraft } from '@/stores/draft';
 import type { PanelName } from '@/stores/draftView';
 import { ScrollView } from 'react-native';
@@ -21,7 +22,7 @@ export function PanelGroup({ panels, isBare }: { panels: [PanelName, ...PanelNam
   const shown = chosen ?? (isLobby && panels.includes('Teams') ? 'Teams' : panels[0]);
   const Panel = PANELS[shown];
   return (
-    <Column grow>
+    <Column grow gap={useIsWide() ? 'sm' : 'xs'}>
       {!isBare && (
         <Segments
           label={panels.join(', ')}
