@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { addChores } from './addChores';
 import { Chores } from './chores';
 import type { Context } from './context';
@@ -8,6 +8,7 @@ import manifest from '../../package.json' with { type: 'json' };
 import { answerError } from './http/answerError';
 import { guardRequests, guardOptions } from './http/guards';
 import { SECURITY_SCHEMES } from './http/route';
+import { serializerCompiler } from './http/serializer';
 import { serveWebApp } from './http/webApp';
 import { ensurePracticeCup } from './practice/practiceCup';
 import { accountRoutes } from './routes/accounts';

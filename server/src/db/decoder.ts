@@ -5,8 +5,9 @@ import { z } from 'zod';
  * give a new field a default, and never narrow an old one.
  */
 export function decoder<Schema extends z.ZodType>(what: string, schema: Schema) {
+  let compiled: Schema | undefined;
   return (json: string): z.output<Schema> => {
-    const decoded = schema.safeParse(JSON.parse(json));
+    const decoded = (compiled ??= z.compile(schema)).safeParse(JSON.parse(json));
     if (decoded.success) return decoded.data;
     throw new Error(`The stored ${what} could not be read. ${z.prettifyError(decoded.error)}`);
   };

@@ -1,6 +1,6 @@
 import { getTournament, listTournamentPlayers, listTournaments } from '@fcl/core/protocol/tournaments';
 import { route } from '@fcl/server/http/route';
-import { loadPlayers } from '@fcl/server/tournaments/players';
+import { loadSquads } from '@fcl/server/tournaments/pool';
 import {
   loadMatches,
   loadRealTeams,
@@ -18,8 +18,5 @@ export function tournamentRoutes(app: FastifyInstance): void {
     realTeams: await loadRealTeams(db, tournamentId),
     matches: await loadMatches(db, tournamentId),
   }));
-  route(app, listTournamentPlayers, async ({ params }) => {
-    const tournament = await loadTournament(db, params.tournamentId);
-    return loadPlayers(db, tournament.id);
-  });
+  route(app, listTournamentPlayers, ({ params }) => loadSquads(db, params.tournamentId));
 }
