@@ -10,7 +10,7 @@ import { AGREED, loadTrades } from '@fcl/server/market/trades';
 import { loadBookedRunAt } from '@fcl/server/market/waiverRuns';
 import { endLeagueIfDue } from '@fcl/server/phases/endLeagues';
 import { lockedPlayerIds } from '@fcl/server/rosters/locks';
-import { loadResults } from '@fcl/server/tournaments/results';
+import { loadResults, type Results } from '@fcl/server/tournaments/results';
 import { type Notice, tradeChange } from '@fcl/server/trades/changeTrades';
 import { settle } from '@fcl/server/trades/settle';
 import { runWaivers } from '@fcl/server/waivers/run';
@@ -31,10 +31,11 @@ export async function doDueWork(context: Context, leagueId: string, stretch: Str
   const topics = new Set<LeagueTopic>();
   await context.db.transaction().execute(async (tx) => {
     const league = await lockLeague(tx, leagueId, { isSecret: true });
-    const endsAt = await loadEndsAt(tx, league);
+    const results = await loadResults(tx, league.tournamentId);
+    const endsAt = await loadEndsAt(tx, league, results);
     // What is still open when the league ends is cancelled.
     const until = Math.min(stretch.until, endsAt);
-    const doneAt = await workThrough(tx, league, { ...stretch, until }, { notices, topics });
+    const doneAt = await workThrough(tx, league, results, { ...stretch, until }, { notices, topics });
     if (endsAt <= stretch.now && (await endLeagueIfDue(tx, league, stretch.now))) topics.add('league');
     if (topics.size > 0)
       await updateLeague(tx, leagueId, {
@@ -46,8 +47,7 @@ export async function doDueWork(context: Context, leagueId: string, stretch: Str
   for (const { userId, title, body } of notices) context.notifier.notify(userId, title, body);
 }
 
-async function loadEndsAt(tx: Db, league: League): Promise<number> {
-  const { matches, closesAt } = await loadResults(tx, league.tournamentId);
+async function loadEndsAt(tx: Db, league: League, { matches, closesAt }: Results): Promise<number> {
   const periods = await loadPeriods(tx, league.id);
   return Math.min(lastPeriodSettlesAt({ ...league, periods }, matches), closesAt ?? Infinity);
 }
@@ -67,10 +67,10 @@ async function loadOpenMoves(tx: Db, league: League) {
 async function workThrough(
   tx: Db,
   league: League,
+  { matches, format }: Results,
   { now, until }: Stretch,
   { notices, topics }: { notices: Notice[]; topics: Set<LeagueTopic> },
 ): Promise<number | null> {
-  const { matches, format } = await loadResults(tx, league.tournamentId);
   // Nothing is dated before the league's latest change, even if its match has since been moved earlier.
   const firstDueAt = Math.min(league.changedAt, now);
   // The moments at which a waiting move might go through.

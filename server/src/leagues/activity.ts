@@ -50,11 +50,15 @@ export function activityRecorder<Shapes extends Record<string, z.ZodRawShape>>(
     const decode = decoder(`Activity entry ${topic}.${kind}`, z.object(details));
     readers.set(`${topic}.${kind}`, (stored, names) => ({ title, message: sentence(decode(stored), names) }));
   }
-  return async (tx: Db, leagueId: string, now: number, entry: Entry<Shapes>): Promise<void> => {
-    await tx
-      .insertInto('activity')
-      .values({ leagueId, id: sortableId(now), at: now, topic, entry: JSON.stringify(entry) })
-      .execute();
+  return async (tx: Db, leagueId: string, now: number, ...entries: Entry<Shapes>[]): Promise<void> => {
+    const rows = entries.map((entry) => ({
+      leagueId,
+      id: sortableId(now),
+      at: now,
+      topic,
+      entry: JSON.stringify(entry),
+    }));
+    if (rows.length > 0) await tx.insertInto('activity').values(rows).execute();
   };
 }
 

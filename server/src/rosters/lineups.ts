@@ -28,7 +28,17 @@ export async function writeLineup(
   starterIds: readonly string[],
   now: number,
 ): Promise<void> {
-  const current = await loadStarterIds(tx, teamId);
+  await replaceStarters(tx, teamId, await loadStarterIds(tx, teamId), starterIds, now);
+}
+
+/** The same, for a caller that has read the `current` starters. */
+export async function replaceStarters(
+  tx: Db,
+  teamId: string,
+  current: readonly string[],
+  starterIds: readonly string[],
+  now: number,
+): Promise<void> {
   const benched = current.filter((playerId) => !starterIds.includes(playerId));
   const promoted = [...new Set(starterIds)].filter((playerId) => !current.includes(playerId));
   if (benched.length > 0) {

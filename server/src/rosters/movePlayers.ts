@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { lineupAfterMove } from '@fcl/core/rosters/lineup';
 import type { Db } from '@fcl/server/db/database';
 import type { League } from '@fcl/server/leagues/league';
-import { loadOverseasLimit, loadStarterIds, writeLineup } from './lineups';
+import { loadOverseasLimit, loadStarterIds, replaceStarters } from './lineups';
 import { loadLockedLineup, writeSubstitution } from './periodLock';
 
 /** From nobody is a waiver signing, to nobody is a drop, and between teams is a trade. */
@@ -30,7 +30,8 @@ export async function movePlayers(
     };
     const locked = await loadLockedLineup(tx, league, teamId, now);
     if (locked) await writeSubstitution(tx, teamId, { at: now, starterIds: await after(locked.starterIds) });
-    await writeLineup(tx, teamId, await after(await loadStarterIds(tx, teamId)), now);
+    const chosen = await loadStarterIds(tx, teamId);
+    await replaceStarters(tx, teamId, chosen, await after(chosen), now);
   }
 }
 

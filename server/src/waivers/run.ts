@@ -19,13 +19,13 @@ export async function runWaivers(
   now: number,
 ): Promise<Decision[]> {
   const decisions = await decidePendingClaims(tx, league, now);
-  for (const claim of winnersOf(decisions)) {
+  const signings = winnersOf(decisions).map((claim) => {
     const { teamId, addPlayerId, dropPlayerId, bid } = claim;
-    const signing = { teamId, addPlayerId, dropPlayerId, bid };
     const isHeldUp = involvesAny(claimDeal(claim), locked);
-    await chargeBudget(tx, teamId, bid);
-    await recordWaiverActivity(tx, league.id, now, { kind: 'signed', ...signing, isHeldUp });
-  }
+    return { kind: 'signed' as const, teamId, addPlayerId, dropPlayerId, bid, isHeldUp };
+  });
+  for (const { teamId, bid } of signings) await chargeBudget(tx, teamId, bid);
+  await recordWaiverActivity(tx, league.id, now, ...signings);
   await completeSignings(tx, league, locked, now);
   await recordRun(tx, league, now);
   return decisions;
