@@ -91,3 +91,43 @@ test('after every ball, a score built from changes is the one that requests woul
     [],
   ]);
 });
+
+test.for([
+  ['within its period', 30 * MINUTE, 1],
+  ['after its period, which it settles', 2 * HOUR, 0],
+])(
+  'a match that ends %s leaves the score that requests would give',
+  async ([, length, changes], { server }) => {
+    const fixtures = [1, 2].map((minutes) => ({ startAt: TEST_START + minutes * MINUTE }));
+    const tournament = await addTournament(server, { matches: fixtures });
+    const periods = [0, 3].map((hours) => ({
+      startAt: TEST_START + hours * HOUR,
+      endAt: TEST_START + (hours + 1) * HOUR,
+    }));
+    const season = await setUpSeason(server, { tournament, periods });
+    const { commissioner, params } = season;
+    const [first, second] = tournament.matches;
+    const catchUp = await follow(server, season, second.id);
+    const { id: playerId } = tournament.players.find(({ realTeamId }) => realTeamId === second.homeId);
+    async function play(match, runs, status) {
+      await playMatch(server, match.id, [{ playerId, runs, ballsFaced: 20 }], status);
+      await server.advance(0);
+      const { score, scorecard, freshScorecard } = await catchUp();
+      expect([score.standings, { table: score.table }, scorecard]).toEqual([
+        await commissioner.call(getStandings, { params }),
+        await commissioner.call(getMatchups, { params, query: {} }),
+        freshScorecard,
+      ]);
+    }
+
+    server.clock.advance(3 * MINUTE);
+    await play(first, 10, 'done');
+    await play(second, 20, 'live');
+    server.clock.advance(length);
+    await play(second, 30, 'live');
+    const before = (await catchUp()).changes;
+    await play(second, 45, 'done');
+
+    expect((await catchUp()).changes - before).toBe(changes);
+  },
+);

@@ -5,16 +5,19 @@ import type { ScoreChange } from '@fcl/core/protocol/scoreMessages';
 import { type MatchScore, matchScoreSchema } from '@fcl/core/protocol/scoring';
 import { coversStart } from '@fcl/core/rosters/spots';
 import { teamTotalsOf } from '@fcl/core/scoring/scorePeriod';
-import type { ScoredMatch, Season, SeasonTeam } from '@fcl/core/scoring/season';
+import { isCounted, type ScoredMatch, type Season, type SeasonTeam } from '@fcl/core/scoring/season';
+import { isFinished } from '@fcl/core/tournament/lifecycle';
 import type { Db } from '@fcl/server/db/database';
 import { findById } from '@fcl/server/findById';
 import type { League } from '@fcl/server/leagues/league';
 import { loadPool } from '@fcl/server/tournaments/pool';
 import { linesOf, type Results } from '@fcl/server/tournaments/results';
 
-/** What a ball or a few changed in one live match, for any league. */
+/** What a ball or a few changed in one match, for any league. */
 export interface Play {
   match: MatchScore;
+  /** The match began or ended with it. */
+  hasNewStatus: boolean;
   lines: Omit<ScoreChange['lines'][number], 'teamId'>[];
 }
 
@@ -27,7 +30,8 @@ const isUnchanged = (a: Line, b: Line) =>
 const hasOnlyPlayedOn = (before: ScoredMatch | undefined, after: ScoredMatch): before is ScoredMatch =>
   before?.id === after.id &&
   before.startAt === after.startAt &&
-  [before, after].every(({ status }) => status === 'live') &&
+  !isFinished(before) &&
+  isCounted(after) &&
   linesOf(before).every((line) => linesOf(after).some((other) => isSameLine(line, other)));
 
 /** The play between two states of a tournament; null if anything else changed, or nothing did. */
@@ -50,6 +54,7 @@ export async function playBetween(
     const changed = linesOf(match).filter((line) => !linesOf(earlier).some((old) => isUnchanged(old, line)));
     plays.push({
       match: matchScoreSchema.parse(match),
+      hasNewStatus: match.status !== earlier.status,
       lines: changed.map((line) => ({
         innings: line.innings,
         position: line.position,
@@ -61,18 +66,31 @@ export async function playBetween(
   return plays.length > 0 ? plays : null;
 }
 
+const lastLineups = new WeakMap<Season, { startAt: number; teamsByPlayer: Map<string, SeasonTeam> }>();
+
+/** Whom each player scores for in a match. It is kept for the next ball, as a season's lineup history is long. */
+function lineupsAt(season: Season, startAt: number): Map<string, SeasonTeam> {
+  const last = lastLineups.get(season);
+  if (last?.startAt === startAt) return last.teamsByPlayer;
+  const teamsByPlayer = new Map<string, SeasonTeam>();
+  for (const team of season.teams)
+    for (const spot of team.lineupSpots)
+      if (coversStart(spot, startAt)) teamsByPlayer.set(spot.playerId, team);
+  lastLineups.set(season, { startAt, teamsByPlayer });
+  return teamsByPlayer;
+}
+
 /** A play as one league sees it. `ownMatches` are those of the period that holds it. */
 export function scoreChangeOf(
   { id: leagueId, rules }: League,
-  { teams }: Season,
+  season: Season,
   ownMatches: readonly ScoredMatch[],
   { match, lines }: Play,
 ): ScoreChange {
   const scorers = new Set<SeasonTeam>();
+  const teamsByPlayer = lineupsAt(season, match.startAt);
   const ownLines = lines.flatMap((line) => {
-    const team = teams.find(({ lineupSpots }) =>
-      lineupSpots.some((spot) => spot.playerId === line.player.id && coversStart(spot, match.startAt)),
-    );
+    const team = teamsByPlayer.get(line.player.id);
     if (team) scorers.add(team);
     const isShown = team || !rules.excludedRealTeamIds.includes(line.player.realTeamId);
     return isShown ? { ...line, teamId: team?.id ?? null } : [];

@@ -5,8 +5,10 @@ import type { ResultGap } from '@fcl/core/scoring/missingResults';
 import { periodMatches } from '@fcl/core/scoring/periods';
 import { teamTotalsOf } from '@fcl/core/scoring/scorePeriod';
 import type { Season } from '@fcl/core/scoring/season';
+import { holds } from '@fcl/core/tournament/periods';
 import type { Watchers } from '@fcl/server/connections/watchers';
 import type { Context } from '@fcl/server/context';
+import type { Db } from '@fcl/server/db/database';
 import { findMissingResults } from '@fcl/server/feed/missingResults';
 import { type League, parseLeague } from '@fcl/server/leagues/league';
 import { loadResults, type Results } from '@fcl/server/tournaments/results';
@@ -51,15 +53,16 @@ export async function sendRound(
 
   while (waiting.length > 0) {
     const batch = waiting.splice(0, LEAGUES_PER_QUERY);
-    for (const row of await db.selectFrom('leagues').selectAll().where('id', 'in', batch).execute()) {
-      const known = last?.bases.get(row.id);
-      const isCurrent = known?.league.version === row.version && clock.now() < known.holdsUntil;
-      if (isCurrent && plays && sendChanges(watchers, known, round, plays)) {
-        round.bases.set(row.id, known);
-        if (!watchers.allTakeChanges(row.id)) await sendWhole(context, watchers, known.league, round);
+    for (const league of await loadLeagues(db, batch, last)) {
+      const known = last?.bases.get(league.id);
+      const now = clock.now();
+      const isCurrent = known?.league === league && now < known.holdsUntil;
+      if (isCurrent && plays && sendChanges(watchers, known, round, plays, now)) {
+        round.bases.set(league.id, known);
+        if (!watchers.allTakeChanges(league.id)) await sendWhole(context, watchers, league, round);
       } else {
-        watchers.stopChanges(row.id);
-        round.bases.set(row.id, await sendWhole(context, watchers, parseLeague(row), round));
+        watchers.stopChanges(league.id);
+        round.bases.set(league.id, await sendWhole(context, watchers, league, round));
       }
       // Bids and requests get their turn after each league.
       await setImmediate();
@@ -68,14 +71,36 @@ export async function sendRound(
   return round;
 }
 
+/** Reads in full only those that have changed since the `last` round. */
+async function loadLeagues(db: Db, leagueIds: string[], last: Round | undefined): Promise<League[]> {
+  const leagues = db.selectFrom('leagues');
+  const unchanged: League[] = [];
+  const changedIds: string[] = [];
+  for (const { id, version } of await leagues
+    .select(['id', 'version'])
+    .where('id', 'in', leagueIds)
+    .execute()) {
+    const known = last?.bases.get(id)?.league;
+    if (known?.version === version) unchanged.push(known);
+    else changedIds.push(id);
+  }
+  if (changedIds.length === 0) return unchanged;
+  const rows = await leagues.selectAll().where('id', 'in', changedIds).execute();
+  return [...unchanged, ...rows.map(parseLeague)];
+}
+
 /** Sends nothing, and says so, unless all of the play is in the period whose table the league has. */
 function sendChanges(
   watchers: Watchers,
   { league, season, period }: Basis,
   { results }: Round,
   plays: Play[],
+  now: number,
 ) {
-  const ownMatches = period ? periodMatches(season, period, results.matches) : [];
+  if (!period) return false;
+  // Outside its own dates, a match's start or end can change a period's status, or which one is current.
+  if (!holds(period, now) && plays.some(({ hasNewStatus }) => hasNewStatus)) return false;
+  const ownMatches = periodMatches(season, period, results.matches);
   if (!plays.every(({ match }) => ownMatches.some(({ id }) => id === match.id))) return false;
   for (const play of plays)
     watchers.send(league.id, scoreChangeOf(league, season, ownMatches, play), 'changes');
