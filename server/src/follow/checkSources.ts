@@ -55,9 +55,7 @@ export async function checkSource(
     .executeTakeFirst();
   if (!numUpdatedRows) return null;
 
-  const timeLimit = AbortSignal.timeout(DOWNLOAD_MS);
-  const signal = stopping ? AbortSignal.any([stopping, timeLimit]) : timeLimit;
-  const { seen, intake, faults } = await readSource(context, source, signal).then(
+  const { seen, intake, faults } = await readSource(context, source, stopping).then(
     (reading) => ({ ...reading, faults: [...new Set(reading.intake?.faults.values())] }),
     (error: unknown) => ({ seen: undefined, intake: undefined, faults: [messageOf(error)] }),
   );

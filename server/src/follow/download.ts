@@ -1,4 +1,5 @@
 import { SECOND } from '@fcl/core/time';
+import type { Clock } from '@fcl/server/clock';
 import { at, messageOf } from '@fcl/server/errorMessages';
 import { readLimited, requireSize, zipEntries } from '@fcl/server/imports/files';
 import { MAX_ZIP_BYTES } from '@fcl/server/imports/matchFiles';
@@ -7,13 +8,36 @@ import type { Seen } from './sources';
 export const DOWNLOAD_MS = 120 * SECOND;
 
 type Validators = Pick<Seen, 'etag' | 'lastModified'>;
+export type Download = Validators & { name: string; bytes: Buffer };
 
 /** Fetches an address, unless its server says that it has not changed. */
 export async function download(
   address: string,
+  known: Validators,
+  clock: Clock,
+  stopping?: AbortSignal,
+): Promise<Download | null> {
+  // Not `AbortSignal.any`, in which Node 20 lets a timeout be collected as garbage before it fires.
+  const controller = new AbortController();
+  const stop = () => controller.abort();
+  stopping?.addEventListener('abort', stop);
+  const cancelLimit = clock.after(DOWNLOAD_MS, () =>
+    controller.abort(new Error(`The download took longer than the limit of ${DOWNLOAD_MS / SECOND} s.`)),
+  );
+  try {
+    stopping?.throwIfAborted();
+    return await fetchIfChanged(address, known, controller.signal);
+  } finally {
+    cancelLimit();
+    stopping?.removeEventListener('abort', stop);
+  }
+}
+
+async function fetchIfChanged(
+  address: string,
   { etag, lastModified }: Validators,
   signal: AbortSignal,
-): Promise<(Validators & { name: string; bytes: Buffer }) | null> {
+): Promise<Download | null> {
   const response = await fetch(address, {
     headers: {
       ...(etag && { 'if-none-match': etag }),
@@ -39,8 +63,6 @@ export async function download(
 }
 
 function explain(error: Error): never {
-  if (error.name === 'TimeoutError')
-    throw new Error(`The download took longer than the limit of ${DOWNLOAD_MS / SECOND} s.`);
   throw error.cause ? new Error(`The download failed: ${messageOf(error.cause) || error.message}.`) : error;
 }
 

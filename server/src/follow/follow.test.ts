@@ -213,6 +213,19 @@ test('of several processes one asks, and another takes over from one that died',
   expect(cup.site.statuses).toEqual([200, 304]);
 });
 
+test.for([
+  ['never answers', () => undefined],
+  ['sends a file without end', (response) => response.writeHead(200).write('PK')],
+])('a site that %s is given up after two minutes', async ([, answer], { server }) => {
+  const cup = await followedCup(server);
+  const asked = new Promise((resolve) => cup.site.answerWith((_, response) => resolve(answer(response))));
+  const checking = pass(server, SECOND);
+  await asked;
+  server.clock.advance(2 * MINUTE);
+  await checking;
+  expect(await cup.source()).toMatchObject({ error: 'The download took longer than the limit of 120 s.' });
+});
+
 test('a site that never answers does not keep the server from stopping, and is asked again after', async () => {
   const storage = await newStorage();
   const server = await serverWith(storage);

@@ -9,7 +9,7 @@ import { MAX_FILES } from '@fcl/server/imports/matchFiles';
 import { loadProfile } from '@fcl/server/imports/tournamentProfile';
 import { TeamDirectory } from '@fcl/server/tournaments/teamDirectory';
 import { loadTournament } from '@fcl/server/tournaments/tournament';
-import { download } from './download';
+import { type Download, download } from './download';
 import { type Intake, recordFiles } from './recordFiles';
 import { decodeOptions, decodeSeen, isAddress, type Seen } from './sources';
 
@@ -21,7 +21,11 @@ type Recorder = (paths: string[]) => Promise<Intake>;
 type Reading = { seen: Seen; intake?: Intake };
 
 /** Records whatever is new in a source. */
-export async function readSource(context: Context, source: SourceRow, signal: AbortSignal): Promise<Reading> {
+export async function readSource(
+  context: Context,
+  source: SourceRow,
+  stopping?: AbortSignal,
+): Promise<Reading> {
   const { db } = context;
   const { tournamentId, location } = source;
   const record: Recorder = async (paths) =>
@@ -35,7 +39,7 @@ export async function readSource(context: Context, source: SourceRow, signal: Ab
   const stored = decodeSeen(source.seen);
   const known = stored.outline === outline ? stored : { stamps: {} };
   const { seen, intake } = await (isAddress(location)
-    ? readAddress(location, known, record, signal)
+    ? readDownload(await download(location, known, context.clock, stopping), known, record)
     : readFolder(location, known, record));
   return { seen: { ...seen, outline: intake ? await outlineOf(context, tournamentId) : outline }, intake };
 }
@@ -51,13 +55,7 @@ async function outlineOf({ db }: Context, tournamentId: string): Promise<string>
   return hash('sha256', JSON.stringify([all, fixtures]), 'base64url');
 }
 
-async function readAddress(
-  address: string,
-  known: Seen,
-  record: Recorder,
-  signal: AbortSignal,
-): Promise<Reading> {
-  const fetched = await download(address, known, signal);
+async function readDownload(fetched: Download | null, known: Seen, record: Recorder): Promise<Reading> {
   if (!fetched) return { seen: known };
   const { name, bytes, ...validators } = fetched;
   const seen = { ...validators, stamps: { [name]: hash('sha256', bytes, 'base64url') } };
