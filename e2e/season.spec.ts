@@ -201,6 +201,8 @@ test('the league sees what its table waits for, and the commissioner what the ho
 
   await playMatch(server, second.id, [], 'abandoned');
   await sees(manager, 'Provisional: 2 players’ figures are waiting.');
+  await server.advance(DAY);
+  await sees(manager, 'Provisional: match 3 has no result yet; 2 players’ figures are waiting.');
 });
 
 test('a live scorecard follows each ball, and stays on the last innings at the result', async ({

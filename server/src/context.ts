@@ -21,5 +21,7 @@ export interface Context {
   print(line: string): void;
   /** Does whatever has fallen due in these leagues. A change calls it first, outside its transaction. */
   catchUp(among: Leagues): Promise<void>;
+  /** Lays out its leagues' periods again if a tournament's fixtures have changed. A change to one calls it last. */
+  followFixtures(tournamentId: string): Promise<void>;
   close(): Promise<void>;
 }

@@ -3,6 +3,7 @@ import { catchUp } from './catchUp';
 import { SteadyClock } from './clock';
 import type { Context } from './context';
 import { openDatabase } from './db/database';
+import { followFixturesOf } from './fixtures/followFixtures';
 import { consoleNotifier } from './notifier';
 import type { Settings } from './settings';
 import { openBus } from './signals/bus';
@@ -29,6 +30,9 @@ export async function openContext(
     ...standIns,
     catchUp(this: Context, among) {
       return catchUp(this, among);
+    },
+    followFixtures(this: Context, tournamentId) {
+      return followFixturesOf(this, tournamentId);
     },
     async close() {
       stopMarking?.();

@@ -8,7 +8,8 @@ import { test } from '@fcl/server/testing/serverTest';
 import { TEST_START } from '@fcl/server/testing/testServer';
 import { addTournament } from '@fcl/server/testing/tournaments';
 import { changeTournament } from '@fcl/server/tournaments/changeTournament';
-import { loadMatches } from '@fcl/server/tournaments/tournament';
+import { moveMatch } from '@fcl/server/tournaments/matchEdits';
+import { findMatch, loadMatches } from '@fcl/server/tournaments/tournament';
 import { expect } from 'vitest';
 
 const setByHand = (league, periods) => editSettings(league, { schedule: { plan: null, periods } });
@@ -84,4 +85,24 @@ test('in season a period locks at its own start, and later ones stay editable', 
   await setByHand(league, splitPeriod(league.periods, second.startAt + 2 * DAY));
   expect(await matchesByPeriod(server, league)).toEqual([7, 2, 5]);
   expect((await readActivity(league))[0]).toContain('Period 3 runs from Thu 11 Mar, 00:00');
+});
+
+test('fixtures moved while the server is stopped are followed as of each edit', async ({ server }) => {
+  const tournament = await addTournament(server);
+  const league = await setUpLeague(server, { tournamentId: tournament.id });
+  await editSettings(league, {
+    schedule: { plan: { ...DEFAULT_PLAN, cadence: 'matches', matchesPerPeriod: 4 }, periods: [] },
+  });
+  const putOff = async (index, day) => {
+    const match = await findMatch(server.db, tournament.id, tournament.matches[index].id);
+    await moveMatch(server.context, match, TEST_START + day * DAY);
+  };
+
+  await putOff(1, 20);
+  server.clock.advance(7 * DAY);
+  await putOff(7, 21);
+  await server.advance(15 * DAY);
+
+  // The second period had begun by the second edit, so it alone is left short.
+  expect(await matchesByPeriod(server, league)).toEqual([4, 3, 4, 3]);
 });

@@ -62,6 +62,10 @@ export async function changeTournament<Result>(
     return changed;
   });
   bus.publish('tournamentChanged', { tournamentId });
+  // Left to a server that is stopped, periods that begin meanwhile would keep their old dates.
+  await context
+    .followFixtures(tournamentId)
+    .catch((error: unknown) => logFailure('Following fixtures', error));
   return result;
 }
 
