@@ -166,3 +166,48 @@ test('what stands around the two teams can mark a play-off, and is no part of th
     { away: 'Stars', isPlayoff: true },
   ]);
 });
+
+const TIMED = 'Date,Time,Home,Away\n2027-03-28,10:00,Hawks,Stars';
+const UNTIMED = 'Date,Match\n2027-03-28,Hawks v Stars\n,Owls v Kites';
+
+test.each([
+  ['a later time', `${TIMED}\n,14:00,Owls,Kites\n,7:30 PM,Stars,Owls`, ['28T10:00', '28T14:00', '28T19:30']],
+  [
+    'its time merged too, before the next day',
+    `${TIMED}\n,,Owls,Kites\n2027-03-29,10:00,Stars,Owls`,
+    ['28T10:00', '28T10:00', '29T10:00'],
+  ],
+  [
+    'no time, in a list that merges other days too',
+    `${UNTIMED}\n2027-03-31,Stars v Owls\n,Kites v Hawks`,
+    ['28T00:00', '28T00:00', '31T00:00', '31T00:00'],
+  ],
+  [
+    'its zone merged too',
+    'Date,Time,Zone,Match\n2027-03-28,15:30,IST,Hawks v Stars\n,19:30,,Owls v Kites',
+    ['28T10:00', '28T14:00'],
+  ],
+  [
+    'no teams, under another play-off',
+    'Date,Time,Match\n2027-03-28,11:00,Semi-final\n,18:45,Final',
+    ['28T11:00', '28T18:45'],
+  ],
+])('a match with a blank date and %s is on the day above', async (_, content, starts) => {
+  const { rows, notes } = await readFixtureFile(scratchFile('list.csv', content), { zone: 'UTC' });
+  expect(rows.map(({ startAt }) => new Date(startAt).toISOString().slice(8, 16))).toEqual(starts);
+  expect(notes.join()).toContain('A blank date is read as that of the row above: row 3');
+});
+
+test.each([
+  ['an earlier time', `${TIMED}\n,09:00,Owls,Kites\n2027-03-29,10:00,Stars,Owls`],
+  ['a free day after it', `${UNTIMED}\n2027-03-30,Stars v Owls`],
+  ['a team that is playing already', `${TIMED}\n,10:00,Owls,Stars\n2027-03-29,10:00,Stars,Owls`],
+  ['no teams yet', `${TIMED}\n,19:30,TBA,TBA`],
+  ['a question mark', `${TIMED}\n?,19:30,Owls,Kites`],
+  [
+    'only a date above it',
+    'Date,Time,Home,Away\n2027-03-28,,,\n,19:30,Owls,Kites\n2027-03-29,10:00,Stars,Owls',
+  ],
+])('a match with no date and %s is refused', async (_, content) => {
+  await expect(read(content, { zone: 'UTC' })).rejects.toThrow('row 3: The date is missing.');
+});

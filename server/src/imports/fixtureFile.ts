@@ -1,10 +1,10 @@
 import { PLAYOFF_STAGE } from '@fcl/core/scorecard/cricsheet';
 import { countOf, someOf } from '@fcl/core/text/phrases';
 import { lettersOf } from '@fcl/core/text/words';
+import { type Column, LAYOUT } from './fixtureLayout';
 import { type StartOptions, startReader } from './fixtureStarts';
-import type { Layout } from './sheets/columns';
+import { fillMergedDates } from './mergedDates';
 import { readSheet, type Sheet, type SheetOptions } from './sheets/sheet';
-import { ZONE_NAMES } from './startTimes';
 import { readSourceId, readTeam } from './values';
 
 export interface FixtureRow {
@@ -17,47 +17,7 @@ export interface FixtureRow {
   sourceId: string | null;
 }
 
-const ZONE = `(in)?(${ZONE_NAMES}|local)?`;
-const HEADINGS = {
-  home: [
-    'home(team|side)?name|(team|side)(a|1|one)name',
-    'home(team|side)?',
-    '(team|side)(a|1|one)|hosts?|(1st|first)team',
-  ],
-  away: [
-    'away(team|side)?name|(team|side)(b|2|two)name',
-    'away(team|side)?',
-    '(team|side)(b|2|two)|visit(ors?|ingteam)|opponents?|opposition|(2nd|second)team',
-  ],
-  pairing: [
-    'fixtures?|teams|matchup|match(details|name|title|between|cent(er|re))',
-    'match(es)?|game',
-    'title|subject|summary',
-  ],
-  date: [`(match|start|day(and)?)?date((and)?(time|day))?${ZONE}`, `starts?(at)?${ZONE}|when`],
-  time: [`(match|start|local)?time${ZONE}`, `starts?${ZONE}|${ZONE_NAMES}`, 'time(?!zone|stamp)[a-z]+'],
-  zone: ['(time)?zone'],
-  stage: ['stage', 'round(number|no)?', 'phase|match(type|desc(ription)?)'],
-  label: ['(match|game)(number|no)', 'match|game|no'],
-  sourceId: ['(match)?sourceid|cricsheet(id)?'],
-};
-type Column = keyof typeof HEADINGS;
 type Cells = Record<Column, string>;
-
-const LAYOUT: Layout<Column> = {
-  headings: HEADINGS,
-  missing: (has) => [
-    !has('date') && 'the date ("Date")',
-    !has('pairing') &&
-      !(has('home') && has('away')) &&
-      'the two teams ("Home" and "Away", or "Match" as in "CSK v MI")',
-  ],
-  settle(places, placesOf) {
-    const [team] = placesOf('team');
-    if (places.has('away') && !places.has('home') && team !== undefined) places.set('home', team);
-    if (places.has('home') && places.has('away')) places.delete('pairing');
-  },
-};
 
 const VERSUS = / (?:vs?\.?|v\/s|versus) /i;
 /** As in "Final: CSK v MI", "CSK v MI, 1st Match" or "CSK v MI (D/N)". */
@@ -72,15 +32,21 @@ export async function readFixtureFile(
 ): Promise<{ rows: FixtureRow[]; reading: string; notes: string[] }> {
   const sheet = await readSheet(path, LAYOUT, options);
   const starts = await startReader(path, sheet, options);
+  const merged = fillMergedDates(sheet, (row) => ({
+    day: starts.dayOf(row),
+    minutes: starts.minutesOf(row),
+    teams: writtenSides(withStageApart(row.cells)).filter((side) => !UNKNOWN_TEAM.test(side)),
+  }));
   const passedOver: number[] = [];
   const seen = new Map<string, number>();
 
-  const rows = sheet.mapRows((row): FixtureRow | null => {
-    const { number } = row;
+  const rows = sheet.mapRows((listed): FixtureRow | null => {
+    const { number } = listed;
+    const row = merged.get(number) ?? listed;
     const cells = withStageApart(row.cells);
     const hasTeams = cells.home || cells.away || VERSUS.test(cells.pairing);
     // A legend, a heading between the matches, or a play-off with no day yet.
-    if (!hasTeams && !starts.hasDate(row)) {
+    if (!hasTeams && starts.dayOf(row) === null) {
       passedOver.push(number);
       return null;
     }
@@ -108,7 +74,12 @@ export async function readFixtureFile(
   return {
     rows,
     reading: sheet.reading,
-    notes: [...sheet.notes, ...passedOverNotes(passedOver), ...starts.notes()],
+    notes: [
+      ...sheet.notes,
+      ...passedOverNotes(passedOver),
+      ...mergedNotes([...merged.keys()]),
+      ...starts.notes(),
+    ],
   };
 }
 
@@ -119,6 +90,11 @@ const passedOverNotes = (numbers: number[]) =>
       ]
     : [];
 
+const mergedNotes = (numbers: number[]) =>
+  numbers.length > 0
+    ? [`A blank date is read as that of the row above: row ${someOf(numbers.map(String))}.`]
+    : [];
+
 /** Some lists write "Final" where the teams go, and leave the other side empty. */
 function withStageApart(cells: Cells): Cells {
   const { home, away } = cells;
@@ -126,14 +102,18 @@ function withStageApart(cells: Cells): Cells {
   return isStage ? { ...cells, home: '', away: '', stage: home } : cells;
 }
 
-function sidesOf({ home, away, pairing, stage, label }: Cells, { headings }: Sheet<Column>): string[] {
+const writtenSides = ({ home, away, pairing }: Cells) =>
+  pairing ? pairing.replace(AROUND_TEAMS, '').split(VERSUS) : [home, away];
+
+function sidesOf(cells: Cells, { headings }: Sheet<Column>): string[] {
+  const { home, away, pairing, stage, label } = cells;
   if (headings.home && headings.away) {
     if (!home !== !away && !PLAYOFF_STAGE.test(`${stage} ${label}`))
       throw new Error('One team is missing. Write TBA if it is not yet known.');
     return [home, away];
   }
-  const sides = pairing.replace(AROUND_TEAMS, '').split(VERSUS);
-  if (sides.length === 2) return sides;
+  const sides = writtenSides(cells);
+  if (pairing && sides.length === 2) return sides;
   if (PLAYOFF_STAGE.test(pairing) || (pairing && UNKNOWN_TEAM.test(pairing))) return [];
   throw new Error(
     `"${pairing}" does not name two teams. Write "CSK v MI", or add "Home" and "Away" columns.`,

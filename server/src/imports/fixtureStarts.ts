@@ -4,7 +4,7 @@ import { HOUR } from '@fcl/core/time';
 import { readDate } from './calendarDates';
 import { readDateColumn, type SeasonSource } from './dateColumn';
 import type { Sheet, SheetRow } from './sheets/sheet';
-import { NO_TIME_YET, readStart, splitDateTime, zoneMentionedIn } from './startTimes';
+import { clockOf, NO_TIME_YET, readStart, splitDateTime, zoneMentionedIn } from './startTimes';
 
 type Column = 'date' | 'time' | 'zone';
 type Row = SheetRow<Column>;
@@ -21,7 +21,7 @@ const ON_24_HOUR_CLOCK = /^(0\d|1[3-9]|2\d)/;
 /** Reads when a list's matches start. Its notes tell of the rows that have been read. */
 export async function startReader(
   path: string,
-  sheet: Omit<Sheet<Column>, 'mapRows'>,
+  sheet: Pick<Sheet<Column>, 'rows' | 'headings' | 'title'>,
   options: StartOptions,
 ) {
   const whens = sheet.rows.map(whenOf);
@@ -34,7 +34,8 @@ export async function startReader(
   const mayLackPm = !whens.some(({ time }) => ON_24_HOUR_CLOCK.test(time));
   const untimed: string[] = [];
   return {
-    hasDate: (row: Row) => readDate(dates.complete(whenOf(row).date), dates.order) !== null,
+    dayOf: (row: Row) => readDate(dates.complete(whenOf(row).date), dates.order),
+    minutesOf: (row: Row) => clockOf(whenOf(row).time)?.minutes ?? null,
     read(row: Row): number {
       const { date, time } = whenOf(row);
       const rowZone = row.cells.zone || zone;

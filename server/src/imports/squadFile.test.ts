@@ -116,3 +116,73 @@ test("a year's team is the team, but beside a country or another year's the impo
 test("an auction's (RTM) is no part of a name", async () => {
   expect((await read('Name,Team\nMeg Stone (RTM),Stars')).rows).toMatchObject([{ name: 'Meg Stone' }]);
 });
+
+const SQUADS = [
+  { name: 'Zoë Rao', team: 'Hawks', role: 'wk' },
+  { name: 'Ida Lark', team: 'Hawks' },
+  { name: 'Tara Quill', team: 'Hawks' },
+  { name: 'Meg Stone', team: 'New Zealand' },
+  { name: 'Ela Novak', team: 'New Zealand' },
+];
+
+test.each([
+  ['alone', 'Hawks,New Zealand\nZoë Rao (wk),Meg Stone\nIda Lark,Ela Novak\nTara Quill\n'],
+  [
+    'numbered, between a title and a footnote',
+    'Squads, 2027\n\nNo;Hawks;;New Zealand\n1;Zoë Rao†;;Meg Stone (c)\n2;Ida Lark;;Ela Novak\n3;Tara Quill;;-\nTotal;3;;2\n\nCorrect on 1 May',
+  ],
+  [
+    'beside roles and notes',
+    'Hawks,,New Zealand,,Notes\nZoë Rao,Keeper,Meg Stone,bat,First picks\nIda Lark,,Ela Novak,\nTara Quill,bowl,,',
+  ],
+  [
+    'over headings of its own',
+    'Hawks,,,New Zealand,,\nPlayer,Role,Price,Player,Role,Price\nZoë Rao,wk,9,Meg Stone,,8\nIda Lark,,7,Ela Novak,,6\nTara Quill,,5,,,',
+  ],
+  [
+    'in sections, beside the unsold',
+    'Hawks,New Zealand,Unsold\nBatters,Batters,\nZoë Rao (wk),Meg Stone,Ana Reed\nIda Lark,,\nBowlers,Bowlers,\nTara Quill,Ela Novak,',
+  ],
+])('a column for each team, %s, gives the same players', async (_, content) => {
+  const { rows, reading } = await read(content);
+  expect(rows).toMatchObject(SQUADS);
+  expect(reading).toContain('Read a column of players for each of Hawks');
+});
+
+test('a workbook with a column for each team is read past a cover sheet', async () => {
+  const rows = [
+    ['Hawks', 'New Zealand'],
+    ['Zoë Rao (wk)', 'Meg Stone'],
+    ['Ida Lark', 'Ela Novak'],
+    ['Tara Quill'],
+  ];
+  const book = workbook({ Cover: [['Harbour Cup']], Squads: rows });
+  expect((await read(book, 'squads.xlsx')).rows).toMatchObject(SQUADS);
+});
+
+test.each([
+  ['a row for each team', 'Hawks,Zoë Rao,Ida Jones\nStars,Meg Stone,Ela Novak\nOwls,Ana Reed,Tara Quill'],
+  ['no header', 'Zoë Rao,Hawks\nMeg Stone,Stars\nIda Lark,Owls'],
+  ['headings in another language', 'Joueuse,Équipe\nZoë Rao,Red Star\nMeg Stone,Red Star'],
+  ['a column for each role', 'Batters,Bowlers\nZoë Rao,Meg Stone\nIda Lark,Ela Novak'],
+  ['names split in two', 'First,Last\nZoë,Rao\nMeg,Stone'],
+  ['players under no team', 'Hawks,,Stars\nZoë Rao,Ida Lark,Meg Stone'],
+  [
+    'a title that holds a comma',
+    'Harbour Cup, all squads\nHawks,Stars\nZoë Rao,Meg Stone\nIda Lark,Ela Novak',
+  ],
+  ['a footnote among the players', 'Hawks,Stars\nZoë Rao,Meg Stone\nIda Lark,Ela Novak\nSource: the club'],
+  ['prices beside the names', 'Hawks,Stars\nZoë Rao 12,Meg Stone 9\nIda Lark 3,Ela Novak 4'],
+])('a list with %s is not taken for a column for each team', async (_, content) => {
+  await expect(read(content)).rejects.toThrow('has no column for');
+});
+
+test('columns that may or may not be teams are read on the operator’s word', async () => {
+  const path = scratchFile('squads.csv', 'Welsh Fire,London Spirit\nRao,Stone\nLark,');
+  await expect(readSquadFile(path)).rejects.toThrow('add --team-columns');
+  expect((await readSquadFile(path, { teamColumns: true })).rows).toMatchObject([
+    { row: 2, name: 'Rao', team: 'Welsh Fire' },
+    { row: 3, name: 'Lark', team: 'Welsh Fire' },
+    { row: 2, name: 'Stone', team: 'London Spirit' },
+  ]);
+});

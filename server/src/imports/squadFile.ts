@@ -4,9 +4,10 @@ import { countOf, listOf, someOf } from '@fcl/core/text/phrases';
 import { lettersOf } from '@fcl/core/text/words';
 import { readRole } from '@fcl/core/tournament/roles';
 import { at } from '@fcl/server/errorMessages';
-import { readSheet, type SheetOptions, type SheetRow } from './sheets/sheet';
-import { type Column, LAYOUT, NAME_MARKS } from './squadLayout';
+import type { SheetRow } from './sheets/sheet';
+import { type Column, NAME_MARKS } from './squadLayout';
 import { originReader } from './squadOrigins';
+import { readSquadSheet, type SquadSheetOptions } from './squadSheet';
 import { readName, readRank, readSourceId, readTeam, readTeamCode } from './values';
 
 export interface SquadRow {
@@ -22,6 +23,7 @@ export interface SquadRow {
   photo?: string;
 }
 
+export type SquadOptions = SquadSheetOptions & { homeCountry?: string[] };
 type Row = SheetRow<Column>;
 
 const NO_TEAM = /^(|none|noteam|tb[acd]|freeagent|released|withdrawn|unassigned)$/;
@@ -32,9 +34,9 @@ const nameOf = ({ cells }: Row) => cells.name || `${cells.firstName} ${cells.las
 
 export async function readSquadFile(
   path: string,
-  { homeCountry, column }: SheetOptions & { homeCountry?: string[] } = {},
+  { homeCountry, ...options }: SquadOptions = {},
 ): Promise<{ rows: SquadRow[]; reading: string; notes: string[] }> {
-  const sheet = await readSheet(path, LAYOUT, { column });
+  const sheet = await readSquadSheet(path, options);
   at(path, () => requireUnmergedTeams(sheet.rows));
   const originCell = ({ cells }: Row) =>
     sheet.headings.overseas ? cells.overseas : (/✈/.exec(cells.name)?.[0] ?? '');

@@ -61,10 +61,12 @@ export function readStart(
     throw new Error(
       date
         ? `"${date}" is not a date with a day, month and year, such as 28/03/2027.`
-        : 'The date is missing.',
+        : 'The date is missing. Write it out, even if it is that of the row above.',
     );
   if (NO_TIME_YET.test(time)) return day;
-  const { minutes, ownZone = zone } = readClock(time);
+  const clock = clockOf(time);
+  if (!clock) throw new Error(`"${time}" is not a time such as 19:30 or 7:30 PM.`);
+  const { minutes, ownZone = zone } = clock;
   if (!ownZone)
     throw new Error(
       `Nothing says which time zone "${time}" is in. Add --zone, such as --zone Asia/Kolkata or --zone UTC.`,
@@ -74,13 +76,13 @@ export function readStart(
   return offset === null ? instantOfWallTime(wallTime, ownZone) : wallTime - offset * MINUTE;
 }
 
-function readClock(time: string): { minutes: number; ownZone?: string } {
+/** Null for anything but a time of day. */
+export function clockOf(time: string): { minutes: number; ownZone?: string } | null {
   // A spreadsheet keeps a time as a fraction of a day.
   if (/^0?[.,]\d+$/.test(time)) return { minutes: Math.round(Number(time.replace(',', '.')) * 24 * 60) };
   const [, hourText, minute, half, ownZone] = CLOCK.exec(time.replace(SECOND_CLOCK, '')) ?? [];
   const hour = Number(hourText);
-  if (!(minute ?? half) || hour > (half ? 12 : 23))
-    throw new Error(`"${time}" is not a time such as 19:30 or 7:30 PM.`);
+  if (!(minute ?? half) || hour > (half ? 12 : 23)) return null;
   const hourOfDay = half ? (hour % 12) + (/p/i.test(half) ? 12 : 0) : hour;
   return { minutes: 60 * hourOfDay + Number(minute ?? 0), ownZone };
 }

@@ -10,7 +10,7 @@ import { readFixtureFile } from '@fcl/server/imports/fixtureFile';
 import { importFixtures } from '@fcl/server/imports/importFixtures';
 import { importPhotos } from '@fcl/server/imports/importPhotos';
 import { importSquads } from '@fcl/server/imports/importSquads';
-import { readSquadFile } from '@fcl/server/imports/squadFile';
+import { readSquadFile, type SquadOptions } from '@fcl/server/imports/squadFile';
 import { readZone } from '@fcl/server/imports/startTimes';
 import type { Command } from 'commander';
 
@@ -21,11 +21,13 @@ export function addListImports(group: Command): void {
     'load players from a CSV or XLSX with the columns Name and Team; Role, Overseas, Rank, Source id and Photo are optional',
     'fcl import squads squads.xlsx',
     'fcl import squads squads.csv --dry-run --json',
-  ).option(
-    '--home-country <names>',
-    'reads a Nationality column as overseas or not; put commas between several',
-    (names) => names.split(','),
-  );
+  )
+    .option(
+      '--home-country <names>',
+      'reads a Nationality column as overseas or not; put commas between several',
+      (names) => names.split(','),
+    )
+    .option('--team-columns', 'reads each column as a team, where the list does not make that plain');
   withSheetOptions(squads).action(loadSquads);
   const fixtures = addCommand(
     group,
@@ -37,10 +39,7 @@ export function addListImports(group: Command): void {
   withSheetOptions(fixtures).action(loadFixtures);
 }
 
-async function loadSquads(
-  listPath: string,
-  options: ImportOptions & { homeCountry?: string[] },
-): Promise<void> {
+async function loadSquads(listPath: string, options: ImportOptions & SquadOptions): Promise<void> {
   const { rows, reading, notes } = await readSquadFile(listPath, options);
   remark(reading, ...notes);
   if (options.dryRun)

@@ -1,14 +1,13 @@
+import { splitText, tidyCell } from '@fcl/core/text/splitText';
 import { MINUTE } from '@fcl/core/time';
 import { at } from '@fcl/server/errorMessages';
 import { decodeText, MB, readBytes, requireSize, unpackedSize, zipEntries } from '@fcl/server/imports/files';
 import { strFromU8, unzipSync } from 'fflate';
-import Papa from 'papaparse';
 
 const MAX_FILE_BYTES = 5 * MB;
 const MAX_UNPACKED_BYTES = 30 * MB;
-export const MAX_ROWS = 10_000;
+const MAX_ROWS = 10_000;
 const FAR_CELL = /<c r="([A-Z]{3}\d+|[A-Z]+\d{5,})"[^>/]*>/;
-const SEPARATORS = [',', ';', '\t', '|'];
 
 export interface Grid {
   sheetName?: string;
@@ -21,11 +20,12 @@ export async function readGrids(path: string): Promise<Grid[]> {
     throw new Error(`${path}: Save it as CSV or XLSX.`);
   const bytes = await readBytes(path, MAX_FILE_BYTES);
   if (/\.xls[xm]$/i.test(path)) return readWorkbook(path, bytes);
-  const text = at(path, () => decodeText(bytes)).replace(/\r+\n?/g, '\n');
-  return SEPARATORS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(text, { delimiter, preview: MAX_ROWS + 1 });
-    return { rows: data.map((row) => row.map(cellText)) };
-  });
+  const text = at(path, () => decodeText(bytes));
+  return splitText(text, MAX_ROWS + 1).map((rows) => ({ rows }));
+}
+
+export function requireFewRows(path: string, { rows }: Grid): void {
+  if (rows.length > MAX_ROWS) throw new Error(`${path} has more than the limit of ${MAX_ROWS} rows.`);
 }
 
 async function readWorkbook(path: string, bytes: Buffer): Promise<Grid[]> {
@@ -41,13 +41,8 @@ async function readWorkbook(path: string, bytes: Buffer): Promise<Grid[]> {
   return sheets.map(({ sheet, data }) => ({ sheetName: sheet, rows: data.map((row) => row.map(cellText)) }));
 }
 
-function cellText(cell: unknown): string {
-  if (cell instanceof Date) return wallClockText(cell);
-  return String(cell ?? '')
-    .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
-    .replace(/[^\S\n]+/g, ' ')
-    .trim();
-}
+const cellText = (cell: unknown) =>
+  cell instanceof Date ? wallClockText(cell) : tidyCell(String(cell ?? ''));
 
 /** A workbook's dates have no zone; the reader hands them over as if in UTC, and a bare time as a day in 1899 or 1904. */
 function wallClockText(date: Date): string {

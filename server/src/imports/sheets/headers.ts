@@ -9,10 +9,10 @@ import {
   type Places,
   resolveChoices,
 } from './columns';
-import { type Grid, MAX_ROWS, readGrids } from './grids';
+import { type Grid, readGrids, requireFewRows } from './grids';
 
-const MAX_TITLE_ROWS = 30;
-const MAX_COLUMNS = 702;
+export const MAX_TITLE_ROWS = 30;
+export const MAX_COLUMNS = 702;
 const TELLING_CELLS = 12;
 const NUMBER = /^\d+([.,]\d+)?$/;
 
@@ -25,6 +25,9 @@ export interface Header<Column> {
   places: Places<Column>;
   missing: string[];
 }
+
+/** No row of the file has all of the needed headings. */
+export class MissingColumns extends Error {}
 
 export const filledCount = (row: string[]) => row.filter(Boolean).length;
 const fewestMissingFirst = (a: Header<unknown>, b: Header<unknown>) => a.missing.length - b.missing.length;
@@ -59,11 +62,10 @@ export async function readHeaders<Column extends string>(
       .join(', ')
       .slice(0, 200)}`;
   if (best.missing.length > 0)
-    throw new Error(
+    throw new MissingColumns(
       `${path} has no column for ${listOf(best.missing)}. ${textOf(best)}\nTo name a column, add an option such as --column ${neededColumn(layout, best)}=HEADING.`,
     );
-  if (best.grid.rows.length > MAX_ROWS)
-    throw new Error(`${path} has more than the limit of ${MAX_ROWS} rows.`);
+  requireFewRows(path, best.grid);
 
   const sheets = firsts.filter(
     (first) => first === best || (first.grid.sheetName && first.missing.length === 0),

@@ -1,6 +1,6 @@
 import { listOf } from '@fcl/core/text/phrases';
 import { Faults } from '@fcl/server/errorMessages';
-import { type ColumnChoices, describeColumns, type Layout } from './columns';
+import { type ColumnChoices, describeColumns, type Layout, type Places } from './columns';
 import { filledCount, type Header, readHeaders } from './headers';
 
 const TOTAL = /^\s*(grand )?totals?\b/i;
@@ -23,6 +23,7 @@ export interface SheetRow<Column extends string> {
 export interface Table<Column extends string> {
   /** The text of each column's heading, if the file has that column. */
   headings: Partial<Record<Column, string>>;
+  places: Places<Column>;
   rows: SheetRow<Column>[];
   /** Which column was read as what, and which were ignored. */
   reading: string;
@@ -43,9 +44,16 @@ export async function readSheet<Column extends string>(
   { column }: SheetOptions = {},
 ): Promise<Sheet<Column>> {
   const [header, ...others] = await readHeaders(path, layout, { column });
-  const { grid, start } = header;
-  const table = tableUnder(path, layout, header);
   const unread = others.flatMap((other) => other.grid.sheetName ?? []);
+  return sheetOf(path, header, tableUnder(path, layout, header), unread);
+}
+
+export function sheetOf<Column extends string>(
+  path: string,
+  { grid, start }: Header<Column>,
+  table: Table<Column>,
+  unread: string[] = [],
+): Sheet<Column> {
   return {
     ...table,
     title: grid.rows.slice(0, start).flat().join(' '),
@@ -67,22 +75,16 @@ export function tableUnder<Column extends string>(
   end?: number,
 ): Table<Column> {
   const { headings, places } = header;
-  const columns = Object.keys(layout.headings) as Column[];
-  const rows = bodyOf(path, header, end).map(({ all, number }) => {
-    const entries = columns.map((column) => [
-      column,
-      (all[places.get(column) ?? -1] ?? '').replace(BLANK, ''),
-    ]);
-    return {
-      number,
-      all,
-      cells: Object.fromEntries(entries) as Record<Column, string>,
-      isShort: all.length < headings.length,
-    };
-  });
+  const rows = bodyOf(path, header, end).map(({ all, number }) => ({
+    number,
+    all,
+    cells: cellsAt(layout, places, all),
+    isShort: all.length < headings.length,
+  }));
   const texts = [...places].map(([column, place]) => [column, headings[place]?.text || 'untitled']);
   return {
     headings: Object.fromEntries(texts) as Table<Column>['headings'],
+    places,
     rows,
     reading: describeColumns(
       headings,
@@ -90,6 +92,16 @@ export function tableUnder<Column extends string>(
       rows.map(({ all }) => all),
     ),
   };
+}
+
+export function cellsAt<Column extends string>(
+  layout: Layout<Column>,
+  places: Places<Column>,
+  all: string[],
+) {
+  const columns = Object.keys(layout.headings) as Column[];
+  const entries = columns.map((column) => [column, (all[places.get(column) ?? -1] ?? '').replace(BLANK, '')]);
+  return Object.fromEntries(entries) as Record<Column, string>;
 }
 
 /** Leaves out blank rows, repeats of the header, totals, and footnotes after a gap. */
