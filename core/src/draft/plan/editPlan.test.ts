@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { addToPlan, missingLimits, moveInQueue } from './editPlan';
+import { addToPlan, missingLimits, moveInQueue, removeFromPlan } from './editPlan';
 
 const PLAN = {
   queue: ['a', 'b', 'sold'],
@@ -21,6 +21,15 @@ test('a pasted list keeps the places and limits that it does not name', () => {
   expect(addToPlan(PLAN, entries)).toEqual({
     queue: ['a', 'b', 'sold', 'c'],
     ceilings: [...PLAN.ceilings, { playerId: 'c', amount: 9 }],
+  });
+});
+
+test('a player who is struck off takes his limits with him', () => {
+  const matchLimits = ['a', 'b'].map((playerId) => ({ playerId, amount: 5 }));
+  expect(removeFromPlan({ ...PLAN, matchLimits }, 'a')).toEqual({
+    queue: ['b', 'sold'],
+    ceilings: [],
+    matchLimits: [{ playerId: 'b', amount: 5 }],
   });
 });
 

@@ -26,6 +26,13 @@ export function addToPlan({ queue, ceilings }: Instructions, entries: readonly P
   };
 }
 
+/** His limits go with him, so that nothing is bid for a player who was struck off. */
+export const removeFromPlan = ({ queue, ceilings, matchLimits }: Instructions, playerId: string) => ({
+  queue: queue.filter((id) => id !== playerId),
+  ceilings: ceilings.filter((limit) => limit.playerId !== playerId),
+  matchLimits: matchLimits.filter((limit) => limit.playerId !== playerId),
+});
+
 /** A suggested price for each queued player who is still to be sold and has no limit. */
 export const missingLimits = (
   { queue, ceilings }: Instructions,

@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { dotted } from '@/format/dotted';
 import { addToPlan } from '@fcl/core/draft/plan/editPlan';
 import { type PlanLine, planTooLarge, readPlan } from '@fcl/core/draft/plan/readPlan';
+import { groupBy } from '@fcl/core/groupBy';
 import { instructionsSchema } from '@fcl/core/protocol/draftInstructions';
 import { countOf } from '@fcl/core/text/phrases';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -38,10 +39,15 @@ export function PastePlanSheet() {
     if (isAuction && line.priceFault) return `${line.priceFault} He gets no limit.`;
     return line.players.length > 1 ? 'Which one?' : null;
   }
-  const entries = lines.flatMap((line) => {
+  const named = lines.flatMap((line) => {
     const playerId = playerIdOf(line);
     return playerId && !holdings.has(playerId) ? { playerId, limit: isAuction ? line.limit : null } : [];
   });
+  // A player who is listed twice keeps his first place and his last limit.
+  const entries = [...groupBy(named, ({ playerId }) => playerId)].map(([playerId, his]) => ({
+    playerId,
+    limit: his.findLast(({ limit }) => limit !== null)?.limit ?? null,
+  }));
   const tooMany = instructionsSchema.safeParse({
     ...instructions,
     ...addToPlan(instructions, entries),

@@ -12,6 +12,7 @@ import { roleLabel } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
 import { useIsOnline } from '@/stores/connection';
 import { colors, TOUCH_TARGET } from '@/theme/tokens';
+import { removeFromPlan } from '@fcl/core/draft/plan/editPlan';
 import { amountOf } from '@fcl/core/draft/plan/limits';
 import { capitalized } from '@fcl/core/text/phrases';
 import { memo } from 'react';
@@ -77,10 +78,12 @@ export const PlanRow = memo(function PlanRow({ playerId, place, isQueued, aboveI
       <IconButton
         bare
         icon={isQueued ? 'close-outline' : 'star-outline'}
-        label={isQueued ? `Remove ${name} from your queue` : `Queue ${name}`}
+        label={isQueued ? `Remove ${name} from your plan` : `Queue ${name}`}
         means={`${means} ${isQueued}`}
         disabled={!isOnline}
-        onPress={() => change(setQueued(playerId, !isQueued))}
+        onPress={() =>
+          change(isQueued ? (plan) => removeFromPlan(plan, playerId) : setQueued(playerId, true))
+        }
       />
     </Row>
   );
