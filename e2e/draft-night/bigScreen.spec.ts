@@ -108,6 +108,29 @@ test('it follows the largest auction through a lot, Right to Match, the sale and
   await inspectTelevision(television, 'big-screen-done');
 });
 
+test('in a called auction it shows the purses from the start, and keeps the last sale on the stage', async ({
+  server,
+  open,
+}) => {
+  const draft = await setUpDraft(server, { managers: 6, rules: { draftType: 'auction' } });
+  for (const type of ['pause', 'call']) await draft.act(1, { type });
+  const television = await open(null, `/screen#${await makeScreenCode(draft.league)}`, STILL_TELEVISION);
+  await expect(region(television, 'Board')).toContainText('Cover Drives999');
+  const isCut = (text) => text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight + 2;
+  expect(await television.getByText('Night Watchmen').evaluate(isCut)).toBe(false);
+  await inspectTelevision(television, 'big-screen-called');
+
+  const { id: playerId, name } = draft.bestAvailable();
+  await draft.act(1, { type: 'record', sale: { teamId: draft.teamId(3), playerId, price: 120 } });
+  await expect(hero(television)).toContainText(new RegExp(`${name}.*To Silly Points120Last sale`));
+  await inspectTelevision(television, 'big-screen-last-sale');
+
+  await draft.act(1, { type: 'correct', pickNo: 1, sale: { teamId: draft.teamId(2), playerId, price: 12 } });
+  expect(await television.getByText(/corrected pick 1/).evaluate(isCut)).toBe(false);
+  await expect(hero(television)).toContainText('To Night Watchmen12');
+  await inspectTelevision(television, 'big-screen-corrected');
+});
+
 test('it reveals the order from the last slot up, and catches up by itself after losing the line', async ({
   server,
   open,

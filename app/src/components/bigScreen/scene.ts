@@ -9,7 +9,7 @@ import type { SpectatorRoom } from '@fcl/core/protocol/bigScreen';
 import type { DraftEvent } from '@fcl/core/protocol/draftEvents';
 import { DRAFT_TYPE_LABELS } from '@fcl/core/protocol/rules/draftRules';
 import { boardScene } from './boardScene';
-import { stageScene } from './stageScene';
+import { isCalledAuction, stageScene } from './stageScene';
 
 const ROWS_UNDER_THE_STAGE = 4;
 const RECENT_PICKS = 3;
@@ -51,7 +51,7 @@ export function sceneOf(
 ) {
   const { status, rules, lot, picks } = draft.state;
   const isUnderWay = status === 'live' || status === 'paused';
-  const isInPlay = isUnderWay && (lot !== null || picks.length > 0);
+  const isInPlay = isUnderWay && (lot !== null || picks.length > 0 || isCalledAuction(draft.state));
   const rows = isInPlay ? Math.min(rules.rosterSize, ROWS_UNDER_THE_STAGE) : rules.rosterSize;
   const recent = picks.slice(-RECENT_PICKS).map(({ playerId, teamId, price }) => ({
     player: setting.playerName(playerId),

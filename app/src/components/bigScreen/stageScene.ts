@@ -1,5 +1,5 @@
 import { describeRtmWindow } from '@/components/draft/feedback/describeEvent';
-import { describePast } from '@/components/draft/wording';
+import { describePast, describeTurn } from '@/components/draft/wording';
 import { roleLabel } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
 import { rtmHolders } from '@fcl/core/draft/hammer';
@@ -13,7 +13,7 @@ import type { Setting } from './scene';
 const UPCOMING = 3;
 
 export interface StageScene {
-  kind: 'turn' | 'lot' | 'rtm' | 'sale';
+  kind: 'turn' | 'lot' | 'rtm' | 'sale' | 'lastSale';
   player?: PoolPlayer;
   title: string;
   detail: string;
@@ -21,6 +21,10 @@ export interface StageScene {
   price?: number | null;
   leader?: string;
 }
+
+/** Its bidding goes on out of the app's sight, so the last sale and the purses are all that there is to show. */
+export const isCalledAuction = ({ isCalled, rules }: DraftState) =>
+  !!isCalled && rules.draftType === 'auction';
 
 /** What is happening now: a lot, a sale that has just been made, or whose turn it is. */
 export function stageScene(state: DraftState, setting: Setting, justPicked: DraftEvent | null): StageScene {
@@ -39,10 +43,15 @@ export function stageScene(state: DraftState, setting: Setting, justPicked: Draf
     };
   }
   const pick = picks.at(-1);
-  if (!pick || justPicked?.type !== 'pick' || justPicked.playerId !== pick.playerId)
-    return turnScene(state, setting);
+  const isFresh = justPicked?.type === 'pick' && justPicked.playerId === pick?.playerId;
+  if (!pick || !(isFresh || isCalledAuction(state))) return turnScene(state, setting);
   const note = `To ${teamName(pick.teamId)}${pick.viaRtm ? ', by Right to Match' : ''}`;
-  return { kind: 'sale', ...introduce(pick.playerId, setting), note, price: pick.price };
+  return {
+    kind: isFresh ? 'sale' : 'lastSale',
+    ...introduce(pick.playerId, setting),
+    note,
+    price: pick.price,
+  };
 }
 
 function introduce(playerId: string, { pool, playerName, franchise }: Setting) {
@@ -55,14 +64,16 @@ function introduce(playerId: string, { pool, playerName, franchise }: Setting) {
 
 function turnScene(state: DraftState, { teamName }: Setting): StageScene {
   const title = teamName(state.turnTeamId);
-  if (state.rules.draftType === 'auction')
+  if (isCalledAuction(state))
     return {
       kind: 'turn',
-      title: state.isCalled ? 'The auctioneer' : title,
-      detail: 'is choosing the next player',
+      title: 'Called auction',
+      detail: 'Each sale shows here as it is recorded',
       note: '',
     };
+  if (state.rules.draftType === 'auction')
+    return { kind: 'turn', title, detail: 'is choosing the next player', note: '' };
   const [turn, ...later] = turnsOf(state).slice(state.picks.length, state.picks.length + 1 + UPCOMING);
   const note = later.length > 0 ? `Next: ${dotted(...later.map(({ teamId }) => teamName(teamId)))}` : '';
-  return { kind: 'turn', title, detail: `On the clock · Round ${turn?.round}`, note };
+  return { kind: 'turn', title, detail: `${describeTurn(state)} · Round ${turn?.round}`, note };
 }

@@ -5,6 +5,7 @@ import { formatCategory } from '@fcl/core/cricket/categoryValue';
 import { type Holding, isRetention } from '@fcl/core/draft/availablePlayers';
 import { totalOpenSpots } from '@fcl/core/draft/teams';
 import type { PlayingRecord, PoolPlayer, Role } from '@fcl/core/protocol/cricket';
+import type { DraftState } from '@fcl/core/protocol/draftState';
 import { describeCost } from '@fcl/core/protocol/rules/retentionRules';
 import { countOf } from '@fcl/core/text/phrases';
 
@@ -51,6 +52,9 @@ export function describeKeyFigures({ role, past }: PoolPlayer, counted: Category
 /** "Lot 3 of 150". */
 export const describeStep = ({ state: { rules, picks, teams } }: LiveDraft) =>
   `${rules.draftType === 'auction' ? 'Lot' : 'Pick'} ${picks.length + 1} of ${picks.length + totalOpenSpots(teams)}`;
+
+/** A called draft has no clock to be on. */
+export const describeTurn = ({ isCalled }: DraftState) => (isCalled ? 'To pick' : 'On the clock');
 
 export function describeAttendance({ state, presentTeamIds }: LiveDraft): string {
   const managed = state.teams.filter(({ isBot }) => !isBot);

@@ -5,6 +5,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Big, Box, useCanvas } from './parts';
 
 const REVEAL_EVERY_MS = 700;
+const LONGEST_LARGE_NAME = 12;
 
 /** An order is revealed once, and not again when the draft starts or the line comes back. */
 let lastRevealed = '';
@@ -28,6 +29,8 @@ export function DraftOrder({ teams, seats, isSet, columns }: Part<'order'> & { c
   const { isUpright } = useCanvas();
   const covered = useCoveredSlots(isSet ? teams.map(({ id }) => id).join() : '', teams.length);
   const perColumn = Math.ceil(seats / (isUpright ? 1 : columns));
+  const nameSize =
+    columns > 1 && teams.some(({ name }) => name.length > LONGEST_LARGE_NAME) ? 'body' : 'name';
 
   function renderSlot(index: number) {
     const team = index < covered ? undefined : teams[index];
@@ -44,7 +47,7 @@ export function DraftOrder({ teams, seats, isSet, columns }: Part<'order'> & { c
             {String(index + 1).padStart(2, '\u2007')}
           </Big>
         )}
-        <Big size="name" grow tone={team ? 'heading' : 'muted'}>
+        <Big size={nameSize} grow tone={team ? 'heading' : 'muted'}>
           {team?.name ?? (index < covered ? '?' : 'Open seat')}
         </Big>
         <Big size="small" tone="accent" style={styles.whole}>

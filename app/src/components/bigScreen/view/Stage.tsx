@@ -8,7 +8,13 @@ import { Big, Box, useCanvas } from './parts';
 const HEIGHT = 440;
 /** A longer name would take two lines of the largest type beside the price and the clock. */
 const LONGEST_LARGE_NAME = 12;
-const FILLS = { turn: colors.plumCard, lot: colors.plumCard, rtm: colors.cream, sale: colors.brightGold };
+const FILLS = {
+  turn: colors.plumCard,
+  lot: colors.plumCard,
+  rtm: colors.cream,
+  sale: colors.brightGold,
+  lastSale: colors.plumCard,
+};
 
 export interface StageProps {
   stage: StageScene;
@@ -44,7 +50,7 @@ export function Stage({ stage, clock, Portrait }: StageProps) {
             </Box>
           </Box>
           <Big
-            size={kind === 'sale' ? 'name' : 'body'}
+            size={kind === 'sale' || kind === 'lastSale' ? 'name' : 'body'}
             tone={kind === 'sale' ? 'heading' : 'accent'}
             lines={3}
           >
@@ -53,6 +59,7 @@ export function Stage({ stage, clock, Portrait }: StageProps) {
         </Box>
         <Box row gap={isUpright ? 0 : 32} style={styles.figures}>
           {leader !== undefined && <Reading figure={String(price)} caption={leader} tone="accent" />}
+          {kind === 'lastSale' && <Reading figure={String(price)} caption="Last sale" tone="accent" />}
           {kind === 'sale' ? (
             <Stamp price={price} />
           ) : (

@@ -10,12 +10,15 @@ const UPRIGHT_COLUMN_WIDTH = 200;
 const MOST_TALL_ROWS = 14;
 /** Up to these there is room for larger type, and for a cell's name, role and price side by side. */
 const MOST_WIDE = { columns: 6, rows: 16 };
+const LARGE_LETTERS_ACROSS = 72;
 
 export const TeamColumns = memo(function TeamColumns({ rows, columns }: Part<'board'>) {
   const { unit, isUpright } = useCanvas();
   const isWide = !isUpright && columns.length <= MOST_WIDE.columns && rows <= MOST_WIDE.rows;
   const shape = isWide ? 'wide' : isUpright || rows <= MOST_TALL_ROWS ? 'tall' : 'thin';
-  const nameHeight = 1.25 * (isWide ? BIG_SCREEN.type.body : 2 * BIG_SCREEN.type.small) * unit;
+  const hasLargeNames =
+    isWide && columns.every(({ name = '' }) => name.length * columns.length <= LARGE_LETTERS_ACROSS);
+  const nameHeight = 1.25 * (hasLargeNames ? BIG_SCREEN.type.body : 2 * BIG_SCREEN.type.small) * unit;
   const board = (
     <Box role="region" aria-label="Board" row grow gap={4} style={styles.stretched}>
       {columns.map(({ id, name, purse, standing, isMarked, cells }) => {
@@ -24,8 +27,8 @@ export const TeamColumns = memo(function TeamColumns({ rows, columns }: Part<'bo
           <Box key={id} grow gap={3} style={isUpright && { width: UPRIGHT_COLUMN_WIDTH * unit }}>
             <Box pad={6} fill={isMarked ? colors.brightGold : colors.bar}>
               <Big
-                size={isWide ? 'body' : 'small'}
-                lines={isWide ? 1 : 2}
+                size={hasLargeNames ? 'body' : 'small'}
+                lines={hasLargeNames ? 1 : 2}
                 center
                 color={color}
                 style={{ height: nameHeight }}

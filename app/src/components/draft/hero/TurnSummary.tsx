@@ -3,6 +3,7 @@ import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsMyTurn, useMyTeam } from '@/components/draft/selectors';
 import { useChoices } from '@/components/draft/useChoices';
+import { describeTurn } from '@/components/draft/wording';
 import { Column } from '@/components/Layout';
 import { dotted } from '@/format/dotted';
 import { useDraft } from '@/stores/draft';
@@ -30,7 +31,7 @@ export function TurnSummary() {
   const haveRulesLapsed = turnTeamId !== null && barsOn(state, pool, turnTeamId).haveLapsed;
   const [myTitle, subline] = isAuction
     ? ['Your nomination', 'Choosing the next player']
-    : ['Your pick', `On the clock · Round ${turn?.round} of ${rules.rosterSize}`];
+    : ['Your pick', `${describeTurn(state)} · Round ${turn?.round} of ${rules.rosterSize}`];
 
   return (
     <>

@@ -5,6 +5,7 @@ import { Line } from '@/components/draft/Line';
 import { PresenceBadge } from '@/components/draft/PresenceBadge';
 import { useRoom } from '@/components/draft/roomContext';
 import { useIsAuction, usePicks, useTeam } from '@/components/draft/selectors';
+import { describeTurn } from '@/components/draft/wording';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { dotted } from '@/format/dotted';
@@ -91,7 +92,7 @@ function TeamCard({ id, name, managerName, slot }: RoomTeam & { slot: number }) 
 /** Where a team stands on this turn or lot. A bid redraws only this word. */
 function Stance({ teamId }: { teamId: string }) {
   const stance = useDraft(({ state }) => {
-    if (teamOnClock(state) === teamId) return 'On the clock';
+    if (teamOnClock(state) === teamId) return describeTurn(state);
     if (state.lot?.highBid.teamId === teamId) return 'Leads';
     return state.lot?.passedIds.includes(teamId) ? 'Passed' : '';
   });
