@@ -55,6 +55,8 @@ test('the commissioner bids for a team in their care, until its friend arrives m
   await expect(fourthRow).toBeInViewport({ ratio: 1 });
   expect(await switcher.boundingBox()).toEqual(place);
   await capture(page, 'care-bidding');
+  await tap(page, 'Pass');
+  await expect(dock(page)).toContainText('Nana XI passed.');
   await tap(page, 'Bid 21 for Nana XI');
   await expect(await showPanel(rival, 'History')).toContainText('The commissioner bid 21 for Nana XI.');
   await select(dock(page), 'My team');
@@ -71,6 +73,19 @@ test('the commissioner bids for a team in their care, until its friend arrives m
   await typeBid(friend, 30);
   await draft.socket(2).until(({ state }) => state.lot.highBid.teamId === teamId);
   await expect(dock(page).getByRole('radio')).toHaveCount(0);
+});
+
+test('on the smallest phone, each of three teams in care is one tap away', async ({ server, open }) => {
+  const draft = await setUpLobby(server, { managers: 2, rules: { draftType: 'auction', teamCount: 5 } });
+  const { commissioner, params } = draft.league;
+  for (const teamName of ['Nana XI', 'Uncle Raj', 'Priya’s Panthers'])
+    await commissioner.call(addSeat, { params, body: { teamName } });
+  await draft.start();
+  await draft.act(1, { type: 'nominate', playerId: draft.bestAvailable().id, amount: 10 });
+  const page = await open(commissioner, roomPath(draft), { viewport: { width: 320, height: 568 } });
+  await expect(button(dock(page), 'Stay in…')).toBeVisible();
+  await capture(page, 'care-three');
+  await expect(dock(page).getByRole('radio', { name: 'Priya’s Panthers' })).toBeInViewport({ ratio: 1 });
 });
 
 test('a manager removed in season is told so and is not offline, and one who leaves mid-edit gets Home', async ({

@@ -101,10 +101,17 @@ function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
       <Hint text={dotted(room.playsFor ? `${room.teamName(room.playsFor)} leads` : 'You lead', stillIn)} />
     );
   if (refusal) return <Hint text={refusal} />;
-  if (lot.passedIds.includes(room.myTeamId)) return <Hint text="You passed. Bid to come back in." />;
+  if (lot.passedIds.includes(room.myTeamId))
+    return (
+      <Hint text={`${room.playsFor ? room.teamName(room.playsFor) : 'You'} passed. Bid to come back in.`} />
+    );
   if (ceiling && ceiling.amount < least) return <Hint text="The price has reached your limit." />;
   if (price + raisesOver(rules, price)[0] > maximumBid(team))
-    return <Hint text={`Greyed raises are past your maximum of ${maximumBid(team)}`} />;
+    return (
+      <Hint
+        text={`Greyed raises are past ${room.playsFor ? 'its' : 'your'} maximum of ${maximumBid(team)}`}
+      />
+    );
   return <Hint text={dotted(stillIn, matching)} />;
 }
 

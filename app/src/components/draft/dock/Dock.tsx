@@ -83,10 +83,10 @@ function LobbyActions() {
 
 function AutoActions() {
   const send = useSend();
-  const { myTeamId } = useRoom();
+  const { myTeamId, teamOrYou } = useRoom();
   return (
     <>
-      <Hint text="Auto mode is drafting for you." />
+      <Hint text={`Auto mode is drafting for ${teamOrYou(myTeamId, 'you')}.`} />
       <Button
         online
         label="Leave auto mode"

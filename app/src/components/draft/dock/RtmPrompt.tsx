@@ -15,7 +15,7 @@ const RAISE = 20;
 
 /** This user's part in a Right to Match: to match as the card's holder, or to raise once as the winner. */
 export function RtmPrompt() {
-  const { playerName, teamName } = useRoom();
+  const { playerName, teamName, playsFor } = useRoom();
   const { rtmStyle } = useRules();
   const turn = useTurn();
   const lot = useLot();
@@ -36,9 +36,15 @@ export function RtmPrompt() {
   return (
     <AttentionCard message={message} style={styles.card}>
       {stage !== 'raise' && (
-        <Text variant="caption">{`You have ${cards}.${mayBeRaised ? ' The winner may then raise once.' : ''}`}</Text>
+        <Text variant="caption">{`${playsFor ? 'It has' : 'You have'} ${cards}.${mayBeRaised ? ' The winner may then raise once.' : ''}`}</Text>
       )}
-      <Hint text={stage === 'raise' && price + RAISE > maximum ? `Your maximum is ${maximum}.` : null} />
+      <Hint
+        text={
+          stage === 'raise' && price + RAISE > maximum
+            ? `${playsFor ? 'Its' : 'Your'} maximum is ${maximum}.`
+            : null
+        }
+      />
       {stage === 'raise' ? (
         <AmountControls
           playerId={lot.playerId}

@@ -6,12 +6,12 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { useColumnWidth, useIsWide } from '@/hooks/useIsWide';
 import { useDraft } from '@/stores/draft';
-import { colors, radius, space } from '@/theme/tokens';
+import { colors, radius, space, TOUCH_TARGET } from '@/theme/tokens';
 import { teamOnClock } from '@fcl/core/draft/teams';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTeamsInCare } from './PlayingFor';
 
-const WIDTH = { least: 56, most: 132 };
+const WIDTH = { least: TOUCH_TARGET, iconBeside: 76, most: 132 };
 /** What a choice's icon and edges take. */
 const MARGINS = 26;
 const LETTER_WIDTH = 8;
@@ -46,7 +46,13 @@ export function TeamSwitcher() {
             aria-checked={isChosen}
             aria-label={isAwaited ? `${name}, on the clock` : name}
             onPress={() => view.setState({ playedTeamId: id })}
-            style={[styles.team, { width }, isAwaited && styles.awaited, isChosen && styles.chosen]}
+            style={[
+              styles.team,
+              { width },
+              width >= WIDTH.iconBeside && styles.row,
+              isAwaited && styles.awaited,
+              isChosen && styles.chosen,
+            ]}
           >
             <Icon name={isAwaited ? 'alarm-outline' : 'person-outline'} size={16} color={color} />
             <Line variant="label" color={color}>
@@ -65,14 +71,13 @@ const styles = StyleSheet.create({
   // A mouse cannot scroll sideways.
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   team: {
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
     paddingHorizontal: 2,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.inputBorder,
   },
+  row: { flexDirection: 'row', gap: 2 },
   awaited: { borderColor: colors.brightGold },
   chosen: { backgroundColor: colors.cream },
 });

@@ -72,7 +72,7 @@ export function MenuSheet() {
       {status !== 'done' && (
         <SwitchRow
           label={playsFor ? `Auto mode for ${teamName(playsFor)}` : 'Auto mode'}
-          hint="Follows your queue and limits, then drafts as a bot would. Everyone sees that it is on."
+          hint={`Follows ${playsFor ? 'its own' : 'your'} queue and limits, then drafts as a bot would. Everyone sees that it is on.`}
           isMove
           value={isOnAuto}
           disabled={!canSend}
