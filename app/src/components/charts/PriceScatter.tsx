@@ -9,6 +9,9 @@ const TOP = 22;
 const FLOOR = HEIGHT - 20;
 const NAMED_EACH_WAY = 2;
 
+const labelOf = ({ player, paid }: Pick<Signing, 'player'> & { paid: number }) =>
+  `${player.name.split(' ').at(-1)} ${paid}`;
+
 export function PriceScatter({ signings, myTeamId }: { signings: readonly Signing[]; myTeamId: string }) {
   const { accent, muted, unavailable } = usePalette();
   const sales = signings
@@ -31,6 +34,9 @@ export function PriceScatter({ signings, myTeamId }: { signings: readonly Signin
       .filter((sale) => sale.isMine || named.includes(sale))
       .map(({ player, paid, suggested }) => `${player.name}: paid ${paid}, suggested ${suggested}.`),
   ].join(' ');
+
+  // Names line up on the side where their lines end, so that no line has to cross a longer name.
+  const length = LETTER_WIDTH * Math.max(0, ...named.map((sale) => labelOf(sale).length));
 
   const draw = (width: number) => {
     const [xOf, yOf] = [scale([0, most], [LEFT, width - 6]), scale([0, most], [FLOOR, TOP])];
@@ -77,22 +83,21 @@ export function PriceScatter({ signings, myTeamId }: { signings: readonly Signin
         {named.map(({ player, isMine, paid, suggested, saving }, index) => {
           // Names stand in the two empty corners, clear of the crowd along the diagonal.
           const isBargain = saving > 0;
-          const text = `${player.name.split(' ').at(-1)} ${paid}`;
-          const length = text.length * LETTER_WIDTH;
+          const text = labelOf({ player, paid });
           const [x, y] = isBargain
             ? [width - length, FLOOR - 16 * (named.length - index)]
-            : [LEFT + 8, TOP + 16 * (index + 1)];
+            : [LEFT + 8 + length, TOP + 16 * (index + 1)];
           return (
             <G key={player.id}>
               <Line
                 x1={xOf(suggested)}
                 y1={yOf(paid)}
-                x2={isBargain ? x - 2 : x + length}
+                x2={isBargain ? x - 3 : x + 3}
                 y2={y - 4}
                 stroke={muted}
                 opacity={0.5}
               />
-              <Label x={x} y={y} isMine={isMine}>
+              <Label x={x} y={y} textAnchor={isBargain ? 'start' : 'end'} isMine={isMine}>
                 {text}
               </Label>
             </G>
