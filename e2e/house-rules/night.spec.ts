@@ -34,6 +34,9 @@ test('a called auction is recorded in three touches while a phone follows, and t
 
   await openPlayer(page, star);
   await select(sheet(page), 'Night Watchmen');
+  await select(sheet(page), 'Night Watchmen');
+  await expect(box(page, 'Price'), 'also after a second tap').toBeFocused();
+  await expect(page.getByRole('switch', { name: 'By Right to Match' })).toBeInViewport();
   await page.keyboard.type('999');
   await sees(page, 'That team can pay at most 994, not 999: it has 999 left and 5 spots to fill.');
   await box(page, 'Price').fill('120');
@@ -54,6 +57,9 @@ test('on a laptop, sale after sale is recorded by keyboard alone', async ({ serv
   const draft = await calledDraft(server);
   const page = await open(draft.manager(1), roomPath(draft), { viewport: { width: 1280, height: 800 } });
   await expect(button(page, 'Record a sale')).toBeEnabled();
+  await page.evaluate(() =>
+    addEventListener('securitypolicyviolation', ({ blockedURI }) => reportError(new Error(blockedURI))),
+  );
   await hasRead(page);
   await page.keyboard.press('r');
   const [first, second] = draft.pool.players;
@@ -93,6 +99,19 @@ test('a price typed the instant that its field takes the focus keeps its first d
   });
   await page.keyboard.type('20');
   await expect(box(page, 'Price')).toHaveValue('120');
+});
+
+test('a name that is on a team already is not taken for a typo of another', async ({ server, open }) => {
+  const { id, realTeams } = await practiceCup(server);
+  await addPlayer(server.context, id, { name: 'Mohit Sharma', team: realTeams[0].name });
+  const draft = await calledDraft(server, { rules: { rosterSize: 5, starters: 4 } });
+  const rohit = draft.pool.players.find(({ name }) => name === 'Rohit Sharma');
+  await draft.act(1, { type: 'record', sale: { teamId: draft.teamId(1), playerId: rohit.id, price: null } });
+  const page = await open(draft.manager(1), roomPath(draft));
+  await tap(page, 'Record a pick');
+  await box(page, 'Player').fill(rohit.name);
+  await sees(page, 'Rohit Sharma is with Cover Drives already.');
+  await expect(sheet(page)).not.toContainText('Mohit');
 });
 
 test('a pasted draft asks about unclear names, names the row at fault, and is then stored whole', async ({
@@ -141,6 +160,10 @@ test('the rest of a draft is finished at once, and one sale is then corrected fr
   await select(sheet(page), 'Cover Drives');
   await box(page, 'Price').fill('12');
   await sees(page, new RegExp(`^Pick 1: ${star.name} to Cover Drives for 12\\. Cover Drives has`));
+  await page.setViewportSize({ width: 360, height: 400 });
+  await expect(box(page, 'Price'), 'between the keyboard and its preview').toBeInViewport({ ratio: 0.9 });
+  await page.setViewportSize({ width: 360, height: 640 });
+  await expect(hero(page)).toBeVisible();
   await capture(page, 'correct');
   await tap(page, 'Save the correction');
   await draft.socket(2).until(({ state }) => state.picks[0].price === 12);

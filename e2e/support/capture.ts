@@ -17,4 +17,6 @@ export async function capture(page, name, { asIs = false } = {}) {
     await page.screenshot({ path: join(dir, `${name}-${size.width}.png`) });
   }
   await page.setViewportSize(original);
+  // Another shape of screen draws its fields anew.
+  await page.waitForTimeout(250);
 }

@@ -1,3 +1,4 @@
+import { showFocusedField } from '@/hooks/useIsKeyboardOpen';
 import { paletteOf, Surface, type SurfaceName } from '@/theme/surface';
 import { colors, PAGE_WIDTH, space } from '@/theme/tokens';
 import { useQueryClient } from '@tanstack/react-query';
@@ -56,6 +57,7 @@ function ScrollingPage({ children }: { children: ReactNode }) {
     <PinningScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      onLayout={showFocusedField}
       contentContainerStyle={[styles.page, styles.scrolling]}
       refreshControl={
         <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.gold} />

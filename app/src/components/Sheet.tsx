@@ -1,3 +1,4 @@
+import { showFocusedField } from '@/hooks/useIsKeyboardOpen';
 import { useIsWide } from '@/hooks/useIsWide';
 import { Surface } from '@/theme/surface';
 import { colors, radius, space } from '@/theme/tokens';
@@ -43,6 +44,7 @@ export function Sheet({ title, onClose, children, header, footer, overlay }: Pro
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
+              onLayout={showFocusedField}
               contentContainerStyle={styles.content}
             >
               {children}

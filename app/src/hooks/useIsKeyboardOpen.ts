@@ -15,3 +15,6 @@ export const useHeightWithoutKeyboard = () => useWindowDimensions().height;
 
 /** `Screen` and `Sheet` already avoid a phone's keyboard. */
 export function useKeyboardFit(): void {}
+
+/** Left to the phone's own scroll views. */
+export function showFocusedField(): void {}

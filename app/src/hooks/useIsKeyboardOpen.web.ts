@@ -8,6 +8,9 @@ let last = { width: 0, fullHeight: 0, isOpen: false };
 
 const focusedField = () => document.querySelector('input:focus, textarea:focus');
 
+/** For when the space around it has shrunk, as under a message that the typing itself brought up. */
+export const showFocusedField = () => focusedField()?.scrollIntoView({ block: 'nearest' });
+
 /** The keyboard opens when less is in view while a field has the focus, and closes when the height is back. */
 function measure(): typeof last {
   const { width, height } = Dimensions.get('window');
@@ -33,7 +36,7 @@ export function useKeyboardFit(): void {
       const isCovered = inView?.scale === 1 && document.documentElement.clientHeight - inView.height > 1;
       document.body.style.height = isCovered ? `${inView.height}px` : '';
       document.body.style.transform = isCovered ? `translateY(${inView.pageTop}px)` : '';
-      if (isCovered && type === 'resize') focusedField()?.scrollIntoView({ block: 'nearest' });
+      if (isCovered && type === 'resize') showFocusedField();
     }
     for (const type of ['resize', 'scroll'])
       inView?.addEventListener(type, fit, { signal: listening.signal });

@@ -16,6 +16,9 @@ interface Props {
   onChange: (teamId: string) => void;
 }
 
+/** In a browser, the second half of a double tap would take the focus from the price, and close the keyboard. */
+const LEAVES_THE_FOCUS = { onMouseDown: (press: { preventDefault(): void }) => press.preventDefault() };
+
 /** Three teams to a row, so that all twelve and the price fit a phone, each always in the same place. */
 export function BuyerChoice({ teamId, isTyped, onChange }: Props) {
   const { teams } = useRoom();
@@ -41,7 +44,7 @@ export function BuyerChoice({ teamId, isTyped, onChange }: Props) {
           onSubmitEditing={() => typed && choose(typed.id)}
         />
       )}
-      <Row role="radiogroup" aria-label="Sold to" wrap gap="xs" style={styles.grid}>
+      <Row role="radiogroup" aria-label="Sold to" wrap gap="xs" style={styles.grid} {...LEAVES_THE_FOCUS}>
         {teams.map((team) => {
           const isChosen = team.id === teamId;
           return (

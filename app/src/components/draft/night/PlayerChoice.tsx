@@ -20,7 +20,7 @@ interface Props {
 
 /** The chosen player, or a search in which Enter takes the first that it finds. */
 export function PlayerChoice({ playerId, onChange, onEnter, offersDrafted }: Props) {
-  const { pool, realTeams, franchise, teamName } = useRoom();
+  const { pool, realTeams, franchise, playerName, teamName } = useRoom();
   const holdings = useHoldings();
   const [search, setSearch] = useState('');
   const chosen = playerId && pool.byId.get(playerId);
@@ -37,8 +37,13 @@ export function PlayerChoice({ playerId, onChange, onEnter, offersDrafted }: Pro
     return <PlayerRow player={chosen} franchise={franchise(chosen.realTeamId)} trailing={change} />;
   }
 
-  const offered = pool.players.filter(({ id }) => offersDrafted || !holdings.has(id));
-  const found = filterPlayers(offered, realTeams, { ...NO_FILTER, search }).slice(0, MOST_SHOWN);
+  // Everyone is searched, so that a drafted player's name is not taken for a typo of another's.
+  const fitting = filterPlayers(pool.players, realTeams, { ...NO_FILTER, search });
+  const found = fitting.filter(({ id }) => offersDrafted || !holdings.has(id)).slice(0, MOST_SHOWN);
+  const [taken] = fitting.flatMap(({ id }) => holdings.get(id) ?? []);
+  const whyNobody = taken
+    ? `${playerName(taken.playerId)} is with ${teamName(taken.teamId)} already.`
+    : 'Nobody in this draft has that name.';
   function choose(id: string, take: (playerId: string) => void = onChange) {
     setSearch('');
     take(id);
@@ -53,7 +58,7 @@ export function PlayerChoice({ playerId, onChange, onEnter, offersDrafted }: Pro
         submitBehavior="submit"
         blurOnSubmit={false}
         value={search}
-        error={found.length === 0 ? 'Nobody left has that name.' : undefined}
+        error={found.length === 0 ? whyNobody : undefined}
         onChangeText={setSearch}
         onSubmitEditing={() => search.trim() && found[0] && choose(found[0].id, onEnter)}
       />

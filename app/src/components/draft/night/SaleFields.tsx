@@ -43,6 +43,14 @@ export function SaleFields({ form, onChange, onSubmit, leadsOn }: Props) {
         isTyped={useIsWide() && leadsOn}
         onChange={(teamId) => onChange({ teamId, viaRtm: false })}
       />
+      {/* Before the price, where neither a keyboard nor the sheet's foot hides it. */}
+      {(couldMatch || form.viaRtm) && (
+        <SwitchRow
+          label="By Right to Match"
+          value={form.viaRtm}
+          onChange={(viaRtm) => onChange({ viaRtm })}
+        />
+      )}
       <TextField
         key={form.teamId}
         label="Price"
@@ -60,13 +68,6 @@ export function SaleFields({ form, onChange, onSubmit, leadsOn }: Props) {
         onChangeText={(price) => onChange({ price })}
         onSubmitEditing={onSubmit}
       />
-      {(couldMatch || form.viaRtm) && (
-        <SwitchRow
-          label="By Right to Match"
-          value={form.viaRtm}
-          onChange={(viaRtm) => onChange({ viaRtm })}
-        />
-      )}
     </>
   );
 }
