@@ -1,6 +1,6 @@
 import { player } from '@fcl/core/draft/testing/pools';
 import { expect, test } from 'vitest';
-import { planTooLarge, readPlan } from './readPlan';
+import { readPlan } from './readPlan';
 
 const FRANCHISES = [
   { id: 'n', name: 'Northland', shortCode: 'NOR' },
@@ -12,7 +12,7 @@ const POOL = [
   player('tara', { name: 'Tara Quill', realTeamId: 's' }),
   player('zoe', { name: 'Zoë Sciver-Brunt', realTeamId: 'n' }),
 ];
-const read = (text) => readPlan(text, POOL, FRANCHISES);
+const read = (text) => readPlan(text, POOL, FRANCHISES).lines;
 const plain = (text) =>
   read(text).map(({ players, limit }) => [players.map(({ id }) => id).join('/'), limit]);
 
@@ -53,6 +53,7 @@ test.each(['Quill 12.5', 'Quill\t1,5', 'Quill,1,5', 'Quill 0', 'Quill 1000', 'Qu
 );
 
 test('a list past the limit is refused with the limit', () => {
-  expect(planTooLarge('Rao\n'.repeat(500))).toBeNull();
-  expect(planTooLarge('Rao\n'.repeat(501))).toContain('500 rows');
+  const refusalOf = (text) => readPlan(text, POOL, FRANCHISES).tooLarge;
+  expect(refusalOf('Rao\n'.repeat(500))).toBeNull();
+  expect(refusalOf('Rao\n'.repeat(501))).toContain('500 rows');
 });

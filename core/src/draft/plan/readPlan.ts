@@ -6,6 +6,7 @@ import { playersNamed } from '@fcl/core/tournament/playersNamed';
 
 const MOST_CELLS = 5000;
 const MOST_ROWS = 500;
+const TOO_LARGE = `That is too large. Paste at most ${MOST_ROWS} rows and ${MOST_CELLS} cells.`;
 const PRICE_HEADING = /^(my)?(price|limit|max|maximum|maxbid|bid|bidupto|upto|ceiling|budget|value)$/;
 const NAME_HEADING = /^(player|players|name|playername)$/;
 const LIST_MARK = /^(\d+[.)]\s*|\d+\s+(?=\p{L})|[-–•*]\s*)/u;
@@ -43,18 +44,22 @@ function readLimit(amounts: string[]): Pick<PlanLine, 'limit' | 'priceFault'> {
 const columnOf = (heading: RegExp, row: PastedRow | undefined) =>
   row?.cells.findIndex((cell) => heading.test(lettersOf(cell))) ?? -1;
 
-/** Why a text is too large to be a plan; null if it is not. */
-export function planTooLarge(text: string): string | null {
-  const tooLong = pasteTooLong(text);
-  if (tooLong) return tooLong;
-  const rows = pastedRows(text);
-  const isTooLarge = rows.length > MOST_ROWS || rows.flatMap(({ cells }) => cells).length > MOST_CELLS;
-  return isTooLarge ? `That is too large. Paste at most ${MOST_ROWS} rows and ${MOST_CELLS} cells.` : null;
-}
-
 /** A list of names with optional prices, from a spreadsheet or a note. Nothing is guessed. */
 export function readPlan(
   text: string,
+  pool: readonly PoolPlayer[],
+  realTeams: readonly RealTeam[],
+): { lines: PlanLine[]; tooLarge: string | null } {
+  const tooLong = pasteTooLong(text);
+  if (tooLong) return { lines: [], tooLarge: tooLong };
+  const rows = pastedRows(text);
+  if (rows.length > MOST_ROWS || rows.flatMap(({ cells }) => cells).length > MOST_CELLS)
+    return { lines: [], tooLarge: TOO_LARGE };
+  return { lines: readLines(rows, pool, realTeams), tooLarge: null };
+}
+
+function readLines(
+  rows: PastedRow[],
   pool: readonly PoolPlayer[],
   realTeams: readonly RealTeam[],
 ): PlanLine[] {
@@ -91,7 +96,6 @@ export function readPlan(
     return groups.filter((parts) => parts.length > 0).map(lineOf);
   }
 
-  const rows = pastedRows(text);
   const headingAt = rows.findIndex((row) => columnOf(NAME_HEADING, row) >= 0);
   const [nameColumn, priceColumn] = [NAME_HEADING, PRICE_HEADING].map((heading) =>
     columnOf(heading, rows[headingAt]),

@@ -10,7 +10,7 @@ import { PasteField } from '@/components/PasteField';
 import { Text } from '@/components/Text';
 import { dotted } from '@/format/dotted';
 import { addToPlan } from '@fcl/core/draft/plan/editPlan';
-import { type PlanLine, planTooLarge, readPlan } from '@fcl/core/draft/plan/readPlan';
+import { type PlanLine, readPlan } from '@fcl/core/draft/plan/readPlan';
 import { groupBy } from '@fcl/core/groupBy';
 import { instructionsSchema } from '@fcl/core/protocol/draftInstructions';
 import { countOf } from '@fcl/core/text/phrases';
@@ -26,10 +26,10 @@ export function PastePlanSheet() {
   const setText = (pastedPlan: string) => view.setState({ pastedPlan });
   const [chosenIds, setChosenIds] = useState<ReadonlyMap<string, string>>(new Map());
   const readText = useDeferredValue(text);
-  const { tooLarge, lines } = useMemo(() => {
-    const tooLarge = planTooLarge(readText);
-    return { tooLarge, lines: tooLarge ? [] : readPlan(readText, pool.players, realTeams) };
-  }, [readText, pool, realTeams]);
+  const { tooLarge, lines } = useMemo(
+    () => readPlan(readText, pool.players, realTeams),
+    [readText, pool, realTeams],
+  );
 
   const playerIdOf = ({ players, text }: PlanLine) =>
     players.length === 1 ? players[0]?.id : chosenIds.get(text);
