@@ -109,8 +109,12 @@ test("a year's team is the team, but beside a country or another year's the impo
   expect((await read('Name,Team 2027\nMeg Stone,Stars')).rows).toMatchObject([{ team: 'Stars' }]);
   for (const rival of ['Country', '2026 Team'])
     await expect(read(`Name,${rival},2027 Team\nMeg Stone,Northland,Stars`)).rejects.toThrow(
-      '--column team=HEADING',
+      `"${rival}" and "2027 Team" could each be the team. Say which with --column team=HEADING`,
     );
+});
+
+test("a year's role is the role", async () => {
+  expect((await read('player,team_2027,role_2027\nMeg Stone,Stars,Bowler')).rows).toMatchObject([{ role: 'bowl' }]);
 });
 
 test("an auction's (RTM) is no part of a name", async () => {

@@ -26,6 +26,7 @@ const HEADINGS = {
   role: [
     '(playing|player|primary|main)?roles?',
     'special(i?ty|ism|i[sz]ation)|(primary)?skills?(et)?|designation|discipline',
+    '(ipl)?role20\\d\\d|20\\d\\d(playing)?role',
     'position|(player)?type',
     '(player)?(category|class)',
   ],

@@ -29,7 +29,7 @@ const HEADINGS = {
   stumpings: ['stump(ings?|ed)|st'],
   runOuts: ['(direct)?runouts?(direct)?|directro|ro'],
   runOutAssists: ['(indirect|assisted)(runouts?|ro)|runouts?(indirect|assists?|assisted)'],
-  howOut: ['howout|dismissal(info|text|type|kind)?|outdesc|modeofdismissal'],
+  howOut: ['howout|dismissal(info|text|type|kind)?|out(desc|method|string)|modeofdismissal'],
   fielder: ['fielders?(name)?'],
   bowler: ['bowler(name)?'],
 };

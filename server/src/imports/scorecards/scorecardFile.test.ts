@@ -39,3 +39,13 @@ test.each([
 ])('faulty scorecard %# is refused with its cause', async (content, message) => {
   await expect(read(content)).rejects.toThrow(message);
 });
+
+test.for(['Out Method', 'out_string'])('a dismissal headed %s credits its fielder', async (heading) => {
+  const { lines } = (await read(`Name,${heading},Runs\nAsha Rao,c Stone b Quill,9`))[12];
+  expect(lines).toMatchObject([{ name: 'Asha Rao' }, { name: 'Stone', catches: 1 }]);
+});
+
+test("a season's lines with nothing to part its matches are refused with what to add", async () => {
+  const rows = Array.from({ length: 201 }, (_, index) => `Player ${index},5`);
+  await expect(read(['Player,Runs', ...rows].join('\n'), 'batting.csv')).rejects.toThrow('add a "Match" column');
+});

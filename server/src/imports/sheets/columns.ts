@@ -83,6 +83,10 @@ export function headingTest<Column extends string>(layout: Layout<Column>, choic
   return (cell: string) => fits(keyOf(withoutNote(cell)), spelling);
 }
 
+/** The headings that could each be a column's. */
+export const candidatesAmong = (headings: Heading[], spellings: string[]) =>
+  headings.filter(({ readings }) => readings.some((reading) => fits(reading, spellings.join('|'))));
+
 export function placeColumns<Column extends string>(
   headings: Heading[],
   layout: Layout<Column>,

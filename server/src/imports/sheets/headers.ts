@@ -1,5 +1,6 @@
 import { listOf } from '@fcl/core/text/phrases';
 import {
+  candidatesAmong,
   type ColumnChoices,
   type Heading,
   headingOf,
@@ -61,9 +62,15 @@ export async function readHeaders<Column extends string>(
       .flatMap(({ text }) => text || [])
       .join(', ')
       .slice(0, 200)}`;
+  const needed = neededColumn(layout, best);
+  const rivals = needed ? candidatesAmong(best.headings, layout.headings[needed]) : [];
+  if (rivals.length > 1)
+    throw new Error(
+      `In ${path}, ${listOf(rivals.map(({ text }) => `"${text}"`))} could each be the ${needed}. Say which with --column ${needed}=HEADING.`,
+    );
   if (best.missing.length > 0)
     throw new MissingColumns(
-      `${path} has no column for ${listOf(best.missing)}. ${textOf(best)}\nTo name a column, add an option such as --column ${neededColumn(layout, best)}=HEADING.`,
+      `${path} has no column for ${listOf(best.missing)}. ${textOf(best)}\nTo name a column, add an option such as --column ${needed}=HEADING.`,
     );
   requireFewRows(path, best.grid);
 
