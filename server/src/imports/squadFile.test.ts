@@ -114,7 +114,9 @@ test("a year's team is the team, but beside a country or another year's the impo
 });
 
 test("a year's role is the role", async () => {
-  expect((await read('player,team_2027,role_2027\nMeg Stone,Stars,Bowler')).rows).toMatchObject([{ role: 'bowl' }]);
+  expect((await read('player,team_2027,role_2027\nMeg Stone,Stars,Bowler')).rows).toMatchObject([
+    { role: 'bowl' },
+  ]);
 });
 
 test("an auction's (RTM) is no part of a name", async () => {
@@ -189,4 +191,56 @@ test('columns that may or may not be teams are read on the operator’s word', a
     { row: 3, name: 'Lark', team: 'Welsh Fire' },
     { row: 2, name: 'Stone', team: 'London Spirit' },
   ]);
+});
+
+const HAWKS = ['Zoë Rao (wk)', 'Ida Lark', 'Tara Quill'];
+const KIWIS = ['Meg Stone', 'Ela Novak'];
+const listed = (names, ...team) => [
+  ['Player', ...team.map(() => 'Team')],
+  ...names.map((name) => [name, ...team]),
+];
+
+test.each([
+  ['named for it', { Hawks: listed(HAWKS), 'New Zealand': listed(KIWIS) }],
+  [
+    'that names it in a column',
+    { 'Group 1': listed(HAWKS, 'Hawks'), 'Group 2': listed(KIWIS, 'New Zealand') },
+  ],
+  [
+    'between a cover and the unsold',
+    {
+      Cover: [['Harbour Cup']],
+      Hawks: listed(HAWKS),
+      'New Zealand': listed(KIWIS),
+      Unsold: listed(['Ana Reed']),
+    },
+  ],
+])('a sheet for each team, %s, gives the same players', async (_, sheets) => {
+  const { rows, reading } = await read(workbook(sheets), 'squads.xlsx');
+  expect(rows).toMatchObject(SQUADS);
+  expect(reading).toContain('Read the teams in the sheets');
+});
+
+test.each([
+  ['men and women', { Men: listed(HAWKS, 'Hawks'), Women: listed(KIWIS, 'New Zealand') }],
+  ['two seasons', { Now: listed(HAWKS, 'Hawks'), Before: listed(KIWIS, 'Hawks') }],
+  ['views of one list', { Squads: listed(HAWKS, 'Hawks'), Owners: listed(HAWKS, 'Cover Drives') }],
+])('of sheets for %s, the first alone is read', async (_, sheets) => {
+  const { rows, notes } = await read(workbook(sheets), 'squads.xlsx');
+  expect(rows).toMatchObject(SQUADS.slice(0, 3));
+  expect(notes).toEqual([expect.stringContaining('and not')]);
+});
+
+test.each([
+  ['Batters', 'Bowlers'],
+  ['Sheet1', 'Sheet2'],
+  ['Set A', 'Set B'],
+])('sheets called %s and %s are not taken for teams', async (first, second) => {
+  const book = workbook({ [first]: listed(HAWKS), [second]: listed(KIWIS) });
+  await expect(read(book, 'squads.xlsx')).rejects.toThrow('has no column for the team');
+});
+
+test('a fault in one of several sheets is named with its sheet', async () => {
+  const book = workbook({ Hawks: listed(HAWKS), Stars: listed([...KIWIS, 'x'.repeat(200)]) });
+  await expect(read(book, 'squads.xlsx')).rejects.toThrow('sheet "Stars", row 4');
 });

@@ -5,7 +5,7 @@ import { lettersOf } from '@fcl/core/text/words';
 import { readRole } from '@fcl/core/tournament/roles';
 import { at } from '@fcl/server/errorMessages';
 import type { SheetRow } from './sheets/sheet';
-import { type Column, NAME_MARKS } from './squadLayout';
+import { type Column, NAME_MARKS, nameOf } from './squadLayout';
 import { originReader } from './squadOrigins';
 import { readSquadSheet, type SquadSheetOptions } from './squadSheet';
 import { readName, readRank, readSourceId, readTeam, readTeamCode } from './values';
@@ -30,7 +30,6 @@ const NO_TEAM = /^(|none|noteam|tb[acd]|freeagent|released|withdrawn|unassigned)
 const isUnsold = ({ all }: Row) => all.some((cell) => /^(un|not)[ -]?sold$/i.test(cell));
 const hasTeam = (row: Row) =>
   !NO_TEAM.test(lettersOf(row.cells.team || row.cells.teamCode)) && !isUnsold(row);
-const nameOf = ({ cells }: Row) => cells.name || `${cells.firstName} ${cells.lastName}`.trim();
 
 export async function readSquadFile(
   path: string,

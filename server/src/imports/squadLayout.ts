@@ -40,6 +40,9 @@ const HEADINGS = {
 };
 export type Column = keyof typeof HEADINGS;
 
+export const nameOf = ({ cells }: { cells: Record<Column, string> }) =>
+  cells.name || `${cells.firstName} ${cells.lastName}`.trim();
+
 export const LAYOUT: Layout<Column> = {
   headings: HEADINGS,
   missing: (has) => [

@@ -3,13 +3,14 @@ import { MissingColumns } from './sheets/headers';
 import { readSheet, type Sheet, type SheetOptions } from './sheets/sheet';
 import { type Column, LAYOUT } from './squadLayout';
 import { readTeamColumns } from './teamColumns';
+import { readTeamSheets } from './teamSheets';
 
 export interface SquadSheetOptions extends SheetOptions {
   /** The operator's word that each team has a column. */
   teamColumns?: boolean;
 }
 
-/** A list with a row for each player or, failing that, one that plainly has a column for each team. */
+/** A list with a row for each player or, failing that, one that plainly has a sheet or a column for each team. */
 export async function readSquadSheet(
   path: string,
   { column = {}, teamColumns }: SquadSheetOptions,
@@ -20,9 +21,13 @@ export async function readSquadSheet(
     throw new Error(`${path} has no row of team names with a column of different players under each.`);
   }
   try {
-    return await readSheet(path, LAYOUT, { column });
+    const sheet = await readSheet(path, LAYOUT, { column });
+    return (sheet.hasUnreadSheets && (await readTeamSheets(path, { column }))) || sheet;
   } catch (error) {
-    if (!(error instanceof MissingColumns) || Object.keys(column).length > 0) throw error;
+    if (!(error instanceof MissingColumns)) throw error;
+    const sheets = await readTeamSheets(path, { column });
+    if (sheets) return sheets;
+    if (Object.keys(column).length > 0) throw error;
     const found = await findTeamColumns(path);
     if (found?.isSure) return found.sheet;
     if (found) error.message += '\nIf each column is a team, with its name at the top, add --team-columns.';

@@ -31,6 +31,8 @@ const LIKE_A_TEAM = /^\S+$|^team |(s| xi| c\.?c\.?| united)$/i;
 
 const isHeading = headingTest(LAYOUT, NO_CHOICES);
 const isSection = (cell: string) => SECTION.test(lettersOf(cell));
+export const isOtherHeading = (text: string) =>
+  isHeading(text) || isSection(text) || NOT_A_TEAM.test(lettersOf(text));
 const isLikeTeam = (cell: string) => LIKE_A_TEAM.test(cell.replace(NAME_MARKS, ''));
 const shareOf = (cells: string[], test: (cell: string) => unknown) =>
   cells.filter(test).length / cells.length;
@@ -42,8 +44,6 @@ export function readTeamColumns(path: string, grid: Grid): { sheet: Sheet<Column
   if (!found) return null;
   const { header, blocks, isLabelled } = found;
   const teams = blocks.map(({ team }) => team);
-  const isOtherHeading = (team: string) =>
-    isHeading(team) || isSection(team) || NOT_A_TEAM.test(lettersOf(team));
   if (new Set(teams).size < Math.max(2, teams.length) || teams.some(isOtherHeading)) return null;
   requireFewRows(path, grid);
   requireWithinLimit('teams', teams.length);

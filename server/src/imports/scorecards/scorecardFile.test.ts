@@ -47,5 +47,7 @@ test.for(['Out Method', 'out_string'])('a dismissal headed %s credits its fielde
 
 test("a season's lines with nothing to part its matches are refused with what to add", async () => {
   const rows = Array.from({ length: 201 }, (_, index) => `Player ${index},5`);
-  await expect(read(['Player,Runs', ...rows].join('\n'), 'batting.csv')).rejects.toThrow('add a "Match" column');
+  await expect(read(['Player,Runs', ...rows].join('\n'), 'batting.csv')).rejects.toThrow(
+    'add a "Match" column',
+  );
 });

@@ -60,7 +60,10 @@ export async function readScorecardFile(path: string, options: ScorecardOptions 
   for (const [reference, { lines }] of cards) {
     if (lines.length === 0) cards.delete(reference);
     if (lines.length > MAX_LINES)
-      faults.add(path, `One match has more than the limit of ${MAX_LINES} lines. If these are several matches, add a "Match" column.`);
+      faults.add(
+        path,
+        `One match has more than the limit of ${MAX_LINES} lines. If these are several matches, add a "Match" column.`,
+      );
   }
   faults.throwIfAny();
   if (cards.size === 0) throw new Error(`${path} has no players under its header.`);

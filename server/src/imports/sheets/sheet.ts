@@ -13,6 +13,8 @@ export interface SheetOptions {
 export interface SheetRow<Column extends string> {
   /** As a spreadsheet numbers it. */
   number: number;
+  /** Set in a table that is drawn from several sheets. */
+  sheetName?: string;
   cells: Record<Column, string>;
   /** Every cell, read or not. */
   all: string[];
@@ -33,6 +35,7 @@ export interface Sheet<Column extends string> extends Table<Column> {
   /** Whatever stands above the header. */
   title: string;
   notes: string[];
+  hasUnreadSheets: boolean;
   /** Reads every row, then throws the faults of them all, each with its file and row. */
   mapRows<Result>(read: (row: SheetRow<Column>) => Result | null): Result[];
 }
@@ -58,9 +61,12 @@ export function sheetOf<Column extends string>(
     ...table,
     title: grid.rows.slice(0, start).flat().join(' '),
     notes: unread.length > 0 ? [`Read the sheet "${grid.sheetName}" and not ${listOf(unread)}.`] : [],
+    hasUnreadSheets: unread.length > 0,
     mapRows(read) {
       const faults = new Faults();
-      const results = table.rows.map((row) => faults.at(`${path}, row ${row.number}`, () => read(row)));
+      const placeOf = ({ sheetName, number }: SheetRow<Column>) =>
+        `${path}, ${sheetName ? `sheet "${sheetName}", ` : ''}row ${number}`;
+      const results = table.rows.map((row) => faults.at(placeOf(row), () => read(row)));
       faults.throwIfAny();
       return results.filter((result) => result !== null);
     },
