@@ -9,6 +9,7 @@ import { Text } from './Text';
 interface Props {
   player: Pick<Player, 'name' | 'role' | 'photoUrl'>;
   size?: number;
+  greyed?: boolean;
 }
 
 function initialsOf(name: string): string {
@@ -20,9 +21,9 @@ function initialsOf(name: string): string {
 }
 
 /** A player's photo over their initials, which show if there is none or it fails to load. */
-export function Avatar({ player: { name, role, photoUrl }, size = 40 }: Props) {
+export function Avatar({ player: { name, role, photoUrl }, size = 40, greyed }: Props) {
   return (
-    <View aria-hidden style={[styles.disc, discOf(size), fillOf(roleColor(role))]}>
+    <View aria-hidden style={[styles.disc, discOf(size), fillOf(roleColor(role)), greyed && styles.greyed]}>
       <Text variant="label" color={colors.plum} allowFontScaling={false} style={lettersOf(size)}>
         {initialsOf(name)}
       </Text>
@@ -44,4 +45,5 @@ const fillOf = styleFor((backgroundColor: string) => ({ backgroundColor }));
 const lettersOf = styleFor((size: number) => ({ fontSize: size * 0.36, lineHeight: size }));
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: 999, overflow: 'hidden' },
+  greyed: { opacity: 0.4 },
 });

@@ -55,19 +55,15 @@ export const PoolRow = memo(function PoolRow({
         onPress={() => openSheet({ name: 'player', playerId: id })}
         style={styles.player}
       >
-        <View style={!!barredBy && styles.greyed}>
-          <Avatar player={player} size={34} />
-        </View>
+        <Avatar player={player} size={34} greyed={!!barredBy} />
         <View style={styles.lines}>
-          <View style={styles.line}>
-            <View style={styles.name}>
+          <View style={styles.nameLine}>
               <Line variant="label" tone={barredBy ? 'muted' : undefined} style={!!barredBy && styles.plain}>
                 {name}
               </Line>
               <OverseasMark origin={player.origin} />
-            </View>
             {price !== undefined && !barredBy && (
-              <Line variant="label" tone="accent" figures style={styles.figure}>{`~${price}`}</Line>
+              <Line variant="label" tone="accent" figures style={styles.price}>{`~${price}`}</Line>
             )}
           </View>
           {barredBy ? (
@@ -121,9 +117,9 @@ const styles = StyleSheet.create({
   player: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   lines: { flex: 1 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
-  name: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  greyed: { opacity: 0.4 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   plain: { fontFamily: fonts.regular },
   star: { alignItems: 'center' },
   figure: { flexShrink: 0 },
+  price: { flexShrink: 0, marginLeft: 'auto' },
 });
