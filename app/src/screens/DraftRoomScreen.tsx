@@ -15,6 +15,8 @@ import { createDraftStore } from '@/stores/draft';
 import { useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
+const QUICK_JOIN_MS = 500;
+
 export function DraftRoomScreen({ route, navigation }: ScreenProps<'DraftRoom'>) {
   const { draftId } = route.params;
   const store = useMemo(() => createDraftStore(draftId), [draftId]);
@@ -25,9 +27,13 @@ export function DraftRoomScreen({ route, navigation }: ScreenProps<'DraftRoom'>)
   useRoomConnection(draftId, store);
   useLeaveIfDiscarded(draftId);
 
-  // The room brings a slimmer header of its own, which leaves more of a small phone to the pool.
   const isOpen = hasState && !shutOutReason && room.data !== undefined && pool.data !== undefined;
-  useLayoutEffect(() => navigation.setOptions({ headerShown: !isOpen }), [navigation, isOpen]);
+  // The room brings a slimmer header of its own, so the stack's is only for someone who is kept waiting.
+  useLayoutEffect(() => {
+    if (isOpen) return navigation.setOptions({ headerShown: false });
+    const timer = setTimeout(() => navigation.setOptions({ headerShown: true }), QUICK_JOIN_MS);
+    return () => clearTimeout(timer);
+  }, [navigation, isOpen]);
 
   if (isOpen) return <Room key={draftId} info={room.data} players={pool.data} store={store} />;
   return (

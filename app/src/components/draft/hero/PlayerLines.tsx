@@ -1,3 +1,4 @@
+import { Deferred } from '@/components/Deferred';
 import { useMyBars } from '@/components/draft/houseRules';
 import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
@@ -37,7 +38,6 @@ export const PlayerLines = memo(function PlayerLines({
 }) {
   const { enabledCategories } = useRules();
   const letters = (useColumnWidth() - MARGINS) / LETTER_WIDTH;
-  const gain = useGain(player);
   if (!useHasSpaceFor('playerLines')) return null;
   return (
     <View accessible>
@@ -50,12 +50,22 @@ export const PlayerLines = memo(function PlayerLines({
             )
           : BLANK}
       </Line>
-      <Line variant="caption" tone={gain.isLift ? 'good' : 'muted'}>
-        {gain.text}
-      </Line>
+      {/* It projects every squad twice, which the price and the buttons should not wait for. */}
+      <Deferred meanwhile={<Line variant="caption">{BLANK}</Line>}>
+        <Gain player={player} />
+      </Deferred>
     </View>
   );
 });
+
+function Gain({ player }: { player?: PoolPlayer }) {
+  const { text, isLift } = useGain(player);
+  return (
+    <Line variant="caption" tone={isLift ? 'good' : 'muted'}>
+      {text}
+    </Line>
+  );
+}
 
 function useGain(player: PoolPlayer | undefined): { text: string; isLift?: boolean } {
   const { pool, myTeamId, teamOrYou } = useRoom();

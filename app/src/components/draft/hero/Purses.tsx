@@ -52,7 +52,13 @@ export const Purses = memo(function Purses() {
   );
 });
 
-function TeamPurse({ team, tag, hasWord }: { team: DraftTeam; tag: string; hasWord: boolean }) {
+interface PurseProps {
+  team: DraftTeam;
+  tag: string;
+  hasWord: boolean;
+}
+
+const TeamPurse = memo(function TeamPurse({ team, tag, hasWord }: PurseProps) {
   const { teamName } = useRoom();
   const standing = useDraft(({ state }) => standingOf(team, state.lot));
   const { word, spoken, budgetColor } = STANDINGS[standing];
@@ -78,7 +84,7 @@ function TeamPurse({ team, tag, hasWord }: { team: DraftTeam; tag: string; hasWo
       </Line>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   purses: { gap: 1, marginHorizontal: 1 - space.md },
