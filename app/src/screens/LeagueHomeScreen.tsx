@@ -1,4 +1,5 @@
 import { Button } from '@/components/Button';
+import { Deferred } from '@/components/Deferred';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
@@ -13,7 +14,6 @@ import { useLayoutEffect } from 'react';
 export function LeagueHomeScreen({ navigation, route }: ScreenProps<'LeagueHome'>) {
   const { leagueId } = route.params;
   const { data: league, error } = useServerData(leagueQuery(leagueId));
-  useLeagueUpdates(leagueId);
   useLeaguePreload(league);
   const isGone = error?.kind === 'refused';
   const title = league?.name ?? 'League';
@@ -26,7 +26,23 @@ export function LeagueHomeScreen({ navigation, route }: ScreenProps<'LeagueHome'
     navigation.setOptions({ title, headerRight: isGone ? undefined : settingsButton });
   }, [navigation, leagueId, title, isGone]);
 
-  if (!isGone) return <LeagueTabs leagueId={leagueId} />;
+  return (
+    <>
+      {isGone ? <NotAMember onLeave={navigation.popToTop} /> : <LeagueTabs leagueId={leagueId} />}
+      {/* Opening a socket can wait for the first tab to be painted. */}
+      <Deferred>
+        <Updates leagueId={leagueId} />
+      </Deferred>
+    </>
+  );
+}
+
+function Updates({ leagueId }: { leagueId: string }) {
+  useLeagueUpdates(leagueId);
+  return null;
+}
+
+function NotAMember({ onLeave }: { onLeave: () => void }) {
   return (
     <Screen surface="dark">
       <EmptyState
@@ -34,7 +50,7 @@ export function LeagueHomeScreen({ navigation, route }: ScreenProps<'LeagueHome'
         title="You are not in this league"
         hint="It may have been deleted. To join a league, ask its commissioner for the invite code."
       >
-        <Button label="Back to Home" onPress={navigation.popToTop} />
+        <Button label="Back to Home" onPress={onLeave} />
       </EmptyState>
     </Screen>
   );
