@@ -3,7 +3,7 @@ import { setUpDraft } from '@fcl/server/testing/drafts';
 import { dock, hero, openLotAsHolder, passAll, roomPath, test } from './room';
 import { capture } from '../support/capture';
 import { expect, test as testOnRunningClock } from '../support/journey';
-import { button, tap } from '../support/page';
+import { backLink, button, tap } from '../support/page';
 
 /** Reads the server's clock before and after the screen's, so that a slow reading counts against nobody. */
 async function secondsOff(page, server, draft) {
@@ -91,5 +91,6 @@ test('a stranger is kept out of the room and told so', async ({ server, open }) 
   const page = await open(await server.addUser(), roomPath(draft));
   await expect(page.getByRole('alert')).toContainText(/draft/i);
   await expect(hero(page)).toBeHidden();
+  await expect(backLink(page)).toBeVisible();
   await capture(page, 'draft-stranger');
 });

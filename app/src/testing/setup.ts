@@ -27,8 +27,4 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => undefined),
 }));
 // FlashList draws only what it has measured, and its own jest set-up names an export that 2.0 lacks.
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: class extends jest.requireActual('react-native').FlatList {
-    getAbsoluteLastScrollOffset = () => 0;
-  },
-}));
+jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
