@@ -48,6 +48,9 @@ for (const [phone, leave] of Object.entries(KEYBOARDS)) {
       [915, 350, 150],
     ]) {
       await page.setViewportSize({ width, height });
+      // A busy page would hear of the turn and the keyboard as one resize, which no hand can do.
+      await page.waitForFunction((turned) => innerWidth === turned, width);
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       await leave(page, height);
       await expect(hero(page)).toBeVisible();
       await search.focus();

@@ -40,7 +40,11 @@ export function RootStack() {
         component={LeagueSettingsSectionScreen}
         options={{ title: 'League Settings' }}
       />
-      <Stack.Screen name="DraftRoom" component={DraftRoomScreen} options={{ title: 'Draft Room', headerShown: false }} />
+      <Stack.Screen
+        name="DraftRoom"
+        component={DraftRoomScreen}
+        options={{ title: 'Draft Room', headerShown: false }}
+      />
       <Stack.Screen name="DraftRecap" component={DraftRecapScreen} options={{ title: 'Draft Recap' }} />
       <Stack.Screen name="MockDraft" component={MockDraftScreen} options={{ title: 'Mock Draft' }} />
       <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} options={{ title: 'Player' }} />

@@ -58,10 +58,10 @@ export const PoolRow = memo(function PoolRow({
         <Avatar player={player} size={34} greyed={!!barredBy} />
         <View style={styles.lines}>
           <View style={styles.nameLine}>
-              <Line variant="label" tone={barredBy ? 'muted' : undefined} style={!!barredBy && styles.plain}>
-                {name}
-              </Line>
-              <OverseasMark origin={player.origin} />
+            <Line variant="label" tone={barredBy ? 'muted' : undefined} style={!!barredBy && styles.plain}>
+              {name}
+            </Line>
+            <OverseasMark origin={player.origin} />
             {price !== undefined && !barredBy && (
               <Line variant="label" tone="accent" figures style={styles.price}>{`~${price}`}</Line>
             )}
