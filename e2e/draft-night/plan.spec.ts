@@ -1,4 +1,4 @@
-import { getInstructions } from '@fcl/core/protocol/draftRoom';
+import { getInstructions, putInstructions } from '@fcl/core/protocol/draftRoom';
 import { setUpDraft, setUpLobby } from '@fcl/server/testing/drafts';
 import { inspect } from '../accessibility/tour';
 import { passAll, roomPath, showPanel, test } from '../draft/room';
@@ -65,6 +65,30 @@ test('a plan is pasted, priced and reordered on one screen', async ({ server, op
     await expect.poll(savedNames).toEqual(['Hardik Pandya', 'Jasprit Bumrah', 'MS Dhoni']);
     await expect(queue).not.toContainText('Virat Kohli');
   });
+});
+
+test('a slow save from a phone does not undo a limit lowered meanwhile on a laptop', async ({
+  server,
+  open,
+}) => {
+  const draft = await setUpLobby(server, AUCTION);
+  const [first, second] = draft.pool.players;
+  const ceilings = [{ playerId: first.id, amount: 300 }];
+  const plan = { queue: [first.id, second.id], ceilings, matchLimits: [] };
+  const save = (body) => draft.manager(2).call(putInstructions, { params: draft.params, body });
+  await save(plan);
+  const phone = await open(draft.manager(2), roomPath(draft));
+  const queue = await showPanel(phone, 'Queue');
+  await phone.route('**/instructions', async (route) => {
+    if (route.request().method() === 'PUT')
+      await save({ ...plan, ceilings: [{ playerId: first.id, amount: 40 }] });
+    await route.continue();
+  });
+  await tap(queue, `Remove ${second.name} from your plan`);
+  await expect
+    .poll(() => draft.manager(2).call(getInstructions, { params: draft.params }))
+    .toMatchObject({ queue: [first.id], ceilings: [{ amount: 40 }] });
+  await expect(box(queue, `${first.name}: bid up to`)).toHaveValue('40');
 });
 
 test('the pool forgives a search, finds the sold and explains its figures', async ({ server, open }) => {

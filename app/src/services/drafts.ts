@@ -3,7 +3,7 @@ import { serverQuery } from '@/api/queries';
 import { saveFile } from '@/api/saveFile';
 import type { EmptySeats } from '@fcl/core/league/startRefusal';
 import { getDraftCalendar } from '@fcl/core/protocol/calendar';
-import type { Instructions } from '@fcl/core/protocol/draftInstructions';
+import type { InstructionsEdit } from '@fcl/core/protocol/draftInstructions';
 import { getDraftResults } from '@fcl/core/protocol/draftResults';
 import * as drafts from '@fcl/core/protocol/draftRoom';
 import { MINUTE } from '@fcl/core/time';
@@ -24,7 +24,7 @@ export const draftPoolQuery = (draftId: string) => ({
 export const instructionsQuery = (draftId: string) =>
   serverQuery(drafts.getInstructions, { params: { draftId } });
 
-export const saveInstructions = (draftId: string, body: Instructions) =>
+export const saveInstructions = (draftId: string, body: InstructionsEdit) =>
   call(drafts.putInstructions, { params: { draftId }, body });
 
 export const startDraft = (draftId: string, emptySeats: EmptySeats, isCalled?: boolean) =>

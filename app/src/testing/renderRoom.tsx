@@ -51,7 +51,7 @@ export async function renderRoom(rules = {}) {
     state: NEW_DRAFT,
     seq: 0,
     instructions: NO_INSTRUCTIONS,
-    save: jest.fn(async (instructions) => (server.instructions = instructions)),
+    save: jest.fn(async ({ seen: _, ...instructions }) => (server.instructions = instructions)),
     /** Makes a move without telling the app, and gives its events. */
     apply(teamId, command) {
       const move = {

@@ -27,6 +27,15 @@ export const instructionsSchema = z.object({
 });
 export type Instructions = z.infer<typeof instructionsSchema>;
 
+export const instructionsEditSchema = instructionsSchema.extend({
+  seen: instructionsSchema
+    .optional()
+    .describe(
+      'What was edited. If given, only the differences from it are saved, and changes made meanwhile stay',
+    ),
+});
+export type InstructionsEdit = z.infer<typeof instructionsEditSchema>;
+
 /** As the server keeps them: each ceiling has the time that it was set, which settles ties. */
 export const storedInstructionsSchema = instructionsSchema.extend({
   ceilings: z.array(ceilingSchema.extend({ setAt: instant })),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { poolPlayerSchema, realTeamSchema, tournamentSchema } from './cricket';
 import { draftEventSchema } from './draftEvents';
-import { instructionsSchema } from './draftInstructions';
+import { instructionsEditSchema, instructionsSchema } from './draftInstructions';
 import { draftStateSchema } from './draftState';
 import { endpoint } from './endpoint';
 import { done, id, instant, refusalSchema } from './fields';
@@ -103,6 +103,6 @@ export const putInstructions = endpoint({
   summary: 'Replace my private queue and limits',
   access: 'user',
   params: draftParams,
-  body: instructionsSchema,
+  body: instructionsEditSchema,
   response: instructionsSchema,
 });

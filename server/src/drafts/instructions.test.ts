@@ -33,6 +33,25 @@ test('a ceiling set during the lot bids the least needed, and a match limit then
   expect(draft.state().picks).toMatchObject([{ teamId: draft.teamId(3), price: 91, viaRtm: true }]);
 });
 
+test('a save that was slow to arrive does not bring back a limit that has been passed on', async ({
+  server,
+}) => {
+  const draft = await setUpLot(server);
+  const seen = await instruct(draft, 2, { ceilings: [{ playerId: draft.player.id, amount: 200 }] });
+  await draft.act(2, { type: 'pass' });
+  const queue = [draft.pool.players[1].id];
+  expect(await instruct(draft, 2, { ...seen, queue, seen })).toMatchObject({ queue, ceilings: [] });
+});
+
+test('two saves that would together pass the most players are not merged', async ({ server }) => {
+  const draft = await setUpLot(server);
+  await instruct(draft, 2, { queue: [draft.player.id] });
+  const queue = Array.from({ length: 300 }, (_, index) => `player${index}`);
+  await expect(instruct(draft, 2, { queue, seen: NO_INSTRUCTIONS })).rejects.toMatchObject({
+    code: 'planTooLong',
+  });
+});
+
 test('no message or response to anyone else, the commissioner included, changes with an instruction', async ({
   server,
 }) => {

@@ -8,6 +8,7 @@ import { useRoom } from './roomContext';
 export type InstructionsChange = (current: Instructions) => Partial<Instructions>;
 
 interface Save {
+  seen: Instructions;
   changed: Instructions;
   /** What the server is known to hold, shared by saves that overlap. */
   saved: { current: Instructions };
@@ -29,8 +30,8 @@ export function useChangeInstructions(): (change: InstructionsChange) => void {
   const { mutate } = useMutation({
     mutationKey: queryKey,
     scope: { id },
-    async mutationFn({ changed, saved }: Save) {
-      saved.current = await saveInstructions(id, changed);
+    async mutationFn({ seen, changed, saved }: Save) {
+      saved.current = await saveInstructions(id, { ...changed, seen });
     },
     onError: ({ message }) => refuse(`That was not saved. ${message}`),
     onSettled(_result, _error, { saved }) {
@@ -53,7 +54,7 @@ export function useChangeInstructions(): (change: InstructionsChange) => void {
       const earlier = queryClient
         .getMutationCache()
         .find<void, Error, Save>({ mutationKey: queryKey, status: 'pending' });
-      mutate({ changed, saved: earlier?.state.variables?.saved ?? { current } });
+      mutate({ seen: current, changed, saved: earlier?.state.variables?.saved ?? { current } });
     },
     [queryClient, queryKey, mutate, refuse, playsFor],
   );
