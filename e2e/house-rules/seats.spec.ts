@@ -59,6 +59,8 @@ test('the commissioner bids for a team in their care, until its friend arrives m
   await expect(dock(page)).toContainText('Nana XI passed.');
   await tap(page, 'Bid 21 for Nana XI');
   await expect(await showPanel(rival, 'History')).toContainText('The commissioner bid 21 for Nana XI.');
+  await expect(await showPanel(page, 'Queue')).toContainText('of Nana XI are private to its manager');
+  await showPanel(page, 'Pool');
   await select(dock(page), 'My team');
   await expect(button(dock(page), 'Stay in…')).toBeEnabled();
   await capture(page, 'care-own-team');

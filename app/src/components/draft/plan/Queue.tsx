@@ -15,7 +15,7 @@ import { PlanTools, PlanTotal } from './PlanTools';
 
 /** The private queue, then any other player with a limit. Drafted players stay stored, in case of a revert. */
 export function Queue() {
-  const { pool, openSheet, showPanel } = useRoom();
+  const { pool, playsFor, teamName, openSheet, showPanel } = useRoom();
   const instructions = useInstructions();
   const change = useChangeInstructions();
   const verb = useIsAuction() ? 'nominated' : 'picked';
@@ -31,6 +31,13 @@ export function Queue() {
   const limitedIds = [...instructions.ceilings, ...instructions.matchLimits].map(({ playerId }) => playerId);
   const otherIds = [...new Set(limitedIds)].filter((id) => isAvailable(id) && !queuedIds.includes(id));
 
+  if (playsFor) {
+    return (
+      <Text variant="detail" center style={styles.note}>
+        {`The queue and limits of ${teamName(playsFor)} are private to its manager. Switch to your team for yours.`}
+      </Text>
+    );
+  }
   if (queuedIds.length + otherIds.length === 0) {
     return (
       <ScrollView>
