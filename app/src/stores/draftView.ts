@@ -17,6 +17,7 @@ export type SheetChoice =
         | 'pastePlan'
         | 'pasteDraft'
         | 'record'
+        | 'spending'
         | 'start'
         | 'tools'
         | 'clocks';

@@ -16,28 +16,38 @@ import { maximumBid, teamOnClock } from '@fcl/core/draft/teams';
 import type { RoomTeam } from '@fcl/core/protocol/draftRoom';
 import { countOf } from '@fcl/core/text/phrases';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Spending } from './Spending';
 
 export function Teams() {
-  const { teams, teamCount, myTeamId, openSheet } = useRoom();
+  const { teams, teamCount, myTeamId, playsFor, openSheet } = useRoom();
   const isWide = useIsWide();
+  const isAuction = useIsAuction();
   const hasPicks = usePicks().length > 0;
   const emptySeats = teamCount - teams.length;
   return (
     <ScrollView contentContainerStyle={styles.list}>
-      {hasPicks && !isWide && (
-        <Button
-          compact
-          kind="secondary"
-          icon="stats-chart-outline"
-          label="My squad and projected ranks"
-          onPress={() => openSheet({ name: 'team', teamId: myTeamId })}
-        />
+      {hasPicks && (
+        <Row>
+          {!isWide && (
+            <Button
+              compact
+              grow
+              kind="secondary"
+              label={playsFor ? 'Its squad' : 'My squad'}
+              onPress={() => openSheet({ name: 'team', teamId: myTeamId })}
+            />
+          )}
+          <Button
+            compact
+            grow
+            kind="secondary"
+            label={isAuction ? 'Spend by role' : 'Picks by role'}
+            onPress={() => openSheet({ name: 'spending' })}
+          />
+        </Row>
       )}
       {teams.map((team, index) => (
         <TeamCard key={team.id} slot={index + 1} {...team} />
       ))}
-      {hasPicks && <Spending />}
       {emptySeats > 0 && (
         <Text variant="detail" center>
           {countOf(emptySeats, 'seat is', 'seats are')} still empty.

@@ -15,6 +15,7 @@ import { MenuSheet } from './MenuSheet';
 import { PlayerSheet } from './PlayerSheet';
 import { RewindSheet } from './RewindSheet';
 import { RoomSheet } from './RoomSheet';
+import { SpendingSheet } from './SpendingSheet';
 import { StartSheet } from './StartSheet';
 import { StayInSheet } from './StayInSheet';
 import { ToolsSheet } from './ToolsSheet';
@@ -26,6 +27,7 @@ const PLAIN_SHEETS = {
   pastePlan: PastePlanSheet,
   pasteDraft: PasteDraftSheet,
   record: RecordSheet,
+  spending: SpendingSheet,
   start: StartSheet,
   tools: ToolsSheet,
   clocks: ClocksSheet,
