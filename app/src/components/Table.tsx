@@ -8,7 +8,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Card } from './Card';
 import { Column } from './Layout';
 import { PinnedHeading } from './Pinned';
-import { Tappable } from './Tappable';
+import { type CellContent, TableCell } from './TableCell';
 import { Text } from './Text';
 
 export interface TableColumn {
@@ -18,17 +18,10 @@ export interface TableColumn {
   width?: number;
 }
 
-interface TableCell {
-  text: string | number;
-  /** A smaller second line. */
-  note?: string;
-  onPress?: () => void;
-}
-
 interface TableRow {
   key: string;
-  name: TableCell;
-  cells: TableCell[];
+  name: CellContent;
+  cells: CellContent[];
   /** The user's own row. */
   highlighted?: boolean;
 }
@@ -105,7 +98,7 @@ export function Table({ nameLabel, columns, rows }: Props) {
           <View style={styles.names}>
             {rows.map((row, line) => (
               <View key={row.key} style={[lineLook(row), styles.nameLine]}>
-                <Cell cell={{ ...row.name, text: names[line] ?? '' }} />
+                <TableCell cell={{ ...row.name, text: names[line] ?? '' }} />
               </View>
             ))}
           </View>
@@ -124,7 +117,7 @@ export function Table({ nameLabel, columns, rows }: Props) {
               {rows.map((row) => (
                 <View key={row.key} style={[lineLook(row), styles.figureLine]}>
                   {columns.map(({ label, spoken = label }, index) => (
-                    <Cell
+                    <TableCell
                       key={index}
                       cell={row.cells[index] ?? { text: '' }}
                       width={widths[index]}
@@ -138,37 +131,6 @@ export function Table({ nameLabel, columns, rows }: Props) {
         </Card>
       </PinnedHeading>
     </Column>
-  );
-}
-
-function Cell({
-  cell: { text, note, onPress },
-  width,
-  subject,
-}: {
-  cell: TableCell;
-  width?: number;
-  subject?: string;
-}) {
-  const Box = onPress ? Tappable : View;
-  const isFigure = width !== undefined;
-  return (
-    <Box
-      accessible
-      role={onPress ? 'button' : 'group'}
-      aria-label={subject && [`${subject}: ${text}`, note].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={isFigure ? { width } : styles.name}
-    >
-      <Text variant="label" figures={isFigure} numberOfLines={note ? 1 : 2} style={isFigure && styles.right}>
-        {text}
-      </Text>
-      {note ? (
-        <Text variant="caption" figures={isFigure} numberOfLines={1} style={isFigure && styles.right}>
-          {note}
-        </Text>
-      ) : null}
-    </Box>
   );
 }
 
@@ -190,6 +152,5 @@ const styles = StyleSheet.create({
   mine: { borderBottomWidth: 1, borderColor: colors.gold },
   nameLine: { paddingLeft: space.md },
   figureLine: { paddingRight: space.md },
-  name: { flex: 1 },
   right: { textAlign: 'right' },
 });
