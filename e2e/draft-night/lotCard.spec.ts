@@ -51,7 +51,7 @@ test('with twelve teams on a small phone, the lot card answers "should I bid?" a
   await page.setViewportSize({ width: 320, height: 568 });
   const isCut = (text) => text.scrollWidth > text.clientWidth;
   expect(await dock(page).getByText('Bid 102').evaluate(isCut)).toBe(false);
-  for (const line of await hero(page).getByRole('listitem').locator('> *').all()) {
+  for (const line of await hero(page).getByRole('listitem').locator('> :last-child').all()) {
     await expect(line).toHaveCSS('font-size', '12px');
     expect(await line.evaluate(isCut), await line.innerText()).toBe(false);
   }

@@ -153,6 +153,7 @@ test('the rest of a draft is finished at once, and one sale is then corrected fr
   await tap(page, 'Finish the draft now');
   await tap(page, 'Finish');
   await sees(page, 'Draft complete');
+  await expect(hero(page).getByRole('list')).not.toContainText('full');
 
   await tap(await showPanel(page, 'Board'), new RegExp(`^${star.name}`));
   await select(sheet(page), 'Silly Points');

@@ -4,7 +4,7 @@ import { Row } from '@/components/Layout';
 import { useDraft } from '@/stores/draft';
 import { colors, space } from '@/theme/tokens';
 import { mostFor } from '@fcl/core/draft/eligibility';
-import type { DraftTeam, Lot } from '@fcl/core/protocol/draftState';
+import type { DraftState, DraftTeam } from '@fcl/core/protocol/draftState';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHasSpaceFor } from './heroSpace';
@@ -22,7 +22,9 @@ const STANDINGS = {
   full: { word: 'full', spoken: ', roster full', budgetColor: colors.paleMauve },
 };
 
-function standingOf(team: DraftTeam, lot: Lot | null): keyof typeof STANDINGS {
+function standingOf(team: DraftTeam, { status, lot }: DraftState): keyof typeof STANDINGS {
+  // Once every roster is full, marking each says nothing.
+  if (status === 'done') return 'in';
   if (team.openSpots === 0) return 'full';
   if (!lot) return 'in';
   if (lot.highBid.teamId === team.id) return 'leads';
@@ -60,7 +62,7 @@ interface PurseProps {
 
 const TeamPurse = memo(function TeamPurse({ team, tag, hasWord }: PurseProps) {
   const { teamName } = useRoom();
-  const standing = useDraft(({ state }) => standingOf(team, state.lot));
+  const standing = useDraft(({ state }) => standingOf(team, state));
   const { word, spoken, budgetColor } = STANDINGS[standing];
   const [isIn, leads] = [standing === 'in', standing === 'leads'];
   const color = leads ? colors.plum : isIn ? colors.white : colors.paleMauve;
