@@ -5,7 +5,6 @@ import { TextField } from '@/components/TextField';
 import { useForm } from '@/hooks/useForm';
 import { previewInvite } from '@/services/leagues';
 import { space, typeScale } from '@/theme/tokens';
-import { INVITE_CODE_LENGTH } from '@fcl/core/protocol/inviteCode';
 import * as api from '@fcl/core/protocol/leagues';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
@@ -35,7 +34,7 @@ export function InviteCodeForm({ linkedCode, onFound }: Props) {
   return (
     <Card style={styles.card}>
       <Text variant="hero">Got an invite?</Text>
-      <Text>Enter the {INVITE_CODE_LENGTH} characters that your commissioner sent you.</Text>
+      <Text>Enter the code, or paste the link, that your commissioner sent you.</Text>
       <TextField
         {...form.text('code')}
         label="Invite code"
