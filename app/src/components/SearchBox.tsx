@@ -1,5 +1,6 @@
 import { Surface } from '@/theme/surface';
 import { space, TOUCH_TARGET } from '@/theme/tokens';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -29,18 +30,28 @@ export function SearchBox({ label, value, onChange, onFocus, grow }: Props) {
           enterKeyHint="search"
           style={styles.input}
         />
-        <View style={styles.glass}>
-          <Icon name="search-outline" size={18} tone="muted" />
-        </View>
-        {value !== '' && (
-          <View style={styles.clear}>
-            <IconButton bare icon="close-outline" label="Clear search" onPress={() => onChange('')} />
-          </View>
-        )}
+        <Glass />
+        {value !== '' && <Clear onChange={onChange} />}
       </Row>
     </Surface>
   );
 }
+
+const Glass = memo(function Glass() {
+  return (
+    <View style={styles.glass}>
+      <Icon name="search-outline" size={18} tone="muted" />
+    </View>
+  );
+});
+
+const Clear = memo(function Clear({ onChange }: Pick<Props, 'onChange'>) {
+  return (
+    <View style={styles.clear}>
+      <IconButton bare icon="close-outline" label="Clear search" onPress={() => onChange('')} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, paddingLeft: 38, paddingRight: TOUCH_TARGET },

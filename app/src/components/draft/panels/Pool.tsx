@@ -7,6 +7,7 @@ import { ORIGIN_LABELS, ROLE_LABELS } from '@/format/cricket';
 import { dotted } from '@/format/dotted';
 import { CATEGORIES } from '@fcl/core/cricket/categories';
 import { searchIndexOf } from '@fcl/core/tournament/searchPlayers';
+import { useCallback } from 'react';
 import { PoolResults } from './PoolResults';
 
 export function Pool() {
@@ -30,6 +31,7 @@ export function Pool() {
 function Search() {
   const { pool, realTeams, filterPool } = useRoom();
   const value = useView(({ filter }) => filter.search);
+  const type = useCallback((search: string) => filterPool({ search }), [filterPool]);
   // While the keyboard comes up, so that the first letter does not wait for it.
   const buildIndex = () => void searchIndexOf(pool.players, realTeams);
   return (
@@ -38,7 +40,7 @@ function Search() {
       grow
       label="Search players"
       value={value}
-      onChange={(search) => filterPool({ search })}
+      onChange={type}
     />
   );
 }
