@@ -15,7 +15,6 @@ export function PointsByPeriod({ standings: { rows, periods } }: { standings: St
 
   return (
     <>
-      {' '}
       <PointsRace
         rows={rows}
         periodCount={(begun[0]?.index ?? 0) + 1}
