@@ -16,7 +16,7 @@ import { useDraftStore } from '@/stores/draft';
 import { isLargeJump } from '@fcl/core/draft/advice/isLargeJump';
 import { leastBid } from '@fcl/core/draft/raises';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { AmountField } from './AmountField';
 import { DockButton } from './DockButton';
@@ -55,6 +55,7 @@ export function AmountControls({ playerId, price, raises = [], labelFor, command
   const isLeastRefused = useRefusalOf(commandFor(least)) !== null;
   const subject = `${useTurn()} ${playerId}`;
   const typed = useView(({ typedAmount }) => (typedAmount?.subject === subject ? typedAmount.text : ''));
+  const type = useCallback((text: string) => room.typeAmount(subject, text), [room, subject]);
   const [doubted, setDoubted] = useState<number | null>(null);
   const amount = typed === '' ? least : typedWholeNumber(typed);
   const isAmount = amount >= 1;
@@ -63,7 +64,7 @@ export function AmountControls({ playerId, price, raises = [], labelFor, command
   async function commit(offered: number) {
     setDoubted(null);
     if (!(await send(commandFor(offered)))) return;
-    room.typeAmount(subject, '');
+    type('');
     Keyboard.dismiss();
     onAccepted?.();
   }
@@ -86,8 +87,8 @@ export function AmountControls({ playerId, price, raises = [], labelFor, command
         placeholder={price === 0 ? 'Price' : 'Other'}
         value={typed}
         isInvalid={!isAmount}
-        onChange={(text) => room.typeAmount(subject, text)}
-        onSubmit={offerAmount}
+        onChange={type}
+        onSubmit={typed === '' ? undefined : offerAmount}
       />
       {raises.slice(isNarrow ? 1 : 0).map((raise) => (
         <Raise

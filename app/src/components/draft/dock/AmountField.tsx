@@ -1,7 +1,7 @@
 import { MOST_FONT_SCALE } from '@/components/draft/Line';
 import { inputStyles } from '@/components/Field';
 import { colors } from '@/theme/tokens';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { DOCK_BUTTON_HEIGHT } from './DockButton';
 import { useHotkey } from './Hotkey';
@@ -12,10 +12,11 @@ interface Props {
   value: string;
   isInvalid: boolean;
   onChange: (text: string) => void;
-  onSubmit: () => void;
+  /** Absent while there is nothing to send. */
+  onSubmit?: () => void;
 }
 
-export function AmountField({ label, placeholder, value, isInvalid, onChange, onSubmit }: Props) {
+export const AmountField = memo(function AmountField({ label, placeholder, value, isInvalid, onChange, onSubmit }: Props) {
   const input = useRef<TextInput>(null);
   useHotkey('123456789', () => input.current?.focus());
   return (
@@ -30,11 +31,11 @@ export function AmountField({ label, placeholder, value, isInvalid, onChange, on
       maxFontSizeMultiplier={MOST_FONT_SCALE}
       value={value}
       onChangeText={onChange}
-      onSubmitEditing={() => value !== '' && onSubmit()}
+      onSubmitEditing={onSubmit}
       style={[inputStyles.box, inputStyles.text, styles.field, isInvalid && styles.invalid]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { width: 60, minHeight: DOCK_BUTTON_HEIGHT, paddingLeft: 0, paddingRight: 0, textAlign: 'center' },

@@ -14,6 +14,7 @@ import { leastBid, smallestRaise } from '@fcl/core/draft/raises';
 import { maximumBid } from '@fcl/core/draft/teams';
 import type { DraftRules, Lot } from '@fcl/core/protocol/draftState';
 import { countOf } from '@fcl/core/text/phrases';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AmountControls } from './AmountControls';
 import { CommandButton } from './DockButton';
@@ -66,17 +67,15 @@ export function BidActions() {
         commandFor={(amount) => ({ type: 'bid', turn, amount })}
         hotkey="B"
       >
-        <CommandButton
-          square
-          label="Pass"
-          hotkey="P"
-          command={{ type: 'pass', turn }}
-          disabled={lot.passedIds.includes(myTeamId)}
-        />
+        <PassButton turn={turn} hasPassed={lot.passedIds.includes(myTeamId)} />
       </AmountControls>
     </>
   );
 }
+
+const PassButton = memo(function PassButton({ turn, hasPassed }: { turn: number; hasPassed: boolean }) {
+  return <CommandButton square label="Pass" hotkey="P" command={{ type: 'pass', turn }} disabled={hasPassed} />;
+});
 
 function BidHint({ lot, turn }: { lot: Lot; turn: number }) {
   const room = useRoom();
