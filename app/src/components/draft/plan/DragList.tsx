@@ -1,8 +1,8 @@
 import { Icon } from '@/components/Icon';
 import { useIsOnline } from '@/stores/connection';
 import { colors } from '@/theme/tokens';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { type GestureResponderEvent, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type GestureResponderEvent, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 export const ROW_HEIGHT = 48;
 const EDGE_SCROLL = { everyMs: 30, by: 10 };
@@ -32,6 +32,10 @@ export function DragList({ ids, onMove, renderRow, header, children }: Props) {
   const scroller = useRef<ScrollView>(null);
   const frame = useRef({ offset: 0, height: 0, rowsTop: 0 });
   const [drag, setDrag] = useState<Drag | null>(null);
+
+  // A plan can hold 300 rows, so those that could be in view are painted first.
+  const rowsInView = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
+  const rowsDrawn = useDeferredValue(Infinity, rowsInView);
 
   const from = drag ? ids.indexOf(drag.id) : -1;
   const heldAt =
@@ -92,7 +96,7 @@ export function DragList({ ids, onMove, renderRow, header, children }: Props) {
       <View onLayout={({ nativeEvent }) => (frame.current.rowsTop = nativeEvent.layout.height)}>
         {header}
       </View>
-      {ids.map((id, place) => (
+      {ids.slice(0, rowsDrawn).map((id, place) => (
         <View
           key={id}
           style={[
