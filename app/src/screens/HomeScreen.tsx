@@ -17,6 +17,7 @@ import { leaguesQuery } from '@/services/leagues';
 import { tournamentsQuery } from '@/services/tournaments';
 import { activeTournaments } from '@fcl/core/tournament/lifecycle';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { OffSeasonScreen } from './OffSeasonScreen';
 
 /** Beneath a reloaded room or an opened link, Home waits this long, so that the screen in view loads alone. */
@@ -26,6 +27,8 @@ export function HomeScreen() {
   const isInView = useIsInView();
   const [isDue, setIsDue] = useState(false);
   useEffect(() => {
+    // Only a phone's swipe back shows it early. In a browser it would just hold up a bid.
+    if (Platform.OS === 'web') return;
     const timer = setTimeout(() => setIsDue(true), WAIT_MS);
     return () => clearTimeout(timer);
   }, []);

@@ -2,6 +2,7 @@ import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { useCanSend, useIsLive, useRefusalOf, useSend } from '@/components/draft/selectors';
 import { useTapGuard } from '@/components/taps/useTapGuard';
+import { styleFor } from '@/theme/styleFor';
 import { usePalette } from '@/theme/surface';
 import { colors, radius, space } from '@/theme/tokens';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
@@ -59,7 +60,7 @@ export function DockButton(props: Props) {
         style={({ pressed }) => [
           styles.button,
           square && styles.square,
-          main && [styles.main, { backgroundColor: isEnabled ? colors.gold : unavailable }],
+          main && [styles.main, fillOf(isEnabled ? colors.gold : unavailable)],
           (pressed || !isEnabled) && styles.dimmed,
         ]}
         {...guard}
@@ -103,6 +104,7 @@ export function CommandButton({
   );
 }
 
+const fillOf = styleFor((backgroundColor: string) => ({ backgroundColor }));
 const styles = StyleSheet.create({
   button: {
     minHeight: DOCK_BUTTON_HEIGHT,
