@@ -44,7 +44,11 @@ const indexes = new WeakMap<readonly Searchable[], Index>();
 export function searchIndexOf(players: readonly Searchable[], realTeams: readonly RealTeam[]): Index {
   const built = indexes.get(players);
   if (built) return built;
-  const index: Index = { name: new SearchableMap(), code: new SearchableMap(), franchise: new SearchableMap() };
+  const index: Index = {
+    name: new SearchableMap(),
+    code: new SearchableMap(),
+    franchise: new SearchableMap(),
+  };
   const franchises = new Map(realTeams.map((team) => [team.id, team]));
   for (const { id, name, realTeamId } of players) {
     const franchise = franchises.get(realTeamId);

@@ -16,7 +16,14 @@ interface Props {
   onSubmit?: () => void;
 }
 
-export const AmountField = memo(function AmountField({ label, placeholder, value, isInvalid, onChange, onSubmit }: Props) {
+export const AmountField = memo(function AmountField({
+  label,
+  placeholder,
+  value,
+  isInvalid,
+  onChange,
+  onSubmit,
+}: Props) {
   const input = useRef<TextInput>(null);
   useHotkey('123456789', () => input.current?.focus());
   return (

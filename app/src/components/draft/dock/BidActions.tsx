@@ -74,7 +74,9 @@ export function BidActions() {
 }
 
 const PassButton = memo(function PassButton({ turn, hasPassed }: { turn: number; hasPassed: boolean }) {
-  return <CommandButton square label="Pass" hotkey="P" command={{ type: 'pass', turn }} disabled={hasPassed} />;
+  return (
+    <CommandButton square label="Pass" hotkey="P" command={{ type: 'pass', turn }} disabled={hasPassed} />
+  );
 });
 
 function BidHint({ lot, turn }: { lot: Lot; turn: number }) {

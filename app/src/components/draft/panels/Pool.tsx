@@ -34,15 +34,7 @@ function Search() {
   const type = useCallback((search: string) => filterPool({ search }), [filterPool]);
   // While the keyboard comes up, so that the first letter does not wait for it.
   const buildIndex = () => void searchIndexOf(pool.players, realTeams);
-  return (
-    <SearchBox
-      onFocus={buildIndex}
-      grow
-      label="Search players"
-      value={value}
-      onChange={type}
-    />
-  );
+  return <SearchBox onFocus={buildIndex} grow label="Search players" value={value} onChange={type} />;
 }
 
 function Narrowing() {

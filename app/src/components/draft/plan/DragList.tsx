@@ -2,7 +2,14 @@ import { Icon } from '@/components/Icon';
 import { useIsOnline } from '@/stores/connection';
 import { colors } from '@/theme/tokens';
 import { type ReactNode, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { type GestureResponderEvent, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 export const ROW_HEIGHT = 48;
 const EDGE_SCROLL = { everyMs: 30, by: 10 };
