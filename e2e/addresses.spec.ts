@@ -5,7 +5,7 @@ import { endTournament } from '@fcl/server/tournaments/manageTournaments';
 import { loadTournaments } from '@fcl/server/tournaments/tournament';
 import { capture } from './support/capture';
 import { expect, test } from './support/journey';
-import { backLink } from './support/page';
+import { backLink, button } from './support/page';
 
 test('every screen opens from its own address, and stays there', async ({ server, open }) => {
   const { commissioner, leagueId, draftId, tournament } = await setUpSeason(server);
@@ -22,7 +22,8 @@ test('every screen opens from its own address, and stays there', async ({ server
 
   for (const path of [...outside, ...inLeague]) {
     await page.goto(path);
-    await expect(back, path).toBeVisible();
+    const wayBack = path === `/draft/${draftId}` ? button(page, 'Leave the room') : back;
+    await expect(wayBack, path).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     await expect(page.getByText('Something went wrong'), path).toBeHidden();
     await expect(page).toHaveURL(path);
