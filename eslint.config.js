@@ -30,6 +30,11 @@ const castJson = {
   selector: "TSAsExpression > CallExpression[callee.object.name='JSON'][callee.property.name='parse']",
   message: 'Read stored JSON with a decoder, which checks and upgrades it.',
 };
+const bareText = {
+  selector:
+    ":matches(JSXFragment, JSXElement[openingElement.name.name=/^(View|ScrollView|Row|Column|Card|Screen)$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+  message: 'Put it in a Text. A browser draws bare text, but a phone cannot.',
+};
 
 // The compiler refuses whatever is newer than ES2023.
 const notOnHermes = [
@@ -84,6 +89,7 @@ export default defineConfig(
     ignores: ['**/*.test.*', '**/*.web.*', '**/testing/**'],
     rules: { 'no-restricted-properties': ['error', ...notOnHermes] },
   },
+  { files: ['app/src/**/*.tsx'], rules: { 'no-restricted-syntax': ['error', bareText] } },
   forbid(['core/**/*.ts'], outside('app', 'server'), impure, wholeLibrary),
   forbid(['server/**/*.ts'], outside('app')),
   forbid(['app/**/*.{ts,tsx}'], outside('server'), wholeLibrary),
