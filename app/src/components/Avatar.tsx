@@ -1,5 +1,5 @@
 import { serverUrl } from '@/api/serverUrl';
-import { styleFor } from '@/theme/styleFor';
+import { fillOf, styleFor } from '@/theme/styleFor';
 import { colors, roleColor } from '@/theme/tokens';
 import type { Player } from '@fcl/core/protocol/cricket';
 import { Image } from 'expo-image';
@@ -41,7 +41,6 @@ export function Avatar({ player: { name, role, photoUrl }, size = 40, greyed }: 
 }
 
 const discOf = styleFor((size: number) => ({ width: size, height: size }));
-const fillOf = styleFor((backgroundColor: string) => ({ backgroundColor }));
 const lettersOf = styleFor((size: number) => ({ fontSize: size * 0.36, lineHeight: size }));
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: 999, overflow: 'hidden' },

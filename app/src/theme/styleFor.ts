@@ -11,3 +11,5 @@ export function styleFor<Value, Style extends TextStyle | ViewStyle>(describe: (
     return created.get(value);
   };
 }
+
+export const fillOf = styleFor((backgroundColor: string) => ({ backgroundColor }));

@@ -2,7 +2,7 @@ import { Line } from '@/components/draft/Line';
 import { useRoom } from '@/components/draft/roomContext';
 import { useCanSend, useIsLive, useRefusalOf, useSend } from '@/components/draft/selectors';
 import { useTapGuard } from '@/components/taps/useTapGuard';
-import { styleFor } from '@/theme/styleFor';
+import { fillOf } from '@/theme/styleFor';
 import { usePalette } from '@/theme/surface';
 import { colors, radius, space } from '@/theme/tokens';
 import type { DraftCommand } from '@fcl/core/protocol/draftCommands';
@@ -104,7 +104,6 @@ export function CommandButton({
   );
 }
 
-const fillOf = styleFor((backgroundColor: string) => ({ backgroundColor }));
 const styles = StyleSheet.create({
   button: {
     minHeight: DOCK_BUTTON_HEIGHT,
